@@ -1,0 +1,85 @@
+import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
+
+/** Each layer of the app may import only those after it. */
+const LAYERS = ["app", "components", "hooks", "store", "services", "domain"];
+
+const noDev = { regex: "^@sincewe/dev|/dev/", message: "Only tests import dev/." };
+const noAdapters = { regex: "/adapters(/|$)", message: "Only entry points import adapters." };
+const noViews = {
+  regex: "^(react|expo|@react-native|@/theme|axios|socket\\.io|node:)",
+  message: "Views and I/O reach this layer through arguments and services.",
+};
+
+function forbid(files, ...patterns) {
+  return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+function layerRule(layer, index) {
+  const above = LAYERS.slice(0, index).map((name) => ({
+    regex: `^(@/|(\\.\\./)+)${name}(/|$)`,
+    message: `Imports run one way: ${LAYERS.join(" → ")}.`,
+  }));
+  const pure = layer === "store" || layer === "domain" ? [noViews] : [];
+  return forbid([`frontend/src/${layer}/**`], noDev, noAdapters, ...above, ...pure);
+}
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.expo", "frontend/ios", "frontend/android", "test-results"]),
+  expo,
+  {
+    rules: {
+      eqeqeq: "error",
+      "no-empty": "error",
+      "max-lines": ["error", 300],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [{ pattern: "{@,@sincewe}/**", group: "internal" }],
+          pathGroupsExcludedImportTypes: [],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
+      // TypeScript already checks these, and far faster.
+      "import/default": "off",
+      "import/export": "off",
+      "import/named": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { project: "tsconfig.json" } },
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/require-await": "off",
+    },
+  },
+  forbid(["frontend/**", "backend/**", "protocol/**"], noDev),
+  forbid(["frontend/src/*", "frontend/src/{theme,constants}/**"], noDev, noAdapters),
+  LAYERS.map(layerRule),
+  forbid(["backend/src/relay/**"], noDev, {
+    regex: "/db(/|$)|^(pg|drizzle-orm)",
+    message: "The relay stores nothing.",
+  }),
+  {
+    files: ["frontend/src/**", "protocol/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes may lack toSorted: copy, then sort." },
+      ],
+    },
+  },
+);
