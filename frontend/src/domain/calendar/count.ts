@@ -1,0 +1,40 @@
+import { millisecondsInHour, monthsInYear } from "date-fns/constants";
+
+import { type Day, daysBetween, plusMonths, wholeMonthsBetween } from "./day";
+import { type Instant, instantAt, type TimeZone } from "./zone";
+
+export interface YearsMonthsDays {
+  years: number;
+  months: number;
+  days: number;
+}
+
+/** The start is day 0. A start that is still tomorrow on this phone is 0 too. */
+export function daysTogether(start: Day, today: Day): number {
+  return Math.max(0, daysBetween(start, today));
+}
+
+/** The count that a couple sees, which is one more when they call their first day day 1. */
+export function dayCount(counter: { startDate: Day; firstDayIsOne: boolean }, today: Day): number {
+  return Math.max(0, daysBetween(counter.startDate, today) + (counter.firstDayIsOne ? 1 : 0));
+}
+
+export function yearsMonthsDays(start: Day, today: Day): YearsMonthsDays {
+  if (today < start) return { years: 0, months: 0, days: 0 };
+  const months = wholeMonthsBetween(start, today);
+  return {
+    years: Math.floor(months / monthsInYear),
+    months: months % monthsInYear,
+    days: daysBetween(plusMonths(start, months), today),
+  };
+}
+
+/** Leading zero units are left out: "28d", "1m 0d", "1y 0m 0d". */
+export function formatYearsMonthsDays({ years, months, days }: YearsMonthsDays): string {
+  if (years > 0) return `${years}y ${months}m ${days}d`;
+  return months > 0 ? `${months}m ${days}d` : `${days}d`;
+}
+
+export function hoursTogether(start: Day, now: Instant, timeZone: TimeZone): number {
+  return Math.max(0, Math.floor((now - instantAt(start, 0, timeZone)) / millisecondsInHour));
+}

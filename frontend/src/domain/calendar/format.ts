@@ -1,0 +1,33 @@
+import type { Day } from "./day";
+import { dateFormatter, numberFormatter } from "./formatters";
+import type { Instant, TimeZone } from "./zone";
+
+const DAY_FORMS = {
+  long: { day: "numeric", month: "long", year: "numeric" },
+  short: { day: "numeric", month: "short", year: "numeric" },
+  withWeekday: { weekday: "short", day: "numeric", month: "short", year: "numeric" },
+  dayAndMonth: { day: "numeric", month: "short" },
+  month: { month: "long" },
+  weekday: { weekday: "long" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayForm = keyof typeof DAY_FORMS;
+
+/** In the phone's language but always Gregorian, so that both partners read the same date. */
+export function formatDay(day: Day, locale: string, form: DayForm = "long"): string {
+  const options = { ...DAY_FORMS[form], calendar: "gregory", timeZone: "UTC" };
+  return dateFormatter(locale, options).format(Date.parse(day));
+}
+
+export function formatTime(instant: Instant, locale: string, timeZone: TimeZone): string {
+  return dateFormatter(locale, { hour: "numeric", minute: "2-digit", timeZone }).format(instant);
+}
+
+export function formatNumber(value: number, locale: string): string {
+  return numberFormatter(locale).format(value);
+}
+
+/** "1 day", "1,000 days". */
+export function formatAmount(value: number, unit: string, locale: string): string {
+  return `${formatNumber(value, locale)} ${unit}${value === 1 ? "" : "s"}`;
+}

@@ -1,0 +1,19 @@
+// Making an Intl formatter costs about a hundred times more than using one.
+const dateFormatters = new Map<string, Intl.DateTimeFormat>();
+const numberFormatters = new Map<string, Intl.NumberFormat>();
+
+export function dateFormatter(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  const key = locale + JSON.stringify(options);
+  const formatter = dateFormatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  dateFormatters.set(key, formatter);
+  return formatter;
+}
+
+export function numberFormatter(locale: string): Intl.NumberFormat {
+  const formatter = numberFormatters.get(locale) ?? new Intl.NumberFormat(locale);
+  numberFormatters.set(locale, formatter);
+  return formatter;
+}

@@ -1,0 +1,4 @@
+export * from "./count";
+export * from "./day";
+export * from "./format";
+export * from "./zone";

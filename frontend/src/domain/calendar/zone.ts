@@ -1,0 +1,46 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+
+import { type Day, utcDay } from "./day";
+import { dateFormatter } from "./formatters";
+
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
+
+/** An IANA name, such as `Europe/Berlin`. */
+export type TimeZone = string;
+
+export function dayAt(instant: Instant, timeZone: TimeZone): Day {
+  return utcDay(new Date(wallClock(instant, timeZone)));
+}
+
+/**
+ * When the clocks of a zone show a minute of a day. A time that happens twice means the first;
+ * one that daylight saving skips moves on by the skip.
+ */
+export function instantAt(day: Day, minuteOfDay: number, timeZone: TimeZone): Instant {
+  const wanted = Date.parse(day) + minuteOfDay * millisecondsInMinute;
+  const withOffsetOf = (near: Instant): Instant => wanted - (wallClock(near, timeZone) - near);
+  const before = withOffsetOf(wanted - millisecondsInDay);
+  const after = withOffsetOf(wanted + millisecondsInDay);
+  return [before, after].find((instant) => wallClock(instant, timeZone) === wanted) ?? before;
+}
+
+/** What the zone's clocks show, to the second, read as if it were UTC. */
+function wallClock(instant: Instant, timeZone: TimeZone): number {
+  // Hermes has no "longOffset" zone names, which @date-fns/tz needs.
+  const parts = dateFormatter("en-US", {
+    timeZone,
+    calendar: "gregory",
+    hourCycle: "h23",
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+    second: "numeric",
+  }).formatToParts(instant);
+  const part = (name: Intl.DateTimeFormatPartTypes): number =>
+    Number(parts.find(({ type }) => type === name)?.value);
+  const date = Date.UTC(part("year"), part("month") - 1, part("day"));
+  return date + ((part("hour") * 60 + part("minute")) * 60 + part("second")) * 1000;
+}

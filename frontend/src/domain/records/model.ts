@@ -1,0 +1,124 @@
+import type { Day, Instant, TimeZone } from "../calendar";
+import type { Point } from "../geometry";
+
+export const COUNT_FORMATS = ["days", "ymd"] as const;
+export const DATE_KINDS = ["anniversary", "countdown", "milestone"] as const;
+export const PLANS = ["monthly", "yearly", "lifetime"] as const;
+
+export type CountFormat = (typeof COUNT_FORMATS)[number];
+export type DateKind = (typeof DATE_KINDS)[number];
+export type Plan = (typeof PLANS)[number];
+
+/** A person's id. It outlives their phone. */
+export type MemberId = string;
+
+export interface Counter {
+  startDate: Day;
+  startDateSetBy: MemberId | null;
+  label: string;
+  countFormat: CountFormat;
+  firstDayIsOne: boolean;
+  everyHundredDays: boolean;
+  /** The photo and the own date that stay in use without Plus. */
+  activePhotoId: string | null;
+  activeDateId: string | null;
+  createdAt: Instant;
+}
+
+/** Choices are plain names, so that one made in a newer release survives here. */
+export interface WidgetConfig {
+  style: string;
+  font: string;
+  caption: string;
+  filter: string;
+  rotation: boolean;
+  collage: string;
+  displayedDateId: string | null;
+}
+
+export interface Photo {
+  id: string;
+  addedBy: MemberId;
+  order: number;
+  width: number;
+  height: number;
+  /** What must stay in view when cropped, from 0 to 1 on each axis. */
+  focus: Point;
+  /** Seals the image in the shared space; base64. */
+  key: string;
+  createdAt: Instant;
+}
+
+export interface OwnDate {
+  id: string;
+  title: string;
+  date: Day;
+  kind: DateKind;
+  remindOnDay: boolean;
+  remind7: boolean;
+  remind3: boolean;
+  createdAt: Instant;
+}
+
+export interface Purchase {
+  plan: Plan;
+  /** Null for a lifetime plan. */
+  expiresAt: Instant | null;
+  willRenew: boolean;
+}
+
+export interface Member {
+  id: MemberId;
+  nickname: string;
+  notificationsEnabled: boolean | null;
+  lastSeen: Instant | null;
+  pushToken: string | null;
+  /** Null unless the member chose to share it. */
+  timeZone: TimeZone | null;
+  purchase: Purchase | null;
+}
+
+export interface Preferences {
+  accent: string;
+  appIcon: string;
+  /** Minutes after local midnight. */
+  reminderMinute: number;
+  /** Silences every reminder and celebration. */
+  quiet: boolean;
+  hideNoteText: boolean;
+  appLock: boolean;
+  ratingAskedOn: Day | null;
+}
+
+export interface MilestoneSetting {
+  /** The milestone's key, such as `d100`. */
+  id: string;
+  enabled: boolean;
+}
+
+export interface CardRecord {
+  id: string;
+  milestoneKey: string;
+  style: string;
+  createdAt: Instant;
+}
+
+export interface Tables {
+  counter: Counter;
+  widget: WidgetConfig;
+  photos: Photo;
+  dates: OwnDate;
+  members: Member;
+  preferences: Preferences;
+  milestones: MilestoneSetting;
+  cards: CardRecord;
+}
+
+export type TableName = keyof Tables;
+export type Fields<Name extends TableName> = Omit<Tables[Name], "id">;
+
+/** The id of the single record in `counter`, `widget` and `preferences`. */
+export const ONLY = "only";
+
+/** These never reach the partner. */
+export const PERSONAL_TABLES: readonly string[] = ["preferences", "milestones", "cards"];
