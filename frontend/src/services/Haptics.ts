@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(feel: "tap" | "success" | "tug"): void;
+}

@@ -1,0 +1,5 @@
+/** The phone's own biometrics or passcode. */
+export interface ScreenLock {
+  isSetUp(): Promise<boolean>;
+  unlock(reason: string): Promise<boolean>;
+}

@@ -1,0 +1,64 @@
+import type { AppIcons } from "./AppIcons";
+import type { Billing } from "./Billing";
+import type { Cipher } from "./Cipher";
+import type { Clock } from "./Clock";
+import type { CloudStore } from "./CloudStore";
+import type { Device } from "./Device";
+import type { Documents } from "./Documents";
+import type { FileStore } from "./FileStore";
+import type { Haptics } from "./Haptics";
+import type { ImageEditor } from "./ImageEditor";
+import type { InviteApi } from "./InviteApi";
+import type { KeyValueStore } from "./KeyValueStore";
+import type { Lifecycle } from "./Lifecycle";
+import type { Log } from "./Log";
+import type { Network } from "./Network";
+import type { Notifications } from "./Notifications";
+import type { PhotoLibrary } from "./PhotoLibrary";
+import type { Pickers } from "./Pickers";
+import type { PushGateway } from "./PushGateway";
+import type { QrReader } from "./QrReader";
+import type { Randomness } from "./Randomness";
+import type { Rating } from "./Rating";
+import type { Relay } from "./Relay";
+import type { ScreenLock } from "./ScreenLock";
+import type { SecretStore } from "./SecretStore";
+import type { ShareSheet } from "./ShareSheet";
+import type { SupportApi } from "./SupportApi";
+import type { ViewCapture } from "./ViewCapture";
+import type { WidgetHost } from "./WidgetHost";
+
+/** Everything outside the app. An entry point builds one and hands it in. */
+export interface Services {
+  /** Our server's address, with no trailing slash. Invite links and the legal pages live there. */
+  serverUrl: string;
+  appIcons: AppIcons;
+  billing: Billing;
+  cipher: Cipher;
+  clock: Clock;
+  cloud: CloudStore;
+  device: Device;
+  documents: Documents;
+  files: FileStore;
+  haptics: Haptics;
+  images: ImageEditor;
+  invites: InviteApi;
+  keyValues: KeyValueStore;
+  lifecycle: Lifecycle;
+  log: Log;
+  network: Network;
+  notifications: Notifications;
+  photoLibrary: PhotoLibrary;
+  pickers: Pickers;
+  push: PushGateway;
+  qr: QrReader;
+  random: Randomness;
+  rating: Rating;
+  relay: Relay;
+  screenLock: ScreenLock;
+  secrets: SecretStore;
+  shareSheet: ShareSheet;
+  support: SupportApi;
+  viewCapture: ViewCapture;
+  widgets: WidgetHost;
+}
