@@ -1,0 +1,64 @@
+import type { Day } from "../calendar";
+import type { WidgetFile } from "./container";
+import type { Face, HomeSize, Layer, Scene, Slots } from "./scene";
+
+export type NoteDesignName = "empty" | "hidden" | NoteFile["kind"];
+
+/** The Notes widget's layouts. Only the app writes them. */
+export interface NoteTemplates extends WidgetFile {
+  designs: Record<NoteDesignName, Record<HomeSize, Scene>>;
+  slots: Slots;
+  /** Draws every note as `hidden`, and keeps its text out of notifications. */
+  hideText: boolean;
+}
+
+interface Received extends WidgetFile {
+  id: string;
+  /** In the receiving phone's time zone. */
+  sentOn: Day;
+  slots: Slots;
+}
+
+export interface NoteFile extends Received {
+  kind: "text" | "drawing" | "photo";
+  notBefore?: Day;
+  /** Drawn over the template's own layers. */
+  layers?: Record<HomeSize, Layer[]>;
+}
+
+/** Adds its slots to whatever the widget shows, until the end of `lastDay`. */
+export interface TugFile extends Received {
+  kind: "tug";
+  lastDay: Day;
+}
+
+export type ReceivedFile = NoteFile | TugFile;
+
+/** `received` is in the order of the files' names, without those that were unsent. */
+export function notesFace(
+  templates: NoteTemplates,
+  received: readonly ReceivedFile[],
+  today: Day,
+  size: HomeSize,
+): Face {
+  const note = noteShowing(received, today);
+  const tug = received.findLast((file) => file.kind === "tug" && today <= file.lastDay);
+  const open = templates.hideText ? undefined : note;
+  const scene = templates.designs[open?.kind ?? (note ? "hidden" : "empty")][size];
+  return {
+    scene: { ...scene, layers: [...scene.layers, ...(open?.layers?.[size] ?? [])] },
+    slots: { ...templates.slots, ...open?.slots, ...tug?.slots },
+  };
+}
+
+/** A note for a chosen day counts as sent on that morning, so it takes over from later ones. */
+export function noteShowing(received: readonly ReceivedFile[], today: Day): NoteFile | undefined {
+  const firstDay = ({ notBefore, sentOn }: NoteFile): Day =>
+    notBefore !== undefined && notBefore > sentOn ? notBefore : sentOn;
+  let showing: NoteFile | undefined;
+  for (const file of received) {
+    if (file.kind === "tug" || (file.notBefore !== undefined && today < file.notBefore)) continue;
+    if (!showing || firstDay(file) >= firstDay(showing)) showing = file;
+  }
+  return showing;
+}

@@ -1,0 +1,109 @@
+import type { Point, Rect, Size } from "../geometry";
+
+/** The sizes that scenes are designed at, in points. */
+export const WIDGET_SIZES = {
+  small: { width: 170, height: 170 },
+  medium: { width: 364, height: 170 },
+  large: { width: 364, height: 382 },
+  standBy: { width: 170, height: 170 },
+  circular: { width: 76, height: 76 },
+  rectangular: { width: 172, height: 76 },
+  inline: { width: 257, height: 26 },
+} satisfies Record<string, Size>;
+
+export const HOME_SIZES = ["small", "medium", "large"] as const;
+export const PHOTO_SIZES = [...HOME_SIZES, "standBy"] as const;
+export const LOCK_SIZES = ["circular", "rectangular", "inline"] as const;
+
+export type WidgetSize = keyof typeof WIDGET_SIZES;
+export type HomeSize = (typeof HOME_SIZES)[number];
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+export type LockSize = (typeof LOCK_SIZES)[number];
+
+/** In points, wherever the system doesn't round a widget itself. */
+export const WIDGET_CORNER = 23;
+
+/** `#RRGGBB` or `#RRGGBBAA`. */
+export type Color = string;
+
+/** Text in which each `{name}` stands for a slot's value. */
+export type Template = string;
+export type Slots = Readonly<Record<string, string>>;
+
+/**
+ * One letter a step: M and L take the next 2 numbers, C takes 6 and Z none. The numbers are points
+ * from the top left of the layer's frame.
+ */
+export interface Path {
+  steps: string;
+  numbers: number[];
+}
+
+interface Placed {
+  frame: Rect;
+  /** Whole degrees, clockwise about the frame's centre. */
+  rotation?: number;
+  /** The layer is drawn only while this slot has a value. */
+  when?: string;
+}
+
+export interface PhotoLayer extends Placed {
+  kind: "photo";
+  /** A file in the widgets' container. It covers the frame; a missing one draws nothing. */
+  image: Template;
+  clip?: Path;
+}
+
+export interface GradientLayer extends Placed {
+  kind: "gradient";
+  /** From 0 to 1 across the frame. */
+  from: Point;
+  to: Point;
+  stops: { at: number; color: Color }[];
+  clip?: Path;
+}
+
+export interface PathLayer extends Placed {
+  kind: "path";
+  path: Path;
+  fill?: Color;
+  /** With round caps and joins. */
+  stroke?: { color: Color; width: number };
+  /** A slot holding how much of the stroke to draw, from 0 to 1. */
+  progress?: string;
+}
+
+export interface TextLayer extends Placed {
+  kind: "text";
+  text: Template;
+  /** A PostScript name. */
+  font: string;
+  /** The largest size; text shrinks until it fits. */
+  size: number;
+  color: Color;
+  align: "left" | "center" | "right";
+  /** Points added after each character, whatever size the text shrinks to. */
+  tracking?: number;
+  /** A paragraph is centred in its frame's height. Other text is one line, on the frame's bottom. */
+  paragraph?: boolean;
+  shadow?: { color: Color; radius: number };
+}
+
+export type Layer = PhotoLayer | GradientLayer | PathLayer | TextLayer;
+
+export interface Scene extends Size {
+  /** Left out on StandBy and the Lock Screen, which bring their own. */
+  background?: Color;
+  /** Back to front, except that text is always above the rest. */
+  layers: Layer[];
+  /** What a screen reader says for the whole widget. */
+  label: Template;
+  /** The screen that a tap opens. */
+  route: string;
+}
+
+/** All that a renderer needs to draw one widget, apart from its images. */
+export interface Face {
+  scene: Scene;
+  slots: Slots;
+}
