@@ -1,0 +1,14 @@
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import type { PickedImage } from "@/services/PhotoLibrary";
+
+/** The system's picker hands over only what the user chooses, so it needs no permission. */
+export async function pickImages(limit: number): Promise<PickedImage[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+  });
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, fileName: fileName ?? null }));
+}
