@@ -1,12 +1,6 @@
-export interface Push {
-  token: string;
-  /** A silent push only wakes the partner's app to sync. */
-  alert: boolean;
-  /** A sealed note as base64, when it is small enough to ride along. */
-  note?: { noteId: string; sealed: string };
-}
+import type { Push, PushOutcome } from "@sincewe/protocol/push";
 
-export type PushOutcome = "sent" | "dead_token" | "unavailable";
+export type { Push, PushOutcome };
 
 export interface PushGateway {
   /** Registers this phone with the system, and gives its token; null where there is no push. */

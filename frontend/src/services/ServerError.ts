@@ -1,5 +1,6 @@
-export type ServerFailure =
-  "offline" | "unavailable" | "rate_limited" | "invalid" | "unknown" | "expired" | "used" | "taken";
+import type { Failure } from "@sincewe/protocol/http";
+
+export type ServerFailure = Failure | "offline";
 
 /** Why our server gave no answer, or refused. `taken` means another invite has the same code. */
 export class ServerError extends Error {

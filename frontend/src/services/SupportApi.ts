@@ -1,13 +1,6 @@
-import type { PhonePlatform } from "./Device";
+import type { SupportMessage } from "@sincewe/protocol/support";
 
-export interface SupportMessage {
-  /** A UUID that stays the same across retries, so that the message is stored once. */
-  id: string;
-  message: string;
-  replyTo: string | null;
-  appVersion: string;
-  platform: PhonePlatform;
-}
+export type { SupportMessage };
 
 export interface SupportApi {
   /** Rejects with a `ServerError`. */
