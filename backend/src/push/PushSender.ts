@@ -1,0 +1,6 @@
+import type { Push, PushOutcome } from "@sincewe/protocol/push";
+
+export interface PushSender {
+  send(push: Push): Promise<PushOutcome>;
+  close?(): Promise<void>;
+}
