@@ -1,5 +1,5 @@
 import type { Point, Size } from "../geometry";
-import type { Path } from "./scene";
+import type { Layer, Path } from "./scene";
 
 export type Step =
   | ["M" | "L", x: number, y: number]
@@ -34,8 +34,19 @@ export function svgPath(path: Path): string {
     .join(" ");
 }
 
-/** Of an open path. SVG draws part of a stroke as a dash, which is measured in points. */
-export function pathLength(path: Path): number {
+/** The SVG transform that puts the origin at the top left of a layer's frame. */
+export function svgPlacement({ frame, rotation = 0 }: Layer): string {
+  const { x, y, width, height } = frame;
+  return `translate(${x} ${y}) rotate(${rotation} ${width / 2} ${height / 2})`;
+}
+
+/** SVG draws the first part of an open path as one dash, which is measured in points. */
+export function progressDash(path: Path, share: number): [dash: number, gap: number] {
+  const length = pathLength(path);
+  return [length * share, length * 2];
+}
+
+function pathLength(path: Path): number {
   let pen: Point = { x: 0, y: 0 };
   let length = 0;
   for (const step of stepsOf(path)) {

@@ -1,4 +1,5 @@
 import type { Point, Rect, Size } from "../geometry";
+import type { FontName } from "./fonts";
 
 /** The sizes that scenes are designed at, in points. */
 export const WIDGET_SIZES = {
@@ -76,8 +77,7 @@ export interface PathLayer extends Placed {
 export interface TextLayer extends Placed {
   kind: "text";
   text: Template;
-  /** A PostScript name. */
-  font: string;
+  font: FontName;
   /** The largest size; text shrinks until it fits. */
   size: number;
   color: Color;
