@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, type TextStyle } from "react-native";
+
+import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
+
+import { Icon } from "./Icon";
+import { type OptionProps, spokenOption } from "./Options";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface Props extends OptionProps {
+  labelStyle?: StyleProp<TextStyle>;
+}
+
+export function Chip({ label, selected, locked, onPress, labelStyle }: Props): ReactNode {
+  const { shape } = useAccent();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={spokenOption(label, locked)}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        selected && { borderColor: shape, backgroundColor: withAlpha(shape, 0.16) },
+      ]}
+    >
+      <Text
+        variant="label"
+        tone={selected ? "text" : "secondary"}
+        style={[styles.label, labelStyle]}
+      >
+        {label}
+      </Text>
+      {locked && <Icon name="lock" size={14} tone="gold" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: "100%",
+    minHeight: sizes.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.input,
+  },
+  label: { flexShrink: 1 },
+});

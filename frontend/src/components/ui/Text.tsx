@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+
+import { MAX_TEXT_GROWTH, type TextVariant, typography } from "@/theme";
+
+import { type Tone, useTone } from "./useTone";
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  center?: boolean;
+}
+
+/** Large type grows less with the phone's text size, as the system's own does. */
+const GROWTH: Partial<Record<TextVariant, number>> = {
+  number: 1.1,
+  code: 1.1,
+  display: 1.3,
+  title: 1.4,
+  heading: 1.7,
+};
+
+export function Text({
+  variant = "body",
+  tone = "text",
+  center,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const color = useTone(tone);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={GROWTH[variant] ?? MAX_TEXT_GROWTH}
+      style={[styles[variant], { color }, center && styles.center, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typography, center: { textAlign: "center" } });

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, space } from "@/theme";
+
+import { IconDisc } from "./IconDisc";
+import { MESSAGE_LOOKS, type MessageKind } from "./messageLooks";
+import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
+
+interface Props {
+  kind: MessageKind;
+  title?: string;
+  message?: string;
+}
+
+export function ToastCard({ kind, title, message }: Props): ReactNode {
+  useAnnouncement(title);
+  return (
+    <View role="alert" style={styles.toast}>
+      <IconDisc {...MESSAGE_LOOKS[kind]} size={32} />
+      <View style={styles.words}>
+        <Text variant="label">{title}</Text>
+        {message ? (
+          <Text variant="detail" tone="secondary">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: "90%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    paddingRight: space.xl,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+    boxShadow: `0 8px 24px ${colors.backdrop}`,
+  },
+  words: { flexShrink: 1 },
+});
