@@ -44,3 +44,13 @@ function wallClock(instant: Instant, timeZone: TimeZone): number {
   const date = Date.UTC(part("year"), part("month") - 1, part("day"));
   return date + ((part("hour") * 60 + part("minute")) * 60 + part("second")) * 1000;
 }
+
+export function isTimeZone(name: string): boolean {
+  try {
+    dateFormatter("en-US", { timeZone: name });
+    return true;
+  } catch (error) {
+    if (error instanceof RangeError) return false;
+    throw error;
+  }
+}

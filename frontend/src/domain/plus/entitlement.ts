@@ -1,0 +1,34 @@
+import type { Instant } from "../calendar";
+import type { Member, MemberId, Purchase } from "../records/model";
+
+export interface Entitlement extends Purchase {
+  source: "self" | "partner";
+  payerId: MemberId;
+}
+
+type Payer = Pick<Member, "id" | "purchase">;
+
+/** Null without Plus. `partner` is null unless the two are sharing. */
+export function entitlementAt(
+  now: Instant,
+  self: Payer,
+  partner: Payer | null,
+): Entitlement | null {
+  const from = (source: Entitlement["source"], payer: Payer | null): Entitlement | null =>
+    payer?.purchase && (payer.purchase.expiresAt ?? Infinity) > now
+      ? { ...payer.purchase, source, payerId: payer.id }
+      : null;
+  return from("self", self) ?? from("partner", partner);
+}
+
+/**
+ * How far ahead widgets and reminders may count on Plus. A plan that will renew counts for ever,
+ * until the store says otherwise, so that a renewal needs no open app.
+ */
+export function plusExpectedUntil(self: Payer, partner: Payer | null): Instant {
+  const end = (purchase?: Purchase | null): Instant => {
+    if (!purchase) return -Infinity;
+    return purchase.willRenew ? Infinity : (purchase.expiresAt ?? Infinity);
+  };
+  return Math.max(end(self.purchase), end(partner?.purchase));
+}

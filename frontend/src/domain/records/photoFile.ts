@@ -1,0 +1,6 @@
+export const PHOTO_FOLDER = "photos";
+
+/** A photo's image never changes, so its id names it for good. */
+export function photoFile(photoId: string): string {
+  return `${PHOTO_FOLDER}/${photoId}.jpg`;
+}

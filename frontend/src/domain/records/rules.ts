@@ -1,0 +1,110 @@
+import { boolean, number, object, type ObjectSchema, string, type StringSchema } from "yup";
+
+import { fitsCharacters } from "@sincewe/protocol/text";
+
+import { type Day, EARLIEST_DAY, isDay, isTimeZone, LATEST_DAY } from "../calendar";
+import { TEXT_LIMITS } from "./limits";
+import { COUNT_FORMATS, DATE_KINDS, type Fields, PLANS, type TableName } from "./model";
+import { isName } from "./shape";
+
+export function textRule(limit: number): StringSchema<string> {
+  return string()
+    .defined()
+    .test("fits", `Keep it to ${limit} characters.`, (text = "") => fitsCharacters(text, limit));
+}
+
+export const dayRule = string()
+  .required("Pick a date.")
+  .test("real", "Pick a date that exists.", (day) => !day || isDay(day))
+  .test("early", "Pick a date in 1900 or later.", (day) => !isDay(day) || day >= EARLIEST_DAY)
+  .test("late", "Pick a date before 2200.", (day) => !isDay(day) || day <= LATEST_DAY);
+
+export function startDateRule(today: Day): StringSchema<string> {
+  return dayRule.test({
+    name: "late",
+    exclusive: true,
+    message: "That date is in the future. Pick today or an earlier day.",
+    test: (day) => !isDay(day) || day <= today,
+  });
+}
+
+export const idRule = string().required().test({ name: "id", skipAbsent: true, test: isName });
+export const instantRule = number().required().min(0).max(8.64e15);
+
+const flag = boolean().required();
+const choice = string().required().max(64);
+const fraction = number().required().min(0).max(1);
+const pixels = number().required().integer().min(1).max(16_384);
+
+/** What each field may hold, whether it comes from a form, the cloud or a backup. */
+export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = {
+  counter: object({
+    startDate: dayRule,
+    startDateSetBy: idRule.nullable(),
+    label: textRule(TEXT_LIMITS.label).required("Write a label."),
+    countFormat: choice.oneOf(COUNT_FORMATS),
+    firstDayIsOne: flag,
+    everyHundredDays: flag,
+    activePhotoId: idRule.nullable(),
+    activeDateId: idRule.nullable(),
+    createdAt: instantRule,
+  }),
+  widget: object({
+    style: choice,
+    font: choice,
+    caption: textRule(TEXT_LIMITS.caption),
+    filter: choice,
+    rotation: flag,
+    collage: choice,
+    displayedDateId: idRule.nullable(),
+  }),
+  photos: object({
+    addedBy: idRule,
+    order: number().required(),
+    width: pixels,
+    height: pixels,
+    focus: object({ x: fraction, y: fraction }).required(),
+    key: string()
+      .required()
+      .matches(/^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/),
+    createdAt: instantRule,
+  }),
+  dates: object({
+    title: textRule(TEXT_LIMITS.title).required("Give this date a title."),
+    date: dayRule,
+    kind: choice.oneOf(DATE_KINDS),
+    remindOnDay: flag,
+    remind7: flag,
+    remind3: flag,
+    createdAt: instantRule,
+  }),
+  members: object({
+    nickname: textRule(TEXT_LIMITS.nickname),
+    notificationsEnabled: flag.nullable(),
+    lastSeen: instantRule.nullable(),
+    pushToken: string().defined().max(512).nullable(),
+    timeZone: choice.test({ name: "zone", skipAbsent: true, test: isTimeZone }).nullable(),
+    purchase: object({
+      plan: choice.oneOf(PLANS),
+      expiresAt: instantRule.nullable(),
+      willRenew: flag,
+    })
+      .defined()
+      .nullable(),
+  }),
+  preferences: object({
+    accent: choice,
+    appIcon: choice,
+    reminderMinute: number()
+      .required()
+      .integer()
+      .min(0)
+      .lessThan(24 * 60),
+    quiet: flag,
+    hideNoteText: flag,
+    appLock: flag,
+    ratingAskedOn: dayRule.nullable(),
+  }),
+  milestones: object({ enabled: flag }),
+  cards: object({ milestoneKey: choice, style: choice, createdAt: instantRule }),
+};

@@ -1,0 +1,24 @@
+import type { AnyObjectSchema, Schema } from "yup";
+
+import type { Entry } from "./ledger";
+import type { TableName } from "./model";
+import { exists } from "./read";
+import { FIELD_RULES } from "./rules";
+import { isName, isRow } from "./shape";
+
+const COUNTER_NEEDS = ["startDate"];
+
+/** Checks a record from outside this phone. Tables and fields of a newer release pass unread. */
+export function isValidEntry(value: unknown): value is Entry {
+  if (!Array.isArray(value)) return false;
+  const [table, id, row] = value as unknown[];
+  if (!isName(table) || !isName(id) || !isRow(row)) return false;
+  if (!(table in FIELD_RULES)) return true;
+
+  const rules: AnyObjectSchema = FIELD_RULES[table as TableName];
+  return Object.entries(rules.fields as Record<string, Schema>).every(([name, rule]) => {
+    const cell = row.fields[name];
+    if (cell) return rule.isValidSync(cell[1], { strict: true });
+    return !exists(row) || (table === "counter" && !COUNTER_NEEDS.includes(name));
+  });
+}
