@@ -1,0 +1,4 @@
+// SLOT backup
+export function BackupGroup(): null {
+  return null;
+}

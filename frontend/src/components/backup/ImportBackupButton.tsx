@@ -1,0 +1,4 @@
+// SLOT backup
+export function ImportBackupButton(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT dates
+export function CountingGroup(): null {
+  return null;
+}

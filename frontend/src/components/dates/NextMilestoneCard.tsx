@@ -1,0 +1,4 @@
+// SLOT dates
+export function NextMilestoneCard(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT dates
+export function RemindersGroup(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SLOT plus
+import type { ReactNode } from "react";
+
+export function LockGate({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

@@ -1,0 +1,4 @@
+// SLOT notes
+export function LatestNoteTile(): null {
+  return null;
+}

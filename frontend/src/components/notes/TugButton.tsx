@@ -1,0 +1,4 @@
+// SLOT notes
+export function TugButton(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT notes
+export function TugOverlay(): null {
+  return null;
+}

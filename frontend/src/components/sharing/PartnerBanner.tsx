@@ -1,0 +1,4 @@
+// SLOT sharing
+export function PartnerBanner(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT sharing
+export function ShareTile(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT sharing
+export function TheirTime(): null {
+  return null;
+}

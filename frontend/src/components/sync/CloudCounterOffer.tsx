@@ -1,0 +1,4 @@
+// SLOT lead
+export function CloudCounterOffer(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT lead
+export function CloudGroup(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT lead
+export function EraseGroup(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT lead
+export function SyncBanner(): null {
+  return null;
+}

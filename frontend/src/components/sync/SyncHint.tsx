@@ -1,0 +1,4 @@
+// SLOT lead
+export function SyncHint(): null {
+  return null;
+}

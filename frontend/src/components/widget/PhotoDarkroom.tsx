@@ -1,0 +1,4 @@
+// SLOT widgets
+export function PhotoDarkroom(): null {
+  return null;
+}

@@ -1,0 +1,34 @@
+import { useCallback, useState } from "react";
+
+import { reportFailure } from "@/store/notices/thunks";
+import type { Thunk } from "@/store/types";
+
+import { useAppDispatch } from "./useStore";
+
+export interface Command {
+  busy: boolean;
+  /** Starts a thunk. If it fails, `failure` shows as a toast; if not, `onDone` gets its result. */
+  run: <Result>(
+    thunk: Thunk<Promise<Result>>,
+    failure: string,
+    onDone?: (result: Result) => void,
+  ) => void;
+}
+
+export function useCommand(): Command {
+  const dispatch = useAppDispatch();
+  const [running, setRunning] = useState(0);
+
+  const run = useCallback<Command["run"]>(
+    (thunk, failure, onDone) => {
+      setRunning((count) => count + 1);
+      dispatch(thunk)
+        .then(onDone)
+        .catch((error: unknown) => dispatch(reportFailure(error, failure)))
+        .finally(() => setRunning((count) => count - 1));
+    },
+    [dispatch],
+  );
+
+  return { busy: running > 0, run };
+}

@@ -1,0 +1,28 @@
+import { refreshNotesWidget } from "./notes/widget";
+import { readClock } from "./phone/thunks";
+import { checkStore } from "./plus/thunks";
+import { selectHasLaunched } from "./records/selectors";
+import { scheduleReminders } from "./reminders/thunks";
+import { syncNow } from "./sync/syncNow";
+import type { Thunk } from "./types";
+import { publishWidgets } from "./widgets/thunks";
+
+/** All that a background task does. A step that fails holds no other back. */
+export function catchUp(): Thunk {
+  return async (dispatch, getState, { log }) => {
+    if (!selectHasLaunched(getState())) return;
+    const run = (steps: Thunk[]): Promise<unknown> =>
+      Promise.all(
+        steps.map((step) =>
+          dispatch(step).catch((error) => log.error("Catching up failed", error)),
+        ),
+      );
+
+    dispatch(readClock());
+    // The system may end the task early, so what needs no network goes first.
+    await run([publishWidgets(), scheduleReminders()]);
+    await run([checkStore()]);
+    await run([syncNow()]);
+    await run([publishWidgets(), scheduleReminders(), refreshNotesWidget()]);
+  };
+}

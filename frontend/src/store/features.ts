@@ -1,0 +1,22 @@
+import { wireNotes } from "./notes/listeners";
+import { wirePhone } from "./phone/listeners";
+import { wirePlus } from "./plus/listeners";
+import { wireRecords } from "./records/listeners";
+import { wireRelay } from "./relay/listeners";
+import { wireReminders } from "./reminders/listeners";
+import { wireSharing } from "./sharing/listeners";
+import { wireSync } from "./sync/listeners";
+import type { Wiring } from "./types";
+import { wireWidgets } from "./widgets/listeners";
+
+export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
+  wirePhone,
+  wireRecords,
+  wirePlus,
+  wireWidgets,
+  wireReminders,
+  wireSharing,
+  wireRelay,
+  wireNotes,
+  wireSync,
+];

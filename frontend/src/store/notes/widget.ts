@@ -1,0 +1,6 @@
+// SLOT notes
+import type { Thunk } from "../types";
+
+export function refreshNotesWidget(): Thunk {
+  return async () => {};
+}

@@ -1,0 +1,42 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { type Allowance, allowanceFor, withinLimit } from "@/domain/plus/allowance";
+import { entitlementAt, plusExpectedUntil } from "@/domain/plus/entitlement";
+import { DEFAULT_PREFERENCES } from "@/domain/records/read";
+
+import { selectNow } from "../phone/slice";
+import {
+  selectCounter,
+  selectOwnDates,
+  selectPhotos,
+  selectPreferences,
+  selectSelf,
+} from "../records/selectors";
+import { selectPartner } from "../sharing/selectors";
+import type { State } from "../types";
+
+export const selectEntitlement = createSelector(
+  [selectNow, selectSelf, selectPartner],
+  entitlementAt,
+);
+export const selectPlusExpectedUntil = createSelector(
+  [selectSelf, selectPartner],
+  plusExpectedUntil,
+);
+
+export const selectHasPlus = (state: State): boolean => selectEntitlement(state) !== null;
+export const selectAllowance = (state: State): Allowance => allowanceFor(selectHasPlus(state));
+
+export const selectAccentName = (state: State): string =>
+  (selectAllowance(state).accents ? selectPreferences(state) : DEFAULT_PREFERENCES).accent;
+
+/** The photo on Home and on cards, and the one that stays on the widget without Plus. */
+export const selectActivePhoto = createSelector(
+  [selectPhotos, selectCounter],
+  (photos, counter) => withinLimit(photos, 1, counter?.activePhotoId ?? null)[0] ?? null,
+);
+
+export const selectActiveDates = createSelector(
+  [selectOwnDates, selectAllowance, selectCounter],
+  (dates, { ownDates }, counter) => withinLimit(dates, ownDates, counter?.activeDateId ?? null),
+);

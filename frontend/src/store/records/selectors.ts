@@ -1,0 +1,72 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { type Ledger, type Row, type Table, valuesOf } from "@/domain/records/ledger";
+import {
+  type CardRecord,
+  type MemberId,
+  ONLY,
+  type OwnDate,
+  type Photo,
+  type TableName,
+} from "@/domain/records/model";
+import {
+  readAll,
+  readCounter,
+  readMember,
+  readPreferences,
+  readWidgetConfig,
+} from "@/domain/records/read";
+
+import type { Identity, Root } from "../storage/root";
+import type { State } from "../types";
+
+export const selectHasLaunched = (state: State): boolean => state.records.deviceId !== null;
+export const selectLaunchFailure = (state: State): string | null => state.records.launchFailure;
+export const selectRoot = (state: State): Root => state.records.root;
+export const selectIdentity = (state: State): Identity | null => state.records.root.identity;
+export const selectLedger = (state: State): Ledger => state.records.ledger;
+
+/** Changes whenever the counter is replaced or erased. */
+export const selectShelfId = (state: State): string | null =>
+  selectIdentity(state)?.shelfId ?? null;
+
+/** Empty while there is no counter. */
+export const selectMemberId = (state: State): MemberId => selectIdentity(state)?.memberId ?? "";
+
+export function selectDeviceId({ records }: State): string {
+  if (records.deviceId === null) throw new Error("The app has not launched yet");
+  return records.deviceId;
+}
+
+const table =
+  (name: TableName) =>
+  (state: State): Table | undefined =>
+    selectLedger(state)[name];
+const onlyRow =
+  (name: TableName) =>
+  (state: State): Row | undefined =>
+    selectLedger(state)[name]?.[ONLY];
+
+export const selectCounter = createSelector([onlyRow("counter")], readCounter);
+export const selectWidgetConfig = createSelector([onlyRow("widget")], readWidgetConfig);
+export const selectPreferences = createSelector([onlyRow("preferences")], readPreferences);
+
+export const selectSelf = createSelector(
+  [selectMemberId, (state: State) => selectLedger(state).members?.[selectMemberId(state)]],
+  readMember,
+);
+
+/** Every saved photo in the couple's order, those over the free limit too. */
+export const selectPhotos = createSelector([table("photos")], (photos) =>
+  readAll<Photo>(photos).sort((a, b) => a.order - b.order),
+);
+
+export const selectOwnDates = createSelector([table("dates")], (dates) => readAll<OwnDate>(dates));
+export const selectCards = createSelector([table("cards")], (cards) => readAll<CardRecord>(cards));
+
+/** The keys of the built-in milestones whose reminders are switched off. */
+export const selectMutedMilestones = createSelector(
+  [table("milestones")],
+  (settings = {}): ReadonlySet<string> =>
+    new Set(Object.keys(settings).filter((key) => valuesOf(settings[key]).enabled === false)),
+);

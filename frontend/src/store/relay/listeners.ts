@@ -1,0 +1,4 @@
+// SLOT sharing
+import type { Wiring } from "../types";
+
+export function wireRelay(_wiring: Wiring): void {}

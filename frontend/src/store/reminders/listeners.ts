@@ -1,0 +1,4 @@
+// SLOT dates
+import type { Wiring } from "../types";
+
+export function wireReminders(_wiring: Wiring): void {}

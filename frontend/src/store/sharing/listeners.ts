@@ -1,0 +1,4 @@
+// SLOT sharing
+import type { Wiring } from "../types";
+
+export function wireSharing(_wiring: Wiring): void {}

@@ -1,0 +1,4 @@
+// SLOT lead
+import type { Wiring } from "../types";
+
+export function wireSync(_wiring: Wiring): void {}

@@ -1,0 +1,60 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { Day } from "@/domain/calendar";
+
+/** A counter in the user's cloud that is not the one on this phone. */
+export interface CloudCounter {
+  startDate: Day;
+  label: string;
+}
+
+export type SyncOutcome =
+  | { status: "unknown" | "synced" | "off" | "unreachable" | "full" | "failed" }
+  /** Another install holds this member's seat. */
+  | { status: "unseated" }
+  | { status: "other_counter"; counter: CloudCounter };
+
+interface SyncState {
+  outcome: SyncOutcome;
+  /** Counts requests, and how many of them a finished sync has covered. */
+  requested: number;
+  covered: number;
+  /** How many items the last sync had to skip. */
+  skipped: number;
+}
+
+const initialState: SyncState = {
+  outcome: { status: "unknown" },
+  requested: 0,
+  covered: 0,
+  skipped: 0,
+};
+
+export const syncSlice = createSlice({
+  name: "sync",
+  initialState,
+  reducers: {
+    syncRequested(state) {
+      state.requested += 1;
+    },
+    syncEnded(state, { payload }: PayloadAction<Partial<Omit<SyncState, "requested">>>) {
+      Object.assign(state, payload);
+    },
+  },
+  selectors: {
+    selectSyncOutcome: (state) => state.outcome,
+    selectSyncRequests: (state) => state.requested,
+    selectIsSyncPending: (state) => state.covered < state.requested,
+    selectSkippedItems: (state) => state.skipped,
+    selectHasSeat: (state) => state.outcome.status !== "unseated",
+  },
+});
+
+export const { syncRequested, syncEnded } = syncSlice.actions;
+export const {
+  selectSyncOutcome,
+  selectSyncRequests,
+  selectIsSyncPending,
+  selectSkippedItems,
+  selectHasSeat,
+} = syncSlice.selectors;

@@ -1,0 +1,6 @@
+// SLOT lead
+import type { Thunk } from "../types";
+
+export function syncNow(): Thunk {
+  return async () => {};
+}

@@ -1,0 +1,4 @@
+// SLOT widgets
+import { createSlice } from "@reduxjs/toolkit";
+
+export const widgetsSlice = createSlice({ name: "widgets", initialState: {}, reducers: {} });

@@ -1,0 +1,6 @@
+// SLOT widgets
+import type { Thunk } from "../types";
+
+export function publishWidgets(): Thunk {
+  return async () => {};
+}
