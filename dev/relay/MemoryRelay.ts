@@ -35,4 +35,9 @@ export class MemoryRelay {
     this.stop();
     this.start();
   }
+
+  /** The real adapter keeps asking for a seat in a full room; here it is told when to ask. */
+  seatFreed(): void {
+    for (const client of this.clients) client.joinIfWaiting();
+  }
 }

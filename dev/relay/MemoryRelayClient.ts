@@ -18,7 +18,7 @@ function inTransit(arrive: () => void): void {
 export class MemoryRelayClient implements Relay {
   private caller: Caller | null = null;
   private guest: Guest | null = null;
-  private joined = false;
+  private seat: "none" | "waiting" | "joined" = "none";
   private online = true;
   private dead = false;
   private droppingAcks = false;
@@ -32,8 +32,9 @@ export class MemoryRelayClient implements Relay {
   }
 
   send(request: RelayRequest): boolean {
-    if (this.joined && !this.dead) this.transmit(request);
-    return this.joined;
+    if (this.seat !== "joined") return false;
+    if (!this.dead) this.transmit(request);
+    return true;
   }
 
   disconnect(): void {
@@ -85,13 +86,20 @@ export class MemoryRelayClient implements Relay {
     guest.receive("join", undefined, this.relay.now());
   }
 
+  joinIfWaiting(): void {
+    if (this.seat !== "waiting") return;
+    this.seat = "none";
+    this.guest?.receive("join", undefined, this.relay.now());
+  }
+
   private transmit(request: RelayRequest): void {
     this.relay.requests.push(request);
     this.guest?.receive(request.type, request, this.relay.now());
   }
 
   private hear(event: RelayEvent): void {
-    if (event.type === "joined") this.joined = true;
+    if (event.type === "joined") this.seat = "joined";
+    if (event.type === "refused" && event.reason === "room_full") this.seat = "waiting";
     if (event.type !== "ack" || !this.droppingAcks) this.caller?.onEvent(event);
   }
 
@@ -106,8 +114,9 @@ export class MemoryRelayClient implements Relay {
     if (!this.guest) return;
     this.guest.leave();
     this.guest = null;
-    this.joined = false;
+    this.seat = "none";
     this.dead = false;
     this.tell({ type: "disconnected" });
+    inTransit(() => this.relay.seatFreed());
   }
 }

@@ -9,22 +9,16 @@ const EVENT_BYTES = 512;
 
 /** Socket.IO queues without end for a phone that has stopped reading. This line stops at a limit. */
 export class SocketLine implements Line {
-  private queuedBytes = 0;
-  private writingBytes = 0;
+  /** All that was sent since the line was last clear, which is never less than what is held. */
+  private unreadBytes = 0;
 
-  constructor(private readonly socket: Socket) {
-    // The engine hands its whole queue to the transport, once the batch before it has gone out.
-    socket.conn.on("flush", () => {
-      this.writingBytes = this.queuedBytes;
-      this.queuedBytes = 0;
-    });
-  }
+  constructor(private readonly socket: Socket) {}
 
   send(message: RelayMessage<SealedOnWire>): boolean {
     const bytes = EVENT_BYTES + (message.type === "note:new" ? message.sealed.length : 0);
-    const unread = this.socket.conn.transport.writable ? 0 : this.writingBytes + this.queuedBytes;
-    if (unread + bytes > MAX_UNREAD_BYTES) return false;
-    this.queuedBytes += bytes;
+    if (this.socket.conn.transport.writable) this.unreadBytes = 0;
+    if (this.unreadBytes + bytes > MAX_UNREAD_BYTES) return false;
+    this.unreadBytes += bytes;
     const { type, ...payload } = message;
     return this.socket.emit(type, payload);
   }
