@@ -1,0 +1,90 @@
+import { monthsInYear } from "date-fns/constants";
+
+import {
+  type Day,
+  dayCount,
+  formatAmount,
+  plusDays,
+  plusMonths,
+  yearsMonthsDays,
+} from "../calendar";
+import { allowanceFor } from "../plus/allowance";
+import type { Counter } from "../records/model";
+
+export type Counting = Pick<Counter, "startDate" | "firstDayIsOne" | "everyHundredDays">;
+export type MilestoneUnit = "year" | "month" | "day" | "hour";
+
+export interface Milestone {
+  /** `year_1`, `month_3`, `d100` or `h10000`. It stays the same when the start date moves. */
+  key: string;
+  amount: number;
+  unit: MilestoneUnit;
+  day: Day;
+}
+
+const HOURS_IN_DAY = 24;
+const ROUND_HOURS = 10_000;
+
+const KEY_PREFIXES: Record<MilestoneUnit, string> = {
+  year: "year_",
+  month: "month_",
+  day: "d",
+  hour: "h",
+};
+
+const DAY_OF: Record<MilestoneUnit, (counting: Counting, amount: number) => Day> = {
+  year: ({ startDate }, years) => plusMonths(startDate, years * monthsInYear),
+  month: ({ startDate }, months) => plusMonths(startDate, months),
+  day: ({ startDate, firstDayIsOne }, days) => plusDays(startDate, firstDayIsOne ? days - 1 : days),
+  // The 10,000th hour ends at about 16:00, too far from midnight for daylight saving to move it.
+  hour: ({ startDate }, hours) => plusDays(startDate, Math.floor(hours / HOURS_IN_DAY)),
+};
+
+export function milestoneAt(counting: Counting, amount: number, unit: MilestoneUnit): Milestone {
+  const key = `${KEY_PREFIXES[unit]}${amount}`;
+  return { key, amount, unit, day: DAY_OF[unit](counting, amount) };
+}
+
+/** "100 days", "1 year", "10,000 hours". */
+export function milestoneTitle({ amount, unit }: Milestone, locale: string): string {
+  return formatAmount(amount, unit, locale);
+}
+
+/** Both ends included, soonest first. An anniversary leads whatever shares its day. */
+export function milestonesBetween(
+  counting: Counting,
+  hasPlus: boolean,
+  from: Day,
+  to: Day,
+): Milestone[] {
+  const { funMilestones } = allowanceFor(hasPlus);
+  const yearsOn = (day: Day): number => yearsMonthsDays(counting.startDate, day).years;
+  const hundredsOn = (day: Day): number => Math.floor(dayCount(counting, day) / 100);
+  const isFun = (days: number): boolean =>
+    counting.everyHundredDays || days === 500 || days % 1000 === 0;
+  const all = (unit: MilestoneUnit, amounts: number[]): Milestone[] =>
+    amounts.map((amount) => milestoneAt(counting, amount, unit));
+
+  const days = countingNumbers(hundredsOn(from), hundredsOn(to))
+    .map((hundreds) => hundreds * 100)
+    .filter((amount) => amount === 100 || (funMilestones && isFun(amount)));
+
+  return [
+    ...all("year", countingNumbers(yearsOn(from), yearsOn(to))),
+    ...all("month", yearsOn(from) === 0 ? countingNumbers(1, monthsInYear - 1) : []),
+    ...all("day", days),
+    ...all("hour", funMilestones ? [ROUND_HOURS] : []),
+  ]
+    .filter(({ day }) => from <= day && day <= to)
+    .sort(byDay);
+}
+
+export function byDay(a: { day: Day }, b: { day: Day }): number {
+  return Number(a.day > b.day) - Number(a.day < b.day);
+}
+
+/** `first` to `last`, but none below 1. */
+function countingNumbers(first: number, last: number): number[] {
+  const lowest = Math.max(1, first);
+  return Array.from({ length: last - lowest + 1 }, (_, index) => lowest + index);
+}
