@@ -30,6 +30,15 @@ export const selectAllowance = (state: State): Allowance => allowanceFor(selectH
 export const selectAccentName = (state: State): string =>
   (selectAllowance(state).accents ? selectPreferences(state) : DEFAULT_PREFERENCES).accent;
 
+/** It rides out a late renewal, since iOS announces each change of icon with an alert. */
+export function selectAppIconName(state: State): string {
+  const { appIcons } = allowanceFor(selectPlusExpectedUntil(state) > selectNow(state));
+  return (appIcons ? selectPreferences(state) : DEFAULT_PREFERENCES).appIcon;
+}
+
+export const selectIsPeriodOver = (state: State): boolean =>
+  (selectSelf(state).purchase?.expiresAt ?? Infinity) <= selectNow(state);
+
 /** The photo on Home and on cards, and the one that stays on the widget without Plus. */
 export const selectActivePhoto = createSelector(
   [selectPhotos, selectCounter],

@@ -1,6 +1,82 @@
-// SLOT plus
+import isEqual from "fast-deep-equal";
+
+import { Problem } from "@/domain/Problem";
+import type { Plan, Purchase } from "@/domain/records/model";
+import type { Offer, PurchaseOutcome } from "@/services/Billing";
+
+import { noticeRaised } from "../notices/slice";
+import { selectIsOnline } from "../phone/slice";
+import { selectSelf, selectShelfId } from "../records/selectors";
+import { editSelf } from "../records/thunks";
 import type { Thunk } from "../types";
 
+const ANSWER_MS = 10_000;
+
+/** Buying and restoring show the store's own sheet, where a person takes their time. */
+const SHEET_MS = 90_000;
+
+export function loadOffers(): Thunk<Promise<Offer[]>> {
+  return (_, __, { billing }) => answerWithin(ANSWER_MS, billing.getPlans());
+}
+
+/** A purchase that goes through after the time-out is still kept. */
+export function buyPlus(plan: Plan): Thunk<Promise<PurchaseOutcome["status"]>> {
+  return (dispatch, _, { billing }) => {
+    const buying = billing.purchase(plan).then(async (outcome) => {
+      if (outcome.status === "purchased")
+        await dispatch(celebrate(outcome.purchase, "Plus is yours."));
+      return outcome.status;
+    });
+    return answerWithin(SHEET_MS, buying);
+  };
+}
+
+/** Resolves to whether the store knew of a purchase. */
+export function restorePurchases(): Thunk<Promise<boolean>> {
+  return (dispatch, _, { billing }) => {
+    const restoring = billing.restore().then(async (purchase) => {
+      if (purchase) await dispatch(celebrate(purchase, "Plus is restored."));
+      else
+        dispatch(
+          noticeRaised({ tone: "info", text: "This store account has no Plus to restore." }),
+        );
+      return purchase !== null;
+    });
+    return answerWithin(SHEET_MS, restoring);
+  };
+}
+
+/** Brings the member's record up to date with the store. A refusal or a time-out changes nothing. */
 export function checkStore(): Thunk {
-  return async () => {};
+  return (dispatch, getState, { billing, onceMore }) =>
+    onceMore("store-check", async () => {
+      const before = getState();
+      if (!selectShelfId(before)) return;
+      const purchase = await answerWithin(ANSWER_MS, billing.current());
+
+      const after = getState();
+      const overtaken =
+        selectShelfId(after) !== selectShelfId(before) ||
+        selectSelf(after).purchase !== selectSelf(before).purchase;
+      // Offline the store answers from its cache, which may lack a renewal.
+      const trusted = purchase !== null || selectIsOnline(after);
+      if (trusted && !overtaken && !isEqual(purchase, selectSelf(after).purchase))
+        await dispatch(editSelf({ purchase }));
+    });
+}
+
+function celebrate(purchase: Purchase, text: string): Thunk {
+  return async (dispatch, _, { haptics }) => {
+    await dispatch(editSelf({ purchase }));
+    haptics.play("success");
+    dispatch(noticeRaised({ tone: "success", text }));
+  };
+}
+
+function answerWithin<Answer>(ms: number, call: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const silence = new Problem("The store hasn't answered. Check your connection and try again.");
+    const timer = setTimeout(() => reject(silence), ms);
+    void call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
