@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { launch } from "@/store/launch";
+import { selectLaunchFailure } from "@/store/records/selectors";
+
+import { EmptyState, Screen } from "../ui";
+
+export function LaunchScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const failure = useAppSelector(selectLaunchFailure);
+  if (!failure) return null;
+  return (
+    <Screen>
+      <EmptyState
+        icon="warning"
+        title="Your counter didn't open"
+        message={`${failure} Nothing has been changed.`}
+        action={{ label: "Try again", icon: "refresh", onPress: () => void dispatch(launch()) }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { useAppSelector } from "@/hooks/useStore";
+import { selectAccentName } from "@/store/plus/selectors";
+import { selectHasLaunched } from "@/store/records/selectors";
+import { AccentContext, accentNamed, colors } from "@/theme";
+
+import { LockGate } from "../lock/LockGate";
+import { TugOverlay } from "../notes/TugOverlay";
+import { PhotoDarkroom } from "../widget/PhotoDarkroom";
+import { LaunchScreen } from "./LaunchScreen";
+import { Navigator } from "./Navigator";
+import { Notices } from "./Notices";
+
+export function RootLayout(): ReactNode {
+  const hasLaunched = useAppSelector(selectHasLaunched);
+  const accent = accentNamed(useAppSelector(selectAccentName));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      <AccentContext value={accent}>
+        {hasLaunched ? (
+          <>
+            <PhotoDarkroom />
+            <LockGate>
+              <Navigator />
+              <TugOverlay />
+              <Notices />
+            </LockGate>
+          </>
+        ) : (
+          <LaunchScreen />
+        )}
+      </AccentContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.ground } });
