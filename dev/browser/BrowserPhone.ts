@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+
+import type { Bytes } from "@/domain/bytes";
+import type { Changes } from "@/domain/records/changes";
+import type { Push } from "@/services/PushGateway";
+import type { Services } from "@/services/Services";
+import { saveChanges } from "@/store/records/thunks";
+import type { State } from "@/store/types";
+
+import { browserHardware } from "./browserHardware";
+import { serverUrl } from "./serverUrl";
+import { loadSystem } from "./storage";
+import type { Hardware } from "../phone/assembleServices";
+import type { TrueTime } from "../phone/clock";
+import { PretendPhone } from "../phone/PretendPhone";
+import { pushTokenOf } from "../phone/push";
+import type { CoupleName } from "../samples/couples";
+import type { Seed } from "../samples/seedCounter";
+
+declare global {
+  interface Window {
+    /** For tests, and for the browser's console. It is missing while the app launches. */
+    phone?: BrowserPhone;
+  }
+}
+
+const wallTime: TrueTime = {
+  now: () => Date.now(),
+  subscribe(listener) {
+    const timer = setInterval(listener, 500);
+    return () => clearInterval(timer);
+  },
+};
+
+/** The phone that this page is. Loading the page launches the app, unless it was left closed. */
+export class BrowserPhone extends PretendPhone {
+  constructor(system = loadSystem()) {
+    super(system, wallTime, browserHardware(system));
+    const { id, notch, appOpen } = this.inspect();
+    document.documentElement.classList.toggle("notch", notch);
+    system.watch(
+      ({ errors }) => errors,
+      (errors) => console.warn(errors.at(-1)),
+    );
+    new EventSource(`${serverUrl}/dev/pushes/${pushTokenOf(id)}`).onmessage = ({ data }) =>
+      this.receivePush(JSON.parse(data as string) as Push);
+    void Promise.resolve(appOpen && this.run().store.ready).then(() => (window.phone = this));
+  }
+
+  /** Null while the app is closed, even if a background task is running. */
+  appServices(): Services | null {
+    return (this.inspect().appOpen && this.process?.services) || null;
+  }
+
+  /** With a route, it is like following a link. A closed app starts cold, on a fresh page. */
+  override async open(route?: string): Promise<void> {
+    if (!this.inspect().appOpen) return this.restart(route);
+    await super.open();
+    if (route) router.navigate(route);
+  }
+
+  restart(route = "/"): void {
+    this.switchOff();
+    delete window.phone;
+    this.system.set({ screen: "app", appOpen: true });
+    history.replaceState(null, "", route);
+    location.reload();
+  }
+
+  storeState(): State | undefined {
+    return this.process?.store.getState();
+  }
+
+  /** Every file on a shelf, by name. */
+  async files(where: keyof Hardware["shelves"]): Promise<Record<string, Bytes | undefined>> {
+    const shelf = this.hardware.shelves[where];
+    const files = (await shelf.names()).map(async (name) => [name, await shelf.get(name)] as const);
+    return Object.fromEntries(await Promise.all(files));
+  }
+
+  saveChanges(changes: Changes): Promise<void> {
+    return this.dispatch(saveChanges(changes));
+  }
+
+  async seedCounter(seed: Seed): Promise<void> {
+    const { seedCounter } = await import("../samples/seedCounter");
+    await this.dispatch(seedCounter(seed));
+  }
+
+  async loadCouple(name: CoupleName): Promise<void> {
+    const { COUPLES } = await import("../samples/couples");
+    const { counter, plus } = COUPLES[name].on(this.today());
+    await this.seedCounter(counter);
+    if (plus) await this.grantPlus(plus);
+  }
+}

@@ -1,0 +1,43 @@
+import { cipher } from "@/adapters/cipher";
+import { copyText } from "@/adapters/copyText";
+import { createInviteApi } from "@/adapters/inviteApi";
+import { pickImages } from "@/adapters/pickImages";
+import { postPush } from "@/adapters/postPush";
+import { randomness } from "@/adapters/randomness";
+import { createSocketRelay } from "@/adapters/socketRelay";
+import { createSupportApi } from "@/adapters/supportApi";
+
+import { fileExchange } from "./fileExchange";
+import { imageEditor, viewCapture } from "./images";
+import { pickers } from "./pickers";
+import { pretendQr } from "./qr";
+import { serverUrl } from "./serverUrl";
+import { appKeyValues, indexedShelf } from "./storage";
+import { noCloud } from "../phone/absent";
+import type { Hardware } from "../phone/assembleServices";
+import type { System } from "../phone/state";
+
+/** The real adapters wherever they run in a browser, and stand-ins for the rest. */
+export function browserHardware(system: System): Hardware {
+  return {
+    services: { serverUrl, cipher, images: imageEditor, pickers, random: randomness, viewCapture },
+    keyValues: appKeyValues,
+    shelves: {
+      files: indexedShelf("files"),
+      widgets: indexedShelf("widgets"),
+      saved: indexedShelf("saved"),
+      shared: indexedShelf("shared"),
+    },
+    fileExchange,
+    qr: pretendQr(system),
+    pickImages,
+    copyText,
+    sendPush: (push) => postPush(serverUrl, push),
+    connect: () => ({
+      cloud: noCloud,
+      invites: createInviteApi(serverUrl),
+      relay: createSocketRelay(serverUrl),
+      support: createSupportApi(serverUrl),
+    }),
+  };
+}

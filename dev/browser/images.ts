@@ -1,0 +1,25 @@
+import { base64 } from "@scure/base";
+
+import { createImageEditor } from "@/adapters/imageEditor";
+import type { ViewCapture } from "@/services/ViewCapture";
+
+import { bytesAt } from "../phone/files";
+
+export const imageEditor = createImageEditor((uri) =>
+  bytesAt(uri).finally(() => URL.revokeObjectURL(uri)),
+);
+
+/** The real adapter, loaded on first use because its browser half is large. */
+export const viewCapture: ViewCapture = {
+  async capture(view, pixels) {
+    const images = [...(view as unknown as HTMLElement).querySelectorAll("image")];
+    const [real] = await Promise.all([import("@/adapters/viewCapture"), ...images.map(inline)]);
+    return real.viewCapture.capture(view, pixels);
+  },
+};
+
+/** A browser captures an SVG as a picture of its own, which can load nothing but `data:` URIs. */
+async function inline({ href }: SVGImageElement): Promise<void> {
+  if (href.baseVal.startsWith("data:")) return;
+  href.baseVal = `data:image/jpeg;base64,${base64.encode(await bytesAt(href.baseVal))}`;
+}

@@ -1,0 +1,54 @@
+import { createStore, delMany, get, keys, set } from "idb-keyval";
+
+import { asyncStorage } from "@/adapters/asyncStorage";
+import type { Bytes } from "@/domain/bytes";
+import type { KeyValueStore } from "@/services/KeyValueStore";
+
+import { SYSTEM_KEYS } from "./systemKeys";
+import { Cell } from "../phone/Cell";
+import type { Shelf } from "../phone/files";
+import { newPhoneState, type PhoneState, type System } from "../phone/state";
+
+/** Each origin is a phone of its own. */
+export function loadSystem(): System {
+  const saved = JSON.parse(localStorage.getItem(SYSTEM_KEYS.state) ?? "{}") as Partial<PhoneState>;
+  const system = new Cell({ ...newPhoneState(saved.id ?? location.hostname), ...saved });
+  system.subscribe(() => localStorage.setItem(SYSTEM_KEYS.state, JSON.stringify(system.get())));
+  return system;
+}
+
+/** AsyncStorage shares `localStorage` with the pretend system, whose keys the app must not see. */
+export const appKeyValues: KeyValueStore = {
+  ...asyncStorage,
+  async keys() {
+    const hidden = Object.values(SYSTEM_KEYS);
+    return (await asyncStorage.keys()).filter((key) => !hidden.includes(key));
+  },
+};
+
+export function indexedShelf(database: string): Shelf {
+  const store = createStore(database, "files");
+  const uris = new Map<string, Promise<string | null>>();
+  const read = (name: string): Promise<Bytes | undefined> => get(name, store);
+  const newUri = async (name: string): Promise<string | null> => {
+    const bytes = await read(name);
+    return bytes ? URL.createObjectURL(new Blob([bytes as BlobPart])) : null;
+  };
+  return {
+    names: () => keys(store),
+    get: read,
+    set(name, bytes) {
+      uris.delete(name);
+      return set(name, bytes, store);
+    },
+    delete(names) {
+      for (const name of names) uris.delete(name);
+      return delMany(names, store);
+    },
+    uri(name) {
+      const uri = uris.get(name) ?? newUri(name);
+      uris.set(name, uri);
+      return uri;
+    },
+  };
+}

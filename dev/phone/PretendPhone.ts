@@ -1,0 +1,176 @@
+import { Mutex } from "async-mutex";
+
+import type { Bytes } from "@/domain/bytes";
+import { type Day, dayAt, type Instant } from "@/domain/calendar";
+import type { Plan } from "@/domain/records/model";
+import type { Clock } from "@/services/Clock";
+import type { FileStore } from "@/services/FileStore";
+import type { Push } from "@/services/PushGateway";
+import { catchUp } from "@/store/catchUp";
+import { checkStore } from "@/store/plus/thunks";
+import type { Dispatch } from "@/store/types";
+
+import { AppProcess } from "./AppProcess";
+import { type Album, assembleServices, type Hardware } from "./assembleServices";
+import { pretendClock, type TrueTime } from "./clock";
+import { Disk } from "./Disk";
+import { filesOn } from "./files";
+import { instantOf, type Moment } from "./moments";
+import { dismissAlert, runReminders, showAlert } from "./notifications";
+import type { PhoneSettings, PhoneState, Screen, System } from "./state";
+import { pretendBilling } from "./systemServices";
+import type { FakeBilling } from "../billing/FakeBilling";
+
+const NOTE_ALERT = { title: "SinceWe", body: "Your partner left you a note.", route: "/notes" };
+
+/** The operating system of a phone that isn't there: it runs the app, and obeys a few controls. */
+export class PretendPhone {
+  readonly billing: FakeBilling;
+  readonly clock: Clock;
+  readonly disk: Disk;
+  /** The widgets' container, readable with the app closed. */
+  readonly widgetFiles: FileStore;
+  protected process: AppProcess | null = null;
+  private readonly backgroundTasks = new Mutex();
+  private switchedOff = false;
+
+  constructor(
+    readonly system: System,
+    trueTime: TrueTime,
+    protected readonly hardware: Hardware,
+  ) {
+    this.clock = pretendClock(system, trueTime);
+    this.billing = pretendBilling(system, this.clock);
+    this.disk = new Disk(system);
+    this.widgetFiles = filesOn(hardware.shelves.widgets);
+    runReminders(system, this.clock);
+    system.subscribe(() => {
+      const { online, waitingPush } = system.get();
+      if (online && waitingPush) void this.receivePush(waitingPush);
+    });
+  }
+
+  get dispatch(): Dispatch {
+    return this.running().store.dispatch;
+  }
+
+  /** The phone's settings, and what the app has asked of it. */
+  inspect(): PhoneState {
+    return this.system.get();
+  }
+
+  /** A new platform or cloud account counts from the next launch. */
+  set(settings: Partial<PhoneSettings>): void {
+    this.system.set(settings);
+  }
+
+  now(): Instant {
+    return this.clock.now();
+  }
+
+  today(): Day {
+    return dayAt(this.now(), this.clock.timeZone());
+  }
+
+  /** Sets this phone's clock alone. */
+  setClock(moment: Moment): void {
+    const { clockSkew, timeZone } = this.inspect();
+    this.set({ clockSkew: clockSkew + instantOf(moment, timeZone) - this.now() });
+  }
+
+  emptyKeychain(): void {
+    this.system.set({ keychain: {} });
+  }
+
+  /** The store sells a plan, and the app learns of it only when it next asks. */
+  buyElsewhere(plan: Plan): void {
+    this.billing.buyElsewhere(plan);
+  }
+
+  async grantPlus(plan: Plan): Promise<void> {
+    this.buyElsewhere(plan);
+    await this.dispatch(checkStore());
+  }
+
+  atStore(event: "approvePending" | "stopRenewing" | "refund"): void {
+    this.billing[event]();
+  }
+
+  /** Brings the app on screen, and launches it first if it is closed. */
+  async open(): Promise<void> {
+    this.system.set({ screen: "app", appOpen: true });
+    const { store, death } = this.run();
+    await Promise.race([store.ready, death]);
+  }
+
+  /** Leaves the app running in the background, if it is open. */
+  show(screen: Exclude<Screen, "app">): void {
+    this.system.set({ screen });
+  }
+
+  /** Kills the app with no warning. */
+  close(): void {
+    this.kill();
+    const { screen } = this.inspect();
+    this.system.set({ appOpen: false, screen: screen === "app" ? "home" : screen });
+  }
+
+  /** Kills the app, and lets no waiting task wake it. */
+  switchOff(): void {
+    this.switchedOff = true;
+    this.kill();
+  }
+
+  /** Works with the app closed too, and then leaves it closed. */
+  runBackgroundTask(): Promise<void> {
+    return this.backgroundTasks.runExclusive(async () => {
+      if (this.switchedOff) return;
+      const { store, death } = this.run();
+      try {
+        await Promise.race([store.ready.then(() => store.dispatch(catchUp())), death]);
+      } finally {
+        if (!this.inspect().appOpen) this.kill();
+      }
+    });
+  }
+
+  async receivePush(push: Push): Promise<void> {
+    const { online, screen } = this.inspect();
+    this.system.set({ waitingPush: online ? null : push });
+    if (!online) return;
+    if (push.alert && screen !== "app") {
+      showAlert(this.system, { ...NOTE_ALERT, id: push.note?.noteId ?? "note" });
+    }
+    await this.runBackgroundTask();
+  }
+
+  /** Taps a notification that is showing; the newest, unless an id is given. */
+  async tapAlert(id?: string): Promise<void> {
+    const alert = this.inspect().alerts.findLast((shown) => id === undefined || shown.id === id);
+    if (!alert) throw new Error("No such notification is showing");
+    dismissAlert(this.system, alert.id);
+    this.system.set({ tappedRoute: alert.route });
+    await this.open();
+  }
+
+  /** The images that the app has saved to Photos or handed to the share sheet, oldest first. */
+  async images(album: Album): Promise<Bytes[]> {
+    const shelf = this.hardware.shelves[album];
+    const images = await Promise.all((await shelf.names()).map((name) => shelf.get(name)));
+    return images.filter((image) => image !== undefined);
+  }
+
+  protected running(): AppProcess {
+    if (!this.process) throw new Error("The app is closed: open it first");
+    return this.process;
+  }
+
+  protected run(): AppProcess {
+    return (this.process ??= new AppProcess(assembleServices(this.hardware, this)));
+  }
+
+  private kill(): void {
+    this.process?.kill();
+    this.process = null;
+  }
+}

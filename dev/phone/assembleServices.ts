@@ -1,0 +1,86 @@
+import type { PickedImage } from "@/services/PhotoLibrary";
+import type { PushGateway } from "@/services/PushGateway";
+import type { QrReader } from "@/services/QrReader";
+import type { Services } from "@/services/Services";
+
+import type { Disk } from "./Disk";
+import { type FileExchange, pretendDocuments } from "./documents";
+import { bytesAt, filesOn, type Shelf } from "./files";
+import { pretendNotifications } from "./notifications";
+import { apiOver, cloudOver, relayOver } from "./offline";
+import { pretendPush } from "./push";
+import { remember, type System } from "./state";
+import { pretendKeychain, pretendLog, systemServices } from "./systemServices";
+
+export type Album = "saved" | "shared";
+
+/** What differs between a phone in a browser and one in Node. */
+export interface Hardware {
+  services: Pick<
+    Services,
+    "serverUrl" | "cipher" | "images" | "pickers" | "random" | "viewCapture"
+  >;
+  keyValues: Services["keyValues"];
+  shelves: Record<"files" | "widgets" | Album, Shelf>;
+  fileExchange: FileExchange;
+  qr: Omit<QrReader, "requestCamera">;
+  pickImages: (limit: number) => Promise<PickedImage[]>;
+  copyText: (text: string) => Promise<void>;
+  sendPush: PushGateway["notifyPartner"];
+  /** Called at each launch. */
+  connect: () => Pick<Services, "cloud" | "invites" | "relay" | "support">;
+}
+
+export function assembleServices(
+  hardware: Hardware,
+  {
+    system,
+    disk,
+    clock,
+    billing,
+  }: { system: System; disk: Disk } & Pick<Services, "clock" | "billing">,
+): Services {
+  const { shelves } = hardware;
+  const basics = systemServices(system, clock);
+  const { network } = basics;
+  const remote = hardware.connect();
+  const photosDenied = (): boolean => system.get().photoAccess === "denied";
+
+  async function keep(album: Album, uri: string): Promise<void> {
+    const bytes = await bytesAt(uri);
+    const count = (await shelves[album].names()).length;
+    await shelves[album].set(String(count).padStart(6, "0"), bytes);
+  }
+
+  return {
+    ...hardware.services,
+    ...basics,
+    billing,
+    clock,
+    cloud: cloudOver(network, remote.cloud),
+    documents: pretendDocuments(hardware.fileExchange),
+    files: disk.guard(filesOn(shelves.files)),
+    invites: apiOver(network, remote.invites),
+    keyValues: disk.guard(hardware.keyValues),
+    log: pretendLog(system),
+    notifications: pretendNotifications(system, clock),
+    photoLibrary: {
+      pick: async (limit) => (photosDenied() ? "denied" : hardware.pickImages(limit)),
+      save: async (uri) => (photosDenied() ? "denied" : keep("saved", uri).then(() => "saved")),
+    },
+    push: pretendPush(system, hardware.sendPush),
+    qr: { ...hardware.qr, requestCamera: async () => system.get().cameraAccess },
+    relay: relayOver(network, remote.relay, () => system.get().dropAcks),
+    secrets: disk.guard(pretendKeychain(system)),
+    shareSheet: {
+      shareText: async (text) => remember(system, "sharedTexts", text),
+      shareImage: (uri) => keep("shared", uri),
+      copyText: hardware.copyText,
+    },
+    support: apiOver(network, remote.support),
+    widgets: {
+      files: disk.guard(filesOn(shelves.widgets)),
+      reload: async () => remember(system, "widgetReloads", clock.now()),
+    },
+  };
+}

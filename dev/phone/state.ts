@@ -1,0 +1,123 @@
+import type { Instant, TimeZone } from "@/domain/calendar";
+import type { PhonePlatform } from "@/services/Device";
+import type { Alert, NotificationPermission, ScheduledAlert } from "@/services/Notifications";
+import type { Push, PushOutcome } from "@/services/PushGateway";
+
+import type { Cell } from "./Cell";
+import { type Account, NEW_ACCOUNT } from "../billing/account";
+import type { StoreAnswer } from "../billing/FakeBilling";
+
+export type Answer = "granted" | "denied";
+export type Screen = "app" | "home" | "lock" | "standby";
+
+/** What the phone's owner, or fate, decides. */
+export interface PhoneSettings {
+  platform: PhonePlatform;
+  /** Gives the screen a status bar and a home bar, which the app must stay clear of. */
+  notch: boolean;
+  locale: string;
+  timeZone: TimeZone;
+  /** How far this phone's clock is ahead of the true time, in milliseconds. */
+  clockSkew: number;
+  online: boolean;
+  cloudAccount: string;
+  notifications: NotificationPermission;
+  /** What the user says when the app asks to notify. */
+  notificationPrompt: Answer;
+  photoAccess: Answer;
+  cameraAccess: Answer;
+  screenLock: "none" | "unlocks" | "refuses";
+  storeAnswer: StoreAnswer;
+  /** What becomes of the pushes that this phone asks for. */
+  pushOutcome: PushOutcome;
+  /** Notes still reach the partner, but this phone never hears that they did. */
+  dropAcks: boolean;
+  diskFull: boolean;
+  /** The text of the QR code in front of the camera. */
+  cameraSees: string | null;
+}
+
+export type TimedAlert = ScheduledAlert & { at: Instant };
+
+/** What the app has asked of the phone, oldest first. */
+export interface PhoneHistory {
+  firedReminders: TimedAlert[];
+  pushesSent: Push[];
+  ratingRequests: Instant[];
+  widgetReloads: Instant[];
+  sharedTexts: string[];
+  /** The phone's settings appear as `app-settings:`. */
+  openedLinks: string[];
+  haptics: string[];
+  errors: string[];
+}
+
+/** All that the pretend operating system remembers. It is plain JSON. */
+export interface PhoneState extends PhoneSettings, PhoneHistory {
+  id: string;
+  screen: Screen;
+  /** True from launch until the app is closed, also while it is in the background. */
+  appOpen: boolean;
+  appIcon: string | null;
+  keychain: Record<string, string>;
+  storeAccount: Account;
+  scheduled: TimedAlert[];
+  /** The notifications that are showing. */
+  alerts: Alert[];
+  /** The route of a tapped notification that the app has yet to take. */
+  tappedRoute: string | null;
+  /** Like APNs, the pretend push service keeps only the last push for a phone that is offline. */
+  waitingPush: Push | null;
+}
+
+export type System = Cell<PhoneState>;
+
+export function newPhoneState(id: string): PhoneState {
+  return {
+    id,
+    platform: "ios",
+    notch: false,
+    locale: "en-US",
+    timeZone: "UTC",
+    clockSkew: 0,
+    online: true,
+    cloudAccount: id,
+    notifications: "unasked",
+    notificationPrompt: "granted",
+    photoAccess: "granted",
+    cameraAccess: "granted",
+    screenLock: "unlocks",
+    storeAnswer: "succeed",
+    pushOutcome: "sent",
+    dropAcks: false,
+    diskFull: false,
+    cameraSees: null,
+    screen: "app",
+    appOpen: true,
+    appIcon: null,
+    keychain: {},
+    storeAccount: NEW_ACCOUNT,
+    scheduled: [],
+    alerts: [],
+    tappedRoute: null,
+    waitingPush: null,
+    firedReminders: [],
+    pushesSent: [],
+    ratingRequests: [],
+    widgetReloads: [],
+    sharedTexts: [],
+    openedLinks: [],
+    haptics: [],
+    errors: [],
+  };
+}
+
+const HISTORY_LIMIT = 500;
+
+export function remember<List extends keyof PhoneHistory>(
+  system: System,
+  list: List,
+  entry: PhoneHistory[List][number],
+): void {
+  system.set({ [list]: [...system.get()[list], entry].slice(-HISTORY_LIMIT) });
+}

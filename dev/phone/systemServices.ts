@@ -1,0 +1,79 @@
+import type { Clock } from "@/services/Clock";
+import type { Log } from "@/services/Log";
+import type { SecretStore } from "@/services/SecretStore";
+import type { Services } from "@/services/Services";
+
+import { type PhoneState, remember, type System } from "./state";
+import { version } from "../../frontend/package.json";
+import { FakeBilling } from "../billing/FakeBilling";
+
+type SystemServices = Pick<
+  Services,
+  "appIcons" | "device" | "haptics" | "lifecycle" | "network" | "rating" | "screenLock"
+>;
+
+const isOnScreen = ({ screen }: PhoneState): boolean => screen === "app";
+
+export function systemServices(system: System, clock: Clock): SystemServices {
+  return {
+    appIcons: { choose: async (appIcon) => system.set({ appIcon }) },
+    device: {
+      platform: system.get().platform,
+      appVersion: version,
+      locale: () => system.get().locale,
+      openSettings: async () => remember(system, "openedLinks", "app-settings:"),
+      openLink: async (url) => remember(system, "openedLinks", url),
+    },
+    haptics: { play: (feel) => remember(system, "haptics", feel) },
+    lifecycle: {
+      isOnScreen: () => isOnScreen(system.get()),
+      onChange: (listener) => system.watch(isOnScreen, listener),
+    },
+    network: {
+      isOnline: () => system.get().online,
+      onChange: (listener) => system.watch((state) => state.online, listener),
+    },
+    rating: { request: async () => remember(system, "ratingRequests", clock.now()) },
+    screenLock: {
+      isSetUp: async () => system.get().screenLock !== "none",
+      unlock: async () => system.get().screenLock === "unlocks",
+    },
+  };
+}
+
+/** Android can't sell Plus, as in a release. */
+export function pretendBilling(system: System, clock: Clock): FakeBilling {
+  const { platform, storeAccount, storeAnswer } = system.get();
+  const billing = new FakeBilling({
+    now: () => clock.now(),
+    canSell: platform === "ios",
+    account: storeAccount,
+    onSave: (account) => system.set({ storeAccount: account }),
+  });
+  billing.answer = storeAnswer;
+  system.subscribe(() => (billing.answer = system.get().storeAnswer));
+  return billing;
+}
+
+export function pretendKeychain(system: System): SecretStore {
+  return {
+    read: async (name) => system.get().keychain[name] ?? null,
+    async write(name, value) {
+      system.set({ keychain: { ...system.get().keychain, [name]: value } });
+    },
+    async remove(name) {
+      const keychain = { ...system.get().keychain };
+      delete keychain[name];
+      system.set({ keychain });
+    },
+  };
+}
+
+export function pretendLog(system: System): Log {
+  return {
+    error(what, cause) {
+      const detail = cause instanceof Error ? cause.stack : JSON.stringify(cause);
+      remember(system, "errors", `${what}: ${detail}`);
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { base64 } from "@scure/base";
+
+import { dayAt, plusDays } from "@/domain/calendar";
+import { type Counter, type Fields, ONLY, type WidgetConfig } from "@/domain/records/model";
+import { photoFile } from "@/domain/records/photoFile";
+import { startCounter } from "@/store/records/replace";
+import { selectMemberId } from "@/store/records/selectors";
+import { currentShelf, saveChanges } from "@/store/records/thunks";
+import type { Thunk } from "@/store/types";
+
+import { PICTURE_SIZE, samplePicture } from "./pictures";
+
+type SeedDate = Pick<Fields<"dates">, "title" | "date"> & Partial<Fields<"dates">>;
+
+/** A ready-made counter. */
+export interface Seed extends Partial<Counter> {
+  /** Days together, for a seed with no `startDate`; 99 if left out. */
+  days?: number;
+  /** How many sample pictures, or which. */
+  photos?: number | number[];
+  dates?: SeedDate[];
+  widget?: Partial<WidgetConfig>;
+}
+
+export function seedCounter({ days = 99, photos = 0, dates = [], widget, ...rest }: Seed): Thunk {
+  return async (dispatch, _, { clock, random }) => {
+    const createdAt = clock.now();
+    const startDate = plusDays(dayAt(createdAt, clock.timeZone()), -days);
+    await dispatch(startCounter({ startDate, ...rest }));
+
+    const pictures = typeof photos === "number" ? [...Array(photos).keys()] : photos;
+    const stored = pictures.map((picture, order) => dispatch(storePicture(picture, order)));
+    const plain = {
+      kind: "anniversary",
+      remindOnDay: true,
+      remind7: false,
+      remind3: false,
+    } as const;
+    await dispatch(
+      saveChanges({
+        photos: Object.fromEntries(await Promise.all(stored)),
+        dates: Object.fromEntries(
+          dates.map((date) => [random.uuid(), { ...plain, createdAt, ...date }]),
+        ),
+        widget: widget ? { [ONLY]: widget } : {},
+      }),
+    );
+  };
+}
+
+function storePicture(picture: number, order: number): Thunk<Promise<[string, Fields<"photos">]>> {
+  return async (dispatch, getState, { clock, images, random }) => {
+    const id = random.uuid();
+    const { uri, focus } = samplePicture(picture);
+    const jpeg = await images.render(uri, { size: PICTURE_SIZE, quality: 0.9 });
+    await dispatch(currentShelf()).files.write(photoFile(id), jpeg);
+    const addedBy = selectMemberId(getState());
+    const key = base64.encode(random.bytes(32));
+    return [id, { ...PICTURE_SIZE, addedBy, order, focus, key, createdAt: clock.now() }];
+  };
+}

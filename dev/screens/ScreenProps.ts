@@ -1,0 +1,5 @@
+import type { BrowserPhone } from "../browser/BrowserPhone";
+
+export interface ScreenProps {
+  phone: BrowserPhone;
+}

@@ -1,0 +1,37 @@
+import { pino } from "pino";
+
+import { databaseUrl, ensureDatabase } from "./database";
+import { startDevServer } from "./devServer";
+import { runExpo } from "./expo";
+
+const appPort = process.env.APP_PORT || "8081";
+
+const hasDatabase = await ensureDatabase(databaseUrl()).then(
+  () => true,
+  (error: NodeJS.ErrnoException) => {
+    console.warn(
+      `No PostgreSQL (${error.message || error.code}): the counter runs, but invites and support need it. Start it, or set DATABASE_URL.`,
+    );
+    return false;
+  },
+);
+
+const server = await startDevServer({
+  settings: { ...process.env, DATABASE_URL: databaseUrl() },
+  logger: pino({ level: process.env.LOG_LEVEL || (hasDatabase ? "warn" : "error"), base: null }),
+  onPush: ({ alert }) => console.log(alert ? "Push: a note's alert" : "Push: silent"),
+}).catch((error: Error) => {
+  console.error(`The server couldn't start. ${error.message}`);
+  process.exit(1);
+});
+
+const metro = runExpo(["start", "--port", appPort], { EXPO_PUBLIC_SERVER_URL: server.url });
+metro.stdout?.pipe(process.stdout);
+metro.on("exit", (code) => void server.close().then(() => process.exit(code ?? 0)));
+for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => metro.kill(signal));
+
+console.log(`
+  Two phones   http://app.localhost:${appPort}/phones.html
+  One phone    http://localhost:${appPort}
+  Server       ${server.url}
+`);

@@ -1,0 +1,3 @@
+export default function Stage(): null {
+  return null;
+}

@@ -1,0 +1,60 @@
+import type { Bytes } from "@/domain/bytes";
+import type { Services } from "@/services/Services";
+import type { AppStore } from "@/store/createStore";
+import type { State } from "@/store/types";
+
+import type { TestHardware } from "./testHardware";
+import type { TrueTime } from "../phone/clock";
+import { PretendPhone } from "../phone/PretendPhone";
+import type { System } from "../phone/state";
+import type { MemoryRelayClient } from "../relay/MemoryRelayClient";
+
+/** A phone in Node: the app's real store on services that live in memory. */
+export class TestPhone extends PretendPhone {
+  constructor(
+    system: System,
+    trueTime: TrueTime,
+    override readonly hardware: TestHardware,
+    /** This phone's line to the relay, with its faults. */
+    readonly relay: MemoryRelayClient,
+  ) {
+    super(system, trueTime, hardware);
+  }
+
+  get store(): AppStore {
+    return this.running().store;
+  }
+
+  get services(): Services {
+    return this.running().services;
+  }
+
+  get isBusy(): boolean {
+    return Boolean(this.process?.unanswered);
+  }
+
+  select<Value>(selector: (state: State) => Value): Value {
+    return selector(this.store.getState());
+  }
+
+  /** Kills the app, and launches it again on the same storage. */
+  restart(): Promise<void> {
+    this.close();
+    return this.open();
+  }
+
+  /** The app dies just before its `nth` write from now. Resolves when it does. */
+  crashAtWrite(nth: number): Promise<void> {
+    return this.disk.failWrite(nth, () => this.close());
+  }
+
+  /** What the user chooses when the app next opens the photo library. */
+  willPickPhotos(...photos: Bytes[]): void {
+    this.hardware.photosToPick.push(...photos);
+  }
+
+  /** What the user chooses when the app next asks for a file. */
+  willPickFile(file: File): void {
+    this.hardware.filesToPick.push(file);
+  }
+}

@@ -1,0 +1,65 @@
+import type { Bytes } from "@/domain/bytes";
+
+import { nodeCipher, seededRandomness } from "./crypto";
+import { sharpImageEditor, toDataUri } from "./images";
+import { memoryKeyValues, memoryShelf } from "./memoryStorage";
+import type { Hardware } from "../phone/assembleServices";
+
+export interface TestHardware extends Hardware {
+  /** The raw storage, to look into or to damage. */
+  values: Map<string, string>;
+  files: Map<string, Bytes>;
+  widgetFiles: Map<string, Bytes>;
+  photosToPick: Bytes[];
+  filesToPick: File[];
+  sharedFiles: File[];
+  copiedTexts: string[];
+}
+
+type Links = Pick<Hardware, "connect" | "sendPush"> & { serverUrl: string };
+
+const needsScreen = (): never => {
+  throw new Error("A test phone has no screen: use a browser test");
+};
+
+export function testHardware(seed: string, { serverUrl, ...links }: Links): TestHardware {
+  const values = new Map<string, string>();
+  const files = new Map<string, Bytes>();
+  const widgetFiles = new Map<string, Bytes>();
+  const hardware: TestHardware = {
+    ...links,
+    values,
+    files,
+    widgetFiles,
+    photosToPick: [],
+    filesToPick: [],
+    sharedFiles: [],
+    copiedTexts: [],
+    services: {
+      serverUrl,
+      cipher: nodeCipher,
+      images: sharpImageEditor,
+      random: seededRandomness(seed),
+      pickers: { DayPicker: needsScreen, TimePicker: needsScreen },
+      viewCapture: { capture: needsScreen },
+    },
+    keyValues: memoryKeyValues(values),
+    shelves: {
+      files: memoryShelf(files),
+      widgets: memoryShelf(widgetFiles),
+      saved: memoryShelf(),
+      shared: memoryShelf(),
+    },
+    fileExchange: {
+      choose: async () => hardware.filesToPick.shift() ?? null,
+      receive: async (file) => void hardware.sharedFiles.push(file),
+    },
+    qr: { Viewfinder: needsScreen, readImage: needsScreen },
+    pickImages: async () =>
+      hardware.photosToPick
+        .splice(0)
+        .map((photo, index) => ({ uri: toDataUri(photo), fileName: `photo-${index + 1}.jpg` })),
+    copyText: async (text) => void hardware.copiedTexts.push(text),
+  };
+  return hardware;
+}

@@ -1,0 +1,5 @@
+import { appUrl } from "./webBuild";
+
+export default async function globalSetup(): Promise<void> {
+  await appUrl();
+}
