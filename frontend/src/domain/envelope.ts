@@ -1,3 +1,4 @@
+import type { Bytes } from "./bytes";
 import { Problem } from "./Problem";
 import { isPlainObject } from "./records/shape";
 
@@ -29,6 +30,14 @@ export function unwrap<Value>(text: string, isValid: Guard<Value>): Value {
   if (envelope.format > FORMAT) throw new NewerFormat();
   if (!isValid(envelope.value)) throw new DamagedData("The value has the wrong shape");
   return envelope.value;
+}
+
+export function pack(value: unknown): Bytes {
+  return new TextEncoder().encode(wrap(value));
+}
+
+export function unpack<Value>(bytes: Bytes, isValid: Guard<Value>): Value {
+  return unwrap(new TextDecoder().decode(bytes), isValid);
 }
 
 function parse(text: string): unknown {

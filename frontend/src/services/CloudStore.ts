@@ -48,11 +48,10 @@ export interface CloudStore {
   onChange(listener: () => void): Unsubscribe;
   /** Makes a shared space, and gives this member's address in it. */
   createSpace(): Promise<SpaceAddress>;
-  /**
-   * Enters the space at the inviter's address, and gives this member's own: the same on iCloud,
-   * another on Drive. Asking again gives the same answer.
-   */
-  openSpace(inviter: SpaceAddress): Promise<SpaceAddress>;
+  /** Where a joiner will write: a new folder on Drive; null on iCloud, where it is the inviter's address. */
+  reserveAddress(): Promise<SpaceAddress | null>;
+  /** Enters the space at the inviter's address. Entering again is no error. */
+  openSpace(inviter: SpaceAddress): Promise<void>;
   /** Ends this member's part in the space at their own address. A closed one is no error. */
   closeSpace(own: SpaceAddress): Promise<void>;
 }

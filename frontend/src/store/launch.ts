@@ -4,6 +4,7 @@ import { openStoredCounter } from "./records/open";
 import { launched, launchFailed } from "./records/slice";
 import { loadSharing } from "./sharing/keys";
 import { loadDeviceId } from "./storage/deviceId";
+import { recallLostSeat } from "./sync/seat";
 import type { Thunk } from "./types";
 
 /** Reads what the phone holds. Nothing reacts, and so nothing is written, until it succeeds. */
@@ -16,7 +17,7 @@ export function launch(): Thunk {
         dispatch(openStoredCounter()),
         dispatch(readNotificationPermission()),
       ]);
-      await dispatch(loadSharing());
+      await Promise.all([dispatch(loadSharing()), dispatch(recallLostSeat())]);
       dispatch(launched({ deviceId }));
     } catch (error) {
       services.log.error("Launch failed", error);

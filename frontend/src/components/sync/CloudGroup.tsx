@@ -1,4 +1,51 @@
-// SLOT lead
-export function CloudGroup(): null {
-  return null;
+import type { ReactNode } from "react";
+
+import { formatAmount } from "@/domain/calendar";
+import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale } from "@/store/phone/slice";
+import { selectSkippedItems, selectSyncOutcome } from "@/store/sync/slice";
+import { syncNow, turnOnCloud } from "@/store/sync/syncNow";
+
+import { Group, LinkRow, Row } from "../ui";
+import { SyncBanner } from "./SyncBanner";
+import { useSyncWords } from "./useSyncWords";
+
+export function CloudGroup(): ReactNode {
+  const { cloud } = useServices();
+  const { status } = useAppSelector(selectSyncOutcome);
+  const skipped = useAppSelector(selectSkippedItems);
+  const locale = useAppSelector(selectLocale);
+  const { icon, brief, detail } = useSyncWords();
+  const { busy, run } = useCommand();
+  if (status === "unseated" || status === "other_counter") return <SyncBanner />;
+
+  return (
+    <Group title={cloud.name}>
+      <Row icon={icon} label={brief} detail={detail} />
+      {skipped > 0 && (
+        <Row
+          icon="warning"
+          label={`${formatAmount(skipped, "item", locale)} skipped`}
+          detail="Everything else is in sync. Updating SinceWe on both phones may help."
+        />
+      )}
+      {status === "off" ? (
+        <LinkRow
+          icon="cloud"
+          label={`Turn on ${cloud.name}`}
+          busy={busy}
+          onPress={() => run(turnOnCloud(), `Couldn't turn on ${cloud.name}. Try again.`)}
+        />
+      ) : (
+        <LinkRow
+          icon="refresh"
+          label="Sync now"
+          busy={busy}
+          onPress={() => run(syncNow(), "Couldn't sync. Try again.")}
+        />
+      )}
+    </Group>
+  );
 }

@@ -1,4 +1,24 @@
-// SLOT lead
-export function SyncHint(): null {
-  return null;
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/theme";
+
+import { Icon, Text } from "../ui";
+import { useSyncWords } from "./useSyncWords";
+
+export function SyncHint(): ReactNode {
+  const { icon, brief } = useSyncWords();
+  return (
+    <View style={styles.hint} testID="sync-hint">
+      <Icon name={icon} size={16} tone="secondary" />
+      <Text variant="caption" tone="secondary" style={styles.words}>
+        {brief}
+      </Text>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: space.xs },
+  words: { flexShrink: 1 },
+});

@@ -1,5 +1,8 @@
 import type { Bytes } from "@/domain/bytes";
 
+/** The edition of an item whose name alone decides its content, such as an image. */
+export const UNCHANGING = "unchanging";
+
 export interface FolderItem {
   name: string;
   /** False for an item that this member wrote, on this phone or an earlier one. */

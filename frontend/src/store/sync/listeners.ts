@@ -1,4 +1,60 @@
-// SLOT lead
-import type { Wiring } from "../types";
+import { waitAfter } from "@/domain/sync/backoff";
 
-export function wireSync(_wiring: Wiring): void {}
+import { selectIsOnline, selectIsOnScreen, selectNow } from "../phone/slice";
+import { selectHasLaunched, selectLedger } from "../records/selectors";
+import { relayHeard, selectIsInRoom } from "../relay/slice";
+import { selectChannel } from "../sharing/selectors";
+import type { State, Wiring } from "../types";
+import { syncEnded, syncRequested } from "./slice";
+import { syncNow } from "./syncNow";
+
+const WORTH_RETRYING = ["unreachable", "full", "failed"];
+
+export function wireSync({
+  services,
+  dispatch,
+  getState,
+  listen,
+  watch,
+  start,
+  keep,
+}: Wiring): void {
+  const sync = (): void => {
+    if (selectHasLaunched(getState())) start(syncNow());
+  };
+
+  for (const select of [selectLedger, selectChannel])
+    watch(select, () => () => dispatch(syncRequested()));
+  listen({ actionCreator: syncRequested, effect: sync });
+
+  keep(services.cloud.onChange(sync));
+  listen({
+    predicate: (action) =>
+      relayHeard.match(action) && ["changed", "joined"].includes(action.payload.type),
+    effect: sync,
+  });
+  listen({ predicate: (_, now, before) => mayHaveMissedSomething(now, before), effect: sync });
+
+  let failures = 0;
+  listen({
+    actionCreator: syncEnded,
+    effect: async ({ payload }, { cancelActiveListeners, delay }) => {
+      cancelActiveListeners();
+      failures = WORTH_RETRYING.includes(payload.outcome?.status ?? "") ? failures + 1 : 0;
+      if (failures === 0 || !selectIsOnline(getState())) return;
+      await delay(waitAfter(failures));
+      sync();
+    },
+  });
+}
+
+function mayHaveMissedSomething(now: State, before: State): boolean {
+  const became = (select: (state: State) => boolean): boolean => select(now) && !select(before);
+  // Without the relay nobody says that the partner wrote, so an open app looks each minute.
+  const isDeaf = selectIsOnScreen(now) && selectChannel(now) !== null && !selectIsInRoom(now);
+  return (
+    became(selectIsOnScreen) ||
+    became(selectIsOnline) ||
+    (isDeaf && selectNow(now) !== selectNow(before))
+  );
+}

@@ -1,12 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { Day } from "@/domain/calendar";
-
-/** A counter in the user's cloud that is not the one on this phone. */
-export interface CloudCounter {
-  startDate: Day;
-  label: string;
-}
+import type { CloudCounter } from "@/domain/sync/seat";
 
 export type SyncOutcome =
   | { status: "unknown" | "synced" | "off" | "unreachable" | "full" | "failed" }
@@ -21,6 +15,7 @@ interface SyncState {
   covered: number;
   /** How many items the last sync had to skip. */
   skipped: number;
+  photosArrived: number;
 }
 
 const initialState: SyncState = {
@@ -28,6 +23,7 @@ const initialState: SyncState = {
   requested: 0,
   covered: 0,
   skipped: 0,
+  photosArrived: 0,
 };
 
 export const syncSlice = createSlice({
@@ -36,6 +32,9 @@ export const syncSlice = createSlice({
   reducers: {
     syncRequested(state) {
       state.requested += 1;
+    },
+    photoArrived(state) {
+      state.photosArrived += 1;
     },
     syncEnded(state, { payload }: PayloadAction<Partial<Omit<SyncState, "requested">>>) {
       Object.assign(state, payload);
@@ -46,15 +45,17 @@ export const syncSlice = createSlice({
     selectSyncRequests: (state) => state.requested,
     selectIsSyncPending: (state) => state.covered < state.requested,
     selectSkippedItems: (state) => state.skipped,
+    selectPhotosArrived: (state) => state.photosArrived,
     selectHasSeat: (state) => state.outcome.status !== "unseated",
   },
 });
 
-export const { syncRequested, syncEnded } = syncSlice.actions;
+export const { syncRequested, photoArrived, syncEnded } = syncSlice.actions;
 export const {
   selectSyncOutcome,
   selectSyncRequests,
   selectIsSyncPending,
   selectSkippedItems,
+  selectPhotosArrived,
   selectHasSeat,
 } = syncSlice.selectors;

@@ -1,0 +1,4 @@
+/** Ends a sync whose counter or partner has changed under it. */
+export class Overtaken extends Error {
+  override name = "Overtaken";
+}

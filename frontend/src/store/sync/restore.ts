@@ -1,0 +1,57 @@
+import { Problem } from "@/domain/Problem";
+import { ONLY } from "@/domain/records/model";
+import { exists } from "@/domain/records/read";
+import type { Seat } from "@/domain/sync/seat";
+
+import { replaceCounter } from "../records/replace";
+import { selectIdentity } from "../records/selectors";
+import { adoptKeys } from "../sharing/keys";
+import type { Thunk } from "../types";
+import { privatePlace, readKeys, removeCounter } from "./privateSpace";
+import { EVERYTHING, readRecords } from "./records";
+import { forgetLostSeat, readSeat, writeSeat } from "./seat";
+import { SYNC_LANE, syncNow } from "./syncNow";
+import { lookInto } from "./visit";
+
+/**
+ * Moves this person's seat here. A phone that already has the cloud's counter merges with it; any
+ * other counter is set aside.
+ */
+export function restoreFromCloud(): Thunk {
+  return takeSeat((seat) => async (dispatch, getState) => {
+    const { copyId, counterId, memberId } = seat;
+    const folder = await dispatch(lookInto(privatePlace(counterId)));
+    const keys = await readKeys(folder);
+
+    const here = selectIdentity(getState());
+    if (here?.copyId !== copyId || here.counterId !== counterId || here.memberId !== memberId) {
+      const ledger = await readRecords(folder, EVERYTHING);
+      if (!exists(ledger.counter?.[ONLY])) {
+        throw new Problem(
+          "The counter in your cloud can't be read. Open SinceWe on your other phone, or import a backup.",
+        );
+      }
+      const ids = { copyId, counterId, memberId };
+      await dispatch(replaceCounter({ ids, fill: async () => ledger, setOldAside: true }));
+      await dispatch(forgetLostSeat());
+    }
+    await dispatch(adoptKeys(keys));
+  });
+}
+
+/** Puts this phone's counter in the cloud, in place of the one there. */
+export function replaceCloudCounter(): Thunk {
+  return takeSeat((seat) => removeCounter(seat.counterId));
+}
+
+function takeSeat(prepare: (seat: Seat) => Thunk): Thunk {
+  return async (dispatch, _, { inTurn }) => {
+    await inTurn(SYNC_LANE, async () => {
+      const seat = await dispatch(readSeat());
+      if (seat) await dispatch(prepare(seat));
+      await dispatch(writeSeat(seat));
+      await dispatch(forgetLostSeat());
+    });
+    await dispatch(syncNow());
+  };
+}
