@@ -1,6 +1,6 @@
-/** One thread that loops into a heart: a single stroke, from which every icon is drawn. */
+/** One thread that loops into a heart: a run of cubic curves, from which every icon is drawn. */
 export const MARK = {
   width: 120,
   height: 100,
-  path: "M4 78C18 92 42 92 60 76C76 62 94 50 94 32C94 14 70 10 59 28C53 38 55 46 60 46C65 46 67 38 61 28C50 10 26 14 26 33C26 51 44 62 60 76C78 92 102 92 116 76",
+  path: "M4 85C23 94 45 90 63 76C80 62.8 98 45.5 96 26.5C94.1 8 68 5.5 57.2 25.5C51.5 36 53.2 45.6 59.2 45.1C65.2 44.6 64.8 34 56.2 25.6C42.6 12.3 20.4 19.2 22.2 38C23.9 56 48 66.5 64.4 76.6C84 88.7 103 86 116 71",
 } as const;
