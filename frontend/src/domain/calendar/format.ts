@@ -8,7 +8,9 @@ const DAY_FORMS = {
   withWeekday: { weekday: "short", day: "numeric", month: "short", year: "numeric" },
   dayAndMonth: { day: "numeric", month: "short" },
   month: { month: "long" },
+  monthAndYear: { month: "long", year: "numeric" },
   weekday: { weekday: "long" },
+  weekdayLetter: { weekday: "narrow" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DayForm = keyof typeof DAY_FORMS;

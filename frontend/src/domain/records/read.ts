@@ -13,7 +13,7 @@ const COUNTER_DEFAULTS: Omit<Counter, "startDate" | "createdAt"> = {
 
 export const DEFAULT_WIDGET: WidgetConfig = {
   style: "classic",
-  font: "fraunces",
+  font: "auto",
   caption: "",
   filter: "none",
   rotation: false,
