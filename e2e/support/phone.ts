@@ -23,6 +23,8 @@ interface Hands {
 
 export type Phone = Hands & RemotePhone;
 
+const LAUNCHERS = ["open", "restart", "tapAlert"];
+
 export async function drivePhone(page: Page): Promise<Phone> {
   const launched = (): Promise<unknown> => page.waitForFunction(() => Boolean(window.phone));
 
@@ -31,6 +33,7 @@ export async function drivePhone(page: Page): Promise<Phone> {
     const result = await page.evaluate(answer, call).catch((error: Error) => {
       // A cold start replaces the page, sometimes before it has answered.
       if (!error.message.includes("context was destroyed")) throw error;
+      return LAUNCHERS.includes(call.method) ? undefined : send(call);
     });
     await launched();
     return result;
