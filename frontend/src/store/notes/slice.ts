@@ -1,4 +1,114 @@
-// SLOT notes
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
-export const notesSlice = createSlice({ name: "notes", initialState: {}, reducers: {} });
+import type { Parcel } from "@/domain/notes/delivery";
+import { type Draft, EMPTY_DRAFT } from "@/domain/notes/draft";
+import type { Note } from "@/domain/notes/note";
+import type { Page } from "@/domain/notes/page";
+
+import { shelfOpened } from "../records/slice";
+
+/** `asking` holds one of the few places on the relay; `resting` waits for anything else. */
+type Trip = "asking" | "resting";
+
+interface NotesState {
+  shelfId: string | null;
+  status: "loading" | "ready" | "failed";
+  /** The newest page, and the older ones that have been scrolled to; oldest first. */
+  pages: Page[];
+  outbox: Record<string, Parcel>;
+  trips: Record<string, Trip>;
+  draft: Draft;
+  /** The partner's note that the widget shows today. */
+  featured: Note | null;
+  /** A tug that has yet to be felt. */
+  tug: Note | null;
+  /** A push token that the partner's phone no longer answers to. */
+  deadToken: string | null;
+}
+
+const initialState: NotesState = {
+  shelfId: null,
+  status: "loading",
+  pages: [],
+  outbox: {},
+  trips: {},
+  draft: EMPTY_DRAFT,
+  featured: null,
+  tug: null,
+  deadToken: null,
+};
+
+export const notesSlice = createSlice({
+  name: "notes",
+  initialState,
+  reducers: {
+    notesChanged(state, { payload }: PayloadAction<Partial<NotesState>>) {
+      Object.assign(state, payload);
+    },
+    olderPageRead(state, { payload }: PayloadAction<Page>) {
+      state.pages = [payload, ...(original(state.pages) ?? [])];
+    },
+    pagesWritten(state, { payload }: PayloadAction<Page[]>) {
+      const shown = original(state.pages) ?? [];
+      const inView = payload.filter(({ from }) => shown[0] && from >= shown[0].from);
+      const pages = new Map([...shown, ...inView].map((page) => [page.from, page]));
+      state.pages = [...pages.values()].sort((a, b) => (a.from < b.from ? -1 : 1));
+    },
+    parcelStored(state, { payload }: PayloadAction<Parcel>) {
+      state.outbox[payload.message.id] = payload;
+    },
+    parcelRemoved(state, { payload }: PayloadAction<string>) {
+      delete state.outbox[payload];
+    },
+    tripStarted(state, { payload }: PayloadAction<string>) {
+      state.trips[payload] = "asking";
+    },
+    tripAnswered(state, { payload }: PayloadAction<string>) {
+      state.trips[payload] = "resting";
+    },
+    tripEnded(state, { payload }: PayloadAction<string>) {
+      delete state.trips[payload];
+    },
+    draftEdited(state, { payload }: PayloadAction<Partial<Draft>>) {
+      Object.assign(state.draft, payload);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(shelfOpened, (state, { payload }) => {
+      const shelfId = payload.root.identity?.shelfId ?? null;
+      return shelfId === state.shelfId ? state : { ...initialState, shelfId };
+    }),
+  selectors: {
+    selectNotesStatus: (state) => state.status,
+    selectPages: (state) => state.pages,
+    selectOutbox: (state) => state.outbox,
+    selectTrips: (state) => state.trips,
+    selectDraft: (state) => state.draft,
+    selectFeaturedNote: (state) => state.featured,
+    selectWaitingTug: (state) => state.tug,
+    selectDeadToken: (state) => state.deadToken,
+  },
+});
+
+export const {
+  notesChanged,
+  olderPageRead,
+  pagesWritten,
+  parcelStored,
+  parcelRemoved,
+  tripStarted,
+  tripAnswered,
+  tripEnded,
+  draftEdited,
+} = notesSlice.actions;
+
+export const {
+  selectNotesStatus,
+  selectPages,
+  selectOutbox,
+  selectTrips,
+  selectDraft,
+  selectFeaturedNote,
+  selectWaitingTug,
+  selectDeadToken,
+} = notesSlice.selectors;
