@@ -67,9 +67,14 @@ export function SceneArt({ layer, slots, pictures }: Props): ReactElement | null
         <ClipPath id={id}>
           <Path d={outline} />
         </ClipPath>
+        <ClipPath id={`${id}frame`}>
+          <Path d={svgPath(rectanglePath(layer.frame))} />
+        </ClipPath>
       </Defs>
       <G clipPath={`url(#${id})`}>
-        <ScenePicture picture={picture} size={layer.frame} />
+        <G clipPath={`url(#${id}frame)`}>
+          <ScenePicture picture={picture} size={layer.frame} />
+        </G>
       </G>
     </G>
   );

@@ -7,15 +7,16 @@ import type { Picture } from "@/domain/widget/picture";
 interface Props {
   picture: Picture;
   size: Size;
+  onLoad?: () => void;
 }
 
 // Phones filter sRGB values. A browser does too once told, though the library's types don't say so.
 const IN_SRGB = { colorInterpolationFilters: "sRGB" };
 
 /** Covers `size` from the origin of the SVG group that it is in. */
-export function ScenePicture({ picture: { uri, uncut }, size }: Props): ReactElement {
+export function ScenePicture({ picture: { uri, uncut }, size, onLoad }: Props): ReactElement {
   const id = useId();
-  const source = { href: uri, preserveAspectRatio: "xMidYMid slice" };
+  const source = { href: uri, preserveAspectRatio: "xMidYMid slice", onLoad };
   if (!uncut) return <Image {...source} width={size.width} height={size.height} />;
 
   const { crop, finish } = uncut;

@@ -28,6 +28,12 @@ export function stretched(path: Path, from: Size, to: Size): Path {
   return { steps: path.steps, numbers: path.numbers.map(scaled) };
 }
 
+export function moved(path: Path, by: Point): Path {
+  const shifted = (value: number, index: number): number =>
+    rounded(value + (index % 2 === 0 ? by.x : by.y));
+  return { steps: path.steps, numbers: path.numbers.map(shifted) };
+}
+
 export function svgPath(path: Path): string {
   return stepsOf(path)
     .map((step) => step.join(" "))

@@ -51,3 +51,24 @@ export function circlePath(diameter: number): Path {
     ["C", 0, near, near, 0, r, 0],
   ]);
 }
+
+/** The red thread: it runs across the frame and loops into a heart at `knot` points from the left. */
+export function threadPath({ width: w, height: h }: Size, knot: number): Path {
+  const x = (heights: number): number => knot + heights * h;
+  return pathOf([
+    ["M", 0, 0.9 * h],
+    ["C", knot * 0.4, 0.72 * h, x(-0.62), 1.2 * h, knot, 0.82 * h],
+    ["C", x(0.3), 0.63 * h, x(0.52), 0.42 * h, x(0.46), 0.2 * h],
+    ["C", x(0.4), -0.04 * h, x(0.06), -0.02 * h, x(0.01), 0.27 * h],
+    ["C", x(-0.06), 0.02 * h, x(-0.38), 0.01 * h, x(-0.43), 0.23 * h],
+    ["C", x(-0.48), 0.44 * h, x(-0.3), 0.63 * h, knot, 0.82 * h],
+    ["C", x(0.62), 1.2 * h, knot + (w - knot) * 0.6, 0.7 * h, w, 0.86 * h],
+  ]);
+}
+
+export function rulePath(length: number): Path {
+  return pathOf([
+    ["M", 0, 0],
+    ["L", length, 0],
+  ]);
+}

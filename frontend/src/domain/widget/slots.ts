@@ -1,10 +1,22 @@
-import type { Face, Layer, Slots, Template } from "./scene";
+import type { Face, Layer, Scene, Slots, Template } from "./scene";
 
 const SLOT = /\{(\w+)\}/g;
 
 /** One pass, so that braces in what a person wrote stay as they are. */
 export function fillSlots(template: Template, slots: Slots): string {
   return template.replace(SLOT, (_, name: string) => slots[name] ?? "");
+}
+
+/** Every slot that a scene reads. */
+export function slotNames({ label, layers }: Scene): string[] {
+  const templates = layers.flatMap((layer) => [
+    layer.when && `{${layer.when}}`,
+    layer.kind === "text" && layer.text,
+    layer.kind === "photo" && layer.image,
+    layer.kind === "path" && layer.progress && `{${layer.progress}}`,
+  ]);
+  const mentions = [label, ...templates].join().match(SLOT) ?? [];
+  return [...new Set(mentions)].map((mention) => mention.slice(1, -1));
 }
 
 export function visibleLayers({ scene, slots }: Face): Layer[] {

@@ -1,4 +1,46 @@
-// SLOT widgets
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-export const widgetsSlice = createSlice({ name: "widgets", initialState: {}, reducers: {} });
+import type { Size } from "@/domain/geometry";
+import type { Finish } from "@/domain/widget/picture";
+
+/** A photo that waits for the darkroom view to filter or blur it. */
+export interface Exposure {
+  id: string;
+  uri: string;
+  pixels: Size;
+  finish: Finish;
+}
+
+interface WidgetsState {
+  darkroomIsOpen: boolean;
+  exposure: Exposure | null;
+}
+
+const initialState: WidgetsState = { darkroomIsOpen: false, exposure: null };
+
+export const widgetsSlice = createSlice({
+  name: "widgets",
+  initialState,
+  reducers: {
+    darkroomOpened(state) {
+      state.darkroomIsOpen = true;
+    },
+    darkroomClosed: () => initialState,
+    exposureStarted: (state, { payload }: PayloadAction<Exposure>) => ({
+      ...state,
+      exposure: payload,
+    }),
+    /** With the finished image's address, or null if it failed. */
+    exposureEnded(state, _: PayloadAction<string | null>) {
+      state.exposure = null;
+    },
+  },
+  selectors: {
+    selectDarkroomIsOpen: (state) => state.darkroomIsOpen,
+    selectExposure: (state) => state.exposure,
+  },
+});
+
+export const { darkroomOpened, darkroomClosed, exposureStarted, exposureEnded } =
+  widgetsSlice.actions;
+export const { selectDarkroomIsOpen, selectExposure } = widgetsSlice.selectors;

@@ -1,0 +1,1 @@
+export { AddWidgetScreen as default } from "@/components/studio/AddWidgetScreen";

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+
+import { Group, LinkRow, TextField } from "@/components/ui";
+import { TEXT_LIMITS } from "@/domain/records/limits";
+
+import type { WidgetDraft } from "./useWidgetDraft";
+
+interface Props {
+  draft: WidgetDraft;
+  onFocus: () => void;
+}
+
+const EXAMPLE = "Still my favourite person";
+
+export function CaptionField({ draft, onFocus }: Props): ReactNode {
+  if (!draft.unlocked) {
+    return (
+      <Group>
+        <LinkRow
+          locked
+          icon="pencil"
+          label="Caption"
+          detail="A few words of your own"
+          onPress={() => draft.offerPlus({ caption: EXAMPLE })}
+        />
+      </Group>
+    );
+  }
+  return (
+    <TextField
+      label="Caption"
+      placeholder={EXAMPLE}
+      returnKeyType="done"
+      limit={TEXT_LIMITS.caption}
+      value={draft.config.caption}
+      error={draft.captionError}
+      onChangeText={(caption) => draft.choose({ caption })}
+      onFocus={onFocus}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+
+import { Button, IconButton } from "@/components/ui";
+
+import type { WidgetDraft } from "./useWidgetDraft";
+
+interface Props {
+  draft: WidgetDraft;
+}
+
+export function DraftActions({ draft }: Props): ReactNode {
+  const { changed, unlocked, saving, captionError } = draft;
+  return (
+    <>
+      {changed && <IconButton icon="undo" label="Discard changes" onPress={draft.discard} />}
+      {changed && !unlocked ? (
+        <Button compact icon="lock" label="Unlock" onPress={() => draft.offerPlus()} />
+      ) : (
+        <Button
+          compact
+          label="Save"
+          variant={changed || saving ? "filled" : "quiet"}
+          busy={saving}
+          disabled={!saving && (!changed || captionError !== undefined)}
+          onPress={draft.save}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import Svg from "react-native-svg";
+
+import { Chip } from "@/components/ui";
+import { ScenePicture } from "@/components/widget/ScenePicture";
+import { photoFile } from "@/domain/records/photoFile";
+import { FILTERS } from "@/domain/widget/options";
+import { uncutPicture } from "@/domain/widget/preview";
+import { useFileUri } from "@/hooks/useFileUri";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectActivePhoto } from "@/store/plus/selectors";
+
+import { OptionSection } from "./OptionSection";
+import { OptionTile } from "./OptionTile";
+import type { WidgetDraft } from "./useWidgetDraft";
+
+interface Props {
+  draft: WidgetDraft;
+}
+
+const SAMPLE = { width: 55, height: 55 };
+
+export function FilterOptions({ draft }: Props): ReactNode {
+  const photo = useAppSelector(selectActivePhoto);
+  const uri = useFileUri(photo && photoFile(photo.id));
+  return (
+    <OptionSection title="Filter" hint={photo ? undefined : "Add a photo to see its filters."}>
+      {Object.entries(FILTERS).map(([filter, { name }]) => {
+        const option = { label: name, ...draft.option("filter", filter) };
+        if (!photo || !uri) return <Chip key={filter} {...option} />;
+        const picture = uncutPicture(uri, { photo, filter }, { pixels: SAMPLE, blurred: false });
+        return (
+          <OptionTile key={filter} {...option}>
+            <Svg {...SAMPLE}>
+              <ScenePicture picture={picture} size={SAMPLE} />
+            </Svg>
+          </OptionTile>
+        );
+      })}
+    </OptionSection>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+
+import { SceneView } from "@/components/widget/SceneView";
+import { NUMBER_FONTS } from "@/domain/widget/options";
+import { fontSample } from "@/domain/widget/preview";
+import { styleNamed } from "@/domain/widget/styles";
+
+import { OptionSection } from "./OptionSection";
+import { OptionTile } from "./OptionTile";
+import type { WidgetDraft } from "./useWidgetDraft";
+
+interface Props {
+  draft: WidgetDraft;
+}
+
+export function FontOptions({ draft }: Props): ReactNode {
+  const styleFont = styleNamed(draft.config.style).font;
+  return (
+    <OptionSection title="Number font">
+      {Object.entries(NUMBER_FONTS).map(([id, { name, font = styleFont }]) => (
+        <OptionTile key={id} label={name} {...draft.option("font", id)}>
+          <SceneView face={fontSample(font)} pictures={{}} />
+        </OptionTile>
+      ))}
+    </OptionSection>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+
+import { CounterPreview } from "@/components/widget/CounterPreview";
+import { DEFAULT_WIDGET } from "@/domain/records/read";
+import { STYLES } from "@/domain/widget/styles";
+
+import { OptionSection } from "./OptionSection";
+import { OptionTile } from "./OptionTile";
+import type { WidgetDraft } from "./useWidgetDraft";
+
+interface Props {
+  draft: WidgetDraft;
+}
+
+export function StyleOptions({ draft }: Props): ReactNode {
+  return (
+    <OptionSection title="Style">
+      {Object.entries(STYLES).map(([style, { name }]) => (
+        <OptionTile key={style} label={name} {...draft.option("style", style)}>
+          <CounterPreview size="small" width={88} config={{ ...DEFAULT_WIDGET, style }} />
+        </OptionTile>
+      ))}
+    </OptionSection>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from "expo-router";
+import { useFormik } from "formik";
+
+import type { PlusFeature } from "@/domain/plus/allowance";
+import type { WidgetConfig } from "@/domain/records/model";
+import { DEFAULT_WIDGET } from "@/domain/records/read";
+import { FIELD_RULES } from "@/domain/records/rules";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectAllowance } from "@/store/plus/selectors";
+import { selectWidgetConfig } from "@/store/records/selectors";
+import { saveWidget } from "@/store/widgets/thunks";
+
+type Choice = Partial<WidgetConfig>;
+
+export interface WidgetDraft {
+  /** The widget in use, with the unsaved choices on top. */
+  config: WidgetConfig;
+  captionError: string | undefined;
+  changed: boolean;
+  unlocked: boolean;
+  saving: boolean;
+  /** What a chip or a tile needs to offer one value. */
+  option: <Field extends keyof WidgetConfig>(
+    field: Field,
+    value: WidgetConfig[Field],
+  ) => { selected: boolean; locked: boolean; onPress: () => void };
+  choose: (choice: Choice) => void;
+  offerPlus: (choice?: Choice) => void;
+  save: () => void;
+  discard: () => void;
+}
+
+const NO_CHOICES: Choice = {};
+const RULES = FIELD_RULES.widget.partial();
+
+/** Holds only what the user touched, so that it outlasts a purchase and a partner's edit alike. */
+export function useWidgetDraft(): WidgetDraft {
+  const unlocked = useAppSelector(selectAllowance).widgetStudio;
+  const saved = useAppSelector(selectWidgetConfig);
+  const { busy, run } = useCommand();
+  const inUse = unlocked ? saved : DEFAULT_WIDGET;
+  const form = useFormik({
+    initialValues: NO_CHOICES,
+    validationSchema: RULES,
+    onSubmit: (choices, { setValues }) =>
+      run(saveWidget(without(choices, inUse)), "Your widget couldn't be saved. Try again.", () => {
+        void setValues((latest) => without(latest, choices));
+      }),
+  });
+  const config = { ...inUse, ...form.values };
+
+  function choose(choice: Choice): void {
+    void form.setValues({ ...form.values, ...choice }, choice.caption !== undefined);
+  }
+
+  function offerPlus(choice?: Choice): void {
+    const { style, font, filter, caption, collage } = { ...config, ...choice };
+    const feature: PlusFeature = choice?.displayedDateId ? "dateOnWidget" : "widgetStudio";
+    router.push({
+      pathname: "/paywall",
+      params: { feature, style, font, filter, caption, collage },
+    });
+  }
+
+  return {
+    config,
+    captionError: form.errors.caption,
+    changed: Object.keys(without(form.values, inUse)).length > 0,
+    unlocked,
+    saving: busy,
+    option(field, value) {
+      const locked = !unlocked && value !== DEFAULT_WIDGET[field];
+      const onPress = (): void => {
+        choose({ [field]: value });
+        if (locked) offerPlus({ [field]: value });
+      };
+      return { selected: config[field] === value, locked, onPress };
+    },
+    choose,
+    offerPlus,
+    save: () => form.handleSubmit(),
+    discard: () => form.resetForm(),
+  };
+}
+
+function without(choices: Choice, known: Choice): Choice {
+  const fresh = Object.entries(choices).filter(
+    ([field, value]) => known[field as keyof Choice] !== value,
+  );
+  return Object.fromEntries(fresh);
+}

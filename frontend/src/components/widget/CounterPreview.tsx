@@ -1,0 +1,40 @@
+import isEqual from "fast-deep-equal";
+import { memo, type ReactNode } from "react";
+
+import type { WidgetConfig } from "@/domain/records/model";
+import { photoFile } from "@/domain/records/photoFile";
+import { lookOf, negativesOn } from "@/domain/widget/look";
+import { previewOf } from "@/domain/widget/preview";
+import type { WidgetSize } from "@/domain/widget/scene";
+import { useFileUri } from "@/hooks/useFileUri";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectToday } from "@/store/phone/slice";
+import { selectWidgetsHavePlus, selectWidgetSubject } from "@/store/widgets/selectors";
+
+import { SceneView } from "./SceneView";
+
+interface Props {
+  size: WidgetSize;
+  /** In points; the size's own if left out. */
+  width?: number;
+  /** Changes to the saved widget, shown as they would be with Plus. Without it, the widget as it is. */
+  config?: Partial<WidgetConfig>;
+}
+
+/** The couple's widget for today, drawn live from their records. */
+export const CounterPreview = memo(function CounterPreview({
+  size,
+  width,
+  config,
+}: Props): ReactNode {
+  const subject = useAppSelector(selectWidgetSubject);
+  const hasPlus = useAppSelector(selectWidgetsHavePlus) || config !== undefined;
+  const today = useAppSelector(selectToday);
+  const look = subject && lookOf({ ...subject, config: { ...subject.config, ...config } }, hasPlus);
+  const [first, second] = look
+    ? negativesOn(look, today).map(({ photo }) => photoFile(photo.id))
+    : [];
+  const uris = [useFileUri(first ?? null), useFileUri(second ?? null)];
+
+  return look && <SceneView {...previewOf(look, today, size, uris)} width={width} />;
+}, isEqual);

@@ -1,0 +1,77 @@
+import { accentNamed, DEFAULT_ACCENT } from "../accents";
+import { type Day, daysBetween, EARLIEST_DAY } from "../calendar";
+import { allowanceFor } from "../plus/allowance";
+import type { Counter, OwnDate, Photo, WidgetConfig } from "../records/model";
+import { DEFAULT_WIDGET } from "../records/read";
+import { NUMBER_FONTS } from "./options";
+import { type Negative, negativeOf } from "./prints";
+import { styleNamed } from "./styles";
+import type { Choices, WidgetStyle } from "./styles/WidgetStyle";
+
+/** All that is saved about the couple and bears on their widget. */
+export interface WidgetSubject {
+  counter: Counter;
+  config: WidgetConfig;
+  photos: readonly Photo[];
+  dates: readonly OwnDate[];
+  accent: string;
+  locale: string;
+}
+
+/** What the widget makes of that, with Plus or without. */
+export interface Look extends Pick<WidgetSubject, "counter" | "locale"> {
+  hasPlus: boolean;
+  style: WidgetStyle;
+  choices: Choices;
+  caption: string;
+  rotates: boolean;
+  negatives: readonly Negative[];
+  shownDate: OwnDate | undefined;
+}
+
+export function lookOf(subject: WidgetSubject, hasPlus: boolean): Look {
+  const { counter, locale, dates } = subject;
+  const allowance = allowanceFor(hasPlus);
+  const config = allowance.widgetStudio ? subject.config : DEFAULT_WIDGET;
+  const style = styleNamed(config.style);
+  const accent = accentNamed(allowance.accents ? subject.accent : DEFAULT_ACCENT);
+  const caption = oneLine(config.caption);
+  const photos = photosInUse(subject, config).slice(0, allowance.photos);
+  return {
+    counter,
+    locale,
+    hasPlus,
+    style,
+    choices: {
+      font: NUMBER_FONTS[config.font]?.font ?? style.font,
+      accent: { shape: accent.shape, light: accent.text, deep: accent.gradient[0] },
+      collage: photos.length > 1 ? config.collage : "none",
+      hasCaption: caption !== "",
+    },
+    caption,
+    rotates: config.rotation,
+    negatives: photos.map((photo) => negativeOf(photo, config.filter)),
+    shownDate: dates.find(({ id }) => allowance.dateOnWidget && id === config.displayedDateId),
+  };
+}
+
+/** The day's photo and a collage's second. It follows from the date alone, so both phones agree. */
+export function negativesOn({ negatives, rotates, choices }: Look, day: Day): Negative[] {
+  const first = rotates ? daysBetween(EARLIEST_DAY, day) % negatives.length : 0;
+  return startingAt(negatives, first).slice(0, choices.collage === "none" ? 1 : 2);
+}
+
+/** Pasted text can hold line breaks, which a widget has no room for. */
+export function oneLine(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
+
+function photosInUse({ photos, counter }: WidgetSubject, config: WidgetConfig): readonly Photo[] {
+  if (config.rotation) return photos;
+  const active = photos.findIndex(({ id }) => id === counter.activePhotoId);
+  return startingAt(photos, Math.max(active, 0)).slice(0, config.collage === "none" ? 1 : 2);
+}
+
+function startingAt<Item>(items: readonly Item[], index: number): Item[] {
+  return [...items.slice(index), ...items.slice(0, index)];
+}

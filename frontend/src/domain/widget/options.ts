@@ -1,0 +1,50 @@
+import { type FontName, FONTS } from "./fonts";
+import type { Finish } from "./picture";
+
+type Catalogue<Detail> = Readonly<Record<string, { name: string } & Detail>>;
+
+/** `auto` leaves the choice to the style. */
+export const NUMBER_FONTS: Catalogue<{ font?: FontName }> = {
+  auto: { name: "Auto" },
+  serif: { name: "Serif", font: FONTS.serif },
+  sans: { name: "Modern", font: FONTS.sansBold },
+  poster: { name: "Poster", font: FONTS.poster },
+  hand: { name: "Script", font: FONTS.hand },
+  italic: { name: "Italic", font: FONTS.italic },
+  round: { name: "Round", font: FONTS.round },
+  thin: { name: "Thin", font: FONTS.thin },
+};
+
+type Channels = [red: number, green: number, blue: number];
+
+const LUMA: Channels = [0.2126, 0.7152, 0.0722];
+const FROST = 0.03;
+
+export const FILTERS: Catalogue<{ matrix?: number[] }> = {
+  none: { name: "None" },
+  warm: { name: "Warm", matrix: grade(0.95, [1.06, 0.98, 0.8], [0.05, 0.03, 0]) },
+  mono: { name: "Mono", matrix: grade(0, [1.14, 1.14, 1.14], [-0.06, -0.06, -0.06]) },
+  fade: { name: "Fade", matrix: grade(0.68, [0.78, 0.77, 0.75], [0.18, 0.17, 0.18]) },
+  vivid: { name: "Vivid", matrix: grade(1.4, [1.08, 1.08, 1.08], [-0.04, -0.04, -0.04]) },
+};
+
+export const COLLAGES: Catalogue<unknown> = {
+  none: { name: "One photo" },
+  side: { name: "Side by side" },
+  stacked: { name: "Stacked" },
+};
+
+export function finishOf(filter: string, blurred: boolean): Finish {
+  return { matrix: FILTERS[filter]?.matrix ?? null, blur: blurred ? FROST : 0 };
+}
+
+/** Scales the saturation, then multiplies each channel by its gain and adds its lift. */
+function grade(saturation: number, gains: Channels, lifts: Channels): number[] {
+  const rows = gains.flatMap((gain, row) => {
+    const mix = LUMA.map(
+      (luma, column) => luma * (1 - saturation) + (row === column ? saturation : 0),
+    );
+    return [...mix.map((share) => share * gain), 0, lifts[row] ?? 0];
+  });
+  return [...rows, 0, 0, 0, 1, 0];
+}

@@ -1,0 +1,33 @@
+import type { Rect } from "../../geometry";
+import type { FontName } from "../fonts";
+import type { Color, Layer, PhotoSize } from "../scene";
+
+export interface WidgetAccent {
+  shape: Color;
+  /** Legible on a dark ground. */
+  light: Color;
+  /** Legible on paper, and under white. */
+  deep: Color;
+}
+
+/** The couple's choices, as a style needs them. */
+export interface Choices {
+  font: FontName;
+  accent: WidgetAccent;
+  collage: string;
+  hasCaption: boolean;
+}
+
+export interface Canvas extends Choices {
+  size: PhotoSize;
+  whole: Rect;
+}
+
+export interface WidgetStyle extends Record<PhotoSize, (canvas: Canvas) => Layer[]> {
+  name: string;
+  /** The count's font, unless the couple picks another. */
+  font: FontName;
+  background: Color;
+  /** The style in one colour, for the Lock Screen: a surround with room in its middle. */
+  emblem: (frame: Rect) => Layer[];
+}

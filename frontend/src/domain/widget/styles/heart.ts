@@ -1,0 +1,101 @@
+import { FONTS } from "../fonts";
+import { box, gradient, line, stroked } from "../layers";
+import { mixed, PALETTE, withAlpha } from "../palette";
+import type { Color, Layer } from "../scene";
+import { heartPath } from "../shapes";
+import { CENTRED, FAINT_WHITE, figure, heart as solidHeart, photo, strong } from "./parts";
+import type { Canvas, WidgetStyle } from "./WidgetStyle";
+
+type Confetto = [x: number, y: number, width: number, rotation: number];
+
+const INK = { ...CENTRED, color: PALETTE.ink };
+
+function rose({ accent }: Canvas): { align: "center"; color: Color } {
+  return { ...CENTRED, color: mixed(accent.deep, PALETTE.ink, 0.25) };
+}
+
+function blush({ whole, accent }: Canvas): Layer {
+  return gradient(
+    whole,
+    [0.42, 0.14].map((amount) => mixed(PALETTE.paper, accent.light, amount)),
+  );
+}
+
+function confetti({ accent }: Canvas, hearts: Confetto[]): Layer[] {
+  return hearts.map(([x, y, width, rotation], index) => ({
+    ...solidHeart(x, y, width, index % 2 === 0 ? accent.shape : PALETTE.white),
+    rotation,
+  }));
+}
+
+function locket(canvas: Canvas, x: number, y: number, width: number): Layer[] {
+  const frame = box(x, y, width, width * 0.86);
+  const outline = heartPath(frame);
+  const rim = Math.round(2 + width / 36);
+  return [
+    stroked(frame, withAlpha(canvas.accent.shape, 0.2), rim * 2.4, outline),
+    stroked(frame, PALETTE.white, rim, outline),
+    ...photo(canvas, frame, outline),
+  ];
+}
+
+/** A locket on blush, with small hearts drifting around it. */
+export const heart: WidgetStyle = {
+  name: "Heart",
+  font: FONTS.round,
+  background: PALETTE.paper,
+  small: (canvas) => {
+    const lift = canvas.hasCaption ? 12 : 0;
+    return [
+      blush(canvas),
+      ...confetti(canvas, [
+        [17, 76, 13, -18],
+        [11, 24, 10, -12],
+        [146, 20, 9, 20],
+        [139, 74, 15, 16],
+      ]),
+      ...locket(canvas, 31 + lift / 2, 14, 108 - lift),
+      figure(canvas, box(16, 119 - lift, 138, 22), rose(canvas)),
+      strong("{phrase}", box(16, 146 - lift, 138, 11), INK),
+      line("{caption}", box(18, 148, 134, 10), INK),
+    ];
+  },
+  medium: (canvas) => [
+    blush(canvas),
+    ...confetti(canvas, [
+      [22, 122, 16, -18],
+      [184, 16, 14, 14],
+      [330, 18, 13, 18],
+      [146, 126, 20, 16],
+    ]),
+    ...locket(canvas, 22, 22, 148),
+    figure(canvas, box(186, 50, 160, 40), rose(canvas)),
+    strong("{phrase}", box(186, 99, 160, 15), INK),
+    line("{footnote}", box(186, 122, 160, 12), INK),
+  ],
+  large: (canvas) => [
+    blush(canvas),
+    ...confetti(canvas, [
+      [36, 186, 26, -18],
+      [18, 28, 20, -14],
+      [326, 26, 17, 20],
+      [296, 184, 32, 16],
+      [278, 234, 13, 24],
+      [76, 228, 16, -8],
+    ]),
+    ...locket(canvas, 52, 28, 260),
+    figure(canvas, box(24, 274, 316, 42), rose(canvas)),
+    strong("{phrase}", box(24, 324, 316, 17), INK),
+    line("{footnote}", box(24, 348, 316, 13), INK),
+  ],
+  standBy: (canvas) => [
+    ...locket(canvas, 33, 8, 104),
+    figure(canvas, box(4, 108, 162, 26), { ...CENTRED, color: canvas.accent.light }),
+    strong("{phrase}", box(8, 139, 154, 12), CENTRED),
+    line("{caption}", box(14, 155, 142, 10), { ...CENTRED, color: PALETTE.mist }),
+  ],
+  emblem: ({ x, y, width, height }) => {
+    const frame = box(x + width * 0.05, y + height * 0.15, width * 0.9, height * 0.82);
+    return [{ ...stroked(frame, PALETTE.white, 1.5, heartPath(frame)), fill: FAINT_WHITE }];
+  },
+};

@@ -1,0 +1,110 @@
+import type { Rect } from "../../geometry";
+import { sizeForDigits } from "../fitText";
+import { FONTS } from "../fonts";
+import { box, filled, gradient, inset, line, stroked, type TextOptions } from "../layers";
+import { mixed, PALETTE, withAlpha } from "../palette";
+import { moved, rounded } from "../path";
+import { cutFor, printName } from "../prints";
+import type { Color, Layer, Path, PathLayer, Template, TextLayer } from "../scene";
+import { heartPath, rectanglePath, threadPath } from "../shapes";
+import type { Canvas, Choices } from "./WidgetStyle";
+
+export const OVER_PHOTO = { shadow: { color: withAlpha(PALETTE.night, 0.45), radius: 5 } };
+export const SOFT_WHITE = withAlpha(PALETTE.white, 0.88);
+export const FAINT_WHITE = withAlpha(PALETTE.white, 0.22);
+export const CENTRED = { align: "center" } as const;
+
+/** Eased, so that a scrim has no visible edge. */
+const SCRIM_ALPHAS = [0, 0.1, 0.34, 0.56, 0.68, 0.76, 0.8];
+
+/** The frame's height is that of the digits, so every font looks equally large. */
+export function figure(
+  { font }: Choices,
+  frame: Rect,
+  options?: TextOptions,
+  text: Template = "{count}",
+): TextLayer {
+  return line(text, frame, { font, size: rounded(sizeForDigits(font, frame.height)), ...options });
+}
+
+export function strong(text: Template, frame: Rect, options?: TextOptions): TextLayer {
+  return line(text, frame, { font: FONTS.sansBold, ...options });
+}
+
+export function capitals(text: Template, frame: Rect, options?: TextOptions): TextLayer {
+  return strong(text, frame, { tracking: rounded(frame.height / 10), ...options });
+}
+
+export function heart(x: number, y: number, width: number, color: Color): PathLayer {
+  const frame = box(x, y, width, width * 0.9);
+  return filled(frame, color, heartPath(frame));
+}
+
+/** `knot` is how far along the heart sits, from 0 to 1. */
+export function thread(frame: Rect, color: Color, knot = 0.5): PathLayer {
+  const width = rounded(1 + frame.height / 30);
+  return stroked(frame, color, width, threadPath(frame, frame.width * knot));
+}
+
+/** The way from the last milestone to the next, along any path. */
+export function progress(frame: Rect, path: Path, width: number, color: Color): Layer[] {
+  return [
+    stroked(frame, FAINT_WHITE, width, path),
+    { ...stroked(frame, color, width, path), progress: "progress" },
+  ];
+}
+
+/** Darkens from `top` to the frame's bottom, enough for white text on a white photo. */
+export function scrim(
+  { x, y, width, height }: Rect,
+  top: number,
+  color: Color = PALETTE.night,
+): Layer {
+  const colors = SCRIM_ALPHAS.map((alpha) => withAlpha(color, alpha));
+  return gradient(box(x, top, width, y + height - top), colors);
+}
+
+/** Stacked outlines, since Android's widgets can't blur. */
+export function dropShadow(card: Rect): Layer[] {
+  const frame = inset({ ...card, y: card.y + 2 }, 2);
+  const color = withAlpha(PALETTE.ink, 0.03);
+  return [3, 5, 7, 9, 12, 15].map((width) => stroked(frame, color, width, rectanglePath(frame)));
+}
+
+/** The day's photo or collage, over the gradient that shows when there is none. */
+export function photo(canvas: Canvas, frame: Rect, clip?: Path): Layer[] {
+  const { deep } = canvas.accent;
+  const glow = [deep, mixed(deep, PALETTE.plum, 0.55), PALETTE.plum];
+  const loop = Math.min(frame.width, frame.height) * 0.3;
+  const margin = clip ? frame.width * 0.16 : 0;
+  const bleeds = frame === canvas.whole;
+  const top = frame.y + frame.height * (bleeds ? 0.3 : 0.44) - loop / 2;
+  const motif = box(frame.x + margin + 1, top, frame.width - 2 * margin - 2, loop);
+  return [
+    { ...gradient(frame, glow, "diagonal"), clip },
+    thread(motif, withAlpha(PALETTE.white, 0.45), bleeds ? 0.7 : 0.5),
+    ...photoPanes(canvas, frame, { clip, blurred: false }),
+  ];
+}
+
+export function photoPanes(
+  { size, collage }: Canvas,
+  frame: Rect,
+  { clip, blurred }: { clip?: Path; blurred: boolean },
+): Layer[] {
+  return panes(frame, collage).map((pane, index) => ({
+    kind: "photo",
+    frame: pane,
+    image: printName(index === 0 ? "{photo}" : "{secondPhoto}", cutFor(pane, size, blurred)),
+    clip: clip && moved(clip, { x: frame.x - pane.x, y: frame.y - pane.y }),
+  }));
+}
+
+function panes(frame: Rect, collage: string): Rect[] {
+  const { x, y, width, height } = frame;
+  const [across, down] = [width / 2 - 0.75, height / 2 - 0.75];
+  if (collage === "side")
+    return [x, x + width - across].map((left) => box(left, y, across, height));
+  if (collage === "stacked") return [y, y + height - down].map((top) => box(x, top, width, down));
+  return [frame];
+}

@@ -1,0 +1,53 @@
+import { addListener, isAnyOf } from "@reduxjs/toolkit";
+import { base64 } from "@scure/base";
+
+import type { Size } from "@/domain/geometry";
+import type { Finish } from "@/domain/widget/picture";
+
+import type { Thunk } from "../types";
+import { darkroomClosed, exposureEnded, exposureStarted, selectDarkroomIsOpen } from "./slice";
+
+export interface SourceImage {
+  uri: string;
+  pixels: Size;
+}
+
+/** The longer side in pixels: enough for the large widget, and for a blur. */
+const WORKING_SIDE = { sharp: 1400, blurred: 256 };
+
+/** The image with its finish, which only a mounted view can draw. Null when there is no such view. */
+export function finishImage(
+  source: SourceImage,
+  finish: Finish,
+): Thunk<Promise<SourceImage | null>> {
+  return async (dispatch, getState, { images, random }) => {
+    if (!finish.matrix && !finish.blur) return source;
+    if (!selectDarkroomIsOpen(getState())) return null;
+
+    const { width, height } = source.pixels;
+    const scale = Math.min(
+      1,
+      WORKING_SIDE[finish.blur ? "blurred" : "sharp"] / Math.max(width, height),
+    );
+    const pixels = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+    const jpeg = await images.render(source.uri, { size: pixels, quality: 0.95 });
+    if (!selectDarkroomIsOpen(getState())) return null;
+
+    // Android reports no load for an address that it has drawn before, so each one holds an id.
+    const id = random.uuid();
+    const inline = `data:image/jpeg;id=${id};base64,${base64.encode(jpeg)}`;
+    const uri = await new Promise<string | null>((resolve) => {
+      dispatch(
+        addListener({
+          matcher: isAnyOf(exposureEnded, darkroomClosed),
+          effect: (action, { unsubscribe }) => {
+            unsubscribe();
+            resolve(exposureEnded.match(action) ? action.payload : null);
+          },
+        }),
+      );
+      dispatch(exposureStarted({ id, uri: inline, pixels, finish }));
+    });
+    return uri === null ? null : { uri, pixels };
+  };
+}
