@@ -1,9 +1,9 @@
-import { accentNamed, DEFAULT_ACCENT } from "../accents";
+import { accentNamed, DEFAULT_ACCENT } from "@/theme/accents";
 import { type Day, daysBetween, EARLIEST_DAY } from "../calendar";
 import { allowanceFor } from "../plus/allowance";
 import type { Counter, OwnDate, Photo, WidgetConfig } from "../records/model";
 import { DEFAULT_WIDGET } from "../records/read";
-import { NUMBER_FONTS } from "./options";
+import { COLLAGES, NUMBER_FONTS } from "./options";
 import { type Negative, negativeOf } from "./prints";
 import { styleNamed } from "./styles";
 import type { Choices, WidgetStyle } from "./styles/WidgetStyle";
@@ -45,7 +45,8 @@ export function lookOf(subject: WidgetSubject, hasPlus: boolean): Look {
     choices: {
       font: NUMBER_FONTS[config.font]?.font ?? style.font,
       accent: { shape: accent.shape, light: accent.text, deep: accent.gradient[0] },
-      collage: photos.length > 1 ? config.collage : "none",
+      collage:
+        photos.length > 1 && Object.hasOwn(COLLAGES, config.collage) ? config.collage : "none",
       hasCaption: caption !== "",
     },
     caption,

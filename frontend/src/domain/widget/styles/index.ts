@@ -25,5 +25,5 @@ export const STYLES: Readonly<Record<string, WidgetStyle>> = {
 
 /** A style from a newer release shows as Classic. */
 export function styleNamed(name: string): WidgetStyle {
-  return STYLES[name] ?? classic;
+  return (Object.hasOwn(STYLES, name) && STYLES[name]) || classic;
 }

@@ -4,16 +4,20 @@ import { readFile, writeFile } from "node:fs/promises";
 import { chromium } from "@playwright/test";
 import { format } from "prettier";
 
-import { COUNT_FONTS, TEXT_FONTS } from "../src/domain/widget/fonts";
+import { chromiumOptions } from "../e2e/support/chromium";
+import { COUNT_FONTS, TEXT_FONTS } from "../frontend/src/domain/widget/fonts";
 
 const COUNT_CHARACTERS = " ,.0123456789Tadmosy";
 const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => 32 + index));
 
-const browser = await chromium.launch({ executablePath: "/usr/bin/chromium" });
+const browser = await chromium.launch(chromiumOptions());
 const page = await browser.newPage();
 
 async function measure(name: string, characters: string): Promise<[string, unknown]> {
-  const file = await readFile(new URL(`../assets/fonts/${name}.ttf`, import.meta.url), "base64");
+  const file = await readFile(
+    new URL(`../frontend/assets/fonts/${name}.ttf`, import.meta.url),
+    "base64",
+  );
   const metrics = await page.evaluate(
     async (font) => {
       const source = `url(data:font/ttf;base64,${font.file})`;
@@ -40,6 +44,6 @@ const measured = await Promise.all([
 ]);
 await browser.close();
 await writeFile(
-  new URL("../src/domain/widget/fontMetrics.json", import.meta.url),
+  new URL("../frontend/src/domain/widget/fontMetrics.json", import.meta.url),
   await format(JSON.stringify(Object.fromEntries(measured)), { parser: "json", printWidth: 100 }),
 );

@@ -1,0 +1,46 @@
+// Draws every widget style with the app's own renderer: a sheet to check by eye, and the README's picture.
+import { readFile } from "node:fs/promises";
+import { fileURLToPath } from "node:url";
+
+import { chromium } from "@playwright/test";
+import { build } from "esbuild";
+import sharp from "sharp";
+
+import { FONTS } from "@/domain/widget/fonts";
+
+import { chromiumOptions } from "../../e2e/support/chromium";
+
+const inRepo = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+const SHEET = inRepo("test-results/widget-sheet.png");
+const SHOWCASE = inRepo("docs/images/widgets.jpg");
+
+const { outputFiles } = await build({
+  entryPoints: [inRepo("dev/sheet/page.tsx")],
+  bundle: true,
+  write: false,
+  jsx: "automatic",
+  alias: { "react-native": "react-native-web" },
+  resolveExtensions: [".web.js", ".tsx", ".ts", ".js", ".json"],
+  loader: { ".js": "jsx" },
+  define: { global: "window" },
+});
+
+const browser = await chromium.launch(chromiumOptions());
+try {
+  const page = await browser.newPage({ deviceScaleFactor: 1.5 });
+  for (const font of Object.values(FONTS)) {
+    const file = await readFile(inRepo(`frontend/assets/fonts/${font}.ttf`), "base64");
+    await page.addStyleTag({
+      content: `@font-face { font-family: ${font}; src: url(data:font/ttf;base64,${file}) }`,
+    });
+  }
+  await page.addScriptTag({ content: outputFiles.map(({ text }) => text).join("") });
+  await page.locator("#sheet").screenshot({ path: SHEET, timeout: 120_000 });
+  const showcase = await page.locator("#showcase").screenshot();
+  await sharp(showcase)
+    .jpeg({ quality: 88, mozjpeg: true, chromaSubsampling: "4:4:4" })
+    .toFile(SHOWCASE);
+  console.log(`Wrote ${SHEET} and ${SHOWCASE}`);
+} finally {
+  await browser.close();
+}

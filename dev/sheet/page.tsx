@@ -1,0 +1,70 @@
+import type { CSSProperties, ReactNode } from "react";
+import { createRoot } from "react-dom/client";
+
+import { SceneView } from "@/components/widget/SceneView";
+import { previewOf } from "@/domain/widget/preview";
+import { type HomeSize, LOCK_SIZES, type WidgetSize } from "@/domain/widget/scene";
+import { STYLES } from "@/domain/widget/styles";
+
+import { drawn, HARD_CASES, type Specimen, specimenLook, TODAY } from "./specimens";
+
+const SHEET_SIZES: WidgetSize[] = ["small", "standBy", "medium", "large", ...LOCK_SIZES];
+const GRID_AREAS: Record<HomeSize, string> = {
+  small: "auto",
+  medium: "auto / span 2",
+  large: "span 2 / span 2",
+};
+
+const SHOWCASE: [style: string, HomeSize, Omit<Specimen, "days">][] = [
+  ["classic", "large", { uris: drawn(0) }],
+  ["heart", "small", { uris: drawn(9) }],
+  ["bold", "small", { uris: drawn(3) }],
+  ["stamp", "medium", { uris: drawn(1), config: { caption: "Same sky, always" } }],
+  ["nextUp", "medium", { uris: drawn(13) }],
+  ["polaroid", "large", { uris: drawn(5), config: { caption: "Still my favourite person" } }],
+  ["minimal", "medium", { uris: drawn(4), counter: { countFormat: "ymd" } }],
+  ["calendar", "medium", { uris: drawn(2), accent: "sky" }],
+  ["glass", "medium", { uris: drawn(11) }],
+  ["split", "medium", { uris: drawn(19), accent: "lilac" }],
+  ["calendar", "small", { uris: drawn(18) }],
+  ["stamp", "small", { uris: drawn(16) }],
+];
+
+function widget(style: string, size: WidgetSize, specimen: Specimen): ReactNode {
+  return (
+    <SceneView
+      key={size}
+      {...previewOf(specimenLook(specimen, style), TODAY, size, specimen.uris)}
+    />
+  );
+}
+
+const board = (columns: string, gap: string): CSSProperties => ({
+  display: "grid",
+  gridTemplateColumns: columns,
+  gap,
+  width: "fit-content",
+  padding: 40,
+  background: "#221922",
+});
+
+createRoot(document.body).render(
+  <>
+    <div id="showcase" style={board("repeat(6, 170px)", "42px 24px")}>
+      {SHOWCASE.map(([style, size, specimen]) => (
+        <div key={style + size} style={{ gridArea: GRID_AREAS[size] }}>
+          {widget(style, size, { days: 847, ...specimen })}
+        </div>
+      ))}
+    </div>
+    <div id="sheet" style={board(`repeat(${HARD_CASES.length}, 364px)`, "24px")}>
+      {Object.keys(STYLES).flatMap((style) =>
+        HARD_CASES.map((specimen, index) => (
+          <div key={style + index} style={{ display: "flex", flexWrap: "wrap", gap: 12 }}>
+            {SHEET_SIZES.map((size) => widget(style, size, specimen))}
+          </div>
+        )),
+      )}
+    </div>
+  </>,
+);
