@@ -14,6 +14,8 @@ import { securityHeaders } from "./http/securityHeaders";
 import { trackConnections } from "./http/trackConnections";
 import { InviteStore } from "./invites/InviteStore";
 import { inviteRoutes } from "./invites/routes";
+import { appLinkRoutes } from "./pages/appLinks";
+import { pageRoutes } from "./pages/routes";
 import type { PushSender } from "./push/PushSender";
 import { pushRoutes } from "./push/routes";
 import { attachRelay } from "./relay/attachRelay";
@@ -61,6 +63,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   app.use(inviteRoutes(invites, config));
   app.use(supportRoutes(inbox, config));
   app.use(pushRoutes(pushSender, config));
+  app.use(appLinkRoutes(config), pageRoutes(config));
   app.use(answerError(logger));
 
   const httpServer = createServer(app);

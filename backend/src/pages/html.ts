@@ -1,0 +1,15 @@
+export interface Html {
+  markup: string;
+}
+
+type Part = Html | string | number | undefined;
+
+function markupOf(part: Part = ""): string {
+  if (typeof part === "object") return part.markup;
+  return String(part).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** A template in which everything but other templates stays text. */
+export function html(strings: TemplateStringsArray, ...parts: Part[]): Html {
+  return { markup: String.raw({ raw: strings }, ...parts.map((part) => markupOf(part))) };
+}
