@@ -1,4 +1,4 @@
-import { BASE64, UUID } from "./formats";
+import { UUID } from "./formats";
 
 const KB = 1024;
 
@@ -10,6 +10,8 @@ export const MAX_EVENTS_PER_WINDOW = 120;
 export const EVENT_WINDOW_MS = 10_000;
 
 const SHARED_ID = /^[\da-f]{32}$/;
+/** Looking for one stray character is several times cheaper than matching the whole text. */
+const NOT_BASE64 = /[^A-Za-z\d+/=]/;
 
 /** The handshake's `auth`: a UUID, and 32 lower-case hex digits. */
 export interface RelaySeat {
@@ -72,8 +74,8 @@ export function readRequest(
       if (!noteId || !(typeof sealed === "string" || sealed instanceof Uint8Array))
         return "invalid";
       if (sealed.length > MAX_SEALED_BYTES) return "too_large";
-      const wellFormed = typeof sealed === "string" ? BASE64.test(sealed) : sealed.length > 0;
-      return wellFormed ? { type, noteId, sealed } : "invalid";
+      if (typeof sealed === "string" && NOT_BASE64.test(sealed)) return "invalid";
+      return sealed.length > 0 ? { type, noteId, sealed } : "invalid";
     }
     case "note:received": {
       const noteId = readNoteId(payload);
