@@ -3,11 +3,15 @@ import { Mutex } from "async-mutex";
 import type { Bytes } from "@/domain/bytes";
 import { type Day, dayAt, type Instant } from "@/domain/calendar";
 import type { Plan } from "@/domain/records/model";
+import type { Belongings } from "@/domain/sharing/carryOver";
 import type { Clock } from "@/services/Clock";
 import type { FileStore } from "@/services/FileStore";
 import type { Push } from "@/services/PushGateway";
 import { catchUp } from "@/store/catchUp";
 import { checkStore } from "@/store/plus/thunks";
+import { createInvite } from "@/store/sharing/invite";
+import { acceptInvite, lookUpInvite } from "@/store/sharing/join";
+import { selectInvite } from "@/store/sharing/selectors";
 import type { Dispatch } from "@/store/types";
 
 import { AppProcess } from "./AppProcess";
@@ -90,6 +94,17 @@ export class PretendPhone {
   async grantPlus(plan: Plan): Promise<void> {
     this.buyElsewhere(plan);
     await this.dispatch(checkStore());
+  }
+
+  /** Makes an invite, and gives its code. */
+  async invite(nickname: string): Promise<string> {
+    await this.dispatch(createInvite({ nickname }));
+    return selectInvite(this.running().store.getState())!.code;
+  }
+
+  async join(code: string, nickname: string, belongings?: Belongings): Promise<void> {
+    const invite = await this.dispatch(lookUpInvite(code));
+    await this.dispatch(acceptInvite(invite, { nickname, belongings }));
   }
 
   atStore(event: "approvePending" | "stopRenewing" | "refund"): void {

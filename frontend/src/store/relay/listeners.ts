@@ -1,4 +1,42 @@
-// SLOT sharing
-import type { Wiring } from "../types";
+import { selectIsOnline, selectIsOnScreen, selectNotificationPermission } from "../phone/slice";
+import { selectDeviceId } from "../records/selectors";
+import { selectChannel } from "../sharing/selectors";
+import { selectHasSeat } from "../sync/slice";
+import type { State, Thunk, Wiring } from "../types";
+import { relayHeard, selectIsInRoom } from "./slice";
 
-export function wireRelay(_wiring: Wiring): void {}
+export function wireRelay({ watch, listen, keep, dispatch, services }: Wiring): void {
+  watch(selectWantedRoom, enterWantedRoom);
+  watch(selectNotificationPermission, sendPresence);
+  listen({
+    actionCreator: relayHeard,
+    effect: ({ payload }) => {
+      if (payload.type === "joined") dispatch(sendPresence());
+    },
+  });
+  keep(() => services.relay.disconnect());
+}
+
+function selectWantedRoom(state: State): string | undefined {
+  const present = selectIsOnScreen(state) && selectIsOnline(state) && selectHasSeat(state);
+  return present ? selectChannel(state)?.sharedId : undefined;
+}
+
+function enterWantedRoom(): Thunk<void> {
+  return (dispatch, getState, { relay }) => {
+    relay.disconnect();
+    if (selectIsInRoom(getState())) dispatch(relayHeard({ type: "disconnected" }));
+
+    const sharedId = selectWantedRoom(getState());
+    if (!sharedId) return;
+    const seat = { sharedId, deviceId: selectDeviceId(getState()) };
+    relay.connect(seat, (event) => dispatch(relayHeard(event)));
+  };
+}
+
+function sendPresence(): Thunk<void> {
+  return (_, getState, { relay }) => {
+    const notificationsEnabled = selectNotificationPermission(getState()) === "granted";
+    relay.send({ type: "presence", notificationsEnabled });
+  };
+}

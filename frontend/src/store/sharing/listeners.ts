@@ -1,4 +1,47 @@
-// SLOT sharing
+import { selectIsOnScreen, selectNotificationPermission, selectTimeZone } from "../phone/slice";
+import { selectCounter } from "../records/selectors";
+import { relayHeard } from "../relay/slice";
+import { selectHasSeat, syncEnded, syncRequested } from "../sync/slice";
 import type { Wiring } from "../types";
+import { runServerErrands } from "./errands";
+import { publishOwnStatus } from "./ownStatus";
+import { selectChannel, selectInvite, selectIsInviteOverdue } from "./selectors";
+import { presenceHeard } from "./slice";
+import { acknowledgeOwnStartDate } from "./startDate";
 
-export function wireSharing(_wiring: Wiring): void {}
+export function wireSharing({ watch, listen, dispatch, getState, services }: Wiring): void {
+  const statusInputs = [
+    selectChannel,
+    selectNotificationPermission,
+    selectIsOnScreen,
+    selectTimeZone,
+  ];
+  for (const select of statusInputs) watch(select, publishOwnStatus);
+  watch((state) => selectCounter(state)?.startDate, acknowledgeOwnStartDate);
+
+  listen({
+    actionCreator: relayHeard,
+    effect: ({ payload }) => {
+      if (payload.type !== "presence") return;
+      dispatch(
+        presenceHeard({ enabled: payload.notificationsEnabled, knownAt: services.clock.now() }),
+      );
+      // Only someone who has accepted the invite can be in its room.
+      if (selectInvite(getState())) dispatch(syncRequested());
+    },
+  });
+
+  listen({
+    predicate: (_, now, before) => selectIsInviteOverdue(now) && !selectIsInviteOverdue(before),
+    effect: () => void dispatch(syncRequested()),
+  });
+
+  // After the sync, so that a slow server holds nothing back, and the private space has the keys
+  // before the server erases what they came from.
+  listen({
+    actionCreator: syncEnded,
+    effect: async () => {
+      if (selectHasSeat(getState())) await dispatch(runServerErrands());
+    },
+  });
+}

@@ -2,7 +2,7 @@ import { CloudError } from "@/services/CloudStore";
 import { ServerError } from "@/services/ServerError";
 
 import { selectDeviceId, selectIdentity, selectShelfId } from "../records/selectors";
-import { settleSharing } from "../sharing/syncSteps";
+import { settleSharing } from "../sharing/settle";
 import type { Thunk } from "../types";
 import { eachDespiteFailure } from "./eachDespiteFailure";
 import { finishErasing } from "./erase";
