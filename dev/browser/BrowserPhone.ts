@@ -8,12 +8,14 @@ import { saveChanges } from "@/store/records/thunks";
 import type { State } from "@/store/types";
 
 import { browserHardware } from "./browserHardware";
+import { obeyStage } from "./remote";
 import { serverUrl } from "./serverUrl";
-import { loadSystem } from "./storage";
+import { loadSystem, newBrowserState } from "./storage";
 import type { Hardware } from "../phone/assembleServices";
 import type { TrueTime } from "../phone/clock";
 import { PretendPhone } from "../phone/PretendPhone";
 import { pushTokenOf } from "../phone/push";
+import type { PhoneSettings } from "../phone/state";
 import type { CoupleName } from "../samples/couples";
 import type { Seed } from "../samples/seedCounter";
 
@@ -44,7 +46,10 @@ export class BrowserPhone extends PretendPhone {
     );
     new EventSource(`${serverUrl}/dev/pushes/${pushTokenOf(id)}`).onmessage = ({ data }) =>
       this.receivePush(JSON.parse(data as string) as Push);
-    void Promise.resolve(appOpen && this.run().store.ready).then(() => (window.phone = this));
+    void Promise.resolve(appOpen && this.run().store.ready).then(() => {
+      window.phone = this;
+      if (window.parent !== window) obeyStage(system);
+    });
   }
 
   /** Null while the app is closed, even if a background task is running. */
@@ -65,6 +70,17 @@ export class BrowserPhone extends PretendPhone {
     this.system.set({ screen: "app", appOpen: true });
     history.replaceState(null, "", route);
     location.reload();
+  }
+
+  /** Becomes a new phone on a new cloud account. */
+  async replace(settings: Partial<PhoneSettings>): Promise<void> {
+    this.switchOff();
+    this.close();
+    const shelves = Object.values(this.hardware.shelves);
+    await Promise.all(shelves.map(async (shelf) => shelf.delete(await shelf.names())));
+    localStorage.clear();
+    this.system.set({ ...newBrowserState(), ...settings });
+    this.restart();
   }
 
   storeState(): State | undefined {

@@ -13,7 +13,7 @@ import { pickers } from "./pickers";
 import { pretendQr } from "./qr";
 import { serverUrl } from "./serverUrl";
 import { appKeyValues, indexedShelf } from "./storage";
-import { noCloud } from "../phone/absent";
+import { createHttpCloud } from "../cloud/httpCloud";
 import type { Hardware } from "../phone/assembleServices";
 import type { System } from "../phone/state";
 
@@ -34,7 +34,7 @@ export function browserHardware(system: System): Hardware {
     copyText,
     sendPush: (push) => postPush(serverUrl, push),
     connect: () => ({
-      cloud: noCloud,
+      cloud: createHttpCloud(serverUrl, system.get().cloudAccount),
       invites: createInviteApi(serverUrl),
       relay: createSocketRelay(serverUrl),
       support: createSupportApi(serverUrl),

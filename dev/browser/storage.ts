@@ -9,11 +9,18 @@ import { Cell } from "../phone/Cell";
 import type { Shelf } from "../phone/files";
 import { newPhoneState, type PhoneState, type System } from "../phone/state";
 
+export function newBrowserState(id = crypto.randomUUID().slice(0, 8)): PhoneState {
+  const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return { ...newPhoneState(id), locale, timeZone, notch: window.parent !== window };
+}
+
 /** Each origin is a phone of its own. */
 export function loadSystem(): System {
   const saved = JSON.parse(localStorage.getItem(SYSTEM_KEYS.state) ?? "{}") as Partial<PhoneState>;
-  const system = new Cell({ ...newPhoneState(saved.id ?? location.hostname), ...saved });
-  system.subscribe(() => localStorage.setItem(SYSTEM_KEYS.state, JSON.stringify(system.get())));
+  const system = new Cell({ ...newBrowserState(saved.id), ...saved });
+  const save = (): void => localStorage.setItem(SYSTEM_KEYS.state, JSON.stringify(system.get()));
+  system.subscribe(save);
+  save();
   return system;
 }
 

@@ -15,13 +15,13 @@ import { selectInvite } from "@/store/sharing/selectors";
 import type { Dispatch } from "@/store/types";
 
 import { AppProcess } from "./AppProcess";
-import { type Album, assembleServices, type Hardware } from "./assembleServices";
+import { assembleServices, type Hardware } from "./assembleServices";
 import { pretendClock, type TrueTime } from "./clock";
 import { Disk } from "./Disk";
 import { filesOn } from "./files";
 import { instantOf, type Moment } from "./moments";
 import { dismissAlert, runReminders, showAlert } from "./notifications";
-import type { PhoneSettings, PhoneState, Screen, System } from "./state";
+import type { Album, PhoneSettings, PhoneState, Screen, System } from "./state";
 import { pretendBilling } from "./systemServices";
 import type { FakeBilling } from "../billing/FakeBilling";
 

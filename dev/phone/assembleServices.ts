@@ -9,10 +9,8 @@ import { bytesAt, filesOn, type Shelf } from "./files";
 import { pretendNotifications } from "./notifications";
 import { apiOver, cloudOver, relayOver } from "./offline";
 import { pretendPush } from "./push";
-import { remember, type System } from "./state";
+import { type Album, remember, type System } from "./state";
 import { pretendKeychain, pretendLog, systemServices } from "./systemServices";
-
-export type Album = "saved" | "shared";
 
 /** What differs between a phone in a browser and one in Node. */
 export interface Hardware {
@@ -50,6 +48,7 @@ export function assembleServices(
     const bytes = await bytesAt(uri);
     const count = (await shelves[album].names()).length;
     await shelves[album].set(String(count).padStart(6, "0"), bytes);
+    remember(system, "keptImages", album);
   }
 
   return {
@@ -57,7 +56,7 @@ export function assembleServices(
     ...basics,
     billing,
     clock,
-    cloud: cloudOver(network, remote.cloud),
+    cloud: cloudOver(system, remote.cloud, hardware.services.random),
     documents: pretendDocuments(hardware.fileExchange),
     files: disk.guard(filesOn(shelves.files)),
     invites: apiOver(network, remote.invites),

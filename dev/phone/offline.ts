@@ -1,10 +1,13 @@
-import { CloudError, type CloudStore } from "@/services/CloudStore";
+import type { CloudStore } from "@/services/CloudStore";
 import type { Network } from "@/services/Network";
+import type { Randomness } from "@/services/Randomness";
 import type { Relay } from "@/services/Relay";
 import { ServerError } from "@/services/ServerError";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 
 import { intercept } from "./intercept";
+import type { System } from "./state";
+import { type Conditions, withConditions } from "../cloud/withConditions";
 
 export function apiOver<Api extends object>(network: Network, api: Api): Api {
   return intercept(api, (call, args) =>
@@ -12,16 +15,17 @@ export function apiOver<Api extends object>(network: Network, api: Api): Api {
   );
 }
 
-/** Offline, a phone still knows whether it is signed in. */
-export function cloudOver(network: Network, cloud: CloudStore): CloudStore {
-  return intercept(cloud, (call, args, method) => {
-    if (method === "onChange") {
-      const [listener] = args as [() => void];
-      return cloud.onChange(() => network.isOnline() && listener());
-    }
-    if (network.isOnline() || method === "status" || method === "turnOn") return call(...args);
-    return Promise.reject(new CloudError("unreachable"));
-  });
+export function cloudOver(system: System, cloud: CloudStore, random: Randomness): CloudStore {
+  const name = system.get().platform === "ios" ? "iCloud" : "Google Drive";
+  const conditions: Conditions = {
+    current() {
+      const { cloud: condition, online } = system.get();
+      return online || condition === "off" ? condition : "unreachable";
+    },
+    turnOn: () => system.set({ cloud: "on" }),
+    chance: () => random.bytes(1)[0]! / 256,
+  };
+  return { ...withConditions(cloud, conditions), name };
 }
 
 export function relayOver(network: Network, relay: Relay, dropsAcks: () => boolean): Relay {

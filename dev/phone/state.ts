@@ -6,7 +6,9 @@ import type { Push, PushOutcome } from "@/services/PushGateway";
 import type { Cell } from "./Cell";
 import { type Account, NEW_ACCOUNT } from "../billing/account";
 import type { StoreAnswer } from "../billing/FakeBilling";
+import type { CloudCondition } from "../cloud/withConditions";
 
+export type Album = "saved" | "shared";
 export type Answer = "granted" | "denied";
 export type Screen = "app" | "home" | "lock" | "standby";
 
@@ -20,6 +22,7 @@ export interface PhoneSettings {
   /** How far this phone's clock is ahead of the true time, in milliseconds. */
   clockSkew: number;
   online: boolean;
+  cloud: CloudCondition;
   cloudAccount: string;
   notifications: NotificationPermission;
   /** What the user says when the app asks to notify. */
@@ -45,6 +48,7 @@ export interface PhoneHistory {
   pushesSent: Push[];
   ratingRequests: Instant[];
   widgetReloads: Instant[];
+  keptImages: Album[];
   sharedTexts: string[];
   /** The phone's settings appear as `app-settings:`. */
   openedLinks: string[];
@@ -59,6 +63,7 @@ export interface PhoneState extends PhoneSettings, PhoneHistory {
   /** True from launch until the app is closed, also while it is in the background. */
   appOpen: boolean;
   appIcon: string | null;
+  hiddenFromAppSwitcher: boolean;
   keychain: Record<string, string>;
   storeAccount: Account;
   scheduled: TimedAlert[];
@@ -81,6 +86,7 @@ export function newPhoneState(id: string): PhoneState {
     timeZone: "UTC",
     clockSkew: 0,
     online: true,
+    cloud: "on",
     cloudAccount: id,
     notifications: "unasked",
     notificationPrompt: "granted",
@@ -95,6 +101,7 @@ export function newPhoneState(id: string): PhoneState {
     screen: "app",
     appOpen: true,
     appIcon: null,
+    hiddenFromAppSwitcher: false,
     keychain: {},
     storeAccount: NEW_ACCOUNT,
     scheduled: [],
@@ -105,6 +112,7 @@ export function newPhoneState(id: string): PhoneState {
     pushesSent: [],
     ratingRequests: [],
     widgetReloads: [],
+    keptImages: [],
     sharedTexts: [],
     openedLinks: [],
     haptics: [],

@@ -37,6 +37,7 @@ export function systemServices(system: System, clock: Clock): SystemServices {
     screenLock: {
       isSetUp: async () => system.get().screenLock !== "none",
       unlock: async () => system.get().screenLock === "unlocks",
+      hideFromAppSwitcher: async (hidden) => system.set({ hiddenFromAppSwitcher: hidden }),
     },
   };
 }

@@ -81,10 +81,9 @@
   .app-icon {
     display: grid;
     flex: none;
-    place-items: center;
+    place-content: center;
     overflow: hidden;
     border-radius: 23%;
-    background: linear-gradient(#33202d, #151318);
   }
 
   .date {

@@ -8,6 +8,8 @@ import { type RunningServer, startServer } from "@sincewe/backend/server";
 import type { Push } from "@sincewe/protocol/push";
 
 import { NO_LIMITS } from "./testServer";
+import { cloudRoutes } from "../cloud/cloudRoutes";
+import { MemoryCloud } from "../cloud/MemoryCloud";
 
 interface Options {
   settings: Record<string, string | undefined>;
@@ -18,27 +20,32 @@ interface Options {
 export interface DevServer extends RunningServer {
   /** Runs `skew` milliseconds ahead of the true time. */
   clock: { skew: number; now(): number };
+  cloud: MemoryCloud;
 }
 
 const LOCAL_PAGES = /^http:\/\/(127\.0\.0\.1|([\w-]+\.)*localhost)(:\d+)?$/;
 
-/** The backend's dev entry: a movable clock, and pushes that reach pretend phones. */
+/** The backend's dev entry: a movable clock, the fake cloud, and pushes that reach pretend phones. */
 export async function startDevServer({ settings, logger, onPush }: Options): Promise<DevServer> {
   const clock = { skew: 0, now: () => Date.now() + clock.skew };
-  const listening = new Map<Response, string>();
+  const cloud = new MemoryCloud();
+  const streams = new Set<Response>();
 
   const front = Router().use(cors({ origin: LOCAL_PAGES, maxAge: 600 }));
+  front.use((request, response, next) => {
+    if (request.headers.accept === "text/event-stream") streams.add(response);
+    response.on("close", () => streams.delete(response));
+    next();
+  }, cloudRoutes(cloud));
   front.put("/dev/clock", json(), (request, response) => {
     clock.skew = number()
       .required()
       .validateSync((request.body as { skew: unknown }).skew);
     response.sendStatus(204);
   });
-  front.get("/dev/pushes/:token", (request, response) => {
-    response.type("text/event-stream").flushHeaders();
-    listening.set(response, request.params.token);
-    response.on("close", () => listening.delete(response));
-  });
+  front.get("/dev/pushes/:token", (_, response) =>
+    response.type("text/event-stream").flushHeaders(),
+  );
 
   const server = await startServer({
     config: readConfig({ ...NO_LIMITS, BIND_ADDRESS: "127.0.0.1", ...settings }),
@@ -48,8 +55,9 @@ export async function startDevServer({ settings, logger, onPush }: Options): Pro
     pushSender: {
       async send(push) {
         onPush(push);
-        for (const [stream, token] of listening) {
-          if (token === push.token) stream.write(`data: ${JSON.stringify(push)}\n\n`);
+        for (const stream of streams) {
+          if (stream.req.originalUrl !== `/dev/pushes/${push.token}`) continue;
+          stream.write(`data: ${JSON.stringify(push)}\n\n`);
         }
         return "sent";
       },
@@ -57,9 +65,9 @@ export async function startDevServer({ settings, logger, onPush }: Options): Pro
   });
 
   function close(): Promise<void> {
-    for (const stream of listening.keys()) stream.destroy();
+    for (const stream of streams) stream.destroy();
     return server.close();
   }
 
-  return { ...server, clock, close };
+  return { ...server, clock, cloud, close };
 }

@@ -6,7 +6,7 @@ import { ServerError } from "@/services/ServerError";
 
 import { testHardware } from "./testHardware";
 import { TestPhone } from "./TestPhone";
-import { noCloud } from "../phone/absent";
+import { MemoryCloud } from "../cloud/MemoryCloud";
 import { Cell } from "../phone/Cell";
 import { intercept } from "../phone/intercept";
 import { instantOf, lengthOf, type Moment, type Span, TEST_START } from "../phone/moments";
@@ -30,6 +30,7 @@ const realSetImmediate = setImmediate;
 /** All that test phones share. Its clock stands still until it is moved. */
 export class World {
   readonly phones: TestPhone[] = [];
+  readonly cloud = new MemoryCloud();
   readonly relay = new MemoryRelay();
   private readonly time: Cell<{ now: Instant }>;
   private readonly timeZone: TimeZone;
@@ -68,7 +69,7 @@ export class World {
       serverUrl,
       sendPush: async (push) => this.deliver(push),
       connect: () => ({
-        cloud: noCloud,
+        cloud: this.cloud.storeFor(system.get().cloudAccount),
         invites: this.ifServed(createInviteApi(serverUrl)),
         relay,
         support: this.ifServed(createSupportApi(serverUrl)),
