@@ -1,3 +1,4 @@
+import { wireLock } from "./lock/listeners";
 import { wireNotes } from "./notes/listeners";
 import { wirePhone } from "./phone/listeners";
 import { wirePlus } from "./plus/listeners";
@@ -12,6 +13,7 @@ import { wireWidgets } from "./widgets/listeners";
 export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
   wirePhone,
   wireRecords,
+  wireLock,
   wirePlus,
   wireWidgets,
   wireReminders,

@@ -1,5 +1,6 @@
 import { combineSlices } from "@reduxjs/toolkit";
 
+import { lockSlice } from "./lock/slice";
 import { notesSlice } from "./notes/slice";
 import { noticesSlice } from "./notices/slice";
 import { phoneSlice } from "./phone/slice";
@@ -11,6 +12,7 @@ import { syncSlice } from "./sync/slice";
 import { widgetsSlice } from "./widgets/slice";
 
 export const reducer = combineSlices(
+  lockSlice,
   notesSlice,
   noticesSlice,
   phoneSlice,

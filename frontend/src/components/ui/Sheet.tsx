@@ -7,6 +7,7 @@ import { Button } from "./Button";
 import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
 import { ToastHost } from "./ToastHost";
+import { Veil } from "./Veil";
 
 interface Props {
   visible: boolean;
@@ -63,17 +64,21 @@ export function Sheet({
       onRequestClose={dismiss}
       onDismiss={onHidden}
     >
-      <SheetPanel raised={visible} title={title} onDismiss={dismiss} onLowered={leaveScreen}>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {asking || footer ? <View style={styles.footer}>{asking ? question : footer}</View> : null}
-      </SheetPanel>
-      {visible && <ToastHost />}
+      <Veil>
+        <SheetPanel raised={visible} title={title} onDismiss={dismiss} onLowered={leaveScreen}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {asking || footer ? (
+            <View style={styles.footer}>{asking ? question : footer}</View>
+          ) : null}
+        </SheetPanel>
+        {visible && <ToastHost />}
+      </Veil>
     </Modal>
   );
 }

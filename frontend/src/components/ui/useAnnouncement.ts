@@ -1,9 +1,12 @@
-import { useEffect } from "react";
+import { useContext, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
+
+import { VeilContext } from "./Veil";
 
 /** Speaks each new message, since VoiceOver has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+  const inView = useContext(VeilContext) === null;
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && inView) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, inView]);
 }
