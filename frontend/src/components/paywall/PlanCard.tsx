@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PLAN_TITLES } from "@/domain/plus/words";
+import type { Offer } from "@/services/Billing";
+import { colors, radii, space, useAccent, withAlpha } from "@/theme";
+
+import { Text, Touchable } from "../ui";
+import { cost, offerNote, PERIODS } from "./offerWords";
+
+interface Props {
+  offer: Offer;
+  badge?: string;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function PlanCard({ offer, badge, selected, onPress }: Props): ReactNode {
+  const { shape } = useAccent();
+  const title = PLAN_TITLES[offer.plan];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={[title, cost(offer), offerNote(offer), badge].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={[
+        styles.card,
+        selected && { borderColor: shape, backgroundColor: withAlpha(shape, 0.1) },
+      ]}
+    >
+      <View style={[styles.ring, selected && { borderColor: shape }]}>
+        {selected && <View style={[styles.dot, { backgroundColor: shape }]} />}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <View style={styles.line}>
+            <Text variant="strong">{title}</Text>
+            {badge ? (
+              <Text variant="caption" tone="gold" style={styles.badge}>
+                {badge}
+              </Text>
+            ) : null}
+          </View>
+          <Text variant="heading">{offer.displayPrice}</Text>
+        </View>
+        <View style={styles.line}>
+          <Text variant="detail" tone={offer.trialDays ? "text" : "secondary"}>
+            {offerNote(offer)}
+          </Text>
+          <Text variant="detail" tone="secondary">
+            {PERIODS[offer.plan]}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radii.group,
+    borderWidth: 1.5,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  ring: {
+    width: 22,
+    height: 22,
+    padding: 3,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.muted,
+  },
+  dot: { flex: 1, borderRadius: radii.pill },
+  words: { flex: 1 },
+  line: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.sm,
+  },
+  badge: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radii.input,
+    backgroundColor: withAlpha(colors.gold, 0.14),
+    overflow: "hidden",
+  },
+});

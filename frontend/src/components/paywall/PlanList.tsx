@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Plan } from "@/domain/records/model";
+import { space } from "@/theme";
+
+import { Banner, Spinner } from "../ui";
+import { yearlySaving } from "./offerWords";
+import { PlanCard } from "./PlanCard";
+import type { Offers } from "./useOffers";
+
+interface Props extends Offers {
+  chosen: Plan | undefined;
+  onChoose: (plan: Plan) => void;
+}
+
+export function PlanList({ offers, retry, chosen, onChoose }: Props): ReactNode {
+  if (!offers) {
+    return (
+      <View style={styles.waiting}>
+        <Spinner label="Loading plans" size="large" />
+      </View>
+    );
+  }
+  if (offers.length === 0) {
+    return (
+      <Banner
+        kind="error"
+        title="The plans didn't load"
+        message="The store can't be reached. Check your connection."
+        action={{ label: "Try again", icon: "refresh", onPress: retry }}
+      />
+    );
+  }
+
+  const saving = yearlySaving(offers);
+  return (
+    <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+      {offers.map((offer) => (
+        <PlanCard
+          key={offer.plan}
+          offer={offer}
+          badge={offer.plan === "yearly" && saving > 0 ? `Save ${saving}%` : undefined}
+          selected={offer.plan === chosen}
+          onPress={() => onChoose(offer.plan)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: space.sm },
+  // As tall as three plans, so that nothing jumps when they come.
+  waiting: { height: 232, justifyContent: "center" },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "@/constants/appIcons";
+import { DEFAULT_PREFERENCES } from "@/domain/records/read";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectAllowance, selectAppIconName } from "@/store/plus/selectors";
+import { editPreferences } from "@/store/records/thunks";
+import { ACCENT_NAMES, ACCENTS, space, useAccent } from "@/theme";
+
+import { openPaywall } from "../paywall/openPaywall";
+import { Group, type OptionProps, Options, Row, Swatch } from "../ui";
+import { AppIconOption } from "./AppIconOption";
+
+const FEATURES = { accent: "accents", appIcon: "appIcons" } as const;
+
+export function LookGroup(): ReactNode {
+  const allowance = useAppSelector(selectAllowance);
+  const accent = useAccent();
+  const iconName = useAppSelector(selectAppIconName);
+  const chosenIcon = ALTERNATE_APP_ICONS.find(({ name }) => name === iconName) ?? MAIN_APP_ICON;
+  const { run } = useCommand();
+
+  function option(
+    setting: keyof typeof FEATURES,
+    name: string,
+  ): Pick<OptionProps, "locked" | "onPress"> {
+    const locked = !allowance[FEATURES[setting]] && name !== DEFAULT_PREFERENCES[setting];
+    const choice = { [setting]: name };
+    const save = (): void => run(editPreferences(choice), "Couldn't save your choice. Try again.");
+    return { locked, onPress: locked ? () => openPaywall(FEATURES[setting], choice) : save };
+  }
+
+  return (
+    <Group title="Look" footnote="These change only your phone.">
+      <Row icon="palette" label="Accent" value={accent.title} />
+      <View style={styles.options}>
+        <Options label="Accent">
+          {ACCENT_NAMES.map((name) => (
+            <Swatch
+              key={name}
+              label={ACCENTS[name].title}
+              color={ACCENTS[name].shape}
+              selected={ACCENTS[name] === accent}
+              {...option("accent", name)}
+            />
+          ))}
+        </Options>
+      </View>
+      <Row icon="phone" label="App icon" value={chosenIcon.name} />
+      <View style={styles.options}>
+        <Options label="App icon">
+          {[MAIN_APP_ICON, ...ALTERNATE_APP_ICONS].map((icon) => (
+            <AppIconOption
+              key={icon.name}
+              icon={icon}
+              selected={icon === chosenIcon}
+              {...option(
+                "appIcon",
+                icon === MAIN_APP_ICON ? DEFAULT_PREFERENCES.appIcon : icon.name,
+              )}
+            />
+          ))}
+        </Options>
+      </View>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

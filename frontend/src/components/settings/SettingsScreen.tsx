@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useServices } from "@/hooks/useServices";
+import { space } from "@/theme";
+
+import { BackupGroup } from "../backup/BackupGroup";
+import { CountingGroup } from "../dates/CountingGroup";
+import { RemindersGroup } from "../dates/RemindersGroup";
+import { CloudGroup } from "../sync/CloudGroup";
+import { EraseGroup } from "../sync/EraseGroup";
+import { Mark, Screen, Text } from "../ui";
+import { HelpGroup } from "./HelpGroup";
+import { LookGroup } from "./LookGroup";
+import { PlusGroup } from "./PlusGroup";
+import { PrivacyGroup } from "./PrivacyGroup";
+
+export function SettingsScreen(): ReactNode {
+  const { device } = useServices();
+  return (
+    <Screen title="Settings" contentStyle={styles.groups}>
+      <PlusGroup />
+      <CountingGroup />
+      <RemindersGroup />
+      <LookGroup />
+      <PrivacyGroup />
+      <CloudGroup />
+      <BackupGroup />
+      <HelpGroup />
+      <EraseGroup />
+      <View style={styles.version}>
+        <Mark size={56} />
+        <Text variant="caption" tone="muted">{`SinceWe ${device.appVersion}`}</Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  groups: { gap: space.xxl },
+  version: { alignItems: "center", gap: space.sm },
+});

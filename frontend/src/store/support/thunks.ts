@@ -1,0 +1,27 @@
+import { Problem } from "@/domain/Problem";
+import { ServerError, type ServerFailure } from "@/services/ServerError";
+
+import type { Thunk } from "../types";
+
+export interface SupportDraft {
+  message: string;
+  replyTo: string;
+}
+
+const ADVICE: Partial<Record<ServerFailure, string>> = {
+  offline: "We can't be reached. Check your connection and send it again.",
+  rate_limited: "Several messages came from here just now. Wait a while and send it again.",
+  unavailable: "Our server is having trouble. Send it again in a few minutes.",
+};
+
+/** The server keeps one message for each `id`, however often it is sent. */
+export function sendToSupport(id: string, { message, replyTo }: SupportDraft): Thunk {
+  return async (_, __, { support, device: { appVersion, platform } }) => {
+    try {
+      await support.send({ id, message, replyTo: replyTo.trim() || null, appVersion, platform });
+    } catch (cause) {
+      const advice = cause instanceof ServerError && ADVICE[cause.failure];
+      throw advice ? new Problem(`Your message wasn't sent. ${advice}`, { cause }) : cause;
+    }
+  };
+}
