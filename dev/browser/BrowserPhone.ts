@@ -11,8 +11,8 @@ import { browserHardware } from "./browserHardware";
 import { obeyStage } from "./remote";
 import { serverUrl } from "./serverUrl";
 import { loadSystem, newBrowserState } from "./storage";
+import { wallTime } from "./wallTime";
 import type { Hardware } from "../phone/assembleServices";
-import type { TrueTime } from "../phone/clock";
 import { PretendPhone } from "../phone/PretendPhone";
 import { pushTokenOf } from "../phone/push";
 import type { PhoneSettings } from "../phone/state";
@@ -25,14 +25,6 @@ declare global {
     phone?: BrowserPhone;
   }
 }
-
-const wallTime: TrueTime = {
-  now: () => Date.now(),
-  subscribe(listener) {
-    const timer = setInterval(listener, 500);
-    return () => clearInterval(timer);
-  },
-};
 
 /** The phone that this page is. Loading the page launches the app, unless it was left closed. */
 export class BrowserPhone extends PretendPhone {

@@ -8,9 +8,9 @@ import type { System } from "./state";
 
 /** The time that a phone's skew is measured from. */
 export interface TrueTime {
-  now(): Instant;
+  now: () => Instant;
   /** Calls often enough to notice each new minute. */
-  subscribe(listener: () => void): Unsubscribe;
+  subscribe: (listener: () => void) => Unsubscribe;
 }
 
 export function pretendClock(system: System, trueTime: TrueTime): Clock {

@@ -5,6 +5,7 @@ import type { PhoneOptions } from "../phone/PhoneOptions";
 
 interface Couple {
   title: string;
+  phones?: Pick<PhoneOptions, "timeZone">[];
   on: (today: Day) => Pick<PhoneOptions, "plus"> & Required<Pick<PhoneOptions, "counter">>;
 }
 
@@ -32,6 +33,7 @@ export const COUPLES: Record<CoupleName, Couple> = {
   },
   apart: {
     title: "Long distance",
+    phones: [{ timeZone: "Europe/Berlin" }, { timeZone: "America/Los_Angeles" }],
     on: (today) => ({
       plus: "yearly",
       counter: {

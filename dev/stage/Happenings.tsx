@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { partnerOf } from "./couple";
+import { KeptImage } from "./KeptImage";
+import type { PhoneLink } from "./PhoneLink";
+import { usePhoneState } from "./usePhoneState";
+
+/** What the app has handed to the phone, which a real one would show in its own sheets and apps. */
+export function Happenings({ link }: { link: PhoneLink }): ReactElement {
+  const { phone } = link;
+  const state = usePhoneState(link);
+  const partner = partnerOf(link);
+  const { purchase, awaitingApproval } = state.storeAccount;
+  const [reminder] = state.scheduled;
+  const sharedLink = /http\S+/.exec(state.sharedTexts.at(-1) ?? "")?.[0];
+  const openedLink = state.openedLinks.at(-1);
+  const album = state.keptImages.at(-1);
+
+  const entries: Record<string, ReactNode> = {
+    "Next reminder": reminder && `${reminder.title} · ${reminder.day}`,
+    "Store account": (purchase ?? awaitingApproval) && (
+      <span className="actions">
+        {awaitingApproval && action("Approve", () => phone.atStore("approvePending"))}
+        {purchase?.willRenew &&
+          action(`Cancel ${purchase.plan}`, () => phone.atStore("stopRenewing"))}
+        {purchase && action("Refund", () => phone.atStore("refund"))}
+      </span>
+    ),
+    "Shared link": sharedLink && (
+      <span className="actions">
+        {action(`Open on ${partner.letter}`, () =>
+          partner.phone.open(sharedLink.replace(new URL(sharedLink).origin, "")),
+        )}
+        {action(`Scan with ${partner.letter}`, () => partner.phone.set({ cameraSees: sharedLink }))}
+      </span>
+    ),
+    [album === "saved" ? "Saved to Photos" : "Shared image"]: album && (
+      <KeptImage key={state.keptImages.length} link={link} album={album} />
+    ),
+    Opened:
+      openedLink &&
+      (openedLink.startsWith("http") ? (
+        <a href={openedLink} target="_blank" rel="noreferrer">
+          {openedLink}
+        </a>
+      ) : (
+        "The phone's settings, which are below"
+      )),
+    "Rating prompts": state.ratingRequests.length,
+    "Last logged error": state.errors.at(-1)?.split("\n")[0],
+  };
+
+  return (
+    <dl className="group">
+      {Object.entries(entries)
+        .filter(([, entry]) => entry)
+        .map(([title, entry]) => (
+          <div key={title}>
+            <dt>{title}</dt>
+            <dd>{entry}</dd>
+          </div>
+        ))}
+    </dl>
+  );
+}
+
+function action(label: string, work: () => Promise<void>): ReactElement {
+  return <button onClick={() => void work()}>{label}</button>;
+}

@@ -1,0 +1,34 @@
+import axios from "axios";
+
+import { PhoneLink } from "./PhoneLink";
+import { serverUrl } from "../browser/serverUrl";
+import { type CoupleName, COUPLES } from "../samples/couples";
+
+export const LINKS = [new PhoneLink("A"), new PhoneLink("B")] as const;
+
+export function partnerOf(link: PhoneLink): PhoneLink {
+  return link === LINKS[0] ? LINKS[1] : LINKS[0];
+}
+
+/** Sets both phones' clocks, and the server's. */
+export async function skewClocks(skew: number): Promise<void> {
+  await axios.put(`${serverUrl}/dev/clock`, { skew });
+  await Promise.all(LINKS.map(({ phone }) => phone.set({ clockSkew: skew })));
+}
+
+export async function startOver(): Promise<void> {
+  await Promise.all(LINKS.map(({ phone }) => phone.replace({})));
+  await skewClocks(0);
+}
+
+/** Starts over with two new phones, the first of which holds the couple's counter. */
+export async function loadCouple(name: CoupleName): Promise<void> {
+  const { phones } = COUPLES[name];
+  await Promise.all(
+    LINKS.map(({ phone }, index) =>
+      phone.replace({ notifications: "granted", ...phones?.[index] }),
+    ),
+  );
+  await skewClocks(0);
+  await LINKS[0].phone.loadCouple(name);
+}
