@@ -9,10 +9,11 @@ import { createSupportApi } from "@/adapters/supportApi";
 
 import { fileExchange } from "./fileExchange";
 import { imageEditor, viewCapture } from "./images";
+import { keyValues } from "./keyValues";
 import { pickers } from "./pickers";
 import { pretendQr } from "./qr";
 import { serverUrl } from "./serverUrl";
-import { appKeyValues, indexedShelf } from "./storage";
+import { indexedShelf } from "./storage";
 import { createHttpCloud } from "../cloud/httpCloud";
 import type { Hardware } from "../phone/assembleServices";
 import type { System } from "../phone/state";
@@ -21,7 +22,7 @@ import type { System } from "../phone/state";
 export function browserHardware(system: System): Hardware {
   return {
     services: { serverUrl, cipher, images: imageEditor, pickers, random: randomness, viewCapture },
-    keyValues: appKeyValues,
+    keyValues,
     shelves: {
       files: indexedShelf("files"),
       widgets: indexedShelf("widgets"),

@@ -1,8 +1,6 @@
 import { createStore, delMany, get, keys, set } from "idb-keyval";
 
-import { asyncStorage } from "@/adapters/asyncStorage";
 import type { Bytes } from "@/domain/bytes";
-import type { KeyValueStore } from "@/services/KeyValueStore";
 
 import { SYSTEM_KEYS } from "./systemKeys";
 import { Cell } from "../phone/Cell";
@@ -23,15 +21,6 @@ export function loadSystem(): System {
   save();
   return system;
 }
-
-/** AsyncStorage shares `localStorage` with the pretend system, whose keys the app must not see. */
-export const appKeyValues: KeyValueStore = {
-  ...asyncStorage,
-  async keys() {
-    const hidden = Object.values(SYSTEM_KEYS);
-    return (await asyncStorage.keys()).filter((key) => !hidden.includes(key));
-  },
-};
 
 export function indexedShelf(database: string): Shelf {
   const store = createStore(database, "files");

@@ -23,7 +23,7 @@ interface Folder {
 export class MemoryCloud {
   /** Called with each item that is written. */
   onPut?: (item: StoredItem) => void;
-  private readonly folders = new Map<string, Folder>();
+  readonly folders = new Map<string, Folder>();
   private readonly listeners = new Set<{ account: string; call: () => void }>();
   private serial = 0;
 

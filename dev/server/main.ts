@@ -3,6 +3,7 @@ import { pino } from "pino";
 import { databaseUrl, ensureDatabase } from "./database";
 import { startDevServer } from "./devServer";
 import { runExpo } from "./expo";
+import { keepBetweenRuns } from "./keepBetweenRuns";
 
 const appPort = process.env.APP_PORT || "8081";
 
@@ -24,6 +25,7 @@ const server = await startDevServer({
   console.error(`The server couldn't start. ${error.message}`);
   process.exit(1);
 });
+keepBetweenRuns(server);
 
 const metro = runExpo(["start", "--port", appPort], { EXPO_PUBLIC_SERVER_URL: server.url });
 metro.stdout?.pipe(process.stdout);

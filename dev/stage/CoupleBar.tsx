@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { loadCouple, startOver } from "./couple";
+import { loadCouple, pairPhones, startOver } from "./couple";
 import { type CoupleName, COUPLES } from "../samples/couples";
 
 export function CoupleBar(): ReactElement {
@@ -32,6 +32,7 @@ export function CoupleBar(): ReactElement {
         )}
       </div>
       {button("Start over", startOver)}
+      {button("Pair the phones", pairPhones, "main")}
     </fieldset>
   );
 }

@@ -22,7 +22,7 @@ export function Handset({ link }: { link: PhoneLink }): ReactElement {
   const { screen } = usePhoneState(link);
   const [room, onLayout] = useSize();
   const size = screen === "standby" ? ON_ITS_SIDE : UPRIGHT;
-  const fit = (side: "width" | "height"): number => room[side] / (size[side] + 2 * BEZEL);
+  const fit = (side: "width" | "height"): number => (room?.[side] ?? 0) / (size[side] + 2 * BEZEL);
 
   return (
     <section className="handset" aria-label={`Phone ${letter}`}>

@@ -1,5 +1,7 @@
 import axios from "axios";
 
+import { selectCounter } from "@/store/records/selectors";
+
 import { PhoneLink } from "./PhoneLink";
 import { serverUrl } from "../browser/serverUrl";
 import { type CoupleName, COUPLES } from "../samples/couples";
@@ -14,6 +16,15 @@ export function partnerOf(link: PhoneLink): PhoneLink {
 export async function skewClocks(skew: number): Promise<void> {
   await axios.put(`${serverUrl}/dev/clock`, { skew });
   await Promise.all(LINKS.map(({ phone }) => phone.set({ clockSkew: skew })));
+}
+
+export async function pairPhones(): Promise<void> {
+  const [{ phone: inviter }, { phone: joiner }] = LINKS;
+  await Promise.all([inviter.open(), joiner.open()]);
+  const state = await inviter.storeState();
+  if (state && !selectCounter(state)) await inviter.loadCouple("day99");
+  await joiner.join(await inviter.invite("Alex"), "Sam");
+  await inviter.runBackgroundTask();
 }
 
 export async function startOver(): Promise<void> {
