@@ -67,7 +67,9 @@
 
   aside {
     width: min(272px, 100% - 20px);
+    padding-bottom: 24px;
     overflow-y: auto;
+    mask: linear-gradient(to top, transparent, black 28px);
     scrollbar-width: thin;
     scrollbar-color: #46414d transparent;
 

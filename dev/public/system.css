@@ -33,7 +33,7 @@
 
   .screen {
     position: fixed;
-    inset: 0;
+    inset: -2px;
     display: flex;
     flex-direction: column;
     align-items: center;
@@ -76,14 +76,20 @@
     bottom: 28px;
     padding: 14px;
     border-radius: 28px;
+    background: #ffffff30;
   }
 
   .app-icon {
-    display: grid;
+    display: flex;
     flex: none;
-    place-content: center;
+    align-items: center;
+    justify-content: center;
     overflow: hidden;
     border-radius: 23%;
+
+    > * {
+      flex: none;
+    }
   }
 
   .date {

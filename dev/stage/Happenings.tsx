@@ -47,7 +47,7 @@ export function Happenings({ link }: { link: PhoneLink }): ReactElement {
         "The phone's settings, which are below"
       )),
     "Rating prompts": state.ratingRequests.length,
-    "Last logged error": state.errors.at(-1)?.split("\n")[0],
+    "Last error, whole in the console": state.errors.at(-1)?.split("\n")[0],
   };
 
   return (

@@ -44,15 +44,6 @@ export const CHOICES: Record<string, Choice[]> = {
       options: { unlocks: "Unlocks", refuses: "Refuses", none: "Not set up" },
     },
   ],
-  Permissions: [
-    {
-      setting: "notifications",
-      label: "Notifications",
-      options: { unasked: "Not asked", ...ACCESS },
-    },
-    { setting: "photoAccess", label: "Photos", options: ACCESS },
-    { setting: "cameraAccess", label: "Camera", options: ACCESS },
-  ],
   Conditions: [
     { setting: "online", label: "Online" },
     {
@@ -85,5 +76,14 @@ export const CHOICES: Record<string, Choice[]> = {
     },
     { setting: "dropAcks", label: "Drop acks" },
     { setting: "diskFull", label: "Disk is full" },
+  ],
+  Permissions: [
+    {
+      setting: "notifications",
+      label: "Notifications",
+      options: { unasked: "Not asked", ...ACCESS },
+    },
+    { setting: "photoAccess", label: "Photos", options: ACCESS },
+    { setting: "cameraAccess", label: "Camera", options: ACCESS },
   ],
 };

@@ -6,6 +6,7 @@ import type { Push } from "@/services/PushGateway";
 
 import { drivePhone, type Phone } from "./phone";
 import { appUrl } from "./webBuild";
+import { STAGE_HOST } from "../../dev/browser/remote";
 import { SYSTEM_KEYS } from "../../dev/browser/systemKeys";
 import { instantOf, lengthOf, type Moment, type Span, TEST_START } from "../../dev/phone/moments";
 import type { PhoneOptions } from "../../dev/phone/PhoneOptions";
@@ -76,6 +77,14 @@ export class BrowserWorld {
     if (plus) await phone.grantPlus(plus);
     if (hasCounter) await page.waitForURL("/").then(() => phone.open(route));
     return phone;
+  }
+
+  async twoPhonePage(): Promise<Page> {
+    const page = await this.newPage({}, { viewport: { width: 1440, height: 900 } });
+    const setting = { key: SYSTEM_KEYS.serverUrl, url: this.server.url };
+    await page.addInitScript(({ key, url }) => localStorage.setItem(key, url), setting);
+    await page.goto(`http://${STAGE_HOST}:${new URL(await appUrl()).port}/phones.html`);
+    return page;
   }
 
   /** Moves every phone's clock, and the server's. A moment is read in the first phone's zone. */

@@ -1,0 +1,30 @@
+import { expect, test } from "./support";
+
+test("the two-phone page pairs a sample couple, and counts on with an app closed", async ({
+  world,
+}) => {
+  const page = await world.twoPhonePage();
+  const [first, second] = ["A", "B"].map((letter) =>
+    page.getByTitle(`Phone ${letter}`).contentFrame(),
+  );
+  const controls = page.getByRole("complementary", { name: "Controls for phone B" });
+  const widget = second.getByTestId("widget-counter-small");
+
+  await page.getByRole("button", { name: "Day 99" }).click();
+  await page.getByRole("button", { name: "Pair the phones" }).click();
+  await page.getByRole("region", { name: "Phone B" }).getByRole("button", { name: "Home" }).click();
+  await expect(widget).toHaveAccessibleName(/99 days/);
+  await expect(page.getByRole("button", { name: "Pair the phones" })).toBeEnabled();
+
+  await controls.getByRole("button", { name: "Close app" }).click();
+  await expect(controls.getByText("App closed")).toBeVisible();
+  await page.getByRole("region", { name: "Phone A" }).getByRole("button", { name: "Lock" }).click();
+  await page.getByRole("button", { name: "Skip to tomorrow" }).click();
+  await expect(widget).toHaveAccessibleName(/100 days/);
+  await expect(first.locator(".alert")).toContainText("100 days");
+
+  await widget.click();
+  await expect(controls.getByText("App on screen")).toBeVisible();
+  await page.getByRole("button", { name: "Start over" }).click();
+  for (const phone of [first, second]) await expect(phone.getByLabel("Start date")).toBeVisible();
+});
