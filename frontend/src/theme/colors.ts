@@ -1,16 +1,13 @@
-/** A `#RRGGBB` colour at an opacity from 0 to 1, as `#RRGGBBAA`. */
-export function withAlpha(color: string, opacity: number): string {
-  const alpha = Math.round(opacity * 255).toString(16);
-  return color + alpha.padStart(2, "0").toUpperCase();
-}
+import { withAlpha } from "@/domain/color";
 
 const white = "#FFFFFF";
 const black = "#000000";
+const ground = "#151318";
 
 export const colors = {
   white,
   black,
-  ground: "#151318",
+  ground,
   plum: "#33202D",
   card: "#222026",
   raised: "#2B2831",
@@ -20,6 +17,8 @@ export const colors = {
   hairline: withAlpha(white, 0.07),
   outline: withAlpha(white, 0.16),
   backdrop: withAlpha(black, 0.65),
+  /** Keeps white words readable on a white photo. */
+  overPhoto: withAlpha(ground, 0.6),
   text: "#F5F0F1",
   secondary: "#A89BA0",
   muted: "#9A8E93",

@@ -1,4 +1,6 @@
-export * from "./accents";
+export * from "@/domain/accents";
+export { withAlpha } from "@/domain/color";
+
 export * from "./colors";
 export * from "./layout";
 export * from "./motion";

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 
-import { type Accent, ACCENTS, DEFAULT_ACCENT } from "./accents";
+import { type Accent, ACCENTS, DEFAULT_ACCENT } from "@/domain/accents";
 
 export const AccentContext = createContext<Accent>(ACCENTS[DEFAULT_ACCENT]);
 

@@ -10,7 +10,7 @@ import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { type Tone, useTone } from "./useTone";
 
-export type ButtonVariant = "filled" | "quiet" | "plain" | "destructive";
+export type ButtonVariant = "filled" | "quiet" | "plain" | "destructive" | "overPhoto";
 
 export interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
@@ -28,6 +28,7 @@ const TONES: Record<ButtonVariant, Tone> = {
   quiet: "text",
   plain: "accent",
   destructive: "danger",
+  overPhoto: "white",
 };
 
 export function Button({
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
   quiet: { backgroundColor: withAlpha(colors.white, 0.08) },
   plain: { minHeight: sizes.target, paddingHorizontal: space.md },
   destructive: { backgroundColor: withAlpha(colors.danger, 0.1) },
+  overPhoto: { backgroundColor: colors.overPhoto },
   compact: { minHeight: sizes.target, paddingHorizontal: space.lg },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

@@ -28,7 +28,7 @@ export function IconButton({
     quiet: withAlpha(colors.white, 0.08),
     filled: useAccent().gradient[0],
     plain: "transparent",
-    overPhoto: withAlpha(colors.ground, 0.6),
+    overPhoto: colors.overPhoto,
   }[variant];
   return (
     <Touchable

@@ -1,4 +1,4 @@
-import { accentNamed, DEFAULT_ACCENT } from "@/theme/accents";
+import { accentNamed, DEFAULT_ACCENT } from "@/domain/accents";
 import { type Day, daysBetween, EARLIEST_DAY } from "../calendar";
 import { allowanceFor } from "../plus/allowance";
 import type { Counter, OwnDate, Photo, WidgetConfig } from "../records/model";

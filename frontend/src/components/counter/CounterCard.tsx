@@ -1,0 +1,87 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { formatDay } from "@/domain/calendar";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale } from "@/store/phone/slice";
+import { colors, radii, space, withAlpha } from "@/theme";
+
+import { Text, ThreadFrame } from "../ui";
+import { type Counting, CountText } from "./CountText";
+
+interface Props {
+  counter: Counting & { label: string };
+  minHeight: number;
+  /** Fills the card. */
+  picture: ReactNode;
+  /** Sits beside the start date. */
+  aside?: ReactNode;
+  /** Controls along the card's top. */
+  children: ReactNode;
+}
+
+/** Dark enough under the words for a white photo, and eased so that it has no edge. */
+const SHADE = {
+  colors: [
+    withAlpha(colors.ground, 0),
+    withAlpha(colors.ground, 0.08),
+    withAlpha(colors.ground, 0.3),
+    withAlpha(colors.ground, 0.58),
+    withAlpha(colors.ground, 0.78),
+    withAlpha(colors.ground, 0.9),
+  ],
+  locations: [0, 0.1, 0.24, 0.42, 0.68, 1],
+} as const;
+
+export function CounterCard({ counter, minHeight, picture, aside, children }: Props): ReactNode {
+  const locale = useAppSelector(selectLocale);
+  const { width } = useWindowDimensions();
+  const start = formatDay(counter.startDate, locale, "short");
+  return (
+    <ThreadFrame style={styles.frame}>
+      <View style={[styles.card, { minHeight }]}>
+        {picture}
+        <View style={styles.top}>{children}</View>
+        <LinearGradient {...SHADE} style={styles.words}>
+          <Text variant="eyebrow" tone="white" style={styles.label}>
+            {counter.label}
+          </Text>
+          <CountText counter={counter} width={width - (space.gutter + space.xl) * 2} />
+          <View style={styles.foot}>
+            <Text variant="label">
+              {/^since\b/i.test(counter.label) ? start : `Since ${start}`}
+            </Text>
+            {aside}
+          </View>
+        </LinearGradient>
+      </View>
+    </ThreadFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginVertical: space.xs },
+  card: {
+    justifyContent: "space-between",
+    borderRadius: radii.card,
+    backgroundColor: colors.plum,
+    overflow: "hidden",
+  },
+  top: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: space.sm,
+    padding: space.md,
+    paddingBottom: 0,
+  },
+  words: { paddingHorizontal: space.xl, paddingTop: 88, paddingBottom: space.lg },
+  label: { fontSize: 13, lineHeight: 18, letterSpacing: 2 },
+  foot: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.xs,
+  },
+});

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from "react";
+
+import { SUGGESTED_LABELS } from "@/domain/counterForm";
+import { TEXT_LIMITS } from "@/domain/records/limits";
+
+import { Chip, Field, Options, TextField } from "../ui";
+import type { CounterFormik } from "./useCounterForm";
+
+interface Props {
+  form: CounterFormik;
+}
+
+export function LabelField({ form }: Props): ReactNode {
+  const { label } = form.values;
+  const [isOwn, setIsOwn] = useState(!SUGGESTED_LABELS.some((suggested) => suggested === label));
+  // Kept apart, so that trying a suggestion doesn't lose what was typed.
+  const [typed, setTyped] = useState(isOwn ? label : "");
+
+  function choose(text: string, own: boolean): void {
+    setIsOwn(own);
+    if (own) setTyped(text);
+    void form.setFieldValue("label", text);
+  }
+
+  return (
+    <>
+      <Field label="Label">
+        <Options label="Label">
+          {SUGGESTED_LABELS.map((suggested) => (
+            <Chip
+              key={suggested}
+              label={suggested}
+              selected={!isOwn && suggested === label}
+              onPress={() => choose(suggested, false)}
+            />
+          ))}
+          <Chip label="Your own" selected={isOwn} onPress={() => choose(typed, true)} />
+        </Options>
+      </Field>
+      {isOwn && (
+        <TextField
+          label="Your words"
+          placeholder="Since that night"
+          value={typed}
+          limit={TEXT_LIMITS.label}
+          autoFocus={!typed}
+          returnKeyType="done"
+          error={typed || form.touched.label ? form.errors.label : undefined}
+          onChangeText={(text) => choose(text, true)}
+        />
+      )}
+    </>
+  );
+}

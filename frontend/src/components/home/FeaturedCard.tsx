@@ -1,0 +1,83 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectActivePhoto } from "@/store/plus/selectors";
+import { selectCounter } from "@/store/records/selectors";
+import { editCounter } from "@/store/records/thunks";
+import { colors, space } from "@/theme";
+
+import { CounterCard } from "../counter/CounterCard";
+import { EditCounterSheet } from "../counter/EditCounterSheet";
+import { TugButton } from "../notes/TugButton";
+import { CouplePhoto } from "../photos/CouplePhoto";
+import { TheirTime } from "../sharing/TheirTime";
+import { Button, IconButton, Segments } from "../ui";
+
+const FORMATS = [
+  { value: "days", label: "Days" },
+  { value: "ymd", label: "Y/M/D", spoken: "Y/M/D: years, months and days" },
+] as const;
+
+/** Leaves the next milestone in view beneath it. */
+const SHARE_OF_SCREEN = 0.56;
+
+export function FeaturedCard(): ReactNode {
+  const counter = useAppSelector(selectCounter);
+  const photo = useAppSelector(selectActivePhoto);
+  const { height } = useWindowDimensions();
+  const { run } = useCommand();
+  const [editing, setEditing] = useState(false);
+  if (!counter) return null;
+
+  const toggle = (
+    <Segments
+      label="Count in"
+      options={FORMATS}
+      value={counter.countFormat}
+      onChange={(countFormat) =>
+        run(editCounter({ countFormat }), "Couldn't change the format. Try again.")
+      }
+      style={styles.toggle}
+    />
+  );
+
+  return (
+    <>
+      <CounterCard
+        counter={counter}
+        minHeight={height * SHARE_OF_SCREEN}
+        picture={<CouplePhoto photo={photo} />}
+        aside={toggle}
+      >
+        <View style={styles.corner}>
+          <TheirTime />
+          {!photo && (
+            <Button
+              label="Add a photo"
+              icon="photo"
+              variant="overPhoto"
+              compact
+              onPress={() => router.push("/photos")}
+            />
+          )}
+        </View>
+        <TugButton />
+        <IconButton
+          icon="pencil"
+          label="Edit your counter"
+          variant="overPhoto"
+          onPress={() => setEditing(true)}
+        />
+      </CounterCard>
+      {editing && <EditCounterSheet counter={counter} onClosed={() => setEditing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { flex: 1, alignItems: "flex-start", gap: space.sm },
+  toggle: { backgroundColor: colors.overPhoto },
+});

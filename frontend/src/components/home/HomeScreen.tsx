@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { fonts, space } from "@/theme";
+
+import { NextMilestoneCard } from "../dates/NextMilestoneCard";
+import { LatestNoteTile } from "../notes/LatestNoteTile";
+import { PartnerBanner } from "../sharing/PartnerBanner";
+import { ShareTile } from "../sharing/ShareTile";
+import { SyncBanner } from "../sync/SyncBanner";
+import { SyncHint } from "../sync/SyncHint";
+import { Group, LinkRow, Mark, RiseIn, Screen, Text } from "../ui";
+import { FeaturedCard } from "./FeaturedCard";
+import { PhotosTile } from "./PhotosTile";
+import { StudioTile } from "./StudioTile";
+import { TileRow } from "./TileRow";
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Screen contentStyle={styles.content}>
+      <View style={styles.header}>
+        <View style={styles.brand}>
+          <Mark size={38} />
+          <Text role="heading" variant="heading" style={styles.name}>
+            SinceWe
+          </Text>
+        </View>
+        <SyncHint />
+      </View>
+      <SyncBanner />
+      <PartnerBanner />
+      <RiseIn>
+        <FeaturedCard />
+      </RiseIn>
+      <RiseIn order={1}>
+        <NextMilestoneCard />
+      </RiseIn>
+      <TileRow order={2} wide={<LatestNoteTile />} narrow={<PhotosTile />} />
+      <TileRow order={3} wide={<StudioTile />} narrow={<ShareTile />} />
+      <RiseIn order={4}>
+        <Group>
+          <LinkRow
+            icon="phone"
+            label="Add a widget"
+            detail="See your days without opening the app"
+            onPress={() => router.push("/add-widget")}
+          />
+        </Group>
+      </RiseIn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.lg,
+    paddingVertical: space.xs,
+  },
+  brand: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  name: { fontFamily: fonts.number },
+});

@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Tile } from "../ui";
+import { CounterPreview } from "../widget/CounterPreview";
+
+export function StudioTile(): ReactNode {
+  return (
+    <Tile
+      eyebrow="Widget Studio"
+      icon="widgets"
+      title="Style your widget"
+      onPress={() => router.navigate("/studio")}
+    >
+      <View aria-hidden>
+        <CounterPreview size="medium" width={120} />
+      </View>
+    </Tile>
+  );
+}

@@ -1,0 +1,108 @@
+import { type ReactNode, useState } from "react";
+import { type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { clamp } from "@/domain/clamp";
+import type { Point } from "@/domain/geometry";
+import { colors, radii, sizes, space, withAlpha } from "@/theme";
+
+import { Icon, Text } from "../ui";
+import { CoverImage, type Framing } from "./CoverImage";
+
+interface Props {
+  uri: string;
+  photo: Framing;
+  /** Called when the finger lifts. */
+  onChange: (focus: Point) => void;
+}
+
+const NUDGES = [
+  { name: "up", label: "Move up", x: 0, y: -0.1 },
+  { name: "down", label: "Move down", x: 0, y: 0.1 },
+  { name: "left", label: "Move left", x: -0.1, y: 0 },
+  { name: "right", label: "Move right", x: 0.1, y: 0 },
+];
+
+const percent = (fraction: number): `${number}%` => `${Math.round(fraction * 100)}%`;
+const inside = (x: number, y: number): Point => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) });
+
+export function FocusPicker({ uri, photo, onChange }: Props): ReactNode {
+  const window = useWindowDimensions();
+  const [focus, setFocus] = useState(photo.focus);
+  const scale = Math.min(
+    (window.width - space.gutter * 2) / photo.width,
+    (window.height * 0.3) / photo.height,
+  );
+  const [width, height] = [photo.width * scale, photo.height * scale];
+
+  function settleOn(point: Point): void {
+    setFocus(point);
+    onChange(point);
+  }
+
+  function nudge({ nativeEvent }: AccessibilityActionEvent): void {
+    const by = NUDGES.find(({ name }) => name === nativeEvent.actionName);
+    if (by) settleOn(inside(focus.x + by.x, focus.y + by.y));
+  }
+
+  const under = ({ x, y }: Point): Point => inside(x / width, y / height);
+  const touch = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .minDistance(space.xs)
+      .onUpdate((finger) => setFocus(under(finger)))
+      .onEnd((finger) => settleOn(under(finger))),
+    Gesture.Tap()
+      .runOnJS(true)
+      .onEnd((finger) => settleOn(under(finger))),
+  );
+
+  return (
+    <View style={styles.picker}>
+      <GestureDetector gesture={touch}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Focus point, ${percent(focus.x)} across and ${percent(focus.y)} down`}
+          accessibilityActions={NUDGES}
+          onAccessibilityAction={nudge}
+          style={[styles.photo, { width, height }]}
+        >
+          <CoverImage uri={uri} photo={photo} />
+          <View style={[styles.ring, { left: focus.x * width, top: focus.y * height }]}>
+            <Icon name="heart" size={16} tone="white" filled />
+          </View>
+        </View>
+      </GestureDetector>
+      <View style={styles.result}>
+        <View style={styles.wideWidget}>
+          <CoverImage uri={uri} photo={{ ...photo, focus }} />
+        </View>
+        <Text variant="detail" tone="secondary" style={styles.hint}>
+          Tap your faces to keep them in view on every widget.
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: space.md },
+  photo: { alignSelf: "center", borderRadius: radii.group, overflow: "hidden" },
+  ring: {
+    position: "absolute",
+    width: sizes.target,
+    height: sizes.target,
+    margin: -sizes.target / 2,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.white,
+    backgroundColor: withAlpha(colors.ground, 0.35),
+    pointerEvents: "none",
+  },
+  result: { flexDirection: "row", alignItems: "center", gap: space.md },
+  wideWidget: { width: 102, height: 48, borderRadius: radii.input, overflow: "hidden" },
+  hint: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { BlurView } from "expo-blur";
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors, sizes, withAlpha } from "@/theme";
+
+import { Icon, type IconName, Text, Touchable } from "../ui";
+
+export const TABS: readonly { name: string; label: string; icon: IconName }[] = [
+  { name: "index", label: "Home", icon: "heart" },
+  { name: "dates", label: "Dates", icon: "calendar" },
+  { name: "notes", label: "Notes", icon: "note" },
+  { name: "studio", label: "Studio", icon: "widgets" },
+  { name: "settings", label: "Settings", icon: "settings" },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const current = state.routes[state.index]?.name;
+  return (
+    <BlurView tint="dark" intensity={70} style={styles.bar}>
+      <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
+        {TABS.map(({ name, label, icon }) => {
+          const selected = name === current;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon name={icon} tone={selected ? "accent" : "secondary"} />
+              <Text
+                variant="caption"
+                tone={selected ? "text" : "secondary"}
+                maxFontSizeMultiplier={1.2}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </BlurView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: "absolute", right: 0, bottom: 0, left: 0 },
+  tabs: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+    backgroundColor: withAlpha(colors.ground, 0.72),
+  },
+  tab: {
+    flex: 1,
+    height: sizes.tabBar - 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+  },
+});

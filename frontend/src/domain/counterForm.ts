@@ -1,0 +1,17 @@
+import { object, type ObjectSchema } from "yup";
+
+import type { Day } from "./calendar";
+import { TEXT_LIMITS } from "./records/limits";
+import type { Counter } from "./records/model";
+import { startDateRule, textRule } from "./records/rules";
+
+export type CounterForm = Pick<Counter, "startDate" | "label">;
+
+export const SUGGESTED_LABELS = ["Together", "Since we met", "Married"] as const;
+
+export function counterFormRule(today: Day): ObjectSchema<CounterForm> {
+  return object({
+    startDate: startDateRule(today),
+    label: textRule(TEXT_LIMITS.label).trim().required("Write a label, or pick one above."),
+  });
+}

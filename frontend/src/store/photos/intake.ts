@@ -1,0 +1,97 @@
+import type { Bytes } from "@/domain/bytes";
+import { DEFAULT_FOCUS, PHOTO_QUALITY, storedSize } from "@/domain/photos/intake";
+import { Problem } from "@/domain/Problem";
+import { type Fields, ONLY, type Photo } from "@/domain/records/model";
+import { photoFile } from "@/domain/records/photoFile";
+import type { PickedImage } from "@/services/PhotoLibrary";
+
+import { selectActivePhoto } from "../plus/selectors";
+import { selectMemberId, selectPhotos } from "../records/selectors";
+import { currentShelf, saveChanges } from "../records/thunks";
+import { newKey } from "../sealing";
+import type { Thunk } from "../types";
+import { selectRoomForPhotos } from "./selectors";
+
+/** A photo that is ready to keep: upright, scaled down and free of metadata. */
+export interface PhotoDraft extends Pick<Photo, "width" | "height" | "focus"> {
+  jpeg: Bytes;
+  /** The original, for a preview. */
+  uri: string;
+}
+
+export interface IntakeReport {
+  unreadable: PickedImage[];
+  /** How many found no room. */
+  leftOut: number;
+}
+
+class UnreadablePhoto extends Problem {}
+
+export function preparePhoto({ uri }: PickedImage): Thunk<Promise<PhotoDraft>> {
+  return async (_, __, { images }) => {
+    try {
+      const size = storedSize(await images.measure(uri));
+      const jpeg = await images.render(uri, { size, quality: PHOTO_QUALITY });
+      return { ...size, focus: DEFAULT_FOCUS, jpeg, uri };
+    } catch (cause) {
+      throw new UnreadablePhoto("That file couldn't be read as a photo. Pick another one.", {
+        cause,
+      });
+    }
+  };
+}
+
+/** Adds a photo at the end, or in the place of one that it replaces. */
+export function keepPhoto({ jpeg, width, height, focus }: PhotoDraft, replaced?: Photo): Thunk {
+  return async (dispatch, getState, { clock, random }) => {
+    const id = random.uuid();
+    await dispatch(currentShelf()).files.write(photoFile(id), jpeg);
+
+    const state = getState();
+    const fields: Fields<"photos"> = {
+      width,
+      height,
+      focus,
+      addedBy: selectMemberId(state),
+      order: replaced?.order ?? (selectPhotos(state).at(-1)?.order ?? -1) + 1,
+      key: newKey(random),
+      createdAt: clock.now(),
+    };
+    const takesOver = replaced && replaced.id === selectActivePhoto(state)?.id;
+    await dispatch(
+      saveChanges({
+        photos: { [id]: fields, ...(replaced && { [replaced.id]: null }) },
+        ...(takesOver && { counter: { [ONLY]: { activePhotoId: id } } }),
+      }),
+    );
+  };
+}
+
+/** The old photo goes only once the new one is safely stored. */
+export function replacePhoto(old: Photo, image: PickedImage): Thunk {
+  return async (dispatch) => dispatch(keepPhoto(await dispatch(preparePhoto(image)), old));
+}
+
+/** One at a time, since a decoded photo takes tens of megabytes. */
+export function addPhotos(
+  picked: readonly PickedImage[],
+  onProgress: (done: number) => void,
+): Thunk<Promise<IntakeReport>> {
+  return (dispatch, getState, { inTurn, log }) =>
+    inTurn("photo intake", async () => {
+      const unreadable: PickedImage[] = [];
+      for (const [done, image] of picked.entries()) {
+        if (selectRoomForPhotos(getState()) === 0)
+          return { unreadable, leftOut: picked.length - done };
+        onProgress(done);
+        try {
+          await dispatch(keepPhoto(await dispatch(preparePhoto(image))));
+        } catch (error) {
+          if (!(error instanceof UnreadablePhoto)) throw error;
+          log.error("A picked file is not a readable photo", error);
+          unreadable.push(image);
+        }
+      }
+      return { unreadable, leftOut: 0 };
+    });
+}
