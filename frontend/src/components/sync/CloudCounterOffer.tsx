@@ -5,7 +5,7 @@ import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale } from "@/store/phone/slice";
-import { restoreFromCloud } from "@/store/sync/restore";
+import { restoreOnNewPhone } from "@/store/sync/restore";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
 import { Banner } from "../ui";
@@ -19,7 +19,7 @@ export function CloudCounterOffer(): ReactNode {
 
   const { startDate, shared } = outcome.counter;
   const onPress = (): void =>
-    run(restoreFromCloud(), "Couldn't restore your counter. Check your connection and try again.");
+    run(restoreOnNewPhone(), "Couldn't restore your counter. Check your connection and try again.");
   return (
     <Banner
       kind="success"

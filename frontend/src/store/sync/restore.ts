@@ -3,6 +3,7 @@ import { ONLY } from "@/domain/records/model";
 import { exists } from "@/domain/records/read";
 import type { Seat } from "@/domain/sync/seat";
 
+import { askForNotifications } from "../phone/thunks";
 import { replaceCounter } from "../records/replace";
 import { selectIdentity } from "../records/selectors";
 import { adoptKeys } from "../sharing/keys";
@@ -37,6 +38,14 @@ export function restoreFromCloud(): Thunk {
     }
     await dispatch(adoptKeys(keys));
   });
+}
+
+/** A restored phone skips onboarding, which is where reminders are asked for. */
+export function restoreOnNewPhone(): Thunk {
+  return async (dispatch) => {
+    await dispatch(restoreFromCloud());
+    await dispatch(askForNotifications());
+  };
 }
 
 /** Puts this phone's counter in the cloud, in place of the one there. */
