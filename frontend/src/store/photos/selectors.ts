@@ -1,9 +1,11 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { withinLimit } from "@/domain/plus/allowance";
+import type { Photo } from "@/domain/records/model";
 
 import { selectAllowance } from "../plus/selectors";
-import { selectCounter, selectPhotos } from "../records/selectors";
+import { selectCounter, selectMemberId, selectPhotos } from "../records/selectors";
+import { selectPartner } from "../sharing/selectors";
 import type { State } from "../types";
 
 export const selectRoomForPhotos = (state: State): number =>
@@ -14,3 +16,10 @@ export const selectPhotosInUse = createSelector(
   (photos, allowance, counter) =>
     withinLimit(photos, allowance.photos, counter?.activePhotoId ?? null),
 );
+
+/** Finishes the words "Added by". */
+export function selectAdderName(state: State, { addedBy }: Photo): string {
+  if (addedBy === selectMemberId(state)) return "you";
+  const partner = selectPartner(state);
+  return addedBy === partner?.id ? partner.nickname || "your partner" : "someone else";
+}

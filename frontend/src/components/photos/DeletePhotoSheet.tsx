@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Photo } from "@/domain/records/model";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { deletePhoto } from "@/store/photos/thunks";
+import { selectPartnerId } from "@/store/sharing/selectors";
+import { radii, space } from "@/theme";
+
+import { ChoiceSheet, Text } from "../ui";
+import { CouplePhoto } from "./CouplePhoto";
+
+interface Props {
+  photo: Photo;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function DeletePhotoSheet({ photo, ...sheet }: Props): ReactNode {
+  const isShared = useAppSelector(selectPartnerId) !== null;
+  const { run } = useCommand();
+  const onPress = (): void => run(deletePhoto(photo.id), "Couldn't delete that photo. Try again.");
+  return (
+    <ChoiceSheet
+      title="Delete this photo?"
+      choices={[{ label: "Delete photo", variant: "destructive", onPress }]}
+      cancelLabel="Keep it"
+      {...sheet}
+    >
+      <View style={styles.row}>
+        <View style={styles.picture}>
+          <CouplePhoto photo={photo} />
+        </View>
+        <Text tone="secondary" style={styles.words}>
+          {`It leaves SinceWe${isShared ? " on both your phones" : ""}. The original stays in the library it came from.`}
+        </Text>
+      </View>
+    </ChoiceSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.lg },
+  picture: { width: 72, height: 90, borderRadius: radii.input, overflow: "hidden" },
+  words: { flex: 1 },
+});

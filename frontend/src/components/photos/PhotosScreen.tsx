@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from "react";
+
+import { useAppSelector } from "@/hooks/useStore";
+import { selectPhotos } from "@/store/records/selectors";
+
+import { EmptyState, Screen } from "../ui";
+import { DeletePhotoSheet } from "./DeletePhotoSheet";
+import { IntakeBanners } from "./IntakeBanners";
+import { PhotoGrid } from "./PhotoGrid";
+import { PhotosFooter } from "./PhotosFooter";
+import { PhotoSheet } from "./PhotoSheet";
+import { usePhotoIntake } from "./usePhotoIntake";
+
+export function PhotosScreen(): ReactNode {
+  const photos = useAppSelector(selectPhotos);
+  const intake = usePhotoIntake();
+  const [opened, setOpened] = useState<{ id: string; sheet: "photo" | "delete" | null }>();
+  const photo = photos.find(({ id }) => id === opened?.id);
+  const footer = <PhotosFooter {...intake} />;
+
+  if (photos.length === 0) {
+    return (
+      <Screen title="Photos" exit="back" footer={footer}>
+        <IntakeBanners {...intake} />
+        <EmptyState
+          title="Pick a favourite of you two"
+          message="It goes behind your count, on Home and on your widgets."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Photos" exit="back" scroll={false} footer={footer}>
+      <PhotoGrid
+        photos={photos}
+        intake={intake}
+        onOpen={(id) => setOpened({ id, sheet: "photo" })}
+        onHold={(id) => setOpened({ id, sheet: "delete" })}
+      />
+      {photo && opened?.sheet === "photo" && (
+        <PhotoSheet
+          photo={photo}
+          onClosed={(errand) => {
+            setOpened({ id: photo.id, sheet: errand === "delete" ? "delete" : null });
+            if (errand === "replace") intake.replace(photo);
+          }}
+        />
+      )}
+      {photo && (
+        <DeletePhotoSheet
+          photo={photo}
+          visible={opened?.sheet === "delete"}
+          onClose={() => setOpened({ id: photo.id, sheet: null })}
+        />
+      )}
+    </Screen>
+  );
+}
