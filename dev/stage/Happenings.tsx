@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { partnerOf } from "./couple";
 import { KeptImage } from "./KeptImage";
@@ -16,7 +16,7 @@ export function Happenings({ link }: { link: PhoneLink }): ReactElement {
   const openedLink = state.openedLinks.at(-1);
   const album = state.keptImages.at(-1);
 
-  const entries: Record<string, ReactNode> = {
+  const entries: Record<string, ReactElement | string | number | null | undefined> = {
     "Next reminder": reminder && `${reminder.title} · ${reminder.day}`,
     "Store account": (purchase ?? awaitingApproval) && (
       <span className="actions">
