@@ -48,6 +48,7 @@ const board = (columns: string, gap: string): CSSProperties => ({
   background: "#221922",
 });
 
+document.body.style.margin = "0";
 createRoot(document.body).render(
   <>
     <div id="showcase" style={board("repeat(6, 170px)", "42px 24px")}>

@@ -32,8 +32,6 @@ const SLOTS: Record<string, SlotWriter> = {
   nextWhen: ({ daysLeft, look }) =>
     ["today", "tomorrow"][daysLeft] ?? `in ${formatAmount(daysLeft, "day", look.locale)}`,
   nextCount: ({ daysLeft, look }) => (daysLeft ? formatNumber(daysLeft, look.locale) : "Today"),
-  nextAmount: ({ daysLeft, look }) =>
-    daysLeft ? formatAmount(daysLeft, "day", look.locale) : "Today",
   ...Object.fromEntries(WEEK_SLOTS),
   progress: ({ progress }) => progress.toFixed(2),
   photo: ({ look, today }) => negativesOn(look, today)[0]?.key ?? "",
@@ -42,6 +40,7 @@ const SLOTS: Record<string, SlotWriter> = {
   monthCaps: ({ today, written }) =>
     written(`${today.slice(0, -2)}01`, "monthAndYear").toUpperCase(),
   nextUnit: ({ daysLeft }) => ["is the day", "day to go"][daysLeft] ?? "days to go",
+  nextLink: ({ daysLeft }) => ["makes", "day until"][daysLeft] ?? "days until",
   next: ({ next, look }) => milestoneTitle(next, look.locale),
   nextDate: ({ next, written }) => written(next.day, "short"),
   phrase: ({ phrase }) => phrase,

@@ -26,21 +26,21 @@ export const bold: WidgetStyle = {
   font: FONTS.poster,
   background: PALETTE.plum,
   small: (canvas) => [
-    ...poster(canvas, box(92, 96, 86, 86)),
+    ...poster(canvas, box(92, 97, 90, 90)),
     capitals("{phraseCaps}", box(16, 16, 138, 11)),
-    figure(canvas, box(15, 36, 140, 52)),
+    figure(canvas, box(15, 35, 140, 50)),
     paragraph("{footnote}", box(16, 112, 70, 46), { ...FOOTNOTE, size: 11 }),
   ],
   medium: (canvas) => [
-    ...poster(canvas, box(212, -4, 178, 178)),
+    ...poster(canvas, box(214, -15, 200, 200)),
     capitals("{phraseCaps}", box(20, 19, 190, 13)),
     figure(canvas, box(19, 44, 184, 80)),
     strong("{footnote}", box(20, 140, 190, 12)),
   ],
   large: (canvas) => [
-    ...poster(canvas, box(138, 172, 244, 244)),
+    ...poster(canvas, box(140, 180, 256, 256)),
     capitals("{phraseCaps}", box(24, 24, 316, 17)),
-    figure(canvas, box(22, 54, 320, 106)),
+    figure(canvas, box(22, 53, 320, 102)),
     paragraph("{footnote}", box(24, 284, 106, 78), { ...FOOTNOTE, size: 16 }),
   ],
   standBy: (canvas) => [

@@ -43,7 +43,7 @@ function days({ accent }: Canvas, row: Rect, shown: number[], color: Color): Lay
     strong(`{day${day}}`, cell, { ...CENTRED, color: day === TODAY ? PALETTE.white : color }),
   );
   return [
-    heart(row.x + row.width / 2 - size * 1.15, row.y - size * 0.24, size * 2.3, accent.deep),
+    heart(row.x + row.width / 2 - size * 1.15, row.y - size * 0.33, size * 2.3, accent.deep),
     ...numbers,
   ];
 }
@@ -90,12 +90,14 @@ export const calendar: WidgetStyle = {
     ...days(canvas, box(160, 135, 192, 11), WEEK, PALETTE.ink),
   ],
   large: (canvas) => [
-    ...photo(canvas, box(0, 0, 364, 204)),
-    ...monthBand(canvas, box(0, 204, 364, 30)),
-    figure(canvas, box(24, 252, 160, 36), INK),
-    strong("{phrase}", box(192, 254, 148, 15), { ...INK, align: "right" }),
-    line("{footnote}", box(192, 276, 148, 12), { ...QUIET, align: "right" }),
-    filled(box(24, 305, 316, 0.6), HAIRLINE),
+    ...photo(canvas, box(0, 0, 364, 186)),
+    ...monthBand(canvas, box(0, 186, 364, 30)),
+    figure(canvas, box(24, 231, 316, 36), { ...INK, ...CENTRED }),
+    strong(canvas.hasCaption ? "{phrase} · {caption}" : "{phrase}", box(24, 278, 316, 14), {
+      ...QUIET,
+      ...CENTRED,
+    }),
+    filled(box(24, 307, 316, 0.6), HAIRLINE),
     ...weekdays(box(16, 314, 332, 11)),
     ...days(canvas, box(16, 336, 332, 15), WEEK, PALETTE.ink),
   ],

@@ -12,7 +12,7 @@ const QUIET = { color: SOFT_WHITE };
 
 function sheen(pane: Rect, radius: number): Layer[] {
   const outline = rectanglePath(pane, radius);
-  const light = [0.2, 0.03, 0.08].map((alpha) => withAlpha(PALETTE.white, alpha));
+  const light = [0.16, 0.02, 0.02, 0.05].map((alpha) => withAlpha(PALETTE.white, alpha));
   return [
     { ...gradient(pane, light), clip: outline },
     stroked(pane, withAlpha(PALETTE.white, 0.42), 0.8, outline),
@@ -25,7 +25,7 @@ function frosted(canvas: Canvas, pane: Rect, radius: number): Layer[] {
   return [
     ...photo(canvas, canvas.whole),
     ...photoPanes(canvas, canvas.whole, { clip: moved(outline, pane), blurred: true }),
-    filled(pane, withAlpha(PALETTE.night, 0.52), outline),
+    filled(pane, withAlpha(PALETTE.night, 0.6), outline),
     ...sheen(pane, radius),
   ];
 }
@@ -48,19 +48,20 @@ export const glass: WidgetStyle = {
   background: PALETTE.night,
   small: (canvas) => square(canvas, 21),
   medium: (canvas) => [
-    ...frosted(canvas, box(11, 107, 342, 53), 16),
-    figure(canvas, box(27, 121, 150, 25)),
-    strong("{phrase}", box(185, 117, 152, 14), { align: "right" }),
-    line("{footnote}", box(185, 136, 152, 11), { ...QUIET, align: "right" }),
+    ...frosted(canvas, box(11, 109, 342, 50), 16),
+    figure(canvas, box(25, 122, 144, 24), { align: "right" }),
+    filled(box(181.6, 120, 0.8, 28), withAlpha(PALETTE.white, 0.42)),
+    strong("{phrase}", box(194, 118, 148, 13)),
+    line("{footnote}", box(194, 136, 148, 11), QUIET),
   ],
   large: (canvas) => [
-    ...frosted(canvas, box(14, 244, 336, 124), 18),
-    figure(canvas, box(32, 262, 260, 34)),
-    heart(310, 262, 22, canvas.accent.light),
+    ...frosted(canvas, box(14, 240, 336, 128), 18),
+    figure(canvas, box(32, 259, 260, 34)),
+    heart(310, 259, 22, canvas.accent.light),
     strong("{phrase}", box(32, 303, 300, 15)),
     ...progress(box(34, 332, 296, 0), rulePath(296), 4, PALETTE.white),
     line("{footnote}", box(32, 343, 150, 11), QUIET),
-    line("{next} {nextWhen}", box(190, 343, 142, 11), { ...QUIET, align: "right" }),
+    line("{next} · {nextWhen}", box(190, 343, 142, 11), { ...QUIET, align: "right" }),
   ],
   standBy: (canvas) => square(canvas, 28),
   emblem: (frame) => sheen(inset(frame, frame.width * 0.08), frame.width * 0.26),

@@ -27,7 +27,8 @@ function archPath({ width: w, height: h }: Size): Path {
 }
 
 function arch(canvas: Canvas, frame: Rect): Layer[] {
-  return photo(canvas, frame, archPath(frame));
+  const outline = archPath(frame);
+  return [...photo(canvas, frame, outline), stroked(frame, HAIRLINE, 0.8, outline)];
 }
 
 /** Thin figures on bare paper, and the photo seen through an arch. */

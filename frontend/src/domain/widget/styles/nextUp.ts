@@ -31,9 +31,11 @@ function square(canvas: Canvas, margin: number): Layer[] {
     ...dial(canvas, box(margin + 2, margin + 2, 82 - margin, 82 - margin), 4),
     figure(canvas, beside(25, 30), RIGHT, "{nextCount}"),
     line("{nextUnit}", beside(61, 11), { ...QUIET, ...RIGHT }),
-    capitals("NEXT UP", box(margin, 102, width, 9), { color: canvas.accent.light }),
+    canvas.hasCaption
+      ? strong("{caption}", box(margin, 101, width, 10), { color: canvas.accent.light })
+      : capitals("NEXT UP", box(margin, 102, width, 9), { color: canvas.accent.light }),
     line("{next}", box(margin, 113, width, 21), { font: FONTS.serif }),
-    line(canvas.hasCaption ? "{caption}" : "{count} {phrase}", box(margin, 142, width, 11), QUIET),
+    line("{count} {phrase}", box(margin, 142, width, 11), QUIET),
   ];
 }
 
@@ -58,8 +60,11 @@ export const nextUp: WidgetStyle = {
     dusk(canvas),
     ...dial(canvas, box(22, 21, 128, 128), 6),
     capitals("NEXT UP", box(172, 19, 172, 10), { color: canvas.accent.light }),
-    line("{next}", box(172, 33, 172, 23), { font: FONTS.serif }),
-    figure(canvas, box(172, 72, 172, 30), { color: canvas.accent.light }, "{nextAmount}"),
+    figure(canvas, box(172, 39, 172, 38), {}, "{nextCount}"),
+    line("{nextLink} {next}", box(172, 85, 172, 18), {
+      font: FONTS.serif,
+      color: canvas.accent.light,
+    }),
     filled(box(172, 117, 172, 0.6), FAINT_WHITE),
     strong("{count} {phrase}", box(172, 124, 172, 12)),
     line("{footnote}", box(172, 141, 172, 11), QUIET),

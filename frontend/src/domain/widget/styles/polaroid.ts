@@ -11,7 +11,7 @@ const INK = { ...CENTRED, color: PALETTE.ink };
 const PEN = { ...INK, font: FONTS.hand };
 
 function table({ whole, accent }: Canvas): Layer {
-  return gradient(whole, [PALETTE.linen, mixed(PALETTE.kraft, accent.shape, 0.14)], "diagonal");
+  return gradient(whole, [PALETTE.linen, mixed(PALETTE.linen, accent.shape, 0.26)], "diagonal");
 }
 
 /** An instant print taped on top of another, with `writing` on its chin. */
@@ -59,15 +59,15 @@ export const polaroid: WidgetStyle = {
   medium: (canvas) => [
     table(canvas),
     ...print(canvas, box(24, 16, 126, 139), 25, -4, [line("{date}", box(31, 132, 112, 15), PEN)]),
-    figure(canvas, box(172, 28, 174, 42), INK),
+    figure(canvas, box(176, 27, 162, 40), INK),
     line("{phrase}", box(172, 74, 174, 24), PEN),
     thread(box(196, canvas.hasCaption ? 106 : 114, 126, 22), canvas.accent.deep),
     line("{caption}", box(172, 133, 174, 18), { ...PEN, color: PALETTE.softInk }),
   ],
   large: (canvas) => [
     table(canvas),
-    ...print(canvas, box(38, 28, 288, 328), 90, -3, [
-      figure(canvas, box(54, 277, 256, 29), INK),
+    ...print(canvas, box(38, 28, 288, 328), 96, -3, [
+      figure(canvas, box(54, 272, 256, 28), INK),
       line("{phrase}", box(54, 305, 256, 22), { ...PEN, color: canvas.accent.deep }),
       line("{footnote}", box(54, 329, 256, 17), { ...PEN, color: PALETTE.softInk }),
     ]),

@@ -53,16 +53,16 @@ function postmark(ring: Rect): Layer[] {
 function valuedStamp(canvas: Canvas, paper: Rect): Layer[] {
   const [x, width, bottom] = [paper.x + 10, paper.width - 20, paper.y + paper.height];
   const small = { ...CENTRED, color: canvas.accent.deep };
-  return postage(canvas, paper, 38, [
+  return postage(canvas, paper, 41, [
     figure(
       canvas,
-      box(x, bottom - 42, width, 20),
+      box(x, bottom - 45, width, 20),
       { ...INK, ...CENTRED },
       canvas.hasCaption ? "{amount}" : "{count}",
     ),
     canvas.hasCaption
-      ? line("{caption}", box(x, bottom - 20, width, 12), { ...PEN, ...CENTRED })
-      : capitals("{phraseCaps}", box(x, bottom - 17, width, 8), small),
+      ? line("{caption}", box(x, bottom - 22, width, 12), { ...PEN, ...CENTRED })
+      : capitals("{phraseCaps}", box(x, bottom - 19, width, 8), small),
   ]);
 }
 
@@ -81,7 +81,7 @@ export const stamp: WidgetStyle = {
     ...postage(canvas, box(230, 19, 114, 132), 0, []),
     ...postmark(box(200, 102, 48, 48)),
     capitals("BY AIR MAIL", box(22, 24, 170, 9), { color: AIRMAIL_BLUE }),
-    figure(canvas, box(21, 47, 190, 44), INK),
+    figure(canvas, box(21, 44, 186, 43), INK),
     line("{phrase}", box(22, 96, 168, 21), { ...PEN, ...INK }),
     line("{footnote}", box(22, 125, 168, 18), PEN),
     ...[122, 148].map((y) => filled(box(22, y, 168, 0.6), withAlpha(PALETTE.ink, 0.3))),
@@ -89,7 +89,7 @@ export const stamp: WidgetStyle = {
   large: (canvas) => [
     ...envelope(canvas, 10),
     ...postage(canvas, box(44, 28, 280, 302), 64, [
-      figure(canvas, box(62, 261, 244, 36), { ...INK, ...CENTRED }),
+      figure(canvas, box(62, 259, 244, 33), { ...INK, ...CENTRED }),
       capitals("{phraseCaps}", box(62, 305, 244, 11), { ...CENTRED, color: canvas.accent.deep }),
     ]),
     ...postmark(box(14, 186, 70, 70)),
