@@ -7,24 +7,23 @@ import { keepBetweenRuns } from "./keepBetweenRuns";
 
 const appPort = process.env.APP_PORT || "8081";
 
-const hasDatabase = await ensureDatabase(databaseUrl()).then(
-  () => true,
-  (error: NodeJS.ErrnoException) => {
-    console.warn(
-      `No PostgreSQL (${error.message || error.code}): the counter runs, but invites and support need it. Start it, or set DATABASE_URL.`,
-    );
-    return false;
-  },
-);
+await ensureDatabase(databaseUrl()).catch(({ message, code }: NodeJS.ErrnoException) => {
+  console.warn(
+    `No PostgreSQL (${message || code}): the counter runs, but invites and support need it. Start it, or set DATABASE_URL, and run this again.`,
+  );
+});
 
+// Silent at first, since the server would only repeat that warning.
+const logger = pino({ level: "silent", base: null });
 const server = await startDevServer({
   settings: { ...process.env, DATABASE_URL: databaseUrl() },
-  logger: pino({ level: process.env.LOG_LEVEL || (hasDatabase ? "warn" : "error"), base: null }),
+  logger,
   onPush: ({ alert }) => console.log(alert ? "Push: a note's alert" : "Push: silent"),
 }).catch((error: Error) => {
   console.error(`The server couldn't start. ${error.message}`);
   process.exit(1);
 });
+logger.level = process.env.LOG_LEVEL || "warn";
 keepBetweenRuns(server);
 
 const metro = runExpo(["start", "--port", appPort], { EXPO_PUBLIC_SERVER_URL: server.url });
