@@ -1,4 +1,55 @@
-// SLOT backup
-export function BackupGroup(): null {
-  return null;
+import { type ReactNode, useState } from "react";
+
+import { formatAmount } from "@/domain/calendar";
+import { useAppSelector } from "@/hooks/useStore";
+import { exportBackup, type Gaps } from "@/store/backup/exportBackup";
+import { selectLocale } from "@/store/phone/slice";
+
+import { Banner, Group } from "../ui";
+import { ImportSheets } from "./ImportSheets";
+import { ProgressRow } from "./ProgressRow";
+import { useImport } from "./useImport";
+import { useLongCommand } from "./useLongCommand";
+
+export function BackupGroup(): ReactNode {
+  const locale = useAppSelector(selectLocale);
+  const [gaps, setGaps] = useState<Gaps>({ files: 0, someNotes: false });
+  const exporting = useLongCommand();
+  const flow = useImport();
+  const leftOut = [
+    gaps.files > 0 && formatAmount(gaps.files, "picture", locale),
+    gaps.someNotes && "a few notes",
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Group
+        title="Backup"
+        footnote="One file holds your counter, photos, dates and notes. Anyone who has it can read it."
+      >
+        <ProgressRow
+          icon="upload"
+          label="Export a backup"
+          command={exporting}
+          onPress={() =>
+            exporting.run(exportBackup, "Couldn't export your backup. Try again.", setGaps)
+          }
+        />
+        <ProgressRow
+          icon="download"
+          label="Import a backup"
+          command={flow.checking}
+          onPress={flow.choose}
+        />
+      </Group>
+      {leftOut.length > 0 && (
+        <Banner
+          kind="warning"
+          title={`Your backup lacks ${leftOut.join(" and ")}`}
+          message="It holds all that this phone could read. Let your cloud sync, then export again."
+        />
+      )}
+      <ImportSheets {...flow} />
+    </>
+  );
 }

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+
+import type { Manifest } from "@/domain/backup/manifest";
+import { dayAt, formatAmount, formatDay, formatNumber } from "@/domain/calendar";
+import { hasContent } from "@/domain/notes/note";
+import { ONLY } from "@/domain/records/model";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale, selectTimeZone } from "@/store/phone/slice";
+
+import { Group, Row } from "../ui";
+
+interface Props {
+  manifest: Manifest;
+}
+
+export function ContentsGroup({ manifest }: Props): ReactNode {
+  const { exportedAt, records, notes, missingFiles } = manifest;
+  const locale = useAppSelector(selectLocale);
+  const savedOn = dayAt(exportedAt, useAppSelector(selectTimeZone));
+  const startDate = records.counter[ONLY]?.startDate;
+  const count = (items: object): string => formatNumber(Object.keys(items).length, locale);
+  const gap = `It was saved without ${formatAmount(missingFiles.length, "picture", locale)}.`;
+
+  return (
+    <Group
+      title={`Saved on ${formatDay(savedOn, locale)}`}
+      footnote={missingFiles.length > 0 ? gap : undefined}
+    >
+      <Row icon="heart" label="Since" value={startDate && formatDay(startDate, locale)} />
+      <Row icon="photo" label="Photos" value={count(records.photos)} />
+      <Row icon="calendar" label="Dates" value={count(records.dates)} />
+      <Row icon="note" label="Notes" value={count(notes.filter(hasContent))} />
+    </Group>
+  );
+}

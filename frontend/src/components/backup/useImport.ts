@@ -1,0 +1,52 @@
+import { useEffect, useState } from "react";
+
+import { useCommand } from "@/hooks/useCommand";
+import { type Backup, chooseBackup } from "@/store/backup/chooseBackup";
+import type { OnProgress } from "@/store/backup/progress";
+import type { Thunk } from "@/store/types";
+
+import { type LongCommand, useLongCommand } from "./useLongCommand";
+
+export interface Import {
+  /** The one last chosen. It stays while its sheet slides away. */
+  backup: Backup | null;
+  isAsking: boolean;
+  checking: LongCommand;
+  applying: LongCommand;
+  choose: () => void;
+  apply: (how: (backup: Backup, onProgress: OnProgress) => Thunk) => void;
+  dismiss: () => void;
+}
+
+export function useImport(): Import {
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const [isAsking, setAsking] = useState(false);
+  const checking = useLongCommand();
+  const applying = useLongCommand();
+  const { run } = useCommand();
+
+  const inUse = isAsking || applying.busy ? backup : null;
+  useEffect(() => {
+    if (inUse) return () => run(() => inUse.close(), "Couldn't close the backup file.");
+  }, [inUse, run]);
+
+  return {
+    backup,
+    isAsking,
+    checking,
+    applying,
+    choose: () =>
+      checking.run(chooseBackup, "Couldn't read that file. Try again.", (chosen) => {
+        setBackup(chosen);
+        setAsking(chosen !== null);
+      }),
+    apply(how) {
+      if (!backup) return;
+      applying.run(
+        (onProgress) => how(backup, onProgress),
+        "Couldn't import your backup. Try again.",
+      );
+    },
+    dismiss: () => setAsking(false),
+  };
+}

@@ -1,0 +1,44 @@
+import type { AnyObjectSchema } from "yup";
+
+import { type Ledger, valuesOf } from "../records/ledger";
+import type { Fields, TableName } from "../records/model";
+import { exists } from "../records/read";
+import { FIELD_RULES } from "../records/rules";
+
+/** Plain values by table and id, with no stamps or tombstones. A field left out has its default. */
+export type Records = { [Name in TableName]: Record<string, Partial<Fields<Name>>> };
+
+const { counter, widget, photos, members, preferences } = FIELD_RULES;
+
+/** What a backup may hold. Keys, push tokens, purchases and the app lock stay with a phone. */
+export const RECORD_RULES: Record<TableName, AnyObjectSchema> = {
+  ...FIELD_RULES,
+  counter: counter.partial().shape(counter.pick(["startDate", "createdAt"]).fields),
+  widget: widget.partial(),
+  photos: photos.omit(["key"]),
+  members: members.pick(["nickname"]).partial(),
+  preferences: preferences.omit(["appLock"]).partial(),
+};
+
+/** Keeps only the tables and fields that a backup may hold, on the way out and on the way in. */
+export function collectRecords(
+  rowsOf: (table: TableName) => [id: string, values: unknown][],
+): Records {
+  const tables = Object.entries(RECORD_RULES).map(([table, rule]) => {
+    const rows = rowsOf(table as TableName).map(([id, values]): [string, unknown] => [
+      id,
+      rule.cast(values, { stripUnknown: true }),
+    ]);
+    return [table, Object.fromEntries(rows)];
+  });
+  return Object.fromEntries(tables) as Records;
+}
+
+export function recordsIn(ledger: Ledger): Records {
+  return collectRecords((table) => {
+    const canBeDeleted = "createdAt" in RECORD_RULES[table].fields;
+    return Object.entries(ledger[table] ?? {})
+      .filter(([, row]) => (canBeDeleted ? exists(row) : Object.keys(row.fields).length > 0))
+      .map(([id, row]) => [id, valuesOf(row)]);
+  });
+}
