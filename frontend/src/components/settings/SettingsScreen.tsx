@@ -10,6 +10,7 @@ import { RemindersGroup } from "../dates/RemindersGroup";
 import { CloudGroup } from "../sync/CloudGroup";
 import { EraseGroup } from "../sync/EraseGroup";
 import { Mark, Screen, Text } from "../ui";
+import { CoupleCard } from "./CoupleCard";
 import { HelpGroup } from "./HelpGroup";
 import { LookGroup } from "./LookGroup";
 import { PlusGroup } from "./PlusGroup";
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
   const { device } = useServices();
   return (
     <Screen title="Settings" contentStyle={styles.groups}>
+      <CoupleCard />
       <PlusGroup />
       <CountingGroup />
       <RemindersGroup />

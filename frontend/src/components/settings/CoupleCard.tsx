@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatDay } from "@/domain/calendar";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale } from "@/store/phone/slice";
+import { selectActivePhoto } from "@/store/plus/selectors";
+import { selectCounter } from "@/store/records/selectors";
+import { radii } from "@/theme";
+
+import { EditCounterSheet } from "../counter/EditCounterSheet";
+import { CouplePhoto } from "../photos/CouplePhoto";
+import { Card, Icon, Text } from "../ui";
+
+export function CoupleCard(): ReactNode {
+  const counter = useAppSelector(selectCounter);
+  const photo = useAppSelector(selectActivePhoto);
+  const locale = useAppSelector(selectLocale);
+  const [editing, setEditing] = useState(false);
+  if (!counter) return null;
+
+  const since = `Since ${formatDay(counter.startDate, locale)}`;
+  return (
+    <>
+      <Card
+        aria-label={`${counter.label}. ${since}. Change`}
+        onPress={() => setEditing(true)}
+        style={styles.card}
+      >
+        <View aria-hidden style={styles.photo}>
+          <CouplePhoto photo={photo} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="heading">{counter.label}</Text>
+          <Text variant="detail" tone="secondary">
+            {since}
+          </Text>
+        </View>
+        <Icon name="pencil" size={20} tone="muted" />
+      </Card>
+      {editing && <EditCounterSheet counter={counter} onClosed={() => setEditing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center" },
+  photo: { width: 56, height: 56, borderRadius: radii.group, overflow: "hidden" },
+  words: { flex: 1 },
+});
