@@ -2,6 +2,7 @@ import { wireLock } from "./lock/listeners";
 import { wireNotes } from "./notes/listeners";
 import { wirePhone } from "./phone/listeners";
 import { wirePlus } from "./plus/listeners";
+import { wireRating } from "./rating/listeners";
 import { wireRecords } from "./records/listeners";
 import { wireRelay } from "./relay/listeners";
 import { wireReminders } from "./reminders/listeners";
@@ -17,6 +18,7 @@ export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
   wirePlus,
   wireWidgets,
   wireReminders,
+  wireRating,
   wireSharing,
   wireRelay,
   wireNotes,

@@ -1,0 +1,37 @@
+import { formatAmount, formatDay, formatNumber } from "../calendar";
+import { isOwn, occasionTitle } from "./occasions";
+import type { Phase, TimelineEntry } from "./timeline";
+
+export interface CountWords {
+  count: string;
+  unit: string;
+}
+
+interface EntryWords extends CountWords {
+  title: string;
+  detail: string;
+  spoken: string;
+}
+
+const DIRECTIONS = { ahead: "to go", since: "since", over: "ago" };
+const STATUSES = { on: "", off: "Off", paused: "Paused" };
+
+/** "12" and "days to go". */
+export function distanceWords(phase: Phase, days: number, locale: string): CountWords {
+  if (phase === "today") return { count: "Today", unit: "is the day" };
+  const unit = `${days === 1 ? "day" : "days"} ${DIRECTIONS[phase]}`;
+  return { count: formatNumber(days, locale), unit };
+}
+
+export function entryWords(entry: TimelineEntry, locale: string): EntryWords {
+  const { occasion, phase, days, status } = entry;
+  const title = occasionTitle(occasion, locale);
+  const years =
+    isOwn(occasion) && occasion.years > 0 && formatAmount(occasion.years, "year", locale);
+  const aside = STATUSES[status] || years;
+  const detail = aside
+    ? `${formatDay(occasion.day, locale, "short")} · ${aside}`
+    : formatDay(occasion.day, locale, "withWeekday");
+  const { count, unit } = distanceWords(phase, days, locale);
+  return { title, detail, count, unit, spoken: `${title}, ${detail}, ${count} ${unit}` };
+}

@@ -1,0 +1,49 @@
+import type { Day } from "../calendar";
+import { byDay, type Counting, type Milestone, milestonesBetween, milestoneTitle } from "./builtIn";
+import { nextOccurrence, type Occurrence, occurrenceAfterYears } from "./ownDates";
+import type { OwnDate } from "../records/model";
+
+export interface OwnOccasion extends Occurrence {
+  key: string;
+  own: OwnDate;
+}
+
+/** A day worth marking: a built-in milestone, or one occurrence of an own date. */
+export type Occasion = Milestone | OwnOccasion;
+
+/** All that decides which days a couple marks. */
+export interface Almanac {
+  counting: Counting;
+  hasPlus: boolean;
+  dates: readonly OwnDate[];
+}
+
+export function isOwn(occasion: Occasion): occasion is OwnOccasion {
+  return "own" in occasion;
+}
+
+export function ownOccasion(own: OwnDate, { day, years }: Occurrence): OwnOccasion {
+  return { key: own.id, own, day, years };
+}
+
+/** Both ends included, soonest first, with built-in milestones leading their day. */
+export function occasionsBetween(almanac: Almanac, from: Day, to: Day): Occasion[] {
+  const occasions: Occasion[] = milestonesBetween(almanac.counting, almanac.hasPlus, from, to);
+  for (const own of almanac.dates) {
+    let next = nextOccurrence(own, from);
+    while (next && next.day <= to) {
+      occasions.push(ownOccasion(own, next));
+      next = own.kind === "anniversary" ? occurrenceAfterYears(own, next.years + 1) : null;
+    }
+  }
+  return occasions.sort(byDay);
+}
+
+export function occasionTitle(occasion: Occasion, locale: string): string {
+  return isOwn(occasion) ? occasion.own.title : milestoneTitle(occasion, locale);
+}
+
+/** Which of the couple's own anniversaries this is, if it is one. */
+export function anniversaryYear(occasion: Occasion): number | null {
+  return !isOwn(occasion) && occasion.unit === "year" ? occasion.amount : null;
+}

@@ -1,0 +1,106 @@
+import { type Day, dayAt, type Instant, instantAt, plusDays, type TimeZone } from "../calendar";
+import { clamp } from "../clamp";
+import { reminderWords } from "./words";
+import { byDay, type Counting } from "../milestones/builtIn";
+import { cardRoute } from "../milestones/cardRoute";
+import { isOwn, type Occasion, occasionsBetween } from "../milestones/occasions";
+import { allowanceFor, withinLimit } from "../plus/allowance";
+import type { Counter, OwnDate } from "../records/model";
+
+export interface Reminder {
+  id: string;
+  title: string;
+  body: string;
+  route: string;
+  day: Day;
+  minuteOfDay: number;
+}
+
+/** When reminders ring. */
+export interface Chime {
+  minuteOfDay: number;
+  timeZone: TimeZone;
+}
+
+export interface ReminderTerms extends Chime {
+  counter: Counting & Pick<Counter, "activeDateId">;
+  dates: readonly OwnDate[];
+  muted: ReadonlySet<string>;
+  plusUntil: Instant;
+  locale: string;
+}
+
+interface Due {
+  occasion: Occasion;
+  daysBefore: number;
+  day: Day;
+}
+
+/** An iPhone keeps only an app's soonest 64. */
+export const MAX_REMINDERS = 60;
+
+const LEADS = [
+  { daysBefore: 7, toggle: "remind7" },
+  { daysBefore: 3, toggle: "remind3" },
+  { daysBefore: 0, toggle: "remindOnDay" },
+] as const;
+
+/** Ten years, for a phone on which only the widget is ever looked at. */
+const DAYS_AHEAD = 3650;
+const DAYS_AT_A_TIME = 365;
+
+/** The soonest reminders that are still to ring. */
+export function planReminders(terms: ReminderTerms, now: Instant): Reminder[] {
+  const first = nextChimeDay(terms, now);
+  const end = plusDays(first, DAYS_AHEAD);
+  const plusEnds = nextChimeDay(terms, clamp(terms.plusUntil, now, Date.parse(end)));
+
+  const due: Due[] = [];
+  for (let from = first; from < end && due.length < MAX_REMINDERS;) {
+    const hasPlus = from < plusEnds;
+    const step = plusDays(from, DAYS_AT_A_TIME);
+    const until = hasPlus && plusEnds < step ? plusEnds : step;
+    due.push(...dueBetween(terms, hasPlus, from, until).slice(0, MAX_REMINDERS - due.length));
+    from = until;
+  }
+
+  return due.map(({ occasion, daysBefore, day }) => ({
+    id: `${day}_${occasion.key}_${daysBefore}`,
+    ...reminderWords(occasion, daysBefore, terms.locale),
+    route: cardRoute(occasion),
+    day,
+    minuteOfDay: terms.minuteOfDay,
+  }));
+}
+
+/** The first day on which reminders ring later than an instant. */
+export function nextChimeDay({ minuteOfDay, timeZone }: Chime, after: Instant): Day {
+  const day = dayAt(after, timeZone);
+  return instantAt(day, minuteOfDay, timeZone) > after ? day : plusDays(day, 1);
+}
+
+/** `until` is left out. */
+function dueBetween(terms: ReminderTerms, hasPlus: boolean, from: Day, until: Day): Due[] {
+  const { ownDates, earlyReminders } = allowanceFor(hasPlus);
+  const dates = withinLimit(terms.dates, ownDates, terms.counter.activeDateId);
+  const almanac = { counting: terms.counter, hasPlus, dates: dates.filter(hasReminder) };
+  const leads = LEADS.filter(({ daysBefore }) => earlyReminders || daysBefore === 0);
+
+  return occasionsBetween(almanac, from, plusDays(until, LEADS[0].daysBefore))
+    .filter(({ key }) => !terms.muted.has(key))
+    .flatMap((occasion) =>
+      leads
+        .filter(({ toggle }) => !isOwn(occasion) || occasion.own[toggle])
+        .map(({ daysBefore }) => ({
+          occasion,
+          daysBefore,
+          day: plusDays(occasion.day, -daysBefore),
+        })),
+    )
+    .filter(({ day }) => from <= day && day < until)
+    .sort(byDay);
+}
+
+function hasReminder(own: OwnDate): boolean {
+  return LEADS.some(({ toggle }) => own[toggle]);
+}

@@ -1,0 +1,86 @@
+import { calendarFile } from "@/domain/milestones/calendarFile";
+import { type DateForm, dateFormSchema } from "@/domain/milestones/dateForm";
+import { Problem } from "@/domain/Problem";
+import type { Changes } from "@/domain/records/changes";
+import { ONLY } from "@/domain/records/model";
+
+import { selectLocale, selectToday } from "../phone/slice";
+import { goodMomentCame } from "../rating/listeners";
+import {
+  selectIdentity,
+  selectMutedMilestones,
+  selectOwnDates,
+  selectWidgetConfig,
+} from "../records/selectors";
+import { saveChanges } from "../records/thunks";
+import type { State, Thunk } from "../types";
+import { selectAlmanac, selectCanAddDate } from "./selectors";
+
+/** Gives the new date's id. */
+export function addDate(form: DateForm): Thunk<Promise<string>> {
+  return async (dispatch, getState, { clock, random }) => {
+    if (!selectCanAddDate(getState())) throw new Problem("A second date of your own needs Plus.");
+    const id = random.uuid();
+    const { showOnWidget, ...fields } = dateFormSchema.validateSync(form);
+    const dates = { [id]: { ...fields, createdAt: clock.now() } };
+    await dispatch(saveChanges({ dates, ...widgetChange(getState(), id, showOnWidget) }));
+    dispatch(goodMomentCame());
+    return id;
+  };
+}
+
+/** Saves only what differs from the form as it opened, so a partner's edit meanwhile survives. */
+export function editDate(id: string, opened: DateForm, form: DateForm): Thunk<Promise<string>> {
+  return async (dispatch, getState) => {
+    if (!selectOwnDates(getState()).some((date) => date.id === id)) {
+      throw new Problem("This date has just been deleted on the other phone.");
+    }
+    const changed = Object.entries(dateFormSchema.validateSync(form)).filter(
+      ([name, value]) => value !== opened[name as keyof DateForm],
+    );
+    const { showOnWidget, ...fields }: Partial<DateForm> = Object.fromEntries(changed);
+    const widget = showOnWidget === undefined ? {} : widgetChange(getState(), id, showOnWidget);
+    await dispatch(saveChanges({ dates: { [id]: fields }, ...widget }));
+    return id;
+  };
+}
+
+export function deleteDate(id: string): Thunk {
+  return (dispatch, getState) =>
+    dispatch(saveChanges({ dates: { [id]: null }, ...widgetChange(getState(), id, false) }));
+}
+
+export function switchMilestone(key: string, enabled: boolean): Thunk {
+  return saveChanges({ milestones: { [key]: { enabled } } });
+}
+
+export function exportCalendar(): Thunk {
+  return async (_, getState, { clock, documents }) => {
+    const state = getState();
+    const [almanac, identity] = [selectAlmanac(state), selectIdentity(state)];
+    if (!almanac || !identity) throw new Error("There is no counter on this phone");
+    const text = calendarFile({
+      ...almanac,
+      dates: selectOwnDates(state),
+      counterId: identity.counterId,
+      muted: selectMutedMilestones(state),
+      today: selectToday(state),
+      now: clock.now(),
+      locale: selectLocale(state),
+    });
+
+    const file = await documents.create("SinceWe dates.ics", "text/calendar");
+    try {
+      await file.append(new TextEncoder().encode(text));
+    } catch (error) {
+      await file.discard();
+      throw error;
+    }
+    await file.share();
+  };
+}
+
+function widgetChange(state: State, id: string, shown: boolean): Changes {
+  if (shown === (selectWidgetConfig(state).displayedDateId === id)) return {};
+  return { widget: { [ONLY]: { displayedDateId: shown ? id : null } } };
+}
