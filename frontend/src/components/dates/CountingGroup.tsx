@@ -1,4 +1,58 @@
-// SLOT dates
-export function CountingGroup(): null {
-  return null;
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { openPaywall } from "@/components/paywall/openPaywall";
+import { Group, Segments, SwitchRow } from "@/components/ui";
+import type { Counter } from "@/domain/records/model";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectAllowance } from "@/store/plus/selectors";
+import { selectCounter } from "@/store/records/selectors";
+import { editCounter } from "@/store/records/thunks";
+import { selectPartner } from "@/store/sharing/selectors";
+import { space } from "@/theme";
+
+const FORMATS = [
+  { value: "days", label: "Days" },
+  { value: "ymd", label: "Years, months, days" },
+] as const;
+
+export function CountingGroup(): ReactNode {
+  const { run } = useCommand();
+  const counter = useAppSelector(selectCounter);
+  const isShared = useAppSelector((state) => selectPartner(state) !== null);
+  const { funMilestones } = useAppSelector(selectAllowance);
+  if (!counter) return null;
+
+  function save(fields: Partial<Counter>): void {
+    run(editCounter(fields), "Your way of counting wasn't saved. Try again.");
+  }
+
+  return (
+    <Group title="Counting" footnote={isShared ? "These apply on both your phones." : undefined}>
+      <Segments
+        label="Count format"
+        options={FORMATS}
+        value={counter.countFormat}
+        onChange={(countFormat) => save({ countFormat })}
+        style={styles.formats}
+      />
+      <SwitchRow
+        label="First day is day 1"
+        detail="Day milestones come a day sooner. Anniversaries stay put."
+        value={counter.firstDayIsOne}
+        onChange={(firstDayIsOne) => save({ firstDayIsOne })}
+      />
+      <SwitchRow
+        label="Mark every 100 days"
+        locked={!funMilestones}
+        value={funMilestones && counter.everyHundredDays}
+        onChange={(everyHundredDays) =>
+          funMilestones ? save({ everyHundredDays }) : openPaywall("funMilestones")
+        }
+      />
+    </Group>
+  );
 }
+
+const styles = StyleSheet.create({ formats: { margin: space.md } });

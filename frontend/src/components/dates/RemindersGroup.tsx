@@ -1,4 +1,53 @@
-// SLOT dates
-export function RemindersGroup(): null {
-  return null;
+import { type ReactNode, useState } from "react";
+
+import { Group, LinkRow, Row, SwitchRow } from "@/components/ui";
+import type { Preferences } from "@/domain/records/model";
+import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { exportCalendar } from "@/store/dates/thunks";
+import { selectPreferences } from "@/store/records/selectors";
+import { editPreferences } from "@/store/records/thunks";
+
+import { NotificationsBanner } from "./NotificationsBanner";
+
+export function RemindersGroup(): ReactNode {
+  const { TimePicker } = useServices().pickers;
+  const { reminderMinute, quiet } = useAppSelector(selectPreferences);
+  const [saving, exporting] = [useCommand(), useCommand()];
+  // The picker must not spring back to the old time while the new one is being stored.
+  const [picked, setPicked] = useState<number | null>(null);
+
+  function save(fields: Partial<Preferences>): void {
+    setPicked(fields.reminderMinute ?? null);
+    saving.run(editPreferences(fields), "That setting wasn't saved. Try again.");
+  }
+
+  return (
+    <>
+      <Group title="Reminders">
+        <Row icon="clock" label="Time">
+          <TimePicker
+            label="Reminder time"
+            minuteOfDay={(saving.busy ? picked : null) ?? reminderMinute}
+            onChange={(minute) => save({ reminderMinute: minute })}
+          />
+        </Row>
+        <SwitchRow
+          icon="bell-off"
+          label="Keep it quiet"
+          detail="No reminders or celebrations, just for you. Notes still arrive."
+          value={quiet}
+          onChange={(on) => save({ quiet: on })}
+        />
+        <LinkRow
+          icon="calendar"
+          label="Export to a calendar"
+          busy={exporting.busy}
+          onPress={() => exporting.run(exportCalendar(), "Your dates weren't exported. Try again.")}
+        />
+      </Group>
+      <NotificationsBanner />
+    </>
+  );
 }

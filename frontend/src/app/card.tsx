@@ -1,0 +1,1 @@
+export { MilestoneCardScreen as default } from "@/components/cards/MilestoneCardScreen";

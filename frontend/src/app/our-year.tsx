@@ -1,0 +1,1 @@
+export { OurYearScreen as default } from "@/components/cards/OurYearScreen";

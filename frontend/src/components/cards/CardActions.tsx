@@ -1,0 +1,90 @@
+import { type ReactNode, useRef, useState } from "react";
+import { PixelRatio, StyleSheet, View } from "react-native";
+
+import { PhotoAccessBanner } from "@/components/photos/PhotoAccessBanner";
+import { Button } from "@/components/ui";
+import { CARD_SIZE } from "@/domain/cards/card";
+import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
+import { saveCard, shareCard } from "@/store/cards/thunks";
+import { space } from "@/theme";
+
+import { type CardFace, CardView } from "./CardView";
+
+interface Props {
+  face: CardFace;
+  milestoneKey: string;
+  styleId: string;
+}
+
+/** Save and Share, which capture a copy of the card that is drawn pixel for pixel out of sight. */
+export function CardActions({ face, milestoneKey, styleId }: Props): ReactNode {
+  const { viewCapture } = useServices();
+  const [saving, sharing] = [useCommand(), useCommand()];
+  const original = useRef<View>(null);
+  const [denied, setDenied] = useState(false);
+  const [settledId, setSettledId] = useState<string>();
+  const waiting = face.photo !== null && face.photo.id !== settledId;
+
+  function capture(): Promise<string> {
+    if (!original.current) throw new Error("The card has left the screen");
+    return viewCapture.capture(original.current, CARD_SIZE);
+  }
+
+  function save(): void {
+    const card = saveCard({ milestoneKey, style: styleId, capture });
+    saving.run(card, "Your card wasn't saved. Try again.", (outcome) =>
+      setDenied(outcome === "denied"),
+    );
+  }
+
+  function share(): void {
+    const card = shareCard({ milestoneKey, style: styleId, capture });
+    sharing.run(card, "Your card wasn't shared. Try again.", () => setDenied(false));
+  }
+
+  return (
+    <>
+      {denied && (
+        <PhotoAccessBanner message="Allow it in your phone's settings to save this card. Sharing still works." />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label="Save to Photos"
+          variant="quiet"
+          busy={saving.busy}
+          disabled={waiting}
+          onPress={save}
+          style={styles.button}
+        />
+        <Button
+          label="Share"
+          icon="share"
+          busy={sharing.busy}
+          disabled={waiting}
+          onPress={share}
+          style={styles.button}
+        />
+      </View>
+      <View aria-hidden style={styles.outOfSight}>
+        <CardView
+          ref={original}
+          face={face}
+          width={CARD_SIZE.width / PixelRatio.get()}
+          onPhotoSettled={() => setSettledId(face.photo?.id)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
+  outOfSight: {
+    position: "absolute",
+    bottom: 0,
+    left: -CARD_SIZE.width * 2,
+    pointerEvents: "none",
+  },
+});

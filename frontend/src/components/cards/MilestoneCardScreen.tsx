@@ -1,0 +1,61 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useMemo } from "react";
+
+import { Button, EmptyState, Screen } from "@/components/ui";
+import { MILESTONE_STYLES } from "@/domain/cards/styles";
+import { occasionWords } from "@/domain/cards/words";
+import { type CardParams, occasionAt } from "@/domain/milestones/cardRoute";
+import { anniversaryYear } from "@/domain/milestones/occasions";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale, selectToday } from "@/store/phone/slice";
+import { selectCounter, selectOwnDates } from "@/store/records/selectors";
+
+import { CardMaker } from "./CardMaker";
+
+export function MilestoneCardScreen(): ReactNode {
+  const { key, years } = useLocalSearchParams<CardParams>();
+  const counter = useAppSelector(selectCounter);
+  const dates = useAppSelector(selectOwnDates);
+  const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
+  const occasion = useMemo(
+    () => counter && occasionAt({ key, years }, counter, dates),
+    [key, years, counter, dates],
+  );
+
+  if (!counter || !occasion) {
+    return (
+      <Screen exit="back">
+        <EmptyState
+          title="There's no card here"
+          message="Its date may have been deleted. Every other day of yours has a card in Dates."
+          action={{ label: "See your dates", onPress: () => router.dismissTo("/dates") }}
+        />
+      </Screen>
+    );
+  }
+
+  const words = occasionWords(occasion, counter, today, locale);
+  const year = occasion.day <= today ? anniversaryYear(occasion) : null;
+  const ourYear = year !== null && (
+    <Button
+      label="See Our Year"
+      variant="plain"
+      compact
+      onPress={() => router.navigate(`/our-year?year=${year}`)}
+    />
+  );
+
+  return (
+    <CardMaker
+      key={occasion.key}
+      title="Your card"
+      action={ourYear}
+      milestoneKey={occasion.key}
+      cardStyles={MILESTONE_STYLES}
+      feature="cardStyles"
+      content={words}
+      words={words}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton, Screen, Spinner, Text } from "@/components/ui";
+import { YEAR_STYLES } from "@/domain/cards/styles";
+import { clamp } from "@/domain/clamp";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectYearsTogether } from "@/store/cards/selectors";
+
+import { CardMaker } from "./CardMaker";
+import { useYearContent } from "./useYearContent";
+
+export function OurYearScreen(): ReactNode {
+  const wholeYears = useAppSelector(selectYearsTogether);
+  const asked = parseInt(useLocalSearchParams<{ year?: string }>().year ?? "", 10);
+  const year = clamp(asked || wholeYears, 1, wholeYears + 1);
+  const content = useYearContent(year);
+
+  if (!content) {
+    return (
+      <Screen title="Our Year" exit="back">
+        <Spinner label="Gathering your year" />
+      </Screen>
+    );
+  }
+
+  const stepper = wholeYears > 0 && (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-left"
+        label="Show the year before"
+        variant="plain"
+        disabled={year === 1}
+        onPress={() => router.setParams({ year: year - 1 })}
+      />
+      <Text variant="strong" aria-label={`Year ${year}`}>
+        {year}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label="Show the year after"
+        variant="plain"
+        disabled={year > wholeYears}
+        onPress={() => router.setParams({ year: year + 1 })}
+      />
+    </View>
+  );
+
+  return (
+    <CardMaker
+      title="Our Year"
+      action={stepper}
+      milestoneKey={`our_year_${year}`}
+      cardStyles={YEAR_STYLES}
+      feature="yearStats"
+      content={content}
+      words={content.words}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ stepper: { flexDirection: "row", alignItems: "center" } });

@@ -1,0 +1,39 @@
+import { type ReactNode, useCallback, useState } from "react";
+
+import { openPaywall } from "@/components/paywall/openPaywall";
+import { Button, Screen } from "@/components/ui";
+import type { OwnDate } from "@/domain/records/model";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectCanAddDate } from "@/store/dates/selectors";
+
+import { DateSheet } from "./DateSheet";
+import { Timeline } from "./Timeline";
+
+export function DatesScreen(): ReactNode {
+  const canAdd = useAppSelector(selectCanAddDate);
+  const [editing, setEditing] = useState<OwnDate | "new" | null>(null);
+  const [savedId, setSavedId] = useState<string | null>(null);
+
+  const edit = useCallback((date: OwnDate | "new") => {
+    setSavedId(null);
+    setEditing(date);
+  }, []);
+  const add = (): void => (canAdd ? edit("new") : openPaywall("ownDates"));
+
+  return (
+    <Screen
+      title="Dates"
+      scroll={false}
+      action={<Button label="Add" icon="plus" compact onPress={add} />}
+    >
+      <Timeline revealKey={savedId} onEdit={edit} />
+      {editing && (
+        <DateSheet
+          own={editing === "new" ? null : editing}
+          onSaved={setSavedId}
+          onGone={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

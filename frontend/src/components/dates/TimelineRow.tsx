@@ -1,0 +1,98 @@
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon, IconButton, Knot, Text, ThreadLine, Touchable } from "@/components/ui";
+import { cardRoute } from "@/domain/milestones/cardRoute";
+import { entryWords } from "@/domain/milestones/entryWords";
+import { isOwn } from "@/domain/milestones/occasions";
+import type { TimelineEntry } from "@/domain/milestones/timeline";
+import type { OwnDate } from "@/domain/records/model";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale } from "@/store/phone/slice";
+import { colors, sizes, space } from "@/theme";
+
+import { MilestoneBell } from "./MilestoneBell";
+
+interface Props {
+  entry: TimelineEntry;
+  isNext: boolean;
+  onEdit: (own: OwnDate) => void;
+}
+
+export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: Props): ReactNode {
+  const { occasion, phase, status } = entry;
+  const { title, detail, count, unit, spoken } = entryWords(entry, useAppSelector(selectLocale));
+  const greyed = status !== "on";
+  const lit = !greyed && (isNext || phase === "today");
+  const countTone = greyed || phase === "over" ? "muted" : "text";
+
+  function open(): void {
+    if (status === "paused" && isOwn(occasion)) onEdit(occasion.own);
+    else router.navigate(cardRoute(occasion));
+  }
+
+  return (
+    <View style={styles.row}>
+      <ThreadLine>
+        <Knot glowing={lit} color={knotColor(entry)} />
+      </ThreadLine>
+      <Touchable aria-label={spoken} onPress={open} style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong" tone={greyed ? "muted" : "text"}>
+            {title}
+          </Text>
+          <Text variant="detail" tone={greyed ? "muted" : "secondary"}>
+            {detail}
+          </Text>
+        </View>
+        <View style={styles.count}>
+          <Text variant="display" tone={lit ? "accent" : countTone} style={styles.number}>
+            {count}
+          </Text>
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+            {unit}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.end}>
+        {isOwn(occasion) ? (
+          <IconButton
+            icon="pencil"
+            label={`Edit ${title}`}
+            variant="plain"
+            tone="secondary"
+            onPress={() => onEdit(occasion.own)}
+          />
+        ) : phase === "over" ? (
+          <Icon name="chevron-right" size={18} tone="muted" />
+        ) : (
+          <MilestoneBell milestoneKey={occasion.key} title={title} on={!greyed} />
+        )}
+      </View>
+    </View>
+  );
+});
+
+/** Own dates are tied in gold, and milestones in the thread's own colour. */
+function knotColor({ occasion, status }: TimelineEntry): string | undefined {
+  if (status !== "on") return colors.track;
+  return isOwn(occasion) ? colors.gold : undefined;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
+  words: { flex: 1 },
+  count: { alignItems: "flex-end" },
+  number: { fontSize: 22, lineHeight: 28 },
+  end: { width: sizes.target, alignItems: "center", marginRight: -space.sm },
+});

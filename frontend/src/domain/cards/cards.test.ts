@@ -1,0 +1,109 @@
+import { describe, expect, it } from "vitest";
+
+import { ownDate } from "../../../../dev/samples/dates";
+import { ACCENTS } from "../accents";
+import type { CardDesign, CardWords } from "./card";
+import { yearContent, yearSpan } from "./ourYear";
+import { MILESTONE_STYLES, YEAR_STYLES } from "./styles";
+import { occasionWords, spokenCard } from "./words";
+import { type CardParams, occasionAt } from "../milestones/cardRoute";
+import type { Counter } from "../records/model";
+import { fitText } from "../widget/fitText";
+import { fillSlots } from "../widget/slots";
+
+const counter = { startDate: "2024-02-29", label: "Together", firstDayIsOne: false } as Counter;
+const dates = [
+  ownDate({ id: "kiss", title: "First kiss", date: "2024-03-02" }),
+  ownDate({ id: "trip", title: "Lisbon", date: "2026-06-20", kind: "countdown" }),
+  ownDate({ id: "long", title: "The weekend we got lost in the Dolomites", date: "2026-06-15" }),
+];
+
+const wordsFor = (params: CardParams, today = "2026-06-15") =>
+  occasionWords(occasionAt(params, counter, dates)!, counter, today, "en-US");
+
+function year(number: number, now: string, notesSent = 0, photosAdded = 0, counting = counter) {
+  const span = yearSpan(counting.startDate, number, "Europe/Berlin");
+  return yearContent(counting, span, { notesSent, photosAdded }, Date.parse(now), "en-US");
+}
+
+describe("a milestone card", () => {
+  it.each([
+    [{ key: "d100" }, "You and me: 100 days together, Feb 29, 2024 – Jun 8, 2024"],
+    [{ key: "year_1" }, "You and me: 1 year together, Feb 29, 2024 – Feb 28, 2025"],
+    [{ key: "kiss", years: "2" }, "First kiss: 2 years and counting, Mar 2, 2024 – Mar 2, 2026"],
+    [{ key: "trip" }, "Lisbon: 5 days to go, Jun 15, 2026 – Jun 20, 2026"],
+  ])("for %j reads %s", (params, spoken) => {
+    expect(spokenCard(wordsFor(params))).toBe(spoken);
+  });
+
+  it("for a countdown follows it to its day and past it", () => {
+    const on = (today: string) => spokenCard(wordsFor({ key: "trip" }, today));
+    expect(on("2026-06-20")).toBe("Lisbon: Today is the day, June 20, 2026");
+    expect(on("2026-06-21")).toContain("1 day ago");
+  });
+});
+
+describe("Our Year", () => {
+  const figures = (...args: Parameters<typeof year>) =>
+    year(...args).figures.map(({ count, unit }) => `${count} ${unit}`);
+
+  it("is whole on 28 February for a 29 February couple", () => {
+    const { words, progress } = year(1, "2025-02-28T00:00+01:00");
+    expect(spokenCard(words)).toBe("Year 1: 365 days together, Feb 29, 2024 – Feb 28, 2025");
+    expect(progress).toBe(1);
+  });
+
+  it("counts that year alone, beside all the days together", () => {
+    expect(year(4, "2030-01-01").words.number).toBe("1,461");
+    expect(figures(4, "2030-01-01", 1204, 1)).toEqual([
+      "366 days",
+      "8,784 hours",
+      "1,204 notes sent",
+      "1 photo added",
+    ]);
+  });
+
+  it("counts a running year up to now, and leaves out a figure of zero", () => {
+    expect(year(1, "2024-04-01T00:30+02:00").words.title).toBe("Year 1, so far");
+    expect(figures(1, "2024-04-01T00:30+02:00")).toEqual(["32 days", "767 hours"]);
+    expect(figures(1, "2024-02-28T12:00+01:00")).toEqual([]);
+  });
+
+  it("agrees with a counter whose first day is day 1", () => {
+    const ourWay = { ...counter, firstDayIsOne: true };
+    const content = year(1, "2024-04-01T12:00Z", 0, 0, ourWay);
+    expect([content.words.number, content.figures[0]?.count]).toEqual(["33", "33"]);
+  });
+});
+
+describe("every design", () => {
+  const STORY_BAR = 250;
+
+  function expectFitForAStory({ photo, inFront }: CardDesign, words: CardWords) {
+    const texts = inFront.filter((layer) => layer.kind === "text");
+    for (const { frame } of [photo, ...texts]) {
+      expect(frame.y).toBeGreaterThanOrEqual(STORY_BAR);
+      expect(frame.y + frame.height).toBeLessThanOrEqual(1920 - STORY_BAR);
+    }
+    for (const layer of texts) {
+      expect(fitText(layer, fillSlots(layer.text, words)).size).toBeGreaterThanOrEqual(20);
+    }
+    expect(photo.frame.height).toBeGreaterThan(450);
+    expect(texts.map(({ text }) => fillSlots(text, words)).join()).toContain(words.number);
+  }
+
+  it.each(MILESTONE_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
+    for (const key of ["year_1", "month_11", "d100", "d1000", "h10000", "d21000", "long"]) {
+      expectFitForAStory(design(ACCENTS.red, wordsFor({ key })), wordsFor({ key }));
+    }
+  });
+
+  it.each(YEAR_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
+    const years = [
+      year(1, "2024-02-28"),
+      year(2, "2026-01-01", 0, 3),
+      year(58, "2090", 15_000, 20),
+    ];
+    for (const content of years) expectFitForAStory(design(ACCENTS.red, content), content.words);
+  });
+});

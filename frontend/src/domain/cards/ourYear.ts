@@ -1,0 +1,81 @@
+import { millisecondsInHour, monthsInYear } from "date-fns/constants";
+
+import {
+  type Day,
+  dayAt,
+  dayCount,
+  daysBetween,
+  type Instant,
+  instantAt,
+  plusMonths,
+  type TimeZone,
+} from "../calendar";
+import type { CardWords } from "./card";
+import { amountWords, cardWords } from "./words";
+import type { CountWords } from "../milestones/entryWords";
+import type { Counter } from "../records/model";
+
+type Counting = Pick<Counter, "startDate" | "firstDayIsOne">;
+
+/** One of a couple's years, from the midnight that begins it to the midnight of its anniversary. */
+export interface YearSpan {
+  /** From 1. */
+  year: number;
+  firstDay: Day;
+  anniversary: Day;
+  begins: Instant;
+  ends: Instant;
+  timeZone: TimeZone;
+}
+
+export interface YearTally {
+  notesSent: number;
+  photosAdded: number;
+}
+
+export interface YearContent {
+  words: CardWords;
+  /** None is zero. */
+  figures: CountWords[];
+  /** From 0 to 1. */
+  progress: number;
+}
+
+export function yearSpan(startDate: Day, year: number, timeZone: TimeZone): YearSpan {
+  const firstDay = plusMonths(startDate, (year - 1) * monthsInYear);
+  const anniversary = plusMonths(startDate, year * monthsInYear);
+  const [begins, ends] = [instantAt(firstDay, 0, timeZone), instantAt(anniversary, 0, timeZone)];
+  return { year, firstDay, anniversary, begins, ends, timeZone };
+}
+
+/** A year that is still going counts up to now. */
+export function yearContent(
+  counter: Counting,
+  span: YearSpan,
+  { notesSent, photosAdded }: YearTally,
+  now: Instant,
+  locale: string,
+): YearContent {
+  const { year, firstDay, anniversary, begins, ends } = span;
+  const isOver = now >= ends;
+  const today = dayAt(Math.max(now, begins), span.timeZone);
+  const lastDay = isOver ? anniversary : today;
+  const length = daysBetween(firstDay, anniversary);
+  const days = isOver ? length : dayCount({ ...counter, startDate: firstDay }, today);
+  const hours = Math.floor((Math.min(now, ends) - begins) / millisecondsInHour);
+
+  const amounts: [amount: number, unit: string, after: string][] = [
+    [days, "day", ""],
+    [hours, "hour", ""],
+    [notesSent, "note", "sent"],
+    [photosAdded, "photo", "added"],
+  ];
+  const together = amountWords(dayCount(counter, lastDay), "day", "together", locale);
+  const title = isOver ? `Year ${year}` : `Year ${year}, so far`;
+
+  return {
+    words: cardWords({ ...together, title, days: [firstDay, lastDay] }, locale),
+    figures: amounts.filter(([amount]) => amount > 0).map((each) => amountWords(...each, locale)),
+    progress: days / length,
+  };
+}

@@ -1,0 +1,60 @@
+import type { Accent } from "../../accents";
+import { FONTS } from "../../widget/fonts";
+import { box, filled, turned } from "../../widget/layers";
+import { PALETTE } from "../../widget/palette";
+import { disc, repeated, WHOLE_CARD } from "../art";
+import type { CardDesign } from "../card";
+import { CAPITALS, centredColumn, column, signature } from "../lettering";
+import type { YearContent } from "../ourYear";
+
+const [LEFT, WIDTH] = [70, 940];
+const SEAL = { x: 880, y: 1200 };
+const SCALLOPS = 20;
+
+/** The front of a magazine, with the year's figures along its foot. */
+export function coverCard({ gradient: [ink] }: Accent, { figures }: YearContent): CardDesign {
+  const write = column(LEFT, WIDTH, { color: PALETTE.ink });
+  const seal = column(SEAL.x - 100, 200, { align: "center", color: PALETTE.paper });
+  const share = WIDTH / Math.max(1, figures.length);
+  const scallops = repeated(SCALLOPS, (index) => {
+    const angle = (index / SCALLOPS) * 2 * Math.PI;
+    return disc(SEAL.x + Math.sin(angle) * 128, SEAL.y + Math.cos(angle) * 128, 23, ink);
+  });
+
+  return {
+    behind: [
+      filled(WHOLE_CARD, PALETTE.linen),
+      ...[0, 1780].map((y) => filled(box(0, y, 1080, 140), ink)),
+      ...[156, 1760].map((y) => filled(box(0, y, 1080, 4), ink)),
+      filled(box(LEFT, 500, WIDTH, 3), PALETTE.ink),
+      filled(box(LEFT, 1580, WIDTH, 3), PALETTE.ink),
+      ...figures
+        .slice(1)
+        .map((_, index) => filled(box(LEFT + share * (index + 1), 1396, 2, 150), PALETTE.kraft)),
+    ],
+    photo: { frame: box(LEFT, 580, WIDTH, 740) },
+    inFront: [
+      centredColumn(WIDTH + 20, ink)("Our Year", 466, 216, { font: FONTS.serif }),
+      write("{capitalTitle}", 551, 26, CAPITALS),
+      write("{span}", 551, 28, { align: "right" }),
+      ...scallops,
+      disc(SEAL.x, SEAL.y, 132, ink),
+      ...turned(
+        [
+          seal("{number}", SEAL.y + 14, 88, { font: FONTS.serif }),
+          seal("{phrase}", SEAL.y + 58, 38, { font: FONTS.hand }),
+        ],
+        -8,
+        SEAL,
+      ),
+      ...figures.flatMap(({ count, unit }, index) => {
+        const figure = column(LEFT + share * index + 14, share - 28, { align: "center" });
+        return [
+          figure(count, 1484, 104, { font: FONTS.italic, color: PALETTE.ink }),
+          figure(unit.toUpperCase(), 1536, 22, { ...CAPITALS, tracking: 2, color: ink }),
+        ];
+      }),
+      ...signature(1660, PALETTE.ink, ink),
+    ],
+  };
+}
