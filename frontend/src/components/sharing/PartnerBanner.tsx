@@ -1,4 +1,18 @@
-// SLOT sharing
-export function PartnerBanner(): null {
-  return null;
+import type { ReactNode } from "react";
+
+import { PartingBanner } from "./PartingBanner";
+import { PausedBanner } from "./PausedBanner";
+import { ReconnectBanner } from "./ReconnectBanner";
+import { StartDateBanner } from "./StartDateBanner";
+
+/** Draws nothing unless there is something to say about the partner. */
+export function PartnerBanner(): ReactNode {
+  return (
+    <>
+      <PartingBanner />
+      <StartDateBanner />
+      <PausedBanner />
+      <ReconnectBanner />
+    </>
+  );
 }

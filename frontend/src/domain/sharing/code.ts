@@ -24,7 +24,7 @@ export function codeFrom(random: Bytes): string {
   return base32crockford.encode(random).slice(0, CODE_LENGTH);
 }
 
-/** Finds the code in whatever was typed, pasted or scanned. Null if there is none. */
+/** Finds the code in whatever was typed or pasted. Null if there is none. */
 export function readCode(text: string): string | null {
   const plain = text.normalize("NFKC").toUpperCase();
   const written = (IN_LINK.exec(plain) ?? IN_SENTENCE.exec(plain))?.[1] ?? plain;
@@ -35,6 +35,11 @@ export function readCode(text: string): string | null {
   return CODE.test(code) ? code : null;
 }
 
+/** Null unless the text holds an invite's link. */
+export function codeInLink(text: string): string | null {
+  return IN_LINK.test(text.toUpperCase()) ? readCode(text) : null;
+}
+
 export function spacedCode(code: string): string {
   return `${code.slice(0, 3)} ${code.slice(3)}`;
 }
@@ -42,6 +47,10 @@ export function spacedCode(code: string): string {
 /** A browser never sends the fragment, so the server never gets the code. */
 export function inviteLink(serverUrl: string, code: string): string {
   return `${serverUrl}${PAGES.join}#${code}`;
+}
+
+export function joinRoute(code: string): string {
+  return `/join?code=${code}`;
 }
 
 export function inviteMessage(serverUrl: string, code: string): string {

@@ -3,7 +3,8 @@ import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { base64, hex } from "@scure/base";
 
-import { jsonToBytes } from "../bytes";
+import { type Bytes, jsonToBytes } from "../bytes";
+import { DamagedData } from "../envelope";
 
 const FINGERPRINT_DIGITS = 20;
 
@@ -20,12 +21,20 @@ export function publicKeyOf(secretKey: string): string {
 
 export function agree(secretKey: string, theirPublicKey: string, sharedId: string): Agreement {
   const publicKeys = [publicKeyOf(secretKey), theirPublicKey].sort();
-  const secret = x25519.getSharedSecret(base64.decode(secretKey), base64.decode(theirPublicKey));
+  const secret = sharedSecret(secretKey, theirPublicKey);
   const context = jsonToBytes(["sincewe/pair/1", ...publicKeys]);
   return {
     pairKey: base64.encode(hkdf(sha256, secret, hex.decode(sharedId), context, 32)),
     safetyNumber: publicKeys.map(fingerprint).join(""),
   };
+}
+
+function sharedSecret(secretKey: string, theirPublicKey: string): Bytes {
+  try {
+    return x25519.getSharedSecret(base64.decode(secretKey), base64.decode(theirPublicKey));
+  } catch (cause) {
+    throw new DamagedData("The partner's public key is unusable", { cause });
+  }
 }
 
 // One hash of both keys would let whoever swaps them search both sides at once for a match.

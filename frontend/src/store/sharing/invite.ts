@@ -9,6 +9,7 @@ import type { Randomness } from "@/services/Randomness";
 import { ServerError } from "@/services/ServerError";
 import { INVITE_OPEN_HOURS } from "@sincewe/protocol/invites";
 
+import { noticeRaised } from "../notices/slice";
 import { selectCounter, selectIdentity, selectLedger, selectMemberId } from "../records/selectors";
 import { editSelf, nextStamp } from "../records/thunks";
 import { newKey } from "../sealing";
@@ -20,7 +21,7 @@ import { changeKeyring } from "./keys";
 import { moveIn } from "./moveIn";
 import { explained, requireSeat, requireSync, requireUnattached } from "./obstacles";
 import { newTicket, sealPart } from "./sealedParts";
-import { selectInvite, selectPairing } from "./selectors";
+import { selectInvite } from "./selectors";
 
 export interface InviteRequest {
   nickname: string;
@@ -50,17 +51,17 @@ export function createInvite({ nickname, afresh }: InviteRequest): Thunk {
 }
 
 /** An invite that was accepted first stays accepted. */
-export function cancelInvite(): Thunk<Promise<"cancelled" | "queued" | "accepted">> {
-  return (dispatch, getState, { inTurn }) =>
+export function cancelInvite(): Thunk {
+  return (dispatch, _, { inTurn }) =>
     inTurn(SYNC_LANE, async () => {
       dispatch(requireSeat());
       try {
         await dispatch(closeInvite());
-        return selectPairing(getState()) ? "accepted" : "cancelled";
       } catch (error) {
         if (!(error instanceof ServerError)) throw error;
         await dispatch(dropInvite());
-        return "queued";
+        const text = "Your invite stops working as soon as this phone has a connection.";
+        dispatch(noticeRaised({ tone: "info", text }));
       }
     });
 }

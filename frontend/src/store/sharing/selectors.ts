@@ -12,8 +12,9 @@ import {
   type Pairing,
   type Parting,
 } from "@/domain/sharing/keyring";
+import { theirTime } from "@/domain/sharing/theirTime";
 
-import { selectNow } from "../phone/slice";
+import { selectNow, selectTimeZone } from "../phone/slice";
 import { selectCounter, selectIdentity, selectLedger, selectMemberId } from "../records/selectors";
 import type { State } from "../types";
 import type { NotificationStatus } from "./slice";
@@ -69,6 +70,12 @@ export const selectPartnerNotifications = createSelector(
     if (enabled === null || knownAt === null) return presence;
     return presence && presence.knownAt >= knownAt ? presence : { enabled, knownAt };
   },
+);
+
+export const selectTheirTime = createSelector(
+  [selectNow, selectTimeZone, (state: State) => selectPartner(state)?.timeZone, selectCounter],
+  (now, ours, theirs, counter) =>
+    theirs && counter ? theirTime(now, ours, theirs, counter) : null,
 );
 
 /** Null while sharing, and for a counter that was never shared. */

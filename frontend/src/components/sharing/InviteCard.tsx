@@ -1,0 +1,96 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+
+import type { Instant } from "@/domain/calendar";
+import { inviteLink, inviteMessage, spacedCode } from "@/domain/sharing/code";
+import { formatTimeLeft } from "@/domain/sharing/timeLeft";
+import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { noticeRaised } from "@/store/notices/slice";
+import { selectLocale, selectNow } from "@/store/phone/slice";
+import { colors, radii, space } from "@/theme";
+
+import { Button, Card, Icon, Text } from "../ui";
+import { CancelInviteButton } from "./CancelInviteButton";
+
+interface Props {
+  code: string;
+  expiresAt: Instant;
+}
+
+const QR_SIZE = 156;
+
+export function InviteCard({ code, expiresAt }: Props): ReactNode {
+  const { serverUrl, shareSheet } = useServices();
+  const dispatch = useAppDispatch();
+  const timeLeft = formatTimeLeft(
+    expiresAt - useAppSelector(selectNow),
+    useAppSelector(selectLocale),
+  );
+  const { run } = useCommand();
+
+  const copy = (): void =>
+    run(
+      () => shareSheet.copyText(code),
+      "The code couldn't be copied. Try again.",
+      () => dispatch(noticeRaised({ tone: "success", text: "The code is copied." })),
+    );
+  const share = (): void =>
+    run(
+      () => shareSheet.shareText(inviteMessage(serverUrl, code)),
+      "The link couldn't be shared. Copy the code instead.",
+    );
+
+  return (
+    <Card aria-label="Your invite" style={styles.card}>
+      <View role="img" aria-label="QR code of your invite" style={styles.qr}>
+        <QRCode
+          value={inviteLink(serverUrl, code)}
+          size={QR_SIZE}
+          color={colors.ground}
+          backgroundColor={colors.white}
+        />
+      </View>
+      <View accessible role="img" aria-label={`Invite code: ${[...code].join(" ")}`}>
+        <Text variant="code" center style={styles.code}>
+          {spacedCode(code)}
+        </Text>
+      </View>
+      <View style={styles.timeLeft}>
+        <Icon name="clock" size={16} tone="secondary" />
+        <Text variant="detail" tone="secondary" style={styles.words}>
+          Works once · {timeLeft} left
+        </Text>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label="Copy code"
+          icon="copy"
+          variant="quiet"
+          onPress={copy}
+          style={styles.action}
+        />
+        <Button label="Share link" icon="share" onPress={share} style={styles.action} />
+      </View>
+      <CancelInviteButton />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingTop: space.xxl, paddingBottom: space.sm },
+  qr: {
+    alignSelf: "center",
+    marginBottom: space.sm,
+    padding: space.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.white,
+  },
+  code: { fontSize: 32, lineHeight: 40, letterSpacing: 5 },
+  timeLeft: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: space.sm },
+  words: { flexShrink: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm, marginTop: space.md },
+  action: { flexGrow: 1, paddingHorizontal: space.md },
+});

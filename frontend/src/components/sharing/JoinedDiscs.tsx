@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space } from "@/theme";
+
+import { Mark, RiseIn, Text } from "../ui";
+import { Disc, DISC_SIZE } from "./Disc";
+
+interface Props {
+  /** An empty name has no initial yet; null is a place that nobody has taken. */
+  nicknames: readonly [string, string | null];
+  title: string;
+  message: string;
+}
+
+/** Two people with the thread between them, above a screen's opening words. */
+export function JoinedDiscs({ nicknames: [first, second], title, message }: Props): ReactNode {
+  return (
+    <RiseIn style={styles.opening}>
+      <View aria-hidden style={styles.pair}>
+        <Disc nickname={first} />
+        <View style={styles.thread}>
+          <Mark size={DISC_SIZE} />
+        </View>
+        <Disc nickname={second} />
+      </View>
+      <Text role="heading" variant="title" center>
+        {title}
+      </Text>
+      <Text tone="secondary" center>
+        {message}
+      </Text>
+    </RiseIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  opening: { gap: space.xs, paddingVertical: space.sm },
+  pair: { flexDirection: "row", justifyContent: "center", marginBottom: space.md },
+  // The thread's two ends slip behind the discs.
+  thread: { zIndex: -1, marginHorizontal: -space.xs, marginTop: -space.sm },
+});

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from "react";
+
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectIsOnline } from "@/store/phone/slice";
+import { selectEntitlement } from "@/store/plus/selectors";
+
+import { Group, LinkRow } from "../ui";
+import { KeepingSheet } from "./KeepingSheet";
+
+const LABELS = {
+  keep: "Leave and keep a copy",
+  keep_quietly: "Leave, with reminders off",
+  erase: "Leave and erase your copy",
+  cancel: "Keep sharing",
+};
+
+export function LeaveGroup({ nickname }: { nickname: string }): ReactNode {
+  const isOnline = useAppSelector(selectIsOnline);
+  const borrowsPlus = useAppSelector((state) => selectEntitlement(state)?.source === "partner");
+  const [asking, setAsking] = useState(false);
+  const { busy, run } = useCommand();
+
+  const consequences = [
+    `Changes and notes stop passing between you. ${nickname} keeps a whole copy, and so can you.`,
+    isOnline ? "SinceWe lets them know." : "SinceWe lets them know once you're back online.",
+    borrowsPlus && "The Plus they share with you ends.",
+  ];
+  return (
+    <>
+      <Group>
+        <LinkRow
+          icon="leave"
+          label="Leave sharing"
+          destructive
+          busy={busy}
+          onPress={() => setAsking(true)}
+        />
+      </Group>
+      <KeepingSheet
+        visible={asking}
+        title="Leave sharing?"
+        message={consequences.filter(Boolean).join(" ")}
+        labels={LABELS}
+        run={run}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+
+import { Obstacle } from "@/domain/sharing/Obstacle";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectSelf } from "@/store/records/selectors";
+import { selectInvite, selectJoining } from "@/store/sharing/selectors";
+import { selectSyncOutcome } from "@/store/sync/slice";
+
+import { SyncBanner } from "../sync/SyncBanner";
+import { InviteOrJoin } from "./InviteOrJoin";
+import { JoinedDiscs } from "./JoinedDiscs";
+import { ObstacleBanner } from "./ObstacleBanner";
+import { PartingBanner } from "./PartingBanner";
+import { SetAsideGroup } from "./SetAsideGroup";
+import { UnfinishedJoin } from "./UnfinishedJoin";
+
+export function NotSharing(): ReactNode {
+  const cloud = useServices().cloud.name;
+  const { nickname } = useAppSelector(selectSelf);
+  const { status } = useAppSelector(selectSyncOutcome);
+  const isInviting = useAppSelector(selectInvite) !== null;
+  const joining = useAppSelector(selectJoining);
+  if (joining) return <UnfinishedJoin joining={joining} />;
+
+  const needsChoice = status === "unseated" || status === "other_counter";
+  return (
+    <>
+      <JoinedDiscs
+        nicknames={[nickname, null]}
+        title={isInviting ? "Waiting for your partner" : "One counter, two phones"}
+        message={
+          isInviting
+            ? "They can join even while your phone is off."
+            : `No account needed. It travels sealed, through your own ${cloud}.`
+        }
+      />
+      <PartingBanner />
+      {needsChoice && <SyncBanner />}
+      {status === "off" && (
+        <ObstacleBanner kind="warning" obstacle={new Obstacle("cloud_off", cloud)} />
+      )}
+      {status !== "off" && !needsChoice && <InviteOrJoin />}
+      <SetAsideGroup />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import type { Obstacle } from "@/domain/sharing/Obstacle";
+import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectSyncOutcome } from "@/store/sync/slice";
+import { turnOnCloud } from "@/store/sync/syncNow";
+
+import { type Action, Banner } from "../ui";
+
+interface Props {
+  obstacle: Obstacle | null;
+  kind?: "error" | "warning";
+}
+
+export function ObstacleBanner({ obstacle, kind = "error" }: Props): ReactNode {
+  const { cloud, device } = useServices();
+  const { status } = useAppSelector(selectSyncOutcome);
+  const { busy, run } = useCommand();
+  if (!obstacle || (obstacle.reason === "cloud_off" && status === "synced")) return null;
+
+  const openSettings: Action = {
+    label: "Open settings",
+    onPress: () => run(() => device.openSettings(), "Your phone's settings didn't open."),
+  };
+  const remedies: Partial<Record<Obstacle["reason"], Action>> = {
+    camera_denied: openSettings,
+    photos_denied: openSettings,
+    cloud_off: {
+      label: `Turn on ${cloud.name}`,
+      busy,
+      onPress: () => run(turnOnCloud(), `Couldn't turn on ${cloud.name}. Try again.`),
+    },
+    already_sharing: { label: "Open sharing", onPress: () => router.dismissTo("/share") },
+  };
+  const { title, advice, reason } = obstacle;
+  return <Banner kind={kind} title={title} message={advice} action={remedies[reason]} />;
+}

@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from "react";
+
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectParting } from "@/store/sharing/selectors";
+
+import { Banner } from "../ui";
+import { KeepingSheet } from "./KeepingSheet";
+
+const LABELS = {
+  keep: "Keep everything",
+  keep_quietly: "Keep it, with reminders off",
+  erase: "Erase your copy",
+  cancel: "Decide later",
+};
+
+export function PartingBanner(): ReactNode {
+  const parting = useAppSelector(selectParting);
+  const [asking, setAsking] = useState(false);
+  const { busy, run } = useCommand();
+  if (!parting) return null;
+  return (
+    <>
+      <Banner
+        icon="heart"
+        title={`${parting.nickname} has stopped sharing`}
+        message="Your counter, photos and notes are all still here. There's no hurry to decide."
+        action={{ label: "Choose what to keep", busy, onPress: () => setAsking(true) }}
+      />
+      <KeepingSheet
+        visible={asking}
+        title="What would you like to keep?"
+        message="This copy is yours alone now. With reminders off, no milestone is announced."
+        labels={LABELS}
+        run={run}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

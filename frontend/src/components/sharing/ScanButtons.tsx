@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useServices } from "@/hooks/useServices";
+import { askForCamera, codeFromImage } from "@/store/sharing/scan";
+import { space } from "@/theme";
+
+import { Button } from "../ui";
+import { ScanSheet } from "./ScanSheet";
+import type { Attempt } from "./useAttempt";
+
+interface Props extends Pick<Attempt, "busy" | "run"> {
+  onCode: (code: string) => void;
+}
+
+export function ScanButtons({ busy, run, onCode }: Props): ReactNode {
+  const { haptics } = useServices();
+  const [scanning, setScanning] = useState(false);
+
+  function take(code: string | null): void {
+    setScanning(false);
+    if (!code) return;
+    haptics.play("success");
+    onCode(code);
+  }
+
+  const scan = (): void =>
+    run(askForCamera(), "The camera didn't open. Type the code instead.", () => setScanning(true));
+  const pick = (): void =>
+    run(codeFromImage(), "That image couldn't be read. Pick another, or type the code.", take);
+  const look = { variant: "quiet", compact: true, disabled: busy, style: styles.button } as const;
+
+  return (
+    <>
+      <View style={styles.buttons}>
+        <Button label="Scan QR code" icon="qr" onPress={scan} {...look} />
+        <Button label="Pick QR image" icon="photo" onPress={pick} {...look} />
+      </View>
+      <ScanSheet visible={scanning} onDone={take} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.md },
+});

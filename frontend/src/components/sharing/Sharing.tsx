@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+
+import type { Member } from "@/domain/records/model";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectEntitlement } from "@/store/plus/selectors";
+import { selectSelf } from "@/store/records/selectors";
+import { shareTimeZone } from "@/store/sharing/ownStatus";
+import { selectHasSeat } from "@/store/sync/slice";
+
+import { SyncBanner } from "../sync/SyncBanner";
+import { Group, RiseIn, Row, SwitchRow } from "../ui";
+import { JoinedDiscs } from "./JoinedDiscs";
+import { LeaveGroup } from "./LeaveGroup";
+import { NicknameRow } from "./NicknameRow";
+import { NotificationsRow } from "./NotificationsRow";
+import { PausedBanner } from "./PausedBanner";
+import { SafetyNumberCard } from "./SafetyNumberCard";
+
+interface Props {
+  partner: Member;
+  safetyNumber: string;
+}
+
+export function Sharing({ partner: { nickname }, safetyNumber }: Props): ReactNode {
+  const self = useAppSelector(selectSelf);
+  const hasSeat = useAppSelector(selectHasSeat);
+  const payer = useAppSelector((state) => selectEntitlement(state)?.source);
+  const { run } = useCommand();
+
+  return (
+    <>
+      <JoinedDiscs
+        nicknames={[self.nickname, nickname]}
+        title={`You and ${nickname}`}
+        message="One counter, the same on both phones."
+      />
+      <SyncBanner />
+      <PausedBanner />
+      <RiseIn order={1}>
+        <Group title="Your partner">
+          <NotificationsRow />
+          {payer && (
+            <Row
+              icon="sparkle"
+              label="Plus covers you both"
+              detail={payer === "self" ? "Shared by you" : `Shared by ${nickname}`}
+            />
+          )}
+        </Group>
+      </RiseIn>
+      <RiseIn order={2}>
+        <Group title="What they see of you">
+          <NicknameRow nickname={self.nickname} />
+          <SwitchRow
+            icon="clock"
+            label="Share your local time"
+            detail="Shown when your clocks differ. Only your time zone is shared."
+            value={self.timeZone !== null}
+            onChange={(shared) => run(shareTimeZone(shared), "That couldn't be saved. Try again.")}
+          />
+        </Group>
+      </RiseIn>
+      <RiseIn order={3}>
+        <SafetyNumberCard safetyNumber={safetyNumber} nickname={nickname} />
+      </RiseIn>
+      {hasSeat && <LeaveGroup nickname={nickname} />}
+    </>
+  );
+}
