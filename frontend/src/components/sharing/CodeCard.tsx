@@ -5,12 +5,13 @@ import { StyleSheet } from "react-native";
 import { CODE_LENGTH, readCode, spacedCode } from "@/domain/sharing/code";
 import { fonts } from "@/theme";
 
-import { Button, type ButtonVariant, Card, type CardProps, TextField } from "../ui";
+import { Button, type ButtonVariant, Card, TextField } from "../ui";
 import { ObstacleBanner } from "./ObstacleBanner";
 import { ScanButtons } from "./ScanButtons";
 import type { Attempt } from "./useAttempt";
 
-interface Props extends Pick<CardProps, "eyebrow" | "title"> {
+interface Props {
+  title?: string;
   initialCode?: string | null;
   attempt: Attempt;
   emphasis?: ButtonVariant;
@@ -19,7 +20,7 @@ interface Props extends Pick<CardProps, "eyebrow" | "title"> {
 
 const NOT_A_CODE = `A code has ${CODE_LENGTH} letters and digits, and never a U. You can paste the whole invite too.`;
 
-export function CodeCard({ initialCode, attempt, emphasis, onCode, ...heading }: Props): ReactNode {
+export function CodeCard({ title, initialCode, attempt, emphasis, onCode }: Props): ReactNode {
   const form = useFormik({
     initialValues: { text: initialCode ? spacedCode(initialCode) : "" },
     onSubmit({ text }, { setFieldError }) {
@@ -41,7 +42,7 @@ export function CodeCard({ initialCode, attempt, emphasis, onCode, ...heading }:
   }
 
   return (
-    <Card {...heading}>
+    <Card title={title}>
       <TextField
         label="Invite code"
         placeholder="··· ···"

@@ -38,7 +38,7 @@ export function InviteForm({ busy, obstacle, run }: Attempt): ReactNode {
 
   return (
     <FormikProvider value={form}>
-      <Card eyebrow="Invite" title="Invite your partner">
+      <Card title="Invite your partner">
         {former && (
           <Segments
             label="Who the invite is for"

@@ -30,7 +30,6 @@ export function InviteOrJoin(): ReactNode {
       <OrDivider />
       <RiseIn order={2}>
         <CodeCard
-          eyebrow="Join"
           title="Join their counter"
           emphasis="quiet"
           attempt={scanning}

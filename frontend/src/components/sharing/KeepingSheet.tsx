@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import type { Command } from "@/hooks/useCommand";
@@ -22,7 +23,10 @@ export function KeepingSheet({ labels, run, ...sheet }: Props): ReactNode {
   const { purchase } = useAppSelector(selectSelf);
   const [confirming, setConfirming] = useState(false);
   const choose = (keeping: Keeping) => (): void =>
-    run(partWays(keeping), "That didn't go through. Try again.");
+    run(partWays(keeping), "That didn't go through. Try again.", () => {
+      // An offer to invite someone new is no thing to see in this moment.
+      if (keeping !== "erase" && router.canDismiss()) router.dismissAll();
+    });
   const renewal = purchase?.willRenew ? " Your subscription goes on until you cancel it." : "";
 
   return (

@@ -7,13 +7,13 @@ import { selectSelf } from "@/store/records/selectors";
 import { selectInvite, selectJoining } from "@/store/sharing/selectors";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
-import { SyncBanner } from "../sync/SyncBanner";
 import { InviteOrJoin } from "./InviteOrJoin";
 import { JoinedDiscs } from "./JoinedDiscs";
 import { ObstacleBanner } from "./ObstacleBanner";
 import { PartingBanner } from "./PartingBanner";
 import { SetAsideGroup } from "./SetAsideGroup";
 import { UnfinishedJoin } from "./UnfinishedJoin";
+import { SyncBanner } from "../sync/SyncBanner";
 
 export function NotSharing(): ReactNode {
   const cloud = useServices().cloud.name;

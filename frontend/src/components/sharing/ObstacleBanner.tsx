@@ -21,13 +21,11 @@ export function ObstacleBanner({ obstacle, kind = "error" }: Props): ReactNode {
   const { busy, run } = useCommand();
   if (!obstacle || (obstacle.reason === "cloud_off" && status === "synced")) return null;
 
-  const openSettings: Action = {
-    label: "Open settings",
-    onPress: () => run(() => device.openSettings(), "Your phone's settings didn't open."),
-  };
   const remedies: Partial<Record<Obstacle["reason"], Action>> = {
-    camera_denied: openSettings,
-    photos_denied: openSettings,
+    camera_denied: {
+      label: "Open settings",
+      onPress: () => run(() => device.openSettings(), "Your phone's settings didn't open."),
+    },
     cloud_off: {
       label: `Turn on ${cloud.name}`,
       busy,

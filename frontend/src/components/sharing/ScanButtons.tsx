@@ -2,9 +2,11 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
-import { askForCamera, codeFromImage } from "@/store/sharing/scan";
+import { askForCamera, codeInImage } from "@/store/sharing/scan";
 import { space } from "@/theme";
 
+import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
+import { usePhotoPicker } from "../photos/usePhotoPicker";
 import { Button } from "../ui";
 import { ScanSheet } from "./ScanSheet";
 import type { Attempt } from "./useAttempt";
@@ -15,6 +17,7 @@ interface Props extends Pick<Attempt, "busy" | "run"> {
 
 export function ScanButtons({ busy, run, onCode }: Props): ReactNode {
   const { haptics } = useServices();
+  const picker = usePhotoPicker();
   const [scanning, setScanning] = useState(false);
 
   function take(code: string | null): void {
@@ -27,7 +30,9 @@ export function ScanButtons({ busy, run, onCode }: Props): ReactNode {
   const scan = (): void =>
     run(askForCamera(), "The camera didn't open. Type the code instead.", () => setScanning(true));
   const pick = (): void =>
-    run(codeFromImage(), "That image couldn't be read. Pick another, or type the code.", take);
+    picker.pick(1, ([{ uri }]) =>
+      run(codeInImage(uri), "That image couldn't be read. Pick another, or type the code.", take),
+    );
   const look = { variant: "quiet", compact: true, disabled: busy, style: styles.button } as const;
 
   return (
@@ -36,6 +41,9 @@ export function ScanButtons({ busy, run, onCode }: Props): ReactNode {
         <Button label="Scan QR code" icon="qr" onPress={scan} {...look} />
         <Button label="Pick QR image" icon="photo" onPress={pick} {...look} />
       </View>
+      {picker.denied && (
+        <PhotoAccessBanner message="Allow it in your phone's settings, or type the code." />
+      )}
       <ScanSheet visible={scanning} onDone={take} />
     </>
   );

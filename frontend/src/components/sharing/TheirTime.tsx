@@ -6,12 +6,12 @@ import type { PartnersClock } from "@/domain/sharing/theirTime";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale, selectNow } from "@/store/phone/slice";
 import { selectPartner, selectTheirTime } from "@/store/sharing/selectors";
-import { space } from "@/theme";
+import { colors, sizes, space } from "@/theme";
 
 import { Icon, Text } from "../ui";
 
 interface Props {
-  /** The time alone, in small type. */
+  /** The time alone, in small type and with no ground. */
   compact?: boolean;
 }
 
@@ -22,19 +22,20 @@ export function TheirTime({ compact }: Props): ReactNode {
   const locale = useAppSelector(selectLocale);
   if (!theirs) return null;
 
+  const tone = compact ? "secondary" : "white";
   return (
-    <View style={styles.row}>
-      <Icon name="clock" size={compact ? 14 : 18} tone="secondary" />
-      <View style={styles.words}>
-        <Text variant={compact ? "caption" : "label"} tone={compact ? "secondary" : "text"}>
+    <View accessible style={[styles.clock, !compact && styles.overPhoto]}>
+      <View style={styles.time}>
+        <Icon name="clock" size={compact ? 14 : 18} tone={tone} />
+        <Text variant={compact ? "caption" : "label"} tone={tone} style={styles.words}>
           {`${formatTime(now, locale, theirs.timeZone)} for ${nickname}`}
         </Text>
-        {!compact && theirs.countAhead !== 0 && (
-          <Text variant="caption" tone="secondary">
-            {whyCountsDiffer(theirs, locale)}
-          </Text>
-        )}
       </View>
+      {!compact && theirs.countAhead !== 0 && (
+        <Text variant="caption" tone="white">
+          {whyCountsDiffer(theirs, locale)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -48,6 +49,12 @@ function whyCountsDiffer({ today, countAhead }: PartnersClock, locale: string): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
+  clock: { maxWidth: "100%", flexShrink: 1, justifyContent: "center", gap: space.xs },
+  overPhoto: {
+    padding: space.md,
+    borderRadius: sizes.target / 2,
+    backgroundColor: colors.overPhoto,
+  },
+  time: { flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flexShrink: 1 },
 });

@@ -30,10 +30,6 @@ const wordsWith = (cloud: string) =>
       "SinceWe can't use the camera",
       "Allow it in your phone's settings, or type the code.",
     ],
-    photos_denied: [
-      "SinceWe can't open your photos",
-      "Allow it in your phone's settings, or type the code.",
-    ],
     no_qr_code: ["No QR code in that image", "Pick a sharper picture of it, or type the code."],
     other_qr_code: [
       "That QR code isn't an invite",

@@ -1,12 +1,12 @@
 import type { InviteClaim } from "@sincewe/protocol/invites";
 
 import type { Day, Instant } from "../calendar";
-import type { MemberId } from "../records/model";
-import { isPlainObject } from "../records/shape";
 import type { Belongings } from "./carryOver";
 import type { Channel } from "./channel";
 import type { StretchedCode } from "./code";
 import type { Preview, Reply, Rest } from "./inviteParts";
+import type { MemberId } from "../records/model";
+import { isPlainObject } from "../records/shape";
 
 /** One side's hold on an invite, with the key that opens its parts. */
 export type Ticket = InviteClaim & StretchedCode;

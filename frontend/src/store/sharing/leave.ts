@@ -1,5 +1,6 @@
 import { CloudError } from "@/services/CloudStore";
 
+import { noticeRaised } from "../notices/slice";
 import { selectIsOnline } from "../phone/slice";
 import { editPreferences } from "../records/thunks";
 import { deleteAllData } from "../sync/erase";
@@ -31,8 +32,9 @@ export function leaveSharing(): Thunk {
 export function partWays(keeping: Keeping): Thunk {
   return async (dispatch) => {
     await dispatch(leaveSharing());
+    if (keeping === "erase") return dispatch(deleteAllData());
     if (keeping === "keep_quietly") await dispatch(editPreferences({ quiet: true }));
-    if (keeping === "erase") await dispatch(deleteAllData());
+    dispatch(noticeRaised({ tone: "info", text: "Sharing has ended. Your copy stays with you." }));
   };
 }
 

@@ -9,14 +9,9 @@ export function askForCamera(): Thunk {
   };
 }
 
-/** Null if the user picked nothing. */
-export function codeFromImage(): Thunk<Promise<string | null>> {
-  return async (_, __, { photoLibrary, qr }) => {
-    const picked = await photoLibrary.pick(1);
-    if (picked === "denied") throw new Obstacle("photos_denied");
-    if (!picked[0]) return null;
-
-    const text = await qr.readImage(picked[0].uri);
+export function codeInImage(uri: string): Thunk<Promise<string>> {
+  return async (_, __, { qr }) => {
+    const text = await qr.readImage(uri);
     const code = text && codeInLink(text);
     if (!code) throw new Obstacle(text ? "other_qr_code" : "no_qr_code");
     return code;
