@@ -199,6 +199,20 @@ describe.each([
   });
 });
 
+describe("the Socket.IO adapter", () => {
+  runOn(startSocketRelay);
+
+  test("lets nothing that was sent on waking overtake its next join", async () => {
+    const [a, b] = [await joined(), await joined()];
+    vi.setSystemTime(Date.now() + 3_600_000);
+    a.client.send({ type: "note:send", ...note() });
+    vi.useRealTimers();
+    expect(await a.next()).toEqual({ type: "disconnected" });
+    expect(await a.next()).toMatchObject({ type: "joined" });
+    await expectDelivery(a, b);
+  });
+});
+
 describe("the in-memory relay's faults", () => {
   runOn(() => new MemoryRelay());
 

@@ -1,10 +1,11 @@
 import { pino } from "pino";
 import { afterEach, beforeEach, expect, onTestFinished, test } from "vitest";
 
-import { createTestDatabase, ensureDatabase } from "../../../dev/server/database";
-import journal from "../../../migrations/meta/_journal.json";
 import { openDatabase } from "./database";
 import { invites, supportMessages } from "./schema";
+import { createTestDatabase, ensureDatabase } from "../../../dev/server/database";
+import { startDatabaseProxy } from "../../../dev/server/databaseProxy";
+import journal from "../../../migrations/meta/_journal.json";
 
 let postgres;
 
@@ -13,8 +14,8 @@ beforeEach(async () => {
 });
 afterEach(() => postgres.drop());
 
-function open() {
-  const database = openDatabase(postgres.url, pino({ enabled: false }));
+function open(url = postgres.url) {
+  const database = openDatabase(url, pino({ enabled: false }));
   onTestFinished(() => database.close());
   return database;
 }
@@ -44,4 +45,18 @@ test("a database that comes back empty is migrated again", async () => {
   expect(await database.isUp()).toBe(false);
   await ensureDatabase(postgres.url);
   expect(await readAll(database)).toEqual([]);
+});
+
+test("a query that is cut off, or never answered, fails as unavailable", async () => {
+  const link = await startDatabaseProxy(postgres.url);
+  onTestFinished(() => link.close());
+  const database = open(link.url);
+  const hang = () => database.run((db) => db.execute("select pg_sleep(60)"));
+  await readAll(database);
+
+  setTimeout(link.cut, 50);
+  await expect(hang()).rejects.toMatchObject({ failure: "unavailable" });
+  link.mend();
+  await expect(hang()).rejects.toMatchObject({ failure: "unavailable" });
+  expect(await database.isUp()).toBe(true);
 });

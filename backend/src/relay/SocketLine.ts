@@ -7,6 +7,16 @@ import type { Line } from "./Guest";
 /** Roughly what a queued event takes beside its note, so that small events can't pile up either. */
 const EVENT_BYTES = 512;
 
+/**
+ * The two Socket.IO packets of a text note, spelt out. Its id and base64 have been checked and need
+ * no escaping, and `JSON.stringify` would cost more than all those checks together.
+ */
+function textNotePacket(message: RelayMessage<SealedOnWire>): string | undefined {
+  if (message.type === "ack") return `2["ack",{"noteId":"${message.noteId}"}]`;
+  if (message.type !== "note:new" || typeof message.sealed !== "string") return undefined;
+  return `2["note:new",{"noteId":"${message.noteId}","sealed":"${message.sealed}"}]`;
+}
+
 /** Socket.IO queues without end for a phone that has stopped reading. This line stops at a limit. */
 export class SocketLine implements Line {
   /** All that was sent since the line was last clear, which is never less than what is held. */
@@ -19,8 +29,14 @@ export class SocketLine implements Line {
     if (this.socket.conn.transport.writable) this.unreadBytes = 0;
     if (this.unreadBytes + bytes > MAX_UNREAD_BYTES) return false;
     this.unreadBytes += bytes;
-    const { type, ...payload } = message;
-    return this.socket.emit(type, payload);
+    const packet = textNotePacket(message);
+    if (packet) {
+      this.socket.conn.send(packet);
+    } else {
+      const { type, ...payload } = message;
+      this.socket.emit(type, payload);
+    }
+    return true;
   }
 
   hangUp(): void {

@@ -113,7 +113,7 @@ test("refuses generated malformed events, and passes none on", async () => {
       fc.constant("note:send"),
       fc.record({
         noteId: fc.constant(noteId),
-        sealed: fc.oneof(notSealed, fc.constantFrom("", "\0", "é")),
+        sealed: fc.oneof(notSealed, fc.constantFrom("", "\0", "é", "\\", 'A","more":"A')),
       }),
     ),
     fc.constantFrom(["note:send"], ["note:send", null], ["presence", { notificationsEnabled: 1 }]),
