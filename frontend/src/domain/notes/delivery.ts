@@ -9,8 +9,8 @@ export interface Parcel {
   sharedId: string;
   failures: number;
   inCloud: boolean;
-  /** The partner has had a push about it, and gets no second alert. */
-  pushed: boolean;
+  /** Whether its next push shows an alert. Only the first ever does. */
+  alerts: boolean;
 }
 
 /** `abandoned` never left, and never will: its pairing ended, or it came from a backup. */
@@ -23,15 +23,9 @@ const MOST_FAILURES = 3;
 const ANSWER_WAIT_MS = 10_000;
 /** A poor mobile connection. */
 const SLOW_BYTES_PER_MS = 15;
-const FIRST_BACKOFF_MS = 1000;
-const LONGEST_BACKOFF_MS = 60_000;
 
 export function answerWait(sealedBytes: number): number {
   return ANSWER_WAIT_MS + 1000 * Math.floor(sealedBytes / SLOW_BYTES_PER_MS / 1000);
-}
-
-export function backoff(earlierTries: number): number {
-  return Math.min(LONGEST_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** earlierTries);
 }
 
 /** A heart or an unsend has no button to retry it with, so it never gives up. */

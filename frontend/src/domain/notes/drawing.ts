@@ -1,6 +1,6 @@
 import type { Bytes } from "../bytes";
 import { clamp } from "../clamp";
-import { DamagedData, unwrap, wrap } from "../envelope";
+import { DamagedData, unpack } from "../envelope";
 import type { Point, Size } from "../geometry";
 import { isPlainObject } from "../records/shape";
 
@@ -85,14 +85,10 @@ export function pointCount(strokes: readonly Stroke[]): number {
   return strokes.reduce((count, { points }) => count + points.length, 0);
 }
 
-export function strokesToBytes(strokes: readonly Stroke[]): Bytes {
-  return new TextEncoder().encode(wrap(strokes));
-}
-
 /** Null for anything that is not a drawing. */
 export function strokesFromBytes(bytes: Bytes): Stroke[] | null {
   try {
-    return unwrap(new TextDecoder().decode(bytes), areStrokes);
+    return unpack(bytes, areStrokes);
   } catch (error) {
     if (error instanceof DamagedData) return null;
     throw error;

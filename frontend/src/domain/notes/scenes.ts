@@ -1,0 +1,174 @@
+import { MARK } from "@/constants/mark";
+
+import type { Rect } from "../geometry";
+import { WIDGET_FOLDERS, WIDGET_FORMAT } from "../widget/container";
+import { FONTS } from "../widget/fonts";
+import {
+  box,
+  centreOf,
+  filled,
+  gradient,
+  line,
+  paragraph,
+  stroked,
+  turned,
+} from "../widget/layers";
+import type { NoteTemplates } from "../widget/noteFiles";
+import { mixed, PALETTE, withAlpha } from "../widget/palette";
+import { pathOf, stretched } from "../widget/path";
+import { type Color, type HomeSize, type Layer, type Scene, WIDGET_SIZES } from "../widget/scene";
+import { heartPath, rectanglePath } from "../widget/shapes";
+
+interface Measures {
+  margin: number;
+  /** The strip at the bottom, which holds the signature and the thread. */
+  foot: number;
+  handwriting: number;
+  signature: number;
+}
+
+const MEASURES: Record<HomeSize, Measures> = {
+  small: { margin: 16, foot: 44, handwriting: 32, signature: 12 },
+  medium: { margin: 20, foot: 44, handwriting: 42, signature: 13 },
+  large: { margin: 28, foot: 68, handwriting: 60, signature: 17 },
+};
+
+const LOOP = MARK.path
+  .split(/[A-Z ]/)
+  .slice(1)
+  .map(Number);
+const CLEAR = withAlpha(PALETTE.black, 0);
+
+export function forEachSize<Value>(make: (size: HomeSize) => Value): Record<HomeSize, Value> {
+  return { small: make("small"), medium: make("medium"), large: make("large") };
+}
+
+export function noteImage(noteId: string, size: HomeSize): string {
+  return `${WIDGET_FOLDERS.noteImages}/${noteId}-${size}.jpg`;
+}
+
+/** Where a note's words or strokes go. */
+export function noteArea(size: HomeSize): Rect {
+  const { width, height } = WIDGET_SIZES[size];
+  const { margin, foot } = MEASURES[size];
+  return box(margin, margin * 0.75, width - 2 * margin, height - foot - margin * 0.65);
+}
+
+/** `partner` is a name, or null while the two are not sharing. */
+export function noteTemplates(partner: string | null, hideText: boolean): NoteTemplates {
+  const waiting = partner ? "The next note lands here" : "Share SinceWe to trade notes";
+  return {
+    format: WIDGET_FORMAT,
+    hideText,
+    slots: { partner: partner ?? "", signature: partner ?? "" },
+    designs: {
+      empty: design(waiting, (size) => [...night(size), handwriting(waiting, size, "faint")]),
+      hidden: design("{partner} left you a note", (size) => [...night(size), ...envelope(size)]),
+      text: design("Note from {partner}: {text}", (size) => [
+        gradient(whole(size), [PALETTE.paper, PALETTE.linen]),
+        handwriting("{text}", size, "ink"),
+        ...signed(size, PALETTE.softInk),
+      ]),
+      drawing: design("A drawing from {partner}", night),
+      photo: design("A photo from {partner}", photo),
+    },
+  };
+}
+
+function design(label: string, layers: (size: HomeSize) => Layer[]): Record<HomeSize, Scene> {
+  return forEachSize((size) => ({
+    ...WIDGET_SIZES[size],
+    background: PALETTE.night,
+    layers: [...layers(size), ...tugRibbon(size)],
+    label: `{tugSpoken}${label}`,
+    route: "/notes",
+  }));
+}
+
+function night(size: HomeSize): Layer[] {
+  return [gradient(whole(size), [PALETTE.plum, PALETTE.night]), ...signed(size, PALETTE.mist)];
+}
+
+function photo(size: HomeSize): Layer[] {
+  const shade = [CLEAR, withAlpha(PALETTE.black, 0.4), withAlpha(PALETTE.black, 0.72)];
+  return [
+    gradient(whole(size), [PALETTE.plum, PALETTE.night]),
+    { kind: "photo", frame: whole(size), image: noteImage("{image}", size) },
+    gradient(bottom(size, MEASURES[size].foot * 1.7), shade),
+    ...signed(size, PALETTE.white),
+  ];
+}
+
+function handwriting(text: string, size: HomeSize, look: "ink" | "faint"): Layer {
+  const largest = MEASURES[size].handwriting * (look === "ink" ? 1 : 0.75);
+  const color = look === "ink" ? PALETTE.ink : PALETTE.linen;
+  return paragraph(text, noteArea(size), { font: FONTS.hand, size: largest, color });
+}
+
+function envelope(size: HomeSize): Layer[] {
+  const centre = centreOf(noteArea(size));
+  const height = Math.min(noteArea(size).height * 0.6, 136);
+  const width = height * 1.48;
+  const paper = box(centre.x - width / 2, centre.y - height / 2, width, height);
+  const seal = box(centre.x - height / 6, centre.y - height * 0.08, height / 3, height * 0.3);
+  const edge = height * 0.07;
+  const flap = pathOf([
+    ["M", edge, edge],
+    ["L", width / 2, height * 0.6],
+    ["L", width - edge, edge],
+  ]);
+  const parts = [
+    filled(paper, PALETTE.linen, rectanglePath(paper, height * 0.1)),
+    stroked(paper, mixed(PALETTE.kraft, PALETTE.softInk, 0.2), height / 44, flap),
+    filled(seal, PALETTE.thread, heartPath(seal)),
+  ];
+  return turned(parts, -5, centre);
+}
+
+function signed(size: HomeSize, ink: Color): Layer[] {
+  return [thread(size, PALETTE.thread), footnote("{signature}", size, ink)];
+}
+
+/** A tug empties the signature's slot, and takes its place. */
+function tugRibbon(size: HomeSize): Layer[] {
+  const reds = [0.1, 0.32].map((shade) => mixed(PALETTE.thread, PALETTE.black, shade));
+  return [
+    gradient(bottom(size, MEASURES[size].foot - 2), reds, "across"),
+    thread(size, withAlpha(PALETTE.white, 0.9)),
+    footnote("{tug}", size, PALETTE.white),
+  ].map((layer) => ({ ...layer, when: "tug" }));
+}
+
+function footnote(text: string, size: HomeSize, color: Color): Layer {
+  const { width, height } = WIDGET_SIZES[size];
+  const { margin, foot, signature } = MEASURES[size];
+  const top = height - foot * 0.48 - signature;
+  const frame = box(margin, top, width - 2 * margin - foot * 0.85, signature);
+  return line(text, frame, { font: FONTS.sansBold, color });
+}
+
+/** Runs from edge to edge under the signature, and loops into the mark near its end. */
+function thread(size: HomeSize, color: Color): Layer {
+  const { margin, foot } = MEASURES[size];
+  const strip = bottom(size, foot);
+  const scale = foot / 116;
+  const loop = { width: MARK.width * scale, height: MARK.height * scale };
+  const left = strip.width - margin * 0.45 - loop.width;
+  const start = -left / scale;
+  const lead = [start, 88, start * 0.6, 70, start * 0.4, 104];
+  const path = {
+    steps: `MC${"C".repeat((LOOP.length - 2) / 6)}`,
+    // The lead-in takes the place of the mark's own first curve, and a tail follows its last.
+    numbers: [...lead, 0, 92, 24, 90, 46, 88, ...LOOP.slice(6, -6), 80, 93, 116, 94, 150, 84],
+  };
+  const frame = box(left, strip.y + foot * 0.04, loop.width, loop.height);
+  return stroked(frame, color, foot / 26, stretched(path, MARK, loop));
+}
+
+function whole(size: HomeSize): Rect {
+  return bottom(size, WIDGET_SIZES[size].height);
+}
+
+function bottom(size: HomeSize, height: number): Rect {
+  return box(0, WIDGET_SIZES[size].height - height, WIDGET_SIZES[size].width, height);
+}

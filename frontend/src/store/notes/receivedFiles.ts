@@ -1,0 +1,118 @@
+import { jsonToBytes } from "@/domain/bytes";
+import type { Instant } from "@/domain/calendar";
+import { strokesFromBytes } from "@/domain/notes/drawing";
+import { type Note, noteFile } from "@/domain/notes/note";
+import { noteImage } from "@/domain/notes/scenes";
+import { dated, drawingLayers, undatedFile, widgetNotes } from "@/domain/notes/widgetFile";
+import { cropAround } from "@/domain/photos/crop";
+import type { MemberId } from "@/domain/records/model";
+import { WIDGET_FOLDERS } from "@/domain/widget/container";
+import type { NoteFile, ReceivedFile } from "@/domain/widget/noteFiles";
+import { HOME_SIZES, type HomeSize, WIDGET_SIZES } from "@/domain/widget/scene";
+
+import { selectNow, selectTimeZone, selectToday } from "../phone/slice";
+import { currentShelf } from "../records/thunks";
+import type { Thunk } from "../types";
+import { readWidgetFile } from "../widgets/containerFiles";
+import type { Notebook } from "./Notebook";
+import type { PageEntry } from "./pageIndex";
+import { notesChanged } from "./slice";
+import { withNotebook } from "./withNotebook";
+
+const { receivedNotes, unsentNotes, noteImages } = WIDGET_FOLDERS;
+
+/** Pixels a point. A widget goes blank when its image is too large for it. */
+const IMAGE_SCALES: Record<HomeSize, number> = { small: 3, medium: 2, large: 2 };
+/** Faces are more often above the middle than below it. */
+const FOCUS = { x: 0.5, y: 0.4 };
+
+/** Puts the partner's notes that the widget needs in the container, and takes the rest out. */
+export function writeReceivedFiles(partner: MemberId): Thunk<Promise<boolean>> {
+  return async (dispatch, getState, { widgets: { files } }) => {
+    const state = getState();
+    const recent = await dispatch(
+      withNotebook((notebook) => recentNotesBy(partner, notebook, selectNow(state))),
+    );
+    const { showing, wanted } = widgetNotes(recent, selectToday(state), selectTimeZone(state));
+    dispatch(notesChanged({ featured: showing }));
+
+    let changed = false;
+    for (const note of wanted) {
+      if (await readWidgetFile(files, fileOf(note))) continue;
+      await dispatch(writeFileOf(note));
+      changed = true;
+    }
+
+    // The extension may have written a newer note that sync has yet to bring. That one stays.
+    const unsent = await files.list(unsentNotes);
+    for (const bareName of await files.list(receivedNotes)) {
+      const name = `${receivedNotes}/${bareName}`;
+      if (wanted.some((note) => fileOf(note) === name)) continue;
+      const id = (await readWidgetFile<ReceivedFile>(files, name))?.id;
+      const isUnknown = id && !unsent.includes(id) && !recent.some((note) => note.id === id);
+      if (isUnknown && (!showing || name > fileOf(showing))) continue;
+      await files.remove(name);
+      changed = true;
+    }
+    for (const name of await files.list(noteImages)) {
+      if (!wanted.some(({ id }) => name.startsWith(id)))
+        await files.remove(`${noteImages}/${name}`);
+    }
+    return changed;
+  };
+}
+
+function fileOf({ stamp }: Note): string {
+  return `${receivedNotes}/${stamp}.json`;
+}
+
+/** From the newest page, those with notes still to open, and the two whose notes showed last. */
+async function recentNotesBy(author: MemberId, notebook: Notebook, now: Instant): Promise<Note[]> {
+  const { index } = notebook;
+  const showing = (entry: PageEntry): Instant => entry.lastShowings[author] ?? 0;
+  const past = index.filter((entry) => showing(entry) > 0 && showing(entry) <= now);
+  const latest = [...past.sort((a, b) => showing(a) - showing(b)).slice(-2), index.at(-1)];
+  const notes: Note[] = [];
+  for (const { from } of index.filter((entry) => showing(entry) > now || latest.includes(entry))) {
+    notes.push(...(await notebook.pageAt(from)).notes.filter((note) => note.author === author));
+  }
+  return notes;
+}
+
+function writeFileOf(note: Note): Thunk {
+  return async (dispatch, getState, { widgets, log }) => {
+    if (note.kind === "photo") {
+      // The widget then shows who sent it, on its plain ground.
+      await dispatch(writeImages(note)).catch((error) =>
+        log.error("A photo note wouldn't draw", error),
+      );
+    }
+    const layers = note.kind === "drawing" ? await dispatch(layersOf(note)) : undefined;
+    const file = { ...dated(undatedFile(note), selectTimeZone(getState())), layers };
+    await widgets.files.write(fileOf(note), jsonToBytes(file));
+  };
+}
+
+function layersOf(note: Note): Thunk<Promise<NoteFile["layers"]>> {
+  return async (dispatch) => {
+    const bytes = await dispatch(currentShelf()).files.read(noteFile(note) ?? "");
+    const strokes = bytes && strokesFromBytes(bytes);
+    return strokes && note.size ? drawingLayers({ size: note.size, strokes }) : undefined;
+  };
+}
+
+function writeImages(note: Note): Thunk {
+  return async (dispatch, _, { images, widgets }) => {
+    const uri = await dispatch(currentShelf()).files.uri(noteFile(note) ?? "");
+    if (!uri) throw new Error("The photo's file is missing");
+    const photo = await images.measure(uri);
+    for (const widget of HOME_SIZES) {
+      const frame = WIDGET_SIZES[widget];
+      const scale = IMAGE_SCALES[widget];
+      const size = { width: frame.width * scale, height: frame.height * scale };
+      const crop = cropAround(photo, FOCUS, frame);
+      const jpeg = await images.render(uri, { crop, size, quality: 0.85 });
+      await widgets.files.write(noteImage(note.id, widget), jpeg);
+    }
+  };
+}

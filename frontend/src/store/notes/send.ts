@@ -1,0 +1,132 @@
+import type { Bytes } from "@/domain/bytes";
+import type { Day } from "@/domain/calendar";
+import { pack } from "@/domain/envelope";
+import { noteTextRule } from "@/domain/notes/draft";
+import { type Stroke, trimmed } from "@/domain/notes/drawing";
+import type { Message } from "@/domain/notes/message";
+import {
+  involves,
+  type Note,
+  type NoteContent,
+  noteFile,
+  type NoteRef,
+  tombstoneOf,
+} from "@/domain/notes/note";
+import { isNote, isNoteFile } from "@/domain/notes/validate";
+import { Problem } from "@/domain/Problem";
+
+import { selectToday } from "../phone/slice";
+import { stampSeen } from "../records/slice";
+import { currentShelf, nextStamp } from "../records/thunks";
+import { selectHasSeat } from "../sync/slice";
+import type { Thunk } from "../types";
+import { dropParcel, post } from "./outbox";
+import { shrinkForNote } from "./photo";
+import { type Pairing, selectMediaNotesLeft, selectPairing } from "./selectors";
+import { openNotes } from "./thread";
+
+export function sendText(written: string, opensOn: Day | null = null): Thunk {
+  return asSender((pairing) => async (dispatch) => {
+    const text = await noteTextRule.validate(written).catch(({ message }: Error) => {
+      // Yup's own error holds the text, which must stay out of logs.
+      throw new Problem(message);
+    });
+    await dispatch(send(pairing, { kind: "text", text }, opensOn));
+  });
+}
+
+export function sendDrawing(drawn: readonly Stroke[], opensOn: Day | null = null): Thunk {
+  const { size, strokes } = trimmed(drawn);
+  return asSender((pairing) => send(pairing, { kind: "drawing", size }, opensOn, pack(strokes)));
+}
+
+export function sendPhoto(uri: string, opensOn: Day | null = null): Thunk {
+  return asSender((pairing) => async (dispatch, _, { images }) => {
+    const { size, jpeg } = await shrinkForNote(images, uri);
+    await dispatch(send(pairing, { kind: "photo", size }, opensOn, jpeg));
+  });
+}
+
+export function sendTug(): Thunk {
+  return asSender((pairing) => send(pairing, { kind: "tug" }, null));
+}
+
+export function setHeart(note: Note, on: boolean): Thunk {
+  return amend(note, ({ self, sharedId }) => (dispatch) => {
+    for (const { stamp } of note.hearts ?? []) dispatch(stampSeen(stamp));
+    const ref = dispatch(newRef());
+    const heart = { by: self, stamp: ref.stamp, on };
+    const message: Message = {
+      ...ref,
+      type: "heart",
+      on: { id: note.id, stamp: note.stamp },
+      heart,
+    };
+    return dispatch(post({ ...note, hearts: [heart] }, { message, sharedId, alerts: false }));
+  });
+}
+
+export function unsendNote(note: Note): Thunk {
+  return amend(note, ({ self, sharedId }) => async (dispatch) => {
+    if (note.author !== self) throw new Problem("You can unsend only your own notes.");
+    const tombstone = tombstoneOf(note);
+    const message: Message = { ...dispatch(newRef()), type: "note", note: tombstone };
+    await dispatch(dropParcel(note.id));
+    // Only an alert is sure to reach a closed phone, where it takes the place of the note's own.
+    await dispatch(post(tombstone, { message, sharedId, alerts: !note.opensOn }));
+  });
+}
+
+/** One at a time, so that notes keep the order of their taps and a free one is never spent twice. */
+function asSender(job: (pairing: Pairing) => Thunk): Thunk {
+  return (dispatch, getState, { inTurn }) => {
+    const pairing = selectPairing(getState());
+    return inTurn("compose", async () => {
+      await dispatch(openNotes());
+      if (!pairing || pairing.sharedId !== selectPairing(getState())?.sharedId) {
+        throw new Problem("You're not sharing with a partner, so this has nowhere to go.");
+      }
+      if (!selectHasSeat(getState())) {
+        throw new Problem("SinceWe has moved to your other phone. Send notes from there.");
+      }
+      await dispatch(job(pairing));
+    });
+  };
+}
+
+function amend(note: Note, job: (pairing: Pairing) => Thunk): Thunk {
+  return asSender((pairing) => {
+    if (involves(note, pairing.partner)) return job(pairing);
+    throw new Problem("This note is from before you two shared, so it can't be changed.");
+  });
+}
+
+function send(pairing: Pairing, content: NoteContent, opensOn: Day | null, file?: Bytes): Thunk {
+  return async (dispatch, getState, { clock }) => {
+    const note: Note = {
+      ...dispatch(newRef()),
+      ...content,
+      ...(opensOn && opensOn > selectToday(getState()) && { opensOn }),
+      author: pairing.self,
+      recipient: pairing.partner,
+      sentAt: clock.now(),
+      progress: "sending",
+    };
+    if (!isNote(note) || (file && !isNoteFile(note, file)))
+      throw new Error("The note is malformed");
+
+    const name = noteFile(note);
+    if (name && file) {
+      if (selectMediaNotesLeft(getState()) === 0) {
+        throw new Problem("Your free drawings and photos are used up. With Plus there's no limit.");
+      }
+      await dispatch(currentShelf()).files.write(name, file);
+    }
+    const message: Message = { id: note.id, stamp: note.stamp, type: "note", note };
+    await dispatch(post(note, { message, sharedId: pairing.sharedId, alerts: !note.opensOn }));
+  };
+}
+
+function newRef(): Thunk<NoteRef> {
+  return (dispatch, _, { random }) => ({ id: random.uuid(), stamp: dispatch(nextStamp()) });
+}
