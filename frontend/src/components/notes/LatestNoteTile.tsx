@@ -1,4 +1,49 @@
-// SLOT notes
-export function LatestNoteTile(): null {
-  return null;
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { previewOf } from "@/domain/notes/words";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectPair, selectPartnerName } from "@/store/notes/selectors";
+import { selectFeaturedNote } from "@/store/notes/slice";
+import { radii } from "@/theme";
+
+import { Tile } from "../ui";
+import { Handwriting } from "./Handwriting";
+import { NotePicture } from "./NotePicture";
+
+const openThread = (): void => router.navigate("/notes");
+
+export function LatestNoteTile(): ReactNode {
+  const note = useAppSelector(selectFeaturedNote);
+  const sharing = useAppSelector(selectPair) !== null;
+  const partner = useAppSelector(selectPartnerName);
+
+  if (!note) {
+    const detail = sharing ? "It lands on their widget" : "On each other's widget, once you share";
+    return (
+      <Tile eyebrow="Notes" icon="note" title="Leave a note" detail={detail} onPress={openThread} />
+    );
+  }
+
+  return (
+    <Tile
+      aria-label={`Latest note from ${partner}: ${previewOf(note)}`}
+      eyebrow={`From ${partner}`}
+      icon="note"
+      onPress={openThread}
+    >
+      {note.text ? (
+        <Handwriting numberOfLines={3}>{note.text}</Handwriting>
+      ) : (
+        <View style={styles.picture}>
+          <NotePicture note={note} />
+        </View>
+      )}
+    </Tile>
+  );
 }
+
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, minHeight: 88, borderRadius: radii.input, overflow: "hidden" },
+});

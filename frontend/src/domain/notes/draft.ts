@@ -1,6 +1,8 @@
+import type { StringSchema } from "yup";
+
 import { type Day, isDay } from "../calendar";
 import { TEXT_LIMITS } from "../records/limits";
-import { textRule } from "../records/rules";
+import { dayRule, textRule } from "../records/rules";
 import { isPlainObject } from "../records/shape";
 import { areStrokes, type Stroke } from "./drawing";
 
@@ -14,6 +16,14 @@ export interface Draft {
 export const EMPTY_DRAFT: Draft = { text: "", strokes: [], opensOn: null };
 
 export const noteTextRule = textRule(TEXT_LIMITS.note).trim().required("Write a note first.");
+
+export function openingDayRule(today: Day): StringSchema<string> {
+  return dayRule.test(
+    "ahead",
+    "Pick tomorrow or a later day.",
+    (day) => !isDay(day) || day > today,
+  );
+}
 
 export function isDraft(value: unknown): value is Draft {
   return (

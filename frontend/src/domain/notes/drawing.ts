@@ -22,9 +22,12 @@ export const NIBS = { fine: 9, medium: 20, bold: 44 } as const;
 export type Ink = keyof typeof INKS;
 export type Nib = keyof typeof NIBS;
 
-export interface Stroke {
+export interface Pen {
   ink: Ink;
   nib: Nib;
+}
+
+export interface Stroke extends Pen {
   points: [x: number, y: number][];
 }
 

@@ -10,6 +10,7 @@ import { syncRequested } from "../sync/slice";
 import type { Thunk } from "../types";
 import { writeEra } from "./era";
 import { Notebook } from "./Notebook";
+import { refreshNotesWidget } from "./widget";
 import { withNotebook } from "./withNotebook";
 
 export interface ArchivePage {
@@ -56,6 +57,7 @@ export function addMissingNotes(notes: readonly Note[]): Thunk<Promise<number>> 
   return async (dispatch) => {
     const added = await dispatch(withNotebook((notebook) => notebook.save(notes)));
     dispatch(syncRequested());
+    await dispatch(refreshNotesWidget());
     return added.length;
   };
 }

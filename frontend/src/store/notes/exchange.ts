@@ -11,7 +11,7 @@ import type { Thunk } from "../types";
 import { receive } from "./inbox";
 import { markDelivered, markInCloud } from "./outbox";
 import { pushParcel } from "./push";
-import { type Pairing, selectPairing, selectParcels } from "./selectors";
+import { type Pair, selectPair, selectParcels } from "./selectors";
 import { selectOutbox } from "./slice";
 import { openNotes } from "./thread";
 import { refreshNotesWidget } from "./widget";
@@ -28,13 +28,13 @@ const EDITION = "1";
  */
 export function exchangeNotes(shared: CloudFolder): Thunk {
   return async (dispatch, getState) => {
-    const pairing = selectPairing(getState());
-    if (!pairing) return;
+    const pair = selectPair(getState());
+    if (!pair) return;
     await dispatch(openNotes());
     await eachDespiteFailure(
       () => dispatch(takeReceipts(shared)),
-      () => dispatch(publishOutbox(shared, pairing)),
-      () => dispatch(takeNotes(shared, pairing)),
+      () => dispatch(publishOutbox(shared, pair)),
+      () => dispatch(takeNotes(shared, pair)),
       () => removeSpentReceipts(shared),
     );
   };
@@ -55,7 +55,7 @@ function takeReceipts(shared: CloudFolder): Thunk {
     });
 }
 
-function publishOutbox(shared: CloudFolder, { sharedId }: Pairing): Thunk {
+function publishOutbox(shared: CloudFolder, { sharedId }: Pair): Thunk {
   return async (dispatch, getState) => {
     let full: CloudError | undefined;
     let pushesGo = true;
@@ -90,13 +90,13 @@ function publishParcel(shared: CloudFolder, parcel: Parcel): Thunk {
   };
 }
 
-function takeNotes(shared: CloudFolder, pairing: Pairing): Thunk {
+function takeNotes(shared: CloudFolder, pair: Pair): Thunk {
   return async (dispatch) => {
     let tookAny = false;
     try {
       await shared.takeChanged(NOTE, async (bytes, { fromPartner }) => {
         if (!fromPartner) return;
-        const { id, stamp } = (await dispatch(receive(bytes, pairing, "cloud"))).message;
+        const { id, stamp } = (await dispatch(receive(bytes, pair))).message;
         tookAny = true;
         await shared.publish(itemName(RECEIPT, { id, stamp }), EDITION, async () =>
           pack({ id, stamp }),

@@ -10,21 +10,19 @@ import { unseal } from "../sealing";
 import { syncRequested } from "../sync/slice";
 import type { Thunk } from "../types";
 import { markDelivered } from "./outbox";
-import { type Pairing, selectPairing, selectPartnerName, selectThread } from "./selectors";
+import { type Pair, selectPair, selectPartnerName, selectThread } from "./selectors";
 import { notesChanged, selectOutbox } from "./slice";
 import { markUnsentOnWidget, refreshNotesWidget } from "./widget";
 import { relaySeal } from "./wire";
 import { withNotebook } from "./withNotebook";
 
-type Route = "relay" | "cloud";
-
 export function receiveByRelay(noteId: string, sealed: Bytes): Thunk {
   return async (dispatch, getState, { cipher, relay, inTurn }) => {
     await inTurn("relay-in", async () => {
-      const pairing = selectPairing(getState());
-      if (!pairing) return;
-      const bytes = await unseal(cipher, relaySeal(pairing, pairing.partner, noteId), sealed);
-      const { saved } = await dispatch(receive(bytes, pairing, "relay"));
+      const pair = selectPair(getState());
+      if (!pair) return;
+      const bytes = await unseal(cipher, relaySeal(pair, pair.partner, noteId), sealed);
+      const { saved } = await dispatch(receive(bytes, pair));
       if (saved) relay.send({ type: "note:received", noteId });
     });
     await dispatch(refreshNotesWidget());
@@ -47,8 +45,7 @@ export function receiptByRelay(noteId: string): Thunk {
 /** Takes a message from the partner, however often it comes. Only a heart without its note is not saved. */
 export function receive(
   bytes: Bytes,
-  { self, partner }: Pairing,
-  route: Route,
+  { self, partner }: Pair,
 ): Thunk<Promise<{ message: NoteRef; saved: boolean }>> {
   return async (dispatch) => {
     const { message, file } = messageFromBytes(bytes, partner);
@@ -64,7 +61,7 @@ export function receive(
     };
     const isNew = await dispatch(saveNote(note, file));
     if (note.kind === "unsent") await dispatch(takeBack(note));
-    else if (isNew) await dispatch(announce(note, route));
+    else if (isNew) await dispatch(announce(note));
     return { message, saved: true };
   };
 }
@@ -93,13 +90,13 @@ function takeBack({ id }: Note): Thunk {
   };
 }
 
-function announce(note: Note, route: Route): Thunk {
+function announce(note: Note): Thunk {
   return async (dispatch, getState, { notifications, push }) => {
     if (note.kind === "tug") dispatch(notesChanged({ tug: note }));
     const state = getState();
     if (selectIsOnScreen(state) || !isOpen(note, selectToday(state))) return;
-    // No push follows a receipt by relay, and a phone without push never gets one.
-    if (route === "cloud" && (await push.status()) !== "unsupported") return;
+    // Where there is push, the sender's has raised the alert.
+    if ((await push.status()) !== "unsupported") return;
     const body = selectPreferences(state).hideNoteText ? ANNOUNCEMENTS[note.kind] : previewOf(note);
     await notifications.show({
       id: note.id,

@@ -12,7 +12,7 @@ import { spendFreeNotes } from "./freeNotes";
 import { receiptByRelay, receiveByRelay } from "./inbox";
 import { dropOldPartnersParcels } from "./outbox";
 import { publishPushToken, selectTakesPushes } from "./push";
-import { selectNextParcelId, selectPairing, selectPartnerName } from "./selectors";
+import { selectNextParcelId, selectPair, selectPartnerName } from "./selectors";
 import { draftEdited, selectNotesStatus, selectOutbox, tripEnded, tripStarted } from "./slice";
 import { keepDraft, openNotes } from "./thread";
 import { makeTrip } from "./trip";
@@ -27,7 +27,7 @@ export function wireNotes(wiring: Wiring): void {
   watch(selectShelfId, openNotes);
   for (const select of [
     selectShelfId,
-    selectPairing,
+    selectPair,
     selectPartnerName,
     selectHidesText,
     selectToday,
@@ -36,7 +36,7 @@ export function wireNotes(wiring: Wiring): void {
   }
   for (const select of [selectTakesPushes, selectOwnToken, selectIsOnline])
     watch(select, publishPushToken);
-  for (const select of [selectPairing, selectNotesStatus]) watch(select, dropOldPartnersParcels);
+  for (const select of [selectPair, selectNotesStatus]) watch(select, dropOldPartnersParcels);
 
   listen({ actionCreator: draftEdited, effect: () => dispatch(keepDraft()) });
 

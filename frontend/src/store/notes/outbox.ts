@@ -6,7 +6,7 @@ import type { Shelf } from "../storage/shelf";
 import { syncRequested } from "../sync/slice";
 import type { Thunk } from "../types";
 import { spendFreeNotes } from "./freeNotes";
-import { selectPairing } from "./selectors";
+import { selectPair } from "./selectors";
 import { parcelRemoved, parcelStored, selectOutbox } from "./slice";
 import { withNotebook, withShelf } from "./withNotebook";
 
@@ -64,9 +64,9 @@ export function dropParcel(id: string): Thunk {
 /** Only a new partner settles it: keys that are merely missing can come back. */
 export function dropOldPartnersParcels(): Thunk {
   return async (dispatch, getState) => {
-    const pairing = selectPairing(getState());
+    const pair = selectPair(getState());
     for (const { sharedId, message } of Object.values(selectOutbox(getState()))) {
-      if (pairing && sharedId !== pairing.sharedId) await dispatch(dropParcel(message.id));
+      if (pair && sharedId !== pair.sharedId) await dispatch(dropParcel(message.id));
     }
   };
 }

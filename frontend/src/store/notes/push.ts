@@ -13,12 +13,7 @@ import { selectChannel } from "../sharing/selectors";
 import { selectHasSeat } from "../sync/slice";
 import type { State, Thunk } from "../types";
 import { updateParcel } from "./outbox";
-import {
-  type Pairing,
-  selectPairing,
-  selectPartnerHearsNothing,
-  selectPartnerToken,
-} from "./selectors";
+import { type Pair, selectPair, selectPartnerHearsNothing, selectPartnerToken } from "./selectors";
 import { notesChanged, selectOutbox } from "./slice";
 
 type Nudge = Omit<Push, "token">;
@@ -44,14 +39,14 @@ export function pushParcel(id: string): Thunk<Promise<boolean>> {
   return (dispatch, getState, { push, inTurn }) =>
     inTurn("push", async () => {
       const state = getState();
-      const [parcel, pairing] = [selectOutbox(state)[id], selectPairing(state)];
+      const [parcel, pair] = [selectOutbox(state)[id], selectPair(state)];
       const token = selectPartnerToken(state);
-      if (!token || !pairing || parcel?.sharedId !== pairing.sharedId) return false;
+      if (!token || !pair || parcel?.sharedId !== pair.sharedId) return false;
 
       const { message, alerts } = parcel;
       const nudges =
         alerts && message.type === "note"
-          ? await dispatch(alertsFor(message.note, pairing))
+          ? await dispatch(alertsFor(message.note, pair))
           : [WAKE_TO_SYNC];
       for (const nudge of nudges) {
         const outcome = await push.notifyPartner({ token, ...nudge });
@@ -63,7 +58,7 @@ export function pushParcel(id: string): Thunk<Promise<boolean>> {
     });
 }
 
-function alertsFor(note: Note, { key, self }: Pairing): Thunk<Promise<Nudge[]>> {
+function alertsFor(note: Note, { key, self }: Pair): Thunk<Promise<Nudge[]>> {
   return async (_, getState, { cipher }) => {
     const { nickname } = selectSelf(getState());
     const under = { key, author: self, name: pushCardName(note.id) };

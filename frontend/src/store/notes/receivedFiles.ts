@@ -1,6 +1,5 @@
 import { jsonToBytes } from "@/domain/bytes";
 import type { Instant } from "@/domain/calendar";
-import { strokesFromBytes } from "@/domain/notes/drawing";
 import { type Note, noteFile } from "@/domain/notes/note";
 import { noteImage } from "@/domain/notes/scenes";
 import { dated, drawingLayers, undatedFile, widgetNotes } from "@/domain/notes/widgetFile";
@@ -17,6 +16,7 @@ import { readWidgetFile } from "../widgets/containerFiles";
 import type { Notebook } from "./Notebook";
 import type { PageEntry } from "./pageIndex";
 import { notesChanged } from "./slice";
+import { readStrokes } from "./strokes";
 import { withNotebook } from "./withNotebook";
 
 const { receivedNotes, unsentNotes, noteImages } = WIDGET_FOLDERS;
@@ -95,8 +95,7 @@ function writeFileOf(note: Note): Thunk {
 
 function layersOf(note: Note): Thunk<Promise<NoteFile["layers"]>> {
   return async (dispatch) => {
-    const bytes = await dispatch(currentShelf()).files.read(noteFile(note) ?? "");
-    const strokes = bytes && strokesFromBytes(bytes);
+    const strokes = await dispatch(readStrokes(noteFile(note) ?? ""));
     return strokes && note.size ? drawingLayers({ size: note.size, strokes }) : undefined;
   };
 }

@@ -1,12 +1,14 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import type { Day } from "@/domain/calendar";
 import { hasFailed, holdsFreeNote, noteState, type NoteState } from "@/domain/notes/delivery";
 import { byStamp, type Note } from "@/domain/notes/note";
+import { TUG_LASTS_MS } from "@/domain/notes/widgetFile";
 import { nameOrPartner } from "@/domain/notes/words";
 import type { MemberId } from "@/domain/records/model";
 import { ZERO_STAMP } from "@/domain/records/stamp";
 
-import { selectIsOnline } from "../phone/slice";
+import { selectIsOnline, selectIsOnScreen, selectNow, selectToday } from "../phone/slice";
 import { selectAllowance } from "../plus/selectors";
 import { selectMemberId, selectPreferences } from "../records/selectors";
 import { selectIsInRoom } from "../relay/slice";
@@ -17,26 +19,34 @@ import {
   selectPartnerNotifications,
 } from "../sharing/selectors";
 import type { State } from "../types";
-import { selectDeadToken, selectOutbox, selectPages, selectTrips } from "./slice";
+import {
+  selectDeadToken,
+  selectDraft,
+  selectFeaturedNote,
+  selectOutbox,
+  selectPages,
+  selectTrips,
+  selectWaitingTug,
+} from "./slice";
 
 /** Keeps a long outbox well under the relay's limit on unread bytes and events. */
 const MOST_ASKING = 3;
 
-export interface Pairing {
+export interface Pair {
   sharedId: string;
   key: string;
   self: MemberId;
   partner: MemberId;
 }
 
-export const selectPairing = createSelector(
+export const selectPair = createSelector(
   [
     (state: State) => selectChannel(state)?.sharedId,
     (state: State) => selectChannel(state)?.partner?.pairKey,
     selectMemberId,
     selectPartnerId,
   ],
-  (sharedId, key, self, partner): Pairing | null =>
+  (sharedId, key, self, partner): Pair | null =>
     sharedId && key && self && partner ? { sharedId, key, self, partner } : null,
 );
 
@@ -64,9 +74,9 @@ export const selectHasDamagedNotes = (state: State): boolean =>
   selectPages(state).some(({ damaged }) => damaged);
 
 /** What waits to go to this partner, oldest first. */
-export const selectParcels = createSelector([selectOutbox, selectPairing], (outbox, pairing) =>
+export const selectParcels = createSelector([selectOutbox, selectPair], (outbox, pair) =>
   Object.values(outbox)
-    .filter(({ sharedId }) => sharedId === pairing?.sharedId)
+    .filter(({ sharedId }) => sharedId === pair?.sharedId)
     .sort((a, b) => byStamp(a.message, b.message)),
 );
 
@@ -84,7 +94,7 @@ export const selectNextParcelId = createSelector(
 
 export function selectNoteState(state: State, note: Note): NoteState {
   const parcel = selectOutbox(state)[note.id];
-  return noteState(note, parcel?.sharedId === selectPairing(state)?.sharedId ? parcel : undefined);
+  return noteState(note, parcel?.sharedId === selectPair(state)?.sharedId ? parcel : undefined);
 }
 
 /** How many more drawings and photos this member may send; `Infinity` with Plus. */
@@ -95,3 +105,33 @@ export const selectMediaNotesLeft = createSelector(
     return Math.max(0, mediaNotes - new Set([...mediaNoteIds, ...underWay]).size);
   },
 );
+
+/** The day chosen for the next note, unless it has come. */
+export function selectOpeningDay(state: State): Day | null {
+  const { opensOn } = selectDraft(state);
+  return opensOn && opensOn > selectToday(state) ? opensOn : null;
+}
+
+export const selectHasNotes = (state: State): boolean =>
+  selectThread(state).length > 0 || selectHasOlderNotes(state) || selectHasDamagedNotes(state);
+
+/** A note for a chosen day that is on the widget now, while later notes lie on top of it in the thread. */
+export function selectBuriedNote(state: State): Note | null {
+  const featured = selectFeaturedNote(state);
+  return featured?.opensOn && featured.id !== selectThread(state).at(-1)?.id ? featured : null;
+}
+
+/** A note as it now stands; null once it has been unsent. */
+export function selectNoteNow(state: State, id: string): Note | null {
+  const featured = selectFeaturedNote(state);
+  const inThread = selectThread(state).findLast((note) => note.id === id);
+  return inThread ?? (featured?.id === id ? featured : null);
+}
+
+/** A tug that came with the app off screen is felt on coming back, while it is still fresh. */
+export function selectTugToFeel(state: State): Note | null {
+  const tug = selectWaitingTug(state);
+  return tug && selectIsOnScreen(state) && selectNow(state) < tug.sentAt + TUG_LASTS_MS
+    ? tug
+    : null;
+}

@@ -22,33 +22,33 @@ import { selectHasSeat } from "../sync/slice";
 import type { Thunk } from "../types";
 import { dropParcel, post } from "./outbox";
 import { shrinkForNote } from "./photo";
-import { type Pairing, selectMediaNotesLeft, selectPairing } from "./selectors";
+import { type Pair, selectMediaNotesLeft, selectPair } from "./selectors";
 import { openNotes } from "./thread";
 
 export function sendText(written: string, opensOn: Day | null = null): Thunk {
-  return asSender((pairing) => async (dispatch) => {
+  return asSender((pair) => async (dispatch) => {
     const text = await noteTextRule.validate(written).catch(({ message }: Error) => {
       // Yup's own error holds the text, which must stay out of logs.
       throw new Problem(message);
     });
-    await dispatch(send(pairing, { kind: "text", text }, opensOn));
+    await dispatch(send(pair, { kind: "text", text }, opensOn));
   });
 }
 
 export function sendDrawing(drawn: readonly Stroke[], opensOn: Day | null = null): Thunk {
   const { size, strokes } = trimmed(drawn);
-  return asSender((pairing) => send(pairing, { kind: "drawing", size }, opensOn, pack(strokes)));
+  return asSender((pair) => send(pair, { kind: "drawing", size }, opensOn, pack(strokes)));
 }
 
 export function sendPhoto(uri: string, opensOn: Day | null = null): Thunk {
-  return asSender((pairing) => async (dispatch, _, { images }) => {
+  return asSender((pair) => async (dispatch, _, { images }) => {
     const { size, jpeg } = await shrinkForNote(images, uri);
-    await dispatch(send(pairing, { kind: "photo", size }, opensOn, jpeg));
+    await dispatch(send(pair, { kind: "photo", size }, opensOn, jpeg));
   });
 }
 
 export function sendTug(): Thunk {
-  return asSender((pairing) => send(pairing, { kind: "tug" }, null));
+  return asSender((pair) => send(pair, { kind: "tug" }, null));
 }
 
 export function setHeart(note: Note, on: boolean): Thunk {
@@ -78,37 +78,37 @@ export function unsendNote(note: Note): Thunk {
 }
 
 /** One at a time, so that notes keep the order of their taps and a free one is never spent twice. */
-function asSender(job: (pairing: Pairing) => Thunk): Thunk {
+function asSender(job: (pair: Pair) => Thunk): Thunk {
   return (dispatch, getState, { inTurn }) => {
-    const pairing = selectPairing(getState());
+    const pair = selectPair(getState());
     return inTurn("compose", async () => {
       await dispatch(openNotes());
-      if (!pairing || pairing.sharedId !== selectPairing(getState())?.sharedId) {
+      if (!pair || pair.sharedId !== selectPair(getState())?.sharedId) {
         throw new Problem("You're not sharing with a partner, so this has nowhere to go.");
       }
       if (!selectHasSeat(getState())) {
         throw new Problem("SinceWe has moved to your other phone. Send notes from there.");
       }
-      await dispatch(job(pairing));
+      await dispatch(job(pair));
     });
   };
 }
 
-function amend(note: Note, job: (pairing: Pairing) => Thunk): Thunk {
-  return asSender((pairing) => {
-    if (involves(note, pairing.partner)) return job(pairing);
+function amend(note: Note, job: (pair: Pair) => Thunk): Thunk {
+  return asSender((pair) => {
+    if (involves(note, pair.partner)) return job(pair);
     throw new Problem("This note is from before you two shared, so it can't be changed.");
   });
 }
 
-function send(pairing: Pairing, content: NoteContent, opensOn: Day | null, file?: Bytes): Thunk {
+function send(pair: Pair, content: NoteContent, opensOn: Day | null, file?: Bytes): Thunk {
   return async (dispatch, getState, { clock }) => {
     const note: Note = {
       ...dispatch(newRef()),
       ...content,
       ...(opensOn && opensOn > selectToday(getState()) && { opensOn }),
-      author: pairing.self,
-      recipient: pairing.partner,
+      author: pair.self,
+      recipient: pair.partner,
       sentAt: clock.now(),
       progress: "sending",
     };
@@ -123,7 +123,7 @@ function send(pairing: Pairing, content: NoteContent, opensOn: Day | null, file?
       await dispatch(currentShelf()).files.write(name, file);
     }
     const message: Message = { id: note.id, stamp: note.stamp, type: "note", note };
-    await dispatch(post(note, { message, sharedId: pairing.sharedId, alerts: !note.opensOn }));
+    await dispatch(post(note, { message, sharedId: pair.sharedId, alerts: !note.opensOn }));
   };
 }
 

@@ -8,7 +8,7 @@ import { seal } from "../sealing";
 import type { Dispatch, Extra, State } from "../types";
 import { dropParcel, markSent, updateParcel } from "./outbox";
 import { pushParcel } from "./push";
-import { selectPairing } from "./selectors";
+import { selectPair } from "./selectors";
 import { selectOutbox, tripAnswered } from "./slice";
 import { parcelBytes, relaySeal } from "./wire";
 
@@ -56,15 +56,15 @@ async function ask(parcel: Parcel, { dispatch, getState, take, extra }: Listener
   const canGo = (state: State): boolean =>
     selectIsInRoom(state) &&
     selectIsOnline(state) &&
-    selectPairing(state)?.sharedId === parcel.sharedId &&
+    selectPair(state)?.sharedId === parcel.sharedId &&
     noteId in selectOutbox(state);
 
   // Sealing a photo takes longer than sealing a line, which must not overtake it.
   const sent = await inTurn("relay-out", async () => {
-    const pairing = selectPairing(getState());
+    const pair = selectPair(getState());
     const bytes = canGo(getState()) && (await dispatch(parcelBytes(parcel)));
-    if (!pairing || !bytes) return null;
-    const sealed = await seal(cipher, relaySeal(pairing, pairing.self, noteId), bytes);
+    if (!pair || !bytes) return null;
+    const sealed = await seal(cipher, relaySeal(pair, pair.self, noteId), bytes);
     if (!canGo(getState()) || !relay.send({ type: "note:send", noteId, sealed })) return null;
     const ends = (action: UnknownAction, state: State): boolean =>
       answerIn(action, noteId) !== null || !canGo(state);

@@ -7,7 +7,7 @@ import { selectPreferences, selectShelfId } from "../records/selectors";
 import type { Thunk } from "../types";
 import { writeNewest } from "../widgets/containerFiles";
 import { writeReceivedFiles } from "./receivedFiles";
-import { selectPairing, selectPartnerName } from "./selectors";
+import { selectPair, selectPartnerName } from "./selectors";
 import { notesChanged } from "./slice";
 
 const { receivedNotes, unsentNotes, noteImages, notes } = WIDGET_FOLDERS;
@@ -16,10 +16,10 @@ const { receivedNotes, unsentNotes, noteImages, notes } = WIDGET_FOLDERS;
 export function refreshNotesWidget(): Thunk {
   return (dispatch, getState, { widgets, onceMore }) =>
     onceMore("notes-widget", async () => {
-      const changes = [await dispatch(followPairing()), await dispatch(writeTemplates())];
-      const pairing = selectPairing(getState());
+      const changes = [await dispatch(followPair()), await dispatch(writeTemplates())];
+      const pair = selectPair(getState());
       try {
-        if (pairing) changes.push(await dispatch(writeReceivedFiles(pairing.partner)));
+        if (pair) changes.push(await dispatch(writeReceivedFiles(pair.partner)));
         else dispatch(notesChanged({ featured: null, tug: null }));
       } finally {
         if (changes.includes(true)) await widgets.reload();
@@ -33,17 +33,17 @@ export function markUnsentOnWidget(noteId: string): Thunk {
 }
 
 /** The extension's key also says whose notes the container holds. True if they were cleared. */
-function followPairing(): Thunk<Promise<boolean>> {
+function followPair(): Thunk<Promise<boolean>> {
   return async (_, getState, { secrets, widgets }) => {
     const held = await secrets.read(EXTENSION_KEY_ITEM);
-    const pairing = selectPairing(getState());
-    const isSame = pairing !== null && held?.includes(pairing.key);
+    const pair = selectPair(getState());
+    const isSame = pair !== null && held?.includes(pair.key);
     if (held && !isSame) await secrets.remove(EXTENSION_KEY_ITEM);
     const cleared = !isSame && (await clear(widgets.files, receivedNotes, unsentNotes, noteImages));
-    if (!pairing) return cleared;
+    if (!pair) return cleared;
 
     const hideText = selectPreferences(getState()).hideNoteText;
-    const item: ExtensionKey = { key: pairing.key, author: pairing.partner, hideText };
+    const item: ExtensionKey = { key: pair.key, author: pair.partner, hideText };
     if (JSON.stringify(item) !== held)
       await secrets.write(EXTENSION_KEY_ITEM, JSON.stringify(item));
     return cleared;
@@ -54,7 +54,7 @@ function writeTemplates(): Thunk<Promise<boolean>> {
   return (_, getState, { widgets }) => {
     const state = getState();
     if (!selectShelfId(state)) return clear(widgets.files, notes);
-    const partner = selectPairing(state) && selectPartnerName(state);
+    const partner = selectPair(state) && selectPartnerName(state);
     const templates = noteTemplates(partner, selectPreferences(state).hideNoteText);
     return writeNewest(widgets.files, WIDGET_FOLDERS.noteTemplates, templates);
   };

@@ -8,9 +8,9 @@ import { currentShelf } from "../records/thunks";
 import type { Seal } from "../sealing";
 import type { Thunk } from "../types";
 import { dropParcel } from "./outbox";
-import type { Pairing } from "./selectors";
+import type { Pair } from "./selectors";
 
-export function relaySeal({ key }: Pairing, author: MemberId, noteId: string): Seal {
+export function relaySeal({ key }: Pair, author: MemberId, noteId: string): Seal {
   return { key, author, name: `relay_${noteId}` };
 }
 

@@ -1,0 +1,107 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { noteTextRule } from "@/domain/notes/draft";
+import { TEXT_LIMITS } from "@/domain/records/limits";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { sendDraftText } from "@/store/notes/sendDraft";
+import { draftEdited, selectDraft } from "@/store/notes/slice";
+import { colors, MAX_TEXT_GROWTH, radii, sizes, space, typography, useAccent } from "@/theme";
+import { characterCount } from "@sincewe/protocol/text";
+
+import { IconButton, Text } from "../ui";
+import { ComposerHints } from "./ComposerHints";
+import { OpenLaterButton } from "./OpenLaterButton";
+import { PhotoNoteButton } from "./PhotoNoteButton";
+import { useMediaGate } from "./useMediaGate";
+
+export function Composer(): ReactNode {
+  const dispatch = useAppDispatch();
+  const text = useAppSelector((state) => selectDraft(state).text);
+  const ifAllowed = useMediaGate();
+  const accent = useAccent();
+  const { run, busy } = useCommand();
+  const [focused, setFocused] = useState(false);
+
+  const used = characterCount(text.trim());
+  const sendable = noteTextRule.isValidSync(text);
+  const tooLong = used > 0 && !sendable;
+
+  return (
+    <>
+      <ComposerHints />
+      <View style={[styles.box, focused && styles.focused, tooLong && styles.invalid]}>
+        <TextInput
+          aria-label="Write a note"
+          placeholder="Write a note…"
+          multiline
+          value={text}
+          onChangeText={(typed) => dispatch(draftEdited({ text: typed }))}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_TEXT_GROWTH}
+          placeholderTextColor={colors.muted}
+          selectionColor={accent.shape}
+          style={styles.input}
+        />
+        {tooLong && (
+          <Text role="alert" variant="caption" tone="danger" style={styles.error}>
+            {`Keep it to ${TEXT_LIMITS.note} characters.`}
+          </Text>
+        )}
+        <View style={styles.tools}>
+          <IconButton
+            icon="brush"
+            label="Draw a note"
+            variant="plain"
+            tone="secondary"
+            onPress={() => ifAllowed(() => router.navigate("/draw"))}
+          />
+          <PhotoNoteButton />
+          <OpenLaterButton />
+          <Text variant="caption" tone={tooLong ? "danger" : "muted"} style={styles.count}>
+            {used > 0 ? `${used}/${TEXT_LIMITS.note}` : ""}
+          </Text>
+          <IconButton
+            icon="send"
+            label="Send"
+            variant="filled"
+            tone="white"
+            disabled={busy || !sendable}
+            onPress={() => run(sendDraftText(), "Your note couldn't be saved. Try again.")}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.secondary },
+  invalid: { borderColor: colors.danger },
+  input: {
+    minHeight: sizes.target,
+    maxHeight: 92,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md + 2,
+    paddingBottom: 0,
+    color: colors.text,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    textAlignVertical: "top",
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  error: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  tools: { flexDirection: "row", alignItems: "center", padding: 6, paddingTop: 0 },
+  count: { flex: 1, paddingRight: space.md, textAlign: "right" },
+});

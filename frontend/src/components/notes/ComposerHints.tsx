@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatDay } from "@/domain/calendar";
+import { useAppSelector } from "@/hooks/useStore";
+import { FREE_MEDIA_NOTES } from "@/store/notes/freeNotes";
+import {
+  selectMediaNotesLeft,
+  selectOpeningDay,
+  selectPartnerHearsNothing,
+} from "@/store/notes/selectors";
+import { selectLocale } from "@/store/phone/slice";
+import { colors, radii, space, withAlpha } from "@/theme";
+
+import { TheirTime } from "../sharing/TheirTime";
+import { Icon, Text } from "../ui";
+
+/** What is worth knowing before sending. It is small, since it stays in view with the keyboard. */
+export function ComposerHints(): ReactNode {
+  const unheard = useAppSelector(selectPartnerHearsNothing);
+  const left = useAppSelector(selectMediaNotesLeft);
+  const opensOn = useAppSelector(selectOpeningDay);
+  const locale = useAppSelector(selectLocale);
+  return (
+    <>
+      {unheard && (
+        <View role="status" style={styles.banner}>
+          <Icon name="bell" size={18} tone="gold" />
+          <View style={styles.words}>
+            <Text variant="label">Partner&apos;s notifications are off</Text>
+            <Text variant="caption" tone="secondary">
+              Your note still reaches their widget.
+            </Text>
+          </View>
+        </View>
+      )}
+      <View style={styles.facts}>
+        {opensOn && (
+          <Text variant="caption" tone="accent">{`Opens on ${formatDay(opensOn, locale)}`}</Text>
+        )}
+        <TheirTime compact />
+        {left <= FREE_MEDIA_NOTES && (
+          <Text variant="caption" tone="muted">
+            {`${left} of ${FREE_MEDIA_NOTES} free drawings/photos left`}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radii.group,
+    backgroundColor: withAlpha(colors.gold, 0.08),
+  },
+  words: { flex: 1 },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.md,
+    paddingHorizontal: space.sm,
+  },
+});

@@ -1,0 +1,35 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Note } from "@/domain/notes/note";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectMemberId } from "@/store/records/selectors";
+import { space } from "@/theme";
+
+import { NoteBubble } from "./NoteBubble";
+import { NoteDivider } from "./NoteDivider";
+import { NoteStatus } from "./NoteStatus";
+
+interface Props {
+  note: Note;
+  previous: Note | undefined;
+  onOpen: (note: Note) => void;
+}
+
+export const NoteRow = memo(function NoteRow({ note, previous, onOpen }: Props): ReactNode {
+  const own = useAppSelector(selectMemberId) === note.author;
+  return (
+    <View>
+      <NoteDivider note={note} previous={previous} />
+      <View testID="note" style={[styles.note, own && styles.own]}>
+        <NoteBubble note={note} own={own} onPress={() => onOpen(note)} />
+        <NoteStatus note={note} own={own} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  note: { alignItems: "flex-start", gap: space.xs, paddingTop: space.md },
+  own: { alignItems: "flex-end" },
+});

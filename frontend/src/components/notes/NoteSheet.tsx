@@ -1,0 +1,78 @@
+import { type ComponentProps, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { heartedBy, involves, type Note } from "@/domain/notes/note";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectNoteNow, selectPair } from "@/store/notes/selectors";
+import { setHeart, unsendNote } from "@/store/notes/send";
+import { selectMemberId } from "@/store/records/selectors";
+import { colors, radii, space } from "@/theme";
+
+import { ChoiceSheet, useSize } from "../ui";
+import { NoteBody } from "./NoteBody";
+import { useAuthorName } from "./useAuthorName";
+
+interface Props {
+  note: Note;
+  visible: boolean;
+  onClose: () => void;
+}
+
+type Choice = ComponentProps<typeof ChoiceSheet>["choices"][number];
+
+/** A note at its largest, with what can be done to it. */
+export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode {
+  const standing = useAppSelector((state) => selectNoteNow(state, opened.id));
+  const note = standing ?? opened;
+  const self = useAppSelector(selectMemberId);
+  const pair = useAppSelector(selectPair);
+  const author = useAuthorName(note);
+  const { run } = useCommand();
+  const [size, onLayout] = useSize();
+  const [confirming, setConfirming] = useState(false);
+
+  const own = note.author === self;
+  const hearted = heartedBy(note).includes(self);
+  const heart: Choice = {
+    label: hearted ? "Take back your heart" : "Put a heart on it",
+    icon: "heart",
+    onPress: () => run(setHeart(note, !hearted), "Your heart couldn't be saved. Try again."),
+  };
+  const unsend = { label: "Unsend", icon: "undo", variant: "destructive" } as const;
+  const choices = own ? [heart, { ...unsend, onPress: () => setConfirming(true) }] : [heart];
+
+  return (
+    <>
+      <ChoiceSheet
+        visible={visible && standing !== null}
+        title={own ? "Your note" : author}
+        choices={pair && involves(note, pair.partner) ? choices : []}
+        cancelLabel="Done"
+        onClose={onClose}
+      >
+        <View onLayout={onLayout} style={[styles.stage, note.kind === "text" && styles.padded]}>
+          <NoteBody note={note} side={size?.width ?? 280} replay />
+        </View>
+      </ChoiceSheet>
+      <ChoiceSheet
+        visible={confirming}
+        title="Unsend this note?"
+        message="It goes from both phones and from the widget, though it may have been seen already."
+        choices={[
+          {
+            ...unsend,
+            onPress: () => run(unsendNote(note), "That couldn't be unsent. Try again."),
+          },
+        ]}
+        cancelLabel="Keep it"
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: "center", borderRadius: radii.card, backgroundColor: colors.ground },
+  padded: { padding: space.xxl },
+});

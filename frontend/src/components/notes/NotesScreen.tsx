@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectHasNotes, selectPair, selectPartnerName } from "@/store/notes/selectors";
+import { selectNotesStatus } from "@/store/notes/slice";
+import { openNotes } from "@/store/notes/thread";
+
+import { Button, EmptyState, Screen, Spinner } from "../ui";
+import { Composer } from "./Composer";
+import { NoteThread } from "./NoteThread";
+
+const SHARE = { label: "Share with your partner", onPress: () => router.navigate("/share") };
+const UNREADABLE = "Your notes couldn't be read just now";
+
+export function NotesScreen(): ReactNode {
+  const status = useAppSelector(selectNotesStatus);
+  const sharing = useAppSelector(selectPair) !== null;
+  const partner = useAppSelector(selectPartnerName);
+  const hasNotes = useAppSelector(selectHasNotes);
+  const { run, busy } = useCommand();
+
+  if (status === "loading") {
+    return (
+      <Screen title="Notes" contentStyle={styles.centred}>
+        <Spinner label="Reading your notes" size="large" />
+      </Screen>
+    );
+  }
+
+  if (status === "failed") {
+    const retry = { label: "Try again", busy, onPress: () => run(openNotes(), `${UNREADABLE}.`) };
+    return (
+      <Screen title="Notes">
+        <EmptyState
+          icon="warning"
+          title={UNREADABLE}
+          message="Nothing has been lost."
+          action={retry}
+        />
+      </Screen>
+    );
+  }
+
+  if (hasNotes) {
+    const footer = sharing ? <Composer /> : <Button {...SHARE} />;
+    return (
+      <Screen title="Notes" scroll={false} footer={footer}>
+        <NoteThread />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title="Notes" footer={sharing && <Composer />}>
+      {sharing ? (
+        <EmptyState
+          title="Leave the first note"
+          message={`${partner} will find it on the Notes widget.`}
+        />
+      ) : (
+        <EmptyState
+          title="A note on their Home Screen"
+          message="Share your counter, and a few words, a drawing or a photo land on each other's widget."
+          action={SHARE}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { justifyContent: "center" } });

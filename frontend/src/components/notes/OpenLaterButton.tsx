@@ -1,0 +1,66 @@
+import { useFormik } from "formik";
+import { type ReactNode, useState } from "react";
+import { object } from "yup";
+
+import { type Day, plusDays } from "@/domain/calendar";
+import { openingDayRule } from "@/domain/notes/draft";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectOpeningDay } from "@/store/notes/selectors";
+import { draftEdited } from "@/store/notes/slice";
+import { selectToday } from "@/store/phone/slice";
+
+import { Button, DayField, IconButton, Sheet, Text } from "../ui";
+
+export function OpenLaterButton(): ReactNode {
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector(selectOpeningDay);
+  const today = useAppSelector(selectToday);
+  const tomorrow = plusDays(today, 1);
+  const [visible, setVisible] = useState(false);
+
+  function choose(opensOn: Day | null): void {
+    dispatch(draftEdited({ opensOn }));
+    setVisible(false);
+  }
+
+  const form = useFormik({
+    initialValues: { day: chosen ?? tomorrow },
+    enableReinitialize: true,
+    validationSchema: () => object({ day: openingDayRule(today) }),
+    onSubmit: ({ day }) => choose(day),
+  });
+
+  return (
+    <>
+      <IconButton
+        icon="clock"
+        label="Open later"
+        variant={chosen ? "quiet" : "plain"}
+        tone={chosen ? "accent" : "secondary"}
+        onPress={() => setVisible(true)}
+      />
+      <Sheet
+        visible={visible}
+        title="Open later"
+        onClose={() => setVisible(false)}
+        footer={
+          <>
+            <Button label="Choose this day" onPress={() => form.handleSubmit()} />
+            {chosen && <Button label="Open at once" variant="plain" onPress={() => choose(null)} />}
+          </>
+        }
+      >
+        <Text tone="secondary">
+          Your next note stays sealed until this day, and is on their widget when they wake.
+        </Text>
+        <DayField
+          label="Opens on"
+          value={form.values.day}
+          earliest={tomorrow}
+          error={form.errors.day}
+          onChange={(day) => void form.setFieldValue("day", day)}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { type ReactNode, useEffect } from "react";
+import { Animated, StyleSheet, View } from "react-native";
+import Svg from "react-native-svg";
+
+import { MARK } from "@/constants/mark";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectPartnerName } from "@/store/notes/selectors";
+import { colors, radii, space, useAccent, withAlpha } from "@/theme";
+
+import { Strand, useEased } from "../ui";
+import { Handwriting } from "./Handwriting";
+import { useElapsed } from "./useElapsed";
+import { useAnnouncement } from "../ui/useAnnouncement";
+import { useMoment } from "./useMoment";
+
+interface Props {
+  onDone: () => void;
+}
+
+const SHOWS_MS = 2600;
+const DRAWS_MS = 1000;
+/** A little more than the length of the mark's stroke. */
+const THREAD_LENGTH = 380;
+
+/** The thread draws itself into a heart. Taps go through to the screen beneath. */
+export function TugCard({ onDone }: Props): ReactNode {
+  const { haptics } = useServices();
+  const { shape } = useAccent();
+  const words = `${useAppSelector(selectPartnerName)} is thinking of you`;
+  const [showing] = useMoment(SHOWS_MS, true);
+  const opacity = useEased(showing ? 1 : 0, { from: 0, onArrive: () => showing || onDone() });
+  const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.86, 1] });
+  const undrawn = (1 - useElapsed(true, DRAWS_MS)) ** 2;
+
+  useAnnouncement(words);
+  useEffect(() => haptics.play("tug"), [haptics]);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.stage]}>
+      <Animated.View
+        role="status"
+        style={[
+          styles.card,
+          { opacity, transform: [{ scale }], boxShadow: `0 0 64px ${withAlpha(shape, 0.45)}` },
+        ]}
+      >
+        <Svg aria-hidden width={150} height={125} viewBox={`0 0 ${MARK.width} ${MARK.height}`}>
+          <Strand
+            d={MARK.path}
+            strokeWidth={3.6}
+            strokeDasharray={[THREAD_LENGTH, THREAD_LENGTH]}
+            strokeDashoffset={THREAD_LENGTH * undrawn}
+          />
+        </Svg>
+        <Handwriting center>{words}</Handwriting>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+  card: {
+    width: 260,
+    alignItems: "center",
+    gap: space.sm,
+    padding: space.xxl,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.plum,
+  },
+});

@@ -1,0 +1,14 @@
+import type { Note } from "@/domain/notes/note";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectPartnerName } from "@/store/notes/selectors";
+import { selectMemberId } from "@/store/records/selectors";
+import { selectFormerPartner, selectPartnerId } from "@/store/sharing/selectors";
+
+export function useAuthorName({ author }: Note): string {
+  return useAppSelector((state) => {
+    if (author === selectMemberId(state)) return "You";
+    if (author === selectPartnerId(state)) return selectPartnerName(state);
+    const former = selectFormerPartner(state);
+    return (former?.id === author && former.nickname) || "An earlier partner";
+  });
+}
