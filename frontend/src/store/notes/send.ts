@@ -23,6 +23,7 @@ import type { Thunk } from "../types";
 import { dropParcel, post } from "./outbox";
 import { shrinkForNote } from "./photo";
 import { type Pair, selectMediaNotesLeft, selectPair } from "./selectors";
+import { selectOutbox } from "./slice";
 import { openNotes } from "./thread";
 
 export function sendText(written: string, opensOn: Day | null = null): Thunk {
@@ -67,13 +68,14 @@ export function setHeart(note: Note, on: boolean): Thunk {
 }
 
 export function unsendNote(note: Note): Thunk {
-  return amend(note, ({ self, sharedId }) => async (dispatch) => {
+  return amend(note, ({ self, sharedId }) => async (dispatch, getState) => {
     if (note.author !== self) throw new Problem("You can unsend only your own notes.");
     const tombstone = tombstoneOf(note);
     const message: Message = { ...dispatch(newRef()), type: "note", note: tombstone };
-    await dispatch(dropParcel(note.id));
     // Only an alert is sure to reach a closed phone, where it takes the place of the note's own.
-    await dispatch(post(tombstone, { message, sharedId, alerts: !note.opensOn }));
+    const alerts = !note.opensOn && !selectOutbox(getState())[note.id]?.alerts;
+    await dispatch(post(tombstone, { message, sharedId, alerts }));
+    await dispatch(dropParcel(note.id));
   });
 }
 
