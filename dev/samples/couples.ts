@@ -57,6 +57,7 @@ export const COUPLES: Record<CoupleName, Couple> = {
         startDate: plusDays(plusMonths(today, -60 * 12), -40),
         label: "Married",
         photos: 20,
+        notes: 15_000,
         widget: { rotation: true },
         dates: Array.from({ length: 500 }, (_, index) => ({
           title: `${OCCASIONS[index % OCCASIONS.length]} ${index + 1}`,

@@ -3,12 +3,14 @@ import { base64 } from "@scure/base";
 import { dayAt, plusDays } from "@/domain/calendar";
 import { type Counter, type Fields, ONLY, type WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
+import { addMissingNotes } from "@/store/notes/archive";
 import { startCounter } from "@/store/records/replace";
 import { selectMemberId } from "@/store/records/selectors";
 import { currentShelf, saveChanges } from "@/store/records/thunks";
 import type { Thunk } from "@/store/types";
 
 import { PICTURE_SIZE, samplePicture } from "./pictures";
+import { sampleNotes } from "./sampleNotes";
 
 type SeedDate = Pick<Fields<"dates">, "title" | "date"> & Partial<Fields<"dates">>;
 
@@ -20,10 +22,13 @@ export interface Seed extends Partial<Counter> {
   photos?: number | number[];
   dates?: SeedDate[];
   widget?: Partial<WidgetConfig>;
+  /** How many notes were traded with a partner of before. */
+  notes?: number;
 }
 
-export function seedCounter({ days = 99, photos = 0, dates = [], widget, ...rest }: Seed): Thunk {
-  return async (dispatch, _, { clock, random }) => {
+export function seedCounter(seed: Seed): Thunk {
+  const { days = 99, photos = 0, dates = [], notes, widget, ...rest } = seed;
+  return async (dispatch, getState, { clock, random }) => {
     const createdAt = clock.now();
     const startDate = plusDays(dayAt(createdAt, clock.timeZone()), -days);
     await dispatch(startCounter({ startDate, ...rest }));
@@ -45,6 +50,9 @@ export function seedCounter({ days = 99, photos = 0, dates = [], widget, ...rest
         widget: widget ? { [ONLY]: widget } : {},
       }),
     );
+    if (!notes) return;
+    const traded = sampleNotes(notes, [selectMemberId(getState()), random.uuid()], createdAt);
+    await dispatch(addMissingNotes(traded));
   };
 }
 

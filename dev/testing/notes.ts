@@ -4,9 +4,9 @@ import type { NoteState } from "@/domain/notes/delivery";
 import type { Stroke } from "@/domain/notes/drawing";
 import type { Note } from "@/domain/notes/note";
 import { fillSlots } from "@/domain/widget/slots";
-import type { PickedImage } from "@/services/PhotoLibrary";
 import { readArchivedNotes } from "@/store/notes/archive";
 import { selectNoteState } from "@/store/notes/selectors";
+import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 import { readNotesFace } from "@/store/widgets/readFaces";
 
 import { createWorld } from ".";
@@ -50,8 +50,9 @@ export async function createCouple(alexs?: PhoneOptions, sams?: PhoneOptions): P
   return { world, ...phones, wait };
 }
 
-export async function pickedPhoto(jpeg?: Buffer): Promise<PickedImage> {
-  return { uri: toDataUri(jpeg ?? (await plainPhoto())), fileName: "us.jpg" };
+export async function pickedPhoto(phone: TestPhone, jpeg?: Buffer): Promise<PhotoDraft> {
+  const uri = toDataUri(jpeg ?? (await plainPhoto()));
+  return phone.dispatch(preparePhoto({ uri, fileName: "us.jpg" }));
 }
 
 /** Every note in the phone's storage, oldest first. */

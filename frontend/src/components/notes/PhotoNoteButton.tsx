@@ -2,31 +2,39 @@ import { type ReactNode, useState } from "react";
 import { Image, StyleSheet } from "react-native";
 
 import { useCommand } from "@/hooks/useCommand";
-import { pickPhoto } from "@/store/notes/photo";
 import { sendPickedPhoto } from "@/store/notes/sendDraft";
+import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 import { colors, radii } from "@/theme";
 
+import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
+import { usePhotoPicker } from "../photos/usePhotoPicker";
 import { Button, IconButton, Sheet } from "../ui";
 import { useMediaGate } from "./useMediaGate";
 
+const FAILURE = "That photo couldn't be sent. Try again.";
+
 export function PhotoNoteButton(): ReactNode {
   const ifAllowed = useMediaGate();
+  const { denied, pick } = usePhotoPicker();
   const { run, busy } = useCommand();
-  const [picked, setPicked] = useState<PickedImage | "denied">("denied");
-  const [visible, setVisible] = useState(false);
-  const close = (): void => setVisible(false);
+  const [photo, setPhoto] = useState<PhotoDraft | null>(null);
+  const [wanted, setWanted] = useState(false);
+  const close = (): void => setWanted(false);
 
-  function pick(): void {
-    run(pickPhoto(), "Your photos couldn't be opened. Try again.", (answer) => {
-      if (!answer) return;
-      setPicked(answer);
-      setVisible(true);
-    });
+  function choose(): void {
+    setPhoto(null);
+    setWanted(true);
+    pick(1, ([image]) => run(preparePhoto(image), FAILURE, setPhoto));
   }
 
-  function send(photo: PickedImage): void {
-    run(sendPickedPhoto(photo), "That photo couldn't be sent. Try another one.", close);
-  }
+  const send = photo && (
+    <Button
+      label="Send photo"
+      icon="send"
+      busy={busy || !wanted}
+      onPress={() => run(sendPickedPhoto(photo), FAILURE, close)}
+    />
+  );
 
   return (
     <>
@@ -35,32 +43,24 @@ export function PhotoNoteButton(): ReactNode {
         label="Pick a photo"
         variant="plain"
         tone="secondary"
-        onPress={() => ifAllowed(pick)}
+        disabled={busy}
+        onPress={() => ifAllowed(choose)}
       />
       <Sheet
-        visible={visible}
+        visible={wanted && (denied || photo !== null)}
         title="A photo note"
         onClose={close}
-        footer={
-          picked !== "denied" && (
-            <Button
-              label="Send photo"
-              icon="send"
-              busy={busy || !visible}
-              onPress={() => send(picked)}
-            />
-          )
-        }
+        footer={send}
       >
-        {picked === "denied" ? (
-          <PhotoAccessBanner />
-        ) : (
+        {photo ? (
           <Image
             aria-label="The photo you picked"
-            source={{ uri: picked.uri }}
+            source={{ uri: photo.uri }}
             resizeMode="contain"
-            style={styles.preview}
+            style={[styles.preview, { aspectRatio: Math.max(1, photo.width / photo.height) }]}
           />
+        ) : (
+          <PhotoAccessBanner />
         )}
       </Sheet>
     </>
@@ -68,10 +68,5 @@ export function PhotoNoteButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    width: "100%",
-    aspectRatio: 1,
-    borderRadius: radii.card,
-    backgroundColor: colors.ground,
-  },
+  preview: { width: "100%", borderRadius: radii.card, backgroundColor: colors.ground },
 });

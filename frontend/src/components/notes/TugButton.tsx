@@ -2,52 +2,57 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { useCommand } from "@/hooks/useCommand";
-import { useAppSelector } from "@/hooks/useStore";
-import { selectPair } from "@/store/notes/selectors";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { sendTug } from "@/store/notes/send";
-import { colors, radii, sizes, space, withAlpha } from "@/theme";
+import { noticeRaised } from "@/store/notices/slice";
+import { colors, radii, sizes } from "@/theme";
 
-import { Icon, Mark, Text, Touchable } from "../ui";
+import { Icon, Mark, Touchable } from "../ui";
 import { useMoment } from "./useMoment";
-import { useAnnouncement } from "../ui/useAnnouncement";
 
 /** Keeps a drumming thumb from sending a dozen alerts. */
 const REST_MS = 4000;
 
 export function TugButton(): ReactNode {
+  const dispatch = useAppDispatch();
   const sharing = useAppSelector(selectPair) !== null;
+  const partner = useAppSelector(selectPartnerName);
   const { run, busy } = useCommand();
-  const [tugged, rest] = useMoment(REST_MS);
-  const words = tugged ? "Tug on its way" : "Tug the thread";
-  useAnnouncement(tugged ? words : undefined);
-
+  const [resting, rest] = useMoment(REST_MS);
   if (!sharing) return null;
+
+  function confirm(): void {
+    rest();
+    dispatch(
+      noticeRaised({ tone: "success", text: `${partner} will know you're thinking of them.` }),
+    );
+  }
+
   return (
     <Touchable
+      aria-label="Tug the thread"
       accessibilityHint="Tells your partner that you're thinking of them"
-      disabled={busy || tugged}
-      onPress={() => run(sendTug(), "Your tug couldn't be sent. Try again.", rest)}
+      disabled={busy || resting}
+      onPress={() => run(sendTug(), "Your tug couldn't be sent. Try again.", confirm)}
       style={styles.button}
     >
-      {tugged ? <Icon name="check" tone="green" /> : <Mark size={24} />}
-      <Text variant="label" style={styles.words}>
-        {words}
-      </Text>
+      {resting ? (
+        <Icon name="check" size={22} tone="white" />
+      ) : (
+        <Mark size={32} color={colors.white} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    maxWidth: "100%",
-    minHeight: sizes.target,
-    flexDirection: "row",
+    width: sizes.target,
+    height: sizes.target,
     alignItems: "center",
-    gap: space.sm,
-    paddingLeft: space.md,
-    paddingRight: space.lg,
+    justifyContent: "center",
     borderRadius: radii.pill,
-    backgroundColor: withAlpha(colors.white, 0.08),
+    backgroundColor: colors.overPhoto,
   },
-  words: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { MARK } from "@/constants/mark";
 
+import { mixed, withAlpha } from "../color";
 import type { Rect } from "../geometry";
 import { WIDGET_FOLDERS, WIDGET_FORMAT } from "../widget/container";
 import { FONTS } from "../widget/fonts";
@@ -14,7 +15,7 @@ import {
   turned,
 } from "../widget/layers";
 import type { NoteTemplates } from "../widget/noteFiles";
-import { mixed, PALETTE, withAlpha } from "../widget/palette";
+import { PALETTE } from "../widget/palette";
 import { pathOf, stretched } from "../widget/path";
 import { type Color, type HomeSize, type Layer, type Scene, WIDGET_SIZES } from "../widget/scene";
 import { heartPath, rectanglePath } from "../widget/shapes";

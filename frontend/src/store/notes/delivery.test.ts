@@ -164,7 +164,7 @@ test("a 3 MB photo is shrunk, and the text after it arrives too", async () => {
   expect(noise.length).toBeGreaterThan(3e6);
 
   await Promise.all([
-    alex.dispatch(sendPhoto(await pickedPhoto(noise))),
+    alex.dispatch(sendPhoto(await pickedPhoto(alex, noise))),
     alex.dispatch(sendText("Look")),
   ]);
   await wait(0);

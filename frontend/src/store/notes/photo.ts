@@ -1,27 +1,23 @@
 import type { Bytes } from "@/domain/bytes";
 import type { Size } from "@/domain/geometry";
 import { MAX_FILE_BYTES } from "@/domain/notes/validate";
-import { Problem } from "@/domain/Problem";
 import type { ImageEditor } from "@/services/ImageEditor";
 
-/** Tried in turn. At the last, even pure noise fits. */
-const STEPS = [
-  { side: 1440, quality: 0.8 },
-  { side: 1280, quality: 0.65 },
-  { side: 960, quality: 0.6 },
-  { side: 560, quality: 0.5 },
-];
+import type { PhotoDraft } from "../photos/intake";
 
-/** An upright JPEG with no metadata that the relay will carry. */
+const SHRINK = 0.72;
+const QUALITY = 0.75;
+
+/** Makes a photo smaller until the relay will carry it. */
 export async function shrinkForNote(
   images: ImageEditor,
-  uri: string,
+  photo: PhotoDraft,
 ): Promise<{ size: Size; jpeg: Bytes }> {
-  const original = await images.measure(uri);
-  for (const { side, quality } of STEPS) {
-    const size = fitWithin(original, side);
-    const jpeg = await images.render(uri, { size, quality });
-    if (jpeg.length <= MAX_FILE_BYTES) return { size, jpeg };
+  let size: Size = { width: photo.width, height: photo.height };
+  let { jpeg } = photo;
+  while (jpeg.length > MAX_FILE_BYTES) {
+    size = { width: Math.ceil(size.width * SHRINK), height: Math.ceil(size.height * SHRINK) };
+    jpeg = await images.render(photo.uri, { size, quality: QUALITY });
   }
-  throw new Problem("That photo has too much detail to send as a note. Try another one.");
+  return { size, jpeg };
 }

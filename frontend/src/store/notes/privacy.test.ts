@@ -121,7 +121,7 @@ test("unsending takes a note off both phones, both clouds and the widget, which 
   const { world, alex, sam, wait } = await createCouple();
   sam.show("home");
   await alex.dispatch(sendText("Before"));
-  await alex.dispatch(sendPhoto(await pickedPhoto()));
+  await alex.dispatch(sendPhoto(await pickedPhoto(alex)));
   await alex.dispatch(sendText(MARK));
   await wait(0);
   const [, photo, text] = await storedNotes(alex);

@@ -4,6 +4,7 @@ import { type Note, noteFile } from "@/domain/notes/note";
 import { noteImage } from "@/domain/notes/scenes";
 import { dated, drawingLayers, undatedFile, widgetNotes } from "@/domain/notes/widgetFile";
 import { cropAround } from "@/domain/photos/crop";
+import { DEFAULT_FOCUS, PHOTO_QUALITY } from "@/domain/photos/intake";
 import type { MemberId } from "@/domain/records/model";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
 import type { NoteFile, ReceivedFile } from "@/domain/widget/noteFiles";
@@ -23,8 +24,6 @@ const { receivedNotes, unsentNotes, noteImages } = WIDGET_FOLDERS;
 
 /** Pixels a point. A widget goes blank when its image is too large for it. */
 const IMAGE_SCALES: Record<HomeSize, number> = { small: 3, medium: 2, large: 2 };
-/** Faces are more often above the middle than below it. */
-const FOCUS = { x: 0.5, y: 0.4 };
 
 /** Puts the partner's notes that the widget needs in the container, and takes the rest out. */
 export function writeReceivedFiles(partner: MemberId): Thunk<Promise<boolean>> {
@@ -109,8 +108,8 @@ function writeImages(note: Note): Thunk {
       const frame = WIDGET_SIZES[widget];
       const scale = IMAGE_SCALES[widget];
       const size = { width: frame.width * scale, height: frame.height * scale };
-      const crop = cropAround(photo, FOCUS, frame);
-      const jpeg = await images.render(uri, { crop, size, quality: 0.85 });
+      const crop = cropAround(photo, DEFAULT_FOCUS, frame);
+      const jpeg = await images.render(uri, { crop, size, quality: PHOTO_QUALITY });
       await widgets.files.write(noteImage(note.id, widget), jpeg);
     }
   };

@@ -16,6 +16,7 @@ import { isNote, isNoteFile } from "@/domain/notes/validate";
 import { Problem } from "@/domain/Problem";
 
 import { selectToday } from "../phone/slice";
+import type { PhotoDraft } from "../photos/intake";
 import { stampSeen } from "../records/slice";
 import { currentShelf, nextStamp } from "../records/thunks";
 import { selectHasSeat } from "../sync/slice";
@@ -41,9 +42,9 @@ export function sendDrawing(drawn: readonly Stroke[], opensOn: Day | null = null
   return asSender((pair) => send(pair, { kind: "drawing", size }, opensOn, pack(strokes)));
 }
 
-export function sendPhoto(uri: string, opensOn: Day | null = null): Thunk {
+export function sendPhoto(photo: PhotoDraft, opensOn: Day | null = null): Thunk {
   return asSender((pair) => async (dispatch, _, { images }) => {
-    const { size, jpeg } = await shrinkForNote(images, uri);
+    const { size, jpeg } = await shrinkForNote(images, photo);
     await dispatch(send(pair, { kind: "photo", size }, opensOn, jpeg));
   });
 }

@@ -1,3 +1,4 @@
+import type { PhotoDraft } from "../photos/intake";
 import type { Thunk } from "../types";
 import { sendDrawing, sendPhoto, sendText } from "./send";
 import { draftEdited, selectDraft } from "./slice";
@@ -22,9 +23,9 @@ export function sendDraftDrawing(): Thunk {
   };
 }
 
-export function sendPickedPhoto(uri: string): Thunk {
+export function sendPickedPhoto(photo: PhotoDraft): Thunk {
   return async (dispatch, getState) => {
-    await dispatch(sendPhoto(uri, selectDraft(getState()).opensOn));
+    await dispatch(sendPhoto(photo, selectDraft(getState()).opensOn));
     dispatch(draftEdited({ opensOn: null }));
   };
 }

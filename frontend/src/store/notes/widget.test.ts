@@ -21,7 +21,7 @@ const bodies = (phone) => phone.inspect().alerts.map(({ body }) => body);
 test("each kind of note takes the widget over with one reload, and leaves no old file", async () => {
   const { alex, sam, wait } = await createCouple();
   const reloads = sam.inspect().widgetReloads.length;
-  await alex.dispatch(sendPhoto(await pickedPhoto()));
+  await alex.dispatch(sendPhoto(await pickedPhoto(alex)));
   await wait(0);
   for (const size of HOME_SIZES) {
     const face = await readNotesFace(sam.widgetFiles, sam.today(), size);
