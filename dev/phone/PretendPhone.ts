@@ -20,12 +20,18 @@ import { pretendClock, type TrueTime } from "./clock";
 import { Disk } from "./Disk";
 import { filesOn } from "./files";
 import { instantOf, type Moment } from "./moments";
+import { runNotificationExtension } from "./notificationExtension";
 import { dismissAlert, runReminders, showAlert } from "./notifications";
-import type { Album, PhoneSettings, PhoneState, Screen, System } from "./state";
+import {
+  type Album,
+  type PhoneSettings,
+  type PhoneState,
+  remember,
+  type Screen,
+  type System,
+} from "./state";
 import { pretendBilling } from "./systemServices";
 import type { FakeBilling } from "../billing/FakeBilling";
-
-const NOTE_ALERT = { title: "SinceWe", body: "Your partner left you a note.", route: "/notes" };
 
 /** The operating system of a phone that isn't there: it runs the app, and obeys a few controls. */
 export class PretendPhone {
@@ -154,7 +160,9 @@ export class PretendPhone {
     this.system.set({ waitingPush: online ? null : push });
     if (!online) return;
     if (push.alert && screen !== "app") {
-      showAlert(this.system, { ...NOTE_ALERT, id: push.note?.noteId ?? "note" });
+      const tools = { cipher: this.hardware.services.cipher, files: this.widgetFiles };
+      showAlert(this.system, await runNotificationExtension(push, this.inspect(), tools));
+      remember(this.system, "widgetReloads", this.now());
     }
     await this.runBackgroundTask();
   }

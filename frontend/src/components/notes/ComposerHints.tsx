@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
+import { FREE_MEDIA_NOTES } from "@/domain/notes/mediaTally";
 import { useAppSelector } from "@/hooks/useStore";
-import { FREE_MEDIA_NOTES } from "@/store/notes/freeNotes";
 import {
   selectMediaNotesLeft,
   selectOpeningDay,

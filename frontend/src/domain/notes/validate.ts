@@ -4,6 +4,7 @@ import { fitsCharacters } from "@sincewe/protocol/text";
 
 import type { Bytes } from "../bytes";
 import { isDay, LATEST_DAY } from "../calendar";
+import { isJpeg } from "../photos/isJpeg";
 import { TEXT_LIMITS } from "../records/limits";
 import { isName, isPlainObject } from "../records/shape";
 import { isStamp } from "../records/stamp";
@@ -17,7 +18,6 @@ export const MAX_FILE_BYTES = MAX_SEALED_BYTES - 1024;
 
 const MAX_SIDE = 16_384;
 const LAST_INSTANT = Date.parse(LATEST_DAY);
-const JPEG_START = [0xff, 0xd8, 0xff];
 
 export function isNoteRef(value: unknown): value is NoteRef & Record<string, unknown> {
   if (!isPlainObject(value)) return false;
@@ -52,7 +52,7 @@ export function isNote(value: unknown): value is Note {
 export function isNoteFile({ kind }: Note, bytes: Bytes): boolean {
   if (bytes.length > MAX_FILE_BYTES) return false;
   if (kind === "drawing") return strokesFromBytes(bytes) !== null;
-  return kind === "photo" && JPEG_START.every((byte, index) => bytes[index] === byte);
+  return kind === "photo" && isJpeg(bytes);
 }
 
 /** Builds a note anew from its known fields, so that nothing else can swell a page. */

@@ -1,27 +1,19 @@
-import { mixed } from "yup";
-
 import type { Instant } from "@/domain/calendar";
-import { hasContent, type Note, noteFile } from "@/domain/notes/note";
-import { isNote } from "@/domain/notes/validate";
+import { tallyOf } from "@/domain/notes/mediaTally";
+import { hasContent, type Note } from "@/domain/notes/note";
+import type { Page } from "@/domain/notes/page";
 
 import { nextStamp } from "../records/thunks";
 import type { Shelf } from "../storage/shelf";
 import { syncRequested } from "../sync/slice";
 import type { Thunk } from "../types";
 import { writeEra } from "./era";
+import { storeTally } from "./mediaTally";
 import { Notebook } from "./Notebook";
 import { refreshNotesWidget } from "./widget";
 import { withNotebook } from "./withNotebook";
 
-export interface ArchivePage {
-  notes: Note[];
-  /** The names, on the shelf, of these notes' drawings and photos. */
-  files: string[];
-  /** Some notes of this page couldn't be read. */
-  damaged: boolean;
-}
-
-export const archivedNoteRule = mixed(isNote).required().typeError("A note is damaged.");
+type ArchivePage = Pick<Page, "notes" | "damaged">;
 
 /** Hands over every note but the unsent ones, a page at a time and oldest first. */
 export function readArchivedNotes(take: (page: ArchivePage) => Promise<void> | void): Thunk {
@@ -38,8 +30,7 @@ export function readArchivedNotes(take: (page: ArchivePage) => Promise<void> | v
       if (!page) return;
       const notes = page.notes.filter(({ kind, stamp }) => kind !== "unsent" && stamp > seen);
       [from, seen] = [page.from, notes.at(-1)?.stamp ?? seen];
-      const files = notes.flatMap((note) => noteFile(note) ?? []);
-      await take({ notes, files, damaged: page.damaged });
+      await take({ notes, damaged: page.damaged });
     }
   };
 }
@@ -48,6 +39,7 @@ export function readArchivedNotes(take: (page: ArchivePage) => Promise<void> | v
 export function writeArchivedNotes(shelf: Shelf, notes: readonly Note[]): Thunk {
   return async (dispatch, _, { random }) => {
     await writeEra(shelf, dispatch(nextStamp()));
+    await storeTally(shelf, tallyOf(notes.filter(({ progress }) => progress !== "sending")));
     await (await Notebook.open(shelf, random)).save(notes);
   };
 }

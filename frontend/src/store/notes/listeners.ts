@@ -5,10 +5,8 @@ import { waitAfter } from "@/domain/sync/backoff";
 
 import { selectIsOnline, selectToday } from "../phone/slice";
 import { selectPreferences, selectSelf, selectShelfId } from "../records/selectors";
-import { shelfOpened } from "../records/slice";
 import { relayHeard } from "../relay/slice";
 import type { State, Wiring } from "../types";
-import { spendFreeNotes } from "./freeNotes";
 import { receiptByRelay, receiveByRelay } from "./inbox";
 import { dropOldPartnersParcels } from "./outbox";
 import { publishPushToken, selectTakesPushes } from "./push";
@@ -48,25 +46,11 @@ export function wireNotes(wiring: Wiring): void {
     },
   });
 
-  // The free ones are the person's, so joining another counter or importing gives none back.
-  listen({
-    actionCreator: shelfOpened,
-    effect: async ({ payload }, { getOriginalState }) => {
-      const { mediaNoteIds } = selectPreferences(getOriginalState());
-      if (payload.root.identity) await dispatch(spendFreeNotes(mediaNoteIds));
-    },
-  });
-
   wireTrips(wiring);
 }
 
 function wireTrips({ services, dispatch, getState, listen, watch }: Wiring): void {
   const tripsMade = new Map<string, number>();
-
-  watch(selectNextParcelId, () => () => {
-    const id = selectNextParcelId(getState());
-    if (id) dispatch(tripStarted(id));
-  });
 
   listen({
     actionCreator: tripStarted,
@@ -85,5 +69,11 @@ function wireTrips({ services, dispatch, getState, listen, watch }: Wiring): voi
       if (!after || hasFailed(after)) tripsMade.delete(id);
       dispatch(tripEnded(id));
     },
+  });
+
+  // This comes second, so that each trip has joined the queue before the next one starts.
+  watch(selectNextParcelId, () => () => {
+    const id = selectNextParcelId(getState());
+    if (id) dispatch(tripStarted(id));
   });
 }

@@ -11,6 +11,7 @@ import type { Shelf } from "../storage/shelf";
 import { type CloudFolder, UNCHANGING } from "../sync/CloudFolder";
 import type { Thunk } from "../types";
 import { readEra, writeEra } from "./era";
+import { mirrorTally } from "./mediaTally";
 import { openNotes } from "./thread";
 import { refreshNotesWidget } from "./widget";
 import { withNotebook } from "./withNotebook";
@@ -30,6 +31,7 @@ export function mirrorNotes(folder: CloudFolder): Thunk {
   return async (dispatch) => {
     const shelf = dispatch(currentShelf());
     await dispatch(openNotes());
+    await dispatch(mirrorTally(folder));
     const era = `${ALL}${await dispatch(latestEra(folder, shelf))}_`;
     const mirror = { folder, shelf, pages: `${era}page_`, files: `${era}file_` };
 

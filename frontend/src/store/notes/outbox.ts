@@ -1,11 +1,12 @@
 import { isParcel, type Parcel } from "@/domain/notes/delivery";
+import { tallyOf } from "@/domain/notes/mediaTally";
 import { newNoteIn } from "@/domain/notes/message";
-import { hasFile, type Note, type NoteRef, type Progress } from "@/domain/notes/note";
+import type { Note, NoteRef, Progress } from "@/domain/notes/note";
 
 import type { Shelf } from "../storage/shelf";
 import { syncRequested } from "../sync/slice";
 import type { Thunk } from "../types";
-import { spendFreeNotes } from "./freeNotes";
+import { addToTally } from "./mediaTally";
 import { selectPair } from "./selectors";
 import { parcelRemoved, parcelStored, selectOutbox } from "./slice";
 import { withNotebook, withShelf } from "./withNotebook";
@@ -80,7 +81,8 @@ export function retryNote(id: string): Thunk {
 
 export function markInCloud({ message }: Parcel): Thunk {
   return async (dispatch) => {
-    await dispatch(spendIfMedia(newNoteIn(message)));
+    const note = newNoteIn(message);
+    if (note) await dispatch(addToTally(tallyOf([note])));
     await dispatch(updateParcel(message.id, () => ({ inCloud: true })));
   };
 }
@@ -98,16 +100,14 @@ export function markDelivered(message: NoteRef): Thunk {
     const note = parcel
       ? newNoteIn(parcel.message)
       : await dispatch(withNotebook((notebook) => notebook.find(message)));
-    await dispatch(spendIfMedia(note));
-    if (note) await dispatch(advance(note, "delivered"));
+    if (note) {
+      await dispatch(addToTally(tallyOf([note])));
+      await dispatch(advance(note, "delivered"));
+    }
     await dispatch(dropParcel(message.id));
   };
 }
 
 function advance(note: Note, progress: Progress): Thunk<Promise<unknown>> {
   return withNotebook((notebook) => notebook.save([{ ...note, progress }]));
-}
-
-function spendIfMedia(note: Note | null | undefined): Thunk {
-  return spendFreeNotes(note && hasFile(note.kind) ? [note.id] : []);
 }

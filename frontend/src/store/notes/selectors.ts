@@ -10,7 +10,7 @@ import { ZERO_STAMP } from "@/domain/records/stamp";
 
 import { selectIsOnline, selectIsOnScreen, selectNow, selectToday } from "../phone/slice";
 import { selectAllowance } from "../plus/selectors";
-import { selectMemberId, selectPreferences } from "../records/selectors";
+import { selectMemberId } from "../records/selectors";
 import { selectIsInRoom } from "../relay/slice";
 import {
   selectChannel,
@@ -23,6 +23,7 @@ import {
   selectDeadToken,
   selectDraft,
   selectFeaturedNote,
+  selectMediaTally,
   selectOutbox,
   selectPages,
   selectTrips,
@@ -99,10 +100,10 @@ export function selectNoteState(state: State, note: Note): NoteState {
 
 /** How many more drawings and photos this member may send; `Infinity` with Plus. */
 export const selectMediaNotesLeft = createSelector(
-  [selectAllowance, selectPreferences, selectParcels],
-  ({ mediaNotes }, { mediaNoteIds }, parcels) => {
+  [selectAllowance, selectMediaTally, selectMemberId, selectParcels],
+  ({ mediaNotes }, tally, self, parcels) => {
     const underWay = parcels.filter(holdsFreeNote).map(({ message }) => message.id);
-    return Math.max(0, mediaNotes - new Set([...mediaNoteIds, ...underWay]).size);
+    return Math.max(0, mediaNotes - new Set([...(tally[self] ?? []), ...underWay]).size);
   },
 );
 

@@ -2,6 +2,7 @@ import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Parcel } from "@/domain/notes/delivery";
 import { type Draft, EMPTY_DRAFT } from "@/domain/notes/draft";
+import type { MediaTally } from "@/domain/notes/mediaTally";
 import type { Note } from "@/domain/notes/note";
 import type { Page } from "@/domain/notes/page";
 
@@ -18,6 +19,7 @@ interface NotesState {
   outbox: Record<string, Parcel>;
   trips: Record<string, Trip>;
   draft: Draft;
+  mediaTally: MediaTally;
   /** The partner's note that the widget shows today. */
   featured: Note | null;
   /** A tug that has yet to be felt. */
@@ -33,6 +35,7 @@ const initialState: NotesState = {
   outbox: {},
   trips: {},
   draft: EMPTY_DRAFT,
+  mediaTally: {},
   featured: null,
   tug: null,
   deadToken: null,
@@ -76,7 +79,9 @@ export const notesSlice = createSlice({
   extraReducers: (builder) =>
     builder.addCase(shelfOpened, (state, { payload }) => {
       const shelfId = payload.root.identity?.shelfId ?? null;
-      return shelfId === state.shelfId ? state : { ...initialState, shelfId };
+      if (shelfId === state.shelfId) return state;
+      // The tally is the person's, so joining another counter or importing gives no free note back.
+      return { ...initialState, shelfId, mediaTally: shelfId ? state.mediaTally : {} };
     }),
   selectors: {
     selectNotesStatus: (state) => state.status,
@@ -84,6 +89,7 @@ export const notesSlice = createSlice({
     selectOutbox: (state) => state.outbox,
     selectTrips: (state) => state.trips,
     selectDraft: (state) => state.draft,
+    selectMediaTally: (state) => state.mediaTally,
     selectFeaturedNote: (state) => state.featured,
     selectWaitingTug: (state) => state.tug,
     selectDeadToken: (state) => state.deadToken,
@@ -108,6 +114,7 @@ export const {
   selectOutbox,
   selectTrips,
   selectDraft,
+  selectMediaTally,
   selectFeaturedNote,
   selectWaitingTug,
   selectDeadToken,

@@ -1,6 +1,8 @@
 import { describe, expect, test, vi } from "vitest";
 
-import { addMissingNotes, archivedNoteRule, countNotesSent, writeArchivedNotes } from "./archive";
+import { isNote } from "@/domain/notes/validate";
+
+import { addMissingNotes, countNotesSent, writeArchivedNotes } from "./archive";
 import {
   selectHasDamagedNotes,
   selectHasOlderNotes,
@@ -73,8 +75,8 @@ test("15,000 full-length notes are all there after a restart, which reads only t
 test("a full page of the heaviest notes stays under 500 KB", async () => {
   const heaviest = `あ${"\u20d7".repeat(15)}`.repeat(140);
   const { alex, notes } = await coupleWithNotes(60, { text: heaviest });
-  expect(archivedNoteRule.isValidSync(notes[0])).toBe(true);
-  expect(archivedNoteRule.isValidSync({ ...notes[0], text: `${heaviest}\u20d7` })).toBe(false);
+  expect(isNote(notes[0])).toBe(true);
+  expect(isNote({ ...notes[0], text: `${heaviest}\u20d7` })).toBe(false);
   const sizes = pageKeys(alex).map((key) => Buffer.byteLength(alex.hardware.values.get(key)));
   expect(sizes).toHaveLength(1);
   expect(sizes[0]).toBeLessThan(500_000);

@@ -4,9 +4,17 @@ import { ZERO_STAMP } from "@/domain/records/stamp";
 import { selectShelfId } from "../records/selectors";
 import { stampSeen } from "../records/slice";
 import type { Thunk } from "../types";
+import { storeTally } from "./mediaTally";
 import { readOutbox } from "./outbox";
 import { readIfWhole } from "./pageIndex";
-import { notesChanged, olderPageRead, selectDraft, selectNotesStatus, selectPages } from "./slice";
+import {
+  notesChanged,
+  olderPageRead,
+  selectDraft,
+  selectMediaTally,
+  selectNotesStatus,
+  selectPages,
+} from "./slice";
 import { withNotebook, withShelf } from "./withNotebook";
 
 const DRAFT = "notes/draft";
@@ -53,16 +61,15 @@ function readNewest(): Thunk {
     dispatch(
       withNotebook(async (notebook) => {
         const { shelf, index } = notebook;
-        const [page, outbox, draft] = await Promise.all([
+        const [page, outbox, draft, mediaTally] = await Promise.all([
           notebook.pageAt(index.at(-1)?.from ?? ZERO_STAMP),
           dispatch(readOutbox(shelf)),
-          readIfWhole(shelf, DRAFT, isDraft),
+          readIfWhole(shelf, DRAFT, isDraft).then((kept) => kept ?? EMPTY_DRAFT),
+          storeTally(shelf, selectMediaTally(getState())),
         ]);
         if (shelf.id !== selectShelfId(getState())) return;
         dispatch(stampSeen(page.notes.at(-1)?.stamp ?? page.from));
-        dispatch(
-          notesChanged({ status: "ready", pages: [page], outbox, draft: draft ?? EMPTY_DRAFT }),
-        );
+        dispatch(notesChanged({ status: "ready", pages: [page], outbox, draft, mediaTally }));
       }),
     );
 }

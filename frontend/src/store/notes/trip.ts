@@ -1,6 +1,7 @@
 import type { ListenerEffectAPI, UnknownAction } from "@reduxjs/toolkit";
 
 import { answerWait, hasFailed, type Parcel, RECEIPT_WAIT_MS } from "@/domain/notes/delivery";
+import { EVENT_WINDOW_MS } from "@sincewe/protocol/relay";
 
 import { selectIsOnline } from "../phone/slice";
 import { relayHeard, selectIsInRoom } from "../relay/slice";
@@ -28,9 +29,12 @@ export async function makeTrip(parcel: Parcel, pause: number, listener: Listener
     if (!isOver()) await listener.condition((action) => isOver() || someoneArrived(action), ms);
   };
 
-  const answer = await ask(parcel, listener).finally(() => dispatch(tripAnswered(id)));
+  const answer = await ask(parcel, listener);
   if (!current()) return;
-  if (answer === "later") return waitFor(() => false, pause);
+  // It keeps its place meanwhile, so that the parcels behind it wait too.
+  if (answer === "later") return waitFor(() => false, Math.min(pause, EVENT_WINDOW_MS));
+  dispatch(tripAnswered(id));
+
   if (answer === "failure") {
     await dispatch(updateParcel(id, ({ failures }) => ({ failures: failures + 1 })));
     if (current()?.inCloud && parcel.failures === 0) await dispatch(pushParcel(id));
