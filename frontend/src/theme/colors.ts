@@ -9,6 +9,8 @@ export const colors = {
   black,
   ground,
   plum: "#33202D",
+  /** Darkens a photo under words. It is warm, because grey turns skin and sunsets muddy. */
+  shade: "#1E0A1B",
   card: "#222026",
   raised: "#2B2831",
   input: "#2A2731",

@@ -13,6 +13,8 @@ import { type Counting, CountText } from "./CountText";
 interface Props {
   counter: Counting & { label: string };
   minHeight: number;
+  /** Its thread rises into the mark. */
+  marked?: boolean;
   /** Fills the card. */
   picture: ReactNode;
   /** Sits beside the start date. */
@@ -24,22 +26,29 @@ interface Props {
 /** Dark enough under the words for a white photo, and eased so that it has no edge. */
 const SHADE = {
   colors: [
-    withAlpha(colors.ground, 0),
-    withAlpha(colors.ground, 0.08),
-    withAlpha(colors.ground, 0.3),
-    withAlpha(colors.ground, 0.58),
-    withAlpha(colors.ground, 0.78),
-    withAlpha(colors.ground, 0.9),
+    withAlpha(colors.shade, 0),
+    withAlpha(colors.shade, 0.06),
+    withAlpha(colors.shade, 0.3),
+    withAlpha(colors.shade, 0.6),
+    withAlpha(colors.shade, 0.72),
+    withAlpha(colors.shade, 0.84),
   ],
-  locations: [0, 0.1, 0.24, 0.42, 0.68, 1],
+  locations: [0, 0.06, 0.16, 0.28, 0.64, 1],
 } as const;
 
-export function CounterCard({ counter, minHeight, picture, aside, children }: Props): ReactNode {
+export function CounterCard({
+  counter,
+  minHeight,
+  marked,
+  picture,
+  aside,
+  children,
+}: Props): ReactNode {
   const locale = useAppSelector(selectLocale);
   const { width } = useWindowDimensions();
   const start = formatDay(counter.startDate, locale, "short");
   return (
-    <ThreadFrame style={styles.frame}>
+    <ThreadFrame marked={marked} style={styles.frame}>
       <View style={[styles.card, { minHeight }]}>
         {picture}
         <View style={styles.top}>{children}</View>
@@ -49,7 +58,7 @@ export function CounterCard({ counter, minHeight, picture, aside, children }: Pr
           </Text>
           <CountText counter={counter} width={width - (space.gutter + space.xl) * 2} />
           <View style={styles.foot}>
-            <Text variant="label">
+            <Text variant="label" style={styles.start}>
               {/^since\b/i.test(counter.label) ? start : `Since ${start}`}
             </Text>
             {aside}
@@ -75,13 +84,13 @@ const styles = StyleSheet.create({
     padding: space.md,
     paddingBottom: 0,
   },
-  words: { paddingHorizontal: space.xl, paddingTop: 88, paddingBottom: space.lg },
+  words: { paddingHorizontal: space.xl, paddingTop: 64, paddingBottom: space.lg },
   label: { fontSize: 13, lineHeight: 18, letterSpacing: 2 },
+  start: { flexGrow: 1, flexBasis: 88 },
   foot: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    gap: space.xs,
+    gap: space.sm,
   },
 });

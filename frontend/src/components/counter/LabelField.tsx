@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { SUGGESTED_LABELS } from "@/domain/counterForm";
 import { TEXT_LIMITS } from "@/domain/records/limits";
@@ -28,13 +29,19 @@ export function LabelField({ form }: Props): ReactNode {
         <Options label="Label">
           {SUGGESTED_LABELS.map((suggested) => (
             <Chip
+              style={styles.half}
               key={suggested}
               label={suggested}
               selected={!isOwn && suggested === label}
               onPress={() => choose(suggested, false)}
             />
           ))}
-          <Chip label="Your own" selected={isOwn} onPress={() => choose(typed, true)} />
+          <Chip
+            style={styles.half}
+            label="Your own"
+            selected={isOwn}
+            onPress={() => choose(typed, true)}
+          />
         </Options>
       </Field>
       {isOwn && (
@@ -52,3 +59,5 @@ export function LabelField({ form }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "47%" } });

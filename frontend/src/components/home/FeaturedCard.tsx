@@ -7,7 +7,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectActivePhoto } from "@/store/plus/selectors";
 import { selectCounter } from "@/store/records/selectors";
 import { editCounter } from "@/store/records/thunks";
-import { colors, space } from "@/theme";
+import { colors, space, withAlpha } from "@/theme";
 
 import { CounterCard } from "../counter/CounterCard";
 import { EditCounterSheet } from "../counter/EditCounterSheet";
@@ -22,7 +22,7 @@ const FORMATS = [
 ] as const;
 
 /** Leaves the next milestone in view beneath it. */
-const SHARE_OF_SCREEN = 0.56;
+const SHARE_OF_SCREEN = 0.6;
 
 export function FeaturedCard(): ReactNode {
   const counter = useAppSelector(selectCounter);
@@ -47,6 +47,7 @@ export function FeaturedCard(): ReactNode {
   return (
     <>
       <CounterCard
+        marked
         counter={counter}
         minHeight={height * SHARE_OF_SCREEN}
         picture={<CouplePhoto photo={photo} />}
@@ -79,5 +80,5 @@ export function FeaturedCard(): ReactNode {
 
 const styles = StyleSheet.create({
   corner: { flex: 1, alignItems: "flex-start", gap: space.sm },
-  toggle: { backgroundColor: colors.overPhoto },
+  toggle: { minWidth: 132, backgroundColor: withAlpha(colors.input, 0.85) },
 });

@@ -10,7 +10,7 @@ import { PartnerBanner } from "../sharing/PartnerBanner";
 import { ShareTile } from "../sharing/ShareTile";
 import { SyncBanner } from "../sync/SyncBanner";
 import { SyncHint } from "../sync/SyncHint";
-import { Group, LinkRow, Mark, RiseIn, Screen, Text } from "../ui";
+import { Group, LinkRow, RiseIn, Screen, Text } from "../ui";
 import { FeaturedCard } from "./FeaturedCard";
 import { PhotosTile } from "./PhotosTile";
 import { StudioTile } from "./StudioTile";
@@ -20,19 +20,16 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen contentStyle={styles.content}>
       <View style={styles.header}>
-        <View style={styles.brand}>
-          <Mark size={38} />
-          <Text role="heading" variant="heading" style={styles.name}>
-            SinceWe
-          </Text>
-        </View>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.2} style={styles.name}>
+          SinceWe
+        </Text>
         <SyncHint />
       </View>
-      <SyncBanner />
-      <PartnerBanner />
       <RiseIn>
         <FeaturedCard />
       </RiseIn>
+      <SyncBanner />
+      <PartnerBanner />
       <RiseIn order={1}>
         <NextMilestoneCard />
       </RiseIn>
@@ -53,14 +50,15 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md },
+  content: { gap: space.md, paddingTop: space.xxl },
+  // The featured card's thread rises into the mark, just before the name.
   header: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
     gap: space.lg,
-    paddingVertical: space.xs,
+    marginLeft: 58,
+    marginBottom: -space.xs,
   },
-  brand: { flexDirection: "row", alignItems: "center", gap: space.xs },
   name: { fontFamily: fonts.number },
 });

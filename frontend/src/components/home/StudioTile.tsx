@@ -10,7 +10,7 @@ export function StudioTile(): ReactNode {
     <Tile
       eyebrow="Widget Studio"
       icon="widgets"
-      title="Style your widget"
+      title="Pick a style"
       onPress={() => router.navigate("/studio")}
     >
       <View aria-hidden>

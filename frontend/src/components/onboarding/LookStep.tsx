@@ -25,6 +25,9 @@ interface Props {
   onNext: (counter: CounterForm) => void;
 }
 
+/** What the rest of the step needs; the card takes what is left. */
+const FORM_HEIGHT = 410;
+
 export function LookStep({ counter, photo, onPhoto, onBack, onNext }: Props): ReactNode {
   const { height } = useWindowDimensions();
   const form = useCounterForm(counter, onNext);
@@ -46,7 +49,7 @@ export function LookStep({ counter, photo, onPhoto, onBack, onNext }: Props): Re
       <RiseIn>
         <CounterCard
           counter={{ ...form.values, countFormat: "days", firstDayIsOne: false }}
-          minHeight={height * 0.5}
+          minHeight={height - FORM_HEIGHT}
           picture={photo ? <CoverImage uri={photo.uri} photo={photo} /> : <PhotoWash />}
         >
           <View style={styles.controls}>

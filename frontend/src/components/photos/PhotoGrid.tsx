@@ -40,7 +40,7 @@ export function PhotoGrid({ photos, intake, onOpen, onHold }: Props): ReactNode 
         />
       )}
       <Text variant="detail" tone="secondary">
-        {limit > 1 && `${photos.length} of ${limit}. `}Tap a photo to change it, or hold to delete.
+        {limit > 1 && `${photos.length} of ${limit}. `}Tap to edit, or hold to delete.
       </Text>
     </View>
   );

@@ -23,8 +23,8 @@ export function PhotosScreen(): ReactNode {
       <Screen title="Photos" exit="back" footer={footer}>
         <IntakeBanners {...intake} />
         <EmptyState
-          title="Pick a favourite of you two"
-          message="It goes behind your count, on Home and on your widgets."
+          title="Pick your favourite"
+          message="Your photo goes behind your count, on Home and on your widgets."
         />
       </Screen>
     );

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
-    backgroundColor: withAlpha(colors.ground, 0.72),
+    backgroundColor: withAlpha(colors.ground, 0.84),
   },
   tab: {
     flex: 1,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, type TextStyle } from "react-native";
+import { type StyleProp, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
 
 import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
 
@@ -9,10 +9,11 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface Props extends OptionProps {
+  style?: StyleProp<ViewStyle>;
   labelStyle?: StyleProp<TextStyle>;
 }
 
-export function Chip({ label, selected, locked, onPress, labelStyle }: Props): ReactNode {
+export function Chip({ label, selected, locked, onPress, style, labelStyle }: Props): ReactNode {
   const { shape } = useAccent();
   return (
     <Touchable
@@ -23,6 +24,7 @@ export function Chip({ label, selected, locked, onPress, labelStyle }: Props): R
       style={[
         styles.chip,
         selected && { borderColor: shape, backgroundColor: withAlpha(shape, 0.16) },
+        style,
       ]}
     >
       <Text
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: space.xs,
     paddingHorizontal: space.lg,
     borderRadius: radii.pill,

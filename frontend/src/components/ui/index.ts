@@ -9,6 +9,7 @@ export * from "./ErrorScreen";
 export * from "./Field";
 export * from "./goBack";
 export * from "./Group";
+export * from "./HeartLoop";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./IconDisc";
