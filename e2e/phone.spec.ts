@@ -67,3 +67,25 @@ test("a push crosses the server to a closed phone's Lock Screen", async ({ world
   await receiver.tapAlert();
   expect(await receiver.inspect()).toMatchObject({ appOpen: true, alerts: [] });
 });
+
+test("a reminder's tap opens its card from a closed app, and Photos keeps it", async ({
+  world,
+}) => {
+  const phone = await world.phone({ couple: "day99", notifications: "granted" });
+  await expect.poll(async () => (await phone.inspect()).scheduled).not.toEqual([]);
+  await phone.close();
+  await world.moveClock({ days: 1 });
+  await phone.tapAlert();
+  await expect(phone.page).toHaveURL(/card\?key=d100/);
+
+  await phone.page.getByRole("button", { name: /^Save/ }).click();
+  await expect.poll(async () => (await phone.inspect()).keptImages).toEqual(["saved"]);
+  const [card] = await phone.images("saved");
+  expect(await sharp(card).metadata()).toMatchObject({ format: "png", width: 1080, height: 1920 });
+});
+
+test("an uncaught error is held against the test", async ({ world }) => {
+  const { page } = await world.phone();
+  await page.evaluate(() => reportError(new Error("Left uncaught")));
+  await expect.poll(() => world.faults.splice(0).join()).toContain("Left uncaught");
+});

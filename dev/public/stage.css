@@ -116,6 +116,8 @@
     display: block;
     border: 0;
     border-radius: 54px;
+    outline: 4px solid #060507;
+    outline-offset: -2px;
     background: #151318;
   }
 }

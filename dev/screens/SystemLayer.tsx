@@ -13,7 +13,7 @@ export default function SystemLayer({ phone }: ScreenProps): ReactElement {
   const { screen, notch, alerts } = useSyncExternalStore(phone.system.subscribe, phone.system.get);
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
   useEffect(() => phone.clock.onTick(tick), [phone]);
-  const banner = notch && screen !== "lock" ? alerts.at(-1) : undefined;
+  const banner = notch && ["app", "home"].includes(screen) ? alerts.at(-1) : undefined;
 
   return createPortal(
     <div className="system">
