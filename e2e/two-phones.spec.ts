@@ -1,12 +1,13 @@
 import { expect, test } from "./support";
 
+const phonesOn = (page) =>
+  ["A", "B"].map((letter) => page.getByTitle(`Phone ${letter}`).contentFrame());
+
 test("the two-phone page pairs a sample couple, and counts on with an app closed", async ({
   world,
 }) => {
   const page = await world.twoPhonePage();
-  const [first, second] = ["A", "B"].map((letter) =>
-    page.getByTitle(`Phone ${letter}`).contentFrame(),
-  );
+  const [first, second] = phonesOn(page);
   const controls = page.getByRole("complementary", { name: "Controls for phone B" });
   const widget = second.getByTestId("widget-counter-small");
 
@@ -27,4 +28,19 @@ test("the two-phone page pairs a sample couple, and counts on with an app closed
   await expect(controls.getByText("App on screen")).toBeVisible();
   await page.getByRole("button", { name: "Start over" }).click();
   for (const phone of [first, second]) await expect(phone.getByLabel("Start date")).toBeVisible();
+});
+
+test("a link shared from one phone opens on the other", async ({ world }) => {
+  const page = await world.twoPhonePage();
+  const [first, second] = phonesOn(page);
+  await page.getByRole("button", { name: "First anniversary" }).click();
+  await expect(page.getByRole("button", { name: "Start over" })).toBeEnabled();
+  await first.locator("body").evaluate(async () => {
+    await window.phone.invite("Alex");
+    await window.phone.open("/share");
+  });
+
+  await first.getByRole("button", { name: "Share link" }).press("Enter");
+  await page.getByRole("button", { name: "Open on B" }).click();
+  await expect(second.getByText(/Alex/).first()).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { selectMemberId } from "@/store/records/selectors";
 import { currentShelf, saveChanges } from "@/store/records/thunks";
 import type { Thunk } from "@/store/types";
 
+import { ownDate } from "./dates";
 import { PICTURE_SIZE, samplePicture } from "./pictures";
 import { sampleNotes } from "./sampleNotes";
 
@@ -35,18 +36,11 @@ export function seedCounter(seed: Seed): Thunk {
 
     const pictures = typeof photos === "number" ? [...Array(photos).keys()] : photos;
     const stored = pictures.map((picture, order) => dispatch(storePicture(picture, order)));
-    const plain = {
-      kind: "anniversary",
-      remindOnDay: true,
-      remind7: false,
-      remind3: false,
-    } as const;
+    const ownDates = dates.map((date) => ownDate({ id: random.uuid(), createdAt, ...date }));
     await dispatch(
       saveChanges({
         photos: Object.fromEntries(await Promise.all(stored)),
-        dates: Object.fromEntries(
-          dates.map((date) => [random.uuid(), { ...plain, createdAt, ...date }]),
-        ),
+        dates: Object.fromEntries(ownDates.map(({ id, ...fields }) => [id, fields])),
         widget: widget ? { [ONLY]: widget } : {},
       }),
     );

@@ -17,7 +17,7 @@ export function Happenings({ link }: { link: PhoneLink }): ReactElement {
   const album = state.keptImages.at(-1);
 
   const entries: Record<string, ReactElement | string | number | null | undefined> = {
-    "Next reminder": reminder && `${reminder.title} · ${reminder.day}`,
+    [`Next reminder, on ${reminder?.day}`]: reminder?.title,
     "Store account": (purchase ?? awaitingApproval) && (
       <span className="actions">
         {awaitingApproval && action("Approve", () => phone.atStore("approvePending"))}
