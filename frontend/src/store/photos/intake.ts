@@ -45,7 +45,8 @@ export function preparePhoto({ uri }: PickedImage): Thunk<Promise<PhotoDraft>> {
 export function keepPhoto({ jpeg, width, height, focus }: PhotoDraft, replaced?: Photo): Thunk {
   return async (dispatch, getState, { clock, random }) => {
     const id = random.uuid();
-    await dispatch(currentShelf()).files.write(photoFile(id), jpeg);
+    const { files } = dispatch(currentShelf());
+    await files.write(photoFile(id), jpeg);
 
     const state = getState();
     const fields: Fields<"photos"> = {
