@@ -2,10 +2,12 @@ import { router } from "expo-router";
 
 import type { Bytes } from "@/domain/bytes";
 import type { Changes } from "@/domain/records/changes";
+import { fillSlots } from "@/domain/widget/slots";
 import type { Push } from "@/services/PushGateway";
 import type { Services } from "@/services/Services";
 import { saveChanges } from "@/store/records/thunks";
 import type { State } from "@/store/types";
+import { readCounterFace } from "@/store/widgets/readFaces";
 
 import { browserHardware } from "./browserHardware";
 import { obeyStage } from "./remote";
@@ -84,6 +86,22 @@ export class BrowserPhone extends PretendPhone {
     const shelf = this.hardware.shelves[where];
     const files = (await shelf.names()).map(async (name) => [name, await shelf.get(name)] as const);
     return Object.fromEntries(await Promise.all(files));
+  }
+
+  /** When the small widget, on being reloaded, first says these words. The app stays on screen. */
+  whenWidgetSays(words: string): Promise<number> {
+    return new Promise((resolve, reject) => {
+      const look = async (): Promise<void> => {
+        const { scene, slots } = await readCounterFace(this.widgetFiles, this.today(), "small");
+        if (!fillSlots(scene.label, slots).includes(words)) return;
+        stop();
+        resolve(Date.now());
+      };
+      const stop = this.system.watch(
+        ({ widgetReloads }) => widgetReloads,
+        () => void look().catch(reject),
+      );
+    });
   }
 
   saveChanges(changes: Changes): Promise<void> {

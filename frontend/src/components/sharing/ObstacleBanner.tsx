@@ -4,7 +4,8 @@ import type { ReactNode } from "react";
 import type { Obstacle } from "@/domain/sharing/Obstacle";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
-import { useAppSelector } from "@/hooks/useStore";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
 import { selectSyncOutcome } from "@/store/sync/slice";
 import { turnOnCloud } from "@/store/sync/syncNow";
 
@@ -16,16 +17,14 @@ interface Props {
 }
 
 export function ObstacleBanner({ obstacle, kind = "error" }: Props): ReactNode {
-  const { cloud, device } = useServices();
+  const { cloud } = useServices();
+  const dispatch = useAppDispatch();
   const { status } = useAppSelector(selectSyncOutcome);
   const { busy, run } = useCommand();
   if (!obstacle || (obstacle.reason === "cloud_off" && status === "synced")) return null;
 
   const remedies: Partial<Record<Obstacle["reason"], Action>> = {
-    camera_denied: {
-      label: "Open settings",
-      onPress: () => run(() => device.openSettings(), "Your phone's settings didn't open."),
-    },
+    camera_denied: { label: "Open settings", onPress: () => dispatch(openPhoneSettings()) },
     cloud_off: {
       label: `Turn on ${cloud.name}`,
       busy,
