@@ -10,7 +10,8 @@ test("a partner's time shows only by their choice, and explains why the counts d
     { timeZone: "Asia/Tokyo", route: "/share" },
   );
   const shareTime = ({ page }) => page.getByRole("switch", { name: "Share your local time" });
-  const samsTime = alex.page.getByText(/M for Sam/).filter({ visible: true });
+  const onThisTab = alex.page.locator(":not([aria-hidden=true] *)");
+  const samsTime = alex.page.getByText(/M for Sam/).and(onThisTab);
   expect(JSON.stringify(await alex.storeState())).not.toContain("Tokyo");
 
   await shareTime(sam).click();
@@ -34,7 +35,7 @@ test("a partner's time shows only by their choice, and explains why the counts d
   ).toBeVisible();
 
   await alex.page.getByRole("tab", { name: "Notes" }).click();
-  await expect(alex.page.getByTestId("count")).toBeHidden();
+  await expect(alex.page.getByRole("heading", { name: "50 days" })).toBeHidden();
   await expect(samsTime).toHaveText(/^1:0\d\sAM/);
   await alex.expectAccessible();
 

@@ -6,9 +6,12 @@ import { createInvite } from "./invite";
 import { leaveSharing, partWays } from "./leave";
 import { selectInvite, selectPartnerId, selectReplacedStartDate } from "./selectors";
 import { returnToSetAside } from "./setAside";
+import { seedCounter } from "../../../../dev/samples/seedCounter";
 import { createWorld } from "../../../../dev/testing";
+import { everythingOn, wordsOn } from "../../../../dev/testing/notes";
 import { pair } from "../../../../dev/testing/pair";
 import type { TestPhone } from "../../../../dev/testing/TestPhone";
+import { sendText } from "../notes/send";
 import { selectActiveDates, selectActivePhoto, selectEntitlement } from "../plus/selectors";
 import { replaceCounter } from "../records/replace";
 import {
@@ -145,8 +148,12 @@ describe("after a parting", () => {
     await sam.join(code, "Samantha", { startDate: null, photos: true, dates: true });
     await sam.dispatch(editCounter({ label: "Alex and Samantha", startDate: "2025-02-13" }));
     await sam.dispatch(editWidgetConfig({ caption: "Samantha forever" }));
+    await sam.dispatch(sendText("Love, Samantha"));
     await world.settle();
+    alex.set({ online: false });
+    await alex.dispatch(sendText("Never sent to Samantha"));
     await alex.dispatch(partWays("keep_quietly"));
+    alex.set({ online: true });
     await world.settle();
     return { world, alex, sam };
   }
@@ -170,10 +177,7 @@ describe("after a parting", () => {
       }
       await world.settle();
 
-      const held = [
-        ...robin.hardware.values.values(),
-        ...Object.values(robin.inspect().keychain),
-      ].join();
+      const held = everythingOn(robin) + JSON.stringify(robin.inspect().keychain);
       expect(held).toContain("Alex");
       for (const trace of ["Samantha", sam.select(selectMemberId), "lifetime", "2025-02-13"]) {
         expect(held).not.toContain(trace);
@@ -190,6 +194,24 @@ describe("after a parting", () => {
     await pair(world, alex, sam);
     expect(titles(sam)).toEqual(["Paris", "Rome"]);
     expect(await images(sam)).toHaveLength(2);
+    expect(await wordsOn(sam)).toEqual(["Love, Samantha"]);
     expect(alex.select(selectEntitlement)?.source).toBe("partner");
+  });
+
+  test("what a joiner added while apart stays theirs, unless they bring it", async () => {
+    const { world, alex, sam } = await parted();
+    await sam.dispatch(seedCounter({ days: 3, dates: [{ title: "Solo", date: "2026-07-01" }] }));
+    await world.settle();
+    await pair(world, alex, sam);
+    expect(titles(alex)).toEqual(["Paris", "Rome"]);
+    expect(alex.select(selectCounter)?.startDate).toBe("2025-02-13");
+
+    await alex.dispatch(editCounter({ label: "Once more" }));
+    await world.settle();
+    await sam.dispatch(leaveSharing());
+    await sam.dispatch(returnToSetAside());
+    await world.settle();
+    expect(titles(sam)).toEqual(["Paris", "Rome", "Solo"]);
+    expect(sam.select(selectCounter)?.label).toBe("Alex and Samantha");
   });
 });

@@ -13,7 +13,7 @@ import { cloudAccount } from "./account";
 import { closeInvite } from "./inviteReply";
 import { continueJoining } from "./joinSteps";
 import { changeKeyring } from "./keys";
-import { explained, requireSync, requireUnattached } from "./obstacles";
+import { explained, requireSeat, requireSync, requireUnattached } from "./obstacles";
 import { newTicket, openPart } from "./sealedParts";
 import { selectInvite } from "./selectors";
 
@@ -50,6 +50,7 @@ export function acceptInvite(
 ): Thunk {
   return explained((dispatch, getState, { cloud, inTurn, random }) =>
     inTurn(SYNC_LANE, async () => {
+      dispatch(requireSeat());
       // Often both partners make an invite before one of them joins.
       await dispatch(closeInvite());
       dispatch(requireUnattached());
@@ -79,7 +80,10 @@ export function acceptInvite(
 
 export function resumeJoining(): Thunk {
   return explained((dispatch, _, { inTurn }) =>
-    inTurn(SYNC_LANE, () => dispatch(continueJoining())),
+    inTurn(SYNC_LANE, async () => {
+      dispatch(requireSeat());
+      await dispatch(continueJoining());
+    }),
   );
 }
 

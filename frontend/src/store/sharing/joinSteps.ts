@@ -13,6 +13,7 @@ import { selectShelfId } from "../records/selectors";
 import { readSharedRecords } from "../sync/sharedSpace";
 import type { Thunk } from "../types";
 import { cloudAccount } from "./account";
+import { keepApartFrom } from "./keepApart";
 import { changeKeyring, type KeyringChange } from "./keys";
 import { moveIn } from "./moveIn";
 import { openPart, sealPart } from "./sealedParts";
@@ -71,6 +72,7 @@ function adoptCounter({ reply, belongings }: Joining, rest: Rest, pairing: Pairi
     await cloud.openSpace(rest.address);
     const ledger = await dispatch(readSharedRecords(pairing.channel));
     if (!exists(ledger.counter?.[ONLY])) throw new Obstacle("not_published");
+    await dispatch(keepApartFrom(pairing.counterId));
     await dispatch(
       moveIn({
         counterId: pairing.counterId,

@@ -9,8 +9,9 @@ import { readLedger } from "../storage/storedRecords";
 import { SYNC_LANE } from "../sync/syncNow";
 import type { Thunk } from "../types";
 import { closeInvite } from "./inviteReply";
+import { keepApartFrom } from "./keepApart";
 import { changeKeyring } from "./keys";
-import { explained, requireUnattached } from "./obstacles";
+import { explained, requireSeat, requireUnattached } from "./obstacles";
 
 /** Null if no counter is set aside. */
 export function readSetAsideStartDate(): Thunk<Promise<Day | null>> {
@@ -24,10 +25,12 @@ export function readSetAsideStartDate(): Thunk<Promise<Day | null>> {
 
 /** An open invite is to the counter that is put away, so it ends first. */
 export function returnToSetAside(): Thunk {
-  return explained((dispatch, _, { inTurn }) =>
+  return explained((dispatch, getState, { inTurn }) =>
     inTurn(SYNC_LANE, async () => {
+      dispatch(requireSeat());
       await dispatch(closeInvite());
       dispatch(requireUnattached());
+      await dispatch(keepApartFrom(selectRoot(getState()).setAside?.counterId));
       await dispatch(switchToSetAside());
       await dispatch(changeKeyring(() => ({ parting: null })));
     }),

@@ -11,7 +11,7 @@ import { mergeRecords } from "../records/thunks";
 import type { Thunk } from "../types";
 import type { CloudFolder } from "./CloudFolder";
 
-const PREFIX = "records-";
+export const RECORDS_PREFIX = "records-";
 
 /** Whether a record belongs in a space. */
 export type Scope = (entry: Entry) => boolean;
@@ -39,7 +39,7 @@ export async function publishRecords(
   scope: Scope,
 ): Promise<void> {
   for (const { number, edition, entries } of bundlesOf(entriesOf(ledger).filter(scope))) {
-    await folder.publish(PREFIX + number, edition, async () => pack(entries));
+    await folder.publish(RECORDS_PREFIX + number, edition, async () => pack(entries));
   }
 }
 
@@ -53,7 +53,7 @@ function takeBundles(
   const isNews = (entry: unknown): boolean =>
     !Array.isArray(entry) || !isEqual(known[String(entry[0])]?.[String(entry[1])], entry[2]);
 
-  return folder.takeChanged(PREFIX, async (bytes) => {
+  return folder.takeChanged(RECORDS_PREFIX, async (bytes) => {
     const news = unpack<unknown[]>(bytes, Array.isArray).filter(isNews);
     const valid = news.filter(isValidEntry);
     await keep(ledgerOf(valid.filter(scope)));
