@@ -91,8 +91,9 @@ const styles = StyleSheet.create({
   input: {
     minHeight: sizes.target,
     maxHeight: 92,
+    marginTop: space.sm,
     paddingHorizontal: space.lg,
-    paddingTop: space.md + 2,
+    paddingTop: 6,
     paddingBottom: 0,
     color: colors.text,
     fontFamily: typography.body.fontFamily,

@@ -11,8 +11,8 @@ import { colors, radii, space, useAccent, withAlpha } from "@/theme";
 import { Strand, useEased } from "../ui";
 import { Handwriting } from "./Handwriting";
 import { useElapsed } from "./useElapsed";
-import { useAnnouncement } from "../ui/useAnnouncement";
 import { useMoment } from "./useMoment";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface Props {
   onDone: () => void;

@@ -1,6 +1,6 @@
-import { isPlainObject } from "../records/shape";
 import { isMessage, type Message, newNoteIn } from "./message";
 import { hasFile, type Note, type Progress } from "./note";
+import { isPlainObject } from "../records/shape";
 
 /** A message in the outbox. */
 export interface Parcel {

@@ -1,10 +1,10 @@
 import type { StringSchema } from "yup";
 
 import { type Day, isDay } from "../calendar";
+import { areStrokes, type Stroke } from "./drawing";
 import { TEXT_LIMITS } from "../records/limits";
 import { dayRule, textRule } from "../records/rules";
 import { isPlainObject } from "../records/shape";
-import { areStrokes, type Stroke } from "./drawing";
 
 /** What has been written or drawn, and not yet sent. */
 export interface Draft {

@@ -1,7 +1,7 @@
+import { hasFile, type Note } from "./note";
 import { allowanceFor } from "../plus/allowance";
 import type { MemberId } from "../records/model";
 import { isName, isPlainObject } from "../records/shape";
-import { hasFile, type Note } from "./note";
 
 export const FREE_MEDIA_NOTES = allowanceFor(false).mediaNotes;
 

@@ -2,9 +2,9 @@ import { concatBytes } from "@noble/hashes/utils.js";
 
 import type { Bytes } from "../bytes";
 import { DamagedData, unwrap, wrap } from "../envelope";
-import type { MemberId } from "../records/model";
 import { hasFile, type Heart, type Note, type NoteRef } from "./note";
 import { isHeart, isNote, isNoteFile, isNoteRef } from "./validate";
+import type { MemberId } from "../records/model";
 
 /**
  * What one phone tells the other. A new note travels under its own id and stamp; its tombstone,

@@ -1,9 +1,9 @@
 import type { Instant } from "../calendar";
+import { byStamp, hasContent, mergeNote, type Note } from "./note";
+import { isNote, knownFields } from "./validate";
 import type { MemberId } from "../records/model";
 import { isPlainObject } from "../records/shape";
 import type { Stamp } from "../records/stamp";
-import { byStamp, hasContent, mergeNote, type Note } from "./note";
-import { isNote, knownFields } from "./validate";
 
 /** The notes from one stamp up to the next page's, oldest first. */
 export interface Page {

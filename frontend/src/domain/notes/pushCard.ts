@@ -1,8 +1,8 @@
-import type { MemberId } from "../records/model";
-import type { Stamp } from "../records/stamp";
 import { hasFile, type Note } from "./note";
 import { undatedFile, type UndatedFile } from "./widgetFile";
 import { ANNOUNCEMENTS, nameOrPartner, previewOf } from "./words";
+import type { MemberId } from "../records/model";
+import type { Stamp } from "../records/stamp";
 
 /** The keychain item that the notification extension reads. */
 export const EXTENSION_KEY_ITEM = "note-key";

@@ -48,6 +48,13 @@ export function noteImage(noteId: string, size: HomeSize): string {
   return `${WIDGET_FOLDERS.noteImages}/${noteId}-${size}.jpg`;
 }
 
+/** The wide widget would leave only a strip of a portrait, so there the photo takes one side. */
+export function photoArea(size: HomeSize): Rect {
+  const { width, height } = WIDGET_SIZES[size];
+  const left = size === "medium" ? 164 : 0;
+  return box(left, 0, width - left, height);
+}
+
 /** Where a note's words or strokes go. */
 export function noteArea(size: HomeSize): Rect {
   const { width, height } = WIDGET_SIZES[size];
@@ -57,13 +64,16 @@ export function noteArea(size: HomeSize): Rect {
 
 /** `partner` is a name, or null while the two are not sharing. */
 export function noteTemplates(partner: string | null, hideText: boolean): NoteTemplates {
-  const waiting = partner ? "The next note lands here" : "Share SinceWe to trade notes";
+  const waiting = partner ? ["The next note", "lands here"] : ["Share SinceWe", "to trade notes"];
   return {
     format: WIDGET_FORMAT,
     hideText,
     slots: { partner: partner ?? "", signature: partner ?? "" },
     designs: {
-      empty: design(waiting, (size) => [...night(size), handwriting(waiting, size, "faint")]),
+      empty: design(waiting.join(" "), (size) => [
+        ...night(size),
+        handwriting(waiting.join("\n"), size, "faint"),
+      ]),
       hidden: design("{partner} left you a note", (size) => [...night(size), ...envelope(size)]),
       text: design("Note from {partner}: {text}", (size) => [
         gradient(whole(size), [PALETTE.paper, PALETTE.linen]),
@@ -91,12 +101,16 @@ function night(size: HomeSize): Layer[] {
 }
 
 function photo(size: HomeSize): Layer[] {
+  const frame = photoArea(size);
+  const beside = { ...noteArea(size), width: frame.x - 2 * MEASURES[size].margin };
+  const greeting = { ...handwriting("For you", size, "faint"), frame: beside };
   const shade = [CLEAR, withAlpha(PALETTE.black, 0.4), withAlpha(PALETTE.black, 0.72)];
   return [
     gradient(whole(size), [PALETTE.plum, PALETTE.night]),
-    { kind: "photo", frame: whole(size), image: noteImage("{image}", size) },
+    ...(size === "medium" ? [greeting] : []),
+    { kind: "photo", frame, image: noteImage("{image}", size) },
     gradient(bottom(size, MEASURES[size].foot * 1.7), shade),
-    ...signed(size, PALETTE.white),
+    ...signed(size, PALETTE.white, PALETTE.white),
   ];
 }
 
@@ -126,8 +140,8 @@ function envelope(size: HomeSize): Layer[] {
   return turned(parts, -5, centre);
 }
 
-function signed(size: HomeSize, ink: Color): Layer[] {
-  return [thread(size, PALETTE.thread), footnote("{signature}", size, ink)];
+function signed(size: HomeSize, ink: Color, strand: Color = PALETTE.thread): Layer[] {
+  return [thread(size, strand), footnote("{signature}", size, ink)];
 }
 
 /** A tug empties the signature's slot, and takes its place. */
@@ -160,7 +174,7 @@ function thread(size: HomeSize, color: Color): Layer {
   const path = {
     steps: `MC${"C".repeat((LOOP.length - 2) / 6)}`,
     // The lead-in takes the place of the mark's own first curve, and a tail follows its last.
-    numbers: [...lead, 0, 92, 24, 90, 46, 88, ...LOOP.slice(6, -6), 80, 93, 116, 94, 150, 84],
+    numbers: [...lead, 0, 92, 24, 90, 46, 88, ...LOOP.slice(6, -6), 80, 93, 116, 94, 150, 80],
   };
   const frame = box(left, strip.y + foot * 0.04, loop.width, loop.height);
   return stroked(frame, color, foot / 26, stretched(path, MARK, loop));

@@ -1,6 +1,6 @@
+import type { Stroke } from "./drawing";
 import { pathOf, type Step } from "../widget/path";
 import type { Path } from "../widget/scene";
-import type { Stroke } from "./drawing";
 
 /** A Catmull-Rom curve through the points. A lone point is a line of no length, which draws a dot. */
 export function strokePath({ points }: Pick<Stroke, "points">): Path {

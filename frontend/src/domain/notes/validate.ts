@@ -4,12 +4,12 @@ import { fitsCharacters } from "@sincewe/protocol/text";
 
 import type { Bytes } from "../bytes";
 import { isDay, LATEST_DAY } from "../calendar";
+import { strokesFromBytes } from "./drawing";
+import { hasFile, type Heart, type Note, NOTE_KINDS, type NoteRef, PROGRESS } from "./note";
 import { isJpeg } from "../photos/isJpeg";
 import { TEXT_LIMITS } from "../records/limits";
 import { isName, isPlainObject } from "../records/shape";
 import { isStamp } from "../records/stamp";
-import { strokesFromBytes } from "./drawing";
-import { hasFile, type Heart, type Note, NOTE_KINDS, type NoteRef, PROGRESS } from "./note";
 
 // These run over each page that the thread scrolls to, where a schema library would be felt.
 

@@ -1,16 +1,16 @@
 import { millisecondsInHour } from "date-fns/constants";
 
 import { type Day, dayAt, type Instant, type TimeZone } from "../calendar";
-import { WIDGET_FORMAT } from "../widget/container";
-import { box, centreOf, stroked } from "../widget/layers";
-import { type NoteFile, noteShowing, type ReceivedFile } from "../widget/noteFiles";
-import { rounded, stretched } from "../widget/path";
-import type { HomeSize, Layer } from "../widget/scene";
 import { type Drawing, INKS, NIBS } from "./drawing";
 import { hasContent, isOpen, type Note } from "./note";
 import { forEachSize, noteArea } from "./scenes";
 import { strokePath } from "./strokePath";
 import { TUG_WORDS } from "./words";
+import { WIDGET_FORMAT } from "../widget/container";
+import { box, centreOf, stroked } from "../widget/layers";
+import { type NoteFile, noteShowing, type ReceivedFile } from "../widget/noteFiles";
+import { rounded, stretched } from "../widget/path";
+import type { HomeSize, Layer } from "../widget/scene";
 
 /** A tug sent late at night is still there in the morning. */
 export const TUG_LASTS_MS = 8 * millisecondsInHour;

@@ -14,8 +14,8 @@ import {
 import { type Stamp, ZERO_STAMP } from "@/domain/records/stamp";
 import type { Randomness } from "@/services/Randomness";
 
-import type { Shelf } from "../storage/shelf";
 import { INDEX_KEY, type PageEntry, pageKey, readIfWhole, readIndex } from "./pageIndex";
+import type { Shelf } from "../storage/shelf";
 
 type Values = Readonly<Record<string, unknown>>;
 

@@ -1,6 +1,5 @@
 import { expect, test } from "vitest";
 
-import { selectMemberId } from "../records/selectors";
 import { sendDrawing, sendText } from "./send";
 import { selectOutbox } from "./slice";
 import { seededRandomness } from "../../../../dev/testing/crypto";
@@ -11,6 +10,7 @@ import {
   statesOn,
   storedNotes,
 } from "../../../../dev/testing/notes";
+import { selectMemberId } from "../records/selectors";
 
 const NOTES = 1000;
 

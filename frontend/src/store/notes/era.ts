@@ -1,7 +1,7 @@
 import { isStamp, type Stamp, ZERO_STAMP } from "@/domain/records/stamp";
 
-import type { Shelf } from "../storage/shelf";
 import { readIfWhole } from "./pageIndex";
+import type { Shelf } from "../storage/shelf";
 
 const KEY = "notes/era";
 

@@ -1,24 +1,24 @@
 import { jsonToBytes } from "@/domain/bytes";
 import type { Instant } from "@/domain/calendar";
 import { type Note, noteFile } from "@/domain/notes/note";
-import { noteImage } from "@/domain/notes/scenes";
+import { noteImage, photoArea } from "@/domain/notes/scenes";
 import { dated, drawingLayers, undatedFile, widgetNotes } from "@/domain/notes/widgetFile";
 import { cropAround } from "@/domain/photos/crop";
 import { DEFAULT_FOCUS, PHOTO_QUALITY } from "@/domain/photos/intake";
 import type { MemberId } from "@/domain/records/model";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
 import type { NoteFile, ReceivedFile } from "@/domain/widget/noteFiles";
-import { HOME_SIZES, type HomeSize, WIDGET_SIZES } from "@/domain/widget/scene";
+import { HOME_SIZES, type HomeSize } from "@/domain/widget/scene";
 
 import { selectNow, selectTimeZone, selectToday } from "../phone/slice";
 import { currentShelf } from "../records/thunks";
 import type { Thunk } from "../types";
-import { readWidgetFile } from "../widgets/containerFiles";
 import type { Notebook } from "./Notebook";
 import type { PageEntry } from "./pageIndex";
 import { notesChanged } from "./slice";
 import { readStrokes } from "./strokes";
 import { withNotebook } from "./withNotebook";
+import { readWidgetFile } from "../widgets/containerFiles";
 
 const { receivedNotes, unsentNotes, noteImages } = WIDGET_FOLDERS;
 
@@ -105,7 +105,7 @@ function writeImages(note: Note): Thunk {
     if (!uri) throw new Error("The photo's file is missing");
     const photo = await images.measure(uri);
     for (const widget of HOME_SIZES) {
-      const frame = WIDGET_SIZES[widget];
+      const frame = photoArea(widget);
       const scale = IMAGE_SCALES[widget];
       const size = { width: frame.width * scale, height: frame.height * scale };
       const crop = cropAround(photo, DEFAULT_FOCUS, frame);

@@ -5,10 +5,10 @@ import type { FileStore } from "@/services/FileStore";
 
 import { selectPreferences, selectShelfId } from "../records/selectors";
 import type { Thunk } from "../types";
-import { writeNewest } from "../widgets/containerFiles";
 import { writeReceivedFiles } from "./receivedFiles";
 import { selectPair, selectPartnerName } from "./selectors";
 import { notesChanged } from "./slice";
+import { writeNewest } from "../widgets/containerFiles";
 
 const { receivedNotes, unsentNotes, noteImages, notes } = WIDGET_FOLDERS;
 
