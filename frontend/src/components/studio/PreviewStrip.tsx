@@ -12,7 +12,7 @@ interface Props {
   place: Place;
 }
 
-const WIDGET_HEIGHT = WIDGET_SIZES.small.height;
+const WIDGET_HEIGHT = 136;
 
 export function PreviewStrip({ place }: Props): ReactNode {
   if (place !== "home") {
@@ -40,7 +40,7 @@ export function PreviewStrip({ place }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   screen: {
-    height: WIDGET_HEIGHT + 2 * space.lg,
+    paddingVertical: space.lg,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.sheet,

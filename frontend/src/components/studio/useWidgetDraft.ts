@@ -1,7 +1,6 @@
-import { router } from "expo-router";
 import { useFormik } from "formik";
 
-import type { PlusFeature } from "@/domain/plus/allowance";
+import { openPaywall } from "@/components/paywall/openPaywall";
 import type { WidgetConfig } from "@/domain/records/model";
 import { DEFAULT_WIDGET } from "@/domain/records/read";
 import { FIELD_RULES } from "@/domain/records/rules";
@@ -56,11 +55,8 @@ export function useWidgetDraft(): WidgetDraft {
 
   function offerPlus(choice?: Choice): void {
     const { style, font, filter, caption, collage } = { ...config, ...choice };
-    const feature: PlusFeature = choice?.displayedDateId ? "dateOnWidget" : "widgetStudio";
-    router.push({
-      pathname: "/paywall",
-      params: { feature, style, font, filter, caption, collage },
-    });
+    const feature = choice?.displayedDateId ? "dateOnWidget" : "widgetStudio";
+    openPaywall(feature, { style, font, filter, caption, collage });
   }
 
   return {

@@ -4,7 +4,6 @@ import Svg from "react-native-svg";
 
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch } from "@/hooks/useStore";
-import { reportFailure } from "@/store/notices/thunks";
 import { type Exposure, exposureEnded } from "@/store/widgets/slice";
 
 import { ScenePicture } from "./ScenePicture";
@@ -14,12 +13,11 @@ interface Props {
 }
 
 const PATIENCE_MS = 20_000;
-const FAILURE = "A photo couldn't be filtered for your widget. SinceWe will try again later.";
 
 /** Draws one photo with its finish, out of sight, and hands a picture of it to the store. */
 export function ExposureView({ exposure: { uri, pixels, finish } }: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const { viewCapture } = useServices();
+  const { viewCapture, log } = useServices();
   const easel = useRef<View>(null);
   const [loaded, setLoaded] = useState(false);
 
@@ -27,7 +25,7 @@ export function ExposureView({ exposure: { uri, pixels, finish } }: Props): Reac
     let wanted = true;
     const fail = (error: unknown): void => {
       if (!wanted) return;
-      dispatch(reportFailure(error, FAILURE));
+      log.error("A photo couldn't be filtered for the widget", error);
       dispatch(exposureEnded(null));
     };
     const timer = setTimeout(() => fail(new Error("The photo was not drawn in time")), PATIENCE_MS);
@@ -40,7 +38,7 @@ export function ExposureView({ exposure: { uri, pixels, finish } }: Props): Reac
       wanted = false;
       clearTimeout(timer);
     };
-  }, [dispatch, viewCapture, pixels, loaded]);
+  }, [dispatch, viewCapture, log, pixels, loaded]);
 
   const size = { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() };
   const whole = { size: pixels, crop: { x: 0, y: 0, ...pixels } };

@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from "react";
 import { ClipPath, Defs, G, LinearGradient, Path, Stop } from "react-native-svg";
 
-import { opacityOf } from "@/domain/widget/palette";
+import { opacityOf } from "@/domain/color";
 import { progressDash, svgPath, svgPlacement } from "@/domain/widget/path";
 import type { Pictures } from "@/domain/widget/picture";
 import type { Layer, Slots, TextLayer } from "@/domain/widget/scene";
@@ -40,10 +40,11 @@ export function SceneArt({ layer, slots, pictures }: Props): ReactElement | null
 
   if (layer.kind === "gradient") {
     const { from, to, stops } = layer;
+    const { width, height } = layer.frame;
     return (
       <G transform={transform}>
         <Defs>
-          <LinearGradient id={id} x1={from.x} y1={from.y} x2={to.x} y2={to.y}>
+          <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={from.x * width} y1={from.y * height} x2={to.x * width} y2={to.y * height}>
             {stops.map(({ at, color }) => (
               <Stop
                 key={at}

@@ -31,7 +31,7 @@ export function SceneView({ face, width = face.scene.width, pictures }: Props): 
       aria-label={fillSlots(scene.label, slots)}
       style={[styles.frame, { width, height, borderRadius, backgroundColor: scene.background }]}
     >
-      <Svg width={width} height={height} viewBox={`0 0 ${scene.width} ${scene.height}`}>
+      <Svg aria-hidden width={width} height={height} viewBox={`0 0 ${scene.width} ${scene.height}`}>
         {layers.map(
           (layer, index) =>
             layer.kind !== "text" && (

@@ -2,14 +2,19 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { selectToday } from "../phone/slice";
 import { selectSyncOutcome } from "../sync/slice";
-import type { Wiring } from "../types";
+import type { State, Wiring } from "../types";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
-import { selectDarkroomIsOpen } from "./slice";
+import { selectDarkroomIsOpen, selectPrintsAreOwed } from "./slice";
 import { publishWidgets } from "./thunks";
 
-/** An open darkroom or a finished sync may allow prints that had to wait. */
 const selectReasonsToPublish = createSelector(
-  [selectWidgetSubject, selectToday, selectFirstFreeDay, selectDarkroomIsOpen, selectSyncOutcome],
+  [
+    selectWidgetSubject,
+    selectToday,
+    selectFirstFreeDay,
+    (state: State) => selectPrintsAreOwed(state) && selectDarkroomIsOpen(state),
+    (state: State) => selectPrintsAreOwed(state) && selectSyncOutcome(state),
+  ],
   (...reasons) => reasons,
 );
 

@@ -1,3 +1,4 @@
+import type { Bytes } from "@/domain/bytes";
 import { cropAround } from "@/domain/photos/crop";
 import { photoFile } from "@/domain/records/photoFile";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
@@ -44,18 +45,8 @@ export function printLook(look: Look, run: PrintRun): Thunk<Promise<Look>> {
   };
 }
 
-export async function prunePrints(
-  container: FileStore,
-  printed: Set<string>,
-  looks: Look[],
-): Promise<void> {
-  const inUse = new Set(
-    looks.flatMap((look) =>
-      cutsFor(look).flatMap((cut) => look.negatives.map(({ key }) => printName(key, cut))),
-    ),
-  );
-  const unused = [...printed].filter((name) => !inUse.has(name));
-  await Promise.all(unused.map((name) => container.remove(name)));
+export function printsFor(look: Look): string[] {
+  return cutsFor(look).flatMap((cut) => look.negatives.map(({ key }) => printName(key, cut)));
 }
 
 function standIn({ photo }: Negative, isPrinted: (negative: Negative) => boolean): Negative {
@@ -92,12 +83,12 @@ function render(
   blurred: boolean,
   cuts: ReadonlyMap<string, Cut>,
   originals: FileStore,
-): Thunk<Promise<[name: string, jpeg: Uint8Array][]>> {
+): Thunk<Promise<[name: string, jpeg: Bytes][]>> {
   return async (dispatch, _, { images }) => {
     const uri = await originals.uri(photoFile(photo.id));
     const source =
       uri && (await dispatch(finishImage({ uri, pixels: photo }, finishOf(filter, blurred))));
-    const prints: [string, Uint8Array][] = [];
+    const prints: [string, Bytes][] = [];
     if (!source) return prints;
     for (const [name, { pixels }] of cuts) {
       const crop = cropAround(source.pixels, photo.focus, pixels);

@@ -14,18 +14,23 @@ export interface Exposure {
 interface WidgetsState {
   darkroomIsOpen: boolean;
   exposure: Exposure | null;
+  /** Whether a print had to wait, for its photo or for the darkroom. */
+  printsAreOwed: boolean;
 }
 
-const initialState: WidgetsState = { darkroomIsOpen: false, exposure: null };
+const initialState: WidgetsState = { darkroomIsOpen: false, exposure: null, printsAreOwed: false };
 
 export const widgetsSlice = createSlice({
   name: "widgets",
   initialState,
   reducers: {
+    printingEnded(state, { payload }: PayloadAction<{ printsAreOwed: boolean }>) {
+      state.printsAreOwed = payload.printsAreOwed;
+    },
     darkroomOpened(state) {
       state.darkroomIsOpen = true;
     },
-    darkroomClosed: () => initialState,
+    darkroomClosed: (state) => ({ ...state, darkroomIsOpen: false, exposure: null }),
     exposureStarted: (state, { payload }: PayloadAction<Exposure>) => ({
       ...state,
       exposure: payload,
@@ -37,10 +42,11 @@ export const widgetsSlice = createSlice({
   },
   selectors: {
     selectDarkroomIsOpen: (state) => state.darkroomIsOpen,
+    selectPrintsAreOwed: (state) => state.printsAreOwed,
     selectExposure: (state) => state.exposure,
   },
 });
 
-export const { darkroomOpened, darkroomClosed, exposureStarted, exposureEnded } =
+export const { darkroomOpened, darkroomClosed, exposureStarted, exposureEnded, printingEnded } =
   widgetsSlice.actions;
-export const { selectDarkroomIsOpen, selectExposure } = widgetsSlice.selectors;
+export const { selectDarkroomIsOpen, selectExposure, selectPrintsAreOwed } = widgetsSlice.selectors;

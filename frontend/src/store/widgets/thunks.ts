@@ -8,8 +8,9 @@ import { selectToday } from "../phone/slice";
 import { currentShelf, editWidgetConfig } from "../records/thunks";
 import type { Thunk } from "../types";
 import { writeNewest } from "./containerFiles";
-import { listPrints, printLook, prunePrints } from "./prints";
+import { listPrints, printLook, printsFor } from "./prints";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
+import { printingEnded, selectPrintsAreOwed } from "./slice";
 
 /** Makes the counter widget's files match the records, and reloads it if that changed any. */
 export function publishWidgets(): Thunk {
@@ -21,10 +22,13 @@ export function publishWidgets(): Thunk {
 }
 
 export function saveWidget(choices: Partial<WidgetConfig>): Thunk {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     await dispatch(editWidgetConfig(choices));
     await dispatch(publishWidgets());
-    dispatch(noticeRaised({ tone: "success", text: "Your widget is saved." }));
+    const text = selectPrintsAreOwed(getState())
+      ? "Your widget is saved. A photo isn't ready yet, and will follow."
+      : "Your widget is saved.";
+    dispatch(noticeRaised({ tone: "success", text }));
   };
 }
 
@@ -47,11 +51,12 @@ function publish(subject: WidgetSubject): Thunk {
       buildSnapshot(periods),
     );
     if (changed || run.printed.size > printsBefore) await widgets.reload();
-    await prunePrints(
-      widgets.files,
-      run.printed,
-      periods.map(({ look }) => look),
-    );
+
+    const inUse = new Set(periods.flatMap(({ look }) => printsFor(look)));
+    const unused = [...run.printed].filter((name) => !inUse.has(name));
+    await Promise.all(unused.map((name) => widgets.files.remove(name)));
+    const wanted = planned.flatMap(({ look }) => printsFor(look));
+    dispatch(printingEnded({ printsAreOwed: wanted.some((name) => !run.printed.has(name)) }));
   };
 }
 

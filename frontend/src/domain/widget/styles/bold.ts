@@ -1,7 +1,8 @@
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, gradient, inset, paragraph, stroked } from "../layers";
-import { mixed, PALETTE, withAlpha } from "../palette";
+import { mixed, withAlpha } from "../../color";
+import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
 import { capitals, CENTRED, FAINT_WHITE, figure, photo, strong } from "./parts";

@@ -1,7 +1,8 @@
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, inset, line, stroked } from "../layers";
-import { PALETTE, withAlpha } from "../palette";
+import { withAlpha } from "../../color";
+import { PALETTE } from "../palette";
 import type { Color, Layer } from "../scene";
 import { rectanglePath } from "../shapes";
 import { capitals, CENTRED, figure, heart, photo, strong } from "./parts";

@@ -1,7 +1,8 @@
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, gradient, inset, line, stroked } from "../layers";
-import { PALETTE, withAlpha } from "../palette";
+import { withAlpha } from "../../color";
+import { PALETTE } from "../palette";
 import { moved } from "../path";
 import type { Layer } from "../scene";
 import { rectanglePath, rulePath } from "../shapes";

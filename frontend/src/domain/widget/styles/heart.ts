@@ -1,6 +1,7 @@
 import { FONTS } from "../fonts";
 import { box, gradient, line, stroked } from "../layers";
-import { mixed, PALETTE, withAlpha } from "../palette";
+import { mixed, withAlpha } from "../../color";
+import { PALETTE } from "../palette";
 import type { Color, Layer } from "../scene";
 import { heartPath } from "../shapes";
 import { CENTRED, FAINT_WHITE, figure, heart as solidHeart, photo, strong } from "./parts";

@@ -1,7 +1,8 @@
 import type { Rect, Size } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, line, paragraph, stroked } from "../layers";
-import { PALETTE, withAlpha } from "../palette";
+import { withAlpha } from "../../color";
+import { PALETTE } from "../palette";
 import { pathOf } from "../path";
 import type { Layer, Path } from "../scene";
 import { QUARTER_CIRCLE } from "../shapes";

@@ -1,7 +1,8 @@
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, centreOf, filled, gradient, line, stroked } from "../layers";
-import { mixed, PALETTE } from "../palette";
+import { mixed } from "../../color";
+import { PALETTE } from "../palette";
 import { pathOf, type Step } from "../path";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";

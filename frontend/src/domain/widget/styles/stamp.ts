@@ -1,7 +1,8 @@
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, centreOf, filled, gradient, inset, line, stroked, turned } from "../layers";
-import { PALETTE, withAlpha } from "../palette";
+import { withAlpha } from "../../color";
+import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
 import { capitals, CENTRED, FAINT_WHITE, figure, heart, photo } from "./parts";
