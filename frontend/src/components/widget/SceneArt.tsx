@@ -44,7 +44,14 @@ export function SceneArt({ layer, slots, pictures }: Props): ReactElement | null
     return (
       <G transform={transform}>
         <Defs>
-          <LinearGradient id={id} gradientUnits="userSpaceOnUse" x1={from.x * width} y1={from.y * height} x2={to.x * width} y2={to.y * height}>
+          <LinearGradient
+            id={id}
+            gradientUnits="userSpaceOnUse"
+            x1={from.x * width}
+            y1={from.y * height}
+            x2={to.x * width}
+            y2={to.y * height}
+          >
             {stops.map(({ at, color }) => (
               <Stop
                 key={at}

@@ -44,7 +44,11 @@ export function SceneText({ layer, slots, scale }: Props): ReactElement | null {
         style={[
           type,
           !layer.paragraph && [styles.line, onBaseline],
-          shadow && { textShadowOffset: { width: 0, height: 0 }, textShadowColor: shadow.color, textShadowRadius: shadow.radius * scale },
+          shadow && {
+            textShadowOffset: { width: 0, height: 0 },
+            textShadowColor: shadow.color,
+            textShadowRadius: shadow.radius * scale,
+          },
         ]}
       >
         {text}

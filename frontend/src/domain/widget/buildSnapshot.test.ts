@@ -4,7 +4,6 @@ import { describe, expect, it } from "vitest";
 
 import { jsonToBytes } from "../bytes";
 import { EARLIEST_DAY, LATEST_DAY, plusDays } from "../calendar";
-import { DEFAULT_WIDGET } from "../records/read";
 import { buildSnapshot, periodsAhead } from "./buildSnapshot";
 import { fitText } from "./fitText";
 import { lookOf } from "./look";
@@ -15,6 +14,7 @@ import { PHOTO_SIZES, WIDGET_SIZES } from "./scene";
 import { fillSlots, imageNames, slotNames } from "./slots";
 import { snapshotFace } from "./snapshot";
 import { STYLES } from "./styles";
+import { DEFAULT_WIDGET } from "../records/read";
 
 const TODAY = "2027-01-07";
 const SIZES = Object.keys(WIDGET_SIZES);

@@ -1,10 +1,10 @@
 import { daysInWeek } from "date-fns/constants";
 
 import { type Day, formatAmount, formatDay, formatNumber, plusDays } from "../calendar";
-import { milestoneTitle } from "../milestones/builtIn";
-import { type Stretch, stretchesBetween } from "../milestones/stretch";
 import { type Look, negativesOn } from "./look";
 import { type Tally, tallyOn } from "./tally";
+import { milestoneTitle } from "../milestones/builtIn";
+import { type Stretch, stretchesBetween } from "../milestones/stretch";
 
 interface Facts extends Tally, Stretch {
   look: Look;

@@ -1,11 +1,13 @@
 import { accentNamed, DEFAULT_ACCENT } from "@/domain/accents";
+
 import { type Day, daysBetween, EARLIEST_DAY } from "../calendar";
-import { allowanceFor } from "../plus/allowance";
-import type { Counter, OwnDate, Photo, WidgetConfig } from "../records/model";
-import { DEFAULT_WIDGET } from "../records/read";
 import { COLLAGES, NUMBER_FONTS } from "./options";
 import { type Negative, negativeOf } from "./prints";
 import { styleNamed } from "./styles";
+import { oneLine } from "../oneLine";
+import { allowanceFor } from "../plus/allowance";
+import type { Counter, OwnDate, Photo, WidgetConfig } from "../records/model";
+import { DEFAULT_WIDGET } from "../records/read";
 import type { Choices, WidgetStyle } from "./styles/WidgetStyle";
 
 /** All that is saved about the couple and bears on their widget. */
@@ -60,11 +62,6 @@ export function lookOf(subject: WidgetSubject, hasPlus: boolean): Look {
 export function negativesOn({ negatives, rotates, choices }: Look, day: Day): Negative[] {
   const first = rotates ? daysBetween(EARLIEST_DAY, day) % negatives.length : 0;
   return startingAt(negatives, first).slice(0, choices.collage === "none" ? 1 : 2);
-}
-
-/** Pasted text can hold line breaks, which a widget has no room for. */
-export function oneLine(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
 }
 
 function photosInUse({ photos, counter }: WidgetSubject, config: WidgetConfig): readonly Photo[] {

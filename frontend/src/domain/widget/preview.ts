@@ -1,5 +1,4 @@
 import type { Day } from "../calendar";
-import { cropAround } from "../photos/crop";
 import { counterScene } from "./counterScene";
 import { slotValues } from "./counterSlots";
 import { sizeForDigits } from "./fitText";
@@ -11,6 +10,7 @@ import type { Picture, Pictures } from "./picture";
 import { type Cut, cutOf, type Negative, printName } from "./prints";
 import type { Face, WidgetSize } from "./scene";
 import { imageNames, slotNames } from "./slots";
+import { cropAround } from "../photos/crop";
 
 /** The widget that saving this look would give. `uris` are those of the day's photos, in order. */
 export function previewOf(

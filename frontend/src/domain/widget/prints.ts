@@ -3,9 +3,9 @@ import { hex } from "@scure/base";
 
 import { jsonToBytes } from "../bytes";
 import type { Size } from "../geometry";
-import type { Photo } from "../records/model";
 import { WIDGET_FOLDERS } from "./container";
 import { type PhotoSize, type Template, WIDGET_SIZES } from "./scene";
+import type { Photo } from "../records/model";
 
 /** One of the couple's photos under one filter. Its prints are the files that widgets draw. */
 export interface Negative {

@@ -6,8 +6,9 @@ import {
   formatYearsMonthsDays,
   yearsMonthsDays,
 } from "../calendar";
+import type { Look } from "./look";
 import { readOwnDate } from "../milestones/ownDates";
-import { type Look, oneLine } from "./look";
+import { oneLine } from "../oneLine";
 
 /** What a widget counts on one day, in words. */
 export interface Tally {

@@ -40,8 +40,8 @@ export function finishImage(
       dispatch(
         addListener({
           matcher: isAnyOf(exposureEnded, darkroomClosed),
-          effect: (action, { unsubscribe }) => {
-            unsubscribe();
+          effect: (action, listener) => {
+            listener.unsubscribe();
             resolve(exposureEnded.match(action) ? action.payload : null);
           },
         }),

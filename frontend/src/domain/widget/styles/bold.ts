@@ -1,7 +1,7 @@
+import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, gradient, inset, paragraph, stroked } from "../layers";
-import { mixed, withAlpha } from "../../color";
 import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";

@@ -1,7 +1,7 @@
+import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, inset, line, stroked } from "../layers";
-import { withAlpha } from "../../color";
 import { PALETTE } from "../palette";
 import type { Color, Layer } from "../scene";
 import { rectanglePath } from "../shapes";

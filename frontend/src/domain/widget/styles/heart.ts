@@ -1,6 +1,6 @@
+import { mixed, withAlpha } from "../../color";
 import { FONTS } from "../fonts";
 import { box, gradient, line, stroked } from "../layers";
-import { mixed, withAlpha } from "../../color";
 import { PALETTE } from "../palette";
 import type { Color, Layer } from "../scene";
 import { heartPath } from "../shapes";

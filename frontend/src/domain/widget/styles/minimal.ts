@@ -1,7 +1,7 @@
+import { withAlpha } from "../../color";
 import type { Rect, Size } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, line, paragraph, stroked } from "../layers";
-import { withAlpha } from "../../color";
 import { PALETTE } from "../palette";
 import { pathOf } from "../path";
 import type { Layer, Path } from "../scene";

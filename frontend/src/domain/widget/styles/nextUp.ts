@@ -5,7 +5,7 @@ import { PALETTE } from "../palette";
 import { pathOf, type Step } from "../path";
 import type { Layer, Path } from "../scene";
 import { circlePath } from "../shapes";
-import { capitals, CENTRED, FAINT_WHITE, figure, photo, progress, strong } from "./parts";
+import { capitals, FAINT_WHITE, figure, photo, progress, strong } from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const QUIET = { color: PALETTE.mist };

@@ -1,8 +1,8 @@
+import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { sizeForDigits } from "../fitText";
 import { FONTS } from "../fonts";
 import { box, filled, gradient, inset, line, stroked, type TextOptions } from "../layers";
-import { mixed, withAlpha } from "../../color";
 import { PALETTE } from "../palette";
 import { moved, rounded } from "../path";
 import { cutFor, printName } from "../prints";

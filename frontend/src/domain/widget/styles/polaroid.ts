@@ -1,7 +1,7 @@
+import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, centreOf, filled, gradient, inset, line, stroked, turned } from "../layers";
-import { mixed, withAlpha } from "../../color";
 import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { rectanglePath } from "../shapes";
@@ -43,7 +43,12 @@ function print(canvas: Canvas, card: Rect, chin: number, tilt: number, writing: 
 function countedPrint(canvas: Canvas, card: Rect): Layer[] {
   const [x, width, bottom] = [card.x + 7, card.width - 14, card.y + card.height];
   return print(canvas, card, 44, -3, [
-    figure(canvas, box(x, bottom - 39, width, canvas.hasCaption ? 15 : 18), INK, canvas.hasCaption ? "{amount}" : "{count}"),
+    figure(
+      canvas,
+      box(x, bottom - 39, width, canvas.hasCaption ? 15 : 18),
+      INK,
+      canvas.hasCaption ? "{amount}" : "{count}",
+    ),
     line(canvas.hasCaption ? "{caption}" : "{phrase}", box(x, bottom - 22, width, 15), {
       ...PEN,
       color: canvas.accent.deep,

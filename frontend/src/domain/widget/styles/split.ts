@@ -1,12 +1,12 @@
+import { mixed } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, centreOf, filled, gradient, line, stroked } from "../layers";
-import { mixed } from "../../color";
 import { PALETTE } from "../palette";
 import { pathOf, type Step } from "../path";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
-import { capitals, CENTRED, FAINT_WHITE, figure, heart, photo, strong } from "./parts";
+import { capitals, CENTRED, FAINT_WHITE, figure, heart, photo } from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const STITCH_PITCH = 12;

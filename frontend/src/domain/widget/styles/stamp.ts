@@ -1,7 +1,7 @@
+import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, centreOf, filled, gradient, inset, line, stroked, turned } from "../layers";
-import { withAlpha } from "../../color";
 import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
