@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { space } from "@/theme";
 
@@ -13,8 +13,12 @@ interface Props {
   message: string;
 }
 
+/** Below this width a large title wraps, and pushes what matters off the screen. */
+const ROOMY_WIDTH = 375;
+
 /** Two people with the thread between them, above a screen's opening words. */
 export function JoinedDiscs({ nicknames: [first, second], title, message }: Props): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <RiseIn style={styles.opening}>
       <View aria-hidden style={styles.pair}>
@@ -24,7 +28,7 @@ export function JoinedDiscs({ nicknames: [first, second], title, message }: Prop
         </View>
         <Disc nickname={second} />
       </View>
-      <Text role="heading" variant="title" center>
+      <Text role="heading" variant={width < ROOMY_WIDTH ? "heading" : "title"} center>
         {title}
       </Text>
       <Text tone="secondary" center>

@@ -27,7 +27,12 @@ export function TheirTime({ compact }: Props): ReactNode {
     <View accessible style={[styles.clock, !compact && styles.overPhoto]}>
       <View style={styles.time}>
         <Icon name="clock" size={compact ? 14 : 18} tone={tone} />
-        <Text variant={compact ? "caption" : "label"} tone={tone} style={styles.words}>
+        <Text
+          variant={compact ? "caption" : "label"}
+          tone={tone}
+          numberOfLines={2}
+          style={styles.words}
+        >
           {`${formatTime(now, locale, theirs.timeZone)} for ${nickname}`}
         </Text>
       </View>
