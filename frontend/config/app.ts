@@ -1,0 +1,74 @@
+import type { ConfigContext, ExpoConfig } from "expo/config";
+
+import { version } from "../package.json";
+import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "../src/constants/appIcons";
+import { serverAddress } from "../src/constants/serverAddress";
+import { colors } from "../src/theme/colors";
+import { androidConfig } from "./android";
+import { iosConfig } from "./ios";
+import type { Plugin } from "./PlatformConfig";
+
+/** Several plugins write each of these, and `false` keeps them from asking. */
+const PERMISSIONS = {
+  cameraPermission: "SinceWe uses the camera only to scan your partner's invite code.",
+  photosPermission: "SinceWe puts the photos you choose on your counter, widgets and notes.",
+  savePhotosPermission: "SinceWe saves your milestone cards to Photos.",
+  faceIDPermission: "SinceWe uses Face ID to keep your counter and notes private.",
+  microphonePermission: false,
+};
+
+const ALTERNATE_ICONS = ALTERNATE_APP_ICONS.map(({ name, ground }) => ({
+  name,
+  ios: `./assets/icons/${name}.png`,
+  android: {
+    foregroundImage: `./assets/icons/${name}-adaptive.png`,
+    monochromeImage: "./assets/icons/monochrome.png",
+    backgroundColor: ground[1],
+  },
+}));
+
+const PLUGINS: Plugin[] = [
+  "expo-router",
+  "expo-background-task",
+  ["expo-alternate-app-icons", ALTERNATE_ICONS],
+  ["expo-camera", { ...PERMISSIONS, recordAudioAndroid: false }],
+  ["expo-font", { fonts: ["./assets/fonts"] }],
+  ["expo-image-picker", PERMISSIONS],
+  ["expo-local-authentication", PERMISSIONS],
+  ["expo-media-library", { ...PERMISSIONS, granularPermissions: [] }],
+  [
+    "expo-notifications",
+    {
+      icon: "./assets/icons/notification.png",
+      color: MAIN_APP_ICON.thread,
+      enableBackgroundRemoteNotifications: true,
+    },
+  ],
+  ["expo-secure-store", PERMISSIONS],
+  [
+    "expo-splash-screen",
+    { image: "./assets/icons/splash.png", imageWidth: 180, backgroundColor: colors.ground },
+  ],
+];
+
+export function appConfig({ config }: ConfigContext): ExpoConfig {
+  const server = serverAddress(process.env.EXPO_PUBLIC_SERVER_URL);
+  const [forAndroid, forIos] = [androidConfig(server), iosConfig(server)];
+  return {
+    ...config,
+    name: "SinceWe",
+    slug: "sincewe",
+    scheme: "sincewe",
+    version,
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "dark",
+    backgroundColor: colors.ground,
+    icon: `./assets/icons/${MAIN_APP_ICON.name}.png`,
+    updates: { enabled: false },
+    android: forAndroid.android,
+    ios: forIos.ios,
+    // An earlier plugin has the last word. Expo takes functions here, though its type has none.
+    plugins: [...forAndroid.plugins, ...forIos.plugins, ...PLUGINS] as ExpoConfig["plugins"],
+  };
+}

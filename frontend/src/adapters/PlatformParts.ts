@@ -1,0 +1,11 @@
+import type { Services } from "@/services/Services";
+
+/** All that differs between an iPhone and an Android phone. */
+export interface PlatformParts {
+  services: Pick<
+    Services,
+    "billing" | "cloud" | "notifications" | "pickers" | "push" | "qr" | "screenLock" | "widgets"
+  >;
+  /** Has each silent push run the named task. */
+  runOnPush?: (task: string) => Promise<unknown>;
+}

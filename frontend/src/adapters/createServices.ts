@@ -1,0 +1,54 @@
+import { Paths } from "expo-file-system";
+
+import type { Services } from "@/services/Services";
+
+import { appIcons } from "./appIcons";
+import { asyncStorage } from "./asyncStorage";
+import { cipher } from "./cipher";
+import { clock } from "./clock";
+import { device } from "./device";
+import { documents } from "./documents";
+import { createFileStore, takeFile } from "./fileStore";
+import { haptics } from "./haptics";
+import { createImageEditor } from "./imageEditor";
+import { createInviteApi } from "./inviteApi";
+import { lifecycle } from "./lifecycle";
+import { log } from "./log";
+import { createNetwork } from "./network";
+import { photoLibrary } from "./photoLibrary";
+import type { PlatformParts } from "./PlatformParts";
+import { randomness } from "./randomness";
+import { rating } from "./rating";
+import { secureStore } from "./secureStore";
+import { shareSheet } from "./shareSheet";
+import { createSocketRelay } from "./socketRelay";
+import { createSupportApi } from "./supportApi";
+import { viewCapture } from "./viewCapture";
+
+export function createServices(serverUrl: string, platform: PlatformParts): Services {
+  return {
+    ...platform.services,
+    serverUrl,
+    appIcons,
+    cipher,
+    clock,
+    device,
+    documents,
+    files: createFileStore(Paths.document),
+    haptics,
+    images: createImageEditor(takeFile),
+    invites: createInviteApi(serverUrl),
+    keyValues: asyncStorage,
+    lifecycle,
+    log,
+    network: createNetwork(),
+    photoLibrary,
+    random: randomness,
+    rating,
+    relay: createSocketRelay(serverUrl),
+    secrets: secureStore,
+    shareSheet,
+    support: createSupportApi(serverUrl),
+    viewCapture,
+  };
+}

@@ -1,0 +1,40 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import type { Documents } from "@/services/Documents";
+
+export const documents: Documents = {
+  async pick() {
+    // Any type: mail and chat apps relabel a zip, and the import names what is wrong with a file.
+    const { result: file } = await File.pickFileAsync({ mimeTypes: "*/*" });
+    if (!file) return null;
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      name: file.name,
+      size: file.size,
+      async read(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      async close() {
+        handle.close();
+        // An iPhone's picker hands over a copy. Android's hands over the user's own file.
+        if (Platform.OS === "ios") file.delete();
+      },
+    };
+  },
+
+  async create(name, mimeType) {
+    // Another app may still be reading a file once the sheet closes, so it stays until the next.
+    const folder = new Directory(Paths.cache, "outgoing");
+    if (folder.exists) folder.delete();
+    const file = new File(folder, name);
+    file.create({ intermediates: true });
+    return {
+      append: async (bytes) => file.write(bytes, { append: true }),
+      share: () => shareAsync(file.uri, { mimeType }),
+      discard: async () => file.delete(),
+    };
+  },
+};

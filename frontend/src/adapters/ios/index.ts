@@ -1,0 +1,41 @@
+import { registerTaskAsync } from "expo-notifications";
+import {
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+} from "expo-screen-capture";
+
+import { cloudKit } from "../../../modules/cloud-kit";
+import { storeKit } from "../../../modules/store-kit";
+import { cameraQr } from "../cameraQr";
+import { device } from "../device";
+import { log } from "../log";
+import { createNotifications } from "../notifications";
+import type { PlatformParts } from "../PlatformParts";
+import { randomness } from "../randomness";
+import { createScreenLock } from "../screenLock";
+import { createApplePush } from "./applePush";
+import { createAppStore } from "./appStore";
+import { calendarTrigger } from "./calendarTrigger";
+import { createICloud } from "./iCloud";
+import { pickers } from "./pickers";
+import { createWidgetKit } from "./widgetKit";
+
+const FULL_BLUR = 1;
+
+export function createPlatform(serverUrl: string): PlatformParts {
+  return {
+    services: {
+      billing: createAppStore(storeKit),
+      cloud: createICloud(cloudKit, { device, log, random: randomness }),
+      notifications: createNotifications({ now: null, later: calendarTrigger }),
+      pickers,
+      push: createApplePush(serverUrl),
+      qr: cameraQr,
+      screenLock: createScreenLock((hidden) =>
+        hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync(),
+      ),
+      widgets: createWidgetKit(),
+    },
+    runOnPush: registerTaskAsync,
+  };
+}

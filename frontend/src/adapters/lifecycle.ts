@@ -1,0 +1,19 @@
+import { AppState, type AppStateStatus } from "react-native";
+
+import type { Lifecycle } from "@/services/Lifecycle";
+
+/** An iPhone's app is inactive under Face ID, a purchase sheet or Control Centre. */
+const shows = (state: AppStateStatus): boolean => state === "active" || state === "inactive";
+
+export const lifecycle: Lifecycle = {
+  isOnScreen: () => shows(AppState.currentState),
+  onChange(listener) {
+    let onScreen = shows(AppState.currentState);
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (shows(state) === onScreen) return;
+      onScreen = !onScreen;
+      listener(onScreen);
+    });
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,3 @@
+import type { Log } from "@/services/Log";
+
+export const log: Log = { error: (what, cause) => console.error(what, cause) };

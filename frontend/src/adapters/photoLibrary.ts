@@ -1,0 +1,17 @@
+import { Asset, requestPermissionsAsync } from "expo-media-library";
+
+import type { PhotoLibrary } from "@/services/PhotoLibrary";
+
+import { pickImages } from "./pickImages";
+
+const ADD_ONLY = true;
+
+export const photoLibrary: PhotoLibrary = {
+  pick: pickImages,
+  async save(uri) {
+    const { granted } = await requestPermissionsAsync(ADD_ONLY, []);
+    if (!granted) return "denied";
+    await Asset.create(uri);
+    return "saved";
+  },
+};
