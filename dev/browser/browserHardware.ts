@@ -1,11 +1,13 @@
 import { cipher } from "@/adapters/cipher";
 import { copyText } from "@/adapters/copyText";
+import { createDriveCloud } from "@/adapters/drive/driveCloud";
 import { createInviteApi } from "@/adapters/inviteApi";
 import { pickImages } from "@/adapters/pickImages";
 import { postPush } from "@/adapters/postPush";
 import { randomness } from "@/adapters/randomness";
 import { createSocketRelay } from "@/adapters/socketRelay";
 import { createSupportApi } from "@/adapters/supportApi";
+import type { CloudStore } from "@/services/CloudStore";
 
 import { fileExchange } from "./fileExchange";
 import { imageEditor, viewCapture } from "./images";
@@ -15,8 +17,9 @@ import { pretendQr } from "./qr";
 import { serverUrl } from "./serverUrl";
 import { indexedShelf } from "./storage";
 import { createHttpCloud } from "../cloud/httpCloud";
+import { loopbackSettings } from "../drive/loopbackSettings";
 import type { Hardware } from "../phone/assembleServices";
-import type { System } from "../phone/state";
+import type { PhoneSettings, System } from "../phone/state";
 
 /** The real adapters wherever they run in a browser, and stand-ins for the rest. */
 export function browserHardware(system: System): Hardware {
@@ -35,10 +38,16 @@ export function browserHardware(system: System): Hardware {
     copyText,
     sendPush: (push) => postPush(serverUrl, push),
     connect: () => ({
-      cloud: createHttpCloud(serverUrl, system.get().cloudAccount),
+      cloud: cloudOf(system.get()),
       invites: createInviteApi(serverUrl),
       relay: createSocketRelay(serverUrl),
       support: createSupportApi(serverUrl),
     }),
   };
+}
+
+function cloudOf({ platform, cloudAccount }: PhoneSettings): CloudStore {
+  return platform === "android"
+    ? createDriveCloud(loopbackSettings(serverUrl, cloudAccount))
+    : createHttpCloud(serverUrl, cloudAccount);
 }

@@ -10,6 +10,8 @@ import type { Push } from "@sincewe/protocol/push";
 import { NO_LIMITS } from "./testServer";
 import { cloudRoutes } from "../cloud/cloudRoutes";
 import { MemoryCloud } from "../cloud/MemoryCloud";
+import { driveRoutes } from "../drive/driveRoutes";
+import { LoopbackDrive } from "../drive/LoopbackDrive";
 
 interface Options {
   settings: Record<string, string | undefined>;
@@ -21,6 +23,8 @@ export interface DevServer extends RunningServer {
   /** Runs `skew` milliseconds ahead of the true time. */
   clock: { skew: number; now(): number };
   cloud: MemoryCloud;
+  /** The cloud of Android phones. */
+  drive: LoopbackDrive;
 }
 
 const LOCAL_PAGES = /^http:\/\/(127\.0\.0\.1|([\w-]+\.)*localhost)(:\d+)?$/;
@@ -29,6 +33,7 @@ const LOCAL_PAGES = /^http:\/\/(127\.0\.0\.1|([\w-]+\.)*localhost)(:\d+)?$/;
 export async function startDevServer({ settings, logger, onPush }: Options): Promise<DevServer> {
   const clock = { skew: 0, now: () => Date.now() + clock.skew };
   const cloud = new MemoryCloud();
+  const drive = new LoopbackDrive();
   const streams = new Set<Response>();
 
   const front = Router().use(cors({ origin: LOCAL_PAGES, maxAge: 600 }));
@@ -37,6 +42,7 @@ export async function startDevServer({ settings, logger, onPush }: Options): Pro
     response.on("close", () => streams.delete(response));
     next();
   }, cloudRoutes(cloud));
+  front.use(driveRoutes(drive));
   front.put("/dev/clock", json(), (request, response) => {
     clock.skew = number()
       .required()
@@ -69,5 +75,5 @@ export async function startDevServer({ settings, logger, onPush }: Options): Pro
     return server.close();
   }
 
-  return { ...server, clock, cloud, close };
+  return { ...server, clock, cloud, drive, close };
 }

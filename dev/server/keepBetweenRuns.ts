@@ -10,14 +10,22 @@ const FILE = new URL("world.bin", FOLDER);
  * Dev phones outlive `npm run dev`, so its cloud and clock do too. A phone that found its shared
  * space gone would think that the partner had left.
  */
-export function keepBetweenRuns({ cloud, clock }: DevServer): void {
+export function keepBetweenRuns({ cloud, drive, clock }: DevServer): void {
   if (existsSync(FILE)) {
-    const kept = deserialize(readFileSync(FILE)) as { folders: typeof cloud.folders; skew: number };
+    const kept = deserialize(readFileSync(FILE)) as {
+      folders: typeof cloud.folders;
+      files?: typeof drive.files;
+      skew: number;
+    };
     kept.folders.forEach((folder, address) => cloud.folders.set(address, folder));
+    kept.files?.forEach((file, id) => drive.files.set(id, file));
     clock.skew = kept.skew;
   }
   process.on("exit", () => {
     mkdirSync(FOLDER, { recursive: true });
-    writeFileSync(FILE, serialize({ folders: cloud.folders, skew: clock.skew }));
+    writeFileSync(
+      FILE,
+      serialize({ folders: cloud.folders, files: drive.files, skew: clock.skew }),
+    );
   });
 }

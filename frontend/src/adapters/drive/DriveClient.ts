@@ -1,0 +1,112 @@
+import axios, { type AxiosRequestConfig } from "axios";
+
+import { type Bytes, jsonFromBytes } from "@/domain/bytes";
+import { CloudError } from "@/services/CloudStore";
+
+import { DRIVE_SCOPES, type DriveAuthorization } from "./DriveAuthorization";
+import { DriveRefusal } from "./DriveRefusal";
+
+export interface DriveSettings {
+  /** Where the Drive API is served, with no path. */
+  url: string;
+  /** Reads the partner's folder, which our scopes don't reach. */
+  apiKey: string;
+  authorization: DriveAuthorization;
+  /** Doubles with each retry. */
+  firstWaitMs?: number;
+}
+
+export interface DriveRequest extends Pick<AxiosRequestConfig, "method" | "params" | "data"> {
+  url: string;
+  headers?: Record<string, string>;
+  /** Asks as anyone who has the link, not as the user. */
+  anonymous?: boolean;
+}
+
+const RETRIES = 3;
+const TIMEOUT_MS = 60_000;
+
+/** Signs each request, renews an expired token, and waits out a busy Drive. */
+export class DriveClient {
+  private known?: { token: string; account: string };
+
+  constructor(private readonly settings: DriveSettings) {}
+
+  /** Drive's own id for the user. It costs one request for each token. */
+  async account(): Promise<string> {
+    if (this.known?.token === (await this.token())) return this.known.account;
+    const request = { url: "/drive/v3/about", params: { fields: "user(permissionId)" } };
+    this.known = await this.withToken(async (token) => {
+      const about = await this.sendPatiently(request, bearing(token));
+      return { token, account: parse<{ user: { permissionId: string } }>(about).user.permissionId };
+    });
+    return this.known.account;
+  }
+
+  async json<Answer>(request: DriveRequest): Promise<Answer> {
+    return parse<Answer>(await this.bytes(request));
+  }
+
+  bytes(request: DriveRequest): Promise<Bytes> {
+    return request.anonymous
+      ? this.sendPatiently(request, { "X-Goog-Api-Key": this.settings.apiKey })
+      : this.withToken((token) => this.sendPatiently(request, bearing(token)));
+  }
+
+  private async token(): Promise<string> {
+    const token = await this.settings.authorization.token(DRIVE_SCOPES).catch(unreachable);
+    if (token === null) throw new CloudError("off");
+    return token;
+  }
+
+  private async withToken<Result>(send: (token: string) => Promise<Result>): Promise<Result> {
+    const token = await this.token();
+    try {
+      return await send(token);
+    } catch (error) {
+      if (!(error instanceof DriveRefusal && error.failure === "off")) throw error;
+      await this.settings.authorization.discard(token).catch(unreachable);
+      return send(await this.token());
+    }
+  }
+
+  private async sendPatiently(
+    { anonymous: _, ...request }: DriveRequest,
+    credentials: Record<string, string>,
+  ): Promise<Bytes> {
+    const { url, firstWaitMs = 500 } = this.settings;
+    for (let retries = 0; ; retries += 1) {
+      const { status, data } = await axios<ArrayBuffer>({
+        ...request,
+        baseURL: url,
+        headers: { ...request.headers, ...credentials },
+        responseType: "arraybuffer",
+        timeout: TIMEOUT_MS,
+        validateStatus: null,
+      }).catch(unreachable);
+      if (status < 300) return new Uint8Array(data);
+
+      const refusal = new DriveRefusal(status, new Uint8Array(data));
+      if (!refusal.isPassing || retries === RETRIES) throw refusal;
+      const wait = firstWaitMs * (2 ** retries + Math.random());
+      await new Promise((resolve) => setTimeout(resolve, wait));
+    }
+  }
+}
+
+function bearing(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
+function parse<Answer>(bytes: Bytes): Answer {
+  try {
+    return jsonFromBytes(bytes) as Answer;
+  } catch (error) {
+    return unreachable(error);
+  }
+}
+
+/** The error itself holds the request, token and all, so only its words are kept. */
+function unreachable(error: unknown): never {
+  throw new CloudError("unreachable", { cause: String(error) });
+}

@@ -1,0 +1,261 @@
+import { once } from "node:events";
+
+import express from "express";
+import { describe, expect, onTestFinished, test } from "vitest";
+
+import { folderAt } from "./address";
+import { DRIVE_SCOPES } from "./DriveAuthorization";
+import { createDriveCloud } from "./driveCloud";
+import { describeCloudStore } from "../../../../dev/cloud/contract";
+import { DriveFault } from "../../../../dev/drive/DriveFault";
+import { driveRoutes } from "../../../../dev/drive/driveRoutes";
+import { LoopbackDrive } from "../../../../dev/drive/LoopbackDrive";
+import { loopbackSettings } from "../../../../dev/drive/loopbackSettings";
+
+const bytesOf = (text) => new TextEncoder().encode(text);
+const namesIn = (drive) => [...drive.files.values()].map(({ name }) => name);
+const failing = (failure) => ({ name: "CloudError", failure });
+
+async function startDrive() {
+  const drive = new LoopbackDrive();
+  const inTheWay = express.Router();
+  const server = express().use(inTheWay, driveRoutes(drive)).listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const stop = () => server.close().closeAllConnections();
+  onTestFinished(stop);
+  const settingsOf = (account) =>
+    loopbackSettings(`http://127.0.0.1:${server.address().port}`, account);
+  const phone = (account, changes = {}) =>
+    createDriveCloud({ ...settingsOf(account), firstWaitMs: 1, ...changes });
+  return { drive, phone, settingsOf, inTheWay, stop };
+}
+
+async function startSharing() {
+  const started = await startDrive();
+  const [alex, sam] = [started.phone("alex"), started.phone("sam")];
+  const space = { address: await alex.createSpace() };
+  await alex.put(space, "note", bytesOf("hello"));
+  return { ...started, alex, sam, space };
+}
+
+function failNext(drive, faults, { stage = "before", request = "" } = {}) {
+  drive.interfere = (title, at) => {
+    if (at === stage && title.startsWith(request) && faults.length > 0) throw faults.shift();
+  };
+}
+
+describeCloudStore("Google Drive", async () => {
+  const { drive, phone, stop } = await startDrive();
+  const become = {
+    off: () => failNext(drive, Array(9).fill(new DriveFault(401, "authError"))),
+    full: () => (drive.quotaBytes = 0),
+    unreachable: stop,
+  };
+  return { phone, become: (condition) => become[condition]() };
+});
+
+describe("authorization", () => {
+  test("is off, and asks Drive nothing, until the user agrees", async () => {
+    const { drive, phone, settingsOf } = await startDrive();
+    const google = settingsOf("alex").authorization;
+    let agreed = false;
+    const cloud = phone("alex", {
+      authorization: {
+        token: async (scopes) => (agreed ? google.token(scopes) : null),
+        ask: async () => (agreed = true),
+      },
+    });
+    expect(await cloud.status()).toEqual({ state: "off" });
+    await expect(cloud.list("private")).rejects.toMatchObject(failing("off"));
+    expect(drive.requests).toEqual([]);
+    await cloud.turnOn();
+    expect(await cloud.status()).toMatchObject({ state: "on" });
+  });
+
+  test("renews an expired token, and is still the same account", async () => {
+    const { drive, alex, space } = await startSharing();
+    const before = await alex.status();
+    drive.grants.clear();
+    expect(await alex.get(space, "note")).toEqual(bytesOf("hello"));
+    expect(await alex.status()).toEqual(before);
+    expect(drive.grants.size).toBe(1);
+  });
+
+  test("is out of reach, not off, when the phone can't get a token", async () => {
+    const { phone } = await startDrive();
+    const authorization = { token: () => Promise.reject(new Error("NETWORK_ERROR")) };
+    const status = phone("alex", { authorization }).status();
+    await expect(status).rejects.toMatchObject(failing("unreachable"));
+  });
+});
+
+describe("a busy Drive", () => {
+  test("is waited out", async () => {
+    const { drive, sam, space } = await startSharing();
+    await sam.status();
+    failNext(drive, [
+      new DriveFault(403, "userRateLimitExceeded"),
+      new DriveFault(429, "rateLimitExceeded"),
+      new DriveFault(503, "backendError"),
+    ]);
+    expect(await sam.get(space, "note")).toEqual(bytesOf("hello"));
+  });
+
+  test("is left alone after four tries", async () => {
+    const { drive, phone } = await startDrive();
+    failNext(drive, Array(9).fill(new DriveFault(500, "backendError")));
+    await expect(phone("alex").list("private")).rejects.toMatchObject(failing("unreachable"));
+    expect(drive.requests).toHaveLength(4);
+  });
+
+  test("gets one folder and one file from creates that are sent twice", async () => {
+    const { drive, phone } = await startDrive();
+    const loseAnswerTo = (request) =>
+      failNext(drive, [new DriveFault(502, "backendError")], { stage: "after", request });
+    const cloud = phone("alex");
+    loseAnswerTo("POST /drive");
+    const space = { address: await cloud.createSpace() };
+    loseAnswerTo("POST /upload");
+    const version = await cloud.put(space, "note", bytesOf("once"));
+    expect(namesIn(drive)).toEqual(["SinceWe (shared with your partner)", "note"]);
+    expect(await cloud.list(space)).toEqual([{ name: "note", version }]);
+  });
+});
+
+describe("files", () => {
+  async function startWithTwins() {
+    const { drive, phone } = await startDrive();
+    const phones = [phone("alex"), phone("alex")];
+    for (const each of phones) await each.list("private");
+    await phones[0].put("private", "seat", bytesOf("older"));
+    const version = await phones[1].put("private", "seat", bytesOf("newer"));
+    expect(namesIn(drive)).toEqual(["seat", "seat"]);
+    return { drive, version, cloud: phone("alex") };
+  }
+
+  test("of one name count as the newest, and become one at the next write", async () => {
+    const { drive, version, cloud } = await startWithTwins();
+    expect(await cloud.get("private", "seat")).toEqual(bytesOf("newer"));
+    expect(await cloud.list("private")).toEqual([{ name: "seat", version }]);
+    await cloud.put("private", "seat", bytesOf("only"));
+    expect(namesIn(drive)).toEqual(["seat"]);
+  });
+
+  test("of one name are all removed", async () => {
+    const { drive, cloud } = await startWithTwins();
+    await cloud.remove("private", "seat");
+    expect(namesIn(drive)).toEqual([]);
+  });
+
+  test("are listed across pages", async () => {
+    const { drive, alex, sam, space } = await startSharing();
+    for (const name of "abcdef") await alex.put(space, name, bytesOf(name));
+    drive.longestPage = 2;
+    expect((await sam.list(space)).map(({ name }) => name).sort()).toEqual([..."abcdef", "note"]);
+  });
+
+  test("hold only the bytes of a view, whether made or replaced", async () => {
+    const { alex } = await startSharing();
+    for (const text of ["\r\n--\r\n\r\n", "second"]) {
+      await alex.put("private", "item", bytesOf(`secret${text}secret`).subarray(6, -6));
+      expect(await alex.get("private", "item")).toEqual(bytesOf(text));
+    }
+  });
+
+  test("are written again after another phone removed them", async () => {
+    const { phone, alex, sam, space } = await startSharing();
+    await sam.list(space);
+    await phone("alex").remove(space, "note");
+    await alex.put(space, "note", bytesOf("again"));
+    expect(await sam.get(space, "note")).toEqual(bytesOf("again"));
+  });
+
+  test("cost one request each to list, read, write and remove", async () => {
+    const { drive, alex, space } = await startSharing();
+    drive.requests.length = 0;
+    await alex.status();
+    await alex.list(space);
+    await alex.get(space, "note");
+    await alex.put(space, "note", bytesOf("changed"));
+    await alex.put(space, "another", bytesOf("new"));
+    await alex.remove(space, "note");
+    expect(drive.requests).toHaveLength(5);
+  });
+});
+
+describe("a shared folder", () => {
+  test("is not gone for being empty, but is once in the bin", async () => {
+    const { drive, alex, sam, space } = await startSharing();
+    await alex.remove(space, "note");
+    expect(await sam.list(space)).toEqual([]);
+    drive.files.get(folderAt(space.address).id).trashed = true;
+    await expect(sam.list(space)).rejects.toMatchObject(failing("gone"));
+  });
+
+  test("can't be written once closed, or by the partner", async () => {
+    const { alex, sam, space } = await startSharing();
+    await expect(sam.put(space, "note", bytesOf("forged"))).rejects.toMatchObject(failing("gone"));
+    await sam.closeSpace(space.address);
+    expect(await alex.get(space, "note")).toEqual(bytesOf("hello"));
+    await alex.closeSpace(space.address);
+    await expect(alex.put(space, "note", bytesOf("late"))).rejects.toMatchObject(failing("gone"));
+  });
+
+  test.each([200, 404])("is not gone because a proxy's page says %i", async (status) => {
+    const { inTheWay, sam, space } = await startSharing();
+    await sam.status();
+    inTheWay.use((_, response) => response.status(status).send("<h1>Sign in to Wi-Fi</h1>"));
+    await expect(sam.list(space)).rejects.toMatchObject(failing("unreachable"));
+  });
+
+  test("is not gone because the API key is wrong", async () => {
+    const { phone, space } = await startSharing();
+    const listing = phone("sam", { apiKey: "revoked" }).list(space);
+    await expect(listing).rejects.toMatchObject(failing("unreachable"));
+  });
+
+  test("is not left behind by an account that may not share", async () => {
+    const { drive, phone } = await startDrive();
+    drive.allowsLinks = false;
+    await expect(phone("work").createSpace()).rejects.toThrow("needs a personal account");
+    expect(namesIn(drive)).toEqual([]);
+  });
+
+  test.each(["", "1/../about", "1/x' or name = 'seat", "1/x/key\r\nHost: y"])(
+    "is never asked for at the address %j",
+    async (address) => {
+      const { drive, phone } = await startDrive();
+      await expect(phone("sam").list({ address })).rejects.toMatchObject(failing("gone"));
+      expect(drive.requests).toEqual([]);
+    },
+  );
+});
+
+test("the loopback Drive shows each caller only what Google would", async () => {
+  const { drive, settingsOf, alex } = await startSharing();
+  await alex.put("private", "keys", bytesOf("secret"));
+  const [, note, keys] = drive.files.values();
+  const diary = { ...note, id: "diary", name: "diary", parents: ["root"], madeByApp: false };
+  drive.files.set(diary.id, diary);
+
+  const { url, apiKey } = settingsOf("anyone");
+  async function seenWith(headers) {
+    const seen = [];
+    for (const { id, name } of [note, keys, diary]) {
+      if ((await fetch(`${url}/drive/v3/files/${id}?alt=media`, { headers })).ok) seen.push(name);
+    }
+    return seen;
+  }
+  const user = (account, ...scopes) => ({
+    Authorization: `Bearer ${drive.issueToken({ account, scopes })}`,
+  });
+  const everyKey = [note, keys, diary].map((file) => `${file.id}/${file.resourceKey}`).join();
+  const links = { "X-Goog-Drive-Resource-Keys": everyKey };
+
+  expect(await seenWith(user("alex", DRIVE_SCOPES[0]))).toEqual(["keys"]);
+  expect(await seenWith(user("alex", DRIVE_SCOPES[1]))).toEqual(["note"]);
+  expect(await seenWith({ ...user("sam", ...DRIVE_SCOPES), ...links })).toEqual([]);
+  expect(await seenWith({ "X-Goog-Api-Key": apiKey, ...links })).toEqual(["note"]);
+  expect(await seenWith({ "X-Goog-Api-Key": apiKey })).toEqual([]);
+  expect(await seenWith(links)).toEqual([]);
+});

@@ -1,0 +1,79 @@
+import { Problem } from "@/domain/Problem";
+import { CloudError, type CloudStore, type Space, type SpaceAddress } from "@/services/CloudStore";
+
+import { addressOf, folderAt, type Linked } from "./address";
+import { DRIVE_SCOPES } from "./DriveAuthorization";
+import { DriveClient, type DriveSettings } from "./DriveClient";
+import { DriveFolder } from "./DriveFolder";
+import { DriveRefusal, nullIfMade } from "./DriveRefusal";
+import { deleteFile, FILES, reserveIds } from "./files";
+
+const SHARED_FOLDER = {
+  name: "SinceWe (shared with your partner)",
+  description: "Only your two phones can open these files. Deleting this folder ends sharing.",
+  mimeType: "application/vnd.google-apps.folder",
+};
+const ANYONE_WITH_THE_LINK = { type: "anyone", role: "reader", allowFileDiscovery: false };
+const LINKS_FORBIDDEN = ["invalidSharingRequest", "publishOutNotPermitted"];
+
+/**
+ * The private space is the app's hidden folder, which Drive won't share. So in a shared space each
+ * member writes a folder of their own, and the partner reads it by its link.
+ */
+export function createDriveCloud(settings: DriveSettings): CloudStore {
+  const client = new DriveClient(settings);
+  const hidden = new DriveFolder(client);
+  const shared = new Map<SpaceAddress, DriveFolder>();
+
+  function folderOf(space: Space): DriveFolder {
+    if (space === "private") return hidden;
+    const folder = shared.get(space.address) ?? new DriveFolder(client, folderAt(space.address));
+    shared.set(space.address, folder);
+    return folder;
+  }
+
+  return {
+    name: "Google Drive",
+    async status() {
+      try {
+        return { state: "on", account: await client.account() };
+      } catch (error) {
+        if (error instanceof CloudError && error.failure === "off") return { state: "off" };
+        throw error;
+      }
+    },
+    turnOn: () => settings.authorization.ask(DRIVE_SCOPES),
+    put: async (space, name, bytes) => folderOf(space).put(name, bytes),
+    get: async (space, name) => folderOf(space).get(name),
+    list: async (space) => folderOf(space).list(),
+    remove: async (space, name) => folderOf(space).remove(name),
+    // Drive tells only servers of a change.
+    onChange: () => () => undefined,
+    createSpace: () => createSharedFolder(client),
+    reserveAddress: () => createSharedFolder(client),
+    openSpace: async (address) => folderOf({ address }).assertExists(),
+    closeSpace: async (address) => deleteFile(client, folderAt(address).id),
+  };
+}
+
+async function createSharedFolder(client: DriveClient): Promise<SpaceAddress> {
+  const owner = await client.account();
+  const [id] = await reserveIds(client, "drive", 1);
+  const url = `${FILES}/${id}`;
+  await client
+    .bytes({ method: "POST", url: FILES, data: { ...SHARED_FOLDER, id } })
+    .catch(nullIfMade);
+  try {
+    await client.bytes({ method: "POST", url: `${url}/permissions`, data: ANYONE_WITH_THE_LINK });
+    const folder = await client.json<Linked>({ url, params: { fields: "id,resourceKey" } });
+    return addressOf({ ...folder, owner });
+  } catch (error) {
+    await deleteFile(client, id);
+    if (!(error instanceof DriveRefusal && LINKS_FORBIDDEN.includes(error.reason ?? ""))) {
+      throw error;
+    }
+    throw new Problem(
+      "This Google account isn't allowed to share by link. Sharing needs a personal account.",
+    );
+  }
+}

@@ -1,0 +1,94 @@
+import { concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+
+import type { Bytes } from "@/domain/bytes";
+import { CloudError } from "@/services/CloudStore";
+
+import type { Linked } from "./address";
+import type { DriveClient, DriveRequest } from "./DriveClient";
+import { nullIfMissing } from "./DriveRefusal";
+
+export interface DriveFile extends Linked {
+  name: string;
+  md5Checksum: string;
+  modifiedTime: string;
+}
+
+export type DriveSpace = "drive" | "appDataFolder";
+export type Access = Pick<DriveRequest, "anonymous" | "headers">;
+
+interface FilePage {
+  files: DriveFile[];
+  nextPageToken?: string;
+  incompleteSearch?: boolean;
+}
+
+export const FILES = "/drive/v3/files";
+const FILE_FIELDS = "id,name,md5Checksum,modifiedTime,resourceKey";
+const LARGEST_PAGE = 1000;
+
+export async function searchFiles(
+  client: DriveClient,
+  access: Access,
+  search: { spaces: DriveSpace; q: string },
+): Promise<DriveFile[]> {
+  const fields = `nextPageToken,incompleteSearch,files(${FILE_FIELDS})`;
+  // By id, since a file that is written meanwhile can turn up on two pages.
+  const found = new Map<string, DriveFile>();
+  let pageToken: string | undefined;
+  do {
+    const params = { ...search, fields, pageSize: LARGEST_PAGE, pageToken };
+    const page: FilePage = await client.json({ ...access, url: FILES, params });
+    if (page.incompleteSearch) throw new CloudError("unreachable", { cause: "A partial list" });
+    for (const file of page.files) found.set(file.id, file);
+    pageToken = page.nextPageToken;
+  } while (pageToken);
+  return [...found.values()];
+}
+
+/** A create that names one of these can be sent again without making a second file. */
+export async function reserveIds(
+  client: DriveClient,
+  space: DriveSpace,
+  count: number,
+): Promise<[string, ...string[]]> {
+  const request = { url: `${FILES}/generateIds`, params: { space, count } };
+  return (await client.json<{ ids: [string, ...string[]] }>(request)).ids;
+}
+
+export function createFile(
+  client: DriveClient,
+  metadata: { id: string; name: string; parents: [string] },
+  bytes: Bytes,
+): Promise<DriveFile> {
+  // Drive has only just drawn the id, so the content can't hold it.
+  const boundary = metadata.id.slice(-64);
+  const part = (type: string): string => `--${boundary}\r\nContent-Type: ${type}\r\n\r\n`;
+  return client.json({
+    method: "POST",
+    url: `/upload${FILES}`,
+    params: { uploadType: "multipart", fields: FILE_FIELDS },
+    headers: { "Content-Type": `multipart/related; boundary=${boundary}` },
+    data: concatBytes(
+      utf8ToBytes(`${part("application/json; charset=UTF-8")}${JSON.stringify(metadata)}\r\n`),
+      utf8ToBytes(part("application/octet-stream")),
+      bytes,
+      utf8ToBytes(`\r\n--${boundary}--`),
+    ).buffer,
+  });
+}
+
+export function replaceFile(client: DriveClient, id: string, bytes: Bytes): Promise<DriveFile> {
+  return client.json({
+    method: "PATCH",
+    url: `/upload${FILES}/${id}`,
+    params: { uploadType: "media", fields: FILE_FIELDS },
+    headers: { "Content-Type": "application/octet-stream" },
+    // A copy, since axios sends the whole buffer that a view looks into.
+    data: new Uint8Array(bytes).buffer,
+  });
+}
+
+/** For good, past the bin. A folder takes its files with it. */
+export async function deleteFile(client: DriveClient, id: string): Promise<void> {
+  await client.bytes({ method: "DELETE", url: `${FILES}/${id}` }).catch(nullIfMissing);
+}
