@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { noteTextRule } from "@/domain/notes/draft";
 import { TEXT_LIMITS } from "@/domain/records/limits";
@@ -17,6 +17,9 @@ import { OpenLaterButton } from "./OpenLaterButton";
 import { PhotoNoteButton } from "./PhotoNoteButton";
 import { useMediaGate } from "./useMediaGate";
 
+/** Past this text size, the hints would push the field under a small phone's keyboard. */
+const LARGE_TEXT = 1.3;
+
 export function Composer(): ReactNode {
   const dispatch = useAppDispatch();
   const text = useAppSelector((state) => selectDraft(state).text);
@@ -24,6 +27,7 @@ export function Composer(): ReactNode {
   const accent = useAccent();
   const { run, busy } = useCommand();
   const [focused, setFocused] = useState(false);
+  const cramped = useWindowDimensions().fontScale > LARGE_TEXT && focused;
 
   const used = characterCount(text.trim());
   const sendable = noteTextRule.isValidSync(text);
@@ -31,7 +35,7 @@ export function Composer(): ReactNode {
 
   return (
     <>
-      <ComposerHints />
+      {!cramped && <ComposerHints />}
       <View style={[styles.box, focused && styles.focused, tooLong && styles.invalid]}>
         <TextInput
           aria-label="Write a note"

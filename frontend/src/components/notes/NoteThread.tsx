@@ -28,35 +28,37 @@ export function NoteThread(): ReactNode {
   const open = useCallback((note: Note) => setSheet({ note, visible: true }), []);
 
   // Sending a note, or the keyboard taking half the room, brings the end back into view.
-  const lastOwnId = notes.findLast(({ author }) => author === self)?.id;
+  const last = notes.at(-1);
+  const justSent = last?.author === self ? last.id : null;
+  useEffect(() => {
+    if (justSent) list.current?.scrollToEnd({ animated: false });
+  }, [justSent]);
   useEffect(() => {
     list.current?.scrollToEnd({ animated: false });
-  }, [lastOwnId, size?.height]);
+  }, [size?.height]);
 
   function readOlder(): void {
     if (hasOlder) run(readOlderNotes(), "Older notes couldn't be read. Scroll up to try again.");
   }
 
   return (
-    <View style={styles.fill}>
+    <View onLayout={onLayout} style={styles.fill}>
       <ThreadBanners onOpen={open} />
-      <View onLayout={onLayout} style={styles.fill}>
-        <FlashList
-          ref={list}
-          testID="thread"
-          data={notes}
-          keyExtractor={({ id }) => id}
-          getItemType={({ kind }) => kind}
-          renderItem={({ item, index }) => (
-            <NoteRow note={item} previous={notes[index - 1]} onOpen={open} />
-          )}
-          maintainVisibleContentPosition={FROM_THE_END}
-          onStartReached={readOlder}
-          onStartReachedThreshold={1}
-          keyboardDismissMode="interactive"
-          contentContainerStyle={styles.content}
-        />
-      </View>
+      <FlashList
+        ref={list}
+        testID="thread"
+        data={notes}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item, index }) => (
+          <NoteRow note={item} previous={notes[index - 1]} onOpen={open} />
+        )}
+        maintainVisibleContentPosition={FROM_THE_END}
+        onStartReached={readOlder}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      />
       {sheet && <NoteSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
     </View>
   );

@@ -77,14 +77,16 @@ export class Notebook {
     return added.flat();
   }
 
-  /** Merges in a page of the private copy, which makes good any damage to that page here. */
-  async restore(from: Stamp, notes: readonly Note[]): Promise<void> {
-    const page = await this.pageAt(from);
-    if (page.from !== from) await this.write(splitAt(page, from));
+  /**
+   * Merges in a page of the private copy, which makes good any damage to that page here. If this
+   * phone has nothing to add to it, the page gets `editionIfSame`.
+   */
+  async restore(from: Stamp, notes: readonly Note[], editionIfSame: string): Promise<void> {
+    const [older, newer] = splitAt(await this.pageAt(from), from);
+    if (older.from !== from) await this.write(newer.notes.length > 0 ? [older, newer] : [newer]);
     await this.save(notes);
-    if (this.entryAt(from)?.damaged) {
-      await this.write([{ ...(await this.pageAt(from)), damaged: false }]);
-    }
+    const mended = { ...(await this.pageAt(from)), damaged: false };
+    await this.write([mended], {}, isEqual(mended.notes, notes) ? editionIfSame : undefined);
   }
 
   private entryAt(stamp: Stamp): PageEntry | undefined {
@@ -109,11 +111,14 @@ export class Notebook {
     return page;
   }
 
-  private async write(pages: readonly Page[], alongside: Values = {}): Promise<void> {
+  private async write(
+    pages: readonly Page[],
+    alongside: Values = {},
+    edition = this.newEdition(),
+  ): Promise<void> {
     const entries = new Map(this.index.map((entry) => [entry.from, entry]));
     const fresh: Record<string, unknown> = {};
     const rewritten: Record<string, unknown> = {};
-    const edition = this.newEdition();
     for (const { from, notes, damaged } of pages) {
       const copy = entries.get(from)?.copy ?? 0;
       (entries.has(from) ? rewritten : fresh)[pageKey({ from, copy })] = packNotes(notes);

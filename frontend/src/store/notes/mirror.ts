@@ -93,7 +93,7 @@ function takePage({ folder, shelf, files }: Mirror, from: string, bytes: Bytes):
       const file = await folder.fetch(files + note.id);
       if (file && isNoteFile(note, file)) await shelf.files.write(name, file);
     }
-    await dispatch(withNotebook((notebook) => notebook.restore(from, notes), shelf));
+    await dispatch(withNotebook((notebook) => notebook.restore(from, notes, UNCHANGING), shelf));
   };
 }
 

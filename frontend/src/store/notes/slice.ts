@@ -56,6 +56,13 @@ export const notesSlice = createSlice({
       const inView = payload.filter(({ from }) => shown[0] && from >= shown[0].from);
       const pages = new Map([...shown, ...inView].map((page) => [page.from, page]));
       state.pages = [...pages.values()].sort((a, b) => (a.from < b.from ? -1 : 1));
+
+      // It can lie on a page that is not in view, and still gets hearts.
+      const featuredId = state.featured?.id;
+      const featured = payload
+        .flatMap(({ notes }) => notes)
+        .findLast(({ id }) => id === featuredId);
+      if (featured) state.featured = featured.kind === "unsent" ? null : featured;
     },
     parcelStored(state, { payload }: PayloadAction<Parcel>) {
       state.outbox[payload.message.id] = payload;

@@ -95,6 +95,7 @@ describe("damage", () => {
 
     expect(alex.select(selectNotice).text).toMatch("A few of your notes couldn't be read");
     expect(alex.select(selectHasDamagedNotes)).toBe(true);
+    expect(alex.select(selectThread)).toHaveLength(41);
     expect(await wordsOn(alex)).toEqual([
       ...notes.slice(0, 80).map(({ text }) => text),
       "Still works",
@@ -148,7 +149,11 @@ test("a new phone gets the notes, their files, the widget and the free count, an
   await wait(0);
   const [before, oldToken] = [await storedNotes(alex), sam.select(selectPartnerToken)];
 
+  const copy = () => world.cloud.items("private").filter(({ name }) => name.includes(".notes_"));
+  const copyBefore = copy();
+
   const next = await newPhoneOf(alex, world);
+  expect(copy()).toEqual(copyBefore);
   expect(await storedNotes(next)).toEqual(before);
   expect([next.hardware.files.size, next.select(selectMediaNotesLeft)]).toEqual([2, 2]);
   expect(await notesWidget(next)).toBe("A drawing from Sam");

@@ -7,6 +7,7 @@ import type { Thunk } from "../types";
 import { storeTally } from "./mediaTally";
 import { readOutbox } from "./outbox";
 import { readIfWhole } from "./pageIndex";
+import { selectHasOlderNotes, selectThread } from "./selectors";
 import {
   notesChanged,
   olderPageRead,
@@ -31,6 +32,10 @@ export function openNotes(): Thunk {
         dispatch(notesChanged({ status: "failed" }));
         throw error;
       });
+      // An empty list has no top to scroll to.
+      const state = getState();
+      if (selectHasOlderNotes(state) && selectThread(state).length === 0)
+        await dispatch(readOlderNotes());
     });
 }
 

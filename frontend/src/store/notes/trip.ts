@@ -3,7 +3,7 @@ import type { ListenerEffectAPI, UnknownAction } from "@reduxjs/toolkit";
 import { answerWait, hasFailed, type Parcel, RECEIPT_WAIT_MS } from "@/domain/notes/delivery";
 import { EVENT_WINDOW_MS } from "@sincewe/protocol/relay";
 
-import { selectIsOnline } from "../phone/slice";
+import { selectIsOnline, selectIsOnScreen } from "../phone/slice";
 import { relayHeard, selectIsInRoom } from "../relay/slice";
 import { seal } from "../sealing";
 import type { Dispatch, Extra, State } from "../types";
@@ -13,7 +13,9 @@ import { selectPair } from "./selectors";
 import { selectOutbox, tripAnswered } from "./slice";
 import { parcelBytes, relaySeal } from "./wire";
 
-type Listener = ListenerEffectAPI<State, Dispatch, Extra>;
+interface Listener extends ListenerEffectAPI<State, Dispatch, Extra> {
+  getState: () => State;
+}
 
 /** `later` is no failure: the phone is offline, the relay is out of reach, or it asked for a pause. */
 type Answer = "ack" | "away" | "later" | "failure";
@@ -43,7 +45,9 @@ export async function makeTrip(parcel: Parcel, pause: number, listener: Listener
 
   if (answer === "ack") {
     await dispatch(markSent(parcel));
-    if (current()) await listener.condition(() => !current(), RECEIPT_WAIT_MS);
+    // Off screen, the app may be suspended before any wait is over.
+    const mayWait = (): boolean => Boolean(current()) && selectIsOnScreen(getState());
+    if (mayWait()) await listener.condition(() => !mayWait(), RECEIPT_WAIT_MS);
     // It may have gone into a dead connection, and an alert needs no cloud.
     if (current()?.alerts && !current()?.inCloud) await dispatch(pushParcel(id));
   }
