@@ -58,13 +58,22 @@ function plyOutlines(): string[] {
   );
 }
 
+function flatStroke(color: string, width: number): string {
+  return `<path d="${MARK.path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round"/>`;
+}
+
+/** The mark alone, for the web pages. */
+export function plainMarkSvg(color: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${MARK.width} ${MARK.height}">${flatStroke(color, 4)}</svg>\n`;
+}
+
 export function markSvg({ thread, ground, span, flatWidth }: Artwork, pixels: number): string {
   const [x, y] = [(MARK.width - span) / 2, (MARK.height - span) / 2 - 2];
   const ply = (points: string): string => `
     <polygon points="${points}" fill="${thread}"/>
     <polygon points="${points}" fill="url(#sheen)" stroke="black" stroke-opacity="0.14" stroke-width="0.16"/>`;
   const mark = flatWidth
-    ? `<path d="${MARK.path}" fill="none" stroke="${thread}" stroke-width="${flatWidth}" stroke-linecap="round"/>`
+    ? flatStroke(thread, flatWidth)
     : `<g filter="url(#lift)">${plyOutlines().map(ply).join("")}</g>`;
   return `
     <svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${x} ${y} ${span} ${span}">

@@ -1,13 +1,14 @@
 // Draws every icon and the splash from the mark: npx tsx frontend/scripts/renderIcons.ts
-import { mkdir } from "node:fs/promises";
+import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import sharp from "sharp";
 
-import { type Artwork, markSvg } from "./markSvg";
+import { type Artwork, markSvg, plainMarkSvg } from "./markSvg";
 import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "../src/constants/appIcons";
 
 const FOLDER = join(import.meta.dirname, "../assets/icons");
+const PAGES_MARK = join(import.meta.dirname, "../../backend/public/mark.svg");
 const ICON_SPAN = 104;
 
 /** Android shows only the middle two thirds of an adaptive icon. */
@@ -30,3 +31,4 @@ await render("monochrome", 432, { thread: "white", span: ADAPTIVE_SPAN, flatWidt
 await render("notification", 96, { thread: "white", span: 124, flatWidth: 8 });
 await render("splash", 768, { thread: MAIN_APP_ICON.thread, span: 144 });
 await render("favicon", 96, { ...MAIN_APP_ICON, span: ICON_SPAN, flatWidth: 7 });
+await writeFile(PAGES_MARK, plainMarkSvg(MAIN_APP_ICON.thread));

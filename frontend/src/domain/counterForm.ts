@@ -1,6 +1,7 @@
 import { object, type ObjectSchema } from "yup";
 
 import type { Day } from "./calendar";
+import { oneLine } from "./oneLine";
 import { TEXT_LIMITS } from "./records/limits";
 import type { Counter } from "./records/model";
 import { startDateRule, textRule } from "./records/rules";
@@ -12,6 +13,8 @@ export const SUGGESTED_LABELS = ["Together", "Since we met", "Married"] as const
 export function counterFormRule(today: Day): ObjectSchema<CounterForm> {
   return object({
     startDate: startDateRule(today),
-    label: textRule(TEXT_LIMITS.label).trim().required("Write a label, or pick one above."),
+    label: textRule(TEXT_LIMITS.label)
+      .transform(oneLine)
+      .required("Write a label, or pick one above."),
   });
 }

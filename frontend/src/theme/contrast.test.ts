@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { accentNamed, ACCENTS } from "@/domain/accents";
+
 import { colors } from "./colors";
 
 const SURFACES = [colors.ground, colors.plum, colors.card, colors.raised, colors.input];

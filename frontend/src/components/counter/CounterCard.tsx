@@ -23,6 +23,8 @@ interface Props {
   children: ReactNode;
 }
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Dark enough under the words for a white photo, and eased so that it has no edge. */
 const SHADE = {
   colors: [
@@ -46,7 +48,7 @@ export function CounterCard({
 }: Props): ReactNode {
   const locale = useAppSelector(selectLocale);
   const { width } = useWindowDimensions();
-  const start = formatDay(counter.startDate, locale, "short");
+  const start = formatDay(counter.startDate, locale, "short").replaceAll(" ", NO_BREAK_SPACE);
   return (
     <ThreadFrame marked={marked} style={styles.frame}>
       <View style={[styles.card, { minHeight }]}>

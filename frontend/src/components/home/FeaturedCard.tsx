@@ -80,5 +80,5 @@ export function FeaturedCard(): ReactNode {
 
 const styles = StyleSheet.create({
   corner: { flex: 1, alignItems: "flex-start", gap: space.sm },
-  toggle: { minWidth: 132, backgroundColor: withAlpha(colors.input, 0.85) },
+  toggle: { minWidth: 128, backgroundColor: withAlpha(colors.input, 0.85) },
 });

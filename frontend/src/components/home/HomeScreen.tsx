@@ -40,7 +40,7 @@ export function HomeScreen(): ReactNode {
           <LinkRow
             icon="phone"
             label="Add a widget"
-            detail="See your days without opening the app"
+            detail="Your days at a glance"
             onPress={() => router.push("/add-widget")}
           />
         </Group>

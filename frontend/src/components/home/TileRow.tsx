@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** The narrowest screen that holds two tiles at the usual text size. */
-const ROOM_FOR_TWO = 300;
+const ROOM_FOR_TWO = 320;
 
 /** Two tiles at 3:2, or one above the other when large text needs the room. */
 export function TileRow({ order, wide, narrow }: Props): ReactNode {

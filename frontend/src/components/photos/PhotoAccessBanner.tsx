@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { useCommand } from "@/hooks/useCommand";
+import { useAppDispatch } from "@/hooks/useStore";
+import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
 
 import { Banner } from "../ui";
 
@@ -11,16 +12,14 @@ interface Props {
 export function PhotoAccessBanner({
   message = "SinceWe sees only the photos you pick. Allow access in your phone's settings to add one.",
 }: Props): ReactNode {
-  const { run } = useCommand();
-  const onPress = (): void =>
-    run((_, __, { device }) => device.openSettings(), "Couldn't open your phone's settings.");
+  const dispatch = useAppDispatch();
   return (
     <Banner
       kind="warning"
       icon="photo"
       title="Photo access is off"
       message={message}
-      action={{ label: "Open settings", onPress }}
+      action={{ label: "Open settings", onPress: () => dispatch(openPhoneSettings()) }}
     />
   );
 }

@@ -48,7 +48,7 @@ export function SheetPanel({ raised, title, onDismiss, onLowered, children }: Pr
     });
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={[styles.fill, !raised && styles.leaving]}>
       <Animated.View
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: shown }]}
@@ -79,6 +79,8 @@ export function SheetPanel({ raised, title, onDismiss, onLowered, children }: Pr
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: "hidden" },
+  // A second tap on the way out would save twice.
+  leaving: { pointerEvents: "box-only" },
   backdrop: { backgroundColor: colors.backdrop },
   dock: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   panel: {

@@ -20,7 +20,14 @@ export function Tile({ eyebrow, icon, title, detail, style, children, ...rest }:
   return (
     <Card style={[styles.tile, style]} {...rest}>
       <View style={styles.top}>
-        <Text variant="eyebrow" tone="secondary" style={styles.eyebrow}>
+        <Text
+          variant="eyebrow"
+          tone="secondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.85}
+          style={styles.eyebrow}
+        >
           {eyebrow}
         </Text>
         <Icon name={icon} size={18} tone="accent" />

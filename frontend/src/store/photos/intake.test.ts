@@ -1,12 +1,12 @@
 import { expect, test } from "vitest";
 
+import { addPhotos, replacePhoto } from "./intake";
+import { movePhoto } from "./thunks";
 import { createPhone, plainPhoto } from "../../../../dev/testing";
 import { toDataUri } from "../../../../dev/testing/images";
 import { selectActivePhoto } from "../plus/selectors";
 import { selectPhotos } from "../records/selectors";
 import { editCounter } from "../records/thunks";
-import { addPhotos, replacePhoto } from "./intake";
-import { movePhoto } from "./thunks";
 
 const good = { uri: toDataUri(await plainPhoto("red", 60, 40)), fileName: "us.jpg" };
 const broken = { uri: toDataUri(Buffer.from("not a photo")), fileName: "notes.txt" };
