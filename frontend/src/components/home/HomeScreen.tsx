@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,9 +7,10 @@ import { NextMilestoneCard } from "../dates/NextMilestoneCard";
 import { LatestNoteTile } from "../notes/LatestNoteTile";
 import { PartnerBanner } from "../sharing/PartnerBanner";
 import { ShareTile } from "../sharing/ShareTile";
+import { GuideGroup } from "../studio/GuideGroup";
 import { SyncBanner } from "../sync/SyncBanner";
 import { SyncHint } from "../sync/SyncHint";
-import { Group, LinkRow, RiseIn, Screen, Text } from "../ui";
+import { RiseIn, Screen, Text } from "../ui";
 import { FeaturedCard } from "./FeaturedCard";
 import { PhotosTile } from "./PhotosTile";
 import { StudioTile } from "./StudioTile";
@@ -36,14 +36,7 @@ export function HomeScreen(): ReactNode {
       <TileRow order={2} wide={<LatestNoteTile />} narrow={<PhotosTile />} />
       <TileRow order={3} wide={<StudioTile />} narrow={<ShareTile />} />
       <RiseIn order={4}>
-        <Group>
-          <LinkRow
-            icon="phone"
-            label="Add a widget"
-            detail="Your days at a glance"
-            onPress={() => router.push("/add-widget")}
-          />
-        </Group>
+        <GuideGroup />
       </RiseIn>
     </Screen>
   );

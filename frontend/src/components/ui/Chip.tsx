@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, type TextStyle, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
 
@@ -10,10 +10,9 @@ import { Touchable } from "./Touchable";
 
 interface Props extends OptionProps {
   style?: StyleProp<ViewStyle>;
-  labelStyle?: StyleProp<TextStyle>;
 }
 
-export function Chip({ label, selected, locked, onPress, style, labelStyle }: Props): ReactNode {
+export function Chip({ label, selected, locked, onPress, style }: Props): ReactNode {
   const { shape } = useAccent();
   return (
     <Touchable
@@ -27,11 +26,7 @@ export function Chip({ label, selected, locked, onPress, style, labelStyle }: Pr
         style,
       ]}
     >
-      <Text
-        variant="label"
-        tone={selected ? "text" : "secondary"}
-        style={[styles.label, labelStyle]}
-      >
+      <Text variant="label" tone={selected ? "text" : "secondary"} style={styles.label}>
         {label}
       </Text>
       {locked && <Icon name="lock" size={14} tone="gold" />}
