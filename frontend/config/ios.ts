@@ -1,3 +1,4 @@
+import { withWidgetResources } from "../plugins/withWidgetResources";
 import { APP_GROUP, APP_ID } from "../src/constants/appIds";
 import type { PlatformConfig } from "./PlatformConfig";
 
@@ -42,6 +43,6 @@ export function iosConfig(server: URL): PlatformConfig {
         })),
       },
     },
-    plugins: ["@bacons/apple-targets"],
+    plugins: [withWidgetResources, "@bacons/apple-targets"],
   };
 }

@@ -1,7 +1,7 @@
 import { type Row, type Table, valuesOf } from "./ledger";
 import type { Counter, Fields, Member, Preferences, WidgetConfig } from "./model";
 
-const COUNTER_DEFAULTS: Omit<Counter, "startDate" | "createdAt"> = {
+export const COUNTER_DEFAULTS: Omit<Counter, "startDate" | "createdAt"> = {
   startDateSetBy: null,
   label: "Together",
   countFormat: "days",
