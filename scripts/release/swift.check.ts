@@ -1,0 +1,186 @@
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
+
+import { jsonToBytes } from "@/domain/bytes";
+import { type Day, instantAt, plusDays } from "@/domain/calendar";
+import type { Note } from "@/domain/notes/note";
+import { wholeCard } from "@/domain/notes/pushCard";
+import { openAppFace } from "@/domain/widget/openAppFace";
+import { HOME_SIZES, type HomeSize, LOCK_SIZES, PHOTO_SIZES } from "@/domain/widget/scene";
+import { fillSlots, visibleLayers } from "@/domain/widget/slots";
+import { STYLES } from "@/domain/widget/styles";
+import { sendDrawing, sendPhoto, sendText, sendTug, unsendNote } from "@/store/notes/send";
+import { editPreferences } from "@/store/records/thunks";
+import { readCounterFace, readNotesFace } from "@/store/widgets/readFaces";
+
+import { type Answer, type Ask, type Question, Workshop } from "./swift/Workshop";
+import { createPhone } from "../../dev/testing";
+import { createCouple, pickedPhoto, SQUIGGLE, storedNotes } from "../../dev/testing/notes";
+import type { TestPhone } from "../../dev/testing/TestPhone";
+import { builtInFaces } from "../../frontend/plugins/builtInFaces";
+
+const SIZES = [...PHOTO_SIZES, ...LOCK_SIZES];
+const NOON = 12 * 60;
+
+let workshop: Workshop;
+beforeAll(async () => {
+  workshop = await Workshop.open();
+  await workshop.build();
+});
+afterAll(() => workshop.close());
+
+interface Reading extends Partial<Question> {
+  on?: Day;
+  /** Swift's container, if not a copy of the phone's. */
+  ask?: Ask;
+}
+
+/** Holds Swift's whole timeline to the TypeScript reader's answers, and gives the first label. */
+async function agreed(phone: TestPhone, reading: Reading = {}): Promise<string | undefined> {
+  const { kind = "counter", size = "small", on = phone.today(), ask, ...rest } = reading;
+  const { timeZone } = phone.inspect();
+  const now = instantAt(on, NOON, timeZone);
+
+  async function expected(ahead: number): Promise<Answer> {
+    const day = plusDays(on, ahead);
+    const at = ahead === 0 ? now : instantAt(day, 0, timeZone);
+    const face = await (kind === "notes"
+      ? readNotesFace(phone.widgetFiles, day, size as HomeSize)
+      : readCounterFace(phone.widgetFiles, day, size));
+    if (ahead === 4 || face.scene.label === openAppFace(size, "/").scene.label) return { at };
+    const fill = (template: string): string => fillSlots(template, face.slots);
+    const texts = visibleLayers(face).filter((layer) => layer.kind === "text");
+    return {
+      at,
+      ...face,
+      label: fill(face.scene.label),
+      words: texts.map(({ text }) => fill(text)),
+    };
+  }
+
+  const swift = ask ?? (await workshop.container(phone.hardware.widgetFiles));
+  const answers = await swift({ kind, size, now, timeZone, ...rest });
+  expect(answers).toEqual(await Promise.all([0, 1, 2, 3, 4].map(expected)));
+  return answers[0]?.label;
+}
+
+test("every Swift file parses, and names no style", async () => {
+  const styles = new RegExp(`"(${Object.keys(STYLES).join("|")})"`, "i");
+  expect(workshop.sources.size).toBeGreaterThan(20);
+  for (const [file, code] of workshop.sources) {
+    await workshop.parse(file);
+    if (code.includes("import SwiftUI")) expect(code).not.toMatch(styles);
+  }
+});
+
+test.each([
+  ["counter", SIZES, "520"],
+  ["notes", HOME_SIZES, "Miss you"],
+] as const)("the %s widget reads its built-in faces", async (kind, sizes, sample) => {
+  const ask = await workshop.container(new Map([["faces", jsonToBytes(builtInFaces()[kind])]]));
+  for (const size of sizes) {
+    const faces = await ask({ kind, size, now: 0, timeZone: "UTC", builtIn: "faces" });
+    expect(faces.map(({ label }) => label)).toEqual([
+      expect.stringContaining(sample),
+      "Open SinceWe",
+    ]);
+  }
+});
+
+describe("the counter", () => {
+  test.each(Object.keys(STYLES))("reads %s at every size", async (style) => {
+    const widget = { style, caption: "{count} 💞", rotation: true };
+    const { phone } = await createPhone({
+      counter: { days: 99, photos: 2, widget },
+      plus: "lifetime",
+    });
+    for (const size of SIZES) expect(await agreed(phone, { size })).toContain("99");
+  });
+
+  test("is right 400 days on, and never shows a day that it has no row for", async () => {
+    const { phone } = await createPhone({ counter: { days: 99 } });
+    expect(await agreed(phone, { on: plusDays(phone.today(), 400) })).toContain("499");
+    expect(await agreed(phone, { on: plusDays(phone.today(), 728) })).toContain("827");
+    expect(await agreed(phone, { on: plusDays(phone.today(), 800) })).toBeUndefined();
+    expect(await agreed(phone, { on: plusDays(phone.today(), -2) })).toBeUndefined();
+  });
+
+  test("counts Gregorian days on a phone with the Buddhist calendar", async () => {
+    const { phone } = await createPhone({
+      now: "2026-02-14 00:10",
+      timeZone: "Asia/Bangkok",
+      counter: { startDate: "2024-02-14" },
+    });
+    expect(await agreed(phone, { isBuddhist: true })).toContain("731");
+  });
+
+  test("counts in Santiago, and turns over on the days with no midnight and with 25 hours", async () => {
+    const { phone } = await createPhone({
+      now: "2027-03-14 12:00",
+      timeZone: "America/Santiago",
+      counter: { startDate: "2024-09-08" },
+    });
+    expect(await agreed(phone)).toContain("917");
+    expect(await agreed(phone, { on: "2027-04-02" })).toContain("936");
+    expect(await agreed(phone, { on: "2027-09-03" })).toContain("1,090");
+  });
+
+  test("passes over a snapshot that was cut short or is in another format", async () => {
+    const { phone } = await createPhone({ counter: { days: 99 } });
+    const [name] = await phone.widgetFiles.list("counter/snapshots");
+    const whole = Buffer.from((await phone.widgetFiles.read(`counter/snapshots/${name}`)) ?? []);
+    const newer = { ...(JSON.parse(whole.toString()) as object), format: 2, rows: [] };
+    await phone.widgetFiles.write("counter/snapshots/000000008.json", whole.subarray(0, -100));
+    await phone.widgetFiles.write("counter/snapshots/000000009.json", jsonToBytes(newer));
+    expect(await agreed(phone)).toContain("99");
+  });
+
+  test("asks for the app when the container is empty", async () => {
+    const { phone } = await createPhone();
+    expect(await agreed(phone)).toBeUndefined();
+    expect(await agreed(phone, { kind: "notes" })).toBeUndefined();
+  });
+});
+
+describe("notes", () => {
+  test("picks the same note through each kind, a later day and hidden text", async () => {
+    const { alex, sam, wait } = await createCouple({ plus: "lifetime" });
+    const later = plusDays(sam.today(), 2);
+    const steps = [
+      [alex, sendText("Miss you {partner} 👩‍❤️‍👨"), "Miss you {partner} 👩‍❤️‍👨"],
+      [alex, sendDrawing(SQUIGGLE), "A drawing"],
+      [alex, sendText("Good morning", later), "A drawing"],
+      [alex, sendPhoto(await pickedPhoto(alex)), "A photo"],
+      [alex, sendTug(), ". A photo"],
+      [sam, editPreferences({ hideNoteText: true }), "left you a note"],
+    ] as const;
+    expect(await agreed(sam, { kind: "notes" })).toContain("lands here");
+    for (const [phone, step, label] of steps) {
+      await phone.dispatch(step);
+      await wait(1);
+      for (const size of HOME_SIZES) {
+        expect(await agreed(sam, { kind: "notes", size })).toContain(label);
+      }
+    }
+  });
+
+  test("a push alone leaves the widget as the app would have", async () => {
+    const { alex, sam, wait } = await createCouple({}, { timeZone: "Pacific/Kiritimati" });
+    const ask = await workshop.container(sam.hardware.widgetFiles);
+    const sent = async (index: number): Promise<Note> => (await storedNotes(alex))[index]!;
+    async function pushed(index: number): Promise<string | undefined> {
+      await wait(1);
+      const note = await sent(index);
+      const push = { noteId: note.id, card: JSON.stringify(wholeCard(note, "Alex")) };
+      return agreed(sam, { kind: "notes", ask, push });
+    }
+
+    await alex.dispatch(sendText("First"));
+    expect(await pushed(0)).toContain("First");
+    await alex.dispatch(sendText('Second / "quoted" 💞'));
+    expect(await pushed(1)).toContain('Second / "quoted" 💞');
+    await alex.dispatch(unsendNote(await sent(1)));
+    expect(await pushed(1)).toContain("First");
+    await alex.dispatch(sendTug());
+    expect(await pushed(2)).toContain(". Note from Alex: First");
+  });
+});
