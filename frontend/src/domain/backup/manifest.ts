@@ -52,7 +52,7 @@ export function readManifest(bytes: Bytes): Manifest {
   const records = collectRecords((table) =>
     Object.entries(check(tableRule, rest.records[table], table) ?? {}).map(([id, values]) => [
       check(idRule, id, `${table}.id`),
-      check(RECORD_RULES[table], values, table),
+      check<object>(RECORD_RULES[table], values, table),
     ]),
   );
   if (!records.counter[ONLY]) throw new BadBackup("invalid", { where: "counter" });

@@ -1,6 +1,6 @@
 import type { AnyObjectSchema } from "yup";
 
-import { type Ledger, valuesOf } from "../records/ledger";
+import { isBlank, type Ledger, valuesOf } from "../records/ledger";
 import type { Fields, TableName } from "../records/model";
 import { exists } from "../records/read";
 import { FIELD_RULES } from "../records/rules";
@@ -22,13 +22,13 @@ export const RECORD_RULES: Record<TableName, AnyObjectSchema> = {
 
 /** Keeps only the tables and fields that a backup may hold, on the way out and on the way in. */
 export function collectRecords(
-  rowsOf: (table: TableName) => [id: string, values: unknown][],
+  rowsOf: (table: TableName) => [id: string, values: object][],
 ): Records {
   const tables = Object.entries(RECORD_RULES).map(([table, rule]) => {
-    const rows = rowsOf(table as TableName).map(([id, values]): [string, unknown] => [
-      id,
-      rule.cast(values, { stripUnknown: true }),
-    ]);
+    const isKept = ([name]: [string, unknown]): boolean => Object.hasOwn(rule.fields, name);
+    const rows = rowsOf(table as TableName).map(
+      ([id, values]) => [id, Object.fromEntries(Object.entries(values).filter(isKept))] as const,
+    );
     return [table, Object.fromEntries(rows)];
   });
   return Object.fromEntries(tables) as Records;
@@ -38,7 +38,7 @@ export function recordsIn(ledger: Ledger): Records {
   return collectRecords((table) => {
     const canBeDeleted = "createdAt" in RECORD_RULES[table].fields;
     return Object.entries(ledger[table] ?? {})
-      .filter(([, row]) => (canBeDeleted ? exists(row) : Object.keys(row.fields).length > 0))
+      .filter(([, row]) => (canBeDeleted ? exists(row) : !isBlank(row)))
       .map(([id, row]) => [id, valuesOf(row)]);
   });
 }

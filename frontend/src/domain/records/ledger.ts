@@ -42,6 +42,10 @@ export function valuesOf(row: Row | undefined): Record<string, unknown> {
   return values;
 }
 
+export function isBlank(row: Row): boolean {
+  return Object.keys(row.fields).length === 0;
+}
+
 export function latestStampIn(ledger: Ledger): Stamp {
   let latest = ZERO_STAMP;
   for (const [, , row] of entriesOf(ledger)) {

@@ -1,7 +1,7 @@
 import type { Day, Instant } from "../calendar";
 import { withinLimit } from "../plus/allowance";
 import { type Changes, stampChanges } from "../records/changes";
-import { entriesOf, type Ledger, ledgerOf, type Table, valuesOf } from "../records/ledger";
+import { entriesOf, isBlank, type Ledger, ledgerOf, type Table, valuesOf } from "../records/ledger";
 import { merge } from "../records/merge";
 import {
   type Counter,
@@ -34,7 +34,7 @@ export interface Move {
 export function formerPartnerIn(ledger: Ledger, selfId: MemberId): Member | null {
   // A counter from a backup may name the partner only as the one who added a photo.
   const ids = [
-    ...Object.keys(ledger.members ?? {}),
+    ...Object.entries(ledger.members ?? {}).flatMap(([id, row]) => (isBlank(row) ? [] : id)),
     ...readAll<Photo>(ledger.photos).map(({ addedBy }) => addedBy),
   ];
   const id = ids.find((memberId) => memberId !== selfId);

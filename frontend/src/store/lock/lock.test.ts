@@ -1,0 +1,65 @@
+import { expect, test } from "vitest";
+
+import { selectHasLock, selectIsLocked } from "./selectors";
+import { selectProof } from "./slice";
+import { setAppLock, unlockApp } from "./thunks";
+import { createPhone } from "../../../../dev/testing";
+import { selectNotice } from "../notices/slice";
+
+async function lockedPhone() {
+  const { phone, world } = await createPhone({ counter: {} });
+  await phone.dispatch(setAppLock(true));
+  expect(phone.select(selectIsLocked)).toBe(false);
+  phone.set({ screenLock: "refuses" });
+  await phone.restart();
+  await world.settle();
+  expect(phone.select(selectIsLocked)).toBe(true);
+  return { phone, world };
+}
+
+const unlockWith = (unlock) => (dispatch, getState, extra) =>
+  unlockApp()(dispatch, getState, { ...extra, screenLock: { isSetUp: async () => true, unlock } });
+
+test("the lock goes on only for someone who can pass it", async () => {
+  const { phone } = await createPhone({ counter: {}, screenLock: "none" });
+  await expect(phone.dispatch(setAppLock(true))).rejects.toThrow(/Set a passcode/);
+  phone.set({ screenLock: "refuses" });
+  await phone.dispatch(setAppLock(true));
+  expect(phone.select(selectHasLock)).toBe(false);
+});
+
+test.each([
+  [true, "given"],
+  [false, "refused"],
+])(
+  "a prompt that puts the app in the background and answers %s isn't repeated",
+  async (answer, proof) => {
+    const { phone, world } = await lockedPhone();
+    phone.set({ screenLock: answer ? "refuses" : "unlocks" });
+    await phone.dispatch(
+      unlockWith(async () => {
+        phone.show("home");
+        return answer;
+      }),
+    );
+    await phone.open();
+    await world.settle();
+    expect(phone.select(selectProof)).toBe(proof);
+  },
+);
+
+test("a prompt that fails leaves the app locked, and can be tried again", async () => {
+  const { phone } = await lockedPhone();
+  await expect(phone.dispatch(unlockWith(() => Promise.reject(new Error("Busy"))))).rejects.toThrow(
+    "Busy",
+  );
+  expect(phone.select(selectProof)).toBe("refused");
+});
+
+test("removing the passcode locks nobody out", async () => {
+  const { phone } = await lockedPhone();
+  phone.set({ screenLock: "none" });
+  await phone.dispatch(unlockApp());
+  expect(phone.select(selectHasLock)).toBe(false);
+  expect(phone.select(selectNotice).text).toMatch(/app lock is off/);
+});
