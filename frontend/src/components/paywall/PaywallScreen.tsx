@@ -61,7 +61,7 @@ export function PaywallScreen({ feature, wanted: { accent, ...wanted } }: Props)
           <Text role="heading" variant="display" center>
             {pitch.title}
           </Text>
-          <Text tone="secondary" center>
+          <Text tone="secondary" center style={styles.sentence}>
             {pitch.sentence}
           </Text>
         </View>
@@ -76,4 +76,7 @@ export function PaywallScreen({ feature, wanted: { accent, ...wanted } }: Props)
   );
 }
 
-const styles = StyleSheet.create({ pitch: { gap: space.xs, marginTop: space.xs } });
+const styles = StyleSheet.create({
+  pitch: { alignItems: "center", gap: space.xs },
+  sentence: { maxWidth: 270 },
+});

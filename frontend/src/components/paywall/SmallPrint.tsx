@@ -5,42 +5,34 @@ import { useOpenLink } from "@/hooks/useOpenLink";
 import { space } from "@/theme";
 import { PAGES } from "@sincewe/protocol/http";
 
-import { Button, Text } from "../ui";
+import { Button, type ButtonProps, Text } from "../ui";
 import { useRestore } from "./useRestore";
 
 const TERMS =
-  "One plan covers you both while you share a counter. Plans are personal, and aren't shared with a family group. A subscription renews by itself unless you cancel it in your store account at least a day before its period ends.";
+  "One plan covers you both while you share. It is personal, not for a family group. A subscription renews unless you cancel it at least a day before its period ends.";
 
 export function SmallPrint(): ReactNode {
-  const restore = useRestore();
   const open = useOpenLink();
+  const links: ButtonProps[] = [
+    useRestore(),
+    { role: "link", label: "Terms", onPress: () => open(PAGES.terms) },
+    { role: "link", label: "Privacy", onPress: () => open(PAGES.privacy) },
+  ];
   return (
-    <View style={styles.print}>
+    <View>
       <Text variant="caption" tone="muted" center>
         {TERMS}
       </Text>
       <View style={styles.links}>
-        <Button {...restore} variant="plain" compact />
-        <Button
-          role="link"
-          label="Terms"
-          variant="plain"
-          compact
-          onPress={() => open(PAGES.terms)}
-        />
-        <Button
-          role="link"
-          label="Privacy"
-          variant="plain"
-          compact
-          onPress={() => open(PAGES.privacy)}
-        />
+        {links.map((link) => (
+          <Button key={link.label} {...link} variant="plain" compact style={styles.link} />
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  print: { gap: space.xs },
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: space.xs },
+  link: { paddingHorizontal: space.sm },
 });

@@ -19,7 +19,7 @@ const SIDE_SCALE = 0.78;
 
 /** The couple's own photo in three Plus styles, with what they asked for in front. */
 export function StyleFan({ wanted: { appIcon, ...choices } }: Props): ReactNode {
-  const width = Math.round(clamp(useWindowDimensions().height * 0.19, 104, 170));
+  const width = Math.round(clamp(useWindowDimensions().height * 0.165, 104, 170));
   const icon = ALTERNATE_APP_ICONS.find(({ name }) => name === appIcon);
   const config = Object.keys(choices).length > 0 ? choices : { style: SHOWN_STYLES[0] };
   const [left, right] = SHOWN_STYLES.filter((style) => style !== config.style);

@@ -23,8 +23,9 @@ export function buyLabel({ plan, trialDays }: Offer): string {
 
 export function billingTerms(offer: Offer): string {
   if (offer.plan === "lifetime") return `Pay ${cost(offer)}. Nothing renews.`;
-  const trial = offer.trialDays ? `Free for ${offer.trialDays} days, then ` : "";
-  return `${trial}${cost(offer)} until you cancel.`;
+  return offer.trialDays
+    ? `Free for ${offer.trialDays} days, then ${cost(offer)}.`
+    : `${cost(offer)} until you cancel.`;
 }
 
 /** Whole percent saved against twelve monthly payments, never rounded up. */

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { AppIcon } from "@/constants/appIcons";
-import { colors, sizes } from "@/theme";
+import { colors } from "@/theme";
 
 import { LockBadge, type OptionProps, spokenOption, Touchable } from "../ui";
 import { AppIconTile } from "./AppIconTile";
@@ -10,8 +10,6 @@ import { AppIconTile } from "./AppIconTile";
 interface Props extends Omit<OptionProps, "label"> {
   icon: AppIcon;
 }
-
-const RING = 2;
 
 export function AppIconOption({ icon, selected, locked, onPress }: Props): ReactNode {
   return (
@@ -22,13 +20,13 @@ export function AppIconOption({ icon, selected, locked, onPress }: Props): React
       onPress={onPress}
       style={[styles.ring, selected && styles.selected]}
     >
-      <AppIconTile icon={icon} side={sizes.target - RING * 4} />
+      <AppIconTile icon={icon} side={52} />
       {locked && <LockBadge />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: RING, borderWidth: RING, borderRadius: 13, borderColor: "transparent" },
+  ring: { padding: 2, borderWidth: 2, borderRadius: 17, borderColor: "transparent" },
   selected: { borderColor: colors.text },
 });

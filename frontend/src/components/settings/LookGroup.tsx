@@ -36,7 +36,7 @@ export function LookGroup(): ReactNode {
     <Group title="Look" footnote="These change only your phone.">
       <Row icon="palette" label="Accent" value={accent.title} />
       <View style={styles.options}>
-        <Options label="Accent">
+        <Options label="Accent" scroll>
           {ACCENT_NAMES.map((name) => (
             <Swatch
               key={name}
@@ -50,7 +50,7 @@ export function LookGroup(): ReactNode {
       </View>
       <Row icon="phone" label="App icon" value={chosenIcon.name} />
       <View style={styles.options}>
-        <Options label="App icon">
+        <Options label="App icon" scroll>
           {[MAIN_APP_ICON, ...ALTERNATE_APP_ICONS].map((icon) => (
             <AppIconOption
               key={icon.name}
