@@ -67,6 +67,7 @@ for (const [style, ...options] of [
     for (const [size, { pixels, words }] of Object.entries(previews)) {
       const widget = await phone.widget(size);
       await expect(widget).toHaveText(words);
+      await widget.evaluate((view) => view.scrollIntoView({ block: "center" }));
       await expect
         .poll(async () => distance(await thumbnail(widget), pixels), size)
         .toBeLessThan(4);

@@ -81,9 +81,11 @@ export function photo(canvas: Canvas, frame: Rect, clip?: Path): Layer[] {
   const bleeds = frame === canvas.whole;
   const top = frame.y + frame.height * (bleeds ? 0.3 : 0.44) - loop / 2;
   const motif = box(frame.x + margin + 1, top, frame.width - 2 * margin - 2, loop);
+  const loose = thread(motif, withAlpha(PALETTE.white, 0.45), bleeds ? 0.7 : 0.5);
   return [
     { ...gradient(frame, glow, "diagonal"), clip },
-    thread(motif, withAlpha(PALETTE.white, 0.45), bleeds ? 0.7 : 0.5),
+    // The thread would show in the gap between a collage's photos.
+    ...(canvas.collage === "none" ? [loose] : []),
     ...photoPanes(canvas, frame, { clip, blurred: false }),
   ];
 }
