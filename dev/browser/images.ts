@@ -12,8 +12,13 @@ export const imageEditor = createImageEditor((uri) =>
 /** The real adapter, loaded on first use because its browser half is large. */
 export const viewCapture: ViewCapture = {
   async capture(view, pixels) {
-    const images = [...(view as unknown as HTMLElement).querySelectorAll("image")];
+    const element = view as unknown as HTMLElement;
+    const images = [...element.querySelectorAll("image")];
     const [real] = await Promise.all([import("@/adapters/viewCapture"), ...images.map(inline)]);
+    // A capture copies the whole page first, and each SVG in it takes long to copy.
+    for (const svg of document.querySelectorAll("svg")) {
+      svg.toggleAttribute("data-html2canvas-ignore", !element.contains(svg));
+    }
     return real.viewCapture.capture(view, pixels);
   },
 };

@@ -9,7 +9,7 @@ export function GuideGroup(): ReactNode {
       <LinkRow
         icon="widgets"
         label="Add a widget"
-        detail="Put it on your Home Screen in four steps"
+        detail="Four steps to your Home Screen"
         onPress={() => router.push("/add-widget")}
       />
     </Group>

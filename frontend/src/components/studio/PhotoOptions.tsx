@@ -32,7 +32,7 @@ export function PhotoOptions({ draft }: Props): ReactNode {
         <SwitchRow
           icon="refresh"
           label="Rotate photos"
-          detail="One a day, the same on both phones"
+          detail="A different one each day"
           locked={!draft.unlocked}
           value={rotation}
           onChange={(value) => draft.option("rotation", value).onPress()}

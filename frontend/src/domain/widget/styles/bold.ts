@@ -3,6 +3,7 @@ import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { box, filled, gradient, inset, paragraph, stroked } from "../layers";
 import { PALETTE } from "../palette";
+import { moved } from "../path";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
 import { capitals, CENTRED, FAINT_WHITE, figure, photo, strong } from "./parts";
@@ -13,11 +14,14 @@ const FOOTNOTE = { font: FONTS.sansBold, align: "left" } as const;
 /** The photo as a sun going off the poster's edge, with its rays as rings. */
 function poster(canvas: Canvas, sun: Rect): Layer[] {
   const { deep } = canvas.accent;
+  const { width, height } = canvas.whole;
+  const top = Math.max(0, sun.y);
+  const seen = box(sun.x, top, width - sun.x, height - top);
   const rays = [0.12, 0.26, 0.42].map((reach) => inset(sun, -sun.width * reach));
   return [
     gradient(canvas.whole, [deep, mixed(deep, PALETTE.plum, 0.12)], "diagonal"),
     ...rays.map((ray) => filled(ray, withAlpha(PALETTE.plum, 0.11), circlePath(ray.width))),
-    ...photo(canvas, sun, circlePath(sun.width)),
+    ...photo(canvas, seen, moved(circlePath(sun.width), { x: 0, y: sun.y - top })),
   ];
 }
 

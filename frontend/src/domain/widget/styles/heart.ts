@@ -91,7 +91,7 @@ export const heart: WidgetStyle = {
   ],
   standBy: (canvas) => [
     ...locket(canvas, 33, 8, 104),
-    figure(canvas, box(4, 108, 162, 26), { ...CENTRED, color: canvas.accent.light }),
+    figure(canvas, box(4, 107, 162, 24), { ...CENTRED, color: canvas.accent.light }),
     strong("{phrase}", box(8, 139, 154, 12), CENTRED),
     line("{caption}", box(14, 155, 142, 10), { ...CENTRED, color: PALETTE.mist }),
   ],
