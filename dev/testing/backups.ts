@@ -1,5 +1,5 @@
 import type { Bytes } from "@/domain/bytes";
-import { strokesToBytes } from "@/domain/notes/drawing";
+import { pack } from "@/domain/envelope";
 import { type Note, type NoteContent, noteFile } from "@/domain/notes/note";
 import { photoFile } from "@/domain/records/photoFile";
 import { type Backup, chooseBackup } from "@/store/backup/chooseBackup";
@@ -51,7 +51,7 @@ export async function keepNote(
 
 export async function keepEachKindOfNote(phone: TestPhone, text: string): Promise<void> {
   const size = { width: 32, height: 24 };
-  const dot = strokesToBytes([{ ink: "red", nib: "fine", points: [[16, 12]] }]);
+  const dot = pack([{ ink: "red", nib: "fine", points: [[16, 12]] }]);
   await keepNote(phone, { kind: "text", text });
   await keepNote(phone, { kind: "drawing", size }, dot);
   await keepNote(phone, { kind: "photo", size }, await plainPhoto("gold", size.width, size.height));
