@@ -20,7 +20,12 @@ export function CardPreview({ face }: Props): ReactNode {
   return (
     <View onLayout={measure} style={styles.room}>
       {width !== null && (
-        <View accessible role="img" aria-label={spokenCard(face.words)} style={styles.card}>
+        <View
+          accessible
+          role="img"
+          aria-label={spokenCard(face.words, face.design.figures)}
+          style={styles.card}
+        >
           <View aria-hidden>
             <CardView face={face} width={Math.floor(width)} />
           </View>

@@ -1,13 +1,14 @@
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CouplePhoto } from "@/components/photos/CouplePhoto";
 import type { Accent } from "@/domain/accents";
-import { CARD_SIZE, type CardDesign, type CardWords, type PhotoWindow } from "@/domain/cards/card";
+import { CARD_SIZE, type CardDesign, type CardWords } from "@/domain/cards/card";
 import { dusk } from "@/domain/cards/dusk";
 import type { Photo } from "@/domain/records/model";
 
 import { CardLayers } from "./CardLayers";
+import { CardWindow } from "./CardWindow";
 
 export interface CardFace {
   design: CardDesign;
@@ -36,31 +37,13 @@ export function CardView({ face, width, onPhotoSettled, ref }: Props): ReactNode
       style={[styles.card, { width, height: CARD_SIZE.height * scale }]}
     >
       <CardLayers layers={design.behind} size={CARD_SIZE} scale={scale} />
-      <View style={[styles.window, placed(design.photo, scale)]}>
+      <CardWindow {...design.photo} scale={scale}>
         <CardLayers layers={dusk(frame, accent)} size={frame} scale={scale} />
         {photo && <CouplePhoto photo={photo} fallback={null} onSettled={onPhotoSettled} />}
-      </View>
+      </CardWindow>
       <CardLayers layers={design.inFront} size={CARD_SIZE} scale={scale} slots={words} />
     </View>
   );
 }
 
-function placed({ frame, rotation = 0, corners }: PhotoWindow, scale: number): ViewStyle {
-  const [top, bottom] = [(corners?.top ?? 0) * scale, (corners?.bottom ?? 0) * scale];
-  return {
-    left: frame.x * scale,
-    top: frame.y * scale,
-    width: frame.width * scale,
-    height: frame.height * scale,
-    borderTopLeftRadius: top,
-    borderTopRightRadius: top,
-    borderBottomLeftRadius: bottom,
-    borderBottomRightRadius: bottom,
-    transform: [{ rotate: `${rotation}deg` }],
-  };
-}
-
-const styles = StyleSheet.create({
-  card: { overflow: "hidden" },
-  window: { position: "absolute", overflow: "hidden" },
-});
+const styles = StyleSheet.create({ card: { overflow: "hidden" } });

@@ -35,7 +35,7 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
   return (
     <View style={styles.row}>
       <ThreadLine>
-        <Knot glowing={lit} color={knotColor(entry)} />
+        <Knot glowing={lit} color={greyed ? colors.track : undefined} />
       </ThreadLine>
       <Touchable aria-label={spoken} onPress={open} style={styles.body}>
         <View style={styles.words}>
@@ -73,12 +73,6 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
     </View>
   );
 });
-
-/** Own dates are tied in gold, and milestones in the thread's own colour. */
-function knotColor({ occasion, status }: TimelineEntry): string | undefined {
-  if (status !== "on") return colors.track;
-  return isOwn(occasion) ? colors.gold : undefined;
-}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },

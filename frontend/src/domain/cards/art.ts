@@ -46,24 +46,25 @@ export function dots(from: number, to: number, y: number, radius: number, color:
 
 /** Built up from faint sheets, since a captured view loses real shadows and blurs. */
 export function shadow(frame: Rect, radius: number): Layer[] {
-  const fallen = { ...frame, y: frame.y + 24 };
-  return repeated(22, (step) =>
-    panel(inset(fallen, 18 - step * 2.5), withAlpha(PALETTE.ink, 0.012), radius + step * 2.5),
-  );
+  const fallen = { ...frame, y: frame.y + 16 };
+  return repeated(24, (step) => {
+    const spread = step + step ** 3 / 260;
+    return panel(inset(fallen, 12 - spread), withAlpha(PALETTE.ink, 0.008), radius + spread);
+  });
 }
 
 export function markPath(frame: Rect): Path {
   return stretched(traced(MARK.path), MARK, frame);
 }
 
-/** Lengths of thread with a shadow and a sheen, laid so that they join without a seam. */
-export function thread(color: Color, lengths: [Rect, Path][]): Layer[] {
-  const coat = (paint: Color, width: number, drop: number): Layer[] =>
-    lengths.map(([frame, path]) => stroked({ ...frame, y: frame.y + drop }, paint, width, path));
+/** With a shadow and a sheen. The path is in the whole card's coordinates. */
+export function thread(color: Color, path: Path): Layer[] {
+  const coat = (paint: Color, width: number, drop: number): Layer =>
+    stroked({ ...WHOLE_CARD, y: drop }, paint, width, path);
   return [
-    ...coat(withAlpha(PALETTE.black, 0.16), 11, 5),
-    ...coat(color, 9, 0),
-    ...coat(mixed(color, PALETTE.white, 0.35), 2.5, -1.5),
+    coat(withAlpha(PALETTE.black, 0.14), 10, 4),
+    coat(color, 9, 0),
+    coat(mixed(color, PALETTE.white, 0.22), 2.5, -1.5),
   ];
 }
 

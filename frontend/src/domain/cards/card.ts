@@ -1,5 +1,6 @@
 import type { Accent } from "../accents";
 import type { Rect } from "../geometry";
+import type { CountWords } from "../milestones/entryWords";
 import type { Layer } from "../widget/scene";
 
 /** In pixels, which are also the units that cards are designed in. */
@@ -16,6 +17,8 @@ export interface CardDesign {
   behind: Layer[];
   photo: PhotoWindow;
   inFront: Layer[];
+  /** Any figures that it shows, for a screen reader to say. */
+  figures?: CountWords[];
 }
 
 /** Designs name these as slots, such as `{title}`. */

@@ -1,13 +1,11 @@
 import { type Day, formatDay, formatNumber } from "../calendar";
 import type { CardWords } from "./card";
-import { distanceWords } from "../milestones/entryWords";
+import { type CountWords, distanceWords } from "../milestones/entryWords";
 import { isOwn, type Occasion } from "../milestones/occasions";
 import { readOwnDate } from "../milestones/ownDates";
 import type { Counter } from "../records/model";
 
-interface Subject {
-  count: string;
-  unit: string;
+interface Subject extends CountWords {
   title: string;
   days: [Day, Day];
 }
@@ -41,7 +39,7 @@ export function amountWords(
   unit: string,
   after: string,
   locale: string,
-): Pick<Subject, "count" | "unit"> {
+): CountWords {
   const units = amount === 1 ? unit : `${unit}s`;
   return { count: formatNumber(amount, locale), unit: `${units} ${after}`.trim() };
 }
@@ -52,6 +50,8 @@ export function cardWords({ count, unit, title, days }: Subject, locale: string)
   return { number: count, phrase: unit, title, capitalTitle: title.toUpperCase(), from, to, span };
 }
 
-export function spokenCard({ title, number, phrase, span }: CardWords): string {
-  return `${title}: ${number} ${phrase}, ${span}`;
+export function spokenCard(words: CardWords, figures: CountWords[] = []): string {
+  const { title, number, phrase, span } = words;
+  const said = figures.map(({ count, unit }) => `${count} ${unit}`);
+  return [`${title}: ${number} ${phrase}`, span, ...said].join(", ");
 }

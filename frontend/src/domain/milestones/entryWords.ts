@@ -13,6 +13,7 @@ interface EntryWords extends CountWords {
   spoken: string;
 }
 
+const NO_BREAK_SPACE = "\u00a0";
 const DIRECTIONS = { ahead: "to go", since: "since", over: "ago" };
 const STATUSES = { on: "", off: "Off", paused: "Paused" };
 
@@ -30,7 +31,7 @@ export function entryWords(entry: TimelineEntry, locale: string): EntryWords {
     isOwn(occasion) && occasion.years > 0 && formatAmount(occasion.years, "year", locale);
   const aside = STATUSES[status] || years;
   const detail = aside
-    ? `${formatDay(occasion.day, locale, "short")} · ${aside}`
+    ? `${formatDay(occasion.day, locale, "short")} · ${aside.replace(" ", NO_BREAK_SPACE)}`
     : formatDay(occasion.day, locale, "withWeekday");
   const { count, unit } = distanceWords(phase, days, locale);
   return { title, detail, count, unit, spoken: `${title}, ${detail}, ${count} ${unit}` };

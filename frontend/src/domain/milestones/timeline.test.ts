@@ -40,7 +40,7 @@ describe("the timeline", () => {
   it("lists what is coming, what counts up and then the past", () => {
     expect(lines(dates).slice(0, 10)).toEqual([
       "ahead",
-      "First kiss, Feb 28, 2027 · 3 years, 258 days to go",
+      "First kiss, Feb 28, 2027 · 3\u00a0years, 258 days to go",
       "4 years, Wed, Mar 10, 2027, 268 days to go",
       "5 years, Fri, Mar 10, 2028, 634 days to go",
       "6 years, Sat, Mar 10, 2029, 999 days to go",

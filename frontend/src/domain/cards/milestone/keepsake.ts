@@ -39,7 +39,7 @@ export function keepsakeCard({ shape, gradient: [ink] }: Accent): CardDesign {
       ),
       ...turned([...shadow(PRINT, 8), panel(PRINT, mixed(blush, shape, 0.35), 8)], 4, pivot),
       ...turned([...shadow(PRINT, 8), panel(PRINT, PALETTE.paper, 8)], TILT, pivot),
-      ...thread(shape, [[WHOLE_CARD, traced(LINE)]]),
+      ...thread(shape, traced(LINE)),
     ],
     photo: { frame: PHOTO, rotation: TILT },
     inFront: [

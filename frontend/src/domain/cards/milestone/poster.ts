@@ -1,7 +1,7 @@
 import type { Accent } from "../../accents";
 import { sizeForDigits, widthInEms } from "../../widget/fitText";
 import { FONTS } from "../../widget/fonts";
-import { box, filled } from "../../widget/layers";
+import { box, filled, inset } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
 import { disc, heart, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
@@ -12,6 +12,7 @@ const [PHOTO_TOP, FOOT] = [340, 1520];
 const TALLEST_DIGITS = 440;
 const PHRASE_SIZE = 104;
 const LEAST_ROOM_BESIDE = 380;
+const HEART = 120;
 
 /** A printed poster: flat ink, and the number as large as the sheet allows. */
 export function posterCard({ gradient: [ink, deep] }: Accent, words: CardWords): CardDesign {
@@ -32,15 +33,21 @@ export function posterCard({ gradient: [ink, deep] }: Accent, words: CardWords):
     tracking: -3,
   });
   const baseline = isBeside ? FOOT : FOOT - PHRASE_SIZE - 30;
+  const mount = box(LEFT, PHOTO_TOP, WIDTH, baseline - digitHeight - 50 - PHOTO_TOP);
+  const hearts = repeated(!isBeside && room >= HEART ? 3 : 0, (index) =>
+    heart(LEFT + WIDTH - HEART / 2, baseline - ((index + 0.5) * digitHeight) / 3, HEART, deep),
+  );
 
   return {
     behind: [
       filled(WHOLE_CARD, ink),
       ...[0, 1920].flatMap((y) => repeated(3, (index) => disc(180 + index * 360, y, 180, deep))),
       heart(LEFT + WIDTH - 20, 288, 40, PALETTE.linen),
+      filled(mount, PALETTE.linen),
+      ...hearts,
       filled(box(LEFT, 1576, WIDTH, 4), PALETTE.linen),
     ],
-    photo: { frame: box(LEFT, PHOTO_TOP, WIDTH, baseline - digitHeight - 50 - PHOTO_TOP) },
+    photo: { frame: inset(mount, 12) },
     inFront: [
       column(LEFT, WIDTH - 70)("{capitalTitle}", 302, 36, { ...CAPITALS, color: PALETTE.linen }),
       write("{number}", baseline, size, { font: FONTS.poster }),

@@ -4,16 +4,17 @@ import type { Rect } from "../../geometry";
 import { FONTS } from "../../widget/fonts";
 import { box, gradient, inset, stroked } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
-import type { Layer } from "../../widget/scene";
+import { moved } from "../../widget/path";
+import type { Layer, Path } from "../../widget/scene";
 import { rectanglePath } from "../../widget/shapes";
-import { markPath, repeated, thread, traced, WHOLE_CARD } from "../art";
+import { disc, markPath, MIDDLE, panel, repeated, thread, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
 import { CAPITALS, centredColumn, signature } from "../lettering";
 
 const ARCH = box(170, 340, 740, 770);
-const KNOT = box(740, 930, 300, 250);
-const BEFORE_KNOT = "M-20 1000 C110 930 170 1150 390 1128 C560 1111 680 1055 750 1125";
-const AFTER_KNOT = "M1030 1120 C1050 1097 1075 1086 1100 1086";
+const BELOW_CURVE = box(170, 690, 740, 420);
+const [RIM, FOOT_CORNER] = [6, 20];
+const KNOT = box(730, 915, 300, 250);
 
 /** The photo in an arch at night, with the thread tied in a heart at its foot. */
 export function threadCard({ shape, text, gradient: [, deep] }: Accent): CardDesign {
@@ -32,13 +33,12 @@ export function threadCard({ shape, text, gradient: [, deep] }: Accent): CardDes
         PALETTE.night,
         PALETTE.night,
       ]),
+      disc(MIDDLE, ARCH.y + ARCH.width / 2, ARCH.width / 2 + RIM, PALETTE.linen),
+      panel(inset(BELOW_CURVE, -RIM), PALETTE.linen, FOOT_CORNER + RIM),
     ],
-    photo: { frame: ARCH, corners: { top: ARCH.width / 2, bottom: 28 } },
+    photo: { frame: ARCH, corners: { top: ARCH.width / 2, bottom: FOOT_CORNER } },
     inFront: [
-      ...thread(shape, [
-        [WHOLE_CARD, traced(BEFORE_KNOT + AFTER_KNOT)],
-        [KNOT, markPath(KNOT)],
-      ]),
+      ...thread(shape, tiedAcross()),
       write("{capitalTitle}", 300, 28, { ...CAPITALS, color: PALETTE.linen }),
       write("{number}", 1400, 290, { font: FONTS.serif }),
       write("{phrase}", 1500, 92, { font: FONTS.hand, color: text }),
@@ -46,4 +46,15 @@ export function threadCard({ shape, text, gradient: [, deep] }: Accent): CardDes
       ...signature(1660, PALETTE.mist, shape),
     ],
   };
+}
+
+/** The mark, with both its ends drawn on to the card's edges in the direction that they point. */
+function tiedAcross(): Path {
+  const { steps, numbers } = moved(markPath(KNOT), KNOT);
+  const [x = 0, y = 0, pullX = 0, pullY = 0] = numbers;
+  const [pushX = 0, pushY = 0, endX = 0, endY = 0] = numbers.slice(-4);
+  const sag = [-20, y - 120, 110, y - 190, 170, y + 30, 390, y + 10];
+  const rise = [530, y - 3, x - (pullX - x) * 2.5, y - (pullY - y) * 2.5];
+  const tail = [(endX * 3 - pushX) / 2, (endY * 3 - pushY) / 2, 1066, endY - 40, 1100, endY - 40];
+  return { steps: `MCC${steps.slice(1)}C`, numbers: [...sag, ...rise, ...numbers, ...tail] };
 }

@@ -2,6 +2,7 @@ import type { Accent } from "../../accents";
 import { FONTS } from "../../widget/fonts";
 import { box, filled, turned } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
+import type { Color, Layer } from "../../widget/scene";
 import { disc, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
 import { CAPITALS, centredColumn, column, signature } from "../lettering";
@@ -16,12 +17,9 @@ export function coverCard({ gradient: [ink] }: Accent, { figures }: YearContent)
   const write = column(LEFT, WIDTH, { color: PALETTE.ink });
   const seal = column(SEAL.x - 100, 200, { align: "center", color: PALETTE.paper });
   const share = WIDTH / Math.max(1, figures.length);
-  const scallops = repeated(SCALLOPS, (index) => {
-    const angle = (index / SCALLOPS) * 2 * Math.PI;
-    return disc(SEAL.x + Math.sin(angle) * 128, SEAL.y + Math.cos(angle) * 128, 23, ink);
-  });
 
   return {
+    figures,
     behind: [
       filled(WHOLE_CARD, PALETTE.linen),
       ...[0, 1780].map((y) => filled(box(0, y, 1080, 140), ink)),
@@ -37,8 +35,8 @@ export function coverCard({ gradient: [ink] }: Accent, { figures }: YearContent)
       centredColumn(WIDTH + 20, ink)("Our Year", 466, 216, { font: FONTS.serif }),
       write("{capitalTitle}", 551, 26, CAPITALS),
       write("{span}", 551, 28, { align: "right" }),
-      ...scallops,
-      disc(SEAL.x, SEAL.y, 132, ink),
+      ...rosette(30, PALETTE.linen),
+      ...rosette(23, ink),
       ...turned(
         [
           seal("{number}", SEAL.y + 14, 88, { font: FONTS.serif }),
@@ -57,4 +55,12 @@ export function coverCard({ gradient: [ink] }: Accent, { figures }: YearContent)
       ...signature(1660, PALETTE.ink, ink),
     ],
   };
+}
+
+function rosette(scallop: number, color: Color): Layer[] {
+  const edge = repeated(SCALLOPS, (index) => {
+    const angle = (index / SCALLOPS) * 2 * Math.PI;
+    return disc(SEAL.x + Math.sin(angle) * 128, SEAL.y + Math.cos(angle) * 128, scallop, color);
+  });
+  return [disc(SEAL.x, SEAL.y, 132, color), ...edge];
 }

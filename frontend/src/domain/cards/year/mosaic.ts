@@ -50,6 +50,7 @@ export function mosaicCard(
   );
 
   return {
+    figures,
     behind: [filled(WHOLE_CARD, PALETTE.night), ...border],
     photo: {
       frame: box(LEFT, PHOTO_TOP, WIDTH, photoFoot - PHOTO_TOP),

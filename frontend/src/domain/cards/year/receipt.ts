@@ -53,6 +53,7 @@ export function receiptCard(
   ];
 
   return {
+    figures,
     behind: [
       filled(WHOLE_CARD, mixed(PALETTE.paper, shape, 0.12)),
       ...repeated(5, (index) => filled(box(index * 240, 0, 120, 1920), check)),
