@@ -1,0 +1,124 @@
+import type { Page } from "@playwright/test";
+
+import { expect, test } from "./support";
+
+const LISBON = { title: "Lisbon", date: "2026-06-20", kind: "countdown" } as const;
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+test("an own date is added, edited and deleted", async ({ world }) => {
+  const phone = await world.phone({ counter: { days: 99 }, route: "/dates" });
+  const { page } = phone;
+  await button(page, "Add").click();
+  await button(page, "Save date").click();
+  await expect(page.getByText("Give this date a title.")).toBeVisible();
+  await page.getByLabel("Title").fill("a".repeat(41));
+  await expect(page.getByText("Keep it to 40 characters.")).toBeVisible();
+  await phone.expectAccessible();
+
+  await page.getByLabel("Title").fill(" Trip to <Lisbon> ");
+  await page.getByLabel("Date", { exact: true }).fill("2026-06-20");
+  await page.getByRole("radio", { name: "Countdown" }).click();
+  await button(page, "Close").click();
+  await button(page, "Keep editing").click();
+  await button(page, "Save date").click();
+  await expect(button(page, "Trip to <Lisbon>, Sat, Jun 20, 2026, 5 days to go")).toBeVisible();
+
+  await phone.restart("/dates");
+  await button(page, "Edit Trip to <Lisbon>").click();
+  await page.getByLabel("Title").fill("Moved in");
+  await page.getByLabel("Date", { exact: true }).fill("2026-06-01");
+  await page.getByRole("radio", { name: "Milestone" }).click();
+  await button(page, "Save date").click();
+  await expect(button(page, "Moved in, Mon, Jun 1, 2026, 14 days since")).toBeInViewport();
+
+  await button(page, "Edit Moved in").click();
+  await button(page, "Delete date").click();
+  await button(page, "Delete").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByText("Moved in")).toBeHidden();
+  await phone.expectAccessible();
+});
+
+test("a free couple's second date opens the paywall", async ({ world }) => {
+  const { page } = await world.phone({ counter: { dates: [LISBON] }, route: "/dates" });
+  await button(page, "Add").click();
+  await expect(page.getByRole("heading", { name: "SinceWe Plus" })).toBeVisible();
+});
+
+test("an early reminder opens the paywall, and the sheet waits as typed", async ({ world }) => {
+  const phone = await world.phone({ counter: {}, notifications: "granted", route: "/dates" });
+  const { page } = phone;
+  await button(page, "Add").click();
+  await page.getByLabel("Title").fill("Lisbon");
+  await page.getByLabel("Date", { exact: true }).fill("2026-07-20");
+  await page.getByRole("switch", { name: "7 days before, needs Plus" }).click();
+  await button(page, "Start free trial").click();
+
+  await page.getByRole("switch", { name: "7 days before", exact: true }).click();
+  await page.getByRole("switch", { name: "Show on the widget" }).click();
+  await button(page, "Save date").click();
+  await expect
+    .poll(async () => (await phone.inspect()).scheduled.map(({ day, title }) => `${day} ${title}`))
+    .toContain("2026-07-13 Coming up: Lisbon");
+  await expect(await phone.widget("small")).toHaveAccessibleName(/35 days.*Lisbon/);
+});
+
+test("a milestone that is switched off is greyed and doesn't ring", async ({ world }) => {
+  const phone = await world.phone({ counter: {}, notifications: "granted", route: "/dates" });
+  const { page } = phone;
+  await page.getByRole("switch", { name: "Remind me of 100 days" }).click();
+  const row = button(page, "100 days, Jun 16, 2026 · Off, 1 day to go");
+  await expect(row.getByText("100 days")).toHaveCSS("color", "rgb(154, 142, 147)");
+  await phone.expectAccessible();
+
+  await world.moveClock({ days: 30 });
+  expect((await phone.inspect()).firedReminders).toMatchObject([{ title: "4 months together" }]);
+});
+
+test("a reminder rings with the app closed, and opens its card", async ({ world }) => {
+  const phone = await world.phone({ counter: { days: 99 }, route: "/dates" });
+  const { page } = phone;
+  await button(page, "Turn on reminders").click();
+  await expect.poll(async () => (await phone.inspect()).scheduled).not.toEqual([]);
+  await phone.close();
+  await world.setClock("2026-06-16 09:01");
+  await page.getByText("100 days together").click();
+
+  await expect(page.getByRole("img", { name: /^You and me: 100 days together/ })).toBeVisible();
+  await button(page, "Back").click();
+  await expect(page.getByTestId("count")).toHaveText("100 days");
+});
+
+test("denied notifications are explained, with a way to the settings", async ({ world }) => {
+  const phone = await world.phone({ counter: {}, notifications: "denied", route: "/dates" });
+  await expect(phone.page.getByText("Notifications are off")).toBeVisible();
+  await button(phone.page, "Open settings").click();
+  expect(await phone.inspect()).toMatchObject({ openedLinks: ["app-settings:"], scheduled: [] });
+  await phone.expectAccessible();
+});
+
+test("when Plus ends, the couple picks the date that stays active", async ({ world }) => {
+  const dates = [
+    { ...LISBON, date: "2026-08-01", createdAt: 1 },
+    { ...LISBON, title: "Porto", date: "2026-08-02", createdAt: 2 },
+  ];
+  const phone = await world.phone({
+    counter: { dates },
+    plus: "monthly",
+    notifications: "granted",
+  });
+  const { page } = phone;
+  await phone.atStore("refund");
+  await phone.restart("/dates");
+  await expect(page.getByText("One date stays active without Plus")).toBeVisible();
+
+  await button(page, /^Porto.*Paused/).click();
+  await button(page, "Make this one active").click();
+  await button(page, "Close").click();
+  await expect(button(page, /^Lisbon.*Paused/)).toBeVisible();
+  const titles = (await phone.inspect()).scheduled.map(({ title }) => title);
+  expect(titles).toContain("Porto");
+  expect(titles).not.toContain("Lisbon");
+});
