@@ -84,7 +84,8 @@ test("a reminder rings with the app closed, and opens its card", async ({ world 
   await expect.poll(async () => (await phone.inspect()).scheduled).not.toEqual([]);
   await phone.close();
   await world.setClock("2026-06-16 09:01");
-  await page.getByText("100 days together").click();
+  await phone.show("lock");
+  await page.getByRole("button", { name: /100 days together.*Your card is ready/ }).click();
 
   await expect(page.getByRole("img", { name: /^You and me: 100 days together/ })).toBeVisible();
   await button(page, "Back").click();

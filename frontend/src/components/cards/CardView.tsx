@@ -38,8 +38,11 @@ export function CardView({ face, width, onPhotoSettled, ref }: Props): ReactNode
     >
       <CardLayers layers={design.behind} size={CARD_SIZE} scale={scale} />
       <CardWindow {...design.photo} scale={scale}>
-        <CardLayers layers={dusk(frame, accent)} size={frame} scale={scale} />
-        {photo && <CouplePhoto photo={photo} fallback={null} onSettled={onPhotoSettled} />}
+        <CouplePhoto
+          photo={photo}
+          fallback={<CardLayers layers={dusk(frame, accent)} size={frame} scale={scale} />}
+          onSettled={onPhotoSettled}
+        />
       </CardWindow>
       <CardLayers layers={design.inFront} size={CARD_SIZE} scale={scale} slots={words} />
     </View>

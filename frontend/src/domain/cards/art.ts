@@ -68,7 +68,7 @@ export function thread(color: Color, path: Path): Layer[] {
   ];
 }
 
-/** The bars follow the card's number, so no two milestones have the same code. */
+/** Decoration only. Its bars vary with the card's number. */
 export function barcode(frame: Rect, number: string, color: Color): Layer[] {
   const count = Math.round(frame.width / 14);
   const pitch = frame.width / count;

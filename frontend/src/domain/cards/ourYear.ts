@@ -58,7 +58,7 @@ export function yearContent(
 ): YearContent {
   const { year, firstDay, anniversary, begins, ends } = span;
   const isOver = now >= ends;
-  const today = dayAt(Math.max(now, begins), span.timeZone);
+  const today = dayAt(now, span.timeZone);
   const lastDay = isOver ? anniversary : today;
   const length = daysBetween(firstDay, anniversary);
   const days = isOver ? length : dayCount({ ...counter, startDate: firstDay }, today);
@@ -74,7 +74,10 @@ export function yearContent(
   const title = isOver ? `Year ${year}` : `Year ${year}, so far`;
 
   return {
-    words: cardWords({ ...together, title, days: [firstDay, lastDay] }, locale),
+    words: cardWords(
+      { ...together, title, days: [firstDay, now < begins ? firstDay : lastDay] },
+      locale,
+    ),
     figures: amounts.filter(([amount]) => amount > 0).map((each) => amountWords(...each, locale)),
     progress: days / length,
   };

@@ -37,7 +37,7 @@ interface Due {
 }
 
 /** An iPhone keeps only an app's soonest 64. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 const LEADS = [
   { daysBefore: 7, toggle: "remind7" },
@@ -47,7 +47,7 @@ const LEADS = [
 
 /** Ten years, for a phone on which only the widget is ever looked at. */
 const DAYS_AHEAD = 3650;
-const DAYS_AT_A_TIME = 365;
+const FIRST_STEP_DAYS = 30;
 
 /** The soonest reminders that are still to ring. */
 export function planReminders(terms: ReminderTerms, now: Instant): Reminder[] {
@@ -56,10 +56,15 @@ export function planReminders(terms: ReminderTerms, now: Instant): Reminder[] {
   const plusEnds = nextChimeDay(terms, clamp(terms.plusUntil, now, Date.parse(end)));
 
   const due: Due[] = [];
-  for (let from = first; from < end && due.length < MAX_REMINDERS;) {
+  // Looks ahead in growing steps, since a couple with many dates fills the plan within weeks.
+  for (
+    let from = first, days = FIRST_STEP_DAYS;
+    from < end && due.length < MAX_REMINDERS;
+    days *= 4
+  ) {
     const hasPlus = from < plusEnds;
-    const step = plusDays(from, DAYS_AT_A_TIME);
-    const until = hasPlus && plusEnds < step ? plusEnds : step;
+    const [step, limit] = [plusDays(from, days), hasPlus ? plusEnds : end];
+    const until = step < limit ? step : limit;
     due.push(...dueBetween(terms, hasPlus, from, until).slice(0, MAX_REMINDERS - due.length));
     from = until;
   }

@@ -19,7 +19,7 @@ export function echoCard({ shape, gradient: [ink, deep] }: Accent): CardDesign {
   const write = centredColumn(900, PALETTE.paper);
   const dark = mixed(deep, PALETTE.night, 0.45);
   const rings = repeated(RINGS, (ring) => {
-    const frame = heartFrame(MIDDLE, CENTRE + (ring + 1) * 6, PHOTO.width + (ring + 1) * 170);
+    const frame = heartFrame(MIDDLE, CENTRE + ring * 6, PHOTO.width + 110 + ring * 175);
     const color = ring === 0 ? shape : mixed(ink, dark, (ring - 1) / (RINGS - 1));
     return filled(frame, color, aroundPhoto(frame));
   });
