@@ -1,10 +1,13 @@
-import { lazy, type ReactElement, Suspense, useSyncExternalStore } from "react";
+import { lazy, memo, type ReactElement, Suspense, useSyncExternalStore } from "react";
 
 import { App } from "@/App";
 
 import type { BrowserPhone } from "./BrowserPhone";
 
 const SystemLayer = lazy(() => import("../screens/SystemLayer"));
+
+// Each render of the router's root mounts every screen afresh.
+const SteadyApp = memo(App);
 
 export function PhoneRoot({ phone }: { phone: BrowserPhone }): ReactElement {
   const { subscribe, get } = phone.system;
@@ -14,7 +17,7 @@ export function PhoneRoot({ phone }: { phone: BrowserPhone }): ReactElement {
   return (
     <>
       <div inert={covered} aria-hidden={covered} style={{ display: "contents" }}>
-        {services && <App services={services} />}
+        {services && <SteadyApp services={services} />}
       </div>
       <Suspense>{(covered || get().notch) && <SystemLayer phone={phone} />}</Suspense>
     </>
