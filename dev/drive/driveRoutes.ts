@@ -7,21 +7,26 @@ import { parseMultipart, parseSearch, withFields } from "./syntax";
 
 type Query = Record<string, string | undefined>;
 
+type Session = (content: Buffer) => StoredFile;
+
 interface Call<Body> {
   caller: Caller;
   id: string;
   query: Query;
   body: Body;
   contentType: string;
+  /** Answers with an address to which the content can then be sent. */
+  openSession: (finish: Session) => undefined;
 }
 
 const FILES = "/drive/v3/files";
 const PLAIN_FIELDS = "id,name,mimeType";
 /** The most that a simple or a multipart upload may hold. */
-const upload = raw({ type: () => true, limit: "5mb" });
+const upload = [json(), raw({ type: () => true, limit: "5mb" })];
 
 /** Serves a `LoopbackDrive` as version 3 of the Drive API. */
 export function driveRoutes(drive: LoopbackDrive): Router {
+  const sessions: Session[] = [];
   const method =
     <Body>(defaultFields: string, run: (call: Call<Body>) => unknown): RequestHandler =>
     (request, response) => {
@@ -36,6 +41,12 @@ export function driveRoutes(drive: LoopbackDrive): Router {
           query,
           body: request.body as Body,
           contentType: request.get("Content-Type") ?? "",
+          openSession(finish) {
+            const base = `http://${request.host}${LOOPBACK_PATH}/upload${FILES}`;
+            response.location(
+              `${base}?upload_id=${sessions.push(finish) - 1}&fields=${query.fields}`,
+            );
+          },
         });
         drive.interfere?.(title, "after");
         response.set("Cache-Control", "no-store");
@@ -85,17 +96,33 @@ export function driveRoutes(drive: LoopbackDrive): Router {
     .post(
       `/upload${FILES}`,
       upload,
-      method<Buffer>(PLAIN_FIELDS, ({ caller, query, body, contentType }) => {
-        insist(query.uploadType === "multipart");
-        return resourceOf(drive.create(caller, ...parseMultipart(contentType, body)));
-      }),
+      method<Buffer | NewFile>(
+        PLAIN_FIELDS,
+        ({ caller, query, body, contentType, openSession }) => {
+          insist(query.uploadType === (Buffer.isBuffer(body) ? "multipart" : "resumable"));
+          if (!Buffer.isBuffer(body))
+            return openSession((content) => drive.create(caller, body, content));
+          return resourceOf(drive.create(caller, ...parseMultipart(contentType, body)));
+        },
+      ),
     )
     .patch(
       `/upload${FILES}/:id`,
       upload,
-      method<Buffer | undefined>(PLAIN_FIELDS, ({ caller, id, query, body }) => {
+      method<Buffer | undefined>(PLAIN_FIELDS, ({ caller, id, query, body, openSession }) => {
+        const update: Session = (content) => drive.update(caller, id, content);
+        if (query.uploadType === "resumable") return openSession(update);
         insist(query.uploadType === "media");
-        return resourceOf(drive.update(caller, id, body ?? Buffer.alloc(0)));
+        return resourceOf(update(body ?? Buffer.alloc(0)));
+      }),
+    )
+    .put(
+      `/upload${FILES}`,
+      raw({ limit: "50mb" }),
+      method<Buffer>(PLAIN_FIELDS, ({ query, body }) => {
+        const finish = sessions[Number(query.upload_id)];
+        if (!finish) throw new DriveFault(404, "notFound");
+        return resourceOf(finish(body));
       }),
     )
     .post(

@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from "axios";
+import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 
 import { type Bytes, jsonFromBytes } from "@/domain/bytes";
 import { CloudError } from "@/services/CloudStore";
@@ -23,6 +23,8 @@ export interface DriveRequest extends Pick<AxiosRequestConfig, "method" | "param
   anonymous?: boolean;
 }
 
+type Reply = AxiosResponse<ArrayBuffer>;
+
 const RETRIES = 3;
 const TIMEOUT_MS = 60_000;
 
@@ -44,10 +46,14 @@ export class DriveClient {
   }
 
   async json<Answer>(request: DriveRequest): Promise<Answer> {
-    return parse<Answer>(await this.bytes(request));
+    return parse<Answer>(await this.send(request));
   }
 
-  bytes(request: DriveRequest): Promise<Bytes> {
+  async bytes(request: DriveRequest): Promise<Bytes> {
+    return new Uint8Array((await this.send(request)).data);
+  }
+
+  send(request: DriveRequest): Promise<Reply> {
     return request.anonymous
       ? this.sendPatiently(request, { "X-Goog-Api-Key": this.settings.apiKey })
       : this.withToken((token) => this.sendPatiently(request, bearing(token)));
@@ -73,10 +79,10 @@ export class DriveClient {
   private async sendPatiently(
     { anonymous: _, ...request }: DriveRequest,
     credentials: Record<string, string>,
-  ): Promise<Bytes> {
+  ): Promise<Reply> {
     const { url, firstWaitMs = 500 } = this.settings;
     for (let retries = 0; ; retries += 1) {
-      const { status, data } = await axios<ArrayBuffer>({
+      const reply = await axios<ArrayBuffer>({
         ...request,
         baseURL: url,
         headers: { ...request.headers, ...credentials },
@@ -84,9 +90,9 @@ export class DriveClient {
         timeout: TIMEOUT_MS,
         validateStatus: null,
       }).catch(unreachable);
-      if (status < 300) return new Uint8Array(data);
+      if (reply.status < 300) return reply;
 
-      const refusal = new DriveRefusal(status, new Uint8Array(data));
+      const refusal = new DriveRefusal(reply.status, new Uint8Array(reply.data));
       if (!refusal.isPassing || retries === RETRIES) throw refusal;
       const wait = firstWaitMs * (2 ** retries + Math.random());
       await new Promise((resolve) => setTimeout(resolve, wait));
@@ -98,9 +104,9 @@ function bearing(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
 
-function parse<Answer>(bytes: Bytes): Answer {
+function parse<Answer>({ data }: Reply): Answer {
   try {
-    return jsonFromBytes(bytes) as Answer;
+    return jsonFromBytes(new Uint8Array(data)) as Answer;
   } catch (error) {
     return unreachable(error);
   }

@@ -162,6 +162,16 @@ describe("files", () => {
     }
   });
 
+  test("can be larger than one upload may be", async () => {
+    const { alex } = await startSharing();
+    for (const filler of [1, 2]) {
+      const photo = Buffer.alloc(6_000_000, filler);
+      const version = await alex.put("private", "photo", photo);
+      expect(await alex.list("private")).toEqual([{ name: "photo", version }]);
+      expect(photo.equals(await alex.get("private", "photo"))).toBe(true);
+    }
+  });
+
   test("are written again after another phone removed them", async () => {
     const { phone, alex, sam, space } = await startSharing();
     await sam.list(space);

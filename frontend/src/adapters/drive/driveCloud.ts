@@ -61,10 +61,10 @@ async function createSharedFolder(client: DriveClient): Promise<SpaceAddress> {
   const [id] = await reserveIds(client, "drive", 1);
   const url = `${FILES}/${id}`;
   await client
-    .bytes({ method: "POST", url: FILES, data: { ...SHARED_FOLDER, id } })
+    .send({ method: "POST", url: FILES, data: { ...SHARED_FOLDER, id } })
     .catch(nullIfMade);
   try {
-    await client.bytes({ method: "POST", url: `${url}/permissions`, data: ANYONE_WITH_THE_LINK });
+    await client.send({ method: "POST", url: `${url}/permissions`, data: ANYONE_WITH_THE_LINK });
     const folder = await client.json<Linked>({ url, params: { fields: "id,resourceKey" } });
     return addressOf({ ...folder, owner });
   } catch (error) {

@@ -25,6 +25,8 @@ interface FilePage {
 export const FILES = "/drive/v3/files";
 const FILE_FIELDS = "id,name,md5Checksum,modifiedTime,resourceKey";
 const LARGEST_PAGE = 1000;
+const LARGEST_SINGLE_UPLOAD = 5_000_000;
+const BINARY = "application/octet-stream";
 
 export async function searchFiles(
   client: DriveClient,
@@ -60,17 +62,20 @@ export function createFile(
   metadata: { id: string; name: string; parents: [string] },
   bytes: Bytes,
 ): Promise<DriveFile> {
+  const request = { method: "POST", url: `/upload${FILES}` };
+  if (bytes.length > LARGEST_SINGLE_UPLOAD)
+    return uploadInSession(client, request, metadata, bytes);
+
   // Drive has only just drawn the id, so the content can't hold it.
   const boundary = metadata.id.slice(-64);
   const part = (type: string): string => `--${boundary}\r\nContent-Type: ${type}\r\n\r\n`;
   return client.json({
-    method: "POST",
-    url: `/upload${FILES}`,
+    ...request,
     params: { uploadType: "multipart", fields: FILE_FIELDS },
     headers: { "Content-Type": `multipart/related; boundary=${boundary}` },
     data: concatBytes(
       utf8ToBytes(`${part("application/json; charset=UTF-8")}${JSON.stringify(metadata)}\r\n`),
-      utf8ToBytes(part("application/octet-stream")),
+      utf8ToBytes(part(BINARY)),
       bytes,
       utf8ToBytes(`\r\n--${boundary}--`),
     ).buffer,
@@ -78,17 +83,29 @@ export function createFile(
 }
 
 export function replaceFile(client: DriveClient, id: string, bytes: Bytes): Promise<DriveFile> {
-  return client.json({
-    method: "PATCH",
-    url: `/upload${FILES}/${id}`,
-    params: { uploadType: "media", fields: FILE_FIELDS },
-    headers: { "Content-Type": "application/octet-stream" },
-    // A copy, since axios sends the whole buffer that a view looks into.
-    data: new Uint8Array(bytes).buffer,
-  });
+  const request = { method: "PATCH", url: `/upload${FILES}/${id}` };
+  if (bytes.length > LARGEST_SINGLE_UPLOAD) return uploadInSession(client, request, {}, bytes);
+  const params = { uploadType: "media", fields: FILE_FIELDS };
+  return client.json({ ...request, params, ...bodyOf(bytes) });
 }
 
 /** For good, past the bin. A folder takes its files with it. */
 export async function deleteFile(client: DriveClient, id: string): Promise<void> {
-  await client.bytes({ method: "DELETE", url: `${FILES}/${id}` }).catch(nullIfMissing);
+  await client.send({ method: "DELETE", url: `${FILES}/${id}` }).catch(nullIfMissing);
+}
+
+async function uploadInSession(
+  client: DriveClient,
+  request: DriveRequest,
+  metadata: object,
+  bytes: Bytes,
+): Promise<DriveFile> {
+  const params = { uploadType: "resumable", fields: FILE_FIELDS };
+  const { headers } = await client.send({ ...request, params, data: metadata });
+  return client.json({ method: "PUT", url: String(headers.location), ...bodyOf(bytes) });
+}
+
+function bodyOf(bytes: Bytes): Pick<DriveRequest, "headers" | "data"> {
+  // A copy, since axios sends the whole buffer that a view looks into.
+  return { headers: { "Content-Type": BINARY }, data: new Uint8Array(bytes).buffer };
 }
