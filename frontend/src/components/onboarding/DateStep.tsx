@@ -10,6 +10,7 @@ import { ImportBackupButton } from "../backup/ImportBackupButton";
 import { StartDateField } from "../counter/StartDateField";
 import { useCounterForm } from "../counter/useCounterForm";
 import { CloudCounterOffer } from "../sync/CloudCounterOffer";
+import { CloudRestoreButton } from "../sync/CloudRestoreButton";
 import { Button, RiseIn, Screen, Text } from "../ui";
 import { WelcomeThread } from "./WelcomeThread";
 
@@ -45,6 +46,7 @@ export function DateStep({ startDate, onNext }: Props): ReactNode {
             onPress={() => router.push("/join")}
           />
           <ImportBackupButton />
+          <CloudRestoreButton />
         </View>
       </RiseIn>
     </Screen>
