@@ -1,4 +1,5 @@
-// Draws every widget style with the app's own renderer: a sheet to check by eye, and the README's picture.
+// Draws every widget style with the app's own renderer: a sheet to check by eye, the README's
+// picture, and the previews in Android's widget picker.
 import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 
@@ -13,6 +14,7 @@ import { chromiumOptions } from "../../e2e/support/chromium";
 const inRepo = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 const SHEET = inRepo("test-results/widget-sheet.png");
 const SHOWCASE = inRepo("docs/images/widgets.jpg");
+const PREVIEWS = inRepo("frontend/assets/widgets");
 
 const { outputFiles } = await build({
   entryPoints: [inRepo("dev/sheet/page.tsx")],
@@ -40,7 +42,11 @@ try {
   await sharp(showcase)
     .jpeg({ quality: 88, mozjpeg: true, chromaSubsampling: "4:4:4" })
     .toFile(SHOWCASE);
-  console.log(`Wrote ${SHEET} and ${SHOWCASE}`);
+  for (const name of ["counter", "notes"]) {
+    const preview = await page.locator(`#${name}`).screenshot({ omitBackground: true });
+    await sharp(preview).png({ compressionLevel: 9 }).toFile(`${PREVIEWS}/${name}.png`);
+  }
+  console.log(`Wrote ${SHEET}, ${SHOWCASE} and ${PREVIEWS}`);
 } finally {
   await browser.close();
 }

@@ -6,6 +6,7 @@ import { previewOf } from "@/domain/widget/preview";
 import { type HomeSize, LOCK_SIZES, type WidgetSize } from "@/domain/widget/scene";
 import { STYLES } from "@/domain/widget/styles";
 
+import { PickerPreviews } from "./PickerPreviews";
 import { drawn, HARD_CASES, type Specimen, specimenLook, TODAY } from "./specimens";
 
 const SHEET_SIZES: WidgetSize[] = ["small", "standBy", "medium", "large", ...LOCK_SIZES];
@@ -51,6 +52,7 @@ const board = (columns: string, gap: string): CSSProperties => ({
 document.body.style.margin = "0";
 createRoot(document.body).render(
   <>
+    <PickerPreviews />
     <div id="showcase" style={board("repeat(6, 170px)", "42px 24px")}>
       {SHOWCASE.map(([style, size, specimen]) => (
         <div key={style + size} style={{ gridArea: GRID_AREAS[size] }}>

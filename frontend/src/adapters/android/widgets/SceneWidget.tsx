@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { OverlapWidget, SvgWidget } from "react-native-android-widget";
+
+import { APP_SCHEME } from "@/constants/appIds";
+import type { Size } from "@/domain/geometry";
+import type { Pictures } from "@/domain/widget/picture";
+import { type Face, WIDGET_CORNER } from "@/domain/widget/scene";
+import { fillSlots, visibleLayers } from "@/domain/widget/slots";
+
+import { sceneSvg } from "./sceneSvg";
+import { WidgetText } from "./WidgetText";
+
+interface Props {
+  face: Face;
+  pictures: Pictures;
+  /** The room that the launcher gives the widget. */
+  frame: Size;
+}
+
+/** Draws any scene, as docs/widgets.md sets out. The library calls it directly: it can't use hooks. */
+export function SceneWidget({ face, pictures, frame }: Props): ReactElement {
+  const { scene, slots } = face;
+  const scale = Math.min(frame.width / scene.width, frame.height / scene.height);
+  const size = { width: scene.width * scale, height: scene.height * scale };
+  const texts = visibleLayers(face)
+    .filter((layer) => layer.kind === "text")
+    .map((layer) => ({ layer, text: fillSlots(layer.text, slots) }))
+    .filter(({ text }) => text !== "");
+
+  return (
+    <OverlapWidget>
+      {/* Not the root, whose label the library has a screen reader say twice. */}
+      <OverlapWidget
+        accessibilityLabel={fillSlots(scene.label, slots)}
+        clickAction="OPEN_URI"
+        clickActionData={{ uri: `${APP_SCHEME}://${scene.route}` }}
+        style={{
+          ...size,
+          marginLeft: (frame.width - size.width) / 2,
+          marginTop: (frame.height - size.height) / 2,
+          borderRadius: WIDGET_CORNER * scale,
+        }}
+      >
+        <SvgWidget svg={sceneSvg(face, pictures)} style={size} />
+        {texts.map((text, index) => (
+          <WidgetText key={index} {...text} scale={scale} />
+        ))}
+      </OverlapWidget>
+    </OverlapWidget>
+  );
+}
