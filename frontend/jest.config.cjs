@@ -1,6 +1,6 @@
 /** Packages that ship only as ES modules or as React Native source. */
 const UNCOMPILED =
-  "react-native|@react-native|expo|@expo|standard-navigation|immer|react-redux|@reduxjs|@noble|@scure";
+  "react-native|@react-native|expo|@expo|standard-navigation|immer|react-redux|@reduxjs|@noble|@scure|nanoid";
 
 module.exports = {
   projects: ["ios", "android"].map((platform) => ({

@@ -2,6 +2,7 @@ import type { ConfigContext, ExpoConfig } from "expo/config";
 
 import { version } from "../package.json";
 import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "../src/constants/appIcons";
+import { APP_SCHEME } from "../src/constants/appIds";
 import { serverAddress } from "../src/constants/serverAddress";
 import { colors } from "../src/theme/colors";
 import { androidConfig } from "./android";
@@ -58,7 +59,7 @@ export function appConfig({ config }: ConfigContext): ExpoConfig {
     ...config,
     name: "SinceWe",
     slug: "sincewe",
-    scheme: "sincewe",
+    scheme: APP_SCHEME,
     version,
     platforms: ["ios", "android"],
     orientation: "portrait",

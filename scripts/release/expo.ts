@@ -11,6 +11,7 @@ export const SERVER_HOST = "sincewe.example.com";
 const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
 const SETTINGS = {
   EXPO_PUBLIC_SERVER_URL: `https://${SERVER_HOST}`,
+  EXPO_PUBLIC_DRIVE_API_KEY: "example-key",
   EXPO_OFFLINE: "1",
   EXPO_NO_DOTENV: "1",
   EXPO_NO_GIT_STATUS: "1",

@@ -20,6 +20,10 @@ export function privacyPage(): string {
         that a new phone can carry on. Look after that account: whoever can open it can read your
         things.
       </p>
+      <p>
+        On Android, your partner’s phone reads what you share from a folder in your Google Drive.
+        That lets them see your Google account’s name and email address.
+      </p>
 
       <h2>What passes through us</h2>
       <p>

@@ -4,8 +4,18 @@ import type { Services } from "@/services/Services";
 export interface PlatformParts {
   services: Pick<
     Services,
-    "billing" | "cloud" | "notifications" | "pickers" | "push" | "qr" | "screenLock" | "widgets"
+    | "appIcons"
+    | "billing"
+    | "cloud"
+    | "notifications"
+    | "pickers"
+    | "push"
+    | "qr"
+    | "screenLock"
+    | "widgets"
   >;
   /** Has each silent push run the named task. */
   runOnPush?: (task: string) => Promise<unknown>;
+  /** Has each update that the system gives a widget run this too. */
+  runOnWidgetUpdate?: (catchUp: () => Promise<void>) => void;
 }

@@ -16,11 +16,15 @@ const PUSH_TASK = "catch-up-on-push";
 const MINUTES_BETWEEN_RUNS = 15;
 
 /** Call it as the bundle loads: the system can start the app for a task, with no screen. */
-export function startBackgroundWork(services: Services, { runOnPush }: PlatformParts): void {
+export function startBackgroundWork(
+  services: Services,
+  { runOnPush, runOnWidgetUpdate }: PlatformParts,
+): void {
   defineTask(TIMED_TASK, () => catchUpUnseen(services).then(() => BackgroundTaskResult.Success));
   defineTask(PUSH_TASK, () =>
     catchUpUnseen(services).then(() => BackgroundNotificationTaskResult.NewData),
   );
+  runOnWidgetUpdate?.(() => catchUpUnseen(services));
   Promise.all([
     registerTaskAsync(TIMED_TASK, { minimumInterval: MINUTES_BETWEEN_RUNS }),
     runOnPush?.(PUSH_TASK),

@@ -2,7 +2,6 @@ import { Paths } from "expo-file-system";
 
 import type { Services } from "@/services/Services";
 
-import { appIcons } from "./appIcons";
 import { asyncStorage } from "./asyncStorage";
 import { cipher } from "./cipher";
 import { clock } from "./clock";
@@ -29,7 +28,6 @@ export function createServices(serverUrl: string, platform: PlatformParts): Serv
   return {
     ...platform.services,
     serverUrl,
-    appIcons,
     cipher,
     clock,
     device,

@@ -1,6 +1,61 @@
-// SLOT android
-import type { PlatformParts } from "../PlatformParts";
+import { Directory, Paths } from "expo-file-system";
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from "expo-screen-capture";
+import { registerWidgetTaskHandler } from "react-native-android-widget";
 
-export function createPlatform(_serverUrl: string): PlatformParts {
-  throw new Error("Android has no adapters");
+import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "@/constants/appIcons";
+import { launcherAlias } from "@/constants/appIds";
+import { driveApiKey } from "@/constants/driveApiKey";
+
+import { driveAuthorization } from "../../../modules/drive-authorization";
+import { homeScreen } from "../../../modules/home-screen";
+import { clock } from "../clock";
+import { createDriveCloud } from "../drive/driveCloud";
+import { createFileStore } from "../fileStore";
+import { log } from "../log";
+import type { PlatformParts } from "../PlatformParts";
+import { createScreenLock } from "../screenLock";
+import { noPush, noStore } from "./absent";
+import { createChannelledNotifications } from "./channelledNotifications";
+import { pickers } from "./pickers";
+import { stillsQr } from "./stillsQr";
+import { createHomeWidgets } from "./widgets/homeWidgets";
+
+export function createPlatform(): PlatformParts {
+  const widgets = createHomeWidgets({
+    files: createFileStore(new Directory(Paths.document, "widgets")),
+    refreshAt: (instant) => homeScreen.refreshWidgetsAt(instant),
+    clock,
+    log,
+  });
+  return {
+    services: {
+      appIcons: { choose: chooseIcon },
+      billing: noStore,
+      cloud: createDriveCloud({
+        url: "https://www.googleapis.com",
+        apiKey: driveApiKey(process.env.EXPO_PUBLIC_DRIVE_API_KEY),
+        authorization: driveAuthorization,
+      }),
+      notifications: createChannelledNotifications(),
+      pickers,
+      push: noPush,
+      qr: stillsQr,
+      screenLock: createScreenLock(hideFromRecents),
+      widgets,
+    },
+    runOnWidgetUpdate: (catchUp) => registerWidgetTaskHandler(widgets.task(catchUp)),
+  };
+}
+
+function chooseIcon(chosen: string | null): Promise<void> {
+  const every = [MAIN_APP_ICON, ...ALTERNATE_APP_ICONS].map(({ name }) => launcherAlias(name));
+  const shown = launcherAlias(chosen ?? MAIN_APP_ICON.name);
+  const hidden = every.filter((alias) => alias !== shown);
+  return homeScreen.showIcon(shown, hidden);
+}
+
+async function hideFromRecents(hidden: boolean): Promise<void> {
+  // The library hides only once, but Android can give the running app a new window.
+  await allowScreenCaptureAsync();
+  if (hidden) await preventScreenCaptureAsync();
 }

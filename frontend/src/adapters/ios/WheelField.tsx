@@ -1,8 +1,8 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { type ReactElement, useState } from "react";
-import { Keyboard, Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { colors, inputBox, typography, useAccent } from "@/theme";
+import { PickerField } from "../PickerField";
 
 interface Props {
   mode: "date" | "time";
@@ -18,10 +18,8 @@ interface Props {
 /** A field that unfolds the system's wheels. They turn in UTC, where no day or hour is skipped. */
 export function WheelField({ label, chosen, onChange, ...wheels }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const accent = useAccent();
 
   function toggle(): void {
-    Keyboard.dismiss();
     // The wheels report only a turn, so the value that they start on could never be chosen.
     if (chosen === null) onChange(wheels.value);
     setIsOpen(!isOpen);
@@ -29,18 +27,13 @@ export function WheelField({ label, chosen, onChange, ...wheels }: Props): React
 
   return (
     <View>
-      <Pressable
-        role="button"
-        aria-label={label}
-        aria-valuetext={chosen ?? undefined}
-        aria-expanded={isOpen}
+      <PickerField
+        mode={wheels.mode}
+        label={label}
+        chosen={chosen}
+        isOpen={isOpen}
         onPress={toggle}
-        style={({ pressed }) => [styles.field, (isOpen || pressed) && { borderColor: accent.text }]}
-      >
-        <Text style={[typography.body, { color: chosen === null ? colors.muted : colors.text }]}>
-          {chosen ?? `Choose a ${wheels.mode}`}
-        </Text>
-      </Pressable>
+      />
       {isOpen && (
         <DateTimePicker
           {...wheels}
@@ -56,6 +49,5 @@ export function WheelField({ label, chosen, onChange, ...wheels }: Props): React
 }
 
 const styles = StyleSheet.create({
-  field: { ...inputBox, justifyContent: "center" },
   wheels: { alignSelf: "center" },
 });

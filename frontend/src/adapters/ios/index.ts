@@ -13,6 +13,7 @@ import { createNotifications } from "../notifications";
 import type { PlatformParts } from "../PlatformParts";
 import { randomness } from "../randomness";
 import { createScreenLock } from "../screenLock";
+import { appIcons } from "./appIcons";
 import { createApplePush } from "./applePush";
 import { createAppStore } from "./appStore";
 import { calendarTrigger } from "./calendarTrigger";
@@ -25,6 +26,7 @@ const FULL_BLUR = 1;
 export function createPlatform(serverUrl: string): PlatformParts {
   return {
     services: {
+      appIcons,
       billing: createAppStore(storeKit),
       cloud: createICloud(cloudKit, { device, log, random: randomness }),
       notifications: createNotifications({ now: null, later: calendarTrigger }),

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { Keyboard, Pressable, StyleSheet, Text } from "react-native";
+
+import { colors, inputBox, typography, useAccent } from "@/theme";
+
+interface Props {
+  mode: "date" | "time";
+  label: string;
+  /** The value in words, or null while there is none. */
+  chosen: string | null;
+  /** For a picker that unfolds in place. */
+  isOpen?: boolean;
+  onPress: () => void;
+}
+
+/** The box that shows a date or a time, and brings up the system's picker. */
+export function PickerField({ mode, label, chosen, isOpen, onPress }: Props): ReactElement {
+  const accent = useAccent();
+
+  function press(): void {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-valuetext={chosen ?? undefined}
+      aria-expanded={isOpen}
+      onPress={press}
+      style={({ pressed }) => [styles.field, (isOpen || pressed) && { borderColor: accent.text }]}
+    >
+      <Text style={[typography.body, { color: chosen === null ? colors.muted : colors.text }]}>
+        {chosen ?? `Choose a ${mode}`}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { ...inputBox, justifyContent: "center" },
+});

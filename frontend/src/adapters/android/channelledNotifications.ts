@@ -1,0 +1,42 @@
+import {
+  AndroidImportance,
+  SchedulableTriggerInputTypes,
+  setNotificationChannelAsync,
+} from "expo-notifications";
+
+import { instantAt } from "@/domain/calendar";
+import type { Notifications } from "@/services/Notifications";
+
+import { clock } from "../clock";
+import { createNotifications } from "../notifications";
+
+/** By id. The phone's settings list them, and let the user silence each. */
+const CHANNELS = {
+  notes: { name: "Notes from your partner", importance: AndroidImportance.HIGH },
+  reminders: { name: "Milestones and dates", importance: AndroidImportance.DEFAULT },
+};
+
+export function createChannelledNotifications(): Notifications {
+  const system = createNotifications({
+    now: { channelId: "notes" },
+    // Android takes only an instant, so each catch-up schedules again for the zone it finds.
+    later: ({ day, minuteOfDay }) => ({
+      type: SchedulableTriggerInputTypes.DATE,
+      date: instantAt(day, minuteOfDay, clock.timeZone()),
+      channelId: "reminders",
+    }),
+  });
+  return {
+    ...system,
+    requestPermission: () => openChannels().then(() => system.requestPermission()),
+    schedule: (alerts) => openChannels().then(() => system.schedule(alerts)),
+    show: (alert) => openChannels().then(() => system.show(alert)),
+  };
+}
+
+/** Opening a channel again keeps what the user chose for it. */
+async function openChannels(): Promise<void> {
+  for (const [id, channel] of Object.entries(CHANNELS)) {
+    await setNotificationChannelAsync(id, channel);
+  }
+}

@@ -1,0 +1,163 @@
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { AndroidConfig } from "expo/config-plugins";
+import { beforeAll, expect, test } from "vitest";
+
+import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "@/constants/appIcons";
+import { ANDROID_WIDGETS, APP_SCHEME, launcherAlias } from "@/constants/appIds";
+import { FONTS } from "@/domain/widget/fonts";
+import { PAGES } from "@sincewe/protocol/http";
+
+import { prebuild, SERVER_HOST } from "./expo";
+import { run } from "./run";
+
+/** docs/android.md gives the reason for each. */
+const PERMISSIONS = [
+  "ACCESS_NETWORK_STATE",
+  "CAMERA",
+  "DETECT_SCREEN_CAPTURE",
+  "INTERNET",
+  "POST_NOTIFICATIONS",
+  "RECEIVE_BOOT_COMPLETED",
+  "USE_BIOMETRIC",
+  "USE_FINGERPRINT",
+  "VIBRATE",
+  "WRITE_EXTERNAL_STORAGE",
+].map((name) => `android.permission.${name}`);
+
+/** Each can reach Google. Add one only with a line in docs/android.md on why it stays quiet. */
+const REVIEWED_LIBRARIES = [
+  "com.android.installreferrer:installreferrer",
+  "com.google.android.gms:play-services-auth",
+  "com.google.android.gms:play-services-base",
+  "com.google.android.gms:play-services-code-scanner",
+  "com.google.android.play:review",
+  "com.google.android.play:review-ktx",
+  "com.google.firebase:firebase-messaging",
+  "com.google.mlkit:barcode-scanning",
+];
+const SERVICE_LIBRARY =
+  /com\.(?:android\.(?:installreferrer|billingclient)|google\.(?:firebase|mlkit|android\.(?:gms|play|datatransport))):[\w-]+/g;
+
+interface Named {
+  $?: Record<string, string | undefined>;
+}
+
+interface Library {
+  sourceDir: string;
+}
+
+interface Autolinking {
+  resolve: { modules: { projects: Library[] }[]; configuration?: { buildFromSource?: string[] } };
+  "react-native-config": { dependencies: Record<string, { platforms: { android?: Library } }> };
+}
+
+const { Manifest } = AndroidConfig;
+const MANIFEST = "src/main/AndroidManifest.xml";
+
+let project: string;
+let manifest: AndroidConfig.Manifest.AndroidManifest;
+let application: AndroidConfig.Manifest.ManifestApplication;
+let expoModules: Autolinking["resolve"];
+let libraries: Library[];
+
+const inApp = (path: string): string => join(project, "android/app", path);
+const inLibraries = (path: string): string[] =>
+  libraries.map(({ sourceDir }) => join(sourceDir, path)).filter(existsSync);
+const text = (path: string): string => readFileSync(path, "utf8");
+const nameOf = ({ $ }: Named): string => $?.["android:name"] ?? "";
+const distinct = (names: string[]): string[] => [...new Set(names)].sort();
+
+async function autolinking<Command extends keyof Autolinking>(
+  command: Command,
+): Promise<Autolinking[Command]> {
+  const words = ["expo-modules-autolinking", command, "--platform", "android", "--json"];
+  return JSON.parse(await run("npx", words, { cwd: project })) as Autolinking[Command];
+}
+
+beforeAll(async () => {
+  project = await prebuild("android");
+  manifest = await Manifest.readAndroidManifestAsync(inApp(MANIFEST));
+  application = Manifest.getMainApplicationOrThrow(manifest);
+  expoModules = await autolinking("resolve");
+  const { dependencies } = await autolinking("react-native-config");
+  libraries = [
+    ...expoModules.modules.flatMap(({ projects }) => projects),
+    ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android ?? []),
+  ];
+});
+
+test("the app and its modules ask for no other permission", async () => {
+  const linked = await Promise.all(inLibraries(MANIFEST).map(Manifest.readAndroidManifestAsync));
+  const asked = [manifest, ...linked].flatMap((each) => each.manifest["uses-permission"] ?? []);
+  const removed = asked.filter(({ $ }) => $["tools:node"] === "remove").map(nameOf);
+  const kept = asked.map(nameOf).filter((name) => !removed.includes(name));
+  expect(distinct(kept)).toEqual(PERMISSIONS);
+});
+
+test("no module links a service that hasn't been reviewed", () => {
+  const builds = ["build.gradle", "build.gradle.kts"].flatMap(inLibraries).map(text);
+  expect(distinct(builds.join().match(SERVICE_LIBRARY) ?? [])).toEqual(REVIEWED_LIBRARIES);
+});
+
+test("Firebase can't start, and ML Kit is left out", () => {
+  expect(text(inApp(MANIFEST))).toContain('FirebaseInitProvider" tools:node="remove"');
+  expect(text(inApp("build.gradle"))).not.toContain("google-services");
+  expect(text(inApp("../gradle.properties"))).toContain("barcode-scanner-enabled=false");
+  // Its ready-made library depends on ML Kit, whatever that property says.
+  expect(expoModules.configuration?.buildFromSource).toContain("expo-camera");
+});
+
+test("one icon shows, and links open the app whichever it is", () => {
+  const aliases = application["activity-alias"] ?? [];
+  const icons = [MAIN_APP_ICON, ...ALTERNATE_APP_ICONS].map(({ name }) => launcherAlias(name));
+  const enabled = aliases.filter(({ $ }) => $?.["android:enabled"] === "true");
+  expect(aliases.map(nameOf)).toEqual(icons);
+  expect(enabled.map(nameOf)).toEqual(icons.slice(0, 1));
+
+  const launcher = { category: [{ $: { "android:name": "android.intent.category.LAUNCHER" } }] };
+  for (const alias of aliases) expect(alias["intent-filter"]).toMatchObject([launcher]);
+  expect(Manifest.getMainActivityOrThrow(manifest)["intent-filter"]).toMatchObject([
+    { data: [{ $: { "android:scheme": APP_SCHEME } }] },
+    {
+      $: { "android:autoVerify": "true" },
+      data: [{ $: { "android:host": SERVER_HOST, "android:path": PAGES.join } }],
+    },
+  ]);
+});
+
+test.each(Object.values(ANDROID_WIDGETS))("%s resizes, updates and has a preview", (name) => {
+  const resource = name.toLowerCase();
+  expect(application.receiver?.map(nameOf)).toContain(`.widget.${name}`);
+  expect(text(inApp(`src/main/res/xml/widgetprovider_${resource}.xml`))).toMatch(
+    /resizeMode="horizontal\|vertical".*updatePeriodMillis="1800000"/s,
+  );
+  expect(inApp(`src/main/res/drawable/${resource}_preview.png`)).toSatisfy(existsSync);
+});
+
+test("widgets have their fonts, and notifications their icon", () => {
+  const fonts = Object.values(FONTS).map((font) => `assets/fonts/${font}.ttf`);
+  for (const file of [...fonts, "res/drawable-xxhdpi/notification_icon.png"]) {
+    expect(inApp(`src/main/${file}`)).toSatisfy(existsSync);
+  }
+});
+
+test("widgets hear of a reboot and a new time zone", () => {
+  const manifests = inLibraries(MANIFEST).map(text);
+  expect(manifests.find((each) => each.includes("DayChangeReceiver"))).toMatch(
+    /action\.BOOT_COMPLETED.*action\.TIMEZONE_CHANGED/s,
+  );
+});
+
+test("the patch gives a widget's picture a name that no other app can guess", () => {
+  const source = inLibraries("src/main/java/com/reactnativeandroidwidget/RNWidget.java").map(text);
+  expect(/String fileName = .*/.exec(source.join())?.[0]).toContain("UUID.randomUUID()");
+});
+
+test("the app draws edge to edge, has room for years of notes, and stays out of backups", () => {
+  const properties = text(inApp("../gradle.properties")).split("\n");
+  expect(properties).toContain("edgeToEdgeEnabled=true");
+  expect(properties).toContain("AsyncStorage_db_size_in_MB=200");
+  expect(application.$["android:allowBackup"]).toBe("false");
+});
