@@ -2,7 +2,7 @@ import type { FormikProps } from "formik";
 import type { ReactNode } from "react";
 
 import { openPaywall } from "@/components/paywall/openPaywall";
-import { DayField, Field, Group, Segments, SwitchRow, TextField } from "@/components/ui";
+import { Chip, DayField, Field, Group, Options, SwitchRow, TextField } from "@/components/ui";
 import type { DateForm } from "@/domain/milestones/dateForm";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import type { DateKind } from "@/domain/records/model";
@@ -60,7 +60,16 @@ export function DateFields({ form }: Props): ReactNode {
       />
       <DayField label="Date" value={values.date} error={errors.date} onChange={set("date")} />
       <Field label="Type" hint={KIND_WORDS[values.kind].hint}>
-        <Segments label="Type" options={KINDS} value={values.kind} onChange={set("kind")} />
+        <Options label="Type">
+          {KINDS.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              selected={value === values.kind}
+              onPress={() => set("kind")(value)}
+            />
+          ))}
+        </Options>
       </Field>
       <Group title="Reminders">
         <SwitchRow label="On the day" value={values.remindOnDay} onChange={set("remindOnDay")} />
