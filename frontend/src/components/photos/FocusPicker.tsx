@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { clamp } from "@/domain/clamp";
 import type { Point } from "@/domain/geometry";
@@ -58,7 +58,7 @@ export function FocusPicker({ uri, photo, onChange }: Props): ReactNode {
   );
 
   return (
-    <View style={styles.picker}>
+    <GestureHandlerRootView style={styles.picker}>
       <GestureDetector gesture={touch}>
         <View
           accessible
@@ -82,7 +82,7 @@ export function FocusPicker({ uri, photo, onChange }: Props): ReactNode {
           Tap your faces to keep them in view on every widget.
         </Text>
       </View>
-    </View>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "@/hooks/useStore";
 import { selectAccentName } from "@/store/plus/selectors";
@@ -19,7 +18,7 @@ export function RootLayout(): ReactNode {
   const hasLaunched = useAppSelector(selectHasLaunched);
   const accent = accentNamed(useAppSelector(selectAccentName));
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <StatusBar style="light" />
       <AccentContext value={accent}>
         {hasLaunched ? (
@@ -35,7 +34,7 @@ export function RootLayout(): ReactNode {
           <LaunchScreen />
         )}
       </AccentContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+/** The release and the dev project bundle the same way. */
+module.exports = function metroConfig(project) {
+  const config = getDefaultConfig(project);
+
+  // The router's drawer has Reanimated installed, and Gesture Handler loads it whenever it can be
+  // found. Nothing here uses it, and it would be a tenth of the bundle and slow every launch.
+  config.resolver.blockList.push(/node_modules[\\/]react-native-reanimated[\\/]/);
+
+  // A module runs when it is first used, so the first screen doesn't wait for the others.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
+  return config;
+};
