@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
 const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
-const PROJECT = fileURLToPath(new URL("..", import.meta.url));
+export const DEV_PROJECT = fileURLToPath(new URL("..", import.meta.url));
 
 /** Expo calls nobody, and opens no browser or debugger. */
 const QUIET = {
@@ -14,10 +14,13 @@ const QUIET = {
   BROWSER: "none",
 };
 
-/** Runs Expo's command line on the dev project. */
-export function runExpo(args: string[], env: Record<string, string> = {}): ChildProcess {
+export function runExpo(
+  project: string,
+  args: string[],
+  env: Record<string, string> = {},
+): ChildProcess {
   return spawn(process.execPath, [EXPO, ...args], {
-    cwd: PROJECT,
+    cwd: project,
     env: { ...process.env, ...QUIET, ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });

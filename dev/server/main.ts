@@ -2,7 +2,7 @@ import { pino } from "pino";
 
 import { databaseUrl, ensureDatabase } from "./database";
 import { startDevServer } from "./devServer";
-import { runExpo } from "./expo";
+import { DEV_PROJECT, runExpo } from "./expo";
 import { keepBetweenRuns } from "./keepBetweenRuns";
 
 const appPort = process.env.APP_PORT || "8081";
@@ -26,7 +26,9 @@ const server = await startDevServer({
 logger.level = process.env.LOG_LEVEL || "warn";
 keepBetweenRuns(server);
 
-const metro = runExpo(["start", "--port", appPort], { EXPO_PUBLIC_SERVER_URL: server.url });
+const metro = runExpo(DEV_PROJECT, ["start", "--port", appPort], {
+  EXPO_PUBLIC_SERVER_URL: server.url,
+});
 metro.stdout?.pipe(process.stdout);
 metro.on("exit", (code) => void server.close().then(() => process.exit(code ?? 0)));
 for (const signal of ["SIGINT", "SIGTERM"] as const) process.on(signal, () => metro.kill(signal));

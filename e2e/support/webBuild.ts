@@ -1,31 +1,24 @@
 import { once } from "node:events";
 import type { AddressInfo } from "node:net";
+import { join } from "node:path";
 import { text } from "node:stream/consumers";
-import { fileURLToPath } from "node:url";
 
 import express from "express";
 
-import { runExpo } from "../../dev/server/expo";
+import { DEV_PROJECT, runExpo } from "../../dev/server/expo";
 
-const BUILD = fileURLToPath(new URL("../../dev/dist", import.meta.url));
-
-/**
- * Where the dev app is served. Unless APP_URL names a running one, it is exported once, and served
- * for as long as this process lives.
- */
+/** Where the dev app is served. Unless APP_URL names a running one, it is exported once. */
 export async function appUrl(): Promise<string> {
-  if (process.env.APP_URL) return process.env.APP_URL;
-  await exportBuild();
-  return (process.env.APP_URL = await serveBuild(BUILD));
+  return (process.env.APP_URL ||= await serveWebBuild(DEV_PROJECT));
 }
 
-async function exportBuild(): Promise<void> {
-  const expo = runExpo(["export", "--platform", "web"]);
+/** Exports an Expo project, and serves it for as long as this process lives. */
+export async function serveWebBuild(project: string): Promise<string> {
+  const expo = runExpo(project, ["export", "--platform", "web"]);
   const [output] = await Promise.all([text(expo.stdout!), once(expo, "exit")]);
   if (expo.exitCode !== 0) throw new Error(`The web build failed.\n${output}`);
-}
 
-export async function serveBuild(root: string): Promise<string> {
+  const root = join(project, "dist");
   const server = express()
     .use(express.static(root))
     .use((_, response) => response.sendFile("index.html", { root }))
