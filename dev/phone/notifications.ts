@@ -13,6 +13,7 @@ export function pretendNotifications(system: System, clock: Clock): Notification
       return system.get().notifications;
     },
     schedule: async (alerts) => schedule(system, alerts, clock.now()),
+    waiting: async () => system.get().scheduled.map(({ id }) => id),
     show: async (alert) => showAlert(system, alert),
     dismiss: async (id) => dismissAlert(system, id),
     onOpened(listener) {

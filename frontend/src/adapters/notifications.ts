@@ -40,15 +40,20 @@ export function createNotifications(triggers: Triggers): Notifications {
         ({ day, minuteOfDay }) => instantAt(day, minuteOfDay, zone) > now,
       );
       const wanted = new Set(ahead.map(({ id }) => id));
-      for (const { identifier } of await System.getAllScheduledNotificationsAsync()) {
-        if (!wanted.has(identifier)) await System.cancelScheduledNotificationAsync(identifier);
+      for (const id of await waiting()) {
+        if (!wanted.has(id)) await System.cancelScheduledNotificationAsync(id);
       }
       for (const alert of ahead) await request(alert, triggers.later(alert));
     },
+    waiting,
     show: (alert) => request(alert, triggers.now),
     dismiss: System.dismissNotificationAsync,
     onOpened,
   };
+}
+
+async function waiting(): Promise<string[]> {
+  return (await System.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
 }
 
 async function request(

@@ -23,6 +23,8 @@ export interface Notifications {
   requestPermission(): Promise<NotificationPermission>;
   /** Makes the phone's schedule equal this list, in the zone that the phone is in now. */
   schedule(alerts: readonly ScheduledAlert[]): Promise<void>;
+  /** The ids of the scheduled alerts that have not been shown yet. */
+  waiting(): Promise<string[]>;
   show(alert: Alert): Promise<void>;
   /** Takes back an alert that is showing. */
   dismiss(id: string): Promise<void>;

@@ -1,5 +1,5 @@
 import { refreshNotesWidget } from "./notes/widget";
-import { readClock } from "./phone/thunks";
+import { readClock, readNotificationPermission } from "./phone/thunks";
 import { checkStore } from "./plus/thunks";
 import { selectHasLaunched } from "./records/selectors";
 import { scheduleReminders } from "./reminders/thunks";
@@ -19,6 +19,7 @@ export function catchUp(): Thunk {
       );
 
     dispatch(readClock());
+    await run([readNotificationPermission()]);
     // The system may end the task early, so what needs no network goes first.
     await run([publishWidgets(), scheduleReminders()]);
     await run([checkStore()]);

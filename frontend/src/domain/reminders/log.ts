@@ -1,4 +1,4 @@
-import { daysBetween, type Instant, isTimeZone } from "../calendar";
+import { dayAt, daysBetween, type Instant, isTimeZone } from "../calendar";
 import { type Chime, nextChimeDay, type Reminder } from "./plan";
 import { isPlainObject } from "../records/shape";
 
@@ -11,24 +11,36 @@ export interface ReminderLog extends Chime {
 interface Review {
   /** Lately rung. A flight west or a later reminder time would bring these round again. */
   rung: Reminder[];
-  /** Not yet due in the zone that the phone has left, and already late in this one. */
-  overtaken: Reminder[];
+  /** Their time has gone unmarked, and a new schedule would drop them. */
+  missed: Reminder[];
 }
 
 /** No two zones' calendars are further apart. */
 const DAYS_REMEMBERED = 2;
 
-export function reviewLog(log: ReminderLog | null, chime: Chime, now: Instant): Review {
-  if (!log) return { rung: [], overtaken: [] };
+/** `waiting` holds the ids that the phone has yet to ring. */
+export function reviewLog(
+  log: ReminderLog | null,
+  waiting: readonly string[],
+  chime: Chime,
+  now: Instant,
+): Review {
+  if (!log) return { rung: [], missed: [] };
   const [nextThere, nextHere] = [nextChimeDay(log, now), nextChimeDay(chime, now)];
-  // Some phones move a reminder with the zone, so after a move none is taken to have rung.
+  const today = dayAt(now, chime.timeZone);
   const moved = log.timeZone !== chime.timeZone;
-  const overtaken = log.scheduled.filter(({ day }) => moved && nextThere <= day && day < nextHere);
-  const passed = log.scheduled.filter(({ day }) => !moved && day < nextThere);
-  const rung = [...log.rung, ...passed, ...overtaken].filter(
+
+  const passed = log.scheduled.filter(({ id, day }) => day < nextThere && !waiting.includes(id));
+  const missed = log.scheduled.filter(({ id, day }) => {
+    const flownOver = moved && nextThere <= day;
+    // Android may put an alarm off to save power.
+    const delayed = day === today && waiting.includes(id);
+    return day < nextHere && (flownOver || delayed);
+  });
+  const rung = [...log.rung, ...passed, ...missed].filter(
     ({ day }) => Math.abs(daysBetween(day, nextHere)) <= DAYS_REMEMBERED,
   );
-  return { rung, overtaken };
+  return { rung, missed };
 }
 
 export function isReminderLog(value: unknown): value is ReminderLog {

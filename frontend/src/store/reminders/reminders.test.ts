@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 
+import { scheduleReminders } from "./thunks";
 import { busyDates } from "../../../../dev/samples/dates";
 import { createPhone } from "../../../../dev/testing";
 import { switchMilestone } from "../dates/thunks";
@@ -91,6 +92,27 @@ describe("the phone's schedule", () => {
     expect(await scheduled()).toContain("Date 24");
   });
 
+  it("follows a permission that is given in the phone's settings, with no return to the app", async () => {
+    const { phone, scheduled } = await onDay99({ notifications: "denied" });
+    phone.show("home");
+    phone.set({ notifications: "granted" });
+    await phone.runBackgroundTask();
+    expect(await scheduled()).toContain("100 days together");
+  });
+
+  it.each([
+    ["minutes", "2026-04-11T07:05Z", ["100 days together"]],
+    ["a day", "2026-04-12T06:00Z", []],
+  ])("is planned again while an alarm runs %s late", async (_, now, shown) => {
+    const { phone } = await onDay99({ platform: "android" });
+    phone.show("home");
+    const clock = { now: () => Date.parse(now) };
+    await phone.dispatch((dispatch, getState, extra) =>
+      scheduleReminders()(dispatch, getState, { ...extra, clock }),
+    );
+    expect(phone.inspect().alerts.map(({ title }) => title)).toEqual(shown);
+  });
+
   it("is made even on a full phone", async () => {
     const { phone, scheduled } = await onDay99({ notifications: "unasked" });
     phone.set({ diskFull: true });
@@ -119,6 +141,20 @@ describe.each(["ios", "android"] as const)("a travelling %s phone", (platform) =
     await phone.restart();
     await goTo("2026-04-13T00:00");
     expect(rung()).toEqual(["2026-04-10T21:00 100 days together"]);
+  });
+
+  it.each([
+    ["after it rang", "2026-04-11T01:00"],
+    ["before it rang", "2026-04-10T12:00"],
+  ])("rings once when it flies west with the app closed, %s", async (_, landing) => {
+    const { phone, goTo, rung } = await onDay99({ platform, timeZone: "Pacific/Auckland" });
+    await phone.close();
+    await goTo(landing);
+    phone.set({ timeZone: LOS_ANGELES });
+    await goTo("2026-04-11T02:00");
+    await phone.runBackgroundTask();
+    await goTo("2026-04-13T00:00");
+    expect(rung()).toEqual([expect.stringContaining("100 days together")]);
   });
 
   it("shows a reminder whose morning was flown over", async () => {

@@ -22,7 +22,7 @@ export function scheduleReminders(): Thunk {
       // Unlike `read`, this passes over a damaged log, which must never stop the reminders.
       const before = (await shelf.readAll(LOG_KEY, isReminderLog)).values[0]?.[1] ?? null;
       const now = clock.now();
-      const { rung, overtaken } = reviewLog(before, terms, now);
+      const { rung, missed } = reviewLog(before, await notifications.waiting(), terms, now);
       const scheduled = planReminders(terms, now).filter(
         (reminder) => !rung.some(({ id }) => id === reminder.id),
       );
@@ -30,7 +30,7 @@ export function scheduleReminders(): Thunk {
       await notifications.schedule(scheduled);
       // Someone who has the app open sees the day on Home.
       if (!selectIsOnScreen(getState())) {
-        for (const reminder of overtaken) await notifications.show(reminder);
+        for (const reminder of missed) await notifications.show(reminder);
       }
 
       const { minuteOfDay, timeZone } = terms;
