@@ -1,14 +1,38 @@
 import { selectIsOnScreen } from "../phone/slice";
+import { selectShelfId } from "../records/selectors";
+import { shelfOpened } from "../records/slice";
+import { editPreferences } from "../records/thunks";
 import type { State, Wiring } from "../types";
 import { selectHasLock } from "./selectors";
-import { selectProof } from "./slice";
+import { proofChanged, selectProof } from "./slice";
 import { unlockApp } from "./thunks";
+
+/** Long enough for the app to come back from behind Android's passcode prompt. */
+const RETURN_MS = 5000;
 
 const selectShouldAsk = (state: State): boolean =>
   selectHasLock(state) && selectIsOnScreen(state) && selectProof(state) === "due";
 
-export function wireLock({ watch }: Wiring): void {
+export function wireLock({ services: { clock }, dispatch, listen, watch }: Wiring): void {
   watch(selectShouldAsk, () => async (dispatch, getState) => {
     if (selectShouldAsk(getState())) await dispatch(unlockApp());
+  });
+
+  // Face ID can succeed just as its owner leaves the app.
+  listen({
+    predicate: (action, now) =>
+      proofChanged.match(action) && action.payload === "given" && !selectIsOnScreen(now),
+    effect: async (_, { condition }) => {
+      const givenAt = clock.now();
+      await condition((_, now) => selectIsOnScreen(now));
+      if (Math.abs(clock.now() - givenAt) > RETURN_MS) dispatch(proofChanged("due"));
+    },
+  });
+
+  // The setting is stored with the counter, so another counter would bring its own.
+  listen({
+    predicate: (action, now, before) =>
+      shelfOpened.match(action) && selectHasLock(before) && selectShelfId(now) !== null,
+    effect: () => dispatch(editPreferences({ appLock: true })),
   });
 }

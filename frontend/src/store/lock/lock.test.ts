@@ -5,6 +5,8 @@ import { selectProof } from "./slice";
 import { setAppLock, unlockApp } from "./thunks";
 import { createPhone } from "../../../../dev/testing";
 import { selectNotice } from "../notices/slice";
+import { replaceCounter, switchToSetAside } from "../records/replace";
+import { selectLedger } from "../records/selectors";
 
 async function lockedPhone() {
   const { phone, world } = await createPhone({ counter: {} });
@@ -47,6 +49,30 @@ test.each([
     expect(phone.select(selectProof)).toBe(proof);
   },
 );
+
+test("a face that is recognised as its owner leaves opens nothing for the next person", async () => {
+  const { phone, world } = await lockedPhone();
+  await phone.dispatch(
+    unlockWith(async () => {
+      phone.show("home");
+      return true;
+    }),
+  );
+  world.moveClock({ minutes: 1 });
+  await phone.open();
+  await world.settle();
+  expect(phone.select(selectIsLocked)).toBe(true);
+});
+
+test("the lock stays on when a counter from before it comes back", async () => {
+  const { phone, world } = await createPhone({ counter: {} });
+  const ledger = phone.select(selectLedger);
+  await phone.dispatch(replaceCounter({ fill: async () => ledger, setOldAside: true }));
+  await phone.dispatch(setAppLock(true));
+  await phone.dispatch(switchToSetAside());
+  await world.settle();
+  expect(phone.select(selectHasLock)).toBe(true);
+});
 
 test("a prompt that fails leaves the app locked, and can be tried again", async () => {
   const { phone } = await lockedPhone();
