@@ -29,9 +29,16 @@ export const selectStretch = createSelector(
   (counter, hasPlus, today) => counter && stretchOn(counter, hasPlus, today),
 );
 
-export const selectTodaysOccasions = createSelector(
-  [selectAlmanac, selectToday],
-  (almanac, today) => (almanac ? occasionsBetween(almanac, today, today) : []),
+const selectTodaysOccasions = createSelector([selectAlmanac, selectToday], (almanac, today) =>
+  almanac ? occasionsBetween(almanac, today, today) : [],
+);
+
+/** With Plus or without: a couple's 1,000th day is theirs either way. */
+export const selectIsMilestoneDay = createSelector(
+  [selectCounter, selectOwnDates, selectToday],
+  (counting, dates, today) =>
+    counting !== null &&
+    occasionsBetween({ counting, hasPlus: true, dates }, today, today).length > 0,
 );
 
 export const selectIsQuiet = (state: State): boolean => selectPreferences(state).quiet;

@@ -3,7 +3,7 @@ import { createAction } from "@reduxjs/toolkit";
 import { dayAt } from "@/domain/calendar";
 import { mayAskForRating } from "@/domain/rating";
 
-import { selectTodaysOccasions } from "../dates/selectors";
+import { selectIsMilestoneDay } from "../dates/selectors";
 import { selectIsOnScreen, selectTimeZone, selectToday } from "../phone/slice";
 import { readClock } from "../phone/thunks";
 import { selectIsPaywallOpen } from "../plus/slice";
@@ -41,7 +41,7 @@ function askForRating(): Thunk {
       today,
       firstUsedOn: dayAt(counter.createdAt, selectTimeZone(state)),
       lastAskedOn: ratingAskedOn,
-      isMilestoneDay: selectTodaysOccasions(state).length > 0,
+      isMilestoneDay: selectIsMilestoneDay(state),
       isPaywallOpen: selectIsPaywallOpen(state),
       isQuiet: quiet,
     });

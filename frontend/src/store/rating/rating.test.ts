@@ -43,6 +43,7 @@ describe("the rating prompt", () => {
     ["in the first days", 96],
     ["on a milestone day", 100],
     ["on the day of an own date", 105],
+    ["on a Plus milestone, whose reminder outlasts a late renewal", 500],
   ])("stays away %s", async (_, day) => {
     expect(await (await onDay(day)).asksAfterGoodMoment()).toBe(false);
   });
