@@ -27,8 +27,8 @@ export function instantAt(day: Day, minuteOfDay: number, timeZone: TimeZone): In
 
 /** What the zone's clocks show, to the second, read as if it were UTC. */
 function wallClock(instant: Instant, timeZone: TimeZone): number {
-  // Hermes has no "longOffset" zone names, which @date-fns/tz needs.
-  const parts = dateFormatter("en-US", {
+  // On an iPhone, Hermes has neither a sound `formatToParts` nor the zone names of @date-fns/tz.
+  const face = dateFormatter("en-US", {
     timeZone,
     calendar: "gregory",
     hourCycle: "h23",
@@ -38,11 +38,9 @@ function wallClock(instant: Instant, timeZone: TimeZone): number {
     hour: "numeric",
     minute: "numeric",
     second: "numeric",
-  }).formatToParts(instant);
-  const part = (name: Intl.DateTimeFormatPartTypes): number =>
-    Number(parts.find(({ type }) => type === name)?.value);
-  const date = Date.UTC(part("year"), part("month") - 1, part("day"));
-  return date + ((part("hour") * 60 + part("minute")) * 60 + part("second")) * 1000;
+  }).format(instant);
+  const [month = NaN, day, year = NaN, hour, minute, second] = face.split(/\D+/).map(Number);
+  return Date.UTC(year, month - 1, day, hour, minute, second);
 }
 
 export function isTimeZone(name: string): boolean {

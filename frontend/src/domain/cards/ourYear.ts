@@ -1,10 +1,11 @@
-import { millisecondsInHour, monthsInYear } from "date-fns/constants";
+import { monthsInYear } from "date-fns/constants";
 
 import {
   type Day,
   dayAt,
   dayCount,
   daysBetween,
+  hoursTogether,
   type Instant,
   instantAt,
   plusMonths,
@@ -62,7 +63,7 @@ export function yearContent(
   const lastDay = isOver ? anniversary : today;
   const length = daysBetween(firstDay, anniversary);
   const days = isOver ? length : dayCount({ ...counter, startDate: firstDay }, today);
-  const hours = Math.floor((Math.min(now, ends) - begins) / millisecondsInHour);
+  const hours = hoursTogether(firstDay, Math.min(now, ends), span.timeZone);
 
   const amounts: [amount: number, unit: string, after: string][] = [
     [days, "day", ""],
