@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Group, LinkRow, Row, SwitchRow } from "@/components/ui";
+import { Field, Group, LinkRow, SwitchRow } from "@/components/ui";
 import type { Preferences } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
@@ -8,6 +9,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { exportCalendar } from "@/store/dates/thunks";
 import { selectPreferences } from "@/store/records/selectors";
 import { editPreferences } from "@/store/records/thunks";
+import { space } from "@/theme";
 
 import { NotificationsBanner } from "./NotificationsBanner";
 
@@ -26,13 +28,16 @@ export function RemindersGroup(): ReactNode {
   return (
     <>
       <Group title="Reminders">
-        <Row icon="clock" label="Time">
-          <TimePicker
-            label="Reminder time"
-            minuteOfDay={(saving.busy ? picked : null) ?? reminderMinute}
-            onChange={(minute) => save({ reminderMinute: minute })}
-          />
-        </Row>
+        {/* An iPhone's wheels unfold beneath the field, and need the group's whole width. */}
+        <View style={styles.time}>
+          <Field label="Time">
+            <TimePicker
+              label="Reminder time"
+              minuteOfDay={(saving.busy ? picked : null) ?? reminderMinute}
+              onChange={(minute) => save({ reminderMinute: minute })}
+            />
+          </Field>
+        </View>
         <SwitchRow
           icon="bell-off"
           label="Keep it quiet"
@@ -51,3 +56,5 @@ export function RemindersGroup(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ time: { padding: space.lg } });

@@ -48,13 +48,8 @@ export function Button({
     <Touchable
       aria-busy={busy}
       disabled={busy || disabled}
-      style={[
-        styles.button,
-        styles[variant],
-        compact && styles.compact,
-        disabled && styles.disabled,
-        style,
-      ]}
+      faded={disabled}
+      style={[styles.button, styles[variant], compact && styles.compact, style]}
       {...rest}
     >
       {variant === "filled" && (
@@ -87,6 +82,5 @@ const styles = StyleSheet.create({
   destructive: { backgroundColor: withAlpha(colors.danger, 0.1) },
   overPhoto: { backgroundColor: colors.overPhoto },
   compact: { minHeight: sizes.target, paddingHorizontal: space.lg },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -33,7 +33,8 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, { backgroundColor }, rest.disabled && styles.disabled, style]}
+      faded={rest.disabled}
+      style={[styles.button, { backgroundColor }, style]}
       {...rest}
     >
       <Icon name={icon} size={22} tone={tone} />
@@ -49,5 +50,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radii.pill,
   },
-  disabled: { opacity: 0.4 },
 });

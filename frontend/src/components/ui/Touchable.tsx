@@ -17,14 +17,18 @@ export interface TouchableProps extends Omit<
   "style" | "children" | "onPress" | "onPressIn" | "onPressOut"
 > {
   onPress: () => void;
+  /** An iPhone ignores a plain opacity once a press has animated it, so ask for it here. */
+  faded?: boolean | null;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
+const FADED_OPACITY = 0.45;
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Springs under the finger with a light haptic. Under Reduce Motion it only dims. */
-export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ onPress, faded, style, ...rest }: TouchableProps): ReactNode {
   const { haptics } = useServices();
   const still = useReducedMotion();
   const [pressed] = useState(() => new Animated.Value(0));
@@ -33,11 +37,12 @@ export function Touchable({ onPress, style, ...rest }: TouchableProps): ReactNod
     Animated.spring(pressed, { toValue, speed: 40, bounciness: 6, useNativeDriver: true }).start();
   }
 
-  const whenPressed = (value: number): Animated.AnimatedInterpolation<number> =>
-    pressed.interpolate({ inputRange: [0, 1], outputRange: [1, value] });
+  const whenPressed = (from: number, to: number): Animated.AnimatedInterpolation<number> =>
+    pressed.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
+  const opacity = faded ? FADED_OPACITY : 1;
   const feedback = {
-    opacity: whenPressed(0.8),
-    transform: [{ scale: whenPressed(still ? 1 : motion.pressedScale) }],
+    opacity: whenPressed(opacity, opacity * 0.8),
+    transform: [{ scale: whenPressed(1, still ? 1 : motion.pressedScale) }],
   };
 
   return (

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from "react";
 
 import type { WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
+import { DEFAULT_WIDGET } from "@/domain/records/read";
 import { lookOf, negativesOn } from "@/domain/widget/look";
 import { previewOf } from "@/domain/widget/preview";
 import type { WidgetSize } from "@/domain/widget/scene";
@@ -17,7 +18,7 @@ interface Props {
   size: WidgetSize;
   /** In points; the size's own if left out. */
   width?: number;
-  /** Changes to the saved widget, shown as they would be with Plus. Without it, the widget as it is. */
+  /** Changes to the saved widget, shown with Plus if they need it. With none, the widget as it is. */
   config?: Partial<WidgetConfig>;
 }
 
@@ -28,7 +29,8 @@ export const CounterPreview = memo(function CounterPreview({
   config,
 }: Props): ReactNode {
   const subject = useAppSelector(selectWidgetSubject);
-  const hasPlus = useAppSelector(selectWidgetsHavePlus) || config !== undefined;
+  const needsPlus = config !== undefined && !isEqual(config, DEFAULT_WIDGET);
+  const hasPlus = useAppSelector(selectWidgetsHavePlus) || needsPlus;
   const today = useAppSelector(selectToday);
   const look = subject && lookOf({ ...subject, config: { ...subject.config, ...config } }, hasPlus);
   const [first, second] = look
