@@ -1,3 +1,5 @@
+/* global __dirname */
+
 /** Packages that ship only as ES modules or as React Native source. */
 const UNCOMPILED =
   "react-native|@react-native|expo|@expo|standard-navigation|immer|react-redux|@reduxjs|@noble|@scure|nanoid";

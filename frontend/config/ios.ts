@@ -1,6 +1,6 @@
+import type { PlatformConfig } from "./PlatformConfig";
 import { withWidgetResources } from "../plugins/withWidgetResources";
 import { APP_GROUP, APP_ID } from "../src/constants/appIds";
-import type { PlatformConfig } from "./PlatformConfig";
 
 /** Apple's reason codes for what React Native, AsyncStorage and the file system read. */
 const API_REASONS = {

@@ -82,6 +82,7 @@ test("the app is dark, opens its own links and wakes in the background", async (
   expect(info.UIUserInterfaceStyle).toBe("Dark");
   expect(JSON.stringify(info.CFBundleURLTypes)).toContain('"sincewe"');
   expect((info.UIBackgroundModes as string[]).sort()).toEqual([
+    "fetch", // expo-task-manager always adds it.
     "processing",
     "remote-notification",
   ]);

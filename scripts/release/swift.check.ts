@@ -2,14 +2,15 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
 import { jsonToBytes } from "@/domain/bytes";
 import { type Day, instantAt, plusDays } from "@/domain/calendar";
-import type { Note } from "@/domain/notes/note";
-import { wholeCard } from "@/domain/notes/pushCard";
+import { EXTENSION_KEY_ITEM, type ExtensionKey, pushCardName } from "@/domain/notes/pushCard";
 import { openAppFace } from "@/domain/widget/openAppFace";
 import { HOME_SIZES, type HomeSize, LOCK_SIZES, PHOTO_SIZES } from "@/domain/widget/scene";
 import { fillSlots, visibleLayers } from "@/domain/widget/slots";
 import { STYLES } from "@/domain/widget/styles";
 import { sendDrawing, sendPhoto, sendText, sendTug, unsendNote } from "@/store/notes/send";
 import { editPreferences } from "@/store/records/thunks";
+import { unseal } from "@/store/sealing";
+import type { Thunk } from "@/store/types";
 import { readCounterFace, readNotesFace } from "@/store/widgets/readFaces";
 
 import { type Answer, type Ask, type Question, Workshop } from "./swift/Workshop";
@@ -163,24 +164,30 @@ describe("notes", () => {
     }
   });
 
-  test("a push alone leaves the widget as the app would have", async () => {
+  test("puts a pushed text, unsend and tug on a closed phone's widget", async () => {
     const { alex, sam, wait } = await createCouple({}, { timeZone: "Pacific/Kiritimati" });
+    await wait(1);
+    sam.close();
     const ask = await workshop.container(sam.hardware.widgetFiles);
-    const sent = async (index: number): Promise<Note> => (await storedNotes(alex))[index]!;
-    async function pushed(index: number): Promise<string | undefined> {
+    const key = JSON.parse(String(sam.inspect().keychain[EXTENSION_KEY_ITEM])) as ExtensionKey;
+
+    async function after(step: Thunk): Promise<string | undefined> {
+      await alex.dispatch(step);
       await wait(1);
-      const note = await sent(index);
-      const push = { noteId: note.id, card: JSON.stringify(wholeCard(note, "Alex")) };
-      return agreed(sam, { kind: "notes", ask, push });
+      const { noteId = "", sealed = "" } = alex.inspect().pushesSent.at(-1)?.note ?? {};
+      const under = { ...key, name: pushCardName(noteId) };
+      const card = await unseal(alex.services.cipher, under, Buffer.from(sealed, "base64"));
+      return agreed(sam, {
+        kind: "notes",
+        ask,
+        push: { noteId, card: Buffer.from(card).toString() },
+      });
     }
 
-    await alex.dispatch(sendText("First"));
-    expect(await pushed(0)).toContain("First");
-    await alex.dispatch(sendText('Second / "quoted" 💞'));
-    expect(await pushed(1)).toContain('Second / "quoted" 💞');
-    await alex.dispatch(unsendNote(await sent(1)));
-    expect(await pushed(1)).toContain("First");
-    await alex.dispatch(sendTug());
-    expect(await pushed(2)).toContain(". Note from Alex: First");
+    expect(await after(sendText('First / "quoted" 💞'))).toContain('First / "quoted" 💞');
+    const [first] = await storedNotes(alex);
+    expect(await after(unsendNote(first!))).toContain("lands here");
+    expect(await after(sendText("Second"))).toContain("Second");
+    expect(await after(sendTug())).toContain(". Note from Alex: Second");
   });
 });

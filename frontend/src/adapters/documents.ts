@@ -31,10 +31,23 @@ export const documents: Documents = {
     if (folder.exists) folder.delete();
     const file = new File(folder, name);
     file.create({ intermediates: true });
+    // Through a handle a full disk is an error. With `write`'s `append`, it ends an iPhone's app.
+    const handle = file.open(FileMode.WriteOnly);
+    let isOpen = true;
+    const close = (): void => {
+      if (isOpen) handle.close();
+      isOpen = false;
+    };
     return {
-      append: async (bytes) => file.write(bytes, { append: true }),
-      share: () => shareAsync(file.uri, { mimeType }),
-      discard: async () => file.delete(),
+      append: async (bytes) => handle.writeBytes(bytes),
+      async share() {
+        close();
+        await shareAsync(file.uri, { mimeType });
+      },
+      async discard() {
+        close();
+        file.delete();
+      },
     };
   },
 };

@@ -1,9 +1,9 @@
 import { CloudError, type CloudStore, type Space, type SpaceAddress } from "@/services/CloudStore";
 import type { Services } from "@/services/Services";
 
-import type { CloudKit, Zone } from "../../../modules/cloud-kit/CloudKit";
 import { on, patiently } from "./cloudKitFaults";
 import { type Listing, NO_LISTING, refreshListing } from "./zoneListing";
+import type { CloudKit, Zone } from "../../../modules/cloud-kit/CloudKit";
 
 const PRIVATE_ZONE: Zone = { name: "private" };
 

@@ -1,5 +1,5 @@
-import type { CloudKit, Zone } from "../../../modules/cloud-kit/CloudKit";
 import { on } from "./cloudKitFaults";
+import type { CloudKit, Zone } from "../../../modules/cloud-kit/CloudKit";
 
 /** Each record's version by its name, as of a change token. */
 export interface Listing {
