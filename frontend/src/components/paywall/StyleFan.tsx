@@ -7,8 +7,8 @@ import { colors, radii, space } from "@/theme";
 
 import { AppIconTile } from "../settings/AppIconTile";
 import { RiseIn } from "../ui";
-import { CounterPreview } from "../widget/CounterPreview";
 import type { Wanted } from "./openPaywall";
+import { CounterPreview } from "../widget/CounterPreview";
 
 interface Props {
   wanted: Omit<Wanted, "accent">;

@@ -2,6 +2,8 @@ import { array, mixed, object, type Schema, string, ValidationError } from "yup"
 
 import type { Bytes } from "../bytes";
 import type { Instant } from "../calendar";
+import { BadBackup } from "./BadBackup";
+import { collectRecords, RECORD_RULES, type Records } from "./records";
 import { type Note, noteFile } from "../notes/note";
 import { isNote, isNoteFile, knownFields } from "../notes/validate";
 import { isJpeg } from "../photos/isJpeg";
@@ -9,8 +11,6 @@ import { type MemberId, ONLY } from "../records/model";
 import { photoFile } from "../records/photoFile";
 import { idRule, instantRule } from "../records/rules";
 import { isPlainObject } from "../records/shape";
-import { BadBackup } from "./BadBackup";
-import { collectRecords, RECORD_RULES, type Records } from "./records";
 
 export const MANIFEST_NAME = "manifest.json";
 export const SIGNATURE = { app: "SinceWe", version: 1 };

@@ -1,3 +1,5 @@
+import type { Manifest } from "./manifest";
+import type { Records } from "./records";
 import { involves, type Note } from "../notes/note";
 import { withinLimit } from "../plus/allowance";
 import { type Changes, stampChanges, tombstone } from "../records/changes";
@@ -6,8 +8,6 @@ import { merge } from "../records/merge";
 import { type MemberId, ONLY, type OwnDate, type Photo, type TableName } from "../records/model";
 import { exists, readAll, readCounter, readPreferences } from "../records/read";
 import type { Stamp } from "../records/stamp";
-import type { Manifest } from "./manifest";
-import type { Records } from "./records";
 
 /** The phone that a backup arrives on. */
 export interface Destination {

@@ -1,6 +1,6 @@
 import { dayAt, formatDay, type TimeZone } from "../calendar";
-import type { Plan } from "../records/model";
 import type { Entitlement } from "./entitlement";
+import type { Plan } from "../records/model";
 
 export const PLAN_TITLES: Record<Plan, string> = {
   monthly: "Monthly",

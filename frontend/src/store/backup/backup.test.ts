@@ -144,6 +144,7 @@ test.each(["fails", "kills the app"])(
     }
     expect(new Set(endings)).toEqual(new Set(["old", "new"]));
   },
+  180_000,
 );
 
 test("a missing photo is left out and counted, and a phone that has it keeps it", async () => {

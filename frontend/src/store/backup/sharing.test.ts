@@ -1,6 +1,8 @@
 import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "vitest";
 
+import { photoFile } from "@/domain/records/photoFile";
+
 import { addFromBackup } from "./importBackup";
 import { createWorld, plainPhoto } from "../../../../dev/testing";
 import {
@@ -22,7 +24,6 @@ import {
 } from "../records/selectors";
 import { currentShelf, editCounter, editSelf, saveChanges } from "../records/thunks";
 import { selectChannel, selectPartnerId } from "../sharing/selectors";
-import { photoFile } from "@/domain/records/photoFile";
 
 async function couple(sams = {}) {
   const world = await createWorld({ server: true });
