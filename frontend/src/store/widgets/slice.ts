@@ -14,7 +14,7 @@ export interface Exposure {
 interface WidgetsState {
   darkroomIsOpen: boolean;
   exposure: Exposure | null;
-  /** Whether a print had to wait, for its photo or for the darkroom. */
+  /** Whether a print had to wait, for its photo or for the darkroom, or a write failed. */
   printsAreOwed: boolean;
 }
 

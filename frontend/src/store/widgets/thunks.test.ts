@@ -63,6 +63,17 @@ describe("the counter widget, with the app closed", () => {
 });
 
 describe("publishing", () => {
+  it("tries again after a write fails, so that no old count stays", async () => {
+    const { phone, world } = await createPhone({ counter: { days: 99 }, cloud: "off" });
+    await world.settle();
+    // The first write is the record's.
+    const failed = phone.disk.failWrite(2);
+    await phone.dispatch(editCounter({ firstDayIsOne: true }));
+    await failed;
+    await world.settle();
+    expect(await countOn(phone)).toBe("100");
+  });
+
   it("reloads once for a change, and writes and reloads nothing without one", async () => {
     const { phone, world } = await createPhone({ counter: { photos: 1 }, plus: "lifetime" });
     const reloads = phone.inspect().widgetReloads.length;

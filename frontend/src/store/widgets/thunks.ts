@@ -17,7 +17,11 @@ export function publishWidgets(): Thunk {
   return (dispatch, getState, { onceMore }) =>
     onceMore("widgets", () => {
       const subject = selectWidgetSubject(getState());
-      return dispatch(subject ? publish(subject) : clear());
+      return dispatch(subject ? publish(subject) : clear()).catch((error: unknown) => {
+        // What is owed is tried again after each sync and each return to the app.
+        dispatch(printingEnded({ printsAreOwed: true }));
+        throw error;
+      });
     });
 }
 
