@@ -16,7 +16,7 @@ jest.mock("expo-notifications", () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
-const notifications = createNotifications({ now: null, later: calendarTrigger });
+const notifications = createNotifications({ now: () => null, later: calendarTrigger });
 const reminder = (id, day, minuteOfDay) => ({
   id,
   title: id,

@@ -9,7 +9,7 @@ import { clock } from "./clock";
 const PUSHED_ROUTE = "/notes";
 
 interface Triggers {
-  now: System.NotificationTriggerInput;
+  now: (alert: Alert) => System.NotificationTriggerInput;
   later: (alert: ScheduledAlert) => System.NotificationTriggerInput;
 }
 
@@ -46,7 +46,7 @@ export function createNotifications(triggers: Triggers): Notifications {
       for (const alert of ahead) await request(alert, triggers.later(alert));
     },
     waiting,
-    show: (alert) => request(alert, triggers.now),
+    show: (alert) => request(alert, triggers.now(alert)),
     dismiss: System.dismissNotificationAsync,
     onOpened,
   };

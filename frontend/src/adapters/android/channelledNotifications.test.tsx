@@ -24,6 +24,7 @@ test("each alert goes to a channel that exists, and a reminder follows the phone
   jest.spyOn(clock, "now").mockReturnValue(Date.parse("2026-06-15T12:00Z"));
 
   const notifications = createChannelledNotifications();
+  await notifications.show({ ...ALERT, route: "/notes" });
   await notifications.show(ALERT);
   for (const zone of ["Europe/Paris", "Asia/Tokyo"]) {
     jest.spyOn(clock, "timeZone").mockReturnValue(zone);
@@ -32,6 +33,7 @@ test("each alert goes to a channel that exists, and a reminder follows the phone
 
   expect(triggers).toEqual([
     { channelId: "notes" },
+    { channelId: "reminders" },
     { channelId: "reminders", type: "date", date: Date.parse("2026-06-16T09:00+02:00") },
     { channelId: "reminders", type: "date", date: Date.parse("2026-06-16T09:00+09:00") },
   ]);

@@ -18,7 +18,7 @@ const CHANNELS = {
 
 export function createChannelledNotifications(): Notifications {
   const system = createNotifications({
-    now: { channelId: "notes" },
+    now: ({ route }) => ({ channelId: route.startsWith("/card") ? "reminders" : "notes" }),
     // Android takes only an instant, so each catch-up schedules again for the zone it finds.
     later: ({ day, minuteOfDay }) => ({
       type: SchedulableTriggerInputTypes.DATE,

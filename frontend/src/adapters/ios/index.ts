@@ -29,7 +29,7 @@ export function createPlatform(serverUrl: string): PlatformParts {
       appIcons,
       billing: createAppStore(storeKit),
       cloud: createICloud(cloudKit, { device, log, random: randomness }),
-      notifications: createNotifications({ now: null, later: calendarTrigger }),
+      notifications: createNotifications({ now: () => null, later: calendarTrigger }),
       pickers,
       push: createApplePush(serverUrl),
       qr: cameraQr,
