@@ -6,6 +6,8 @@ import { BASE64 } from "./formats";
 export const INVITE_OPEN_HOURS = 48;
 /** How long the server can still tell an expired or used invite from a mistyped code. */
 export const INVITE_KEPT_DAYS = 30;
+/** How long a reply waits for an inviter who is away. Without it the two could never pair. */
+export const INVITE_REPLY_KEPT_DAYS = 365;
 export const MAX_INVITE_PART_LENGTH = 8192;
 
 /**

@@ -1,10 +1,11 @@
 import { createHash } from "node:crypto";
 
-import { and, eq, gt, lte, type SQL } from "drizzle-orm";
+import { and, eq, gt, isNull, lte, or, type SQL } from "drizzle-orm";
 
 import {
   INVITE_KEPT_DAYS,
   INVITE_OPEN_HOURS,
+  INVITE_REPLY_KEPT_DAYS,
   type InviteClaim,
   type InviteParts,
   type InviteProgress,
@@ -97,10 +98,10 @@ export class InviteStore {
   }
 
   async sweep(): Promise<void> {
+    const olderThan = (days: number): SQL => lte(invites.createdAt, this.fromNow(-days * DAY_MS));
+    const isSpent = and(olderThan(INVITE_KEPT_DAYS), isNull(invites.reply));
     await this.database.run(async (db) => {
-      await db
-        .delete(invites)
-        .where(lte(invites.createdAt, this.fromNow(-INVITE_KEPT_DAYS * DAY_MS)));
+      await db.delete(invites).where(or(isSpent, olderThan(INVITE_REPLY_KEPT_DAYS)));
       await db
         .update(invites)
         .set(EXPIRED)

@@ -108,6 +108,18 @@ describe("an invite", () => {
     expect(await failureOf(api.lookUp(id))).toBe("unknown");
   });
 
+  test("keeps a reply that nobody collects for a year, and no longer", async () => {
+    const { inviter, joiner, reply } = await invite();
+    await api.accept(joiner, reply);
+    server.clock.time += 364 * DAY_MS;
+    await server.sweep();
+    expect(await api.progress(inviter)).toEqual({ status: "accepted", reply });
+
+    server.clock.time += DAY_MS;
+    await server.sweep();
+    expect(await failureOf(api.progress(inviter))).toBe("unknown");
+  });
+
   test("once accepted, waits past 48 hours for both phones, and can't be cancelled", async () => {
     const { inviter, joiner, rest, reply } = await invite();
     await api.accept(joiner, reply);

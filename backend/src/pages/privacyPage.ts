@@ -1,5 +1,9 @@
 import { PAGES } from "@sincewe/protocol/http";
-import { INVITE_KEPT_DAYS, INVITE_OPEN_HOURS } from "@sincewe/protocol/invites";
+import {
+  INVITE_KEPT_DAYS,
+  INVITE_OPEN_HOURS,
+  INVITE_REPLY_KEPT_DAYS,
+} from "@sincewe/protocol/invites";
 import { SUPPORT_KEPT_DAYS } from "@sincewe/protocol/support";
 
 import { html } from "./html";
@@ -44,7 +48,8 @@ export function privacyPage(): string {
         <strong>An invite,</strong> encrypted with its code, which we’re never sent. It holds your
         nicknames, your start date and what your phones need to find each other. Its contents go
         once both phones have them, when you cancel, or after ${INVITE_OPEN_HOURS} hours unused.
-        After ${INVITE_KEPT_DAYS} days no trace of it is left.
+        After ${INVITE_KEPT_DAYS} days no trace of it is left, unless it was accepted and the
+        inviter’s phone has yet to hear: then it waits for up to ${INVITE_REPLY_KEPT_DAYS} days.
       </p>
       <p>
         <strong>A message to support,</strong> with the app’s version, your kind of phone and a

@@ -40,6 +40,20 @@ export function unpack<Value>(bytes: Bytes, isValid: Guard<Value>): Value {
   return unwrap(new TextDecoder().decode(bytes), isValid);
 }
 
+/** Null, once `report` has been told, if `read` throws `DamagedData`. */
+export function unlessDamaged<Value>(
+  read: () => Value,
+  report: (error: DamagedData) => void,
+): Value | null {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof DamagedData)) throw error;
+    report(error);
+    return null;
+  }
+}
+
 function parse(text: string): unknown {
   try {
     return JSON.parse(text);

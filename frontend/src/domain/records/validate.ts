@@ -1,12 +1,21 @@
 import type { AnyObjectSchema, Schema } from "yup";
 
 import type { Entry } from "./ledger";
-import type { TableName } from "./model";
+import type { Fields, TableName } from "./model";
 import { exists } from "./read";
 import { FIELD_RULES } from "./rules";
 import { isName, isRow } from "./shape";
 
-const COUNTER_NEEDS = ["startDate"];
+/**
+ * The fields that have no default. These lists never grow: records in the cloud and on the partner's
+ * phone lack any field that is added later, so such a field needs a default where it is read.
+ */
+const NEEDED: Partial<Record<string, readonly string[]>> = {
+  counter: ["startDate"],
+  photos: ["addedBy", "order", "width", "height", "focus", "key"],
+  dates: ["title", "date", "kind", "remindOnDay", "remind7", "remind3"],
+  cards: ["milestoneKey", "style"],
+} satisfies { [Name in TableName]?: (keyof Fields<Name>)[] };
 
 /** Checks a record from outside this phone. Tables and fields of a newer release pass unread. */
 export function isValidEntry(value: unknown): value is Entry {
@@ -19,6 +28,6 @@ export function isValidEntry(value: unknown): value is Entry {
   return Object.entries(rules.fields as Record<string, Schema>).every(([name, rule]) => {
     const cell = row.fields[name];
     if (cell) return rule.isValidSync(cell[1], { strict: true });
-    return !exists(row) || (table === "counter" && !COUNTER_NEEDS.includes(name));
+    return !exists(row) || !NEEDED[table]?.includes(name);
   });
 }

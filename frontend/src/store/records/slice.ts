@@ -4,6 +4,7 @@ import { latestStampIn, type Ledger } from "@/domain/records/ledger";
 import { laterStamp, type Stamp, ZERO_STAMP } from "@/domain/records/stamp";
 
 import { EMPTY_ROOT, type Root } from "../storage/root";
+import { syncEnded } from "../sync/slice";
 
 interface RecordsState {
   /** Null until the app has launched. */
@@ -11,7 +12,7 @@ interface RecordsState {
   launchFailure: string | null;
   root: Root;
   ledger: Ledger;
-  /** Whether a stored record could not be read. */
+  /** A stored record could not be read, and no sync has yet looked for it in the cloud. */
   damaged: boolean;
   latestStamp: Stamp;
 }
@@ -51,6 +52,10 @@ export const recordsSlice = createSlice({
       state.latestStamp = laterStamp(state.latestStamp, payload);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(syncEnded, (state, { payload }) => {
+      if (payload.outcome?.status === "synced") state.damaged = false;
+    }),
 });
 
 export const { launched, launchFailed, shelfOpened, recordsSaved, stampSeen } =

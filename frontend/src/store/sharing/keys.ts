@@ -1,4 +1,6 @@
-import { DamagedData, unwrap, wrap } from "@/domain/envelope";
+import isEqual from "fast-deep-equal";
+
+import { unlessDamaged, unwrap, wrap } from "@/domain/envelope";
 import { EMPTY_KEYRING, isKeyring, type Keyring, type Task } from "@/domain/sharing/keyring";
 import type { Log } from "@/services/Log";
 
@@ -23,8 +25,8 @@ export function loadSharing(): Thunk {
 }
 
 /** All that a new phone needs to go on sharing, for the private space. */
-export function exportKeys(): Thunk<Promise<string | null>> {
-  return async (_, getState) => {
+export function exportKeys(): Thunk<string | null> {
+  return (_, getState) => {
     const keyring = selectKeyring(getState());
     return keyring.copyId === null ? null : wrap(keyring);
   };
@@ -41,6 +43,13 @@ export function adoptKeys(keys: string | null): Thunk {
       await (keys === null ? secrets.remove(NAME) : saving(secrets.write(NAME, keys)));
       dispatch(keyringChanged(keyring));
     });
+}
+
+/** Like `adoptKeys`, for a keychain that has lost its own. A join or a leave under way stands. */
+export function recoverKeys(keys: string): Thunk {
+  return async (dispatch, getState) => {
+    if (isEqual(selectKeyring(getState()), EMPTY_KEYRING)) await dispatch(adoptKeys(keys));
+  };
 }
 
 /** Nothing acts on a change until it is stored. */
@@ -64,11 +73,9 @@ export function changeKeyring(change: (keyring: Keyring) => KeyringChange): Thun
 }
 
 function readKeyring(text: string | null, log: Log): Keyring {
-  try {
-    return text === null ? EMPTY_KEYRING : unwrap(text, isKeyring);
-  } catch (error) {
-    if (!(error instanceof DamagedData)) throw error;
-    log.error("The sharing keys are damaged", error);
-    return EMPTY_KEYRING;
-  }
+  const keyring = unlessDamaged(
+    () => (text === null ? null : unwrap(text, isKeyring)),
+    (error) => log.error("The sharing keys are damaged", error),
+  );
+  return keyring ?? EMPTY_KEYRING;
 }

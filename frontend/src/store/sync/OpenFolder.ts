@@ -3,6 +3,7 @@ import { DamagedData, NewerFormat } from "@/domain/envelope";
 import type { CloudStore, Space } from "@/services/CloudStore";
 
 import { type CloudFolder, type FolderItem, UNCHANGING } from "./CloudFolder";
+import { eachDespiteFullCloud } from "./eachDespiteFailure";
 
 /** One writer's items: those in `space` whose names begin with the author and a dot. */
 export interface Side {
@@ -44,6 +45,9 @@ interface Listed extends FolderItem {
 
 export class OpenFolder implements CloudFolder {
   wroteSomething = false;
+  skippedSomething = false;
+  /** Everyone who had an item here when the sync began. */
+  readonly authors = new Set<string>();
   private readonly listed = new Map<string, Listed>();
   private readonly ownFromNewerRelease = new Set<string>();
 
@@ -66,20 +70,23 @@ export class OpenFolder implements CloudFolder {
     return [...this.listed.values()].filter(({ name }) => name.startsWith(prefix));
   }
 
-  async takeChanged(
+  takeChanged(
     prefix: string,
     take: (bytes: Bytes, item: FolderItem) => Promise<void>,
   ): Promise<void> {
     const { progress } = this.visit;
-    for (const item of this.items(prefix).sort((a, b) => (a.name < b.name ? -1 : 1))) {
+    const takeIfChanged = async (item: Listed): Promise<void> => {
       const name = cloudName(item.side, item.name);
-      if (progress[name]?.[0] === item.version) continue;
-      await this.unlessBad(item, async () => {
-        const bytes = await this.read(item);
-        if (bytes) await take(bytes, item);
-        progress[name] = [item.version];
-      });
-    }
+      if (progress[name]?.[0] === item.version) return;
+      const bytes = await this.read(item);
+      if (bytes) await take(bytes, item);
+      progress[name] = [item.version];
+    };
+    return eachDespiteFullCloud(
+      this.items(prefix)
+        .sort((a, b) => (a.name < b.name ? -1 : 1))
+        .map((item) => () => this.unlessBad(item, () => takeIfChanged(item))),
+    );
   }
 
   async fetch(name: string, key?: string): Promise<Bytes | null> {
@@ -131,6 +138,7 @@ export class OpenFolder implements CloudFolder {
     const prefix = cloudName(side, "");
     const fromPartner = side !== this.place.own;
     for (const { name, version } of await this.visit.cloud.list(side.space)) {
+      this.authors.add(name.slice(0, name.indexOf(".")));
       if (!name.startsWith(prefix)) continue;
       this.listed.set(name, { name: name.slice(prefix.length), fromPartner, side, version });
     }
@@ -153,6 +161,7 @@ export class OpenFolder implements CloudFolder {
       if (!(error instanceof DamagedData || error instanceof NewerFormat)) throw error;
       if (error instanceof NewerFormat && !item.fromPartner)
         this.ownFromNewerRelease.add(item.name);
+      this.skippedSomething = true;
       this.visit.onSkipped(error);
       return null;
     }

@@ -1,13 +1,15 @@
-import { pack, unpack } from "@/domain/envelope";
+import { pack, unlessDamaged, unpack } from "@/domain/envelope";
 import { digest } from "@/domain/sync/digest";
 import type { Seat } from "@/domain/sync/seat";
 
 import { mirrorNotes } from "../notes/syncSteps";
-import { exportKeys } from "../sharing/keys";
+import { selectRoot } from "../records/selectors";
+import { exportKeys, recoverKeys } from "../sharing/keys";
 import type { Thunk } from "../types";
 import type { CloudFolder } from "./CloudFolder";
 import { exchangeCounter } from "./counter";
-import { cloudName, type Place } from "./OpenFolder";
+import { eachDespiteFailure } from "./eachDespiteFailure";
+import { cloudName, type OpenFolder, type Place } from "./OpenFolder";
 import { EVERYTHING } from "./records";
 import { writeSeat } from "./seat";
 import { type Round, visitSpace } from "./visit";
@@ -25,30 +27,42 @@ export function privatePlace(counterId: string, account = ""): Place {
 }
 
 export function syncPrivateSpace(place: Place, seat: Seat | null, round: Round): Thunk {
+  /** The seat moves to a counter only once the cloud holds its records. The old one goes after. */
+  function moveSeat({ authors }: OpenFolder): Thunk {
+    return async (dispatch, getState) => {
+      round.assertCurrent();
+      // If an earlier move was cut short, only this phone still knows which counter it left.
+      const left = [seat, selectRoot(getState()).setAside].map((old) => old?.counterId);
+      await dispatch(writeSeat(seat));
+      for (const counterId of authors) {
+        if (counterId !== place.own.author && left.includes(counterId))
+          await dispatch(removeCounter(counterId));
+      }
+    };
+  }
+
   return (dispatch) =>
     dispatch(
       visitSpace("private", place, round, async (folder) => {
-        const keys = await dispatch(exportKeys());
-        if (keys === null) await folder.remove(KEYS_ITEM);
-        else await folder.publish(KEYS_ITEM, digest(keys), async () => pack(keys));
-        await dispatch(exchangeCounter(folder, EVERYTHING));
-
-        // The seat moves to a counter only once the cloud holds it, and the old one goes after.
-        round.assertCurrent();
-        await dispatch(writeSeat(seat));
-        if (seat && seat.counterId !== place.own.author)
-          await dispatch(removeCounter(seat.counterId));
-        await dispatch(mirrorNotes(folder));
+        // First, so that keys to a past partner never sit beside what was written since.
+        await dispatch(exchangeKeys(folder));
+        await eachDespiteFailure(
+          () => dispatch(exchangeCounter(folder, EVERYTHING, moveSeat(folder))),
+          () => dispatch(mirrorNotes(folder)),
+        );
       }),
     );
 }
 
-export async function readKeys(folder: CloudFolder): Promise<string | null> {
-  let keys: string | null = null;
-  await folder.takeChanged(KEYS_ITEM, async (bytes) => {
-    keys = unpack(bytes, (value) => typeof value === "string");
-  });
-  return keys;
+/** Null if there are none, or they are damaged. */
+export function readKeys(folder: CloudFolder): Thunk<Promise<string | null>> {
+  return async (_, __, { log }) => {
+    const bytes = await folder.fetch(KEYS_ITEM);
+    return unlessDamaged(
+      () => bytes && unpack(bytes, (value) => typeof value === "string"),
+      (error) => log.error("The cloud's keys are damaged", error),
+    );
+  };
 }
 
 export function removeCounter(counterId: string): Thunk {
@@ -60,5 +74,15 @@ export function removePrivateItems(matches: (name: string) => boolean): Thunk {
     for (const { name } of await cloud.list("private")) {
       if (matches(name)) await cloud.remove("private", name);
     }
+  };
+}
+
+/** Publishes the keychain's keys or, if it has lost them, takes them back. */
+function exchangeKeys(folder: CloudFolder): Thunk {
+  return async (dispatch) => {
+    const keys = dispatch(exportKeys());
+    if (keys) return folder.publish(KEYS_ITEM, digest(keys), async () => pack(keys));
+    const kept = await dispatch(readKeys(folder));
+    if (kept) await dispatch(recoverKeys(kept));
   };
 }

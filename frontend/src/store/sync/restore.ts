@@ -3,16 +3,23 @@ import { ONLY } from "@/domain/records/model";
 import { exists } from "@/domain/records/read";
 import type { Seat } from "@/domain/sync/seat";
 
+import { noticeRaised } from "../notices/slice";
 import { askForNotifications } from "../phone/thunks";
 import { replaceCounter } from "../records/replace";
 import { selectIdentity } from "../records/selectors";
 import { adoptKeys } from "../sharing/keys";
+import { explained } from "../sharing/obstacles";
 import type { Thunk } from "../types";
 import { privatePlace, readKeys, removeCounter } from "./privateSpace";
 import { EVERYTHING, readRecords } from "./records";
 import { forgetLostSeat, readSeat, writeSeat } from "./seat";
 import { SYNC_LANE, syncNow } from "./syncNow";
 import { lookInto } from "./visit";
+
+const UNREADABLE =
+  "The counter in your cloud can't be read. Open SinceWe on your other phone, or import a backup.";
+const PARTLY_READ =
+  "Part of your cloud's copy couldn't be read. A backup from your other phone can bring it back.";
 
 /**
  * Moves this person's seat here. A phone that already has the cloud's counter merges with it; any
@@ -22,21 +29,18 @@ export function restoreFromCloud(): Thunk {
   return takeSeat((seat) => async (dispatch, getState) => {
     const { copyId, counterId, memberId } = seat;
     const folder = await dispatch(lookInto(privatePlace(counterId)));
-    const keys = await readKeys(folder);
+    const keys = await dispatch(readKeys(folder));
 
     const here = selectIdentity(getState());
     if (here?.copyId !== copyId || here.counterId !== counterId || here.memberId !== memberId) {
       const ledger = await readRecords(folder, EVERYTHING);
-      if (!exists(ledger.counter?.[ONLY])) {
-        throw new Problem(
-          "The counter in your cloud can't be read. Open SinceWe on your other phone, or import a backup.",
-        );
-      }
+      if (!exists(ledger.counter?.[ONLY])) throw new Problem(UNREADABLE);
       const ids = { copyId, counterId, memberId };
       await dispatch(replaceCounter({ ids, fill: async () => ledger, setOldAside: true }));
       await dispatch(forgetLostSeat());
     }
-    await dispatch(adoptKeys(keys));
+    if (keys) await dispatch(adoptKeys(keys));
+    if (folder.skippedSomething) dispatch(noticeRaised({ tone: "error", text: PARTLY_READ }));
   });
 }
 
@@ -54,7 +58,7 @@ export function replaceCloudCounter(): Thunk {
 }
 
 function takeSeat(prepare: (seat: Seat) => Thunk): Thunk {
-  return async (dispatch, _, { inTurn }) => {
+  return explained(async (dispatch, _, { inTurn }) => {
     await inTurn(SYNC_LANE, async () => {
       const seat = await dispatch(readSeat());
       if (seat) await dispatch(prepare(seat));
@@ -62,5 +66,5 @@ function takeSeat(prepare: (seat: Seat) => Thunk): Thunk {
       await dispatch(forgetLostSeat());
     });
     await dispatch(syncNow());
-  };
+  });
 }

@@ -1,6 +1,6 @@
 import isEqual from "fast-deep-equal";
 
-import { DamagedData, pack, unpack } from "@/domain/envelope";
+import { pack, unlessDamaged, unpack } from "@/domain/envelope";
 import { isSeat, type Seat } from "@/domain/sync/seat";
 
 import { selectCounter, selectDeviceId, selectIdentity } from "../records/selectors";
@@ -18,13 +18,10 @@ const LOST_SEAT_KEY = "sync/lost-seat";
 export function readSeat(): Thunk<Promise<Seat | null>> {
   return async (_, __, { cloud, log }) => {
     const bytes = await cloud.get("private", SEAT_ITEM);
-    try {
-      return bytes && unpack(bytes, isSeat);
-    } catch (error) {
-      if (!(error instanceof DamagedData)) throw error;
-      log.error("The cloud's seat is damaged", error);
-      return null;
-    }
+    return unlessDamaged(
+      () => bytes && unpack(bytes, isSeat),
+      (error) => log.error("The cloud's seat is damaged", error),
+    );
   };
 }
 
@@ -55,8 +52,8 @@ export function rememberLostSeat(): Thunk {
 }
 
 export function forgetLostSeat(): Thunk {
-  return async (dispatch) => {
-    await dispatch(currentShelf()).remove([LOST_SEAT_KEY]);
+  return async (dispatch, getState) => {
+    if (selectIdentity(getState())) await dispatch(currentShelf()).remove([LOST_SEAT_KEY]);
     dispatch(syncEnded({ outcome: { status: "unknown" } }));
   };
 }

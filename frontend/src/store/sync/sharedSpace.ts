@@ -14,7 +14,7 @@ import { selectChannel } from "../sharing/selectors";
 import { handleSpaceGone, noticeDeparture } from "../sharing/syncSteps";
 import type { Thunk } from "../types";
 import { exchangeCounter } from "./counter";
-import { eachDespiteFailure } from "./eachDespiteFailure";
+import { eachDespiteFailure, eachDespiteFullCloud } from "./eachDespiteFailure";
 import type { OpenFolder, Place, Wrapping } from "./OpenFolder";
 import { Overtaken } from "./Overtaken";
 import { readRecords, type Scope } from "./records";
@@ -31,12 +31,13 @@ export function syncSharedSpace(round: Round): Thunk {
     };
 
     async function exchange(folder: OpenFolder): Promise<void> {
-      try {
-        await eachDespiteFailure(
-          async () => void (channel?.partner && (await dispatch(exchangeNotes(folder)))),
+      const trade = (): Promise<void> =>
+        eachDespiteFailure(
+          () => dispatch(exchangeNotes(folder)),
           () => dispatch(exchangeCounter(folder, scopeOf(place))),
         );
-        await dispatch(noticeDeparture(folder));
+      try {
+        await eachDespiteFullCloud([trade, () => dispatch(noticeDeparture(folder))]);
       } finally {
         if (folder.wroteSomething) relay.send({ type: "changed" });
       }

@@ -1,0 +1,190 @@
+import { describe, expect, test, vi } from "vitest";
+
+import { CloudError } from "@/services/CloudStore";
+import { createWorld } from "@sincewe/dev/testing";
+import { wordsOn } from "@sincewe/dev/testing/notes";
+import { pair, pairedPhones } from "@sincewe/dev/testing/pair";
+import { tapRemoteCalls } from "@sincewe/dev/testing/remoteCalls";
+
+import { deleteAllData } from "./erase";
+import { restoreFromCloud } from "./restore";
+import { selectSyncOutcome } from "./slice";
+import { syncNow } from "./syncNow";
+import { sendText } from "../notes/send";
+import { selectNotice } from "../notices/slice";
+import { selectCounter, selectIdentity, selectOwnDates } from "../records/selectors";
+import { editCounter } from "../records/thunks";
+import { leaveSharing } from "../sharing/leave";
+import { selectParting, selectPartner } from "../sharing/selectors";
+
+const TRIP = { title: "Trip", date: "2027-05-01" };
+
+const privateItems = (world, account) =>
+  world.cloud.items("private").filter(({ folder }) => folder === `private/${account}`);
+
+async function spoil(world, account, isTarget) {
+  const { name } = privateItems(world, account).find(isTarget);
+  await world.cloud.storeFor(account).put("private", name, Uint8Array.of(1, 2, 3));
+}
+
+describe("the sharing keys", () => {
+  test("come back from the cloud when the keychain's are damaged", async () => {
+    const world = await createWorld({ server: true });
+    const { sam } = await pairedPhones(world);
+    sam.system.set({ keychain: { ...sam.inspect().keychain, sharing: "?" } });
+    await sam.restart();
+    await world.settle();
+    expect(sam.select(selectPartner)?.nickname).toBe("Alex");
+  });
+
+  test("stay on a phone that reconnects when the cloud's are damaged", async () => {
+    const world = await createWorld({ server: true });
+    const { sam } = await pairedPhones(world, {}, { cloudAccount: "sam" });
+    const other = await world.phone({ cloudAccount: "sam" });
+    await other.dispatch(restoreFromCloud());
+    await world.settle();
+    other.switchOff();
+    await spoil(world, "sam", ({ name }) => name.endsWith(".keys"));
+
+    await sam.dispatch(restoreFromCloud());
+    expect(sam.select(selectPartner)?.nickname).toBe("Alex");
+  });
+});
+
+describe("a full cloud", () => {
+  test("that has no room for a photo still keeps the counter and the notes", async () => {
+    const world = await createWorld({ server: true });
+    world.cloud.onPut = ({ folder, name }) => {
+      if (folder !== "private/sam" || !name.includes("photo_")) return;
+      world.cloud.folders.get(folder).items.delete(name);
+      throw new CloudError("full");
+    };
+    const { alex, sam } = await pairedPhones(
+      world,
+      { counter: { photos: 1 } },
+      { cloudAccount: "sam" },
+    );
+    await alex.dispatch(sendText("Good morning"));
+    await world.settle();
+    await sam.dispatch(syncNow());
+    expect(sam.select(selectSyncOutcome).status).toBe("full");
+    sam.switchOff();
+
+    const fresh = await world.phone({ cloudAccount: "sam" });
+    await fresh.dispatch(restoreFromCloud());
+    expect(fresh.select(selectCounter)).toEqual(alex.select(selectCounter));
+    expect(await wordsOn(fresh)).toEqual(["Good morning"]);
+  });
+
+  test("still brings every note, and word that the partner left", async () => {
+    const world = await createWorld({ server: true });
+    const { alex, sam } = await pairedPhones(world);
+    sam.set({ online: false, cloud: "full" });
+    for (const text of ["One", "Two", "Three"]) await alex.dispatch(sendText(text));
+    await alex.dispatch(leaveSharing());
+
+    sam.set({ online: true });
+    await sam.dispatch(syncNow());
+    expect(await wordsOn(sam)).toEqual(["One", "Two", "Three"]);
+    expect(sam.select(selectParting)).toEqual({ nickname: "Alex" });
+  });
+
+  test("is named as the reason why a restore can't finish", async () => {
+    const world = await createWorld();
+    await world.phone({ cloudAccount: "mine", counter: {} });
+    await world.settle();
+    const fresh = await world.phone({ cloudAccount: "mine", cloud: "full" });
+    await expect(fresh.dispatch(restoreFromCloud())).rejects.toThrow("Free some space in iCloud");
+  });
+});
+
+test("an old counter leaves the cloud even if the seat's move is never confirmed", async () => {
+  const world = await createWorld({ server: true });
+  const alex = await world.phone({ counter: {} });
+  const sam = await world.phone({ cloudAccount: "sam", counter: { dates: [TRIP] } });
+  await world.settle();
+  const { counterId } = sam.select(selectIdentity);
+  await tapRemoteCalls(sam, ({ name, args }) =>
+    name === "cloud.put" && args[1] === "seat" ? "answer" : undefined,
+  );
+  await pair(world, alex, sam);
+  await sam.dispatch(syncNow());
+  expect(privateItems(world, "sam").filter(({ name }) => name.startsWith(counterId)).length).toBe(
+    0,
+  );
+});
+
+test("an inviter who stays away for months finds their partner and the notes", async () => {
+  const world = await createWorld({ server: true });
+  const alex = await world.phone({ counter: {} });
+  const sam = await world.phone();
+  const code = await alex.invite("Alex");
+  alex.set({ online: false });
+  await sam.join(code, "Sam");
+  await sam.dispatch(sendText("Come home soon"));
+  await world.settle();
+
+  world.moveClock({ days: 120 });
+  await world.server.sweep();
+  alex.set({ online: true });
+  await alex.dispatch(syncNow());
+  expect(alex.select(selectPartner)?.nickname).toBe("Sam");
+  expect(await wordsOn(alex)).toEqual(["Come home soon"]);
+});
+
+test("a restore says when part of the cloud's copy can't be read", async () => {
+  const world = await createWorld();
+  const dates = ["A", "B", "C"].map((title) => ({ ...TRIP, title }));
+  await world.phone({ cloudAccount: "mine", counter: { dates } });
+  await world.settle();
+  await spoil(world, "mine", ({ bytes }) => {
+    const text = Buffer.from(bytes);
+    return text.includes(TRIP.date) && !text.includes("startDate");
+  });
+
+  const fresh = await world.phone({ cloudAccount: "mine" });
+  await fresh.dispatch(restoreFromCloud());
+  expect(fresh.select(selectOwnDates).length).toBeLessThan(3);
+  expect(fresh.select(selectNotice)?.text).toMatch(/couldn't be read/);
+});
+
+test("once damage on the phone is mended, a quiet sync writes nothing", async () => {
+  const world = await createWorld();
+  const phone = await world.phone({ counter: { dates: [TRIP] } });
+  await world.settle();
+  const { values } = phone.hardware;
+  values.set(
+    [...values.keys()].find((key) => key.includes("records/dates/")),
+    "?",
+  );
+  await phone.restart();
+  await world.settle();
+
+  const put = (world.cloud.onPut = vi.fn());
+  await phone.dispatch(syncNow());
+  expect(put).toHaveBeenCalledTimes(0);
+});
+
+test("deleting all data leaves nothing of the user's on the phone or in their cloud", async () => {
+  const world = await createWorld({ server: true });
+  const { alex, sam } = await pairedPhones(
+    world,
+    { counter: { photos: 1 } },
+    { cloudAccount: "sam", notifications: "granted", counter: { photos: 1, dates: [TRIP] } },
+  );
+  await alex.dispatch(sendText("Good morning"));
+  await world.settle();
+  await sam.dispatch(sendText("Goodbye"));
+  await sam.dispatch(editCounter({ label: "Mid-sync" }));
+
+  await sam.dispatch(deleteAllData());
+  await world.settle();
+  const { values, files, widgetFiles } = sam.hardware;
+  expect([...values.keys(), ...files.keys(), ...widgetFiles.keys()]).toEqual([
+    "root",
+    "root-spare",
+  ]);
+  expect(Object.keys(sam.inspect().keychain)).toEqual(["device-id"]);
+  expect(sam.inspect().scheduled).toEqual([]);
+  expect(privateItems(world, "sam").map(({ name }) => name)).toEqual([]);
+});
