@@ -29,5 +29,6 @@ export function pretendDocuments(exchange: FileExchange): Documents {
         discard: async () => void parts.splice(0),
       };
     },
+    clearCopies: async () => undefined,
   };
 }

@@ -16,6 +16,7 @@ export function pretendNotifications(system: System, clock: Clock): Notification
     waiting: async () => system.get().scheduled.map(({ id }) => id),
     show: async (alert) => showAlert(system, alert),
     dismiss: async (id) => dismissAlert(system, id),
+    dismissAll: async () => system.set({ alerts: [] }),
     onOpened(listener) {
       const deliver = (route: string | null): void => {
         if (route === null) return;

@@ -4,6 +4,10 @@ import { Platform } from "react-native";
 
 import type { Documents } from "@/services/Documents";
 
+const OUTGOING = "outgoing";
+/** Where expo-image-picker leaves its copy of each photo. */
+const PICKED_PHOTOS = "ImagePicker";
+
 export const documents: Documents = {
   async pick() {
     // Any type: mail and chat apps relabel a zip, and the import names what is wrong with a file.
@@ -27,9 +31,8 @@ export const documents: Documents = {
 
   async create(name, mimeType) {
     // Another app may still be reading a file once the sheet closes, so it stays until the next.
-    const folder = new Directory(Paths.cache, "outgoing");
-    if (folder.exists) folder.delete();
-    const file = new File(folder, name);
+    clearFromCache(OUTGOING);
+    const file = new File(Paths.cache, OUTGOING, name);
     file.create({ intermediates: true });
     // Through a handle a full disk is an error. With `write`'s `append`, it ends an iPhone's app.
     const handle = file.open(FileMode.WriteOnly);
@@ -50,4 +53,11 @@ export const documents: Documents = {
       },
     };
   },
+
+  clearCopies: async () => [OUTGOING, PICKED_PHOTOS].forEach(clearFromCache),
 };
+
+function clearFromCache(name: string): void {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+}

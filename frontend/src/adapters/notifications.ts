@@ -48,6 +48,7 @@ export function createNotifications(triggers: Triggers): Notifications {
     waiting,
     show: (alert) => request(alert, triggers.now(alert)),
     dismiss: System.dismissNotificationAsync,
+    dismissAll: System.dismissAllNotificationsAsync,
     onOpened,
   };
 }

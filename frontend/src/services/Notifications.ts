@@ -28,6 +28,7 @@ export interface Notifications {
   show(alert: Alert): Promise<void>;
   /** Takes back an alert that is showing. */
   dismiss(id: string): Promise<void>;
+  dismissAll(): Promise<void>;
   /** Also delivers, once, the tap that launched the app. */
   onOpened(listener: (route: string) => void): Unsubscribe;
 }

@@ -23,6 +23,8 @@ export function EraseGroup(): ReactNode {
     phoneOnly
       ? `This clears only this phone. What's in ${cloud} stays.`
       : `This clears your counter, photos, dates and notes from this phone and from ${cloud}. It can't be undone.`,
+    (status === "off" || status === "unreachable") &&
+      `${cloud} is cleared once SinceWe can reach it, so keep the app until then.`,
     isSharing && !phoneOnly && "You'll stop sharing, and your partner keeps their copy.",
     purchase?.willRenew && "Your subscription goes on until you cancel it in the store.",
   ];

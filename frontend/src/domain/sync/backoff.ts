@@ -1,3 +1,8 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+/** How long a farewell waits for its answer, and any queued work for its cloud account. */
+export const PATIENCE_MS = 30 * millisecondsInDay;
+
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 5 * 60_000;
 

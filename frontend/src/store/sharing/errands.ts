@@ -1,7 +1,6 @@
-import { millisecondsInDay } from "date-fns/constants";
-
 import type { CloudTask, Errand, Joining, Pairing } from "@/domain/sharing/keyring";
 import { joinersPairing } from "@/domain/sharing/pairing";
+import { PATIENCE_MS } from "@/domain/sync/backoff";
 import { CloudError } from "@/services/CloudStore";
 import { ServerError } from "@/services/ServerError";
 
@@ -11,9 +10,6 @@ import { sayFarewell, whoSaidFarewell } from "./farewell";
 import { endsTheJoin, sendReply } from "./joinSteps";
 import { changeKeyring } from "./keys";
 import { selectKeyring } from "./selectors";
-
-/** How long a farewell waits for its answer, and any errand for its cloud account. */
-const PATIENCE_MS = 30 * millisecondsInDay;
 
 /** An errand that the server doesn't answer stays queued. */
 export function runServerErrands(): Thunk {

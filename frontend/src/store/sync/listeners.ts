@@ -2,7 +2,7 @@ import { waitAfter } from "@/domain/sync/backoff";
 
 import { selectIsOnline, selectIsOnScreen, selectNow } from "../phone/slice";
 import { selectHasLaunched, selectLedger } from "../records/selectors";
-import { relayHeard, selectIsInRoom } from "../relay/slice";
+import { relayHeard } from "../relay/slice";
 import { selectChannel } from "../sharing/selectors";
 import type { State, Wiring } from "../types";
 import { syncEnded, syncRequested } from "./slice";
@@ -50,11 +50,11 @@ export function wireSync({
 
 function mayHaveMissedSomething(now: State, before: State): boolean {
   const became = (select: (state: State) => boolean): boolean => select(now) && !select(before);
-  // Without the relay nobody says that the partner wrote, so an open app looks each minute.
-  const isDeaf = selectIsOnScreen(now) && selectChannel(now) !== null && !selectIsInRoom(now);
+  // A partner who writes from outside the relay's room tells nobody, so an open app looks each minute.
+  const isWatching = selectIsOnScreen(now) && selectChannel(now) !== null;
   return (
     became(selectIsOnScreen) ||
     became(selectIsOnline) ||
-    (isDeaf && selectNow(now) !== selectNow(before))
+    (isWatching && selectNow(now) !== selectNow(before))
   );
 }

@@ -132,6 +132,52 @@ test("an inviter who stays away for months finds their partner and the notes", a
   expect(await wordsOn(alex)).toEqual(["Come home soon"]);
 });
 
+test("an open phone notices a departure that neither the relay nor the cloud announces", async () => {
+  const world = await createWorld({ server: true });
+  const storeFor = world.cloud.storeFor.bind(world.cloud);
+  // Like Google Drive.
+  world.cloud.storeFor = (account) => ({ ...storeFor(account), onChange: () => vi.fn() });
+  const { alex, sam } = await pairedPhones(world);
+  await alex.dispatch(deleteAllData());
+  await world.settle();
+
+  world.moveClock({ minutes: 1 });
+  await world.settle();
+  expect(sam.select(selectParting)).toEqual({ nickname: "Alex" });
+});
+
+test("a note that reaches a replaced phone, still open, reaches the new one too", async () => {
+  const world = await createWorld({ server: true });
+  const { alex, sam: old } = await pairedPhones(world, {}, { cloudAccount: "sam" });
+  const fresh = await world.phone({ cloudAccount: "sam" });
+  await fresh.dispatch(restoreFromCloud());
+  await world.settle();
+
+  // The relay is quicker than the cloud.
+  alex.set({ cloud: "unreachable" });
+  await alex.dispatch(sendText("How is the new phone?"));
+  await expect.poll(() => wordsOn(old)).toHaveLength(1);
+  await world.settle();
+  alex.set({ cloud: "on" });
+  for (const phone of [alex, fresh]) await phone.dispatch(syncNow());
+  expect(await wordsOn(fresh)).toEqual(["How is the new phone?"]);
+});
+
+test("a delete made under another cloud account finishes when the first one is back", async () => {
+  const world = await createWorld();
+  const phone = await world.phone({ cloudAccount: "mine", counter: { dates: [TRIP] } });
+  await world.settle();
+  phone.set({ cloud: "off" });
+  await phone.dispatch(deleteAllData());
+  for (const cloudAccount of ["work", "mine"]) {
+    phone.close();
+    phone.set({ cloud: "on", cloudAccount });
+    await phone.open();
+    await world.settle();
+  }
+  expect(privateItems(world, "mine").map(({ name }) => name)).toEqual([]);
+});
+
 test("a restore says when part of the cloud's copy can't be read", async () => {
   const world = await createWorld();
   const dates = ["A", "B", "C"].map((title) => ({ ...TRIP, title }));
@@ -176,6 +222,7 @@ test("deleting all data leaves nothing of the user's on the phone or in their cl
   await world.settle();
   await sam.dispatch(sendText("Goodbye"));
   await sam.dispatch(editCounter({ label: "Mid-sync" }));
+  await sam.services.notifications.show({ id: "a", title: "Alex", body: "Hi", route: "/notes" });
 
   await sam.dispatch(deleteAllData());
   await world.settle();
@@ -185,6 +232,6 @@ test("deleting all data leaves nothing of the user's on the phone or in their cl
     "root-spare",
   ]);
   expect(Object.keys(sam.inspect().keychain)).toEqual(["device-id"]);
-  expect(sam.inspect().scheduled).toEqual([]);
+  expect(sam.inspect()).toMatchObject({ scheduled: [], alerts: [] });
   expect(privateItems(world, "sam").map(({ name }) => name)).toEqual([]);
 });
