@@ -20,13 +20,13 @@ export function AppIconOption({ icon, selected, locked, onPress }: Props): React
       onPress={onPress}
       style={[styles.ring, selected && styles.selected]}
     >
-      <AppIconTile icon={icon} side={52} />
+      <AppIconTile icon={icon} side={46} />
       {locked && <LockBadge />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: 2, borderWidth: 2, borderRadius: 17, borderColor: "transparent" },
+  ring: { padding: 2, borderWidth: 2, borderRadius: 15, borderColor: "transparent" },
   selected: { borderColor: colors.text },
 });
