@@ -1,13 +1,13 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 
 import { version } from "../package.json";
+import { androidConfig } from "./android";
+import { iosConfig } from "./ios";
+import type { Plugin } from "./PlatformConfig";
 import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "../src/constants/appIcons";
 import { APP_SCHEME } from "../src/constants/appIds";
 import { serverAddress } from "../src/constants/serverAddress";
 import { colors } from "../src/theme/colors";
-import { androidConfig } from "./android";
-import { iosConfig } from "./ios";
-import type { Plugin } from "./PlatformConfig";
 
 /** Several plugins write each of these, and `false` keeps them from asking. */
 const PERMISSIONS = {

@@ -3,6 +3,10 @@ import { once } from "node:events";
 import express from "express";
 import { describe, expect, onTestFinished, test } from "vitest";
 
+import { leaveSharing } from "@/store/sharing/leave";
+import { selectPartner } from "@/store/sharing/selectors";
+import { syncNow } from "@/store/sync/syncNow";
+
 import { folderAt } from "./address";
 import { DRIVE_SCOPES } from "./DriveAuthorization";
 import { createDriveCloud } from "./driveCloud";
@@ -11,6 +15,8 @@ import { DriveFault } from "../../../../dev/drive/DriveFault";
 import { driveRoutes } from "../../../../dev/drive/driveRoutes";
 import { LoopbackDrive } from "../../../../dev/drive/LoopbackDrive";
 import { loopbackSettings } from "../../../../dev/drive/loopbackSettings";
+import { createWorld } from "../../../../dev/testing";
+import { pairedPhones } from "../../../../dev/testing/pair";
 
 const bytesOf = (text) => new TextEncoder().encode(text);
 const namesIn = (drive) => [...drive.files.values()].map(({ name }) => name);
@@ -239,6 +245,37 @@ describe("a shared folder", () => {
       expect(drive.requests).toEqual([]);
     },
   );
+});
+
+describe("a pair's sync", () => {
+  async function pairOnDrive() {
+    const { drive, phone } = await startDrive();
+    const world = await createWorld({ server: true });
+    world.cloud.storeFor = phone;
+    const pair = await pairedPhones(world, { platform: "android" }, { platform: "android" });
+    async function syncBoth() {
+      for (const each of [pair.alex, pair.sam, pair.alex]) await each.dispatch(syncNow());
+      await world.settle();
+    }
+    await syncBoth();
+    return { ...pair, drive, syncBoth };
+  }
+
+  test("takes four requests when nothing is new", async () => {
+    const { drive, sam } = await pairOnDrive();
+    drive.requests.length = 0;
+    await sam.dispatch(syncNow());
+    expect(drive.requests).toEqual(Array(4).fill(expect.stringMatching(/^GET/)));
+  });
+
+  test("removes both folders once one of them leaves", async () => {
+    const { drive, alex, sam, syncBoth } = await pairOnDrive();
+    await alex.dispatch(leaveSharing());
+    await syncBoth();
+    await syncBoth();
+    expect(sam.select(selectPartner)).toBeNull();
+    expect([...drive.files.values()].filter(({ space }) => space === "drive")).toEqual([]);
+  });
 });
 
 test("the loopback Drive shows each caller only what Google would", async () => {
