@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip, Text } from "@/components/ui";
@@ -7,7 +7,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectCountableDates } from "@/store/widgets/selectors";
 import { space } from "@/theme";
 
-import type { WidgetDraft } from "./useWidgetDraft";
+import { sameIn, type WidgetDraft } from "./useWidgetDraft";
 
 interface Props {
   draft: WidgetDraft;
@@ -16,7 +16,7 @@ interface Props {
 const OUR_DAYS = { id: null, title: "Our days" };
 
 /** A list and not a plain row, since a couple can have hundreds of dates. */
-export function DateOptions({ draft }: Props): ReactNode {
+export const DateOptions = memo(function DateOptions({ draft }: Props): ReactNode {
   const dates = useAppSelector(selectCountableDates);
   if (dates.length === 0) return null;
   const shown = dates.find(({ id }) => id === draft.config.displayedDateId) ?? OUR_DAYS;
@@ -45,7 +45,7 @@ export function DateOptions({ draft }: Props): ReactNode {
       </View>
     </View>
   );
-}
+}, sameIn("displayedDateId"));
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },

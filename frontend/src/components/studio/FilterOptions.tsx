@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import Svg from "react-native-svg";
 
 import { Chip } from "@/components/ui";
@@ -12,7 +12,7 @@ import { selectActivePhoto } from "@/store/plus/selectors";
 
 import { OptionSection } from "./OptionSection";
 import { OptionTile } from "./OptionTile";
-import type { WidgetDraft } from "./useWidgetDraft";
+import { sameIn, type WidgetDraft } from "./useWidgetDraft";
 
 interface Props {
   draft: WidgetDraft;
@@ -20,7 +20,7 @@ interface Props {
 
 const SAMPLE = { width: 55, height: 55 };
 
-export function FilterOptions({ draft }: Props): ReactNode {
+export const FilterOptions = memo(function FilterOptions({ draft }: Props): ReactNode {
   const photo = useAppSelector(selectActivePhoto);
   const uri = useFileUri(photo && photoFile(photo.id));
   return (
@@ -39,4 +39,4 @@ export function FilterOptions({ draft }: Props): ReactNode {
       })}
     </OptionSection>
   );
-}
+}, sameIn("filter"));

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { SceneView } from "@/components/widget/SceneView";
 import { NUMBER_FONTS } from "@/domain/widget/options";
@@ -7,21 +7,24 @@ import { styleNamed } from "@/domain/widget/styles";
 
 import { OptionSection } from "./OptionSection";
 import { OptionTile } from "./OptionTile";
-import type { WidgetDraft } from "./useWidgetDraft";
+import { sameIn, type WidgetDraft } from "./useWidgetDraft";
 
 interface Props {
   draft: WidgetDraft;
 }
 
-export function FontOptions({ draft }: Props): ReactNode {
-  const styleFont = styleNamed(draft.config.style).font;
-  return (
-    <OptionSection title="Number font">
-      {Object.entries(NUMBER_FONTS).map(([id, { name, font = styleFont }]) => (
-        <OptionTile key={id} label={name} {...draft.option("font", id)}>
-          <SceneView face={fontSample(font)} pictures={{}} />
-        </OptionTile>
-      ))}
-    </OptionSection>
-  );
-}
+export const FontOptions = memo(
+  function FontOptions({ draft }: Props): ReactNode {
+    const styleFont = styleNamed(draft.config.style).font;
+    return (
+      <OptionSection title="Number font">
+        {Object.entries(NUMBER_FONTS).map(([id, { name, font = styleFont }]) => (
+          <OptionTile key={id} label={name} {...draft.option("font", id)}>
+            <SceneView face={fontSample(font)} pictures={{}} />
+          </OptionTile>
+        ))}
+      </OptionSection>
+    );
+  },
+  sameIn("font", "style"),
+);

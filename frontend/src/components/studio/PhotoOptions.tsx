@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Chip, Group, LinkRow, SwitchRow } from "@/components/ui";
 import { COLLAGES } from "@/domain/widget/options";
@@ -7,43 +7,46 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectPhotos } from "@/store/records/selectors";
 
 import { OptionSection } from "./OptionSection";
-import type { WidgetDraft } from "./useWidgetDraft";
+import { sameIn, type WidgetDraft } from "./useWidgetDraft";
 
 interface Props {
   draft: WidgetDraft;
 }
 
-export function PhotoOptions({ draft }: Props): ReactNode {
-  const count = useAppSelector(selectPhotos).length;
-  const { collage, rotation } = draft.config;
-  const needsMore = count < 2 && (collage !== "none" || rotation);
-  return (
-    <>
-      <OptionSection title="Collage">
-        {Object.entries(COLLAGES).map(([id, { name }]) => (
-          <Chip key={id} label={name} {...draft.option("collage", id)} />
-        ))}
-      </OptionSection>
-      <Group
-        footnote={
-          needsMore ? "A collage and a daily photo each need two photos or more." : undefined
-        }
-      >
-        <SwitchRow
-          icon="refresh"
-          label="Rotate photos"
-          detail="A different one each day"
-          locked={!draft.unlocked}
-          value={rotation}
-          onChange={(value) => draft.option("rotation", value).onPress()}
-        />
-        <LinkRow
-          icon="photo"
-          label={count === 0 ? "Add a photo" : "Choose photos"}
-          value={count === 0 ? undefined : String(count)}
-          onPress={() => router.push("/photos")}
-        />
-      </Group>
-    </>
-  );
-}
+export const PhotoOptions = memo(
+  function PhotoOptions({ draft }: Props): ReactNode {
+    const count = useAppSelector(selectPhotos).length;
+    const { collage, rotation } = draft.config;
+    const needsMore = count < 2 && (collage !== "none" || rotation);
+    return (
+      <>
+        <OptionSection title="Collage">
+          {Object.entries(COLLAGES).map(([id, { name }]) => (
+            <Chip key={id} label={name} {...draft.option("collage", id)} />
+          ))}
+        </OptionSection>
+        <Group
+          footnote={
+            needsMore ? "A collage and a daily photo each need two photos or more." : undefined
+          }
+        >
+          <SwitchRow
+            icon="refresh"
+            label="Rotate photos"
+            detail="A different one each day"
+            locked={!draft.unlocked}
+            value={rotation}
+            onChange={(value) => draft.option("rotation", value).onPress()}
+          />
+          <LinkRow
+            icon="photo"
+            label={count === 0 ? "Add a photo" : "Choose photos"}
+            value={count === 0 ? undefined : String(count)}
+            onPress={() => router.push("/photos")}
+          />
+        </Group>
+      </>
+    );
+  },
+  sameIn("collage", "rotation"),
+);

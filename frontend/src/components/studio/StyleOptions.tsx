@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { CounterPreview } from "@/components/widget/CounterPreview";
 import { DEFAULT_WIDGET } from "@/domain/records/read";
@@ -6,13 +6,13 @@ import { STYLES } from "@/domain/widget/styles";
 
 import { OptionSection } from "./OptionSection";
 import { OptionTile } from "./OptionTile";
-import type { WidgetDraft } from "./useWidgetDraft";
+import { sameIn, type WidgetDraft } from "./useWidgetDraft";
 
 interface Props {
   draft: WidgetDraft;
 }
 
-export function StyleOptions({ draft }: Props): ReactNode {
+export const StyleOptions = memo(function StyleOptions({ draft }: Props): ReactNode {
   return (
     <OptionSection title="Style">
       {Object.entries(STYLES).map(([style, { name }]) => (
@@ -22,4 +22,4 @@ export function StyleOptions({ draft }: Props): ReactNode {
       ))}
     </OptionSection>
   );
-}
+}, sameIn("style"));

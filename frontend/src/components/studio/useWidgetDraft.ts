@@ -1,4 +1,5 @@
 import { useFormik } from "formik";
+import { useEffect, useRef } from "react";
 
 import { openPaywall } from "@/components/paywall/openPaywall";
 import type { WidgetConfig } from "@/domain/records/model";
@@ -48,13 +49,18 @@ export function useWidgetDraft(): WidgetDraft {
       }),
   });
   const config = { ...inUse, ...form.values };
+  // A section that skips a render keeps its old handlers, so these read the newest values.
+  const newest = useRef(config);
+  useEffect(() => {
+    newest.current = config;
+  });
 
   function choose(choice: Choice): void {
-    void form.setValues({ ...form.values, ...choice }, choice.caption !== undefined);
+    void form.setValues((values) => ({ ...values, ...choice }), choice.caption !== undefined);
   }
 
   function offerPlus(choice?: Choice): void {
-    const { style, font, filter, caption, collage } = { ...config, ...choice };
+    const { style, font, filter, caption, collage } = { ...newest.current, ...choice };
     const feature = choice?.displayedDateId ? "dateOnWidget" : "widgetStudio";
     openPaywall(feature, { style, font, filter, caption, collage });
   }
@@ -78,6 +84,12 @@ export function useWidgetDraft(): WidgetDraft {
     save: () => form.handleSubmit(),
     discard: () => form.resetForm(),
   };
+}
+
+/** For `memo`: a section draws again only when a field that it shows has changed. */
+export function sameIn(...fields: (keyof WidgetConfig)[]) {
+  return ({ draft: a }: { draft: WidgetDraft }, { draft: b }: { draft: WidgetDraft }): boolean =>
+    a.unlocked === b.unlocked && fields.every((field) => a.config[field] === b.config[field]);
 }
 
 function without(choices: Choice, known: Choice): Choice {

@@ -78,6 +78,14 @@ describe("a snapshot's rows", () => {
     );
   });
 
+  it("put today in the middle of the calendar's week, across a month's end", () => {
+    const week = [0, 1, 2, 3, 4, 5, 6].map((at) => `{weekday${at}}{day${at}}`).join(" ");
+    const snapshot = snapshotOf({ config: { style: "calendar" } });
+    expect(reads(snapshot, "2028-02-29", `{monthCaps}: ${week}`)).toBe(
+      "FEBRUARY 2028: S26 S27 M28 T29 W1 T2 F3",
+    );
+  });
+
   it("stay on a milestone for the whole of its day", () => {
     const snapshot = snapshotOf({ counter: { startDate: plusDays(TODAY, -99) } });
     const next = (ahead) => reads(snapshot, plusDays(TODAY, ahead), "{next} {nextWhen}");

@@ -1,52 +1,63 @@
 import { daysInWeek } from "date-fns/constants";
 
-import { type Day, formatAmount, formatDay, formatNumber, plusDays } from "../calendar";
+import {
+  type Day,
+  type DayForm,
+  formatAmount,
+  formatDay,
+  formatNumber,
+  plusDays,
+} from "../calendar";
 import { type Look, negativesOn } from "./look";
 import { type Tally, tallyOn } from "./tally";
 import { milestoneTitle } from "../milestones/builtIn";
 import { type Stretch, stretchesBetween } from "../milestones/stretch";
 
-interface Facts extends Tally, Stretch {
+interface Facts {
   look: Look;
   today: Day;
-  /** Three days back to three days on. */
+  tally: Tally;
+  stretch: Stretch;
+  /** Three days back to three days on, and the letters of their weekdays. */
   week: Day[];
-  written: (day: Day, form: "short" | "monthAndYear" | "weekdayLetter") => string;
+  letters: string[];
+  written: (day: Day, form: DayForm) => string;
 }
 
-type SlotWriter = (facts: Facts) => string;
+type SlotWriter = (facts: Facts) => string | undefined;
 
 const HALF_WEEK = 3;
 
 const WEEK_SLOTS = Array.from({ length: daysInWeek }, (_, index): [string, SlotWriter][] => [
   [`day${index}`, ({ week }) => String(Number(week[index]?.slice(-2)))],
-  [`weekday${index}`, ({ week, today, written }) => written(week[index] ?? today, "weekdayLetter")],
+  [`weekday${index}`, ({ letters }) => letters[index]],
 ]).flat();
 
 /** All that a style can show. Slots that change daily come first, which keeps snapshot rows short. */
 const SLOTS: Record<string, SlotWriter> = {
-  count: ({ count }) => count,
-  spokenCount: ({ spoken }) => spoken,
-  amount: ({ count, unit }) => `${count} ${unit}`.trim(),
-  countHead: ({ count, unit }) => (unit ? count : count.replace(/ .*/, "")),
-  nextWhen: ({ daysLeft, look }) =>
+  count: ({ tally }) => tally.count,
+  spokenCount: ({ tally }) => tally.spoken,
+  amount: ({ tally }) => `${tally.count} ${tally.unit}`.trim(),
+  countHead: ({ tally }) => (tally.unit ? tally.count : tally.count.replace(/ .*/, "")),
+  nextWhen: ({ stretch: { daysLeft }, look }) =>
     ["today", "tomorrow"][daysLeft] ?? `in ${formatAmount(daysLeft, "day", look.locale)}`,
-  nextCount: ({ daysLeft, look }) => (daysLeft ? formatNumber(daysLeft, look.locale) : "Today"),
+  nextCount: ({ stretch: { daysLeft }, look }) =>
+    daysLeft ? formatNumber(daysLeft, look.locale) : "Today",
   ...Object.fromEntries(WEEK_SLOTS),
-  progress: ({ progress }) => progress.toFixed(2),
-  photo: ({ look, today }) => negativesOn(look, today)[0]?.key ?? "",
-  secondPhoto: ({ look, today }) => negativesOn(look, today)[1]?.key ?? "",
-  countTail: ({ count, unit }) => unit || count.replace(/^\S+ ?/, ""),
+  progress: ({ stretch }) => stretch.progress.toFixed(2),
+  photo: ({ look, today }) => negativesOn(look, today)[0]?.key,
+  secondPhoto: ({ look, today }) => negativesOn(look, today)[1]?.key,
+  countTail: ({ tally }) => tally.unit || tally.count.replace(/^\S+ ?/, ""),
   monthCaps: ({ today, written }) =>
     written(`${today.slice(0, -2)}01`, "monthAndYear").toUpperCase(),
-  nextUnit: ({ daysLeft }) => ["is the day", "day to go"][daysLeft] ?? "days to go",
-  nextLink: ({ daysLeft }) => ["makes", "day until"][daysLeft] ?? "days until",
-  next: ({ next, look }) => milestoneTitle(next, look.locale),
-  nextDate: ({ next, written }) => written(next.day, "short"),
-  phrase: ({ phrase }) => phrase,
-  phraseCaps: ({ phrase }) => phrase.toUpperCase(),
-  date: ({ day, written }) => written(day, "short"),
-  footnote: ({ look, day, written }) => look.caption || written(day, "short"),
+  nextUnit: ({ stretch }) => ["is the day", "day to go"][stretch.daysLeft] ?? "days to go",
+  nextLink: ({ stretch }) => ["makes", "day until"][stretch.daysLeft] ?? "days until",
+  next: ({ stretch, look }) => milestoneTitle(stretch.next, look.locale),
+  nextDate: ({ stretch, written }) => written(stretch.next.day, "short"),
+  phrase: ({ tally }) => tally.phrase,
+  phraseCaps: ({ tally }) => tally.phrase.toUpperCase(),
+  date: ({ tally, written }) => written(tally.day, "short"),
+  footnote: ({ look, tally, written }) => look.caption || written(tally.day, "short"),
   caption: ({ look }) => look.caption,
 };
 
@@ -59,15 +70,26 @@ export function slotValues(
   first: Day,
   count: number,
 ): { day: Day; values: string[] }[] {
+  const writers = names.map((name) => SLOTS[name]);
   const around = Array.from({ length: count + 2 * HALF_WEEK }, (_, index) =>
     plusDays(first, index - HALF_WEEK),
   );
   const stretchOn = stretchesBetween(look.counter, look.hasPlus, first, plusDays(first, count));
   const written = dayWriter(look.locale);
+  const letters = around.map((day, index) =>
+    written(around[index % daysInWeek] ?? day, "weekdayLetter"),
+  );
   return around.slice(HALF_WEEK, -HALF_WEEK).map((today, index) => {
-    const week = around.slice(index, index + daysInWeek);
-    const facts = { look, today, week, written, ...tallyOn(look, today), ...stretchOn(today) };
-    return { day: today, values: names.map((name) => SLOTS[name]?.(facts) ?? "") };
+    const facts = {
+      look,
+      today,
+      tally: tallyOn(look, today),
+      stretch: stretchOn(today),
+      week: around.slice(index, index + daysInWeek),
+      letters: letters.slice(index, index + daysInWeek),
+      written,
+    };
+    return { day: today, values: writers.map((write) => write?.(facts) ?? "") };
   });
 }
 

@@ -45,8 +45,8 @@ export function tallyOn(look: Look, day: Day): Tally {
   }
 }
 
-function tally(amount: Amount, subject: string, day: Day): Tally {
-  return { ...amount, phrase: `${amount.unit} ${subject}`.trim(), day };
+function tally({ count, unit, spoken }: Amount, subject: string, day: Day): Tally {
+  return { count, unit, spoken, phrase: `${unit} ${subject}`.trim(), day };
 }
 
 function labelAfter({ unit }: Amount, label: string): string {
