@@ -215,7 +215,7 @@ it("has no renderer that names a style", () => {
       ),
     );
   const renderers = sources.filter((name) =>
-    /^(targets\/.*\.swift|src\/(components|adapters)\/.*widget.*\/\w+\.tsx?)$/i.test(name),
+    /^(targets\/widgets\/.*\.swift|src\/(components|adapters)\/.*widget.*\/\w+\.tsx?)$/i.test(name),
   );
   expect(renderers.length).toBeGreaterThan(3);
   const naming = new RegExp(`"(${Object.keys(STYLES).join("|")})"|widget/styles`);

@@ -89,13 +89,15 @@ describe("publishing", () => {
   });
 
   it("gives each of twenty large photos a copy within every size's budget, and prunes them", async () => {
-    const { phone } = await createPhone({ counter: { photos: 20 }, plus: "lifetime" });
+    const { phone } = await createPhone({ counter: { photos: 1 }, plus: "lifetime" });
     const large = await plainPhoto("teal", 4032, 3024);
-    const ids = phone.select(selectPhotos).map(({ id }) => id);
+    const [{ id: sample, ...fields }] = phone.select(selectPhotos);
+    const ids = Array.from({ length: 20 }, () => crypto.randomUUID());
+    await phone.dispatch(saveChanges({ photos: { [sample]: null } }));
     for (const id of ids) await phone.dispatch(currentShelf()).files.write(photoFile(id), large);
     await phone.dispatch(
       saveChanges({
-        photos: Object.fromEntries(ids.map((id) => [id, { width: 4032, height: 3024 }])),
+        photos: Object.fromEntries(ids.map((id) => [id, { ...fields, width: 4032, height: 3024 }])),
       }),
     );
     await phone.dispatch(saveWidget({ rotation: true }));
