@@ -6,19 +6,19 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectSelf } from "@/store/records/selectors";
 import { selectPartnerId } from "@/store/sharing/selectors";
 import { deleteAllData } from "@/store/sync/erase";
-import { selectSyncOutcome } from "@/store/sync/slice";
+import { selectOwnsCloudCopy, selectSyncOutcome } from "@/store/sync/slice";
 
 import { ChoiceSheet, Group, LinkRow } from "../ui";
 
 export function EraseGroup(): ReactNode {
   const cloud = useServices().cloud.name;
   const { status } = useAppSelector(selectSyncOutcome);
+  const phoneOnly = !useAppSelector(selectOwnsCloudCopy);
   const isSharing = useAppSelector(selectPartnerId) !== null;
   const { purchase } = useAppSelector(selectSelf);
   const [asking, setAsking] = useState(false);
   const { busy, run } = useCommand();
 
-  const phoneOnly = status === "unseated" || status === "other_counter";
   const consequences = [
     phoneOnly
       ? `This clears only this phone. What's in ${cloud} stays.`

@@ -36,8 +36,7 @@ export function wireSharing({ watch, listen, dispatch, getState, services }: Wir
     effect: () => void dispatch(syncRequested()),
   });
 
-  // After the sync, so that a slow server holds nothing back, and the private space has the keys
-  // before the server erases what they came from.
+  // After the sync, so that a slow server holds nothing back.
   listen({
     actionCreator: syncEnded,
     effect: async () => {

@@ -40,7 +40,7 @@ class Couple {
 
   constructor(world, phones) {
     Object.assign(this, { world, phones });
-    world.cloud.onPut = (item) => item.name.includes("records") && this.uploads.push(item);
+    world.cloud.onPut = (item) => this.uploads.push(item);
   }
 
   async write(phone, table, id, field, others = {}) {

@@ -9,7 +9,7 @@ import { saving } from "../storage/shelf";
 import type { Thunk } from "../types";
 import { removeCounter, removePrivateItems } from "./privateSpace";
 import { readSeat, SEAT_ITEM } from "./seat";
-import { selectHasSeat, syncEnded, syncRequested } from "./slice";
+import { selectOwnsCloudCopy, syncEnded, syncRequested } from "./slice";
 
 /** A key `erase/COPY/COUNTER/TIME` stands for a copy that is still to be cleared from the cloud. */
 const QUEUE = "erase/";
@@ -19,7 +19,7 @@ export function deleteAllData(): Thunk {
   return async (dispatch, getState, { clock, documents, keyValues, notifications }) => {
     await Promise.all([documents.clearCopies(), notifications.dismissAll()]);
     const identity = selectIdentity(getState());
-    if (identity && selectHasSeat(getState())) {
+    if (identity && selectOwnsCloudCopy(getState())) {
       const key = `${QUEUE}${identity.copyId}/${identity.counterId}/${clock.now()}`;
       await saving(keyValues.write([[key, wrap(true)]]));
       await dispatch(abandonSharing());

@@ -27,6 +27,13 @@ async function spoil(world, account, isTarget) {
   await world.cloud.storeFor(account).put("private", name, Uint8Array.of(1, 2, 3));
 }
 
+async function signIn(world, phone, cloudAccount) {
+  phone.close();
+  phone.set({ cloud: "on", cloudAccount });
+  await phone.open();
+  await world.settle();
+}
+
 describe("the sharing keys", () => {
   test("come back from the cloud when the keychain's are damaged", async () => {
     const world = await createWorld({ server: true });
@@ -152,13 +159,27 @@ test("a delete made under another cloud account finishes when the first one is b
   await world.settle();
   phone.set({ cloud: "off" });
   await phone.dispatch(deleteAllData());
-  for (const cloudAccount of ["work", "mine"]) {
-    phone.close();
-    phone.set({ cloud: "on", cloudAccount });
-    await phone.open();
-    await world.settle();
-  }
+  await signIn(world, phone, "work");
+  await signIn(world, phone, "mine");
   expect(privateItems(world, "mine").map(({ name }) => name)).toEqual([]);
+});
+
+test("a delete that promises to clear only the phone keeps the cloud's copy and the partner", async () => {
+  const world = await createWorld({ server: true });
+  await world.phone({ cloudAccount: "work", counter: {} });
+  const { alex, sam } = await pairedPhones(world, {}, { cloudAccount: "sam" });
+  await signIn(world, sam, "work");
+  expect(sam.select(selectSyncOutcome).status).toBe("other_counter");
+  await sam.dispatch(deleteAllData());
+  await world.settle();
+
+  await signIn(world, sam, "sam");
+  await sam.dispatch(restoreFromCloud());
+  await world.settle();
+  expect([sam, alex].map((phone) => phone.select(selectPartner)?.nickname)).toEqual([
+    "Alex",
+    "Sam",
+  ]);
 });
 
 test("a restore says when part of the cloud's copy can't be read", async () => {

@@ -47,6 +47,8 @@ export const syncSlice = createSlice({
     selectSkippedItems: (state) => state.skipped,
     selectPhotosArrived: (state) => state.photosArrived,
     selectHasSeat: (state) => state.outcome.status !== "unseated",
+    /** False when what the cloud holds is another install's, or another counter. */
+    selectOwnsCloudCopy: ({ outcome }) => !["unseated", "other_counter"].includes(outcome.status),
   },
 });
 
@@ -58,4 +60,5 @@ export const {
   selectSkippedItems,
   selectPhotosArrived,
   selectHasSeat,
+  selectOwnsCloudCopy,
 } = syncSlice.selectors;
