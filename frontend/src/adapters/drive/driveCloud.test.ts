@@ -1,40 +1,19 @@
-import { once } from "node:events";
-
-import express from "express";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { leaveSharing } from "@/store/sharing/leave";
 import { selectPartner } from "@/store/sharing/selectors";
 import { syncNow } from "@/store/sync/syncNow";
 
 import { folderAt } from "./address";
-import { DRIVE_SCOPES } from "./DriveAuthorization";
-import { createDriveCloud } from "./driveCloud";
 import { describeCloudStore } from "../../../../dev/cloud/contract";
 import { DriveFault } from "../../../../dev/drive/DriveFault";
-import { driveRoutes } from "../../../../dev/drive/driveRoutes";
-import { LoopbackDrive } from "../../../../dev/drive/LoopbackDrive";
-import { loopbackSettings } from "../../../../dev/drive/loopbackSettings";
+import { startDrive } from "../../../../dev/drive/startDrive";
 import { createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
 
 const bytesOf = (text) => new TextEncoder().encode(text);
 const namesIn = (drive) => [...drive.files.values()].map(({ name }) => name);
 const failing = (failure) => ({ name: "CloudError", failure });
-
-async function startDrive() {
-  const drive = new LoopbackDrive();
-  const inTheWay = express.Router();
-  const server = express().use(inTheWay, driveRoutes(drive)).listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const stop = () => server.close().closeAllConnections();
-  onTestFinished(stop);
-  const settingsOf = (account) =>
-    loopbackSettings(`http://127.0.0.1:${server.address().port}`, account);
-  const phone = (account, changes = {}) =>
-    createDriveCloud({ ...settingsOf(account), firstWaitMs: 1, ...changes });
-  return { drive, phone, settingsOf, inTheWay, stop };
-}
 
 async function startSharing() {
   const started = await startDrive();
@@ -276,33 +255,4 @@ describe("a pair's sync", () => {
     expect(sam.select(selectPartner)).toBeNull();
     expect([...drive.files.values()].filter(({ space }) => space === "drive")).toEqual([]);
   });
-});
-
-test("the loopback Drive shows each caller only what Google would", async () => {
-  const { drive, settingsOf, alex } = await startSharing();
-  await alex.put("private", "keys", bytesOf("secret"));
-  const [, note, keys] = drive.files.values();
-  const diary = { ...note, id: "diary", name: "diary", parents: ["root"], madeByApp: false };
-  drive.files.set(diary.id, diary);
-
-  const { url, apiKey } = settingsOf("anyone");
-  async function seenWith(headers) {
-    const seen = [];
-    for (const { id, name } of [note, keys, diary]) {
-      if ((await fetch(`${url}/drive/v3/files/${id}?alt=media`, { headers })).ok) seen.push(name);
-    }
-    return seen;
-  }
-  const user = (account, ...scopes) => ({
-    Authorization: `Bearer ${drive.issueToken({ account, scopes })}`,
-  });
-  const everyKey = [note, keys, diary].map((file) => `${file.id}/${file.resourceKey}`).join();
-  const links = { "X-Goog-Drive-Resource-Keys": everyKey };
-
-  expect(await seenWith(user("alex", DRIVE_SCOPES[0]))).toEqual(["keys"]);
-  expect(await seenWith(user("alex", DRIVE_SCOPES[1]))).toEqual(["note"]);
-  expect(await seenWith({ ...user("sam", ...DRIVE_SCOPES), ...links })).toEqual([]);
-  expect(await seenWith({ "X-Goog-Api-Key": apiKey, ...links })).toEqual(["note"]);
-  expect(await seenWith({ "X-Goog-Api-Key": apiKey })).toEqual([]);
-  expect(await seenWith(links)).toEqual([]);
 });

@@ -1,0 +1,58 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { CameraView } from "expo-camera";
+import { File } from "expo-file-system";
+
+import { createPlatform } from ".";
+import { findQrCode } from "./findQrCode";
+import { homeScreen } from "../../../modules/home-screen";
+
+jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+}));
+jest.mock("../../../modules/drive-authorization", () => ({}));
+jest.mock("../../../modules/home-screen", () => ({ homeScreen: { showIcon: jest.fn() } }));
+jest.mock("../drive/driveCloud", () => ({ createDriveCloud: () => ({}) }));
+jest.mock("./findQrCode", () => ({ findQrCode: jest.fn() }));
+
+function servicesWithKey(key) {
+  Object.assign(process.env, { EXPO_PUBLIC_DRIVE_API_KEY: key });
+  return createPlatform().services;
+}
+
+test("a build with no API key says which setting it lacks", () => {
+  expect(() => servicesWithKey(" ")).toThrow("Set EXPO_PUBLIC_DRIVE_API_KEY");
+});
+
+test.each([
+  ["Linen", ".MainActivityLinen", ".MainActivityPlum"],
+  [null, ".MainActivityPlum", ".MainActivityLinen"],
+])("choosing the icon %s shows %s alone", async (name, alias, another) => {
+  await servicesWithKey("key").appIcons.choose(name);
+  const [shown, hidden] = homeScreen.showIcon.mock.lastCall;
+  expect(shown).toBe(alias);
+  expect(hidden).toContain(another);
+  expect(hidden).not.toContain(alias);
+});
+
+test("the viewfinder reads stills until it closes, and keeps none", async () => {
+  jest.useFakeTimers();
+  const take = jest.spyOn(CameraView.prototype, "takePictureAsync");
+  take.mockResolvedValue({ uri: "file:///cache/still.jpg" });
+  const discard = jest.spyOn(File.prototype, "delete").mockReturnValue();
+  findQrCode.mockResolvedValueOnce(null).mockResolvedValue("a link");
+
+  const { Viewfinder } = servicesWithKey("key").qr;
+  const onRead = jest.fn();
+  render(<Viewfinder onRead={onRead} />);
+  expect(take).not.toHaveBeenCalled();
+  act(() => screen.UNSAFE_getByType(CameraView).props.onCameraReady());
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onRead.mock.calls).toEqual([["a link"]]);
+
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(take).toHaveBeenCalledTimes(2);
+  expect(discard).toHaveBeenCalledTimes(2);
+});
