@@ -18,7 +18,6 @@ export function phonesOnNotes(
 export const button = ({ page }: Phone, name: string): Locator =>
   page.getByRole("button", { name, exact: true });
 
-/** Rows are recycled, so the page's order is not the thread's: find one by what it says. */
 export const noteRow = ({ page }: Phone, spoken: string): Locator =>
   page.getByTestId("note").filter({ has: page.getByLabel(spoken) });
 

@@ -1,62 +1,56 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useCallback, useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import type { Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectHasOlderNotes, selectThread } from "@/store/notes/selectors";
+import { selectHasOlderNotes, selectJustSentId, selectThread } from "@/store/notes/selectors";
 import { readOlderNotes } from "@/store/notes/thread";
-import { selectMemberId } from "@/store/records/selectors";
 import { space } from "@/theme";
 
-import { useSize } from "../ui";
 import { NoteRow } from "./NoteRow";
 import { NoteSheet } from "./NoteSheet";
 import { ThreadBanners } from "./ThreadBanners";
 
-const FROM_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+/** A note that arrives shows at once, unless the user is reading further back. */
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 160 };
 
 export function NoteThread(): ReactNode {
-  const notes = useAppSelector(selectThread);
+  const thread = useAppSelector(selectThread);
+  const newestFirst = useMemo(() => [...thread].reverse(), [thread]);
   const hasOlder = useAppSelector(selectHasOlderNotes);
-  const self = useAppSelector(selectMemberId);
+  const justSentId = useAppSelector(selectJustSentId);
   const { run } = useCommand();
-  const list = useRef<FlashListRef<Note>>(null);
-  const [size, onLayout] = useSize();
+  const list = useRef<FlatList<Note>>(null);
   const [sheet, setSheet] = useState<{ note: Note; visible: boolean } | null>(null);
   const open = useCallback((note: Note) => setSheet({ note, visible: true }), []);
 
-  // Sending a note, or the keyboard taking half the room, brings the end back into view.
-  const last = notes.at(-1);
-  const justSent = last?.author === self ? last.id : null;
   useEffect(() => {
-    if (justSent) list.current?.scrollToEnd({ animated: false });
-  }, [justSent]);
-  useEffect(() => {
-    list.current?.scrollToEnd({ animated: false });
-  }, [size?.height]);
+    if (justSentId) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [justSentId]);
 
   function readOlder(): void {
     if (hasOlder) run(readOlderNotes(), "Older notes couldn't be read. Scroll up to try again.");
   }
 
   return (
-    <View onLayout={onLayout} style={styles.fill}>
+    <View style={styles.fill}>
       <ThreadBanners onOpen={open} />
-      <FlashList
+      {/* Inverted, so that older notes are appended. FlashList can only put them in front, and then lays every row out again. */}
+      <FlatList
         ref={list}
         testID="thread"
-        data={notes}
-        keyExtractor={({ id }) => id}
-        getItemType={({ kind }) => kind}
+        tabIndex={0}
+        inverted
+        data={newestFirst}
         renderItem={({ item, index }) => (
-          <NoteRow note={item} previous={notes[index - 1]} onOpen={open} />
+          <NoteRow note={item} previous={newestFirst[index + 1]} onOpen={open} />
         )}
-        maintainVisibleContentPosition={FROM_THE_END}
-        onStartReached={readOlder}
-        onStartReachedThreshold={1}
-        keyboardDismissMode="interactive"
+        windowSize={7}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        onEndReached={readOlder}
+        onEndReachedThreshold={3}
+        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
       {sheet && <NoteSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}

@@ -68,6 +68,12 @@ export const selectThread = createSelector([selectPages], (pages) =>
   pages.flatMap(({ notes }) => notes.filter(({ kind }) => kind !== "unsent")),
 );
 
+/** The thread's last note, if it is this member's. */
+export function selectJustSentId(state: State): string | null {
+  const last = selectThread(state).at(-1);
+  return last?.author === selectMemberId(state) ? last.id : null;
+}
+
 export const selectHasOlderNotes = (state: State): boolean =>
   (selectPages(state)[0]?.from ?? ZERO_STAMP) > ZERO_STAMP;
 
