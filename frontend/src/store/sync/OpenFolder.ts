@@ -153,10 +153,10 @@ export class OpenFolder implements CloudFolder {
 
   private async unlessBad<Result>(
     item: Listed,
-    use: () => Promise<Result>,
+    attempt: () => Promise<Result>,
   ): Promise<Result | null> {
     try {
-      return await use();
+      return await attempt();
     } catch (error) {
       if (!(error instanceof DamagedData || error instanceof NewerFormat)) throw error;
       if (error instanceof NewerFormat && !item.fromPartner)

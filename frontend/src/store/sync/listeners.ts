@@ -38,11 +38,11 @@ export function wireSync({
   let failures = 0;
   listen({
     actionCreator: syncEnded,
-    effect: async ({ payload }, { cancelActiveListeners, delay }) => {
-      cancelActiveListeners();
+    effect: async ({ payload }, listener) => {
+      listener.cancelActiveListeners();
       failures = WORTH_RETRYING.includes(payload.outcome?.status ?? "") ? failures + 1 : 0;
       if (failures === 0 || !selectIsOnline(getState())) return;
-      await delay(waitAfter(failures));
+      await listener.delay(waitAfter(failures));
       sync();
     },
   });
