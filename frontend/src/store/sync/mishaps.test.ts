@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from "vitest";
 
+import { PHOTO_FOLDER } from "@/domain/records/photoFile";
 import { CloudError } from "@/services/CloudStore";
 import { createWorld } from "@sincewe/dev/testing";
 import { wordsOn } from "@sincewe/dev/testing/notes";
@@ -13,7 +14,7 @@ import { syncNow } from "./syncNow";
 import { sendText } from "../notes/send";
 import { selectNotice } from "../notices/slice";
 import { selectCounter, selectIdentity, selectOwnDates } from "../records/selectors";
-import { editCounter } from "../records/thunks";
+import { currentShelf, editCounter } from "../records/thunks";
 import { leaveSharing } from "../sharing/leave";
 import { selectParting, selectPartner } from "../sharing/selectors";
 
@@ -96,12 +97,13 @@ describe("a full cloud", () => {
     expect(sam.select(selectParting)).toEqual({ nickname: "Alex" });
   });
 
-  test("is named as the reason why a restore can't finish", async () => {
+  test("gives a new phone its counter and photos, and is named as why it can't take over", async () => {
     const world = await createWorld();
-    await world.phone({ cloudAccount: "mine", counter: {} });
+    await world.phone({ cloudAccount: "mine", counter: { photos: 1 } });
     await world.settle();
     const fresh = await world.phone({ cloudAccount: "mine", cloud: "full" });
     await expect(fresh.dispatch(restoreFromCloud())).rejects.toThrow("Free some space in iCloud");
+    expect(await fresh.dispatch(currentShelf()).files.list(PHOTO_FOLDER)).toHaveLength(1);
   });
 });
 

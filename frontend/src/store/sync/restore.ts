@@ -1,6 +1,7 @@
 import { Problem } from "@/domain/Problem";
 import { ONLY } from "@/domain/records/model";
 import { exists } from "@/domain/records/read";
+import { Obstacle } from "@/domain/sharing/Obstacle";
 import type { Seat } from "@/domain/sync/seat";
 
 import { noticeRaised } from "../notices/slice";
@@ -10,6 +11,7 @@ import { selectIdentity } from "../records/selectors";
 import { adoptKeys } from "../sharing/keys";
 import { explained } from "../sharing/obstacles";
 import type { Thunk } from "../types";
+import { downloadPhotos } from "./photos";
 import { privatePlace, readKeys, removeCounter } from "./privateSpace";
 import { EVERYTHING, readRecords } from "./records";
 import { forgetLostSeat, readSeat, writeSeat } from "./seat";
@@ -26,8 +28,18 @@ const PARTLY_READ =
  * other counter is set aside.
  */
 export function restoreFromCloud(): Thunk {
-  return takeSeat((seat) => async (dispatch, getState) => {
-    const { copyId, counterId, memberId } = seat;
+  return (dispatch, getState) =>
+    dispatch(takeSeat(adoptCloudCounter)).catch(async (error: unknown) => {
+      // A full cloud has no room for the seat, and so no sync follows, but it can still be read.
+      const here = selectIdentity(getState());
+      if (here && error instanceof Obstacle && error.reason === "cloud_full")
+        await dispatch(downloadPhotos(await dispatch(lookInto(privatePlace(here.counterId)))));
+      throw error;
+    });
+}
+
+function adoptCloudCounter({ copyId, counterId, memberId }: Seat): Thunk {
+  return async (dispatch, getState) => {
     const folder = await dispatch(lookInto(privatePlace(counterId)));
     const keys = await dispatch(readKeys(folder));
 
@@ -41,7 +53,7 @@ export function restoreFromCloud(): Thunk {
     }
     if (keys) await dispatch(adoptKeys(keys));
     if (folder.skippedSomething) dispatch(noticeRaised({ tone: "error", text: PARTLY_READ }));
-  });
+  };
 }
 
 /** A restored phone skips onboarding, which is where reminders are asked for. */
