@@ -36,8 +36,11 @@ export function on<Result>(
   };
 }
 
-/** Tries again while CloudKit is busy, and rejects only with a `CloudError`. */
-export async function patiently<Result>(call: () => Promise<Result>): Promise<Result> {
+/** Tries again after a passing fault, and rejects only with a `CloudError`. */
+export async function patiently<Result>(
+  call: () => Promise<Result>,
+  passing: Fault[] = ["busy"],
+): Promise<Result> {
   for (let tries = 1; ; tries += 1) {
     try {
       return await call();
@@ -45,7 +48,7 @@ export async function patiently<Result>(call: () => Promise<Result>): Promise<Re
       if (cause instanceof CloudError) throw cause;
       const { fault, retryAfterSeconds } = read(cause);
       const seconds = retryAfterSeconds || tries;
-      if (fault !== "busy" || tries === TRIES || seconds > LONGEST_WAIT_SECONDS) {
+      if (!passing.includes(fault) || tries === TRIES || seconds > LONGEST_WAIT_SECONDS) {
         throw new CloudError(FAILURES[fault] ?? "unreachable", { cause });
       }
       await new Promise((resolve) => setTimeout(resolve, seconds * 1000));

@@ -124,6 +124,25 @@ test("subscribes once to a shared space, and again if that failed", async () => 
   expect(log.error).toHaveBeenCalledOnce();
 });
 
+test.each([
+  ["waits for a zone that is slow to appear", 2, undefined],
+  ["doesn't take a zone that has yet to appear for one that is gone", 3, "unreachable"],
+])("a joiner %s", async (_, misses, failure) => {
+  const { apple, cloud } = iPhone();
+  const address = await cloud.createSpace();
+  const joiner = iPhone(apple, "two");
+  for (let miss = 0; miss < misses; miss += 1) {
+    joiner.native.fetchChanges.mockRejectedValueOnce(refusal(["zoneNotFound"]));
+  }
+  vi.useFakeTimers();
+  const outcome = joiner.cloud
+    .openSpace(address)
+    .then(() => joiner.cloud.list({ address }))
+    .catch((thrown) => thrown);
+  await vi.runAllTimersAsync();
+  expect(await outcome).toMatchObject(failure ? { failure } : []);
+});
+
 test("a couple with one Apple Account can share", async () => {
   const { apple, cloud } = iPhone();
   const partner = iPhone(apple).cloud;

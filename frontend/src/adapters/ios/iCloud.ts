@@ -46,6 +46,17 @@ export function createICloud(
     throw new CloudError((await signedIn()) === account ? "gone" : "unreachable", { cause });
   }
 
+  async function enter(inviter: SpaceAddress): Promise<void> {
+    const [account, { link, ...zone }] = [await signedIn(), partsOf(inviter)];
+    // A couple may have one Apple Account between them, which can't accept its own share.
+    if (zone.owner === account) return;
+    await cloudKit
+      .acceptShare(link)
+      .catch(on(["noItem", "noZone"], (cause) => reportGone(account, cause)));
+    // The zone can appear some time after its share is accepted, and until then it looks gone.
+    await cloudKit.fetchChanges(zone, null);
+  }
+
   async function subscribeOnce(key: string, zone: Zone): Promise<void> {
     if (subscribed.has(key)) return;
     await cloudKit.subscribe(zone).then(
@@ -104,15 +115,7 @@ export function createICloud(
       return [owner, zone.name, await patiently(() => cloudKit.shareZone(zone))].join(" ");
     },
     reserveAddress: async () => null,
-    openSpace: (inviter) =>
-      patiently(async () => {
-        const [account, { owner, link }] = [await signedIn(), partsOf(inviter)];
-        // A couple may have one Apple Account between them, which can't accept its own share.
-        if (owner === account) return;
-        await cloudKit
-          .acceptShare(link)
-          .catch(on(["noItem", "noZone"], (cause) => reportGone(account, cause)));
-      }),
+    openSpace: (inviter) => patiently(() => enter(inviter), ["busy", "noZone"]),
     closeSpace: (own) =>
       patiently(async () => {
         const zone = zoneAt(own, await signedIn());
