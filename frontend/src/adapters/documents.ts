@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import type { Documents } from "@/services/Documents";
 
+const INCOMING = "incoming";
 const OUTGOING = "outgoing";
 /** Where expo-image-picker leaves its copy of each photo. */
 const PICKED_PHOTOS = "ImagePicker";
@@ -11,11 +12,13 @@ const PICKED_PHOTOS = "ImagePicker";
 export const documents: Documents = {
   async pick() {
     // Any type: mail and chat apps relabel a zip, and the import names what is wrong with a file.
-    const { result: file } = await File.pickFileAsync({ mimeTypes: "*/*" });
-    if (!file) return null;
+    const { result: picked } = await File.pickFileAsync({ mimeTypes: "*/*" });
+    if (!picked) return null;
+    const { name } = picked;
+    const file = await bringIn(picked);
     const handle = file.open(FileMode.ReadOnly);
     return {
-      name: file.name,
+      name,
       size: file.size,
       async read(offset, length) {
         handle.offset = offset;
@@ -23,8 +26,7 @@ export const documents: Documents = {
       },
       async close() {
         handle.close();
-        // An iPhone's picker hands over a copy. Android's hands over the user's own file.
-        if (Platform.OS === "ios") file.delete();
+        clearFromCache(INCOMING);
       },
     };
   },
@@ -54,8 +56,25 @@ export const documents: Documents = {
     };
   },
 
-  clearCopies: async () => [OUTGOING, PICKED_PHOTOS].forEach(clearFromCache),
+  clearCopies: async () => [INCOMING, OUTGOING, PICKED_PHOTOS].forEach(clearFromCache),
 };
+
+/**
+ * An iPhone's picker hands over a copy. Android's hands over the user's own file, and the garbage
+ * collector can close a handle that expo-file-system opens on that.
+ */
+async function bringIn(picked: File): Promise<File> {
+  const file = new File(Paths.cache, INCOMING, "picked");
+  file.parentDirectory.create({ idempotent: true });
+  try {
+    if (Platform.OS === "ios") await picked.move(file, { overwrite: true });
+    else await picked.copy(file, { overwrite: true });
+    return file;
+  } catch (error) {
+    clearFromCache(INCOMING);
+    throw error;
+  }
+}
 
 function clearFromCache(name: string): void {
   const folder = new Directory(Paths.cache, name);
