@@ -28,7 +28,8 @@ test("each kind of note takes the widget over with one reload, and leaves no old
     const { width, height } = await sharp(
       await sam.widgetFiles.read(imageNames(face)[0]),
     ).metadata();
-    expect(width / height).toBeCloseTo(face.scene.width / face.scene.height);
+    const { frame } = face.scene.layers.find(({ kind }) => kind === "photo");
+    expect(width / height).toBeCloseTo(frame.width / frame.height);
     expect(width * height).toBeLessThan(size === "large" ? 600_000 : 350_000);
   }
 
