@@ -7,6 +7,7 @@ import { postPush } from "@/adapters/postPush";
 import { randomness } from "@/adapters/randomness";
 import { createSocketRelay } from "@/adapters/socketRelay";
 import { createSupportApi } from "@/adapters/supportApi";
+import { whenIdle } from "@/adapters/whenIdle";
 import type { CloudStore } from "@/services/CloudStore";
 
 import { fileExchange } from "./fileExchange";
@@ -36,6 +37,7 @@ export function browserHardware(system: System): Hardware {
     qr: pretendQr(system),
     pickImages,
     copyText,
+    whenIdle,
     sendPush: (push) => postPush(serverUrl, push),
     connect: () => ({
       cloud: cloudOf(system.get()),

@@ -1,10 +1,13 @@
-import { type FontSource, loadAsync } from "expo-font";
-
 const files = require.context("../../frontend/assets/fonts", false, /\.ttf$/);
 
 /** A phone has the fonts built in, each under its file's name. */
 export function loadFonts(): void {
-  for (const file of files.keys()) {
-    void loadAsync(file.slice("./".length, -".ttf".length), files<FontSource>(file));
-  }
+  const rules = files.keys().map((file) => {
+    const family = file.slice("./".length, -".ttf".length);
+    return `@font-face { font-family: "${family}"; src: url("${files<string>(file)}"); }`;
+  });
+  document.head.append(
+    Object.assign(document.createElement("style"), { textContent: rules.join("\n") }),
+  );
+  document.fonts.forEach((font) => void font.load());
 }

@@ -24,6 +24,7 @@ export interface Hardware {
   qr: Omit<QrReader, "requestCamera">;
   pickImages: (limit: number) => Promise<PickedImage[]>;
   copyText: (text: string) => Promise<void>;
+  whenIdle: () => Promise<void>;
   sendPush: PushGateway["notifyPartner"];
   /** Called at each launch. */
   connect: () => Pick<Services, "cloud" | "invites" | "relay" | "support">;
@@ -39,7 +40,7 @@ export function assembleServices(
   }: { system: System; disk: Disk } & Pick<Services, "clock" | "billing">,
 ): Services {
   const { shelves } = hardware;
-  const basics = systemServices(system, clock);
+  const basics = systemServices(system, clock, hardware.whenIdle);
   const { network } = basics;
   const remote = hardware.connect();
   const photosDenied = (): boolean => system.get().photoAccess === "denied";

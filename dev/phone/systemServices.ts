@@ -14,7 +14,11 @@ type SystemServices = Pick<
 
 const isOnScreen = ({ screen }: PhoneState): boolean => screen === "app";
 
-export function systemServices(system: System, clock: Clock): SystemServices {
+export function systemServices(
+  system: System,
+  clock: Clock,
+  whenIdle: () => Promise<void>,
+): SystemServices {
   return {
     appIcons: { choose: async (appIcon) => system.set({ appIcon }) },
     device: {
@@ -27,6 +31,7 @@ export function systemServices(system: System, clock: Clock): SystemServices {
     haptics: { play: (feel) => remember(system, "haptics", feel) },
     lifecycle: {
       isOnScreen: () => isOnScreen(system.get()),
+      whenIdle,
       onChange: (listener) => system.watch(isOnScreen, listener),
     },
     network: {

@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* As on a phone, a covered screen keeps its size and isn't drawn. */
+      [aria-hidden="true"]:is([style*="display: none"], [style*="z-index: -1"]) {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       /* A desktop browser has no safe area, so whatever asks for one gets the pretend phone's. */
       .notch [style*="safe-area-inset"] {
         padding: 54px 0 30px !important;

@@ -59,6 +59,7 @@ export function testHardware(seed: string, { serverUrl, ...links }: Links): Test
       hardware.photosToPick
         .splice(0)
         .map((photo, index) => ({ uri: toDataUri(photo), fileName: `photo-${index + 1}.jpg` })),
+    whenIdle: async () => undefined,
     copyText: async (text) => void hardware.copiedTexts.push(text),
   };
   return hardware;

@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from "react";
 
 import { openPaywall } from "@/components/paywall/openPaywall";
-import { Button, Screen } from "@/components/ui";
+import { Afterwards, Button, Screen } from "@/components/ui";
 import type { OwnDate } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectCanAddDate } from "@/store/dates/selectors";
@@ -26,7 +26,9 @@ export function DatesScreen(): ReactNode {
       scroll={false}
       action={<Button label="Add" icon="plus" compact onPress={add} />}
     >
-      <Timeline revealKey={savedId} onEdit={edit} />
+      <Afterwards>
+        <Timeline revealKey={savedId} onEdit={edit} />
+      </Afterwards>
       {editing && (
         <DateSheet
           own={editing === "new" ? null : editing}

@@ -10,7 +10,7 @@ import { ShareTile } from "../sharing/ShareTile";
 import { GuideGroup } from "../studio/GuideGroup";
 import { SyncBanner } from "../sync/SyncBanner";
 import { SyncHint } from "../sync/SyncHint";
-import { RiseIn, Screen, Text } from "../ui";
+import { Afterwards, RiseIn, Screen, Text } from "../ui";
 import { FeaturedCard } from "./FeaturedCard";
 import { PhotosTile } from "./PhotosTile";
 import { StudioTile } from "./StudioTile";
@@ -33,11 +33,13 @@ export function HomeScreen(): ReactNode {
       <RiseIn order={1}>
         <NextMilestoneCard />
       </RiseIn>
-      <TileRow order={2} wide={<LatestNoteTile />} narrow={<PhotosTile />} />
-      <TileRow order={3} wide={<StudioTile />} narrow={<ShareTile />} />
-      <RiseIn order={4}>
-        <GuideGroup />
-      </RiseIn>
+      <Afterwards>
+        <TileRow order={2} wide={<LatestNoteTile />} narrow={<PhotosTile />} />
+        <TileRow order={3} wide={<StudioTile />} narrow={<ShareTile />} />
+        <RiseIn order={4}>
+          <GuideGroup />
+        </RiseIn>
+      </Afterwards>
     </Screen>
   );
 }

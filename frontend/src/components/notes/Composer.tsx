@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
-import { noteTextRule } from "@/domain/notes/draft";
+import { noteTextRule } from "@/domain/notes/rules";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";

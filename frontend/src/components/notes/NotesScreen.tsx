@@ -8,7 +8,7 @@ import { selectHasNotes, selectPair, selectPartnerName } from "@/store/notes/sel
 import { selectNotesStatus } from "@/store/notes/slice";
 import { openNotes } from "@/store/notes/thread";
 
-import { Button, EmptyState, Screen, Spinner } from "../ui";
+import { Afterwards, Button, EmptyState, Screen, Spinner } from "../ui";
 import { Composer } from "./Composer";
 import { NoteThread } from "./NoteThread";
 
@@ -48,7 +48,9 @@ export function NotesScreen(): ReactNode {
     const footer = sharing ? <Composer /> : <Button {...SHARE} />;
     return (
       <Screen title="Notes" scroll={false} footer={footer}>
-        <NoteThread />
+        <Afterwards>
+          <NoteThread />
+        </Afterwards>
       </Screen>
     );
   }

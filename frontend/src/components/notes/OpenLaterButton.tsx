@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { object } from "yup";
 
 import { type Day, plusDays } from "@/domain/calendar";
-import { openingDayRule } from "@/domain/notes/draft";
+import { openingDayRule } from "@/domain/notes/rules";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectOpeningDay } from "@/store/notes/selectors";
 import { draftEdited } from "@/store/notes/slice";

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectPhotos } from "@/store/records/selectors";
 
-import { EmptyState, Screen } from "../ui";
+import { Afterwards, EmptyState, Screen } from "../ui";
 import { DeletePhotoSheet } from "./DeletePhotoSheet";
 import { IntakeBanners } from "./IntakeBanners";
 import { PhotoGrid } from "./PhotoGrid";
@@ -32,12 +32,14 @@ export function PhotosScreen(): ReactNode {
 
   return (
     <Screen title="Photos" exit="back" scroll={false} footer={footer}>
-      <PhotoGrid
-        photos={photos}
-        intake={intake}
-        onOpen={(id) => setOpened({ id, sheet: "photo" })}
-        onHold={(id) => setOpened({ id, sheet: "delete" })}
-      />
+      <Afterwards>
+        <PhotoGrid
+          photos={photos}
+          intake={intake}
+          onOpen={(id) => setOpened({ id, sheet: "photo" })}
+          onHold={(id) => setOpened({ id, sheet: "delete" })}
+        />
+      </Afterwards>
       {photo && opened?.sheet === "photo" && (
         <PhotoSheet
           photo={photo}

@@ -9,7 +9,7 @@ import { CountingGroup } from "../dates/CountingGroup";
 import { RemindersGroup } from "../dates/RemindersGroup";
 import { CloudGroup } from "../sync/CloudGroup";
 import { EraseGroup } from "../sync/EraseGroup";
-import { Mark, Screen, Text } from "../ui";
+import { Afterwards, Mark, Screen, Text } from "../ui";
 import { CoupleCard } from "./CoupleCard";
 import { HelpGroup } from "./HelpGroup";
 import { LookGroup } from "./LookGroup";
@@ -23,17 +23,19 @@ export function SettingsScreen(): ReactNode {
       <CoupleCard />
       <PlusGroup />
       <CountingGroup />
-      <RemindersGroup />
-      <LookGroup />
-      <PrivacyGroup />
-      <CloudGroup />
-      <BackupGroup />
-      <HelpGroup />
-      <EraseGroup />
-      <View style={styles.version}>
-        <Mark size={56} />
-        <Text variant="caption" tone="muted">{`SinceWe ${device.appVersion}`}</Text>
-      </View>
+      <Afterwards>
+        <RemindersGroup />
+        <LookGroup />
+        <PrivacyGroup />
+        <CloudGroup />
+        <BackupGroup />
+        <HelpGroup />
+        <EraseGroup />
+        <View style={styles.version}>
+          <Mark size={56} />
+          <Text variant="caption" tone="muted">{`SinceWe ${device.appVersion}`}</Text>
+        </View>
+      </Afterwards>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Screen, useBottomInset } from "@/components/ui";
+import { Afterwards, Screen, useBottomInset } from "@/components/ui";
 import { space } from "@/theme";
 
 import { CaptionField } from "./CaptionField";
@@ -39,13 +39,15 @@ export function StudioScreen(): ReactNode {
       >
         {!roomy && stage}
         {!draft.unlocked && <KeptWidgetBanner />}
-        <StyleOptions draft={draft} />
-        <FontOptions draft={draft} />
-        <FilterOptions draft={draft} />
-        <CaptionField draft={draft} onFocus={makeRoomForKeyboard} />
-        <PhotoOptions draft={draft} />
-        <DateOptions draft={draft} />
-        <GuideGroup />
+        <Afterwards>
+          <StyleOptions draft={draft} />
+          <FontOptions draft={draft} />
+          <FilterOptions draft={draft} />
+          <CaptionField draft={draft} onFocus={makeRoomForKeyboard} />
+          <PhotoOptions draft={draft} />
+          <DateOptions draft={draft} />
+          <GuideGroup />
+        </Afterwards>
       </ScrollView>
     </Screen>
   );

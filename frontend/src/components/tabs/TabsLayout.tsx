@@ -12,7 +12,7 @@ export function TabsLayout(): ReactNode {
     <UnderTabBarContext value>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, sceneStyle: styles.scene }}
+        screenOptions={{ headerShown: false, freezeOnBlur: true, sceneStyle: styles.scene }}
       >
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />

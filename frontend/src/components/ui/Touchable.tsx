@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import {
   Animated,
   Pressable,
@@ -37,13 +37,15 @@ export function Touchable({ onPress, faded, style, ...rest }: TouchableProps): R
     Animated.spring(pressed, { toValue, speed: 40, bounciness: 6, useNativeDriver: true }).start();
   }
 
-  const whenPressed = (from: number, to: number): Animated.AnimatedInterpolation<number> =>
-    pressed.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
-  const opacity = faded ? FADED_OPACITY : 1;
-  const feedback = {
-    opacity: whenPressed(opacity, opacity * 0.8),
-    transform: [{ scale: whenPressed(1, still ? 1 : motion.pressedScale) }],
-  };
+  const feedback = useMemo(() => {
+    const whenPressed = (from: number, to: number): Animated.AnimatedInterpolation<number> =>
+      pressed.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
+    const opacity = faded ? FADED_OPACITY : 1;
+    return {
+      opacity: whenPressed(opacity, opacity * 0.8),
+      transform: [{ scale: whenPressed(1, still ? 1 : motion.pressedScale) }],
+    };
+  }, [pressed, faded, still]);
 
   return (
     <AnimatedPressable

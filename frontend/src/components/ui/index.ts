@@ -1,3 +1,4 @@
+export * from "./Afterwards";
 export * from "./Banner";
 export * from "./Button";
 export * from "./Card";

@@ -1,5 +1,5 @@
 import isEqual from "fast-deep-equal";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
 
 import type { WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
@@ -28,15 +28,24 @@ export const CounterPreview = memo(function CounterPreview({
   width,
   config,
 }: Props): ReactNode {
-  const subject = useAppSelector(selectWidgetSubject);
+  // A dozen previews can be mounted, and an edit elsewhere shouldn't wait for them.
+  const subject = useDeferredValue(useAppSelector(selectWidgetSubject));
   const needsPlus = config !== undefined && !isEqual(config, DEFAULT_WIDGET);
   const hasPlus = useAppSelector(selectWidgetsHavePlus) || needsPlus;
   const today = useAppSelector(selectToday);
-  const look = subject && lookOf({ ...subject, config: { ...subject.config, ...config } }, hasPlus);
+  const look = useMemo(
+    () => subject && lookOf({ ...subject, config: { ...subject.config, ...config } }, hasPlus),
+    [subject, config, hasPlus],
+  );
   const [first, second] = look
     ? negativesOn(look, today).map(({ photo }) => photoFile(photo.id))
     : [];
-  const uris = [useFileUri(first ?? null), useFileUri(second ?? null)];
+  const firstUri = useFileUri(first ?? null);
+  const secondUri = useFileUri(second ?? null);
 
-  return look && <SceneView {...previewOf(look, today, size, uris)} width={width} />;
+  return useMemo(
+    () =>
+      look && <SceneView {...previewOf(look, today, size, [firstUri, secondUri])} width={width} />,
+    [look, today, size, firstUri, secondUri, width],
+  );
 }, isEqual);

@@ -1,5 +1,4 @@
 import { UTCDateMini } from "@date-fns/utc/date/mini";
-import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
@@ -29,7 +28,7 @@ export function isDay(value: unknown): value is Day {
 }
 
 export function plusDays(day: Day, count: number): Day {
-  return utcDay(addDays(utcMidnight(day), count));
+  return utcDay(new Date(Date.parse(day) + count * millisecondsInDay));
 }
 
 /** Lands on the month's last day when the month is too short. */

@@ -1,9 +1,5 @@
-import type { StringSchema } from "yup";
-
 import { type Day, isDay } from "../calendar";
 import { areStrokes, type Stroke } from "./drawing";
-import { TEXT_LIMITS } from "../records/limits";
-import { dayRule, textRule } from "../records/rules";
 import { isPlainObject } from "../records/shape";
 
 /** What has been written or drawn, and not yet sent. */
@@ -14,16 +10,6 @@ export interface Draft {
 }
 
 export const EMPTY_DRAFT: Draft = { text: "", strokes: [], opensOn: null };
-
-export const noteTextRule = textRule(TEXT_LIMITS.note).trim().required("Write a note first.");
-
-export function openingDayRule(today: Day): StringSchema<string> {
-  return dayRule.test(
-    "ahead",
-    "Pick tomorrow or a later day.",
-    (day) => !isDay(day) || day > today,
-  );
-}
 
 export function isDraft(value: unknown): value is Draft {
   return (

@@ -1,7 +1,7 @@
 import type { Bytes } from "@/domain/bytes";
 import type { Day } from "@/domain/calendar";
 import { pack } from "@/domain/envelope";
-import { noteTextRule } from "@/domain/notes/draft";
+import { noteTextRule } from "@/domain/notes/rules";
 import { type Stroke, trimmed } from "@/domain/notes/drawing";
 import type { Message } from "@/domain/notes/message";
 import {

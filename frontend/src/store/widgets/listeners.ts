@@ -3,6 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { selectToday } from "../phone/slice";
 import { selectSyncOutcome } from "../sync/slice";
 import type { State, Wiring } from "../types";
+import { whenIdle } from "../whenIdle";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
 import { selectDarkroomIsOpen, selectPrintsAreOwed } from "./slice";
 import { publishWidgets } from "./thunks";
@@ -19,5 +20,5 @@ const selectReasonsToPublish = createSelector(
 );
 
 export function wireWidgets({ watch }: Wiring): void {
-  watch(selectReasonsToPublish, publishWidgets);
+  watch(selectReasonsToPublish, whenIdle(publishWidgets));
 }

@@ -1,0 +1,15 @@
+import type { StringSchema } from "yup";
+
+import { type Day, isDay } from "../calendar";
+import { TEXT_LIMITS } from "../records/limits";
+import { dayRule, textRule } from "../records/rules";
+
+export const noteTextRule = textRule(TEXT_LIMITS.note).trim().required("Write a note first.");
+
+export function openingDayRule(today: Day): StringSchema<string> {
+  return dayRule.test(
+    "ahead",
+    "Pick tomorrow or a later day.",
+    (day) => !isDay(day) || day > today,
+  );
+}
