@@ -7,6 +7,7 @@ import { selectIsOnScreen, selectToday } from "../phone/slice";
 import { selectPreferences } from "../records/selectors";
 import { stampSeen } from "../records/slice";
 import { unseal } from "../sealing";
+import { hasSeatMoved } from "../sync/seat";
 import { syncRequested } from "../sync/slice";
 import type { Thunk } from "../types";
 import { markDelivered } from "./outbox";
@@ -18,14 +19,17 @@ import { withNotebook } from "./withNotebook";
 
 export function receiveByRelay(noteId: string, sealed: Bytes): Thunk {
   return async (dispatch, getState, { cipher, relay, inTurn }) => {
-    await inTurn("relay-in", async () => {
+    const saved = await inTurn("relay-in", async () => {
       const pair = selectPair(getState());
-      if (!pair) return;
+      if (!pair) return false;
       const bytes = await unseal(cipher, relaySeal(pair, pair.partner, noteId), sealed);
-      const { saved } = await dispatch(receive(bytes, pair));
-      if (saved) relay.send({ type: "note:received", noteId });
+      return (await dispatch(receive(bytes, pair))).saved;
     });
-    await dispatch(refreshNotesWidget());
+    // A replaced phone stays in the room until it syncs. Its receipt would keep the note from the new one.
+    const answer = async (): Promise<void> => {
+      if (saved && !(await dispatch(hasSeatMoved()))) relay.send({ type: "note:received", noteId });
+    };
+    await Promise.all([dispatch(refreshNotesWidget()), answer()]);
     dispatch(syncRequested());
   };
 }

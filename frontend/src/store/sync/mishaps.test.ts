@@ -155,6 +155,23 @@ test("an open phone notices a departure that neither the relay nor the cloud ann
   expect(sam.select(selectParting)).toEqual({ nickname: "Alex" });
 });
 
+test("a note that reaches a replaced phone, still open, reaches the new one too", async () => {
+  const world = await createWorld({ server: true });
+  const { alex, sam: old } = await pairedPhones(world, {}, { cloudAccount: "sam" });
+  // The relay is quicker than the cloud.
+  alex.set({ cloud: "unreachable" });
+  const fresh = await world.phone({ cloudAccount: "sam" });
+  await fresh.dispatch(restoreFromCloud());
+  await world.settle();
+
+  await alex.dispatch(sendText("How is the new phone?"));
+  await expect.poll(() => wordsOn(old)).toHaveLength(1);
+  await world.settle();
+  alex.set({ cloud: "on" });
+  for (const phone of [alex, fresh]) await phone.dispatch(syncNow());
+  expect(await wordsOn(fresh)).toEqual(["How is the new phone?"]);
+});
+
 test("a delete made under another cloud account finishes when the first one is back", async () => {
   const world = await createWorld();
   const phone = await world.phone({ cloudAccount: "mine", counter: { dates: [TRIP] } });

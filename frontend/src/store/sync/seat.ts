@@ -2,6 +2,7 @@ import isEqual from "fast-deep-equal";
 
 import { pack, unlessDamaged, unpack } from "@/domain/envelope";
 import { isSeat, type Seat } from "@/domain/sync/seat";
+import { CloudError } from "@/services/CloudStore";
 
 import { selectCounter, selectDeviceId, selectIdentity } from "../records/selectors";
 import { currentShelf } from "../records/thunks";
@@ -22,6 +23,17 @@ export function readSeat(): Thunk<Promise<Seat | null>> {
       () => bytes && unpack(bytes, isSeat),
       (error) => log.error("The cloud's seat is damaged", error),
     );
+  };
+}
+
+/** Asks the cloud whether another install has taken over. False also if it can't say. */
+export function hasSeatMoved(): Thunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const seat = await dispatch(readSeat()).catch((error: unknown) => {
+      if (error instanceof CloudError) return null;
+      throw error;
+    });
+    return seat !== null && seat.deviceId !== selectDeviceId(getState());
   };
 }
 
