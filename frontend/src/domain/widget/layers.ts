@@ -9,6 +9,7 @@ export type TextOptions = Partial<Omit<TextLayer, "kind" | "text" | "frame">>;
 
 const DIRECTIONS = {
   down: { from: { x: 0, y: 0 }, to: { x: 0, y: 1 } },
+  across: { from: { x: 0, y: 0 }, to: { x: 1, y: 0 } },
   diagonal: { from: { x: 0, y: 0 }, to: { x: 1, y: 1 } },
 };
 
