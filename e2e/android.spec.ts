@@ -1,3 +1,5 @@
+import { isJpeg } from "@/domain/photos/isJpeg";
+
 import { expect, test } from "./support";
 import {
   expectNotesWidget,
@@ -8,7 +10,6 @@ import {
 } from "./support/notes";
 
 const ANDROID = { platform: "android" } as const;
-const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 const sharedFiles = (world) =>
   [...world.server.drive.files.values()].filter(({ space }) => space === "drive");
@@ -38,7 +39,7 @@ test("two Android phones pair on Google Drive, and a photo and a note cross", as
   const contents = files.flatMap(({ content }) => content ?? []);
   expect(contents.length).toBeGreaterThan(2);
   for (const content of contents) {
-    expect(content.indexOf(JPEG_START)).not.toBe(0);
+    expect(isJpeg(content)).toBe(false);
     expect(content.toString()).not.toMatch(/Hello from Sam|startDate/);
   }
   expect(world.server.cloud.items("shared")).toEqual([]);

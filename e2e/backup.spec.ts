@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 
 import { recordsIn } from "@/domain/backup/records";
 
-import { expect, photo, test } from "./support";
+import { button, expect, photo, test } from "./support";
 import { pairedPhones } from "./support/pair";
 
 const counter = {
@@ -11,7 +11,6 @@ const counter = {
   dates: [{ title: "First trip 👩‍❤️‍👨", date: "2021-06-01" }],
   widget: { style: "polaroid", caption: "Us" },
 };
-const button = ({ page }, name) => page.getByRole("button", { name, exact: true });
 const exportFrom = (phone) => phone.sharedFile(button(phone, "Export a backup"));
 const choose = (phone, file) => phone.pick(button(phone, "Import a backup"), file);
 const recordsOf = async (phone) => recordsIn((await phone.storeState()).records.ledger);

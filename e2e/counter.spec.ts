@@ -1,6 +1,5 @@
-import { expect, photo, test } from "./support";
+import { button, expect, photo, test } from "./support";
 
-const button = ({ page }, name) => page.getByRole("button", { name, exact: true });
 const radio = ({ page }, name) => page.getByRole("radio", { name });
 const count = ({ page }) => page.getByTestId("count");
 

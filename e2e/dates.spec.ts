@@ -1,17 +1,12 @@
-import type { Page } from "@playwright/test";
-
-import { expect, test } from "./support";
+import { button, expect, test } from "./support";
 
 const LISBON = { title: "Lisbon", date: "2026-06-20", kind: "countdown" } as const;
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 
 test("an own date is added, edited and deleted", async ({ world }) => {
   const phone = await world.phone({ counter: { days: 99 }, route: "/dates" });
   const { page } = phone;
-  await button(page, "Add").click();
-  await button(page, "Save date").click();
+  await button(phone, "Add").click();
+  await button(phone, "Save date").click();
   await expect(page.getByText("Give this date a title.")).toBeVisible();
   await page.getByLabel("Title").fill("a".repeat(41));
   await expect(page.getByText("Keep it to 40 characters.")).toBeVisible();
@@ -20,45 +15,46 @@ test("an own date is added, edited and deleted", async ({ world }) => {
   await page.getByLabel("Title").fill(" Trip to <Lisbon> ");
   await page.getByLabel("Date", { exact: true }).fill("2026-06-20");
   await page.getByRole("radio", { name: "Countdown" }).click();
-  await button(page, "Close").click();
-  await button(page, "Keep editing").click();
-  await button(page, "Save date").click();
-  await expect(button(page, "Trip to <Lisbon>, Sat, Jun 20, 2026, 5 days to go")).toBeVisible();
+  await button(phone, "Close").click();
+  await button(phone, "Keep editing").click();
+  await button(phone, "Save date").click();
+  await expect(button(phone, "Trip to <Lisbon>, Sat, Jun 20, 2026, 5 days to go")).toBeVisible();
 
   await phone.restart("/dates");
-  await button(page, "Edit Trip to <Lisbon>").click();
+  await button(phone, "Edit Trip to <Lisbon>").click();
   await page.getByLabel("Title").fill("Moved in");
   await page.getByLabel("Date", { exact: true }).fill("2026-06-01");
   await page.getByRole("radio", { name: "Milestone" }).click();
-  await button(page, "Save date").click();
-  await expect(button(page, "Moved in, Mon, Jun 1, 2026, 14 days since")).toBeInViewport();
+  await button(phone, "Save date").click();
+  await expect(button(phone, "Moved in, Mon, Jun 1, 2026, 14 days since")).toBeInViewport();
 
-  await button(page, "Edit Moved in").click();
-  await button(page, "Delete date").click();
-  await button(page, "Delete").click();
+  await button(phone, "Edit Moved in").click();
+  await button(phone, "Delete date").click();
+  await button(phone, "Delete").click();
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByText("Moved in")).toBeHidden();
   await phone.expectAccessible();
 });
 
 test("a free couple's second date opens the paywall", async ({ world }) => {
-  const { page } = await world.phone({ counter: { dates: [LISBON] }, route: "/dates" });
-  await button(page, "Add").click();
+  const phone = await world.phone({ counter: { dates: [LISBON] }, route: "/dates" });
+  const { page } = phone;
+  await button(phone, "Add").click();
   await expect(page.getByRole("heading", { name: "SinceWe Plus" })).toBeVisible();
 });
 
 test("an early reminder opens the paywall, and the sheet waits as typed", async ({ world }) => {
   const phone = await world.phone({ counter: {}, notifications: "granted", route: "/dates" });
   const { page } = phone;
-  await button(page, "Add").click();
+  await button(phone, "Add").click();
   await page.getByLabel("Title").fill("Lisbon");
   await page.getByLabel("Date", { exact: true }).fill("2026-07-20");
   await page.getByRole("switch", { name: "7 days before, needs Plus" }).click();
-  await button(page, "Start free trial").click();
+  await button(phone, "Start free trial").click();
 
   await page.getByRole("switch", { name: "7 days before", exact: true }).click();
   await page.getByRole("switch", { name: "Show on the widget" }).click();
-  await button(page, "Save date").click();
+  await button(phone, "Save date").click();
   await expect
     .poll(async () => (await phone.inspect()).scheduled.map(({ day, title }) => `${day} ${title}`))
     .toContain("2026-07-13 Coming up: Lisbon");
@@ -69,7 +65,7 @@ test("a milestone that is switched off is greyed and doesn't ring", async ({ wor
   const phone = await world.phone({ counter: {}, notifications: "granted", route: "/dates" });
   const { page } = phone;
   await page.getByRole("switch", { name: "Remind me of 100 days" }).click();
-  const row = button(page, "100 days, Jun 16, 2026 · Off, 1 day to go");
+  const row = button(phone, "100 days, Jun 16, 2026 · Off, 1 day to go");
   await expect(row.getByText("100 days")).toHaveCSS("color", "rgb(154, 142, 147)");
   await phone.expectAccessible();
 
@@ -80,7 +76,7 @@ test("a milestone that is switched off is greyed and doesn't ring", async ({ wor
 test("a reminder rings with the app closed, and opens its card", async ({ world }) => {
   const phone = await world.phone({ counter: { days: 99 }, route: "/dates" });
   const { page } = phone;
-  await button(page, "Turn on reminders").click();
+  await button(phone, "Turn on reminders").click();
   await expect.poll(async () => (await phone.inspect()).scheduled).not.toEqual([]);
   await phone.close();
   await world.setClock("2026-06-16 09:01");
@@ -88,14 +84,14 @@ test("a reminder rings with the app closed, and opens its card", async ({ world 
   await page.getByRole("button", { name: /100 days together.*Your card is ready/ }).click();
 
   await expect(page.getByRole("img", { name: /^You and me: 100 days together/ })).toBeVisible();
-  await button(page, "Back").click();
+  await button(phone, "Back").click();
   await expect(page.getByTestId("count")).toHaveText("100 days");
 });
 
 test("denied notifications are explained, with a way to the settings", async ({ world }) => {
   const phone = await world.phone({ counter: {}, notifications: "denied", route: "/dates" });
   await expect(phone.page.getByText("Notifications are off")).toBeVisible();
-  await button(phone.page, "Open settings").click();
+  await button(phone, "Open settings").click();
   expect(await phone.inspect()).toMatchObject({ openedLinks: ["app-settings:"], scheduled: [] });
   await phone.expectAccessible();
 });
@@ -115,10 +111,10 @@ test("when Plus ends, the couple picks the date that stays active", async ({ wor
   await phone.restart("/dates");
   await expect(page.getByText("One date stays active without Plus")).toBeVisible();
 
-  await button(page, /^Porto.*Paused/).click();
-  await button(page, "Make this one active").click();
-  await button(page, "Close").click();
-  await expect(button(page, /^Lisbon.*Paused/)).toBeVisible();
+  await button(phone, /^Porto.*Paused/).click();
+  await button(phone, "Make this one active").click();
+  await button(phone, "Close").click();
+  await expect(button(phone, /^Lisbon.*Paused/)).toBeVisible();
   const titles = (await phone.inspect()).scheduled.map(({ title }) => title);
   expect(titles).toContain("Porto");
   expect(titles).not.toContain("Lisbon");

@@ -1,5 +1,5 @@
-import { expect, test } from "./support";
-import { button, expectNotesWidget, noteRow, phonesOnNotes, writeNote } from "./support/notes";
+import { button, expect, test } from "./support";
+import { expectNotesWidget, noteRow, phonesOnNotes, writeNote } from "./support/notes";
 
 const noteAlerts = async (phone) =>
   (await phone.inspect()).alerts.filter(({ route }) => route === "/notes").map(({ body }) => body);

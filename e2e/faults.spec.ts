@@ -1,5 +1,5 @@
-import { expect, photo, test } from "./support";
-import { button, noteRow, phonesOnNotes, writeNote } from "./support/notes";
+import { button, expect, photo, test } from "./support";
+import { noteRow, phonesOnNotes, writeNote } from "./support/notes";
 
 const dates = [
   { title: "Lisbon", date: "2026-06-16" },

@@ -1,5 +1,5 @@
-import { expect, test } from "./support";
-import { button, drawLoop, noteRow, phonesOnNotes, writeNote } from "./support/notes";
+import { button, expect, test } from "./support";
+import { drawLoop, noteRow, phonesOnNotes, writeNote } from "./support/notes";
 
 const SMALL = { width: 320, height: 568 };
 

@@ -1,6 +1,5 @@
-import { expect, test } from "./support";
+import { button, expect, test } from "./support";
 import {
-  button,
   expectNotesWidget,
   noteRow,
   phonesOnNotes,

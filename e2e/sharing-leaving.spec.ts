@@ -1,6 +1,6 @@
-import { expect, test } from "./support";
+import { button, expect, test } from "./support";
 import { pairedPhones } from "./support/pair";
-import { acceptOnScreen, button, inviteOnScreen, photosOn } from "./support/sharing";
+import { acceptOnScreen, inviteOnScreen, photosOn } from "./support/sharing";
 
 async function leave(phone, choice = "Leave and keep a copy") {
   await phone.open("/share");

@@ -1,5 +1,5 @@
-import { expect, test } from "./support";
-import { acceptOnScreen, button, enterCode, inviteOnScreen, photosOn } from "./support/sharing";
+import { button, expect, test } from "./support";
+import { acceptOnScreen, enterCode, inviteOnScreen, photosOn } from "./support/sharing";
 
 const MARKS = {
   title: "Marked title",

@@ -1,5 +1,5 @@
-import { expect, test } from "./support";
-import { acceptOnScreen, button, enterCode, inviteOnScreen } from "./support/sharing";
+import { button, expect, test } from "./support";
+import { acceptOnScreen, enterCode, inviteOnScreen } from "./support/sharing";
 
 async function expectRefusal(phone, text, message) {
   await enterCode(phone, text);

@@ -1,6 +1,6 @@
-import { expect, photo, test } from "./support";
+import { button, expect, photo, test } from "./support";
 import { pairedPhones } from "./support/pair";
-import { acceptOnScreen, button, enterCode, inviteOnScreen, photosOn } from "./support/sharing";
+import { acceptOnScreen, enterCode, inviteOnScreen, photosOn } from "./support/sharing";
 
 test("a code entered within 48 hours gives the same start date and photo, with the inviter closed", async ({
   world,

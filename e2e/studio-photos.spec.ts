@@ -1,12 +1,11 @@
 import sharp from "sharp";
 
-import { expect, photo, test } from "./support";
+import { button, expect, photo, test } from "./support";
 import { pairedPhones } from "./support/pair";
 
 const COLORS = ["red", "lime", "blue"];
 const BROKEN = { name: "holiday.jpg", mimeType: "image/jpeg", buffer: Buffer.from("not a photo") };
 
-const button = ({ page }, name) => page.getByRole("button", { name, exact: true });
 const tiles = ({ page }) => page.getByRole("button", { name: /^Photo \d+, / });
 const tile = ({ page }, place) => page.getByRole("button", { name: `Photo ${place}, ` });
 

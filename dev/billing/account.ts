@@ -1,7 +1,7 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { Instant } from "@/domain/calendar";
 import type { Plan, Purchase } from "@/domain/records/model";
-
-const DAY_MS = 86_400_000;
 
 export const TRIAL_DAYS = 7;
 export const PERIOD_DAYS = { monthly: 30, yearly: 365 };
@@ -26,7 +26,7 @@ export function trialDays(account: Account, plan: Plan): number | null {
 export function newPurchase(account: Account, plan: Plan, now: Instant): Purchase {
   if (plan === "lifetime") return { plan, expiresAt: null, willRenew: false };
   const days = trialDays(account, plan) ?? PERIOD_DAYS[plan];
-  return { plan, expiresAt: now + days * DAY_MS, willRenew: true };
+  return { plan, expiresAt: now + days * millisecondsInDay, willRenew: true };
 }
 
 /** The purchase as it stands at `now`: renewed as often as was due, or null once it has run out. */
@@ -35,7 +35,7 @@ export function purchaseAt({ purchase }: Account, now: Instant): Purchase | null
   if (purchase.expiresAt > now) return purchase;
   if (!purchase.willRenew) return null;
 
-  const period = PERIOD_DAYS[purchase.plan] * DAY_MS;
+  const period = PERIOD_DAYS[purchase.plan] * millisecondsInDay;
   const renewals = Math.floor((now - purchase.expiresAt) / period) + 1;
   return { ...purchase, expiresAt: purchase.expiresAt + renewals * period };
 }

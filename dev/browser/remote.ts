@@ -1,5 +1,5 @@
 import type { BrowserPhone } from "./BrowserPhone";
-import type { PhoneState, System } from "../phone/state";
+import type { SystemState, System } from "../phone/state";
 
 /** The two-phone page lives here, so that its frames on subdomains each get storage of their own. */
 export const STAGE_HOST = "app.localhost";
@@ -36,7 +36,8 @@ export function answer({ method, args }: Call): unknown {
 
 /** What a framed phone tells the two-phone page. */
 export type Report =
-  { state: PhoneState; launched: boolean } | { callId: number; result?: unknown; failure?: string };
+  | { state: SystemState; launched: boolean }
+  | { callId: number; result?: unknown; failure?: string };
 
 export function obeyStage(system: System): void {
   const stage = `http://${STAGE_HOST}:${location.port}`;

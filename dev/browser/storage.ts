@@ -3,19 +3,19 @@ import { createStore, delMany, get, keys, set } from "idb-keyval";
 import type { Bytes } from "@/domain/bytes";
 
 import { SYSTEM_KEYS } from "./systemKeys";
-import { Cell } from "../phone/Cell";
+import { Watched } from "../phone/Watched";
 import type { Shelf } from "../phone/files";
-import { newPhoneState, type PhoneState, type System } from "../phone/state";
+import { newSystemState, type SystemState, type System } from "../phone/state";
 
-export function newBrowserState(id = crypto.randomUUID().slice(0, 8)): PhoneState {
+export function newBrowserState(id = crypto.randomUUID().slice(0, 8)): SystemState {
   const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return { ...newPhoneState(id), locale, timeZone, notch: window.parent !== window };
+  return { ...newSystemState(id), locale, timeZone, notch: window.parent !== window };
 }
 
 /** Each origin is a phone of its own. */
 export function loadSystem(): System {
-  const saved = JSON.parse(localStorage.getItem(SYSTEM_KEYS.state) ?? "{}") as Partial<PhoneState>;
-  const system = new Cell({ ...newBrowserState(saved.id), ...saved });
+  const saved = JSON.parse(localStorage.getItem(SYSTEM_KEYS.state) ?? "{}") as Partial<SystemState>;
+  const system = new Watched({ ...newBrowserState(saved.id), ...saved });
   const save = (): void => localStorage.setItem(SYSTEM_KEYS.state, JSON.stringify(system.get()));
   system.subscribe(save);
   save();

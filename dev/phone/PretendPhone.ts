@@ -25,7 +25,7 @@ import { dismissAlert, runReminders, showAlert } from "./notifications";
 import {
   type Album,
   type PhoneSettings,
-  type PhoneState,
+  type SystemState,
   remember,
   type Screen,
   type System,
@@ -65,7 +65,7 @@ export class PretendPhone {
   }
 
   /** The phone's settings, and what the app has asked of it. */
-  inspect(): PhoneState {
+  inspect(): SystemState {
     return this.system.get();
   }
 

@@ -15,7 +15,7 @@ import type { Alert } from "@/services/Notifications";
 import type { Push } from "@/services/PushGateway";
 import { unseal } from "@/store/sealing";
 
-import type { PhoneState } from "./state";
+import type { SystemState } from "./state";
 
 const { receivedNotes, unsentNotes } = WIDGET_FOLDERS;
 const FIXED_WORDS = { title: "SinceWe", body: "Your partner left you a note.", route: "/notes" };
@@ -23,7 +23,7 @@ const FIXED_WORDS = { title: "SinceWe", body: "Your partner left you a note.", r
 /** What an iPhone's notification extension does with an alert, as docs/notes.md sets out. */
 export async function runNotificationExtension(
   { note }: Push,
-  { keychain, timeZone }: PhoneState,
+  { keychain, timeZone }: SystemState,
   { cipher, files }: { cipher: Cipher; files: FileStore },
 ): Promise<Alert> {
   const untouched = { ...FIXED_WORDS, id: note?.noteId ?? "note" };

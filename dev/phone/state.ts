@@ -3,7 +3,7 @@ import type { PhonePlatform } from "@/services/Device";
 import type { Alert, NotificationPermission, ScheduledAlert } from "@/services/Notifications";
 import type { Push, PushOutcome } from "@/services/PushGateway";
 
-import type { Cell } from "./Cell";
+import type { Watched } from "./Watched";
 import { type Account, NEW_ACCOUNT } from "../billing/account";
 import type { StoreAnswer } from "../billing/FakeBilling";
 import type { CloudCondition } from "../cloud/withConditions";
@@ -57,7 +57,7 @@ export interface PhoneHistory {
 }
 
 /** All that the pretend operating system remembers. It is plain JSON. */
-export interface PhoneState extends PhoneSettings, PhoneHistory {
+export interface SystemState extends PhoneSettings, PhoneHistory {
   id: string;
   screen: Screen;
   /** True from launch until the app is closed, also while it is in the background. */
@@ -75,9 +75,9 @@ export interface PhoneState extends PhoneSettings, PhoneHistory {
   waitingPush: Push | null;
 }
 
-export type System = Cell<PhoneState>;
+export type System = Watched<SystemState>;
 
-export function newPhoneState(id: string): PhoneState {
+export function newSystemState(id: string): SystemState {
   return {
     id,
     platform: "ios",

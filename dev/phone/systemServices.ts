@@ -3,7 +3,7 @@ import type { Log } from "@/services/Log";
 import type { SecretStore } from "@/services/SecretStore";
 import type { Services } from "@/services/Services";
 
-import { type PhoneState, remember, type System } from "./state";
+import { type SystemState, remember, type System } from "./state";
 import { version } from "../../frontend/package.json";
 import { FakeBilling } from "../billing/FakeBilling";
 
@@ -12,7 +12,7 @@ type SystemServices = Pick<
   "appIcons" | "device" | "haptics" | "lifecycle" | "network" | "rating" | "screenLock"
 >;
 
-const isOnScreen = ({ screen }: PhoneState): boolean => screen === "app";
+const isOnScreen = ({ screen }: SystemState): boolean => screen === "app";
 
 export function systemServices(
   system: System,

@@ -1,6 +1,6 @@
 import type { Relay, RelayEvent, RelayRequest, RelaySeat } from "@/services/Relay";
 import { Guest } from "@sincewe/backend/relay/Guest";
-import { isSeat } from "@sincewe/protocol/relay";
+import { isRelaySeat } from "@sincewe/protocol/relay";
 
 import type { MemoryRelay } from "./MemoryRelay";
 
@@ -67,7 +67,7 @@ export class MemoryRelayClient implements Relay {
   /** Opens a line, if the phone wants one and can have one. */
   dial(): void {
     if (!this.caller || this.guest || !this.online || !this.relay.running) return;
-    if (!isSeat(this.caller.seat)) return this.tell({ type: "refused", reason: "invalid" });
+    if (!isRelaySeat(this.caller.seat)) return this.tell({ type: "refused", reason: "invalid" });
     const guest: Guest = new Guest(this.relay.rooms, this.caller.seat, {
       send: (message) => {
         inTransit(() => {

@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 
 import type { Choice } from "./choices";
 import type { PhoneLink } from "./PhoneLink";
-import { usePhoneState } from "./usePhoneState";
+import { useSystemState } from "./useSystemState";
 
 /** A real phone restarts its apps when these change. */
 const READ_AT_LAUNCH = ["platform", "locale"];
 
 export function ChoiceRow({ link, choice }: { link: PhoneLink; choice: Choice }): ReactElement {
   const { setting, label, options } = choice;
-  const state = usePhoneState(link);
+  const state = useSystemState(link);
   const value = String(state[setting]);
 
   async function choose(chosen: string | boolean): Promise<void> {

@@ -3,7 +3,7 @@ import { type ReactElement, useSyncExternalStore } from "react";
 import { type Day, dayAt, EARLIEST_DAY, instantAt, isDay, plusDays } from "@/domain/calendar";
 
 import { LINKS, skewClocks } from "./couple";
-import { usePhoneState } from "./usePhoneState";
+import { useSystemState } from "./useSystemState";
 import { wallTime } from "../browser/wallTime";
 import { lengthOf, type Span } from "../phone/moments";
 
@@ -17,7 +17,7 @@ const STEPS: Record<string, Span> = {
 const NINE_O_CLOCK = 9 * 60;
 
 export function ClockBar(): ReactElement {
-  const { clockSkew, timeZone } = usePhoneState(LINKS[0]);
+  const { clockSkew, timeZone } = useSystemState(LINKS[0]);
   const today = useSyncExternalStore(wallTime.subscribe, () =>
     dayAt(wallTime.now() + clockSkew, timeZone),
   );

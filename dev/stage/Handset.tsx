@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSize } from "@/components/ui";
 
 import type { PhoneLink } from "./PhoneLink";
-import { usePhoneState } from "./usePhoneState";
+import { useSystemState } from "./useSystemState";
 import type { Screen } from "../phone/state";
 
 const SCREENS: [Screen, string][] = [
@@ -19,7 +19,7 @@ const BEZEL = 12;
 
 export function Handset({ link }: { link: PhoneLink }): ReactElement {
   const { phone, letter, origin } = link;
-  const { screen } = usePhoneState(link);
+  const { screen } = useSystemState(link);
   const [room, onLayout] = useSize();
   const size = screen === "standby" ? ON_ITS_SIDE : UPRIGHT;
   const fit = (side: "width" | "height"): number => (room?.[side] ?? 0) / (size[side] + 2 * BEZEL);

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { partnerOf } from "./couple";
 import { KeptImage } from "./KeptImage";
 import type { PhoneLink } from "./PhoneLink";
-import { usePhoneState } from "./usePhoneState";
+import { useSystemState } from "./useSystemState";
 
 /** What the app has handed to the phone, which a real one would show in its own sheets and apps. */
 export function Happenings({ link }: { link: PhoneLink }): ReactElement {
   const { phone } = link;
-  const state = usePhoneState(link);
+  const state = useSystemState(link);
   const partner = partnerOf(link);
   const { purchase, awaitingApproval } = state.storeAccount;
   const [reminder] = state.scheduled;

@@ -1,11 +1,11 @@
 import { type Call, remotePhone, type Report, STAGE_HOST } from "../browser/remote";
-import { Cell } from "../phone/Cell";
-import { newPhoneState } from "../phone/state";
+import { Watched } from "../phone/Watched";
+import { newSystemState } from "../phone/state";
 
 /** The two-phone page's line to the phone in one of its frames. */
 export class PhoneLink {
   readonly origin: string;
-  readonly known = new Cell({ state: newPhoneState(""), launched: false });
+  readonly known = new Watched({ state: newSystemState(""), launched: false });
   readonly phone = remotePhone((call) => this.send(call), {});
   private frame: MessageEventSource | null = null;
   private lastCallId = 0;

@@ -4,11 +4,11 @@ import { ChoiceRow } from "./ChoiceRow";
 import { CHOICES } from "./choices";
 import { Happenings } from "./Happenings";
 import type { PhoneLink } from "./PhoneLink";
-import { usePhoneState } from "./usePhoneState";
+import { useSystemState } from "./useSystemState";
 
 export function PhonePanel({ link }: { link: PhoneLink }): ReactElement {
   const { phone, letter } = link;
-  const { appOpen, screen } = usePhoneState(link);
+  const { appOpen, screen } = useSystemState(link);
   const whileOpen = screen === "app" ? "App on screen" : "App in background";
 
   return (

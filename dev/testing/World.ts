@@ -7,12 +7,12 @@ import { ServerError } from "@/services/ServerError";
 import { testHardware } from "./testHardware";
 import { TestPhone } from "./TestPhone";
 import { MemoryCloud } from "../cloud/MemoryCloud";
-import { Cell } from "../phone/Cell";
+import { Watched } from "../phone/Watched";
 import { intercept } from "../phone/intercept";
 import { instantOf, lengthOf, type Moment, type Span, TEST_START } from "../phone/moments";
 import type { PhoneOptions } from "../phone/PhoneOptions";
 import { pushTokenOf } from "../phone/push";
-import { newPhoneState } from "../phone/state";
+import { newSystemState } from "../phone/state";
 import { MemoryRelay } from "../relay/MemoryRelay";
 import { seedCounter } from "../samples/seedCounter";
 import type { TestServer } from "../server/testServer";
@@ -32,7 +32,7 @@ export class World {
   readonly phones: TestPhone[] = [];
   readonly cloud = new MemoryCloud();
   readonly relay = new MemoryRelay();
-  private readonly time: Cell<{ now: Instant }>;
+  private readonly time: Watched<{ now: Instant }>;
   private readonly timeZone: TimeZone;
   private readonly seed: number | string;
 
@@ -42,7 +42,7 @@ export class World {
   ) {
     this.timeZone = timeZone;
     this.seed = seed;
-    this.time = new Cell({ now: 0 });
+    this.time = new Watched({ now: 0 });
     this.setClock(now);
   }
 
@@ -62,7 +62,7 @@ export class World {
   /** A new phone, with the app installed and open. */
   async phone({ counter, plus, ...settings }: PhoneOptions = {}): Promise<TestPhone> {
     const id = `phone-${this.phones.length + 1}`;
-    const system = new Cell({ ...newPhoneState(id), timeZone: this.timeZone, ...settings });
+    const system = new Watched({ ...newSystemState(id), timeZone: this.timeZone, ...settings });
     const serverUrl = this.server?.url ?? "https://sincewe.test";
     const relay = this.relay.client();
     const hardware = testHardware(`${this.seed}/${id}`, {

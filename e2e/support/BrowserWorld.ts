@@ -10,7 +10,7 @@ import { STAGE_HOST } from "../../dev/browser/remote";
 import { SYSTEM_KEYS } from "../../dev/browser/systemKeys";
 import { instantOf, lengthOf, type Moment, type Span, TEST_START } from "../../dev/phone/moments";
 import type { PhoneOptions } from "../../dev/phone/PhoneOptions";
-import type { PhoneState } from "../../dev/phone/state";
+import type { SystemState } from "../../dev/phone/state";
 import type { CoupleName } from "../../dev/samples/couples";
 import { createTestDatabase, type TestDatabase } from "../../dev/server/database";
 import { type DatabaseProxy, startDatabaseProxy } from "../../dev/server/databaseProxy";
@@ -31,7 +31,7 @@ const LOOPBACK = /^(|127\.0\.0\.1|(.+\.)?localhost)$/;
 /** A server, a cloud and a database of its own, and the browser phones that share them. */
 export class BrowserWorld {
   readonly phones: Phone[] = [];
-  /** Uncaught errors, and attempts to reach beyond this machine. */
+  /** Uncaught errors, and attempts to reach beyond localhost. */
   readonly faults: string[] = [];
   private readonly contexts: Promise<BrowserContext>[] = [];
   private timeZone?: TimeZone;
@@ -110,7 +110,7 @@ export class BrowserWorld {
     }
   }
 
-  private async newPage(settings: Partial<PhoneState>, display: Display): Promise<Page> {
+  private async newPage(settings: Partial<SystemState>, display: Display): Promise<Page> {
     const origin = await appUrl();
     const id = `phone-${this.contexts.length + 1}`;
     const state = { id, clockSkew: this.server.clock.skew + (settings.clockSkew ?? 0) };

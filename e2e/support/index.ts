@@ -3,6 +3,7 @@ import { test as base, expect } from "@playwright/test";
 import { BrowserWorld } from "./BrowserWorld";
 
 export { expect };
+export { button } from "./locators";
 export { photo } from "./photos";
 
 export const test = base.extend<{ world: BrowserWorld }>({

@@ -1,9 +1,12 @@
 import { expect, type Locator } from "@playwright/test";
 
 import type { BrowserPhoneOptions, BrowserWorld } from "./BrowserWorld";
+import { button } from "./locators";
 import { pairedPhones } from "./pair";
 import type { Phone } from "./phone";
 import { photo } from "./photos";
+
+export { button };
 
 /** Two paired phones with notifications on, each on its Notes screen. */
 export function phonesOnNotes(
@@ -14,9 +17,6 @@ export function phonesOnNotes(
   const both = { route: "/notes", notifications: "granted" } as const;
   return pairedPhones(world, { ...both, ...alexs }, { ...both, ...sams });
 }
-
-export const button = ({ page }: Phone, name: string): Locator =>
-  page.getByRole("button", { name, exact: true });
 
 export const noteRow = ({ page }: Phone, spoken: string): Locator =>
   page.getByTestId("note").filter({ has: page.getByLabel(spoken) });

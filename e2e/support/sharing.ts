@@ -1,10 +1,7 @@
-import { expect, type Locator } from "@playwright/test";
+import { expect } from "@playwright/test";
 
+import { button } from "./locators";
 import type { Phone } from "./phone";
-
-export function button({ page }: Phone, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
 
 /** Makes an invite on the Share screen, and gives the code that it copies. */
 export async function inviteOnScreen(phone: Phone, nickname = "Alex"): Promise<string> {

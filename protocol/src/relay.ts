@@ -50,7 +50,7 @@ function matches(value: unknown, format: RegExp): value is string {
   return typeof value === "string" && format.test(value);
 }
 
-export function isSeat(auth: unknown): auth is RelaySeat {
+export function isRelaySeat(auth: unknown): auth is RelaySeat {
   return matches(field(auth, "deviceId"), UUID) && matches(field(auth, "sharedId"), SHARED_ID);
 }
 

@@ -2,7 +2,7 @@ import type { Server as HttpServer } from "node:http";
 
 import { Server } from "socket.io";
 
-import { isSeat, type RelaySeat } from "@sincewe/protocol/relay";
+import { isRelaySeat, type RelaySeat } from "@sincewe/protocol/relay";
 
 import { Guest, type Rooms } from "./Guest";
 import { SocketLine } from "./SocketLine";
@@ -25,7 +25,9 @@ export function attachRelay(httpServer: HttpServer): Server {
     connection.request = null;
   });
 
-  io.use((socket, next) => next(isSeat(socket.handshake.auth) ? undefined : new Error("invalid")));
+  io.use((socket, next) =>
+    next(isRelaySeat(socket.handshake.auth) ? undefined : new Error("invalid")),
+  );
 
   io.on("connection", (socket) => {
     const { deviceId, sharedId } = socket.handshake.auth as RelaySeat;

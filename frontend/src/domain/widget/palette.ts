@@ -14,5 +14,3 @@ export const PALETTE = {
   linen: "#F4ECE2",
   kraft: "#E4D3BC",
 } satisfies Record<string, Color>;
-
-export { mixed, opacityOf, withAlpha } from "../color";

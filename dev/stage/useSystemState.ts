@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from "react";
 
 import type { PhoneLink } from "./PhoneLink";
-import type { PhoneState } from "../phone/state";
+import type { SystemState } from "../phone/state";
 
-export function usePhoneState({ known }: PhoneLink): PhoneState {
+export function useSystemState({ known }: PhoneLink): SystemState {
   return useSyncExternalStore(known.subscribe, known.get).state;
 }

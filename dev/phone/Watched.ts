@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "@/services/Unsubscribe";
 
 /** An object that can be patched and watched. */
-export class Cell<Value extends object> {
+export class Watched<Value extends object> {
   private readonly listeners = new Set<() => void>();
   private value: Value;
 
