@@ -28,7 +28,7 @@ const CLOSE_GRACE_MS = 5000;
 /** After a restart, every phone calls back within seconds. */
 const BACKLOG = 4096;
 
-export interface ServerOptions {
+interface ServerOptions {
   config: Config;
   clock: Clock;
   pushSender: PushSender;

@@ -12,8 +12,7 @@ const PRICES: readonly (readonly [Plan, number])[] = [
 ];
 
 /** `cancel` and `pend` touch only a purchase. `refuse` and `hang` touch every call. */
-export const STORE_ANSWERS = ["succeed", "cancel", "pend", "refuse", "hang"] as const;
-export type StoreAnswer = (typeof STORE_ANSWERS)[number];
+export type StoreAnswer = "succeed" | "cancel" | "pend" | "refuse" | "hang";
 
 interface Options {
   now: () => Instant;

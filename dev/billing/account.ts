@@ -3,8 +3,8 @@ import { millisecondsInDay } from "date-fns/constants";
 import type { Instant } from "@/domain/calendar";
 import type { Plan, Purchase } from "@/domain/records/model";
 
-export const TRIAL_DAYS = 7;
-export const PERIOD_DAYS = { monthly: 30, yearly: 365 };
+const TRIAL_DAYS = 7;
+const PERIOD_DAYS = { monthly: 30, yearly: 365 };
 
 /** What the store knows about one customer. It is plain JSON. */
 export interface Account {

@@ -3,9 +3,9 @@ import { createStore, delMany, get, keys, set } from "idb-keyval";
 import type { Bytes } from "@/domain/bytes";
 
 import { SYSTEM_KEYS } from "./systemKeys";
-import { Watched } from "../phone/Watched";
 import type { Shelf } from "../phone/files";
 import { newSystemState, type SystemState, type System } from "../phone/state";
+import { Watched } from "../phone/Watched";
 
 export function newBrowserState(id = crypto.randomUUID().slice(0, 8)): SystemState {
   const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();

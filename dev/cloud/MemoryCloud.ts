@@ -2,7 +2,7 @@ import type { Bytes } from "@/domain/bytes";
 import { CloudError, type CloudStore, type Space } from "@/services/CloudStore";
 
 /** iCloud gives a shared space one address; Drive gives it one for each member. */
-export type SpaceLayout = "one_address" | "two_addresses";
+type SpaceLayout = "one_address" | "two_addresses";
 
 export interface StoredItem {
   /** `private/ACCOUNT`, or a shared address. */

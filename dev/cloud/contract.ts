@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import type { CloudStore, Space } from "@/services/CloudStore";
 
-export interface CloudUnderTest {
+interface CloudUnderTest {
   /** A new phone signed in to the account. */
   phone(account: string): CloudStore;
   /** Affects every phone. */

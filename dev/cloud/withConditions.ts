@@ -1,8 +1,6 @@
 import { CloudError, type CloudStore } from "@/services/CloudStore";
 
-export const CLOUD_CONDITIONS = ["on", "off", "slow", "full", "flaky", "unreachable"] as const;
-
-export type CloudCondition = (typeof CLOUD_CONDITIONS)[number];
+export type CloudCondition = "on" | "off" | "slow" | "full" | "flaky" | "unreachable";
 
 export interface Conditions {
   current(): CloudCondition;

@@ -43,7 +43,7 @@ export interface PhoneSettings {
 export type TimedAlert = ScheduledAlert & { at: Instant };
 
 /** What the app has asked of the phone, oldest first. */
-export interface PhoneHistory {
+interface PhoneHistory {
   firedReminders: TimedAlert[];
   pushesSent: Push[];
   ratingRequests: Instant[];

@@ -97,7 +97,7 @@ const SCENES = [
   { land: city, couple: HOLDING_HANDS, x: 700 },
 ];
 
-export interface SamplePicture {
+interface SamplePicture {
   svg: string;
   uri: string;
   focus: Point;

@@ -19,7 +19,7 @@ export function databaseUrl(): string {
   return process.env.DATABASE_URL || LOCAL_DATABASE_URL;
 }
 
-export async function queryDatabase(url: string, sql: string, values?: unknown[]): Promise<Row[]> {
+async function queryDatabase(url: string, sql: string, values?: unknown[]): Promise<Row[]> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {

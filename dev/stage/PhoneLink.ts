@@ -1,6 +1,6 @@
 import { type Call, remotePhone, type Report, STAGE_HOST } from "../browser/remote";
-import { Watched } from "../phone/Watched";
 import { newSystemState } from "../phone/state";
+import { Watched } from "../phone/Watched";
 
 /** The two-phone page's line to the phone in one of its frames. */
 export class PhoneLink {

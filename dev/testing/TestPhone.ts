@@ -1,4 +1,3 @@
-import type { Bytes } from "@/domain/bytes";
 import type { Services } from "@/services/Services";
 import type { AppStore } from "@/store/createStore";
 import type { State } from "@/store/types";
@@ -46,11 +45,6 @@ export class TestPhone extends PretendPhone {
   /** The app dies just before its `nth` write from now. Resolves when it does. */
   crashAtWrite(nth: number): Promise<void> {
     return this.disk.failWrite(nth, () => this.close());
-  }
-
-  /** What the user chooses when the app next opens the photo library. */
-  willPickPhotos(...photos: Bytes[]): void {
-    this.hardware.photosToPick.push(...photos);
   }
 
   /** What the user chooses when the app next asks for a file. */

@@ -8,7 +8,7 @@ export function toDataUri(bytes: Bytes): string {
   return `data:image/jpeg;base64,${Buffer.from(bytes).toString("base64")}`;
 }
 
-export function fromDataUri(uri: string): Buffer {
+function fromDataUri(uri: string): Buffer {
   return Buffer.from(uri.slice(uri.indexOf(",") + 1), "base64");
 }
 

@@ -1,7 +1,7 @@
 import type { Bytes } from "@/domain/bytes";
 
 import { nodeCipher, seededRandomness } from "./crypto";
-import { sharpImageEditor, toDataUri } from "./images";
+import { sharpImageEditor } from "./images";
 import { memoryKeyValues, memoryShelf } from "./memoryStorage";
 import type { Hardware } from "../phone/assembleServices";
 
@@ -10,10 +10,8 @@ export interface TestHardware extends Hardware {
   values: Map<string, string>;
   files: Map<string, Bytes>;
   widgetFiles: Map<string, Bytes>;
-  photosToPick: Bytes[];
   filesToPick: File[];
   sharedFiles: File[];
-  copiedTexts: string[];
 }
 
 type Links = Pick<Hardware, "connect" | "sendPush"> & { serverUrl: string };
@@ -31,10 +29,8 @@ export function testHardware(seed: string, { serverUrl, ...links }: Links): Test
     values,
     files,
     widgetFiles,
-    photosToPick: [],
     filesToPick: [],
     sharedFiles: [],
-    copiedTexts: [],
     services: {
       serverUrl,
       cipher: nodeCipher,
@@ -55,12 +51,9 @@ export function testHardware(seed: string, { serverUrl, ...links }: Links): Test
       receive: async (file) => void hardware.sharedFiles.push(file),
     },
     qr: { Viewfinder: needsScreen, readImage: needsScreen },
-    pickImages: async () =>
-      hardware.photosToPick
-        .splice(0)
-        .map((photo, index) => ({ uri: toDataUri(photo), fileName: `photo-${index + 1}.jpg` })),
+    pickImages: needsScreen,
     whenIdle: async () => undefined,
-    copyText: async (text) => void hardware.copiedTexts.push(text),
+    copyText: needsScreen,
   };
   return hardware;
 }

@@ -8,7 +8,7 @@ export const INVITE_OPEN_HOURS = 48;
 export const INVITE_KEPT_DAYS = 30;
 /** How long a reply waits for an inviter who is away. Without it the two could never pair. */
 export const INVITE_REPLY_KEPT_DAYS = 365;
-export const MAX_INVITE_PART_LENGTH = 8192;
+const MAX_INVITE_PART_LENGTH = 8192;
 
 /**
  * Names an invite and proves a part in it. `id` comes from the code; `secret` is made up by each

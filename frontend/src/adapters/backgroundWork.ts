@@ -31,7 +31,7 @@ export function startBackgroundWork(
   ]).catch((error) => services.log.error("Registering the background tasks failed", error));
 }
 
-export async function catchUpUnseen(services: Services): Promise<void> {
+async function catchUpUnseen(services: Services): Promise<void> {
   const store = storeFor(services);
   await store.ready;
   await store.dispatch(catchUp());

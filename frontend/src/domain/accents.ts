@@ -17,7 +17,7 @@ export const ACCENTS = {
   lilac: { title: "Lilac", shape: "#A583F5", text: "#BBA1F8", gradient: ["#7B52DB", "#54359E"] },
 } as const satisfies Record<string, Accent>;
 
-export type AccentName = keyof typeof ACCENTS;
+type AccentName = keyof typeof ACCENTS;
 
 export const ACCENT_NAMES = Object.keys(ACCENTS) as AccentName[];
 

@@ -3,7 +3,7 @@ import { Problem } from "./Problem";
 import { isPlainObject } from "./records/shape";
 
 /** The version of all that is kept on the phone and in the cloud. */
-export const FORMAT = 1;
+const FORMAT = 1;
 
 export type Guard<Value> = (value: unknown) => value is Value;
 

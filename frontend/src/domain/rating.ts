@@ -1,6 +1,6 @@
 import { type Day, daysBetween } from "./calendar";
 
-export interface RatingMoment {
+interface RatingMoment {
   today: Day;
   firstUsedOn: Day;
   lastAskedOn: Day | null;

@@ -7,12 +7,12 @@ import { selectAccentName } from "@/store/plus/selectors";
 import { selectHasLaunched } from "@/store/records/selectors";
 import { AccentContext, accentNamed, colors } from "@/theme";
 
-import { LockGate } from "../lock/LockGate";
-import { TugOverlay } from "../notes/TugOverlay";
-import { PhotoDarkroom } from "../widget/PhotoDarkroom";
 import { LaunchScreen } from "./LaunchScreen";
 import { Navigator } from "./Navigator";
 import { Notices } from "./Notices";
+import { LockGate } from "../lock/LockGate";
+import { TugOverlay } from "../notes/TugOverlay";
+import { PhotoDarkroom } from "../widget/PhotoDarkroom";
 
 export function RootLayout(): ReactNode {
   const hasLaunched = useAppSelector(selectHasLaunched);

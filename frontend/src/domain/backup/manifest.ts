@@ -26,7 +26,7 @@ export interface Manifest {
   missingFiles: string[];
 }
 
-export interface Attachment {
+interface Attachment {
   /** Its name on a shelf and in a backup, made from a checked id. */
   name: string;
   isValid: (bytes: Bytes) => boolean;

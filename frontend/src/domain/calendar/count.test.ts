@@ -3,7 +3,6 @@ import { describe, expect, test } from "vitest";
 import {
   dayAt,
   dayCount,
-  daysTogether,
   formatDay,
   formatYearsMonthsDays,
   hoursTogether,
@@ -32,8 +31,8 @@ describe("days", () => {
       "America/Los_Angeles",
       0,
     ],
-  ])("%s", (_, start, now, zone, days) => {
-    expect(daysTogether(start, dayAt(Date.parse(now), zone))).toBe(days);
+  ])("%s", (_, startDate, now, zone, days) => {
+    expect(dayCount({ startDate, firstDayIsOne: false }, dayAt(Date.parse(now), zone))).toBe(days);
   });
 
   test("the first day can count as day 1", () => {

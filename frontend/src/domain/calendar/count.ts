@@ -3,18 +3,13 @@ import { millisecondsInHour, monthsInYear } from "date-fns/constants";
 import { type Day, daysBetween, plusMonths, wholeMonthsBetween } from "./day";
 import { type Instant, instantAt, type TimeZone } from "./zone";
 
-export interface YearsMonthsDays {
+interface YearsMonthsDays {
   years: number;
   months: number;
   days: number;
 }
 
-/** The start is day 0. A start that is still tomorrow on this phone is 0 too. */
-export function daysTogether(start: Day, today: Day): number {
-  return Math.max(0, daysBetween(start, today));
-}
-
-/** The count that a couple sees, which is one more when they call their first day day 1. */
+/** The start is day 0, or day 1 if the couple counts so. A start that is still to come gives 0. */
 export function dayCount(counter: { startDate: Day; firstDayIsOne: boolean }, today: Day): number {
   return Math.max(0, daysBetween(counter.startDate, today) + (counter.firstDayIsOne ? 1 : 0));
 }

@@ -10,11 +10,11 @@ export const EARLIEST_DAY: Day = "1900-01-01";
 export const LATEST_DAY: Day = "2199-12-31";
 
 /** Arithmetic runs in UTC, where every day has a midnight and 24 hours. */
-export function utcMidnight(day: Day): Date {
+function utcMidnight(day: Day): Date {
   return new UTCDateMini(day);
 }
 
-export function dayFrom(year: number, month: number, dayOfMonth: number): Day {
+function dayFrom(year: number, month: number, dayOfMonth: number): Day {
   return `${pad(year, 4)}-${pad(month, 2)}-${pad(dayOfMonth, 2)}`;
 }
 

@@ -19,7 +19,7 @@ import type { Counter } from "../records/model";
 type Counting = Pick<Counter, "startDate" | "firstDayIsOne">;
 
 /** One of a couple's years, from the midnight that begins it to the midnight of its anniversary. */
-export interface YearSpan {
+interface YearSpan {
   /** From 1. */
   year: number;
   firstDay: Day;
@@ -29,7 +29,7 @@ export interface YearSpan {
   timeZone: TimeZone;
 }
 
-export interface YearTally {
+interface YearTally {
   notesSent: number;
   photosAdded: number;
 }

@@ -40,7 +40,7 @@ const DAY_OF: Record<MilestoneUnit, (counting: Counting, amount: number) => Day>
   hour: ({ startDate }, hours) => plusDays(startDate, Math.floor(hours / HOURS_IN_DAY)),
 };
 
-export function milestoneAt(counting: Counting, amount: number, unit: MilestoneUnit): Milestone {
+function milestoneAt(counting: Counting, amount: number, unit: MilestoneUnit): Milestone {
   const key = `${KEY_PREFIXES[unit]}${amount}`;
   return { key, amount, unit, day: DAY_OF[unit](counting, amount) };
 }

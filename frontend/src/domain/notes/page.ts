@@ -14,7 +14,7 @@ export interface Page {
 }
 
 /** Rows take half the room of objects, and a phone's key-value store is small. */
-export interface PackedNotes {
+interface PackedNotes {
   people: MemberId[];
   rows: unknown[][];
 }

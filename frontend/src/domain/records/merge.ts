@@ -10,7 +10,7 @@ export function merge(ours: Ledger, theirs: Ledger): Ledger {
   return union(ours, theirs, (a, b) => union(a, b, mergeRows));
 }
 
-export function mergeRows(ours: Row, theirs: Row): Row {
+function mergeRows(ours: Row, theirs: Row): Row {
   const deleted = laterStamp(ours.deleted ?? ZERO_STAMP, theirs.deleted ?? ZERO_STAMP);
   const cells = Object.entries(union(ours.fields, theirs.fields, laterCell));
   const standing = cells.filter(([, [stamp]]) => stamp > deleted);

@@ -90,7 +90,7 @@ export interface Preferences {
   ratingAskedOn: Day | null;
 }
 
-export interface MilestoneSetting {
+interface MilestoneSetting {
   /** The milestone's key, such as `d100`. */
   id: string;
   enabled: boolean;

@@ -8,7 +8,7 @@ import { DamagedData } from "../envelope";
 
 const FINGERPRINT_DIGITS = 20;
 
-export interface Agreement {
+interface Agreement {
   pairKey: string;
   /** Both public keys' fingerprints, in the same order on both phones. */
   safetyNumber: string;

@@ -1,9 +1,9 @@
+import { digest } from "./digest";
 import type { Entry } from "../records/ledger";
 import { type MemberId, PERSONAL_TABLES } from "../records/model";
-import { digest } from "./digest";
 
 /** Records travel in a few bundles, so that an edit moves little and a new phone asks seldom. */
-export interface Bundle {
+interface Bundle {
   number: number;
   /** Changes whenever a record in the bundle does. */
   edition: string;

@@ -6,7 +6,7 @@ import { saveChanges } from "../records/thunks";
 import type { Thunk } from "../types";
 import { selectKeptCard } from "./selectors";
 
-export interface MadeCard extends Pick<CardRecord, "milestoneKey" | "style"> {
+interface MadeCard extends Pick<CardRecord, "milestoneKey" | "style"> {
   /** Draws the card, and gives the image's address. */
   capture: () => Promise<string>;
 }

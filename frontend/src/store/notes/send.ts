@@ -1,7 +1,6 @@
 import type { Bytes } from "@/domain/bytes";
 import type { Day } from "@/domain/calendar";
 import { pack } from "@/domain/envelope";
-import { noteTextRule } from "@/domain/notes/rules";
 import { type Stroke, trimmed } from "@/domain/notes/drawing";
 import type { Message } from "@/domain/notes/message";
 import {
@@ -12,6 +11,7 @@ import {
   type NoteRef,
   tombstoneOf,
 } from "@/domain/notes/note";
+import { noteTextRule } from "@/domain/notes/rules";
 import { isNote, isNoteFile } from "@/domain/notes/validate";
 import { Problem } from "@/domain/Problem";
 

@@ -12,7 +12,7 @@ import { editCounter, nextStamp, RECORDS_LANE } from "./thunks";
 
 const SHELVES_LANE = "shelves";
 
-export interface Replacement {
+interface Replacement {
   /** An id that is left out stays as it is, or is made new on a phone with no counter. */
   ids?: Partial<Omit<Identity, "shelfId">>;
   /** Puts files and other values on the new shelf, and gives its records. */

@@ -23,7 +23,7 @@ import { explained, requireSeat, requireSync, requireUnattached } from "./obstac
 import { newTicket, sealPart } from "./sealedParts";
 import { selectInvite } from "./selectors";
 
-export interface InviteRequest {
+interface InviteRequest {
   nickname: string;
   /** For someone new, after an earlier partner: all that they get of the old counter. */
   afresh?: Belongings;

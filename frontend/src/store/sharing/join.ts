@@ -22,7 +22,7 @@ export interface FoundInvite {
   preview: Preview;
 }
 
-export interface JoinRequest {
+interface JoinRequest {
   nickname: string;
   belongings?: Belongings;
 }

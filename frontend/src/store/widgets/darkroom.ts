@@ -7,7 +7,7 @@ import type { Finish } from "@/domain/widget/picture";
 import type { Thunk } from "../types";
 import { darkroomClosed, exposureEnded, exposureStarted, selectDarkroomIsOpen } from "./slice";
 
-export interface SourceImage {
+interface SourceImage {
   uri: string;
   pixels: Size;
 }

@@ -14,7 +14,7 @@ import { finishImage } from "./darkroom";
 
 const PRINT_QUALITY = 0.85;
 
-export interface PrintRun {
+interface PrintRun {
   /** Where the couple's photos are. */
   originals: FileStore;
   /** The prints in the container. It grows as more are written. */

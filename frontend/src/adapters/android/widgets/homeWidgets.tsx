@@ -26,7 +26,7 @@ interface Parts extends Pick<Services, "clock" | "log"> {
   refreshAt: (instant: Instant) => Promise<void>;
 }
 
-export interface HomeWidgets extends WidgetHost {
+interface HomeWidgets extends WidgetHost {
   /** What the system runs, with no screen, when a widget is added, resized or due an update. */
   task(catchUp: () => Promise<void>): WidgetTaskHandler;
 }
