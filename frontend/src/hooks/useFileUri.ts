@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { selectShelfId } from "@/store/records/selectors";
 import { openShelf } from "@/store/storage/shelf";
-import { selectSyncOutcome } from "@/store/sync/slice";
+import { selectPhotosArrived, selectSyncOutcome } from "@/store/sync/slice";
 
 import { useServices } from "./useServices";
 import { useAppSelector } from "./useStore";
@@ -13,8 +13,9 @@ export function useFileUri(name: string | null): string | null | undefined {
   const shelfId = useAppSelector(selectShelfId);
   const [found, setFound] = useState<{ name: string; uri: string | null }>();
   const uri = found?.name === name ? found.uri : undefined;
-  // A sync may bring a missing file.
+  // A sync or an import may bring a missing file.
   const lastSync = useAppSelector((state) => (uri === null ? selectSyncOutcome(state) : null));
+  const arrivals = useAppSelector((state) => (uri === null ? selectPhotosArrived(state) : null));
 
   useEffect(() => {
     if (!name || !shelfId) return;
@@ -29,7 +30,7 @@ export function useFileUri(name: string | null): string | null | undefined {
     return () => {
       wanted = false;
     };
-  }, [services, shelfId, name, lastSync]);
+  }, [services, shelfId, name, lastSync, arrivals]);
 
   return name ? uri : null;
 }
