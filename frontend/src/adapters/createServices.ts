@@ -6,7 +6,7 @@ import { asyncStorage } from "./asyncStorage";
 import { cipher } from "./cipher";
 import { clock } from "./clock";
 import { device } from "./device";
-import { documents } from "./documents";
+import { documents, gatherCapture } from "./documents";
 import { createFileStore, takeFile } from "./fileStore";
 import { haptics } from "./haptics";
 import { createImageEditor } from "./imageEditor";
@@ -47,6 +47,8 @@ export function createServices(serverUrl: string, platform: PlatformParts): Serv
     secrets: secureStore,
     shareSheet,
     support: createSupportApi(serverUrl),
-    viewCapture,
+    viewCapture: {
+      capture: (view, pixels) => viewCapture.capture(view, pixels).then(gatherCapture),
+    },
   };
 }

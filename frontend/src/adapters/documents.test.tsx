@@ -1,7 +1,7 @@
 import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
-import { documents } from "./documents";
+import { documents, gatherCapture } from "./documents";
 
 const chosen = () => new File(Paths.document, "ours.zip");
 
@@ -28,4 +28,12 @@ test("clears the copy of a file that was never closed", async () => {
   expect(Paths.cache.list()).toHaveLength(1);
   await documents.clearCopies();
   expect(Paths.cache.list()).toEqual([]);
+});
+
+test("clears a captured card, wherever view-shot put it", async () => {
+  const { uri } = chosen();
+  const card = await gatherCapture(Platform.OS === "ios" ? uri.replace("file://", "") : uri);
+  expect([...(await new File(card).bytes())]).toEqual([1, 2, 3]);
+  await documents.clearCopies();
+  expect([chosen().exists, new File(card).exists]).toEqual([false, false]);
 });

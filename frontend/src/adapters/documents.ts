@@ -6,6 +6,7 @@ import type { Documents } from "@/services/Documents";
 
 const INCOMING = "incoming";
 const OUTGOING = "outgoing";
+const CAPTURES = "captures";
 /** Where expo-image-picker leaves its copy of each photo. */
 const PICKED_PHOTOS = "ImagePicker";
 
@@ -56,8 +57,18 @@ export const documents: Documents = {
     };
   },
 
-  clearCopies: async () => [INCOMING, OUTGOING, PICKED_PHOTOS].forEach(clearFromCache),
+  clearCopies: async () => [INCOMING, OUTGOING, CAPTURES, PICKED_PHOTOS].forEach(clearFromCache),
 };
+
+/** view-shot leaves its files in folders of the system's choosing, beyond `clearCopies`. */
+export async function gatherCapture(address: string): Promise<string> {
+  // On iOS the address is a bare path.
+  const capture = new File(address.replace(/^\//, "file:///"));
+  const file = new File(Paths.cache, CAPTURES, capture.name);
+  file.parentDirectory.create({ idempotent: true });
+  await capture.move(file);
+  return file.uri;
+}
 
 /**
  * An iPhone's picker hands over a copy. Android's hands over the user's own file, and the garbage

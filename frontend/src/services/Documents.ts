@@ -19,6 +19,6 @@ export interface Documents {
   /** Null if the user cancels. */
   pick(): Promise<IncomingFile | null>;
   create(name: string, mimeType: string): Promise<OutgoingFile>;
-  /** Deletes the temporary copies of what was handed over or picked, such as the last backup. */
+  /** Deletes the temporary copies of what was handed over, captured or picked. */
   clearCopies(): Promise<void>;
 }
