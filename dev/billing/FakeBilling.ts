@@ -51,8 +51,8 @@ export class FakeBilling implements Billing {
     return { status: "pending" };
   }
 
-  restore(): Promise<Purchase | null> {
-    return this.current();
+  async restore(): Promise<Purchase | "cancelled" | null> {
+    return this.answer === "cancel" ? "cancelled" : this.current();
   }
 
   async current(): Promise<Purchase | null> {

@@ -20,7 +20,7 @@ export interface Billing {
   canSell: boolean;
   getPlans(): Promise<Offer[]>;
   purchase(plan: Plan): Promise<PurchaseOutcome>;
-  restore(): Promise<Purchase | null>;
+  restore(): Promise<Purchase | "cancelled" | null>;
   current(): Promise<Purchase | null>;
   /** A renewal, a refund, or a pending purchase that went through. */
   onChange(listener: () => void): Unsubscribe;

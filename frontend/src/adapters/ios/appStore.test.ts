@@ -90,3 +90,8 @@ test("restoring signs in before it looks", async () => {
   };
   expect(await createAppStore(store).restore()).toMatchObject({ plan: "lifetime" });
 });
+
+test("a cancelled sign-in is no failure, and no answer", async () => {
+  const store = { sync: async () => false, entitlements: async () => [] };
+  expect(await createAppStore(store).restore()).toBe("cancelled");
+});

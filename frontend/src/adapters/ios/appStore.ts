@@ -34,7 +34,7 @@ export function createAppStore(store: StoreKit): Billing {
       if (!purchase) throw new Error("The App Store sold nothing that unlocks Plus");
       return { status: "purchased", purchase };
     },
-    restore: () => store.sync().then(current),
+    restore: async () => ((await store.sync()) ? current() : "cancelled"),
     current,
     onChange(listener) {
       const subscription = store.addListener("onTransaction", listener);

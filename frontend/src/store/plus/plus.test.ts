@@ -4,6 +4,7 @@ import { selectAccentName, selectEntitlement, selectHasPlus } from "./selectors"
 import { buyPlus, checkStore, loadOffers, restorePurchases } from "./thunks";
 import { createPhone, createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
+import { selectNotice } from "../notices/slice";
 import { startCounter } from "../records/replace";
 import { editPreferences } from "../records/thunks";
 
@@ -41,6 +42,12 @@ test("a refusal or a cancelled sheet keeps the current plan", async () => {
     await expect(phone.dispatch(call)).rejects.toThrow("refused");
   }
   expect(planOf(phone)).toBe("monthly");
+});
+
+test("cancelling the sign-in of a restore says nothing", async () => {
+  const { phone } = await withCounter({ storeAnswer: "cancel" });
+  expect(await phone.dispatch(restorePurchases())).toBe(false);
+  expect(phone.select(selectNotice)).toBeFalsy();
 });
 
 test("a time-out keeps the current plan, and a purchase that comes after it still counts", async () => {

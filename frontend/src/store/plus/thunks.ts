@@ -35,6 +35,7 @@ export function buyPlus(plan: Plan): Thunk<Promise<PurchaseOutcome["status"]>> {
 export function restorePurchases(): Thunk<Promise<boolean>> {
   return (dispatch, _, { billing }) => {
     const restoring = billing.restore().then(async (purchase) => {
+      if (purchase === "cancelled") return false;
       if (purchase) await dispatch(celebrate(purchase, "Plus is restored."));
       else
         dispatch(
