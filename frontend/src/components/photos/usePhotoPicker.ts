@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import type { PickedImage } from "@/services/PhotoLibrary";
+import { openPicker } from "@/store/lock/thunks";
 
 export interface PhotoPicker {
   denied: boolean;
@@ -16,7 +17,7 @@ export function usePhotoPicker(): PhotoPicker {
     denied,
     pick: (limit, onPicked) =>
       run(
-        (_, __, { photoLibrary }) => photoLibrary.pick(limit),
+        (dispatch, _, { photoLibrary }) => dispatch(openPicker(() => photoLibrary.pick(limit))),
         "Couldn't get that from your photo library. Try another photo.",
         (picked) => {
           setDenied(picked === "denied");

@@ -9,6 +9,7 @@ import {
 import type { Bytes } from "@/domain/bytes";
 import type { IncomingFile } from "@/services/Documents";
 
+import { openPicker } from "../lock/thunks";
 import type { Thunk } from "../types";
 import { eachWithProgress, type OnProgress } from "./progress";
 import { ZipReader } from "./ZipReader";
@@ -23,8 +24,8 @@ export interface Backup {
 
 /** Null if the user cancels. It changes nothing on the phone. */
 export function chooseBackup(onProgress?: OnProgress): Thunk<Promise<Backup | null>> {
-  return async (_, __, { documents }) => {
-    const file = await documents.pick();
+  return async (dispatch, _, { documents }) => {
+    const file = await dispatch(openPicker(() => documents.pick()));
     try {
       return file && (await openBackup(file, onProgress));
     } catch (error) {

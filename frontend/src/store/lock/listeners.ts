@@ -4,11 +4,14 @@ import { shelfOpened } from "../records/slice";
 import { editPreferences } from "../records/thunks";
 import type { State, Wiring } from "../types";
 import { selectHasLock } from "./selectors";
-import { proofChanged, selectProof } from "./slice";
+import { pickerClosed, proofChanged, selectProof } from "./slice";
 import { unlockApp } from "./thunks";
 
 /** Long enough for the app to come back from behind Android's passcode prompt. */
 const RETURN_MS = 5000;
+
+/** A picker that stays open longer may have been left for someone else to find. */
+const PICKING_MS = 120_000;
 
 const selectShouldAsk = (state: State): boolean =>
   selectHasLock(state) && selectIsOnScreen(state) && selectProof(state) === "due";
@@ -26,6 +29,18 @@ export function wireLock({ services: { clock }, dispatch, listen, watch }: Wirin
       const givenAt = clock.now();
       await condition((_, now) => selectIsOnScreen(now));
       if (Math.abs(clock.now() - givenAt) > RETURN_MS) dispatch(proofChanged("due"));
+    },
+  });
+
+  listen({
+    predicate: (action) => proofChanged.match(action) && action.payload === "picking",
+    effect: async (_, { condition }) => {
+      const openedAt = clock.now();
+      await condition(
+        (action, now, before) =>
+          pickerClosed.match(action) || (selectIsOnScreen(now) && !selectIsOnScreen(before)),
+      );
+      dispatch(proofChanged(Math.abs(clock.now() - openedAt) > PICKING_MS ? "due" : "given"));
     },
   });
 

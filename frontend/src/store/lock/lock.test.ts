@@ -4,6 +4,7 @@ import { selectHasLock, selectIsLocked } from "./selectors";
 import { selectProof } from "./slice";
 import { setAppLock, unlockApp } from "./thunks";
 import { createPhone } from "../../../../dev/testing";
+import { chooseBackup } from "../backup/chooseBackup";
 import { selectNotice } from "../notices/slice";
 import { replaceCounter, switchToSetAside } from "../records/replace";
 import { selectLedger } from "../records/selectors";
@@ -88,4 +89,26 @@ test("removing the passcode locks nobody out", async () => {
   await phone.dispatch(unlockApp());
   expect(phone.select(selectHasLock)).toBe(false);
   expect(phone.select(selectNotice).text).toMatch(/app lock is off/);
+});
+
+test.each([
+  ["android", 1, false],
+  ["android", 3, true],
+  ["ios", 1, true],
+])("on %s, %i min off screen with a picker open locks: %s", async (platform, minutes, locks) => {
+  const { phone, world } = await createPhone({ counter: {}, platform });
+  await phone.dispatch(setAppLock(true));
+  phone.set({ screenLock: "refuses" });
+  phone.hardware.fileExchange.choose = async () => {
+    phone.show("home");
+    world.moveClock({ minutes });
+    await phone.open();
+    return null;
+  };
+  await phone.dispatch(chooseBackup());
+  await world.settle();
+  expect(phone.select(selectIsLocked)).toBe(locks);
+
+  phone.show("home");
+  expect(phone.select(selectIsLocked)).toBe(true);
 });

@@ -5,4 +5,4 @@ import { selectProof } from "./slice";
 export const selectHasLock = (state: State): boolean => selectPreferences(state).appLock;
 
 export const selectIsLocked = (state: State): boolean =>
-  selectHasLock(state) && selectProof(state) !== "given";
+  selectHasLock(state) && !["given", "picking"].includes(selectProof(state));

@@ -3,7 +3,7 @@ import { Problem } from "@/domain/Problem";
 import { noticeRaised } from "../notices/slice";
 import { editPreferences } from "../records/thunks";
 import type { Thunk } from "../types";
-import { proofChanged, selectProof } from "./slice";
+import { pickerClosed, proofChanged, selectProof } from "./slice";
 
 /** Without a passcode nobody could pass the lock, so it opens and turns itself off. */
 export function unlockApp(): Thunk {
@@ -35,5 +35,14 @@ export function setAppLock(appLock: boolean): Thunk {
       dispatch(proofChanged("given"));
     }
     await dispatch(editPreferences({ appLock }));
+  };
+}
+
+/** Opens one of the system's pickers, which on Android would otherwise count as leaving the app. */
+export function openPicker<Picked>(pick: () => Promise<Picked>): Thunk<Promise<Picked>> {
+  return (dispatch, getState, { device }) => {
+    if (device.platform === "android" && selectProof(getState()) === "given")
+      dispatch(proofChanged("picking"));
+    return pick().finally(() => dispatch(pickerClosed()));
   };
 }
