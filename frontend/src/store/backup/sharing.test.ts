@@ -12,7 +12,9 @@ import {
   keepNote,
   openFile,
 } from "../../../../dev/testing/backups";
+import { statesOn, wordsOn } from "../../../../dev/testing/notes";
 import { pairedPhones } from "../../../../dev/testing/pair";
+import { sendText } from "../notes/send";
 import { selectNotice } from "../notices/slice";
 import { selectActiveDates, selectActivePhoto, selectHasPlus } from "../plus/selectors";
 import {
@@ -125,4 +127,20 @@ test("whoever imports their partner's backup stays themselves", async () => {
   await importFile(sam, await exportFile(alex));
   expect(sam.select(selectMemberId)).toBe(samsId);
   expect(sam.select(selectPhotos)[0].addedBy).toBe(alex.select(selectMemberId));
+});
+
+test("a note that was exported while sending shows as not sent after an import", async () => {
+  const { world, alex, sam } = await couple();
+  alex.set({ online: false });
+  await alex.dispatch(sendText("On its way"));
+  expect(await statesOn(alex)).toEqual(["sending"]);
+  const file = await exportFile(alex);
+
+  for (const phone of [alex, await world.phone()]) {
+    await importFile(phone, file);
+    phone.set({ online: true });
+    await world.settle();
+    expect(await statesOn(phone)).toEqual(["abandoned"]);
+  }
+  expect(await wordsOn(sam)).toEqual([]);
 });

@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 
 import { photoFile } from "@/domain/records/photoFile";
-import { createPhone } from "@sincewe/dev/testing";
+import { seedCounter } from "@sincewe/dev/samples/seedCounter";
+import { createPhone, createWorld } from "@sincewe/dev/testing";
+import { everythingOn } from "@sincewe/dev/testing/notes";
 
 import { replaceCounter, startCounter, switchToSetAside } from "./replace";
 import {
@@ -103,4 +105,23 @@ test("a counter that was set aside comes back whole", async () => {
   await phone.dispatch(switchToSetAside());
   expect(phone.select(selectPhotos)).toEqual([photo]);
   expect(await phone.dispatch(currentShelf()).files.read(photoFile(photo.id))).not.toBeNull();
+});
+
+test("photos are found after an update moves the documents folder", async () => {
+  const world = await createWorld();
+  const phone = await world.phone({ cloud: "off" });
+  const { files } = phone.hardware.shelves;
+  const { uri } = files;
+  let folder = "old-folder";
+  files.uri = async (name) => (await uri(name))?.replace(";", `;in=${folder};`) ?? null;
+  await phone.dispatch(seedCounter({ photos: 1 }));
+  await world.settle();
+  const address = () =>
+    phone.dispatch(currentShelf()).files.uri(photoFile(phone.select(selectPhotos)[0].id));
+  expect(await address()).toContain("old-folder");
+
+  folder = "new-folder";
+  await phone.restart();
+  expect(await address()).toContain("new-folder");
+  expect(everythingOn(phone).includes("old-folder")).toBe(false);
 });
