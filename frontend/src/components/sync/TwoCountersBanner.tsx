@@ -7,9 +7,11 @@ import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale } from "@/store/phone/slice";
 import { selectCounter } from "@/store/records/selectors";
-import { replaceCloudCounter, restoreFromCloud } from "@/store/sync/restore";
+import { replaceCloudCounter } from "@/store/sync/restore";
 
 import { Banner, ChoiceSheet, Group, Row } from "../ui";
+import { EarlierBackupSheet } from "./EarlierBackupSheet";
+import { useCloudRestore } from "./useCloudRestore";
 
 const FAILURE = "That didn't go through. Check your connection and try again.";
 
@@ -19,6 +21,7 @@ export function TwoCountersBanner({ inCloud }: { inCloud: CloudCounter }): React
   const locale = useAppSelector(selectLocale);
   const [step, setStep] = useState<"choosing" | "confirming" | null>(null);
   const { busy, run } = useCommand();
+  const restore = useCloudRestore(FAILURE);
   const close = (): void => setStep(null);
 
   return (
@@ -28,7 +31,11 @@ export function TwoCountersBanner({ inCloud }: { inCloud: CloudCounter }): React
         icon="cloud"
         title={`${cloud} holds another counter`}
         message="Sync is paused until you choose which one to keep."
-        action={{ label: "Choose a counter", busy, onPress: () => setStep("choosing") }}
+        action={{
+          label: "Choose a counter",
+          busy: busy || restore.busy,
+          onPress: () => setStep("choosing"),
+        }}
       />
       <ChoiceSheet
         visible={step === "choosing"}
@@ -38,7 +45,7 @@ export function TwoCountersBanner({ inCloud }: { inCloud: CloudCounter }): React
           {
             label: `Restore from ${cloud}`,
             variant: "filled",
-            onPress: () => run(restoreFromCloud(), FAILURE),
+            onPress: restore.start,
           },
           { label: "Keep this phone's", onPress: () => setStep("confirming") },
         ]}
@@ -74,6 +81,7 @@ export function TwoCountersBanner({ inCloud }: { inCloud: CloudCounter }): React
         ]}
         onClose={close}
       />
+      <EarlierBackupSheet restore={restore} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { isPlainObject } from "../records/shape";
 /** One side's hold on an invite, with the key that opens its parts. */
 export type Ticket = InviteClaim & StretchedCode;
 
-interface Membership {
+export interface Membership {
   counterId: string;
   memberId: MemberId;
   /** The cloud account that the space was entered with. */
@@ -35,6 +35,8 @@ export interface Pairing extends Membership {
   partnerNickname: string;
   /** The last start date that this person set or was told of. */
   knownStartDate: Day;
+  /** Only for the one who joined, whose counter is older than their time with it. */
+  joinedAt?: Instant;
 }
 
 /** A join that has begun. It holds all it needs to go on after any interruption. */
@@ -56,10 +58,15 @@ export interface ServerTask {
   claim: InviteClaim;
 }
 
+/** Says that this member left, then closes the space: at once, or when the partner answers. */
+interface Farewell extends Membership {
+  kind: "farewell";
+  awaitsAnswer: boolean;
+}
+
 export type CloudTask = { account: string } & (
   | { kind: "close"; address: string }
-  /** Says that this member left, then closes the space: at once, or when the partner answers. */
-  | { kind: "farewell"; memberId: MemberId; channel: Channel; awaitsAnswer: boolean }
+  | Farewell
   /** Undoes a join that was given up, however far it got. */
   | { kind: "retreat"; joining: Joining }
 );
@@ -117,9 +124,9 @@ export function serverTask(kind: ServerTask["kind"], { id, secret }: Ticket): Se
 /** What is still owed once a bond has ended on this phone. */
 export function tasksToEnd(bond: Invite | Pairing | null): Task[] {
   if (!bond) return [];
-  const { account, channel, memberId } = bond;
+  const { account, channel, counterId, memberId } = bond;
   return bond.stage === "paired"
-    ? [{ kind: "farewell", account, memberId, channel, awaitsAnswer: true }]
+    ? [{ kind: "farewell", account, counterId, memberId, channel, awaitsAnswer: true }]
     : [
         serverTask("withdraw", bond.ticket),
         { kind: "close", account, address: channel.ownAddress },

@@ -16,6 +16,8 @@ export interface Seat {
   memberId: MemberId;
   deviceId: string;
   counter: CloudCounter;
+  /** Never stored. It makes the seat differ from a whole one, so that it is written again. */
+  fromSpare?: true;
 }
 
 export function isSeat(value: unknown): value is Seat {

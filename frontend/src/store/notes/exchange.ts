@@ -90,7 +90,7 @@ function publishParcel(shared: CloudFolder, parcel: Parcel): Thunk {
   };
 }
 
-function takeNotes(shared: CloudFolder, pair: Pair): Thunk {
+export function takeNotes(shared: CloudFolder, pair: Pair): Thunk {
   return async (dispatch) => {
     let tookAny = false;
     try {

@@ -96,6 +96,7 @@ function takeBack({ id }: Note): Thunk {
 
 function announce(note: Note): Thunk {
   return async (dispatch, getState, { notifications, push }) => {
+    if (!selectPair(getState())) return;
     if (note.kind === "tug") dispatch(notesChanged({ tug: note }));
     const state = getState();
     if (selectIsOnScreen(state) || !isOpen(note, selectToday(state))) return;

@@ -30,9 +30,13 @@ export function addToTally(more: MediaTally): Thunk {
   };
 }
 
-export function mirrorTally(folder: CloudFolder): Thunk {
-  return async (dispatch, getState) => {
-    await folder.takeChanged(ITEM, (bytes) => dispatch(addToTally(unpack(bytes, isMediaTally))));
+export function takeTally(folder: CloudFolder): Thunk {
+  return (dispatch) =>
+    folder.takeChanged(ITEM, (bytes) => dispatch(addToTally(unpack(bytes, isMediaTally))));
+}
+
+export function publishTally(folder: CloudFolder): Thunk {
+  return async (_, getState) => {
     const tally = selectMediaTally(getState());
     if (Object.keys(tally).length === 0) return;
     await folder.publish(ITEM, digest(JSON.stringify(tally)), async () => pack(tally));

@@ -11,7 +11,7 @@ import type { Shelf } from "../storage/shelf";
 import { type CloudFolder, UNCHANGING } from "../sync/CloudFolder";
 import type { Thunk } from "../types";
 import { readEra, writeEra } from "./era";
-import { mirrorTally } from "./mediaTally";
+import { publishTally, takeTally } from "./mediaTally";
 import { openNotes } from "./thread";
 import { refreshNotesWidget } from "./widget";
 import { withNotebook } from "./withNotebook";
@@ -21,7 +21,8 @@ const ALL = "notes_";
 interface Mirror {
   folder: CloudFolder;
   shelf: Shelf;
-  /** How the names of this era's pages and files begin. */
+  /** How the names of this era's items, pages and files begin. */
+  era: string;
   pages: string;
   files: string;
 }
@@ -29,13 +30,9 @@ interface Mirror {
 /** Takes what the private space has that this phone lacks, then publishes the pages that changed. */
 export function mirrorNotes(folder: CloudFolder): Thunk {
   return async (dispatch) => {
-    const shelf = dispatch(currentShelf());
-    await dispatch(openNotes());
-    await dispatch(mirrorTally(folder));
-    const era = `${ALL}${await dispatch(latestEra(folder, shelf))}_`;
-    const mirror = { folder, shelf, pages: `${era}page_`, files: `${era}file_` };
-
-    await dispatch(takePages(mirror));
+    const mirror = await dispatch(takeMirroredNotes(folder));
+    const { shelf, era } = mirror;
+    await dispatch(publishTally(folder));
     const index = await dispatch(withNotebook(async (notebook) => notebook.index, shelf));
     // Newest first: after a split, the notes that moved are in the cloud before they leave it.
     for (const { from, edition } of [...index].reverse()) {
@@ -46,6 +43,18 @@ export function mirrorNotes(folder: CloudFolder): Thunk {
     for (const { name } of folder.items(ALL)) {
       if (!name.startsWith(era)) await folder.remove(name);
     }
+  };
+}
+
+export function takeMirroredNotes(folder: CloudFolder): Thunk<Promise<Mirror>> {
+  return async (dispatch) => {
+    const shelf = dispatch(currentShelf());
+    await dispatch(openNotes());
+    await dispatch(takeTally(folder));
+    const era = `${ALL}${await dispatch(latestEra(folder, shelf))}_`;
+    const mirror = { folder, shelf, era, pages: `${era}page_`, files: `${era}file_` };
+    await dispatch(takePages(mirror));
+    return mirror;
   };
 }
 

@@ -1,2 +1,2 @@
-export { exchangeNotes } from "./exchange";
-export { mirrorNotes } from "./mirror";
+export { exchangeNotes, takeNotes } from "./exchange";
+export { mirrorNotes, takeMirroredNotes } from "./mirror";

@@ -9,6 +9,7 @@ import { readClock } from "../phone/thunks";
 import { selectIsPaywallOpen } from "../plus/slice";
 import { selectCounter, selectPreferences } from "../records/selectors";
 import { editPreferences } from "../records/thunks";
+import { selectPairing } from "../sharing/selectors";
 import type { Thunk, Wiring } from "../types";
 
 /** Something has just gone well, such as a saved card. */
@@ -39,7 +40,10 @@ function askForRating(): Thunk {
     const { ratingAskedOn, quiet } = selectPreferences(state);
     const mayAsk = mayAskForRating({
       today,
-      firstUsedOn: dayAt(counter.createdAt, selectTimeZone(state)),
+      firstUsedOn: dayAt(
+        selectPairing(state)?.joinedAt ?? counter.createdAt,
+        selectTimeZone(state),
+      ),
       lastAskedOn: ratingAskedOn,
       isMilestoneDay: selectIsMilestoneDay(state),
       isPaywallOpen: selectIsPaywallOpen(state),

@@ -1,7 +1,8 @@
 import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { goodMomentCame, RATING_PAUSE_MS } from "./listeners";
-import { createPhone } from "../../../../dev/testing";
+import { createPhone, createWorld } from "../../../../dev/testing";
+import { pair } from "../../../../dev/testing/pair";
 import { switchMilestone } from "../dates/thunks";
 import { paywallOpened } from "../plus/slice";
 import { editPreferences } from "../records/thunks";
@@ -46,6 +47,19 @@ describe("the rating prompt", () => {
     ["on a Plus milestone, whose reminder outlasts a late renewal", 500],
   ])("stays away %s", async (_, day) => {
     expect(await (await onDay(day)).asksAfterGoodMoment()).toBe(false);
+  });
+
+  it("stays away from someone who has just joined an older counter", async () => {
+    const world = await createWorld({ server: true });
+    const alex = await world.phone({ counter: { days: 110 } });
+    world.moveClock({ days: 5 });
+    const sam = await world.phone();
+    await pair(world, alex, sam);
+    vi.useFakeTimers({ toFake: ["setTimeout"] });
+    for (const phone of [alex, sam]) phone.dispatch(goodMomentCame());
+    await vi.advanceTimersByTimeAsync(RATING_PAUSE_MS);
+    await world.settle();
+    expect([alex, sam].map((phone) => phone.inspect().ratingRequests.length)).toEqual([1, 0]);
   });
 
   it("stays away on a milestone that is switched off", async () => {

@@ -1,4 +1,4 @@
-import type { CloudTask, Errand, Joining, Pairing } from "@/domain/sharing/keyring";
+import type { CloudTask, Errand, Joining, Membership } from "@/domain/sharing/keyring";
 import { joinersPairing } from "@/domain/sharing/pairing";
 import { PATIENCE_MS } from "@/domain/sync/backoff";
 import { CloudError } from "@/services/CloudStore";
@@ -9,6 +9,7 @@ import type { Thunk } from "../types";
 import { sayFarewell, whoSaidFarewell } from "./farewell";
 import { endsTheJoin, sendReply } from "./joinSteps";
 import { changeKeyring } from "./keys";
+import { takeLastLook } from "./lastLook";
 import { selectKeyring } from "./selectors";
 
 /** An errand that the server doesn't answer stays queued. */
@@ -55,13 +56,12 @@ function run(task: CloudTask, overdue: boolean): Thunk<Promise<boolean>> {
   };
 }
 
-function part(
-  { channel, memberId }: Pick<Pairing, "channel" | "memberId">,
-  mayWait: boolean,
-): Thunk<Promise<boolean>> {
+function part(membership: Membership, mayWait: boolean): Thunk<Promise<boolean>> {
   return async (dispatch, _, { cloud }) => {
+    const { channel, memberId } = membership;
     try {
       const shared = await dispatch(openSharedFolder(channel, memberId));
+      if (mayWait) await dispatch(takeLastLook(shared, membership));
       await sayFarewell(shared);
       if (mayWait && (await whoSaidFarewell(shared)) !== "partner") return false;
     } catch (error) {

@@ -9,6 +9,10 @@ export function sayFarewell(shared: CloudFolder): Promise<void> {
   return shared.publish(LEFT_ITEM, UNCHANGING, async () => pack(true));
 }
 
+export function hasSaidFarewell(shared: CloudFolder): boolean {
+  return shared.items(LEFT_ITEM).some(({ fromPartner }) => !fromPartner);
+}
+
 /** Only an item that opens under the pair key counts: anyone in the space could write the name. */
 export async function whoSaidFarewell(shared: CloudFolder): Promise<"partner" | "self" | null> {
   if (!(await shared.fetch(LEFT_ITEM))) return null;

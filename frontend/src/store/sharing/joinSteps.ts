@@ -21,7 +21,7 @@ import { selectJoining } from "./selectors";
 
 /** Takes a join from wherever it stands to its end. Every step is safe to repeat. */
 export function continueJoining(): Thunk {
-  return async (dispatch, getState, { cloud }) => {
+  return async (dispatch, getState, { clock, cloud }) => {
     const joining = selectJoining(getState());
     if (!joining) return;
     if ((await dispatch(cloudAccount())) !== joining.account) {
@@ -33,7 +33,8 @@ export function continueJoining(): Thunk {
       const pairing = joinersPairing(joining, rest);
       const movedIn = joining.shelfId !== null && joining.shelfId === selectShelfId(getState());
       if (!movedIn) await dispatch(adoptCounter(joining, rest, pairing));
-      await dispatch(advance(() => ({ joining: null, parting: null, bond: pairing })));
+      const bond = { ...pairing, joinedAt: clock.now() };
+      await dispatch(advance(() => ({ joining: null, parting: null, bond })));
     } catch (error) {
       if (endsTheJoin(error)) {
         await dispatch(advance((latest) => ({ joining: null, queue: tasksToGiveUp(latest) })));

@@ -72,7 +72,7 @@ export function changeKeyring(change: (keyring: Keyring) => KeyringChange): Thun
     });
 }
 
-function readKeyring(text: string | null, log: Log): Keyring {
+export function readKeyring(text: string | null, log: Log): Keyring {
   const keyring = unlessDamaged(
     () => (text === null ? null : unwrap(text, isKeyring)),
     (error) => log.error("The sharing keys are damaged", error),

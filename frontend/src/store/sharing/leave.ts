@@ -5,6 +5,7 @@ import { selectIsOnline } from "../phone/slice";
 import { editPreferences } from "../records/thunks";
 import { deleteAllData } from "../sync/erase";
 import { openSharedFolder } from "../sync/sharedSpace";
+import { selectSyncOutcome } from "../sync/slice";
 import { SYNC_LANE, syncNow } from "../sync/syncNow";
 import type { Thunk } from "../types";
 import { sayFarewell } from "./farewell";
@@ -22,7 +23,9 @@ export function leaveSharing(): Thunk {
     if (canReachPartner) await dispatch(syncNow());
     await inTurn(SYNC_LANE, async () => {
       dispatch(requireSeat());
-      if (canReachPartner) await dispatch(tellPartner());
+      // After any other outcome, the queued farewell first fetches what this sync missed.
+      const hasEverything = ["synced", "full"].includes(selectSyncOutcome(getState()).status);
+      if (canReachPartner && hasEverything) await dispatch(tellPartner());
       await dispatch(endSharing("self"));
     });
   };

@@ -1,11 +1,17 @@
-import { EMPTY_KEYRING, type Task, tasksToEnd, tasksToGiveUp } from "@/domain/sharing/keyring";
+import {
+  EMPTY_KEYRING,
+  type Keyring,
+  type Task,
+  tasksToEnd,
+  tasksToGiveUp,
+} from "@/domain/sharing/keyring";
 
 import type { CloudFolder } from "../sync/CloudFolder";
 import type { Thunk } from "../types";
 import { cloudAccount } from "./account";
 import { whoSaidFarewell } from "./farewell";
-import { changeKeyring } from "./keys";
-import { selectKeyring, selectPartner } from "./selectors";
+import { changeKeyring, readKeyring } from "./keys";
+import { selectChannel, selectKeyring, selectPartner } from "./selectors";
 
 /** Runs in each sync once everything in the shared space has been downloaded. */
 export function noticeDeparture(shared: CloudFolder): Thunk {
@@ -36,11 +42,29 @@ export function endSharing(leaver: "self" | "partner"): Thunk {
 
 /** For "Delete all data": ends sharing here at once, and queues the cloud's part. */
 export function abandonSharing(): Thunk {
-  const hurried = <Owed extends Task>(task: Owed): Owed =>
-    task.kind === "farewell" ? { ...task, awaitsAnswer: false } : task;
-  return changeKeyring(({ bond, joining, errands }) => ({
+  return changeKeyring((keyring) => ({
     ...EMPTY_KEYRING,
-    errands: errands.map(hurried),
-    queue: [...tasksToEnd(bond), ...tasksToGiveUp(joining)].map(hurried),
+    errands: keyring.errands.map(hurried),
+    queue: tasksToAbandon(keyring),
   }));
+}
+
+/** Takes on what is owed under the keys of a copy that is about to be deleted from the cloud. */
+export function abandonKeys(keys: string): Thunk {
+  return async (dispatch, getState, { log }) => {
+    const keyring = readKeyring(keys, log);
+    const ownSpace = selectChannel(getState())?.sharedId;
+    // The copy is the partner's own, if this phone has signed in to their account.
+    if (ownSpace && ownSpace === keyring.bond?.channel.sharedId) return;
+    const queue = [...keyring.errands.map(hurried), ...tasksToAbandon(keyring)];
+    if (queue.length > 0) await dispatch(changeKeyring(() => ({ queue })));
+  };
+}
+
+function tasksToAbandon({ bond, joining }: Keyring): Task[] {
+  return [...tasksToEnd(bond), ...tasksToGiveUp(joining)].map(hurried);
+}
+
+function hurried<Owed extends Task>(task: Owed): Owed {
+  return task.kind === "farewell" ? { ...task, awaitsAnswer: false } : task;
 }

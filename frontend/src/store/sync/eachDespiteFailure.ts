@@ -29,6 +29,6 @@ async function eachDespite(
   if (failures.length > 0) throw failures.find((error) => !isFullCloud(error)) ?? failures[0];
 }
 
-function isFullCloud(error: unknown): boolean {
+export function isFullCloud(error: unknown): boolean {
   return error instanceof CloudError && error.failure === "full";
 }

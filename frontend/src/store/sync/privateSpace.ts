@@ -2,16 +2,17 @@ import { pack, unlessDamaged, unpack } from "@/domain/envelope";
 import { digest } from "@/domain/sync/digest";
 import type { Seat } from "@/domain/sync/seat";
 
-import { mirrorNotes } from "../notes/syncSteps";
+import { mirrorNotes, takeMirroredNotes } from "../notes/syncSteps";
 import { selectRoot } from "../records/selectors";
 import { exportKeys, recoverKeys } from "../sharing/keys";
 import type { Thunk } from "../types";
 import type { CloudFolder } from "./CloudFolder";
 import { exchangeCounter } from "./counter";
-import { eachDespiteFailure } from "./eachDespiteFailure";
+import { eachDespiteFailure, isFullCloud } from "./eachDespiteFailure";
 import { cloudName, type OpenFolder, type Place } from "./OpenFolder";
+import { downloadPhotos } from "./photos";
 import { EVERYTHING } from "./records";
-import { writeSeat } from "./seat";
+import { publishSpareSeat, writeSeat } from "./seat";
 import { type Round, visitSpace } from "./visit";
 
 const KEYS_ITEM = "keys";
@@ -28,30 +29,46 @@ export function privatePlace(counterId: string, account = ""): Place {
 
 export function syncPrivateSpace(place: Place, seat: Seat | null, round: Round): Thunk {
   /** The seat moves to a counter only once the cloud holds its records. The old one goes after. */
-  function moveSeat({ authors }: OpenFolder): Thunk {
+  function moveSeat(folder: OpenFolder): Thunk {
     return async (dispatch, getState) => {
       round.assertCurrent();
       // If an earlier move was cut short, only this phone still knows which counter it left.
       const left = [seat, selectRoot(getState()).setAside].map((old) => old?.counterId);
       await dispatch(writeSeat(seat));
-      for (const counterId of authors) {
+      for (const counterId of folder.authors) {
         if (counterId !== place.own.author && left.includes(counterId))
           await dispatch(removeCounter(counterId));
       }
+      await dispatch(publishSpareSeat(folder));
     };
   }
 
-  return (dispatch) =>
-    dispatch(
-      visitSpace("private", place, round, async (folder) => {
+  function exchange(folder: OpenFolder): Thunk {
+    return async (dispatch) => {
+      try {
         // First, so that keys to a past partner never sit beside what was written since.
         await dispatch(exchangeKeys(folder));
         await eachDespiteFailure(
           () => dispatch(exchangeCounter(folder, EVERYTHING, moveSeat(folder))),
           () => dispatch(mirrorNotes(folder)),
         );
-      }),
-    );
+      } catch (error) {
+        if (isFullCloud(error)) await dispatch(takePhotosAndNotes(folder));
+        throw error;
+      }
+    };
+  }
+
+  return (dispatch) =>
+    dispatch(visitSpace("private", place, round, (folder) => dispatch(exchange(folder))));
+}
+
+/** Writes nothing to the cloud, so it works on a full one. */
+export function takePhotosAndNotes(folder: CloudFolder): Thunk {
+  return async (dispatch) => {
+    await dispatch(downloadPhotos(folder));
+    await dispatch(takeMirroredNotes(folder));
+  };
 }
 
 /** Null if there are none, or they are damaged. */

@@ -7,12 +7,13 @@ import type { Seat } from "@/domain/sync/seat";
 import { noticeRaised } from "../notices/slice";
 import { askForNotifications } from "../phone/thunks";
 import { replaceCounter } from "../records/replace";
-import { selectIdentity } from "../records/selectors";
+import { selectIdentity, selectRoot } from "../records/selectors";
 import { adoptKeys } from "../sharing/keys";
 import { explained } from "../sharing/obstacles";
+import { abandonKeys } from "../sharing/syncSteps";
+import type { Identity } from "../storage/root";
 import type { Thunk } from "../types";
-import { downloadPhotos } from "./photos";
-import { privatePlace, readKeys, removeCounter } from "./privateSpace";
+import { privatePlace, readKeys, removeCounter, takePhotosAndNotes } from "./privateSpace";
 import { EVERYTHING, readRecords } from "./records";
 import { forgetLostSeat, readSeat, writeSeat } from "./seat";
 import { SYNC_LANE, syncNow } from "./syncNow";
@@ -33,18 +34,33 @@ export function restoreFromCloud(): Thunk {
       // A full cloud has no room for the seat, and so no sync follows, but it can still be read.
       const here = selectIdentity(getState());
       if (here && error instanceof Obstacle && error.reason === "cloud_full")
-        await dispatch(downloadPhotos(await dispatch(lookInto(privatePlace(here.counterId)))));
+        await dispatch(takePhotosAndNotes(await dispatch(lookInto(privatePlace(here.counterId)))));
       throw error;
     });
 }
 
-function adoptCloudCounter({ copyId, counterId, memberId }: Seat): Thunk {
+/** False, with nothing changed, if it would take the place of a counter that is already set aside. */
+export function restoreIfNothingIsLost(): Thunk<Promise<boolean>> {
   return async (dispatch, getState) => {
+    const { identity, setAside } = selectRoot(getState());
+    const seat = setAside && (await dispatch(explained(readSeat())));
+    if (seat && !isSeatOf(identity, seat)) return false;
+    await dispatch(restoreFromCloud());
+    return true;
+  };
+}
+
+function isSeatOf(here: Identity | null, { copyId, counterId, memberId }: Seat): boolean {
+  return here?.copyId === copyId && here.counterId === counterId && here.memberId === memberId;
+}
+
+function adoptCloudCounter(seat: Seat): Thunk {
+  return async (dispatch, getState) => {
+    const { copyId, counterId, memberId } = seat;
     const folder = await dispatch(lookInto(privatePlace(counterId)));
     const keys = await dispatch(readKeys(folder));
 
-    const here = selectIdentity(getState());
-    if (here?.copyId !== copyId || here.counterId !== counterId || here.memberId !== memberId) {
+    if (!isSeatOf(selectIdentity(getState()), seat)) {
       const ledger = await readRecords(folder, EVERYTHING);
       if (!exists(ledger.counter?.[ONLY])) throw new Problem(UNREADABLE);
       const ids = { copyId, counterId, memberId };
@@ -64,9 +80,13 @@ export function restoreOnNewPhone(): Thunk {
   };
 }
 
-/** Puts this phone's counter in the cloud, in place of the one there. */
+/** Puts this phone's counter in the cloud, in place of the one there, whose partner is told. */
 export function replaceCloudCounter(): Thunk {
-  return takeSeat((seat) => removeCounter(seat.counterId));
+  return takeSeat(({ counterId }) => async (dispatch) => {
+    const keys = await dispatch(readKeys(await dispatch(lookInto(privatePlace(counterId)))));
+    if (keys) await dispatch(abandonKeys(keys));
+    await dispatch(removeCounter(counterId));
+  });
 }
 
 function takeSeat(prepare: (seat: Seat) => Thunk): Thunk {

@@ -1,13 +1,15 @@
 import isEqual from "fast-deep-equal";
 
 import { pack, unlessDamaged, unpack } from "@/domain/envelope";
+import { digest } from "@/domain/sync/digest";
 import { isSeat, type Seat } from "@/domain/sync/seat";
 import { CloudError } from "@/services/CloudStore";
 
 import { selectCounter, selectDeviceId, selectIdentity } from "../records/selectors";
 import { currentShelf } from "../records/thunks";
 import { selectPartnerId } from "../sharing/selectors";
-import type { Thunk } from "../types";
+import type { State, Thunk } from "../types";
+import type { CloudFolder } from "./CloudFolder";
 import { syncEnded } from "./slice";
 
 export const SEAT_ITEM = "seat";
@@ -15,10 +17,22 @@ export const SEAT_ITEM = "seat";
 // Kept, so that this phone stays out even after the other one has cleared the cloud.
 const LOST_SEAT_KEY = "sync/lost-seat";
 
-/** A damaged seat counts as none: it holds nothing that the next sync won't write again. */
+/** The cloud's copy is found only through the seat, so a spare lies among the counter's items. */
 export function readSeat(): Thunk<Promise<Seat | null>> {
+  return async (dispatch, _, { cloud }) => {
+    const seat = await dispatch(seatIn(SEAT_ITEM));
+    if (seat) return seat;
+    for (const { name } of await cloud.list("private")) {
+      const spare = name.endsWith(`.${SEAT_ITEM}`) && (await dispatch(seatIn(name)));
+      if (spare) return { ...spare, fromSpare: true };
+    }
+    return null;
+  };
+}
+
+function seatIn(name: string): Thunk<Promise<Seat | null>> {
   return async (_, __, { cloud, log }) => {
-    const bytes = await cloud.get("private", SEAT_ITEM);
+    const bytes = await cloud.get("private", name);
     return unlessDamaged(
       () => bytes && unpack(bytes, isSeat),
       (error) => log.error("The cloud's seat is damaged", error),
@@ -40,22 +54,32 @@ export function hasSeatMoved(): Thunk<Promise<boolean>> {
 /** Names this install and its counter in the private space, unless `current` already does. */
 export function writeSeat(current: Seat | null): Thunk {
   return async (_, getState, { cloud }) => {
-    const state = getState();
-    const identity = selectIdentity(state);
-    const counter = selectCounter(state);
-    if (!identity || !counter) return;
-    const seat: Seat = {
-      copyId: identity.copyId,
-      counterId: identity.counterId,
-      memberId: identity.memberId,
-      deviceId: selectDeviceId(state),
-      counter: {
-        startDate: counter.startDate,
-        label: counter.label,
-        shared: selectPartnerId(state) !== null,
-      },
-    };
-    if (!isEqual(seat, current)) await cloud.put("private", SEAT_ITEM, pack(seat));
+    const seat = ownSeat(getState());
+    if (seat && !isEqual(seat, current)) await cloud.put("private", SEAT_ITEM, pack(seat));
+  };
+}
+
+export function publishSpareSeat(folder: CloudFolder): Thunk {
+  return async (_, getState) => {
+    const seat = ownSeat(getState());
+    if (seat) await folder.publish(SEAT_ITEM, digest(JSON.stringify(seat)), async () => pack(seat));
+  };
+}
+
+function ownSeat(state: State): Seat | null {
+  const identity = selectIdentity(state);
+  const counter = selectCounter(state);
+  if (!identity || !counter) return null;
+  return {
+    copyId: identity.copyId,
+    counterId: identity.counterId,
+    memberId: identity.memberId,
+    deviceId: selectDeviceId(state),
+    counter: {
+      startDate: counter.startDate,
+      label: counter.label,
+      shared: selectPartnerId(state) !== null,
+    },
   };
 }
 
