@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { PHOTO_FOLDER, photoFile } from "@/domain/records/photoFile";
 import { CloudError } from "@/services/CloudStore";
@@ -21,10 +21,13 @@ async function samIsBehind() {
   const storeFor = world.cloud.storeFor.bind(world.cloud);
   world.cloud.storeFor = (account) => {
     const store = storeFor(account);
-    const get = (space, name) =>
-      trouble.seatIsOutOfReach && account === "sam" && name === "seat"
-        ? Promise.reject(new CloudError("unreachable"))
-        : store.get(space, name);
+    async function get(space, name) {
+      if (trouble.seatIsOutOfReach && account === "sam" && name === "seat")
+        throw new CloudError("unreachable");
+      if (account === "sam" && space !== "private" && name.includes(".note"))
+        await trouble.whileNoteDownloads?.();
+      return store.get(space, name);
+    }
     return { ...store, get };
   };
   const counter = { photos: 1 };
@@ -72,4 +75,18 @@ test("nothing of the partner's enters a counter that came after the leave", asyn
   expect(sam.select(selectPhotos)).toHaveLength(1);
   await alex.dispatch(syncNow());
   expect(alex.select(selectParting)).toEqual({ nickname: "Sam" });
+});
+
+test("nor one that replaces it while the partner's note is downloading", async () => {
+  const { world, sam, trouble } = await samIsBehind();
+  await sam.dispatch(leaveSharing());
+  const ledger = sam.select(selectLedger);
+  const ids = { counterId: crypto.randomUUID() };
+  trouble.whileNoteDownloads = vi.fn(() =>
+    sam.dispatch(replaceCounter({ ids, fill: async () => ledger })),
+  );
+  sam.set({ online: true });
+  await world.settle();
+  expect(trouble.whileNoteDownloads).toHaveBeenCalledOnce();
+  expect(await wordsOn(sam)).toEqual([]);
 });

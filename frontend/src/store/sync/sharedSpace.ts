@@ -16,7 +16,7 @@ import type { Thunk } from "../types";
 import { exchangeCounter } from "./counter";
 import { eachDespiteFailure, eachDespiteFullCloud } from "./eachDespiteFailure";
 import type { OpenFolder, Place, Wrapping } from "./OpenFolder";
-import { Overtaken } from "./Overtaken";
+import { guardCounter, Overtaken } from "./Overtaken";
 import { readRecords, type Scope } from "./records";
 import { lookInto, type Round, visitSpace } from "./visit";
 
@@ -62,7 +62,8 @@ export function readSharedRecords(channel: Channel): Thunk<Promise<Ledger>> {
 
 /** A space that this phone is leaving, or is not yet in. */
 export function openSharedFolder(channel: Channel, memberId: MemberId): Thunk<Promise<OpenFolder>> {
-  return (dispatch, _, { cipher }) => dispatch(lookInto(placeOf(channel, memberId, cipher)));
+  return (dispatch, getState, { cipher }) =>
+    dispatch(lookInto(placeOf(channel, memberId, cipher), guardCounter(getState)));
 }
 
 function scopeOf({ own, partner }: Place): Scope {

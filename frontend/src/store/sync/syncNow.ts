@@ -1,12 +1,12 @@
 import { CloudError } from "@/services/CloudStore";
 import { ServerError } from "@/services/ServerError";
 
-import { selectDeviceId, selectIdentity, selectShelfId } from "../records/selectors";
+import { selectDeviceId, selectIdentity } from "../records/selectors";
 import { settleSharing } from "../sharing/settle";
 import type { Thunk } from "../types";
 import { eachDespiteFailure } from "./eachDespiteFailure";
 import { finishErasing } from "./erase";
-import { Overtaken } from "./Overtaken";
+import { guardCounter, Overtaken } from "./Overtaken";
 import { privatePlace, syncPrivateSpace } from "./privateSpace";
 import { readSeat, rememberLostSeat } from "./seat";
 import { syncSharedSpace } from "./sharedSpace";
@@ -31,12 +31,9 @@ function runRound(): Thunk {
   return async (dispatch, getState, { log }) => {
     if (!selectHasSeat(getState())) return;
     const requests = selectSyncRequests(getState());
-    const shelfId = selectShelfId(getState());
     let skipped = 0;
     const round: Round = {
-      assertCurrent() {
-        if (selectShelfId(getState()) !== shelfId) throw new Overtaken();
-      },
+      assertCurrent: guardCounter(getState),
       onSkipped(error) {
         skipped += 1;
         log.error("A cloud item was skipped", error);

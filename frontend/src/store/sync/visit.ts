@@ -44,12 +44,15 @@ export function visitSpace(
 }
 
 /** Opens a space to read it whole, before its counter is this phone's. */
-export function lookInto(place: Place): Thunk<Promise<OpenFolder>> {
+export function lookInto(
+  place: Place,
+  assertCurrent = (): void => undefined,
+): Thunk<Promise<OpenFolder>> {
   return (_, __, { cloud, log }) =>
     OpenFolder.at(place, {
       cloud,
       progress: {},
-      assertCurrent: () => undefined,
+      assertCurrent,
       onSkipped: (error) => log.error("A cloud item was skipped", error),
     });
 }
