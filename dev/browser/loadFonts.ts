@@ -9,5 +9,6 @@ export function loadFonts(): void {
   document.head.append(
     Object.assign(document.createElement("style"), { textContent: rules.join("\n") }),
   );
-  document.fonts.forEach((font) => void font.load());
+  // A card may be captured before anything on screen has needed its font.
+  requestIdleCallback(() => document.fonts.forEach((font) => void font.load()));
 }

@@ -6,8 +6,6 @@ import { pairedPhones } from "./pair";
 import type { Phone } from "./phone";
 import { photo } from "./photos";
 
-export { button };
-
 /** Two paired phones with notifications on, each on its Notes screen. */
 export function phonesOnNotes(
   world: BrowserWorld,
