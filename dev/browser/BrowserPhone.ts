@@ -70,8 +70,8 @@ export class BrowserPhone extends PretendPhone {
   async replace(settings: Partial<PhoneSettings>): Promise<void> {
     this.switchOff();
     this.close();
-    const shelves = Object.values(this.hardware.shelves);
-    await Promise.all(shelves.map(async (shelf) => shelf.delete(await shelf.names())));
+    const volumes = Object.values(this.hardware.volumes);
+    await Promise.all(volumes.map(async (volume) => volume.delete(await volume.names())));
     localStorage.clear();
     this.system.set({ ...newBrowserState(), ...settings });
     this.restart();
@@ -81,10 +81,12 @@ export class BrowserPhone extends PretendPhone {
     return this.process?.store.getState();
   }
 
-  /** Every file on a shelf, by name. */
-  async files(where: keyof Hardware["shelves"]): Promise<Record<string, Bytes | undefined>> {
-    const shelf = this.hardware.shelves[where];
-    const files = (await shelf.names()).map(async (name) => [name, await shelf.get(name)] as const);
+  /** Every file on a volume, by name. */
+  async files(where: keyof Hardware["volumes"]): Promise<Record<string, Bytes | undefined>> {
+    const volume = this.hardware.volumes[where];
+    const files = (await volume.names()).map(
+      async (name) => [name, await volume.get(name)] as const,
+    );
     return Object.fromEntries(await Promise.all(files));
   }
 

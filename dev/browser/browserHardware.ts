@@ -16,7 +16,7 @@ import { keyValues } from "./keyValues";
 import { pickers } from "./pickers";
 import { pretendQr } from "./qr";
 import { serverUrl } from "./serverUrl";
-import { indexedShelf } from "./storage";
+import { indexedVolume } from "./storage";
 import { createHttpCloud } from "../cloud/httpCloud";
 import { loopbackSettings } from "../drive/loopbackSettings";
 import type { Hardware } from "../phone/assembleServices";
@@ -27,11 +27,11 @@ export function browserHardware(system: System): Hardware {
   return {
     services: { serverUrl, cipher, images: imageEditor, pickers, random: randomness, viewCapture },
     keyValues,
-    shelves: {
-      files: indexedShelf("files"),
-      widgets: indexedShelf("widgets"),
-      saved: indexedShelf("saved"),
-      shared: indexedShelf("shared"),
+    volumes: {
+      files: indexedVolume("files"),
+      widgets: indexedVolume("widgets"),
+      saved: indexedVolume("saved"),
+      shared: indexedVolume("shared"),
     },
     fileExchange,
     qr: pretendQr(system),

@@ -3,7 +3,7 @@ import { createStore, delMany, get, keys, set } from "idb-keyval";
 import type { Bytes } from "@/domain/bytes";
 
 import { SYSTEM_KEYS } from "./systemKeys";
-import type { Shelf } from "../phone/files";
+import type { Volume } from "../phone/files";
 import { newSystemState, type SystemState, type System } from "../phone/state";
 import { Watched } from "../phone/Watched";
 
@@ -22,7 +22,7 @@ export function loadSystem(): System {
   return system;
 }
 
-export function indexedShelf(database: string): Shelf {
+export function indexedVolume(database: string): Volume {
   const store = createStore(database, "files");
   const uris = new Map<string, Promise<string | null>>();
   const read = (name: string): Promise<Bytes | undefined> => get(name, store);

@@ -52,7 +52,7 @@ export class PretendPhone {
     this.clock = pretendClock(system, trueTime);
     this.billing = pretendBilling(system, this.clock);
     this.disk = new Disk(system);
-    this.widgetFiles = filesOn(hardware.shelves.widgets);
+    this.widgetFiles = filesOn(hardware.volumes.widgets);
     runReminders(system, this.clock);
     system.subscribe(() => {
       const { online, waitingPush } = system.get();
@@ -178,8 +178,8 @@ export class PretendPhone {
 
   /** The images that the app has saved to Photos or handed to the share sheet, oldest first. */
   async images(album: Album): Promise<Bytes[]> {
-    const shelf = this.hardware.shelves[album];
-    const images = await Promise.all((await shelf.names()).map((name) => shelf.get(name)));
+    const volume = this.hardware.volumes[album];
+    const images = await Promise.all((await volume.names()).map((name) => volume.get(name)));
     return images.filter((image) => image !== undefined);
   }
 

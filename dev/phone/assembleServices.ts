@@ -5,7 +5,7 @@ import type { Services } from "@/services/Services";
 
 import type { Disk } from "./Disk";
 import { type FileExchange, pretendDocuments } from "./documents";
-import { bytesAt, filesOn, type Shelf } from "./files";
+import { bytesAt, filesOn, type Volume } from "./files";
 import { pretendNotifications } from "./notifications";
 import { apiOver, cloudOver, relayOver } from "./offline";
 import { pretendPush } from "./push";
@@ -19,7 +19,7 @@ export interface Hardware {
     "serverUrl" | "cipher" | "images" | "pickers" | "random" | "viewCapture"
   >;
   keyValues: Services["keyValues"];
-  shelves: Record<"files" | "widgets" | Album, Shelf>;
+  volumes: Record<"files" | "widgets" | Album, Volume>;
   fileExchange: FileExchange;
   qr: Omit<QrReader, "requestCamera">;
   pickImages: (limit: number) => Promise<PickedImage[]>;
@@ -39,7 +39,7 @@ export function assembleServices(
     billing,
   }: { system: System; disk: Disk } & Pick<Services, "clock" | "billing">,
 ): Services {
-  const { shelves } = hardware;
+  const { volumes } = hardware;
   const basics = systemServices(system, clock, hardware.whenIdle);
   const { network } = basics;
   const remote = hardware.connect();
@@ -47,8 +47,8 @@ export function assembleServices(
 
   async function keep(album: Album, uri: string): Promise<void> {
     const bytes = await bytesAt(uri);
-    const count = (await shelves[album].names()).length;
-    await shelves[album].set(String(count).padStart(6, "0"), bytes);
+    const count = (await volumes[album].names()).length;
+    await volumes[album].set(String(count).padStart(6, "0"), bytes);
     remember(system, "keptImages", album);
   }
 
@@ -59,7 +59,7 @@ export function assembleServices(
     clock,
     cloud: cloudOver(system, remote.cloud, hardware.services.random),
     documents: pretendDocuments(hardware.fileExchange),
-    files: disk.guard(filesOn(shelves.files)),
+    files: disk.guard(filesOn(volumes.files)),
     invites: apiOver(network, remote.invites),
     keyValues: disk.guard(hardware.keyValues),
     log: pretendLog(system),
@@ -79,7 +79,7 @@ export function assembleServices(
     },
     support: apiOver(network, remote.support),
     widgets: {
-      files: disk.guard(filesOn(shelves.widgets)),
+      files: disk.guard(filesOn(volumes.widgets)),
       reload: async () => remember(system, "widgetReloads", clock.now()),
     },
   };

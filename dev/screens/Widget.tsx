@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useState } from "react";
 
-import { StoredScene } from "@/components/widget/StoredScene";
 import { type Face, type HomeSize, WIDGET_SIZES, type WidgetSize } from "@/domain/widget/scene";
 import { readCounterFace, readNotesFace } from "@/store/widgets/readFaces";
 
 import type { ScreenProps } from "./ScreenProps";
+import { StoredScene } from "./StoredScene";
 
 interface Props extends ScreenProps {
   kind: "counter" | "notes";

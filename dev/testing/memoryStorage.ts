@@ -2,7 +2,7 @@ import type { Bytes } from "@/domain/bytes";
 import type { KeyValueStore } from "@/services/KeyValueStore";
 
 import { toDataUri } from "./images";
-import type { Shelf } from "../phone/files";
+import type { Volume } from "../phone/files";
 
 export function memoryKeyValues(values = new Map<string, string>()): KeyValueStore {
   return {
@@ -13,7 +13,7 @@ export function memoryKeyValues(values = new Map<string, string>()): KeyValueSto
   };
 }
 
-export function memoryShelf(files = new Map<string, Bytes>()): Shelf {
+export function memoryVolume(files = new Map<string, Bytes>()): Volume {
   return {
     names: async () => [...files.keys()],
     get: async (name) => files.get(name)?.slice(),

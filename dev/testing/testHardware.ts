@@ -2,7 +2,7 @@ import type { Bytes } from "@/domain/bytes";
 
 import { nodeCipher, seededRandomness } from "./crypto";
 import { sharpImageEditor } from "./images";
-import { memoryKeyValues, memoryShelf } from "./memoryStorage";
+import { memoryKeyValues, memoryVolume } from "./memoryStorage";
 import type { Hardware } from "../phone/assembleServices";
 
 export interface TestHardware extends Hardware {
@@ -40,11 +40,11 @@ export function testHardware(seed: string, { serverUrl, ...links }: Links): Test
       viewCapture: { capture: needsScreen },
     },
     keyValues: memoryKeyValues(values),
-    shelves: {
-      files: memoryShelf(files),
-      widgets: memoryShelf(widgetFiles),
-      saved: memoryShelf(),
-      shared: memoryShelf(),
+    volumes: {
+      files: memoryVolume(files),
+      widgets: memoryVolume(widgetFiles),
+      saved: memoryVolume(),
+      shared: memoryVolume(),
     },
     fileExchange: {
       choose: async () => hardware.filesToPick.shift() ?? null,

@@ -110,7 +110,7 @@ test("a counter that was set aside comes back whole", async () => {
 test("photos are found after an update moves the documents folder", async () => {
   const world = await createWorld();
   const phone = await world.phone({ cloud: "off" });
-  const { files } = phone.hardware.shelves;
+  const { files } = phone.hardware.volumes;
   const { uri } = files;
   let folder = "old-folder";
   files.uri = async (name) => (await uri(name))?.replace(";", `;in=${folder};`) ?? null;

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect, useState } from "react";
 
+import { SceneView } from "@/components/widget/SceneView";
 import type { Pictures } from "@/domain/widget/picture";
 import type { Face } from "@/domain/widget/scene";
 import type { FileStore } from "@/services/FileStore";
 import { readPictures } from "@/store/widgets/readFaces";
-
-import { SceneView } from "./SceneView";
 
 interface Props {
   face: Face;
