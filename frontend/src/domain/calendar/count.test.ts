@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import {
   dayAt,
   dayCount,
+  daysTogether,
   formatDay,
   formatYearsMonthsDays,
   hoursTogether,
@@ -32,7 +33,7 @@ describe("days", () => {
       0,
     ],
   ])("%s", (_, startDate, now, zone, days) => {
-    expect(dayCount({ startDate, firstDayIsOne: false }, dayAt(Date.parse(now), zone))).toBe(days);
+    expect(daysTogether(startDate, dayAt(Date.parse(now), zone))).toBe(days);
   });
 
   test("the first day can count as day 1", () => {

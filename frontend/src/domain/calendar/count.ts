@@ -1,6 +1,6 @@
 import { millisecondsInHour, monthsInYear } from "date-fns/constants";
 
-import { type Day, daysBetween, plusMonths, wholeMonthsBetween } from "./day";
+import { type Day, daysBetween, plusDays, plusMonths, wholeMonthsBetween } from "./day";
 import { type Instant, instantAt, type TimeZone } from "./zone";
 
 interface YearsMonthsDays {
@@ -9,9 +9,15 @@ interface YearsMonthsDays {
   days: number;
 }
 
-/** The start is day 0, or day 1 if the couple counts so. A start that is still to come gives 0. */
+/** The start is day 0. A start that is still tomorrow on this phone is 0 too. */
+export function daysTogether(start: Day, today: Day): number {
+  return Math.max(0, daysBetween(start, today));
+}
+
+/** The count that a couple sees. Those who call their first day day 1 count from the day before. */
 export function dayCount(counter: { startDate: Day; firstDayIsOne: boolean }, today: Day): number {
-  return Math.max(0, daysBetween(counter.startDate, today) + (counter.firstDayIsOne ? 1 : 0));
+  const { startDate, firstDayIsOne } = counter;
+  return daysTogether(firstDayIsOne ? plusDays(startDate, -1) : startDate, today);
 }
 
 export function yearsMonthsDays(start: Day, today: Day): YearsMonthsDays {

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 
-import { dayAt, dayCount, yearsMonthsDays } from ".";
+import { dayAt, daysTogether, yearsMonthsDays } from ".";
 
 // The oracle turns the pages of a paper calendar. It shares no code or library with the app.
 
@@ -55,10 +55,9 @@ test.each(["UTC", "America/Santiago", "Australia/Lord_Howe"])(
     const wrong = [];
     for (const first of starts) {
       const start = pages[first].name;
-      const counter = { startDate: start, firstDayIsOne: false };
       for (const { index, expected } of turnPages(first)) {
         const { years, months, days } = yearsMonthsDays(start, todays[index]);
-        const found = [dayCount(counter, todays[index]), years, months, days].join();
+        const found = [daysTogether(start, todays[index]), years, months, days].join();
         if (found !== expected) wrong.push({ start, today: pages[index].name, found, expected });
       }
     }
