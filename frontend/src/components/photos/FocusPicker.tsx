@@ -14,6 +14,7 @@ interface Props {
   photo: Framing;
   /** Called when the finger lifts. */
   onChange: (focus: Point) => void;
+  onUnreadable?: () => void;
 }
 
 const NUDGES = [
@@ -26,7 +27,7 @@ const NUDGES = [
 const percent = (fraction: number): `${number}%` => `${Math.round(fraction * 100)}%`;
 const inside = (x: number, y: number): Point => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) });
 
-export function FocusPicker({ uri, photo, onChange }: Props): ReactNode {
+export function FocusPicker({ uri, photo, onChange, onUnreadable }: Props): ReactNode {
   const window = useWindowDimensions();
   const [focus, setFocus] = useState(photo.focus);
   const scale = Math.min(
@@ -68,7 +69,7 @@ export function FocusPicker({ uri, photo, onChange }: Props): ReactNode {
           onAccessibilityAction={nudge}
           style={[styles.photo, { width, height }]}
         >
-          <CoverImage uri={uri} photo={photo} />
+          <CoverImage uri={uri} photo={photo} onError={onUnreadable} />
           <View style={[styles.ring, { left: focus.x * width, top: focus.y * height }]}>
             <Icon name="heart" size={16} tone="white" filled />
           </View>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Photo } from "@/domain/records/model";
@@ -32,6 +32,9 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
   const uri = useFileUri(photoFile(photo.id));
   const { run } = useCommand();
   const [errand, setErrand] = useState<PhotoErrand | null>(null);
+  const [damagedUri, setDamagedUri] = useState<typeof uri>(null);
+  const onUnreadable = useCallback(() => setDamagedUri(uri), [uri]);
+  const isDamaged = Boolean(uri) && uri === damagedUri;
   const place = photos.findIndex(({ id }) => id === photo.id) + 1;
   const save = (change: Thunk): void => run(change, "Couldn't save that change. Try again.");
 
@@ -62,13 +65,21 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
       onHidden={() => errand && onClosed(errand)}
       footer={footer}
     >
-      {uri ? (
+      {uri && !isDamaged ? (
         <FocusPicker
           uri={uri}
           photo={photo}
           onChange={(focus) => save(focusPhoto(photo.id, focus))}
+          onUnreadable={onUnreadable}
         />
       ) : null}
+      {isDamaged && (
+        <Banner
+          kind="warning"
+          title="This photo can't be opened"
+          message="Its file is damaged. Replace it or delete it."
+        />
+      )}
       {uri === null && (
         <Banner
           icon="cloud-off"
