@@ -24,7 +24,7 @@ interface Props {
   wanted: Wanted;
 }
 
-export function PaywallScreen({ feature, wanted: { accent, ...wanted } }: Props): ReactNode {
+export function PaywallScreen({ feature, wanted }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { billing } = useServices();
   const ownAccent = useAccent();
@@ -50,7 +50,7 @@ export function PaywallScreen({ feature, wanted: { accent, ...wanted } }: Props)
   const pitch = pitchFor(feature);
 
   return (
-    <AccentContext value={accent ? accentNamed(accent) : ownAccent}>
+    <AccentContext value={wanted.accent ? accentNamed(wanted.accent) : ownAccent}>
       <Screen
         title="SinceWe Plus"
         exit="close"

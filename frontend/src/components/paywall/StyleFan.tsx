@@ -11,14 +11,14 @@ import type { Wanted } from "./openPaywall";
 import { CounterPreview } from "../widget/CounterPreview";
 
 interface Props {
-  wanted: Omit<Wanted, "accent">;
+  wanted: Wanted;
 }
 
 const SHOWN_STYLES = ["polaroid", "heart", "stamp"];
 const SIDE_SCALE = 0.78;
 
 /** The couple's own photo in three Plus styles, with what they asked for in front. */
-export function StyleFan({ wanted: { appIcon, ...choices } }: Props): ReactNode {
+export function StyleFan({ wanted: { appIcon, accent, ...choices } }: Props): ReactNode {
   const width = Math.round(clamp(useWindowDimensions().height * 0.165, 104, 170));
   const icon = ALTERNATE_APP_ICONS.find(({ name }) => name === appIcon);
   const config = Object.keys(choices).length > 0 ? choices : { style: SHOWN_STYLES[0] };
@@ -27,17 +27,27 @@ export function StyleFan({ wanted: { appIcon, ...choices } }: Props): ReactNode 
   return (
     <RiseIn style={styles.fan}>
       <View aria-hidden style={styles.left}>
-        <CounterPreview size="small" width={width * SIDE_SCALE} config={{ style: left }} />
+        <CounterPreview
+          size="small"
+          width={width * SIDE_SCALE}
+          config={{ style: left }}
+          accent={accent}
+        />
       </View>
       <View testID="wanted-option" style={[styles.front, icon && { borderRadius: width / 4 }]}>
         {icon ? (
           <AppIconTile icon={icon} side={width} />
         ) : (
-          <CounterPreview size="small" width={width} config={config} />
+          <CounterPreview size="small" width={width} config={config} accent={accent} />
         )}
       </View>
       <View aria-hidden style={styles.right}>
-        <CounterPreview size="small" width={width * SIDE_SCALE} config={{ style: right }} />
+        <CounterPreview
+          size="small"
+          width={width * SIDE_SCALE}
+          config={{ style: right }}
+          accent={accent}
+        />
       </View>
     </RiseIn>
   );

@@ -20,6 +20,8 @@ interface Props {
   width?: number;
   /** Changes to the saved widget, shown with Plus if they need it. With none, the widget as it is. */
   config?: Partial<WidgetConfig>;
+  /** An accent to try in place of the saved one. */
+  accent?: string;
 }
 
 /** The couple's widget for today, drawn live from their records. */
@@ -27,6 +29,7 @@ export const CounterPreview = memo(function CounterPreview({
   size,
   width,
   config,
+  accent,
 }: Props): ReactNode {
   // A dozen previews can be mounted, and an edit elsewhere shouldn't wait for them.
   const subject = useDeferredValue(useAppSelector(selectWidgetSubject));
@@ -34,8 +37,13 @@ export const CounterPreview = memo(function CounterPreview({
   const hasPlus = useAppSelector(selectWidgetsHavePlus) || needsPlus;
   const today = useAppSelector(selectToday);
   const look = useMemo(
-    () => subject && lookOf({ ...subject, config: { ...subject.config, ...config } }, hasPlus),
-    [subject, config, hasPlus],
+    () =>
+      subject &&
+      lookOf(
+        { ...subject, accent: accent ?? subject.accent, config: { ...subject.config, ...config } },
+        hasPlus,
+      ),
+    [subject, accent, config, hasPlus],
   );
   const [first, second] = look
     ? negativesOn(look, today).map(({ photo }) => photoFile(photo.id))
