@@ -19,6 +19,8 @@ import { TileRow } from "./TileRow";
 export function HomeScreen(): ReactNode {
   return (
     <Screen contentStyle={styles.content}>
+      <SyncBanner />
+      <PartnerBanner />
       <View style={styles.header}>
         <Text role="heading" variant="heading" maxFontSizeMultiplier={1.2} style={styles.name}>
           SinceWe
@@ -28,8 +30,6 @@ export function HomeScreen(): ReactNode {
       <RiseIn>
         <FeaturedCard />
       </RiseIn>
-      <SyncBanner />
-      <PartnerBanner />
       <RiseIn order={1}>
         <NextMilestoneCard />
       </RiseIn>
@@ -45,13 +45,14 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingTop: space.xxl },
+  content: { gap: space.md, paddingTop: space.md },
   // The featured card's thread rises into the mark, just before the name.
   header: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
     gap: space.lg,
+    marginTop: space.md,
     marginLeft: 58,
     marginBottom: -space.xs,
   },

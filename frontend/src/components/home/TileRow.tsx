@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
   tiles: { gap: space.md },
   row: { flexDirection: "row" },
   wide: { flex: 3 },
-  narrow: { flex: 2 },
+  narrow: { flex: 2, minWidth: 120 },
 });
