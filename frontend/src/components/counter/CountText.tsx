@@ -61,7 +61,11 @@ export function CountText({ counter, width }: Props): ReactNode {
         scale === 1 ? (
           text
         ) : (
-          <NativeText key={index} style={{ fontSize: size * scale, letterSpacing: 0 }}>
+          <NativeText
+            key={index}
+            allowFontScaling={false}
+            style={{ fontSize: size * scale, letterSpacing: 0 }}
+          >
             {text}
           </NativeText>
         ),

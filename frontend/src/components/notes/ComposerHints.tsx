@@ -15,6 +15,9 @@ import { colors, radii, space, withAlpha } from "@/theme";
 import { TheirTime } from "../sharing/TheirTime";
 import { Icon, Text } from "../ui";
 
+/** The hints don't scroll, so any larger they would leave the thread no room. */
+const GROWTH = 1.2;
+
 /** What is worth knowing before sending. It is small, since it stays in view with the keyboard. */
 export function ComposerHints(): ReactNode {
   const unheard = useAppSelector(selectPartnerHearsNothing);
@@ -27,8 +30,10 @@ export function ComposerHints(): ReactNode {
         <View role="status" style={styles.banner}>
           <Icon name="bell" size={18} tone="gold" />
           <View style={styles.words}>
-            <Text variant="label">Partner&apos;s notifications are off</Text>
-            <Text variant="caption" tone="secondary">
+            <Text variant="label" maxFontSizeMultiplier={GROWTH}>
+              Partner&apos;s notifications are off
+            </Text>
+            <Text variant="caption" tone="secondary" maxFontSizeMultiplier={GROWTH}>
               Your note still reaches their widget.
             </Text>
           </View>
@@ -36,11 +41,15 @@ export function ComposerHints(): ReactNode {
       )}
       <View style={styles.facts}>
         {opensOn && (
-          <Text variant="caption" tone="accent">{`Opens on ${formatDay(opensOn, locale)}`}</Text>
+          <Text
+            variant="caption"
+            tone="accent"
+            maxFontSizeMultiplier={GROWTH}
+          >{`Opens on ${formatDay(opensOn, locale)}`}</Text>
         )}
         <TheirTime compact />
         {left <= FREE_MEDIA_NOTES && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={GROWTH}>
             {`${left} of ${FREE_MEDIA_NOTES} free drawings/photos left`}
           </Text>
         )}

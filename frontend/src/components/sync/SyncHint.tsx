@@ -11,7 +11,7 @@ export function SyncHint(): ReactNode {
   return (
     <View style={styles.hint} testID="sync-hint">
       <Icon name={icon} size={16} tone="secondary" />
-      <Text variant="caption" tone="secondary" style={styles.words}>
+      <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3} style={styles.words}>
         {brief}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors, sizes, space } from "@/theme";
 
@@ -19,6 +19,9 @@ export interface RowProps {
   children?: ReactNode;
 }
 
+/** On a narrower screen, measured at the usual text size, the words need the icon's room. */
+const ROOM_FOR_ICON = 240;
+
 /** One line of a `Group`. */
 export function Row({
   label,
@@ -29,9 +32,13 @@ export function Row({
   locked,
   children,
 }: RowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const iconFits = width / fontScale >= ROOM_FOR_ICON;
   return (
     <View style={styles.row}>
-      {icon && <Icon name={icon} size={22} tone={destructive ? "danger" : "secondary"} />}
+      {icon && iconFits && (
+        <Icon name={icon} size={22} tone={destructive ? "danger" : "secondary"} />
+      )}
       <View style={styles.words}>
         <View style={styles.line}>
           <Text tone={destructive ? "danger" : "text"} style={styles.part}>

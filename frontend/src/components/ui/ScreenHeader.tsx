@@ -29,7 +29,7 @@ export function ScreenHeader({
       {exit === "back" && <IconButton icon="back" label="Back" onPress={onExit} />}
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant={exit ? "heading" : "title"}>
+          <Text role="heading" variant={exit ? "heading" : "title"} maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
         ) : null}
