@@ -8,7 +8,7 @@ import { CounterPreview } from "../widget/CounterPreview";
 export function StudioTile(): ReactNode {
   return (
     <Tile
-      eyebrow="Widget Studio"
+      eyebrow="Studio"
       icon="widgets"
       title="Pick a style"
       onPress={() => router.navigate("/studio")}
