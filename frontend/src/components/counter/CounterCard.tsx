@@ -9,6 +9,7 @@ import { colors, radii, space, withAlpha } from "@/theme";
 
 import { Text, ThreadFrame } from "../ui";
 import { type Counting, CountText } from "./CountText";
+import { sinceLine } from "./sinceLine";
 
 interface Props {
   counter: Counting & { label: string };
@@ -50,7 +51,7 @@ export function CounterCard({
   const { width } = useWindowDimensions();
   const start = formatDay(counter.startDate, locale, "short").replaceAll(" ", NO_BREAK_SPACE);
   return (
-    <ThreadFrame marked={marked} style={styles.frame}>
+    <ThreadFrame marked={marked} style={[styles.frame, !marked && styles.roomForEnds]}>
       <View style={[styles.card, { minHeight }]}>
         {picture}
         <View style={styles.top}>{children}</View>
@@ -61,7 +62,7 @@ export function CounterCard({
           <CountText counter={counter} width={width - (space.gutter + space.xl) * 2} />
           <View style={styles.foot}>
             <Text variant="label" style={styles.start}>
-              {/^since\b/i.test(counter.label) ? start : `Since ${start}`}
+              {sinceLine(counter.label, start)}
             </Text>
             {aside}
           </View>
@@ -73,6 +74,7 @@ export function CounterCard({
 
 const styles = StyleSheet.create({
   frame: { marginVertical: space.xs },
+  roomForEnds: { marginTop: space.md },
   card: {
     justifyContent: "space-between",
     borderRadius: radii.card,

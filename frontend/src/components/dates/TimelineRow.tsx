@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, IconButton, Knot, Text, ThreadLine, Touchable } from "@/components/ui";
+import { Icon, IconButton, Knot, Text, ThreadLine, Touchable, useIsCramped } from "@/components/ui";
 import { cardRoute } from "@/domain/milestones/cardRoute";
 import { entryWords } from "@/domain/milestones/entryWords";
 import { isOwn } from "@/domain/milestones/occasions";
@@ -23,6 +23,7 @@ interface Props {
 export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: Props): ReactNode {
   const { occasion, phase, status } = entry;
   const { title, detail, count, unit, spoken } = entryWords(entry, useAppSelector(selectLocale));
+  const stacked = useIsCramped();
   const greyed = status !== "on";
   const lit = !greyed && (isNext || phase === "today");
   const countTone = greyed || phase === "over" ? "muted" : "text";
@@ -37,8 +38,8 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
       <ThreadLine>
         <Knot glowing={lit} color={greyed ? colors.track : undefined} />
       </ThreadLine>
-      <Touchable aria-label={spoken} onPress={open} style={styles.body}>
-        <View style={styles.words}>
+      <Touchable aria-label={spoken} onPress={open} style={[styles.body, !stacked && styles.row]}>
+        <View style={!stacked && styles.words}>
           <Text variant="strong" tone={greyed ? "muted" : "text"}>
             {title}
           </Text>
@@ -46,7 +47,7 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
             {detail}
           </Text>
         </View>
-        <View style={styles.count}>
+        <View style={!stacked && styles.count}>
           <Text variant="display" tone={lit ? "accent" : countTone} style={styles.number}>
             {count}
           </Text>
@@ -78,8 +79,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   body: {
     flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
     gap: space.sm,
     paddingVertical: space.md,
     paddingLeft: space.md,

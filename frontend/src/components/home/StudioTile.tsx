@@ -14,7 +14,7 @@ export function StudioTile(): ReactNode {
       onPress={() => router.navigate("/studio")}
     >
       <View aria-hidden>
-        <CounterPreview size="medium" width={120} />
+        <CounterPreview size="medium" width={112} />
       </View>
     </Tile>
   );

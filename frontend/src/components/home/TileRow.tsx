@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { space } from "@/theme";
 
-import { RiseIn } from "../ui";
+import { RiseIn, useRoom } from "../ui";
 
 interface Props {
   order: number;
@@ -16,8 +16,7 @@ const ROOM_FOR_TWO = 320;
 
 /** Two tiles at 3:2, or one above the other when large text needs the room. */
 export function TileRow({ order, wide, narrow }: Props): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const fits = width / fontScale >= ROOM_FOR_TWO;
+  const fits = useRoom() >= ROOM_FOR_TWO;
   return (
     <RiseIn order={order} style={[styles.tiles, fits && styles.row]}>
       <View style={fits && styles.wide}>{wide}</View>

@@ -20,7 +20,7 @@ export function LatestNoteTile(): ReactNode {
   const partner = useAppSelector(selectPartnerName);
 
   if (!note) {
-    const detail = sharing ? "It lands on their widget" : "On each other's widget, once you share";
+    const detail = sharing ? "It lands on their widget" : "Once you share";
     return (
       <Tile eyebrow="Notes" icon="note" title="Leave a note" detail={detail} onPress={openThread} />
     );

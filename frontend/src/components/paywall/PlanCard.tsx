@@ -5,7 +5,7 @@ import { PLAN_TITLES } from "@/domain/plus/words";
 import type { Offer } from "@/services/Billing";
 import { colors, radii, space, useAccent, withAlpha } from "@/theme";
 
-import { Text, Touchable } from "../ui";
+import { Text, Touchable, useIsCramped } from "../ui";
 import { cost, offerNote, PERIODS } from "./offerWords";
 
 interface Props {
@@ -17,6 +17,7 @@ interface Props {
 
 export function PlanCard({ offer, badge, selected, onPress }: Props): ReactNode {
   const { shape } = useAccent();
+  const stacked = useIsCramped();
   const title = PLAN_TITLES[offer.plan];
   return (
     <Touchable
@@ -44,7 +45,7 @@ export function PlanCard({ offer, badge, selected, onPress }: Props): ReactNode 
           </View>
           <Text variant="heading">{offer.displayPrice}</Text>
         </View>
-        <View style={styles.line}>
+        <View style={stacked ? styles.periodFirst : styles.line}>
           <Text variant="detail" tone={offer.trialDays ? "text" : "secondary"}>
             {offerNote(offer)}
           </Text>
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: space.sm,
   },
+  periodFirst: { flexDirection: "column-reverse" },
   badge: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

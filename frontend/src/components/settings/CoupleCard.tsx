@@ -9,6 +9,7 @@ import { selectCounter } from "@/store/records/selectors";
 import { radii } from "@/theme";
 
 import { EditCounterSheet } from "../counter/EditCounterSheet";
+import { sinceLine } from "../counter/sinceLine";
 import { CouplePhoto } from "../photos/CouplePhoto";
 import { Card, Icon, Text } from "../ui";
 
@@ -19,7 +20,7 @@ export function CoupleCard(): ReactNode {
   const [editing, setEditing] = useState(false);
   if (!counter) return null;
 
-  const since = `Since ${formatDay(counter.startDate, locale)}`;
+  const since = sinceLine(counter.label, formatDay(counter.startDate, locale));
   return (
     <>
       <Card

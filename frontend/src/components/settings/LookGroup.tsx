@@ -36,7 +36,7 @@ export function LookGroup(): ReactNode {
     <Group title="Look" footnote="These change only your phone.">
       <Row icon="palette" label="Accent" value={accent.title} />
       <View style={styles.options}>
-        <Options label="Accent" scroll>
+        <Options label="Accent">
           {ACCENT_NAMES.map((name) => (
             <Swatch
               key={name}

@@ -26,7 +26,7 @@ export function OptionTile({ label, selected, locked, onPress, children }: Props
         <View style={styles.sample}>{children}</View>
         {locked && <LockBadge />}
       </View>
-      <Text variant="caption" tone={selected ? "text" : "secondary"}>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} tone={selected ? "text" : "secondary"}>
         {label}
       </Text>
     </Touchable>

@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Segments } from "@/components/ui";
+import { Segments, useRoom } from "@/components/ui";
 import { CounterPreview } from "@/components/widget/CounterPreview";
 import { LockScreenPreview } from "@/components/widget/LockScreenPreview";
 import type { WidgetConfig } from "@/domain/records/model";
@@ -33,6 +33,7 @@ const BRIEF_SURFACES = SURFACES.map((surface, index) =>
 export function PreviewStage({ config, surface, onSurface }: Props): ReactNode {
   const { gradient } = useAccent();
   const window = useWindowDimensions();
+  const isNarrow = useRoom() < 360;
   const height = surface === "large" ? 300 : 202;
   const room = window.width - 2 * (space.gutter + space.md);
   const wallpaper =
@@ -61,7 +62,7 @@ export function PreviewStage({ config, surface, onSurface }: Props): ReactNode {
       </LinearGradient>
       <Segments
         label="Preview size"
-        options={window.width / window.fontScale < 360 ? BRIEF_SURFACES : SURFACES}
+        options={isNarrow ? BRIEF_SURFACES : SURFACES}
         value={surface}
         onChange={onSurface}
       />

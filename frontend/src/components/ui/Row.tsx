@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { colors, sizes, space } from "@/theme";
 
 import { Icon } from "./Icon";
 import type { IconName } from "./iconPaths";
 import { Text } from "./Text";
+import { useIsCramped } from "./useRoom";
 
 export interface RowProps {
   label: string;
@@ -19,9 +20,6 @@ export interface RowProps {
   children?: ReactNode;
 }
 
-/** On a narrower screen, measured at the usual text size, the words need the icon's room. */
-const ROOM_FOR_ICON = 240;
-
 /** One line of a `Group`. */
 export function Row({
   label,
@@ -32,8 +30,7 @@ export function Row({
   locked,
   children,
 }: RowProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const iconFits = width / fontScale >= ROOM_FOR_ICON;
+  const iconFits = !useIsCramped();
   return (
     <View style={styles.row}>
       {icon && iconFits && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { colors, radii, sizes, space } from "@/theme";
+import { colors, radii, sizes } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -53,12 +53,16 @@ export function Segments<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", borderRadius: radii.pill, backgroundColor: colors.input },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.target, padding: 3 },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    borderRadius: sizes.target / 2,
+    backgroundColor: colors.input,
+  },
+  target: { flexGrow: 1, minWidth: sizes.target, minHeight: sizes.target, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: space.sm,
     borderRadius: radii.pill,
   },
   chosen: { backgroundColor: colors.outline },

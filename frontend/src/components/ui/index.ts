@@ -43,5 +43,6 @@ export { Touchable } from "./Touchable";
 export { UnderTabBarContext, useBottomInset } from "./useBottomInset";
 export { useEased } from "./useEased";
 export { useReducedMotion } from "./useReducedMotion";
+export { useIsCramped, useRoom } from "./useRoom";
 export { useSize } from "./useSize";
 export { VeilContext, Veil } from "./Veil";
