@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { PhotoWindow } from "@/domain/cards/card";
 
+import { placement } from "../widget/placement";
+
 interface Props extends PhotoWindow {
   scale: number;
   children: ReactNode;
@@ -11,13 +13,7 @@ interface Props extends PhotoWindow {
 /** One view turns and another clips, since a capture can lose corners when one does both. */
 export function CardWindow({ frame, rotation = 0, corners, scale, children }: Props): ReactNode {
   const [top, bottom] = [(corners?.top ?? 0) * scale, (corners?.bottom ?? 0) * scale];
-  const place = {
-    left: frame.x * scale,
-    top: frame.y * scale,
-    width: frame.width * scale,
-    height: frame.height * scale,
-    transform: [{ rotate: `${rotation}deg` }],
-  };
+  const place = placement(frame, rotation, scale);
   const shape = {
     borderTopLeftRadius: top,
     borderTopRightRadius: top,

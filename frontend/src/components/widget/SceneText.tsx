@@ -5,6 +5,8 @@ import { fitText } from "@/domain/widget/fitText";
 import type { Slots, TextLayer } from "@/domain/widget/scene";
 import { fillSlots } from "@/domain/widget/slots";
 
+import { placement } from "./placement";
+
 interface Props {
   layer: TextLayer;
   slots: Slots;
@@ -20,13 +22,7 @@ export function SceneText({ layer, slots, scale }: Props): ReactElement | null {
 
   const { frame, rotation = 0, tracking = 0, shadow } = layer;
   const { size, lineHeight, ascent } = fitText(layer, text);
-  const place = {
-    left: frame.x * scale,
-    top: frame.y * scale,
-    width: frame.width * scale,
-    height: frame.height * scale,
-    transform: [{ rotate: `${rotation}deg` }],
-  };
+  const place = placement(frame, rotation, scale);
   const type = {
     color: layer.color,
     fontFamily: layer.font,
