@@ -86,9 +86,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   async function close(): Promise<void> {
     clearInterval(sweeper);
-    const impatience = setTimeout(cutConnections, CLOSE_GRACE_MS);
+    const deadline = setTimeout(cutConnections, CLOSE_GRACE_MS);
     await relay.close();
-    clearTimeout(impatience);
+    clearTimeout(deadline);
     await Promise.all([database.close(), pushSender.close?.()]);
   }
 

@@ -1,4 +1,4 @@
-import type { Rooms } from "@sincewe/backend/relay/Guest";
+import type { Rooms } from "@sincewe/backend/relay/RelayConnection";
 import type { RelayRequest } from "@sincewe/protocol/relay";
 
 import { MemoryRelayClient } from "./MemoryRelayClient";
@@ -28,7 +28,7 @@ export class MemoryRelay {
 
   start(): void {
     this.running = true;
-    for (const client of this.clients) client.dial();
+    for (const client of this.clients) client.open();
   }
 
   restart(): void {
@@ -36,8 +36,8 @@ export class MemoryRelay {
     this.start();
   }
 
-  /** The real adapter keeps asking for a seat in a full room; here it is told when to ask. */
-  seatFreed(): void {
+  /** The real adapter keeps asking to join a full room; here it is told when to ask. */
+  retryJoins(): void {
     for (const client of this.clients) client.joinIfWaiting();
   }
 }

@@ -1,11 +1,11 @@
-import type { Relay, RelayEvent, RelayRequest, RelaySeat } from "@/services/Relay";
-import { Guest } from "@sincewe/backend/relay/Guest";
-import { isRelaySeat } from "@sincewe/protocol/relay";
+import type { Relay, RelayEvent, RelayRequest, RelayAuth } from "@/services/Relay";
+import { RelayConnection } from "@sincewe/backend/relay/RelayConnection";
+import { isRelayAuth } from "@sincewe/protocol/relay";
 
 import type { MemoryRelay } from "./MemoryRelay";
 
-interface Caller {
-  seat: RelaySeat;
+interface Subscriber {
+  auth: RelayAuth;
   onEvent: (event: RelayEvent) => void;
 }
 
@@ -14,32 +14,32 @@ function inTransit(arrive: () => void): void {
   void Promise.resolve().then(arrive);
 }
 
-/** One phone's end of a `MemoryRelay`. What is in transit when a line ends is lost. */
+/** One phone's end of a `MemoryRelay`. What is in transit when a connection ends is lost. */
 export class MemoryRelayClient implements Relay {
-  private caller: Caller | null = null;
-  private guest: Guest | null = null;
-  private seat: "none" | "waiting" | "joined" = "none";
+  private subscriber: Subscriber | null = null;
+  private connection: RelayConnection | null = null;
+  private membership: "none" | "waiting" | "joined" = "none";
   private online = true;
   private dead = false;
   private droppingAcks = false;
 
   constructor(private readonly relay: MemoryRelay) {}
 
-  connect(seat: RelaySeat, onEvent: (event: RelayEvent) => void): void {
+  connect(auth: RelayAuth, onEvent: (event: RelayEvent) => void): void {
     this.disconnect();
-    this.caller = { seat, onEvent };
-    this.dial();
+    this.subscriber = { auth, onEvent };
+    this.open();
   }
 
   send(request: RelayRequest): boolean {
-    if (this.seat !== "joined") return false;
+    if (this.membership !== "joined") return false;
     if (!this.dead) this.transmit(request);
     return true;
   }
 
   disconnect(): void {
-    this.caller = null;
-    this.endLine();
+    this.subscriber = null;
+    this.closeConnection();
   }
 
   /** Notes still reach the partner, but this phone never hears that they did. */
@@ -49,74 +49,79 @@ export class MemoryRelayClient implements Relay {
 
   setOnline(online: boolean): void {
     this.online = online;
-    if (online) this.dial();
-    else this.endLine();
+    if (online) this.open();
+    else this.closeConnection();
   }
 
-  /** The line carries nothing either way, and neither end notices until `drop`. */
+  /** The connection carries nothing either way, and neither end notices until `drop`. */
   goDead(): void {
-    this.dead = this.guest !== null;
+    this.dead = this.connection !== null;
   }
 
-  /** Ends the line. The phone joins again at once if it can. */
+  /** Ends the connection. The phone joins again at once if it can. */
   drop(): void {
-    this.endLine();
-    this.dial();
+    this.closeConnection();
+    this.open();
   }
 
-  /** Opens a line, if the phone wants one and can have one. */
-  dial(): void {
-    if (!this.caller || this.guest || !this.online || !this.relay.running) return;
-    if (!isRelaySeat(this.caller.seat)) return this.tell({ type: "refused", reason: "invalid" });
-    const guest: Guest = new Guest(this.relay.rooms, this.caller.seat, {
-      send: (message) => {
-        inTransit(() => {
-          // Notes arrive in the form they were sent in, which here is always bytes.
-          if (this.guest === guest && !this.dead) this.hear(message as RelayEvent);
-        });
-        return true;
+  /** Opens a connection, if the phone wants one and can have one. */
+  open(): void {
+    if (!this.subscriber || this.connection || !this.online || !this.relay.running) return;
+    if (!isRelayAuth(this.subscriber.auth))
+      return this.emit({ type: "refused", reason: "invalid" });
+    const connection: RelayConnection = new RelayConnection(
+      this.relay.rooms,
+      this.subscriber.auth,
+      {
+        send: (message) => {
+          inTransit(() => {
+            // Notes arrive in the form they were sent in, which here is always bytes.
+            if (this.connection === connection && !this.dead) this.receive(message as RelayEvent);
+          });
+          return true;
+        },
+        close: () => {
+          const replaced = this.subscriber;
+          this.disconnect();
+          inTransit(() => replaced?.onEvent({ type: "disconnected" }));
+        },
       },
-      hangUp: () => {
-        const replaced = this.caller;
-        this.disconnect();
-        inTransit(() => replaced?.onEvent({ type: "disconnected" }));
-      },
-    });
-    this.guest = guest;
-    guest.receive("join", undefined, this.relay.now());
+    );
+    this.connection = connection;
+    connection.receive("join", undefined, this.relay.now());
   }
 
   joinIfWaiting(): void {
-    if (this.seat !== "waiting") return;
-    this.seat = "none";
-    this.guest?.receive("join", undefined, this.relay.now());
+    if (this.membership !== "waiting") return;
+    this.membership = "none";
+    this.connection?.receive("join", undefined, this.relay.now());
   }
 
   private transmit(request: RelayRequest): void {
     this.relay.requests.push(request);
-    this.guest?.receive(request.type, request, this.relay.now());
+    this.connection?.receive(request.type, request, this.relay.now());
   }
 
-  private hear(event: RelayEvent): void {
-    if (event.type === "joined") this.seat = "joined";
-    if (event.type === "refused" && event.reason === "room_full") this.seat = "waiting";
-    if (event.type !== "ack" || !this.droppingAcks) this.caller?.onEvent(event);
+  private receive(event: RelayEvent): void {
+    if (event.type === "joined") this.membership = "joined";
+    if (event.type === "refused" && event.reason === "room_full") this.membership = "waiting";
+    if (event.type !== "ack" || !this.droppingAcks) this.subscriber?.onEvent(event);
   }
 
-  private tell(event: RelayEvent): void {
-    const { caller } = this;
+  private emit(event: RelayEvent): void {
+    const { subscriber } = this;
     inTransit(() => {
-      if (this.caller === caller) caller?.onEvent(event);
+      if (this.subscriber === subscriber) subscriber?.onEvent(event);
     });
   }
 
-  private endLine(): void {
-    if (!this.guest) return;
-    this.guest.leave();
-    this.guest = null;
-    this.seat = "none";
+  private closeConnection(): void {
+    if (!this.connection) return;
+    this.connection.leave();
+    this.connection = null;
+    this.membership = "none";
     this.dead = false;
-    this.tell({ type: "disconnected" });
-    inTransit(() => this.relay.seatFreed());
+    this.emit({ type: "disconnected" });
+    inTransit(() => this.relay.retryJoins());
   }
 }

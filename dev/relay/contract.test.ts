@@ -43,8 +43,8 @@ function connect({ deviceId = randomUUID(), sharedId = room } = {}) {
   return { client, deviceId, events, next };
 }
 
-async function joined(seat) {
-  const phone = connect(seat);
+async function joined(auth) {
+  const phone = connect(auth);
   expect(await phone.next()).toMatchObject({ type: "joined" });
   return phone;
 }
@@ -131,7 +131,7 @@ describe.each([
     expect(a.events).toEqual([]);
   });
 
-  test("has two seats a room", async () => {
+  test("admits two phones to a room", async () => {
     const [a, b] = [await joined(), await joined()];
     const third = connect();
     expect(await third.next()).toEqual({ type: "refused", reason: "room_full" });
@@ -140,7 +140,7 @@ describe.each([
     await expectDelivery(a, b);
   });
 
-  test("gives a waiting phone the seat that comes free", async () => {
+  test("admits a waiting phone once another leaves", async () => {
     const [old, b] = [await joined(), await joined()];
     const replacement = connect();
     await replacement.next();
@@ -149,12 +149,12 @@ describe.each([
     await expectDelivery(b, replacement);
   });
 
-  test.each([0, 1])("lets the device in seat %i replace its own connection", async (seat) => {
+  test.each([0, 1])("lets device %i replace its own connection", async (index) => {
     const pair = [await joined(), await joined()];
-    const again = await joined({ deviceId: pair[seat].deviceId });
-    expect(await pair[seat].next()).toEqual({ type: "disconnected" });
-    await expectDelivery(pair[1 - seat], again);
-    expect(pair[seat].events).toEqual([]);
+    const again = await joined({ deviceId: pair[index].deviceId });
+    expect(await pair[index].next()).toEqual({ type: "disconnected" });
+    await expectDelivery(pair[1 - index], again);
+    expect(pair[index].events).toEqual([]);
   });
 
   test.each([MAX_SEALED_BYTES + 1, 3_000_000])("refuses %i bytes, and goes on", async (size) => {
@@ -168,7 +168,7 @@ describe.each([
     await expectDelivery(a, b);
   });
 
-  test("refuses a malformed seat or note", async () => {
+  test("refuses a malformed handshake or note", async () => {
     const invalid = { type: "refused", reason: "invalid" };
     expect(await connect({ sharedId: "ours" }).next()).toEqual(invalid);
     expect(await connect({ deviceId: "mine" }).next()).toEqual(invalid);
@@ -225,7 +225,7 @@ describe("the in-memory relay's faults", () => {
     await expectDelivery(a, b);
   });
 
-  test("a dead line takes acked notes and delivers none", async () => {
+  test("a dead connection takes acked notes and delivers none", async () => {
     const [a, b] = [await joined(), await joined()];
     b.client.goDead();
     expect(b.client.send({ type: "changed" })).toBe(true);

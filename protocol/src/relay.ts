@@ -14,7 +14,7 @@ const SHARED_ID = /^[\da-f]{32}$/;
 const NOT_BASE64 = /[^A-Za-z\d+/=]/;
 
 /** The handshake's `auth`: a UUID, and 32 lower-case hex digits. */
-export interface RelaySeat {
+export interface RelayAuth {
   deviceId: string;
   sharedId: string;
 }
@@ -50,7 +50,7 @@ function matches(value: unknown, format: RegExp): value is string {
   return typeof value === "string" && format.test(value);
 }
 
-export function isRelaySeat(auth: unknown): auth is RelaySeat {
+export function isRelayAuth(auth: unknown): auth is RelayAuth {
   return matches(field(auth, "deviceId"), UUID) && matches(field(auth, "sharedId"), SHARED_ID);
 }
 

@@ -2,14 +2,14 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
 
+import { FailureError } from "../FailureError";
 import { faultOf } from "../fault";
-import { Refused } from "../Refused";
 import { migrateDatabase } from "./migrate";
 
 const TIMEOUT_MS = 5000;
 
 export interface Database {
-  /** Rejects with `Refused("unavailable")` when PostgreSQL can't answer. */
+  /** Rejects with `FailureError("unavailable")` when PostgreSQL can't answer. */
   run<T>(query: (db: NodePgDatabase) => PromiseLike<T>): Promise<T>;
   isUp(): Promise<boolean>;
   close(): Promise<void>;
@@ -42,7 +42,7 @@ export function openDatabase(connectionString: string, logger: Logger): Database
     } catch (error) {
       migrated = undefined;
       noteFault(error);
-      throw new Refused("unavailable", { cause: error });
+      throw new FailureError("unavailable", { cause: error });
     }
   }
 

@@ -3,8 +3,8 @@ import type { Logger } from "pino";
 
 import { type Failure, FAILURE_STATUS } from "@sincewe/protocol/http";
 
+import { FailureError } from "../FailureError";
 import { faultOf } from "../fault";
-import { Refused } from "../Refused";
 
 /** Express marks broken JSON, an oversized body and a malformed path with a 4xx status. */
 function isCallersFault(error: unknown): boolean {
@@ -13,7 +13,7 @@ function isCallersFault(error: unknown): boolean {
 
 export function answerError(logger: Logger): ErrorRequestHandler {
   function failureOf(error: unknown): Failure {
-    if (error instanceof Refused) return error.failure;
+    if (error instanceof FailureError) return error.failure;
     if (isCallersFault(error)) return "invalid";
     logger.error({ fault: faultOf(error) }, "A request failed");
     return "unavailable";
@@ -21,7 +21,7 @@ export function answerError(logger: Logger): ErrorRequestHandler {
 
   return (error: unknown, _request, response, next) => {
     const failure = failureOf(error);
-    if (response.headersSent) next(new Refused(failure));
+    if (response.headersSent) next(new FailureError(failure));
     else response.status(FAILURE_STATUS[failure]).json({ failure });
   };
 }

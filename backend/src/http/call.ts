@@ -3,7 +3,7 @@ import type { Schema } from "yup";
 
 import type { AnswerFrom, RequestTo, Route } from "@sincewe/protocol/http";
 
-import { Refused } from "../Refused";
+import { FailureError } from "../FailureError";
 
 /** Room for the longest support message, written wholly in the longest emoji. */
 const readJson = json({ limit: "200kb", inflate: false });
@@ -18,7 +18,7 @@ interface Call<R extends Route> {
 export function call<R extends Route>(route: R, { schema, limit, answer }: Call<R>): Router {
   const respond: RequestHandler = async (request, response) => {
     const body: unknown = request.body;
-    if (!schema.isValidSync(body, { strict: true })) throw new Refused("invalid");
+    if (!schema.isValidSync(body, { strict: true })) throw new FailureError("invalid");
     const result = await answer(body);
     if (result === undefined) response.status(204).end();
     else response.json(result);

@@ -3,7 +3,7 @@ import { rateLimit } from "express-rate-limit";
 
 import { FAILURE_STATUS } from "@sincewe/protocol/http";
 
-import { Refused } from "../Refused";
+import { FailureError } from "../FailureError";
 
 /** Trying again while the database is down costs nothing. */
 function unlessOurFault(status: number): boolean {
@@ -25,7 +25,7 @@ export function limitByAddress(
     skipSuccessfulRequests: true,
     requestWasSuccessful: (_request, { statusCode }) =>
       statusCode === FAILURE_STATUS.rate_limited || !counts(statusCode),
-    handler: (_request, _response, next) => next(new Refused("rate_limited")),
+    handler: (_request, _response, next) => next(new FailureError("rate_limited")),
     standardHeaders: "draft-7",
     legacyHeaders: false,
     // Its checks print the caller's address.

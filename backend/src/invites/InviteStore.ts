@@ -13,7 +13,7 @@ import {
 
 import type { Database } from "../db/database";
 import { invites } from "../db/schema";
-import { Refused } from "../Refused";
+import { FailureError } from "../FailureError";
 import { type Clock, DAY_MS, HOUR_MS } from "../time";
 
 type Invite = typeof invites.$inferSelect;
@@ -50,7 +50,7 @@ export class InviteStore {
         .returning(),
     );
     const invite = created ?? (await this.find(id));
-    if (invite.inviterHash !== inviterHash) throw new Refused("taken");
+    if (invite.inviterHash !== inviterHash) throw new FailureError("taken");
     return { expiresAt: invite.expiresAt.getTime() };
   }
 
@@ -85,7 +85,7 @@ export class InviteStore {
     const invite =
       (await this.change(id, eq(invites.joinerHash, hash), { rest: null })) ??
       (await this.change(id, eq(invites.inviterHash, hash), { reply: null }));
-    if (!invite) throw new Refused("unknown");
+    if (!invite) throw new FailureError("unknown");
   }
 
   async cancel(claim: InviteClaim): Promise<InviteProgress> {
@@ -116,7 +116,7 @@ export class InviteStore {
         .from(invites)
         .where(and(eq(invites.id, id), condition)),
     );
-    if (!invite) throw new Refused("unknown");
+    if (!invite) throw new FailureError("unknown");
     return invite;
   }
 
@@ -145,6 +145,6 @@ export class InviteStore {
   }
 }
 
-function refusalOfClosed({ status }: Invite): Refused {
-  return new Refused(status === "accepted" ? "used" : "expired");
+function refusalOfClosed({ status }: Invite): FailureError {
+  return new FailureError(status === "accepted" ? "used" : "expired");
 }

@@ -146,7 +146,7 @@ test.each([
   '599-["note:send"]',
   Buffer.alloc(8),
   "2".repeat(600_000),
-])("closes the line that sends broken frame %#, and no other", async (frame) => {
+])("closes the connection that sends broken frame %#, and no other", async (frame) => {
   const [a, b] = [await joined(), await joined()];
   a.io.engine.write(frame);
   await once(a, "disconnect");

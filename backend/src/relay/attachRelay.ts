@@ -2,12 +2,12 @@ import type { Server as HttpServer } from "node:http";
 
 import { Server } from "socket.io";
 
-import { isRelaySeat, type RelaySeat } from "@sincewe/protocol/relay";
+import { isRelayAuth, type RelayAuth } from "@sincewe/protocol/relay";
 
-import { Guest, type Rooms } from "./Guest";
-import { SocketLine } from "./SocketLine";
+import { RelayConnection, type Rooms } from "./RelayConnection";
+import { SocketTransport } from "./SocketTransport";
 
-/** Above our own limit, so that a note a little too large gets a refusal and not a closed line. */
+/** Above our own limit, so that a note a little too large gets a refusal and not a closed connection. */
 const MAX_FRAME_BYTES = 512 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 20_000;
 
@@ -20,25 +20,25 @@ export function attachRelay(httpServer: HttpServer): Server {
     serveClient: false,
   });
 
-  // As Socket.IO's tuning guide advises: the first request is otherwise held as long as the line.
+  // As Socket.IO's tuning guide advises: the first request is otherwise held as long as the connection.
   io.engine.on("connection", (connection: { request: unknown }) => {
     connection.request = null;
   });
 
   io.use((socket, next) =>
-    next(isRelaySeat(socket.handshake.auth) ? undefined : new Error("invalid")),
+    next(isRelayAuth(socket.handshake.auth) ? undefined : new Error("invalid")),
   );
 
   io.on("connection", (socket) => {
-    const { deviceId, sharedId } = socket.handshake.auth as RelaySeat;
-    const seat = { deviceId, sharedId };
+    const { deviceId, sharedId } = socket.handshake.auth as RelayAuth;
+    const auth = { deviceId, sharedId };
     // Whatever else came in the handshake is let go.
-    socket.handshake.auth = seat;
-    const guest = new Guest(rooms, seat, new SocketLine(socket));
+    socket.handshake.auth = auth;
+    const connection = new RelayConnection(rooms, auth, new SocketTransport(socket));
     socket.onAny((type: unknown, payload: unknown) =>
-      guest.receive(type, payload, performance.now()),
+      connection.receive(type, payload, performance.now()),
     );
-    socket.on("disconnect", () => guest.leave());
+    socket.on("disconnect", () => connection.leave());
   });
 
   return io;

@@ -4,7 +4,7 @@ import { UUID } from "@sincewe/protocol/formats";
 
 import { ConfigError, readConfig } from "../config";
 import { openDatabase } from "../db/database";
-import { Refused } from "../Refused";
+import { FailureError } from "../FailureError";
 import { printMessage } from "./printMessage";
 import { SupportInbox } from "./SupportInbox";
 
@@ -35,6 +35,6 @@ try {
   await operate(inbox, process.argv.slice(2)).finally(() => database.close());
 } catch (error) {
   if (error instanceof ConfigError) fail(error.message);
-  else if (error instanceof Refused) fail("The database doesn't answer. Check DATABASE_URL.");
+  else if (error instanceof FailureError) fail("The database doesn't answer. Check DATABASE_URL.");
   else throw error;
 }

@@ -2,7 +2,7 @@ import { base64 } from "@scure/base";
 import { io } from "socket.io-client";
 
 import type { Bytes } from "@/domain/bytes";
-import type { Relay, RelayEvent, RelayRequest, RelaySeat } from "@/services/Relay";
+import type { Relay, RelayEvent, RelayRequest, RelayAuth } from "@/services/Relay";
 import {
   type RelayMessage,
   SEALED_AS_BYTES_FROM,
@@ -32,7 +32,7 @@ function fromWire(sealed: string | ArrayBuffer): Bytes {
 
 function openConnection(
   serverUrl: string,
-  { deviceId, sharedId }: RelaySeat,
+  { deviceId, sharedId }: RelayAuth,
   onEvent: (event: RelayEvent) => void,
 ): Connection {
   const socket = io(serverUrl, {
@@ -56,7 +56,7 @@ function openConnection(
 
   socket.on("connect", join);
   socket.on("connect_error", () => {
-    // Socket.IO gives up only when the relay has turned the seat down.
+    // Socket.IO gives up only when the relay has refused the handshake.
     if (!socket.active) onEvent({ type: "refused", reason: "invalid" });
   });
   socket.on("disconnect", () => {
@@ -106,9 +106,9 @@ function openConnection(
 export function createSocketRelay(serverUrl: string): Relay {
   let connection: Connection | undefined;
   return {
-    connect(seat, onEvent) {
+    connect(auth, onEvent) {
       connection?.disconnect();
-      connection = openConnection(serverUrl, seat, onEvent);
+      connection = openConnection(serverUrl, auth, onEvent);
     },
     send: (request) => connection?.send(request) ?? false,
     disconnect: () => connection?.disconnect(),

@@ -1,8 +1,8 @@
 import type { Failure } from "@sincewe/protocol/http";
 
 /** Ends a call with one of the protocol's failures. */
-export class Refused extends Error {
-  override name = "Refused";
+export class FailureError extends Error {
+  override name = "FailureError";
 
   constructor(
     readonly failure: Failure,

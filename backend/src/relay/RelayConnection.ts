@@ -4,7 +4,7 @@ import {
   type Refusal,
   type RelayMessage,
   type RelayRequest,
-  type RelaySeat,
+  type RelayAuth,
   type RelaySignal,
   type SealedOnWire,
 } from "@sincewe/protocol/relay";
@@ -12,91 +12,91 @@ import {
 import { EventWindow } from "./EventWindow";
 
 /** The way back to one phone. */
-export interface Line {
+export interface RelayTransport {
   /** False, with nothing sent, if the phone has too much unread. */
   send(message: RelayMessage<SealedOnWire>): boolean;
   /** Ends the connection for good: the phone doesn't try again. */
-  hangUp(): void;
+  close(): void;
 }
 
-/** One guest of each room, by `sharedId`. The other, if there is one, is its partner. */
-export type Rooms = Map<string, Guest>;
+/** One connection of each room, by `sharedId`. The other, if there is one, is its partner. */
+export type Rooms = Map<string, RelayConnection>;
 
 /** One connected phone, and all the relay's rules for it. It knows no transport. */
-export class Guest {
+export class RelayConnection {
   private readonly events = new EventWindow();
-  private state: "outside" | "seated" | "gone" = "outside";
-  private partner: Guest | null = null;
+  private state: "connected" | "joined" | "closed" = "connected";
+  private partner: RelayConnection | null = null;
   private lastPresence: RelaySignal | null = null;
 
   constructor(
     private readonly rooms: Rooms,
-    private readonly seat: RelaySeat,
-    private readonly line: Line,
+    private readonly auth: RelayAuth,
+    private readonly transport: RelayTransport,
   ) {}
 
   /** `now` is in milliseconds, on a clock that never goes back. */
   receive(type: unknown, payload: unknown, now: number): void {
-    if (this.state === "gone") return;
+    if (this.state === "closed") return;
     if (!this.events.admits(now)) return this.refuse("rate_limited", payload);
     if (type === "join") return this.join();
     const request = readRequest(type, payload);
     if (typeof request === "string") return this.refuse(request, payload);
-    if (this.state === "outside") return this.refuse("unknown_room", payload);
+    if (this.state === "connected") return this.refuse("unknown_room", payload);
     this.forward(request);
   }
 
   leave(): void {
     const { partner, state } = this;
-    this.state = "gone";
+    this.state = "closed";
     this.partner = null;
     if (partner) {
       partner.partner = null;
-      this.rooms.set(this.seat.sharedId, partner);
-    } else if (state === "seated") {
-      this.rooms.delete(this.seat.sharedId);
+      this.rooms.set(this.auth.sharedId, partner);
+    } else if (state === "joined") {
+      this.rooms.delete(this.auth.sharedId);
     }
   }
 
   private join(): void {
-    if (this.state === "outside" && !this.takeSeat()) return this.refuse("room_full");
-    this.line.send({ type: "joined", partnerOnline: this.partner !== null });
-    if (this.partner?.lastPresence) this.line.send(this.partner.lastPresence);
+    if (this.state === "connected" && !this.enterRoom()) return this.refuse("room_full");
+    this.transport.send({ type: "joined", partnerOnline: this.partner !== null });
+    if (this.partner?.lastPresence) this.transport.send(this.partner.lastPresence);
   }
 
-  private takeSeat(): boolean {
+  private enterRoom(): boolean {
     this.dropOldConnection();
-    const partner = this.rooms.get(this.seat.sharedId) ?? null;
+    const partner = this.rooms.get(this.auth.sharedId) ?? null;
     if (partner?.partner) return false;
     if (partner) partner.partner = this;
     this.partner = partner;
-    this.state = "seated";
-    this.rooms.set(this.seat.sharedId, this);
+    this.state = "joined";
+    this.rooms.set(this.auth.sharedId, this);
     return true;
   }
 
   private dropOldConnection(): void {
-    const first = this.rooms.get(this.seat.sharedId);
+    const first = this.rooms.get(this.auth.sharedId);
     const old = [first, first?.partner].find(
-      (guest) => guest?.seat.deviceId === this.seat.deviceId,
+      (connection) => connection?.auth.deviceId === this.auth.deviceId,
     );
     old?.leave();
-    old?.line.hangUp();
+    old?.transport.close();
   }
 
   private forward(request: RelayRequest<SealedOnWire>): void {
     if (request.type === "note:send") {
       const { noteId, sealed } = request;
-      const forwarded = this.partner?.line.send({ type: "note:new", noteId, sealed });
-      this.line.send({ type: forwarded ? "ack" : "away", noteId });
+      const forwarded = this.partner?.transport.send({ type: "note:new", noteId, sealed });
+      this.transport.send({ type: forwarded ? "ack" : "away", noteId });
       return;
     }
     if (request.type === "presence") this.lastPresence = request;
-    this.partner?.line.send(request);
+    this.partner?.transport.send(request);
   }
 
   private refuse(reason: Refusal, payload?: unknown): void {
     const noteId = readNoteId(payload);
-    this.line.send({ type: "refused", reason, ...(noteId && { noteId }) });
+    this.transport.send({ type: "refused", reason, ...(noteId && { noteId }) });
   }
 }

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { EventWindow } from "./EventWindow";
-import { Guest } from "./Guest";
+import { RelayConnection } from "./RelayConnection";
 
 test("an event is admitted exactly when the ten seconds before it hold under 120", () => {
   const gaps = fc.array(fc.constantFrom(0, 0, 0, 0, 1, 50, 250), {
@@ -25,42 +25,46 @@ test("an event is admitted exactly when the ten seconds before it hold under 120
   );
 });
 
-test("whoever comes and goes, a signal reaches the other seat alone, and no room is left over", () => {
+test("whoever comes and goes, a signal reaches the partner alone, and no room is left over", () => {
   const step = fc.tuple(fc.constantFrom("join", "join", "leave", "signal"), fc.nat(11));
   fc.assert(
     fc.property(fc.array(step, { minLength: 20, maxLength: 60 }), (steps) => {
       const rooms = new Map();
       const phones = [];
-      let seated = [];
+      let members = [];
       let heard = [];
       for (const [action, pick] of steps) {
         const picked = phones.at(-1 - (pick % 4));
         if (action === "join") {
           const phone = { deviceId: `device ${pick % 3}`, number: phones.length };
-          const line = {
+          const transport = {
             send: ({ type }) => type === "changed" && heard.push(phone.number),
-            hangUp() {},
+            close() {},
           };
-          phone.guest = new Guest(rooms, { deviceId: phone.deviceId, sharedId: "room" }, line);
-          phone.guest.receive("join", undefined, 0);
+          phone.connection = new RelayConnection(
+            rooms,
+            { deviceId: phone.deviceId, sharedId: "room" },
+            transport,
+          );
+          phone.connection.receive("join", undefined, 0);
           phones.push(phone);
-          seated = [...seated.filter(({ deviceId }) => deviceId !== phone.deviceId), phone].slice(
+          members = [...members.filter(({ deviceId }) => deviceId !== phone.deviceId), phone].slice(
             0,
             2,
           );
         } else if (action === "leave") {
-          picked?.guest.leave();
-          seated = seated.filter((phone) => phone !== picked);
+          picked?.connection.leave();
+          members = members.filter((phone) => phone !== picked);
         } else {
           heard = [];
-          picked?.guest.receive("changed", undefined, 0);
-          const partners = seated.includes(picked)
-            ? seated.filter((phone) => phone !== picked)
+          picked?.connection.receive("changed", undefined, 0);
+          const partners = members.includes(picked)
+            ? members.filter((phone) => phone !== picked)
             : [];
           expect(heard).toEqual(partners.map(({ number }) => number));
         }
       }
-      for (const { guest } of phones) guest.leave();
+      for (const { connection } of phones) connection.leave();
       expect(rooms.size).toBe(0);
     }),
     { seed: 7, numRuns: 300 },

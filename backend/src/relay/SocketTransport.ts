@@ -2,7 +2,7 @@ import type { Socket } from "socket.io";
 
 import { MAX_UNREAD_BYTES, type RelayMessage, type SealedOnWire } from "@sincewe/protocol/relay";
 
-import type { Line } from "./Guest";
+import type { RelayTransport } from "./RelayConnection";
 
 /** Roughly what a queued event takes beside its note, so that small events can't pile up either. */
 const EVENT_BYTES = 512;
@@ -17,9 +17,9 @@ function textNotePacket(message: RelayMessage<SealedOnWire>): string | undefined
   return `2["note:new",{"noteId":"${message.noteId}","sealed":"${message.sealed}"}]`;
 }
 
-/** Socket.IO queues without end for a phone that has stopped reading. This line stops at a limit. */
-export class SocketLine implements Line {
-  /** All that was sent since the line was last clear, which is never less than what is held. */
+/** Socket.IO queues without end for a phone that has stopped reading. This transport stops at a limit. */
+export class SocketTransport implements RelayTransport {
+  /** All that was sent since the transport was last clear, which is never less than what is held. */
   private unreadBytes = 0;
 
   constructor(private readonly socket: Socket) {}
@@ -39,7 +39,7 @@ export class SocketLine implements Line {
     return true;
   }
 
-  hangUp(): void {
+  close(): void {
     this.socket.disconnect(true);
   }
 }
