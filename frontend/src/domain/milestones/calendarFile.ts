@@ -4,9 +4,9 @@ import { createEvents, type DateArray, type EventAttributes } from "ics";
 import { type Day, type Instant, plusDays, plusMonths } from "../calendar";
 import { oneLine } from "../oneLine";
 import { milestonesBetween, milestoneTitle } from "./builtIn";
-import type { Almanac } from "./occasions";
+import type { OccasionSource } from "./occasions";
 
-export interface CalendarExport extends Almanac {
+export interface CalendarExport extends OccasionSource {
   /** Part of each event's id, so that a second import updates the first and doubles nothing. */
   counterId: string;
   muted: ReadonlySet<string>;

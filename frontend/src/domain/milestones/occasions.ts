@@ -12,7 +12,7 @@ export interface OwnOccasion extends Occurrence {
 export type Occasion = Milestone | OwnOccasion;
 
 /** All that decides which days a couple marks. */
-export interface Almanac {
+export interface OccasionSource {
   counting: Counting;
   hasPlus: boolean;
   dates: readonly OwnDate[];
@@ -27,9 +27,9 @@ export function ownOccasion(own: OwnDate, { day, years }: Occurrence): OwnOccasi
 }
 
 /** Both ends included, soonest first, with built-in milestones leading their day. */
-export function occasionsBetween(almanac: Almanac, from: Day, to: Day): Occasion[] {
-  const occasions: Occasion[] = milestonesBetween(almanac.counting, almanac.hasPlus, from, to);
-  for (const own of almanac.dates) {
+export function occasionsBetween(source: OccasionSource, from: Day, to: Day): Occasion[] {
+  const occasions: Occasion[] = milestonesBetween(source.counting, source.hasPlus, from, to);
+  for (const own of source.dates) {
     let next = nextOccurrence(own, from);
     while (next && next.day <= to) {
       occasions.push(ownOccasion(own, next));

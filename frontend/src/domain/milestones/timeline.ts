@@ -2,7 +2,7 @@ import { monthsInYear } from "date-fns/constants";
 
 import { type Day, daysBetween, plusMonths } from "../calendar";
 import { milestonesBetween } from "./builtIn";
-import { type Almanac, type Occasion, ownOccasion } from "./occasions";
+import { type OccasionSource, type Occasion, ownOccasion } from "./occasions";
 import { type DateReading, readOwnDate } from "./ownDates";
 import type { OwnDate } from "../records/model";
 
@@ -23,7 +23,7 @@ const YEARS_AHEAD = 3;
 /** The Dates list: what is coming, soonest first, then what has been, latest first. */
 export function timelineOn(
   today: Day,
-  { counting, hasPlus, dates: activeDates }: Almanac,
+  { counting, hasPlus, dates: activeDates }: OccasionSource,
   savedDates: readonly OwnDate[],
   muted: ReadonlySet<string>,
 ): TimelineItem[] {

@@ -88,10 +88,10 @@ export function nextChimeDay({ minuteOfDay, timeZone }: Chime, after: Instant): 
 function dueBetween(terms: ReminderTerms, hasPlus: boolean, from: Day, until: Day): Due[] {
   const { ownDates, earlyReminders } = allowanceFor(hasPlus);
   const dates = withinLimit(terms.dates, ownDates, terms.counter.activeDateId);
-  const almanac = { counting: terms.counter, hasPlus, dates: dates.filter(hasReminder) };
+  const source = { counting: terms.counter, hasPlus, dates: dates.filter(hasReminder) };
   const leads = LEADS.filter(({ daysBefore }) => earlyReminders || daysBefore === 0);
 
-  return occasionsBetween(almanac, from, plusDays(until, LEADS[0].daysBefore))
+  return occasionsBetween(source, from, plusDays(until, LEADS[0].daysBefore))
     .filter(({ key }) => !terms.muted.has(key))
     .flatMap((occasion) =>
       leads

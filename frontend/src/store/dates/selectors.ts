@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { type Almanac, occasionsBetween } from "@/domain/milestones/occasions";
+import { type OccasionSource, occasionsBetween } from "@/domain/milestones/occasions";
 import { stretchOn } from "@/domain/milestones/stretch";
 import { timelineOn } from "@/domain/milestones/timeline";
 
@@ -14,14 +14,14 @@ import {
 } from "../records/selectors";
 import type { State } from "../types";
 
-export const selectAlmanac = createSelector(
+export const selectOccasionSource = createSelector(
   [selectCounter, selectHasPlus, selectActiveDates],
-  (counting, hasPlus, dates): Almanac | null => counting && { counting, hasPlus, dates },
+  (counting, hasPlus, dates): OccasionSource | null => counting && { counting, hasPlus, dates },
 );
 
 export const selectTimeline = createSelector(
-  [selectToday, selectAlmanac, selectOwnDates, selectMutedMilestones],
-  (today, almanac, saved, muted) => (almanac ? timelineOn(today, almanac, saved, muted) : []),
+  [selectToday, selectOccasionSource, selectOwnDates, selectMutedMilestones],
+  (today, source, saved, muted) => (source ? timelineOn(today, source, saved, muted) : []),
 );
 
 export const selectStretch = createSelector(
@@ -29,8 +29,9 @@ export const selectStretch = createSelector(
   (counter, hasPlus, today) => counter && stretchOn(counter, hasPlus, today),
 );
 
-const selectTodaysOccasions = createSelector([selectAlmanac, selectToday], (almanac, today) =>
-  almanac ? occasionsBetween(almanac, today, today) : [],
+const selectTodaysOccasions = createSelector(
+  [selectOccasionSource, selectToday],
+  (source, today) => (source ? occasionsBetween(source, today, today) : []),
 );
 
 /** With Plus or without: a couple's 1,000th day is theirs either way. */

@@ -14,7 +14,7 @@ import {
 } from "../records/selectors";
 import { saveChanges } from "../records/thunks";
 import type { State, Thunk } from "../types";
-import { selectAlmanac, selectCanAddDate } from "./selectors";
+import { selectOccasionSource, selectCanAddDate } from "./selectors";
 
 /** Gives the new date's id. */
 export function addDate(form: DateForm): Thunk<Promise<string>> {
@@ -57,10 +57,10 @@ export function switchMilestone(key: string, enabled: boolean): Thunk {
 export function exportCalendar(): Thunk {
   return async (_, getState, { clock, documents }) => {
     const state = getState();
-    const [almanac, identity] = [selectAlmanac(state), selectIdentity(state)];
-    if (!almanac || !identity) throw new Error("There is no counter on this phone");
+    const [source, identity] = [selectOccasionSource(state), selectIdentity(state)];
+    if (!source || !identity) throw new Error("There is no counter on this phone");
     const text = calendarFile({
-      ...almanac,
+      ...source,
       dates: selectOwnDates(state),
       counterId: identity.counterId,
       muted: selectMutedMilestones(state),
