@@ -6,6 +6,7 @@ import { ServerError } from "@/services/ServerError";
 
 import { testHardware } from "./testHardware";
 import { TestPhone } from "./TestPhone";
+import { untilIdle } from "./untilIdle";
 import { MemoryCloud } from "../cloud/MemoryCloud";
 import { intercept } from "../phone/intercept";
 import { instantOf, lengthOf, type Moment, type Span, TEST_START } from "../phone/moments";
@@ -23,9 +24,6 @@ export interface WorldOptions {
   timeZone?: TimeZone;
   seed?: number | string;
 }
-
-/** Taken before a test can fake the timers. */
-const realSetImmediate = setImmediate;
 
 /** All that test phones share. Its clock stands still until it is moved. */
 export class World {
@@ -85,9 +83,9 @@ export class World {
     return phone;
   }
 
-  /** Waits until no phone has a call under way. It doesn't wait for timers. */
+  /** Waits until no phone has a call or a job under way. It doesn't wait for timers. */
   async settle(): Promise<void> {
-    do await new Promise((resolve) => realSetImmediate(resolve));
+    do await untilIdle();
     while (this.phones.some((phone) => phone.isBusy));
   }
 

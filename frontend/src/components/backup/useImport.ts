@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { type Backup, chooseBackup } from "@/store/backup/chooseBackup";
-import type { OnProgress } from "@/store/backup/progress";
+import type { OnProgress } from "@/store/progress";
 import type { Thunk } from "@/store/types";
 
 import { type LongCommand, useLongCommand } from "./useLongCommand";

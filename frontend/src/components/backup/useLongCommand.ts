@@ -2,7 +2,7 @@ import { useRef, useState } from "react";
 
 import { Problem } from "@/domain/Problem";
 import { useCommand } from "@/hooks/useCommand";
-import type { OnProgress } from "@/store/backup/progress";
+import type { OnProgress } from "@/store/progress";
 import type { Thunk } from "@/store/types";
 
 export interface LongCommand {

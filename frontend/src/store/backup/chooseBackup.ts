@@ -10,8 +10,8 @@ import type { Bytes } from "@/domain/bytes";
 import type { IncomingFile } from "@/services/Documents";
 
 import { openPicker } from "../lock/thunks";
+import { eachWithProgress, type OnProgress } from "../progress";
 import type { Thunk } from "../types";
-import { eachWithProgress, type OnProgress } from "./progress";
 import { ZipReader } from "./ZipReader";
 
 /** A backup whose every record and file has been checked. */

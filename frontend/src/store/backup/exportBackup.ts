@@ -3,13 +3,13 @@ import { attachmentsOf, type Manifest, MANIFEST_NAME, SIGNATURE } from "@/domain
 import { recordsIn } from "@/domain/backup/records";
 import { jsonToBytes } from "@/domain/bytes";
 
+import { ZipWriter } from "./ZipWriter";
 import { readArchivedNotes } from "../notes/archive";
 import { selectToday } from "../phone/slice";
+import { eachWithProgress, type OnProgress } from "../progress";
 import { selectLedger, selectMemberId } from "../records/selectors";
 import { currentShelf } from "../records/thunks";
 import type { Thunk } from "../types";
-import { eachWithProgress, type OnProgress } from "./progress";
-import { ZipWriter } from "./ZipWriter";
 
 /** What this phone couldn't read, and the backup therefore lacks. */
 export interface Gaps {

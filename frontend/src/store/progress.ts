@@ -1,0 +1,27 @@
+import { timeSlice } from "./timeSlice";
+
+/**
+ * Hears how much of a long command is done, from 0 to 1. It cancels the command by throwing, so a
+ * command calls it only where it can still stop with nothing changed.
+ */
+export type OnProgress = (done: number) => Promise<void> | void;
+
+/** For a step that takes a command from one share of its work to another. */
+export function progressBetween(from: number, to: number, onProgress?: OnProgress): OnProgress {
+  return (done) => onProgress?.(from * (1 - done) + to * done);
+}
+
+/** Works through the items in order, and never holds the screen for long between two of them. */
+export async function eachWithProgress<Item>(
+  items: readonly Item[],
+  onProgress: OnProgress | undefined,
+  work: (item: Item, index: number) => Promise<void> | void,
+): Promise<void> {
+  const pause = timeSlice();
+  for (const [index, item] of items.entries()) {
+    await onProgress?.(index / items.length);
+    await work(item, index);
+    await pause();
+  }
+  await onProgress?.(1);
+}
