@@ -44,6 +44,6 @@ const measured = await Promise.all([
 ]);
 await browser.close();
 await writeFile(
-  new URL("../frontend/src/domain/widget/fontMetrics.json", import.meta.url),
+  new URL("../frontend/src/domain/widget/text/fontMetrics.json", import.meta.url),
   await format(JSON.stringify(Object.fromEntries(measured)), { parser: "json", printWidth: 100 }),
 );

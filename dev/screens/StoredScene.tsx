@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 
 import { SceneView } from "@/components/widget/SceneView";
-import type { Pictures } from "@/domain/widget/picture";
+import type { Pictures } from "@/domain/widget/images/picture";
 import type { Face } from "@/domain/widget/scene";
 import type { FileStore } from "@/services/FileStore";
 import { readPictures } from "@/store/widgets/readFaces";

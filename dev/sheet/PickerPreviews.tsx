@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { SceneView } from "@/components/widget/SceneView";
 import { noteTemplates } from "@/domain/notes/scenes";
 import { WIDGET_FORMAT } from "@/domain/widget/container";
+import { previewOf } from "@/domain/widget/counter/preview";
 import { type NoteFile, notesFace } from "@/domain/widget/noteFiles";
-import { previewOf } from "@/domain/widget/preview";
 
-import { drawn, specimenLook, TODAY } from "./specimens";
+import { drawn, sampleLook, TODAY } from "./samples";
 
 const COUPLE = { days: 847, uris: drawn(0) };
 const NOTE: NoteFile = {
@@ -18,7 +18,7 @@ const NOTE: NoteFile = {
 };
 
 const PREVIEWS = {
-  counter: previewOf(specimenLook(COUPLE, "classic"), TODAY, "small", COUPLE.uris),
+  counter: previewOf(sampleLook(COUPLE, "classic"), TODAY, "small", COUPLE.uris),
   notes: {
     face: notesFace(noteTemplates("Your partner", false), [NOTE], TODAY, "medium"),
     pictures: {},

@@ -2,12 +2,12 @@ import type { CSSProperties, ReactNode } from "react";
 import { createRoot } from "react-dom/client";
 
 import { SceneView } from "@/components/widget/SceneView";
-import { previewOf } from "@/domain/widget/preview";
+import { previewOf } from "@/domain/widget/counter/preview";
 import { type HomeSize, LOCK_SIZES, type WidgetSize } from "@/domain/widget/scene";
 import { STYLES } from "@/domain/widget/styles";
 
 import { PickerPreviews } from "./PickerPreviews";
-import { drawn, HARD_CASES, type Specimen, specimenLook, TODAY } from "./specimens";
+import { drawn, HARD_CASES, type Sample, sampleLook, TODAY } from "./samples";
 
 const SHEET_SIZES: WidgetSize[] = ["small", "standBy", "medium", "large", ...LOCK_SIZES];
 const GRID_AREAS: Record<HomeSize, string> = {
@@ -16,7 +16,7 @@ const GRID_AREAS: Record<HomeSize, string> = {
   large: "span 2 / span 2",
 };
 
-const SHOWCASE: [style: string, HomeSize, Omit<Specimen, "days">][] = [
+const SHOWCASE: [style: string, HomeSize, Omit<Sample, "days">][] = [
   ["classic", "large", { uris: drawn(0) }],
   ["heart", "small", { uris: drawn(9) }],
   ["bold", "small", { uris: drawn(3) }],
@@ -31,12 +31,9 @@ const SHOWCASE: [style: string, HomeSize, Omit<Specimen, "days">][] = [
   ["stamp", "small", { uris: drawn(16) }],
 ];
 
-function widget(style: string, size: WidgetSize, specimen: Specimen): ReactNode {
+function widget(style: string, size: WidgetSize, sample: Sample): ReactNode {
   return (
-    <SceneView
-      key={size}
-      {...previewOf(specimenLook(specimen, style), TODAY, size, specimen.uris)}
-    />
+    <SceneView key={size} {...previewOf(sampleLook(sample, style), TODAY, size, sample.uris)} />
   );
 }
 
@@ -54,17 +51,17 @@ createRoot(document.body).render(
   <>
     <PickerPreviews />
     <div id="showcase" style={board("repeat(6, 170px)", "42px 24px")}>
-      {SHOWCASE.map(([style, size, specimen]) => (
+      {SHOWCASE.map(([style, size, sample]) => (
         <div key={style + size} style={{ gridArea: GRID_AREAS[size] }}>
-          {widget(style, size, { days: 847, ...specimen })}
+          {widget(style, size, { days: 847, ...sample })}
         </div>
       ))}
     </div>
     <div id="sheet" style={board(`repeat(${HARD_CASES.length}, 364px)`, "24px")}>
       {Object.keys(STYLES).flatMap((style) =>
-        HARD_CASES.map((specimen, index) => (
+        HARD_CASES.map((sample, index) => (
           <div key={style + index} style={{ display: "flex", flexWrap: "wrap", gap: 12 }}>
-            {SHEET_SIZES.map((size) => widget(style, size, specimen))}
+            {SHEET_SIZES.map((size) => widget(style, size, sample))}
           </div>
         )),
       )}

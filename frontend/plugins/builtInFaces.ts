@@ -2,9 +2,9 @@ import { DEFAULT_ACCENT } from "../src/domain/accents";
 import { plusDays } from "../src/domain/calendar";
 import { noteTemplates } from "../src/domain/notes/scenes";
 import { COUNTER_DEFAULTS, DEFAULT_WIDGET } from "../src/domain/records/read";
-import { lookOf } from "../src/domain/widget/look";
+import { lookOf } from "../src/domain/widget/counter/look";
+import { previewOf } from "../src/domain/widget/counter/preview";
 import { openAppFace } from "../src/domain/widget/openAppFace";
-import { previewOf } from "../src/domain/widget/preview";
 import {
   type Face,
   HOME_SIZES,

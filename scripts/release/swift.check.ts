@@ -13,7 +13,7 @@ import { unseal } from "@/store/sealing";
 import type { Thunk } from "@/store/types";
 import { readCounterFace, readNotesFace } from "@/store/widgets/readFaces";
 
-import { type Answer, type Ask, type Question, Workshop } from "./swift/Workshop";
+import { type Answer, type Ask, type Question, SwiftBuild } from "./swift/SwiftBuild";
 import { createPhone } from "../../dev/testing";
 import { createCouple, pickedPhoto, SQUIGGLE, storedNotes } from "../../dev/testing/notes";
 import type { TestPhone } from "../../dev/testing/TestPhone";
@@ -22,12 +22,12 @@ import { builtInFaces } from "../../frontend/plugins/builtInFaces";
 const SIZES = [...PHOTO_SIZES, ...LOCK_SIZES];
 const NOON = 12 * 60;
 
-let workshop: Workshop;
+let swiftBuild: SwiftBuild;
 beforeAll(async () => {
-  workshop = await Workshop.open();
-  await workshop.build();
+  swiftBuild = await SwiftBuild.open();
+  await swiftBuild.build();
 });
-afterAll(() => workshop.close());
+afterAll(() => swiftBuild.close());
 
 interface Reading extends Partial<Question> {
   on?: Day;
@@ -58,7 +58,7 @@ async function agreed(phone: TestPhone, reading: Reading = {}): Promise<string |
     };
   }
 
-  const swift = ask ?? (await workshop.container(phone.hardware.widgetFiles));
+  const swift = ask ?? (await swiftBuild.container(phone.hardware.widgetFiles));
   const answers = await swift({ kind, size, now, timeZone, ...rest });
   expect(answers).toEqual(await Promise.all([0, 1, 2, 3, 4].map(expected)));
   return answers[0]?.label;
@@ -66,9 +66,9 @@ async function agreed(phone: TestPhone, reading: Reading = {}): Promise<string |
 
 test("every Swift file parses, and names no style", async () => {
   const styles = new RegExp(`"(${Object.keys(STYLES).join("|")})"`, "i");
-  expect(workshop.sources.size).toBeGreaterThan(20);
-  for (const [file, code] of workshop.sources) {
-    await workshop.parse(file);
+  expect(swiftBuild.sources.size).toBeGreaterThan(20);
+  for (const [file, code] of swiftBuild.sources) {
+    await swiftBuild.parse(file);
     if (code.includes("import SwiftUI")) expect(code).not.toMatch(styles);
   }
 });
@@ -77,7 +77,7 @@ test.each([
   ["counter", SIZES, "520"],
   ["notes", HOME_SIZES, "Miss you"],
 ] as const)("the %s widget reads its built-in faces", async (kind, sizes, sample) => {
-  const ask = await workshop.container(new Map([["faces", jsonToBytes(builtInFaces()[kind])]]));
+  const ask = await swiftBuild.container(new Map([["faces", jsonToBytes(builtInFaces()[kind])]]));
   for (const size of sizes) {
     const faces = await ask({ kind, size, now: 0, timeZone: "UTC", builtIn: "faces" });
     expect(faces.map(({ label }) => label)).toEqual([
@@ -168,7 +168,7 @@ describe("notes", () => {
     const { alex, sam, wait } = await createCouple({}, { timeZone: "Pacific/Kiritimati" });
     await wait(1);
     sam.close();
-    const ask = await workshop.container(sam.hardware.widgetFiles);
+    const ask = await swiftBuild.container(sam.hardware.widgetFiles);
     const key = JSON.parse(String(sam.inspect().keychain[EXTENSION_KEY_ITEM])) as ExtensionKey;
 
     async function after(step: Thunk): Promise<string | undefined> {

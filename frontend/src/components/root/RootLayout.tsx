@@ -12,7 +12,7 @@ import { Navigator } from "./Navigator";
 import { Notices } from "./Notices";
 import { LockGate } from "../lock/LockGate";
 import { TugOverlay } from "../notes/TugOverlay";
-import { PhotoDarkroom } from "../widget/PhotoDarkroom";
+import { FilterRenderer } from "../widget/FilterRenderer";
 
 export function RootLayout(): ReactNode {
   const hasLaunched = useAppSelector(selectHasLaunched);
@@ -23,7 +23,7 @@ export function RootLayout(): ReactNode {
       <AccentContext value={accent}>
         {hasLaunched ? (
           <>
-            <PhotoDarkroom />
+            <FilterRenderer />
             <LockGate>
               <Navigator />
               <TugOverlay />

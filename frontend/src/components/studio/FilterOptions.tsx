@@ -4,8 +4,8 @@ import Svg from "react-native-svg";
 import { Chip } from "@/components/ui";
 import { ScenePicture } from "@/components/widget/ScenePicture";
 import { photoFile } from "@/domain/records/photoFile";
+import { livePicture } from "@/domain/widget/counter/preview";
 import { FILTERS } from "@/domain/widget/options";
-import { uncutPicture } from "@/domain/widget/preview";
 import { useFileUri } from "@/hooks/useFileUri";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectActivePhoto } from "@/store/plus/selectors";
@@ -28,7 +28,7 @@ export const FilterOptions = memo(function FilterOptions({ draft }: Props): Reac
       {Object.entries(FILTERS).map(([filter, { name }]) => {
         const option = { label: name, ...draft.option("filter", filter) };
         if (!photo || !uri) return <Chip key={filter} {...option} />;
-        const picture = uncutPicture(uri, { photo, filter }, { pixels: SAMPLE, blurred: false });
+        const picture = livePicture(uri, { photo, filter }, { pixels: SAMPLE, blurred: false });
         return (
           <OptionTile key={filter} {...option}>
             <Svg {...SAMPLE}>

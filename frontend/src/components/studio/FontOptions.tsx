@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from "react";
 
 import { SceneView } from "@/components/widget/SceneView";
+import { fontSample } from "@/domain/widget/counter/preview";
 import { NUMBER_FONTS } from "@/domain/widget/options";
-import { fontSample } from "@/domain/widget/preview";
 import { styleNamed } from "@/domain/widget/styles";
 
 import { OptionSection } from "./OptionSection";

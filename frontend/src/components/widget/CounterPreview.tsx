@@ -4,8 +4,8 @@ import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
 import type { WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
 import { DEFAULT_WIDGET } from "@/domain/records/read";
-import { lookOf, negativesOn } from "@/domain/widget/look";
-import { previewOf } from "@/domain/widget/preview";
+import { lookOf, photosOn } from "@/domain/widget/counter/look";
+import { previewOf } from "@/domain/widget/counter/preview";
 import type { WidgetSize } from "@/domain/widget/scene";
 import { useFileUri } from "@/hooks/useFileUri";
 import { useAppSelector } from "@/hooks/useStore";
@@ -45,9 +45,7 @@ export const CounterPreview = memo(function CounterPreview({
       ),
     [subject, accent, config, hasPlus],
   );
-  const [first, second] = look
-    ? negativesOn(look, today).map(({ photo }) => photoFile(photo.id))
-    : [];
+  const [first, second] = look ? photosOn(look, today).map(({ photo }) => photoFile(photo.id)) : [];
   const firstUri = useFileUri(first ?? null);
   const secondUri = useFileUri(second ?? null);
 

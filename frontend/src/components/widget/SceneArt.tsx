@@ -2,8 +2,8 @@ import { type ReactElement, useId } from "react";
 import { ClipPath, Defs, G, LinearGradient, Path, Stop } from "react-native-svg";
 
 import { opacityOf } from "@/domain/color";
+import type { Pictures } from "@/domain/widget/images/picture";
 import { progressDash, svgPath, svgPlacement } from "@/domain/widget/path";
-import type { Pictures } from "@/domain/widget/picture";
 import type { Layer, Slots, TextLayer } from "@/domain/widget/scene";
 import { rectanglePath } from "@/domain/widget/shapes";
 import { fillSlots } from "@/domain/widget/slots";

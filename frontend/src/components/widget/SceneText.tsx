@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
-import { fitText } from "@/domain/widget/fitText";
 import type { Slots, TextLayer } from "@/domain/widget/scene";
 import { fillSlots } from "@/domain/widget/slots";
+import { fitText } from "@/domain/widget/text/fitText";
 
 import { placement } from "./placement";
 

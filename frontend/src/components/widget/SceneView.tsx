@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import type { Pictures } from "@/domain/widget/picture";
+import type { Pictures } from "@/domain/widget/images/picture";
 import { type Face, WIDGET_CORNER, WIDGET_SIZES } from "@/domain/widget/scene";
 import { fillSlots, visibleLayers } from "@/domain/widget/slots";
 

@@ -8,8 +8,8 @@ import { MILESTONE_STYLES, YEAR_STYLES } from "./styles";
 import { occasionWords, spokenCard } from "./words";
 import { type CardParams, occasionAt } from "../milestones/cardRoute";
 import type { Counter } from "../records/model";
-import { fitText } from "../widget/fitText";
 import { fillSlots } from "../widget/slots";
+import { fitText } from "../widget/text/fitText";
 
 const counter = { startDate: "2024-02-29", label: "Together", firstDayIsOne: false } as Counter;
 const dates = [

@@ -1,5 +1,5 @@
 import { type FontName, FONTS } from "./fonts";
-import type { Finish } from "./picture";
+import type { Effects } from "./images/picture";
 
 type Catalogue<Detail> = Readonly<Record<string, { name: string } & Detail>>;
 
@@ -34,7 +34,7 @@ export const COLLAGES: Catalogue<unknown> = {
   stacked: { name: "Stacked" },
 };
 
-export function finishOf(filter: string, blurred: boolean): Finish {
+export function effectsOf(filter: string, blurred: boolean): Effects {
   return { matrix: FILTERS[filter]?.matrix ?? null, blur: blurred ? FROST : 0 };
 }
 

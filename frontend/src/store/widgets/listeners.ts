@@ -5,7 +5,7 @@ import { selectSyncOutcome } from "../sync/slice";
 import type { State, Wiring } from "../types";
 import { whenIdle } from "../whenIdle";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
-import { selectDarkroomIsOpen, selectPrintsAreOwed } from "./slice";
+import { selectRendererIsMounted, selectImagesArePending } from "./slice";
 import { publishWidgets } from "./thunks";
 
 const selectReasonsToPublish = createSelector(
@@ -13,8 +13,8 @@ const selectReasonsToPublish = createSelector(
     selectWidgetSubject,
     selectToday,
     selectFirstFreeDay,
-    (state: State) => selectPrintsAreOwed(state) && selectDarkroomIsOpen(state),
-    (state: State) => selectPrintsAreOwed(state) && selectSyncOutcome(state),
+    (state: State) => selectImagesArePending(state) && selectRendererIsMounted(state),
+    (state: State) => selectImagesArePending(state) && selectSyncOutcome(state),
   ],
   (...reasons) => reasons,
 );

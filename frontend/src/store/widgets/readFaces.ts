@@ -1,8 +1,8 @@
 import type { Day } from "@/domain/calendar";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
+import type { Pictures } from "@/domain/widget/images/picture";
 import { notesFace, type NoteTemplates, type ReceivedFile } from "@/domain/widget/noteFiles";
 import { openAppFace } from "@/domain/widget/openAppFace";
-import type { Pictures } from "@/domain/widget/picture";
 import type { Face, HomeSize, WidgetSize } from "@/domain/widget/scene";
 import { imageNames } from "@/domain/widget/slots";
 import { type Snapshot, snapshotFace } from "@/domain/widget/snapshot";

@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { type Day, dayAt, EARLIEST_DAY, LATEST_DAY, plusDays } from "@/domain/calendar";
 import { readOwnDate } from "@/domain/milestones/ownDates";
-import type { WidgetSubject } from "@/domain/widget/look";
+import type { WidgetSubject } from "@/domain/widget/counter/look";
 
 import { selectLocale, selectNow, selectTimeZone, selectToday } from "../phone/slice";
 import { selectPlusExpectedUntil } from "../plus/selectors";

@@ -1,52 +1,58 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Size } from "@/domain/geometry";
-import type { Finish } from "@/domain/widget/picture";
+import type { Effects } from "@/domain/widget/images/picture";
 
-/** A photo that waits for the darkroom view to filter or blur it. */
-export interface Exposure {
+/** A photo that waits for `FilterRenderer` to filter or blur it. */
+export interface FilterJob {
   id: string;
   uri: string;
   pixels: Size;
-  finish: Finish;
+  effects: Effects;
 }
 
 interface WidgetsState {
-  darkroomIsOpen: boolean;
-  exposure: Exposure | null;
-  /** Whether a print had to wait, for its photo or for the darkroom, or a write failed. */
-  printsAreOwed: boolean;
+  rendererIsMounted: boolean;
+  job: FilterJob | null;
+  /** Whether an image had to wait, for its photo or for the renderer, or a write failed. */
+  imagesArePending: boolean;
 }
 
-const initialState: WidgetsState = { darkroomIsOpen: false, exposure: null, printsAreOwed: false };
+const initialState: WidgetsState = { rendererIsMounted: false, job: null, imagesArePending: false };
 
 export const widgetsSlice = createSlice({
   name: "widgets",
   initialState,
   reducers: {
-    printingEnded(state, { payload }: PayloadAction<{ printsAreOwed: boolean }>) {
-      state.printsAreOwed = payload.printsAreOwed;
+    publishingEnded(state, { payload }: PayloadAction<{ imagesArePending: boolean }>) {
+      state.imagesArePending = payload.imagesArePending;
     },
-    darkroomOpened(state) {
-      state.darkroomIsOpen = true;
+    rendererMounted(state) {
+      state.rendererIsMounted = true;
     },
-    darkroomClosed: (state) => ({ ...state, darkroomIsOpen: false, exposure: null }),
-    exposureStarted: (state, { payload }: PayloadAction<Exposure>) => ({
+    rendererUnmounted: (state) => ({ ...state, rendererIsMounted: false, job: null }),
+    filterJobStarted: (state, { payload }: PayloadAction<FilterJob>) => ({
       ...state,
-      exposure: payload,
+      job: payload,
     }),
     /** With the finished image's address, or null if it failed. */
-    exposureEnded(state, _: PayloadAction<string | null>) {
-      state.exposure = null;
+    filterJobEnded(state, _: PayloadAction<string | null>) {
+      state.job = null;
     },
   },
   selectors: {
-    selectDarkroomIsOpen: (state) => state.darkroomIsOpen,
-    selectPrintsAreOwed: (state) => state.printsAreOwed,
-    selectExposure: (state) => state.exposure,
+    selectRendererIsMounted: (state) => state.rendererIsMounted,
+    selectImagesArePending: (state) => state.imagesArePending,
+    selectFilterJob: (state) => state.job,
   },
 });
 
-export const { darkroomOpened, darkroomClosed, exposureStarted, exposureEnded, printingEnded } =
-  widgetsSlice.actions;
-export const { selectDarkroomIsOpen, selectExposure, selectPrintsAreOwed } = widgetsSlice.selectors;
+export const {
+  rendererMounted,
+  rendererUnmounted,
+  filterJobStarted,
+  filterJobEnded,
+  publishingEnded,
+} = widgetsSlice.actions;
+export const { selectRendererIsMounted, selectFilterJob, selectImagesArePending } =
+  widgetsSlice.selectors;

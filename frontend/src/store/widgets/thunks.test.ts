@@ -5,13 +5,13 @@ import { jsonToBytes } from "@/domain/bytes";
 import { plusDays } from "@/domain/calendar";
 import { photoFile } from "@/domain/records/photoFile";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
-import { PIXEL_BUDGETS } from "@/domain/widget/prints";
+import { PIXEL_BUDGETS } from "@/domain/widget/images/widgetImage";
 import { PHOTO_SIZES } from "@/domain/widget/scene";
 import { fillSlots, imageNames } from "@/domain/widget/slots";
 
 import { writeNewest } from "./containerFiles";
 import { readCounterFace, readNotesFace } from "./readFaces";
-import { darkroomClosed, darkroomOpened, exposureEnded, selectExposure } from "./slice";
+import { rendererUnmounted, rendererMounted, filterJobEnded, selectFilterJob } from "./slice";
 import { publishWidgets, saveWidget } from "./thunks";
 import { createPhone, plainPhoto } from "../../../../dev/testing";
 import { eraseCounters } from "../records/replace";
@@ -145,23 +145,23 @@ describe("publishing", () => {
     expect(phone.inspect().widgetReloads.length).toBe(reloads + 1);
   });
 
-  it("keeps the last good images until the darkroom can apply a new filter", async () => {
+  it("keeps the last good images until the renderer can apply a new filter", async () => {
     const { phone } = await createPhone({ counter: { photos: 1 }, plus: "lifetime" });
     const shown = async () => imageNames(await faceOf(phone));
-    const exposure = () => vi.waitUntil(() => phone.select(selectExposure), 20_000);
+    const job = () => vi.waitUntil(() => phone.select(selectFilterJob), 20_000);
     const plain = await shown();
     await phone.dispatch(saveWidget({ filter: "warm" }));
     expect(await shown()).toEqual(plain);
 
-    phone.dispatch(darkroomOpened());
-    phone.dispatch(exposureEnded((await exposure()).uri));
+    phone.dispatch(rendererMounted());
+    phone.dispatch(filterJobEnded((await job()).uri));
     await phone.dispatch(publishWidgets());
     const warm = await shown();
     expect(warm).not.toEqual(plain);
 
     const interrupted = phone.dispatch(saveWidget({ filter: "mono" }));
-    await exposure();
-    phone.dispatch(darkroomClosed());
+    await job();
+    phone.dispatch(rendererUnmounted());
     await interrupted;
     expect(await shown()).toEqual(warm);
     expect(await imageOn(phone)).not.toBeNull();

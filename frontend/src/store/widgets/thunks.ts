@@ -1,16 +1,16 @@
 import type { WidgetConfig } from "@/domain/records/model";
-import { buildSnapshot, type Period, periodsAhead } from "@/domain/widget/buildSnapshot";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
-import type { WidgetSubject } from "@/domain/widget/look";
+import { buildSnapshot, type Period, periodsAhead } from "@/domain/widget/counter/buildSnapshot";
+import type { WidgetSubject } from "@/domain/widget/counter/look";
 
 import { noticeRaised } from "../notices/slice";
 import { selectToday } from "../phone/slice";
 import { currentShelf, editWidgetConfig } from "../records/thunks";
 import type { Thunk } from "../types";
 import { writeNewest } from "./containerFiles";
-import { listPrints, printLook, printsFor } from "./prints";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
-import { printingEnded, selectPrintsAreOwed } from "./slice";
+import { publishingEnded, selectImagesArePending } from "./slice";
+import { listImages, writeImages, imageNamesFor } from "./writeImages";
 
 /** Makes the counter widget's files match the records, and reloads it if that changed any. */
 export function publishWidgets(): Thunk {
@@ -18,8 +18,8 @@ export function publishWidgets(): Thunk {
     onceMore("widgets", () => {
       const subject = selectWidgetSubject(getState());
       return dispatch(subject ? publish(subject) : clear()).catch((error: unknown) => {
-        // What is owed is tried again after each sync and each return to the app.
-        dispatch(printingEnded({ printsAreOwed: true }));
+        // What is missing is tried again after each sync and each return to the app.
+        dispatch(publishingEnded({ imagesArePending: true }));
         throw error;
       });
     });
@@ -29,7 +29,7 @@ export function saveWidget(choices: Partial<WidgetConfig>): Thunk {
   return async (dispatch, getState) => {
     await dispatch(editWidgetConfig(choices));
     await dispatch(publishWidgets());
-    const text = selectPrintsAreOwed(getState())
+    const text = selectImagesArePending(getState())
       ? "Your widget is saved. A photo isn't ready yet, and will follow."
       : "Your widget is saved.";
     dispatch(noticeRaised({ tone: "success", text }));
@@ -41,12 +41,12 @@ function publish(subject: WidgetSubject): Thunk {
     const planned = periodsAhead(subject, selectToday(getState()), selectFirstFreeDay(getState()));
     const run = {
       originals: dispatch(currentShelf()).files,
-      printed: await listPrints(widgets.files),
+      written: await listImages(widgets.files),
     };
-    const printsBefore = run.printed.size;
+    const imagesBefore = run.written.size;
     const periods: Period[] = [];
     for (const period of planned) {
-      periods.push({ ...period, look: await dispatch(printLook(period.look, run)) });
+      periods.push({ ...period, look: await dispatch(writeImages(period.look, run)) });
     }
 
     const changed = await writeNewest(
@@ -54,13 +54,13 @@ function publish(subject: WidgetSubject): Thunk {
       WIDGET_FOLDERS.snapshots,
       buildSnapshot(periods),
     );
-    if (changed || run.printed.size > printsBefore) await widgets.reload();
+    if (changed || run.written.size > imagesBefore) await widgets.reload();
 
-    const inUse = new Set(periods.flatMap(({ look }) => printsFor(look)));
-    const unused = [...run.printed].filter((name) => !inUse.has(name));
+    const inUse = new Set(periods.flatMap(({ look }) => imageNamesFor(look)));
+    const unused = [...run.written].filter((name) => !inUse.has(name));
     await Promise.all(unused.map((name) => widgets.files.remove(name)));
-    const wanted = planned.flatMap(({ look }) => printsFor(look));
-    dispatch(printingEnded({ printsAreOwed: wanted.some((name) => !run.printed.has(name)) }));
+    const wanted = planned.flatMap(({ look }) => imageNamesFor(look));
+    dispatch(publishingEnded({ imagesArePending: wanted.some((name) => !run.written.has(name)) }));
   };
 }
 

@@ -1,16 +1,16 @@
 import { buildWidgetTree } from "react-native-android-widget/src/api/build-widget-tree";
 import sharp from "sharp";
 
-import { fitText } from "@/domain/widget/fitText";
+import { previewOf } from "@/domain/widget/counter/preview";
 import { FONTS } from "@/domain/widget/fonts";
 import { box, line } from "@/domain/widget/layers";
-import { previewOf } from "@/domain/widget/preview";
 import { HOME_SIZES } from "@/domain/widget/scene";
 import { STYLES } from "@/domain/widget/styles";
+import { fitText } from "@/domain/widget/text/fitText";
 
 import { sizeFor, textBox } from "./layout";
 import { SceneWidget } from "./SceneWidget";
-import { specimenLook, TODAY } from "../../../../../dev/sheet/specimens";
+import { sampleLook, TODAY } from "../../../../../dev/sheet/samples";
 import { plainPhoto, toDataUri } from "../../../../../dev/testing/images";
 
 /** Two by two, four by two and four by four cells of a common launcher. */
@@ -32,7 +32,7 @@ async function pixelsOf(svg) {
 describe.each(Object.keys(STYLES))("%s", (style) => {
   test.each(HOME_SIZES)("goes through the library's tree builder at %s", async (size) => {
     const uris = [toDataUri(await plainPhoto("lime"))];
-    const preview = previewOf(specimenLook({ days: 847, uris }, style), TODAY, size, uris);
+    const preview = previewOf(sampleLook({ days: 847, uris }, style), TODAY, size, uris);
     const frame = FRAMES[size];
     const tree = buildWidgetTree(<SceneWidget {...preview} frame={frame} />);
 

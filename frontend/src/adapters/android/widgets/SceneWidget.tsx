@@ -3,7 +3,7 @@ import { OverlapWidget, SvgWidget } from "react-native-android-widget";
 
 import { APP_SCHEME } from "@/constants/appIds";
 import type { Size } from "@/domain/geometry";
-import type { Pictures } from "@/domain/widget/picture";
+import type { Pictures } from "@/domain/widget/images/picture";
 import { type Face, WIDGET_CORNER } from "@/domain/widget/scene";
 import { fillSlots, visibleLayers } from "@/domain/widget/slots";
 

@@ -6,9 +6,9 @@ import {
   type TextWidgetStyle,
 } from "react-native-android-widget";
 
-import { fitText } from "@/domain/widget/fitText";
 import { inset } from "@/domain/widget/layers";
 import type { TextLayer } from "@/domain/widget/scene";
+import { fitText } from "@/domain/widget/text/fitText";
 
 import { textBox } from "./layout";
 
@@ -21,7 +21,7 @@ interface Props {
 export function WidgetText({ layer, text, scale }: Props): ReactElement {
   const { rotation, tracking = 0, shadow, paragraph } = layer;
   const fitted = fitText(layer, text);
-  // A view cuts off whatever leaves it, its shadow too.
+  // A view wantedImages off whatever leaves it, its shadow too.
   const halo = shadow?.radius ?? 0;
   const box = inset(textBox(layer, fitted), -halo);
 

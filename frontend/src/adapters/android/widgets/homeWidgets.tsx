@@ -10,7 +10,7 @@ import {
 
 import { ANDROID_WIDGETS } from "@/constants/appIds";
 import { type Day, dayAt, type Instant, instantAt, plusDays } from "@/domain/calendar";
-import type { Pictures } from "@/domain/widget/picture";
+import type { Pictures } from "@/domain/widget/images/picture";
 import type { Face } from "@/domain/widget/scene";
 import { imageNames } from "@/domain/widget/slots";
 import type { FileStore } from "@/services/FileStore";

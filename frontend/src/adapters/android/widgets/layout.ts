@@ -1,6 +1,6 @@
 import type { Rect, Size } from "@/domain/geometry";
-import type { FittedText } from "@/domain/widget/fitText";
 import { type HomeSize, type TextLayer, WIDGET_SIZES } from "@/domain/widget/scene";
+import type { FittedText } from "@/domain/widget/text/fitText";
 
 const { small, medium, large } = WIDGET_SIZES;
 

@@ -1,6 +1,6 @@
 import { opacityOf } from "@/domain/color";
+import type { Pictures } from "@/domain/widget/images/picture";
 import { progressDash, svgPath, svgPlacement } from "@/domain/widget/path";
-import type { Pictures } from "@/domain/widget/picture";
 import {
   type Color,
   type Face,

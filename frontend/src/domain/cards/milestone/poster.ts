@@ -1,8 +1,8 @@
 import type { Accent } from "../../accents";
-import { sizeForDigits, widthInEms } from "../../widget/fitText";
 import { FONTS } from "../../widget/fonts";
 import { box, filled, inset } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
+import { sizeForDigits, widthInEms } from "../../widget/text/fitText";
 import { disc, heart, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
 import { CAPITALS, column, signature } from "../lettering";

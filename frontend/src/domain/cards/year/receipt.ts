@@ -1,11 +1,11 @@
 import type { Accent } from "../../accents";
 import { mixed, withAlpha } from "../../color";
-import { widthInEms } from "../../widget/fitText";
 import { FONTS } from "../../widget/fonts";
 import { box, centreOf, filled, turned } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
 import { pathOf, type Step } from "../../widget/path";
 import type { Layer, Path } from "../../widget/scene";
+import { widthInEms } from "../../widget/text/fitText";
 import { barcode, dots, repeated, shadow, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
 import { centredColumn, column, signature } from "../lettering";

@@ -1,14 +1,14 @@
 import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
-import { sizeForDigits } from "../fitText";
 import { FONTS } from "../fonts";
+import { imageFor, imageName } from "../images/widgetImage";
 import { box, filled, gradient, inset, line, stroked, type TextOptions } from "../layers";
 import { PALETTE } from "../palette";
 import { moved, rounded } from "../path";
-import { cutFor, printName } from "../prints";
 import type { Color, Layer, Path, PathLayer, Template, TextLayer } from "../scene";
 import { heartPath, rectanglePath, threadPath } from "../shapes";
 import type { Canvas, Choices } from "./WidgetStyle";
+import { sizeForDigits } from "../text/fitText";
 
 export const OVER_PHOTO = { shadow: { color: withAlpha(PALETTE.night, 0.45), radius: 5 } };
 export const SOFT_WHITE = withAlpha(PALETTE.white, 0.88);
@@ -98,7 +98,7 @@ export function photoPanes(
   return panes(frame, collage).map((pane, index) => ({
     kind: "photo",
     frame: pane,
-    image: printName(index === 0 ? "{photo}" : "{secondPhoto}", cutFor(pane, size, blurred)),
+    image: imageName(index === 0 ? "{photo}" : "{secondPhoto}", imageFor(pane, size, blurred)),
     clip: clip && moved(clip, { x: frame.x - pane.x, y: frame.y - pane.y }),
   }));
 }

@@ -1,8 +1,8 @@
 import { characterCount } from "@sincewe/protocol/text";
 
 import FONT_METRICS from "./fontMetrics.json";
-import type { FontName } from "./fonts";
-import type { TextLayer } from "./scene";
+import type { FontName } from "../fonts";
+import type { TextLayer } from "../scene";
 
 export interface FittedText {
   size: number;

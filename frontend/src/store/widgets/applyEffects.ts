@@ -2,10 +2,15 @@ import { addListener, isAnyOf } from "@reduxjs/toolkit";
 import { base64 } from "@scure/base";
 
 import type { Size } from "@/domain/geometry";
-import type { Finish } from "@/domain/widget/picture";
+import type { Effects } from "@/domain/widget/images/picture";
 
 import type { Thunk } from "../types";
-import { darkroomClosed, exposureEnded, exposureStarted, selectDarkroomIsOpen } from "./slice";
+import {
+  rendererUnmounted,
+  filterJobEnded,
+  filterJobStarted,
+  selectRendererIsMounted,
+} from "./slice";
 
 interface SourceImage {
   uri: string;
@@ -15,23 +20,23 @@ interface SourceImage {
 /** The longer side in pixels: enough for the large widget, and for a blur. */
 const WORKING_SIDE = { sharp: 1400, blurred: 256 };
 
-/** The image with its finish, which only a mounted view can draw. Null when there is no such view. */
-export function finishImage(
+/** The image with its effects, which only a mounted view can draw. Null when there is no such view. */
+export function applyEffects(
   source: SourceImage,
-  finish: Finish,
+  effects: Effects,
 ): Thunk<Promise<SourceImage | null>> {
   return async (dispatch, getState, { images, random }) => {
-    if (!finish.matrix && !finish.blur) return source;
-    if (!selectDarkroomIsOpen(getState())) return null;
+    if (!effects.matrix && !effects.blur) return source;
+    if (!selectRendererIsMounted(getState())) return null;
 
     const { width, height } = source.pixels;
     const scale = Math.min(
       1,
-      WORKING_SIDE[finish.blur ? "blurred" : "sharp"] / Math.max(width, height),
+      WORKING_SIDE[effects.blur ? "blurred" : "sharp"] / Math.max(width, height),
     );
     const pixels = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
     const jpeg = await images.render(source.uri, { size: pixels, quality: 0.95 });
-    if (!selectDarkroomIsOpen(getState())) return null;
+    if (!selectRendererIsMounted(getState())) return null;
 
     // Android reports no load for an address that it has drawn before, so each one holds an id.
     const id = random.uuid();
@@ -39,14 +44,14 @@ export function finishImage(
     const uri = await new Promise<string | null>((resolve) => {
       dispatch(
         addListener({
-          matcher: isAnyOf(exposureEnded, darkroomClosed),
+          matcher: isAnyOf(filterJobEnded, rendererUnmounted),
           effect: (action, listener) => {
             listener.unsubscribe();
-            resolve(exposureEnded.match(action) ? action.payload : null);
+            resolve(filterJobEnded.match(action) ? action.payload : null);
           },
         }),
       );
-      dispatch(exposureStarted({ id, uri: inline, pixels, finish }));
+      dispatch(filterJobStarted({ id, uri: inline, pixels, effects }));
     });
     return uri === null ? null : { uri, pixels };
   };

@@ -1,14 +1,14 @@
 import { accentNamed, DEFAULT_ACCENT } from "@/domain/accents";
 
-import { type Day, daysBetween, EARLIEST_DAY } from "../calendar";
-import { COLLAGES, NUMBER_FONTS } from "./options";
-import { type Negative, negativeOf } from "./prints";
-import { styleNamed } from "./styles";
-import { oneLine } from "../oneLine";
-import { allowanceFor } from "../plus/allowance";
-import type { Counter, OwnDate, Photo, WidgetConfig } from "../records/model";
-import { DEFAULT_WIDGET } from "../records/read";
-import type { Choices, WidgetStyle } from "./styles/WidgetStyle";
+import { type Day, daysBetween, EARLIEST_DAY } from "../../calendar";
+import { oneLine } from "../../oneLine";
+import { allowanceFor } from "../../plus/allowance";
+import type { Counter, OwnDate, Photo, WidgetConfig } from "../../records/model";
+import { DEFAULT_WIDGET } from "../../records/read";
+import { type FilteredPhoto, filteredPhotoOf } from "../images/widgetImage";
+import { COLLAGES, NUMBER_FONTS } from "../options";
+import { styleNamed } from "../styles";
+import type { Choices, WidgetStyle } from "../styles/WidgetStyle";
 
 /** All that is saved about the couple and bears on their widget. */
 export interface WidgetSubject {
@@ -27,7 +27,7 @@ export interface Look extends Pick<WidgetSubject, "counter" | "locale"> {
   choices: Choices;
   caption: string;
   rotates: boolean;
-  negatives: readonly Negative[];
+  photos: readonly FilteredPhoto[];
   shownDate: OwnDate | undefined;
 }
 
@@ -53,15 +53,15 @@ export function lookOf(subject: WidgetSubject, hasPlus: boolean): Look {
     },
     caption,
     rotates: config.rotation,
-    negatives: photos.map((photo) => negativeOf(photo, config.filter)),
+    photos: photos.map((photo) => filteredPhotoOf(photo, config.filter)),
     shownDate: dates.find(({ id }) => allowance.dateOnWidget && id === config.displayedDateId),
   };
 }
 
 /** The day's photo and a collage's second. It follows from the date alone, so both phones agree. */
-export function negativesOn({ negatives, rotates, choices }: Look, day: Day): Negative[] {
-  const first = rotates ? daysBetween(EARLIEST_DAY, day) % negatives.length : 0;
-  return startingAt(negatives, first).slice(0, choices.collage === "none" ? 1 : 2);
+export function photosOn({ photos, rotates, choices }: Look, day: Day): FilteredPhoto[] {
+  const first = rotates ? daysBetween(EARLIEST_DAY, day) % photos.length : 0;
+  return startingAt(photos, first).slice(0, choices.collage === "none" ? 1 : 2);
 }
 
 function photosInUse({ photos, counter }: WidgetSubject, config: WidgetConfig): readonly Photo[] {

@@ -1,22 +1,22 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { hex } from "@scure/base";
 
-import { jsonToBytes } from "../bytes";
-import type { Size } from "../geometry";
-import { WIDGET_FOLDERS } from "./container";
-import { type PhotoSize, type Template, WIDGET_SIZES } from "./scene";
-import type { Photo } from "../records/model";
+import { jsonToBytes } from "../../bytes";
+import type { Size } from "../../geometry";
+import type { Photo } from "../../records/model";
+import { WIDGET_FOLDERS } from "../container";
+import { type PhotoSize, type Template, WIDGET_SIZES } from "../scene";
 
-/** One of the couple's photos under one filter. Its prints are the files that widgets draw. */
-export interface Negative {
+/** One of the couple's photos under one filter. The widgets' images are cropped from it. */
+export interface FilteredPhoto {
   photo: Photo;
   filter: string;
-  /** Starts each print's name, and changes whenever the prints would. */
+  /** Starts each image's name, and changes whenever the images would. */
   key: string;
 }
 
-/** What one photo layer needs from a negative. It ends the print's name. */
-export interface Cut {
+/** The image that one photo layer needs. It is spelt out at the end of the file's name. */
+export interface WidgetImage {
   pixels: Size;
   blurred: boolean;
 }
@@ -32,12 +32,12 @@ export const PIXEL_BUDGETS: Record<PhotoSize, number> = {
 /** In pixels to a point. */
 const BLURRED_DENSITY = 0.5;
 
-export function negativeOf(photo: Photo, filter: string): Negative {
+export function filteredPhotoOf(photo: Photo, filter: string): FilteredPhoto {
   const hash = sha256(jsonToBytes([photo.id, photo.focus.x, photo.focus.y, filter]));
   return { photo, filter, key: hex.encode(hash.subarray(0, 5)) };
 }
 
-export function cutFor(frame: Size, size: PhotoSize, blurred: boolean): Cut {
+export function imageFor(frame: Size, size: PhotoSize, blurred: boolean): WidgetImage {
   const { width, height } = WIDGET_SIZES[size];
   const sharpDensity = Math.sqrt(PIXEL_BUDGETS[size] / (width * height) - BLURRED_DENSITY ** 2);
   const density = blurred ? BLURRED_DENSITY : sharpDensity;
@@ -48,12 +48,12 @@ export function cutFor(frame: Size, size: PhotoSize, blurred: boolean): Cut {
   return { pixels, blurred };
 }
 
-export function printName(key: Template, { pixels, blurred }: Cut): Template {
-  const cut = `${pixels.width}x${pixels.height}${blurred ? "-blurred" : ""}`;
-  return `${WIDGET_FOLDERS.counterImages}/${key}-${cut}.jpg`;
+export function imageName(key: Template, { pixels, blurred }: WidgetImage): Template {
+  const suffix = `${pixels.width}x${pixels.height}${blurred ? "-blurred" : ""}`;
+  return `${WIDGET_FOLDERS.counterImages}/${key}-${suffix}.jpg`;
 }
 
-export function cutOf(name: Template): Cut {
+export function imageNamed(name: Template): WidgetImage {
   const [, width, height, blurred] = /(\d+)x(\d+)(-blurred)?\.jpg$/.exec(name) ?? [];
   return {
     pixels: { width: Number(width), height: Number(height) },

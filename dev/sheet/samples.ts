@@ -1,11 +1,11 @@
 import { plusDays } from "@/domain/calendar";
 import type { Counter, WidgetConfig } from "@/domain/records/model";
 import { DEFAULT_WIDGET } from "@/domain/records/read";
-import { type Look, lookOf } from "@/domain/widget/look";
+import { type Look, lookOf } from "@/domain/widget/counter/look";
 
 import { PICTURE_SIZE, samplePicture } from "../samples/pictures";
 
-export interface Specimen {
+export interface Sample {
   days: number;
   /** The addresses of its photos. */
   uris: string[];
@@ -28,7 +28,7 @@ const CHECKS = `<pattern id="busy" width="8" height="8" patternUnits="userSpaceO
 </pattern>`;
 
 /** The shortest and longest counts and captions, on the hardest photos and on none. */
-export const HARD_CASES: Specimen[] = [
+export const HARD_CASES: Sample[] = [
   { days: 847, uris: drawn(0) },
   { days: 7, uris: [] },
   { days: 21_390, uris: painted(plain("#fff")), accent: "sky" },
@@ -41,8 +41,8 @@ export const HARD_CASES: Specimen[] = [
   },
 ];
 
-export function specimenLook(
-  { days, uris, accent = "red", counter, config }: Specimen,
+export function sampleLook(
+  { days, uris, accent = "red", counter, config }: Sample,
   style: string,
 ): Look {
   const photo = {

@@ -2,19 +2,19 @@ import { readdirSync, readFileSync } from "node:fs";
 
 import { describe, expect, it } from "vitest";
 
-import { jsonToBytes } from "../bytes";
-import { EARLIEST_DAY, LATEST_DAY, plusDays } from "../calendar";
 import { buildSnapshot, periodsAhead } from "./buildSnapshot";
-import { fitText } from "./fitText";
 import { lookOf } from "./look";
-import { COLLAGES, NUMBER_FONTS } from "./options";
+import { COLLAGES, NUMBER_FONTS } from "../options";
 import { previewOf } from "./preview";
-import { cutOf, PIXEL_BUDGETS } from "./prints";
-import { PHOTO_SIZES, WIDGET_SIZES } from "./scene";
-import { fillSlots, imageNames, slotNames } from "./slots";
-import { snapshotFace } from "./snapshot";
-import { STYLES } from "./styles";
-import { DEFAULT_WIDGET } from "../records/read";
+import { jsonToBytes } from "../../bytes";
+import { EARLIEST_DAY, LATEST_DAY, plusDays } from "../../calendar";
+import { DEFAULT_WIDGET } from "../../records/read";
+import { imageNamed, PIXEL_BUDGETS } from "../images/widgetImage";
+import { PHOTO_SIZES, WIDGET_SIZES } from "../scene";
+import { fillSlots, imageNames, slotNames } from "../slots";
+import { snapshotFace } from "../snapshot";
+import { STYLES } from "../styles";
+import { fitText } from "../text/fitText";
 
 const TODAY = "2027-01-07";
 const SIZES = Object.keys(WIDGET_SIZES);
@@ -192,11 +192,11 @@ describe.each(Object.keys(STYLES))("the style %s", (style) => {
         const { face, pictures } = previewOf(look, TODAY, size, ["first", "second"]);
         const names = imageNames(face);
         const pixels = names
-          .map(cutOf)
+          .map(imageNamed)
           .reduce((sum, { pixels }) => sum + pixels.width * pixels.height, 0);
         expect(pixels).toBeGreaterThan(0);
         expect(pixels).toBeLessThanOrEqual(PIXEL_BUDGETS[size]);
-        for (const { crop } of names.map((name) => pictures[name].uncut)) {
+        for (const { crop } of names.map((name) => pictures[name].original)) {
           expect(crop.y).toBeLessThan(2048 * 0.12);
           expect(crop.y + crop.height).toBeGreaterThan(2048 * 0.12);
         }
@@ -206,7 +206,7 @@ describe.each(Object.keys(STYLES))("the style %s", (style) => {
 });
 
 it("has no renderer that names a style", () => {
-  const frontend = new URL("../../../", import.meta.url);
+  const frontend = new URL("../../../../", import.meta.url);
   const sources = readdirSync(frontend)
     .filter((folder) => folder === "src" || folder === "targets")
     .flatMap((folder) =>

@@ -1,3 +1,4 @@
+import type { Look } from "./look";
 import {
   type Day,
   dayCount,
@@ -5,13 +6,12 @@ import {
   formatNumber,
   formatYearsMonthsDays,
   yearsMonthsDays,
-} from "../calendar";
-import type { Look } from "./look";
-import { readOwnDate } from "../milestones/ownDates";
-import { oneLine } from "../oneLine";
+} from "../../calendar";
+import { readOwnDate } from "../../milestones/ownDates";
+import { oneLine } from "../../oneLine";
 
 /** What a widget counts on one day, in words. */
-export interface Tally {
+export interface CountWords {
   /** "21,390", "58y 6m 23d" or "Today". */
   count: string;
   /** Empty when the count holds its own. */
@@ -23,29 +23,29 @@ export interface Tally {
   day: Day;
 }
 
-type Amount = Pick<Tally, "count" | "unit" | "spoken">;
+type Amount = Pick<CountWords, "count" | "unit" | "spoken">;
 
 /** Labels that carry on the sentence "100 days…". Any other stands apart, as it was written. */
 const READS_ON = /^(together|married|engaged|dating|since|in|of|with)\b/i;
 
-export function tallyOn(look: Look, day: Day): Tally {
+export function countWordsOn(look: Look, day: Day): CountWords {
   const { counter, shownDate, locale } = look;
   const own = shownDate && { ...readOwnDate(shownDate, day), title: oneLine(shownDate.title) };
   switch (own?.phase) {
     case "today":
-      return tally({ count: "Today", unit: "", spoken: "Today:" }, own.title, own.day);
+      return words({ count: "Today", unit: "", spoken: "Today:" }, own.title, own.day);
     case "ahead":
-      return tally(inDays(own.days, locale), `to ${own.title}`, own.day);
+      return words(inDays(own.days, locale), `to ${own.title}`, own.day);
     case "since":
-      return tally(elapsed(look, own.day, day, own.days), `since ${own.title}`, own.day);
+      return words(elapsed(look, own.day, day, own.days), `since ${own.title}`, own.day);
     default: {
       const amount = elapsed(look, counter.startDate, day, dayCount(counter, day));
-      return tally(amount, labelAfter(amount, oneLine(counter.label)), counter.startDate);
+      return words(amount, labelAfter(amount, oneLine(counter.label)), counter.startDate);
     }
   }
 }
 
-function tally({ count, unit, spoken }: Amount, subject: string, day: Day): Tally {
+function words({ count, unit, spoken }: Amount, subject: string, day: Day): CountWords {
   return { count, unit, spoken, phrase: `${unit} ${subject}`.trim(), day };
 }
 

@@ -2,21 +2,21 @@ import { type ReactNode, useEffect } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectIsOnScreen } from "@/store/phone/slice";
-import { darkroomClosed, darkroomOpened, selectExposure } from "@/store/widgets/slice";
+import { rendererUnmounted, rendererMounted, selectFilterJob } from "@/store/widgets/slice";
 
-import { ExposureView } from "./ExposureView";
+import { FilterJobView } from "./FilterJobView";
 
 /** Lets the store filter and blur photos for as long as the app is on screen. */
-export function PhotoDarkroom(): ReactNode {
+export function FilterRenderer(): ReactNode {
   const dispatch = useAppDispatch();
   const onScreen = useAppSelector(selectIsOnScreen);
-  const exposure = useAppSelector(selectExposure);
+  const job = useAppSelector(selectFilterJob);
 
   useEffect(() => {
     if (!onScreen) return;
-    dispatch(darkroomOpened());
-    return () => void dispatch(darkroomClosed());
+    dispatch(rendererMounted());
+    return () => void dispatch(rendererUnmounted());
   }, [dispatch, onScreen]);
 
-  return exposure && <ExposureView key={exposure.id} exposure={exposure} />;
+  return job && <FilterJobView key={job.id} job={job} />;
 }

@@ -31,7 +31,7 @@ export type Files = ReadonlyMap<string, Bytes>;
 export type Ask = (question: Question) => Promise<Answer[]>;
 
 /** A temporary folder that holds a copy of all our Swift, where the compiler can see it. */
-export class Workshop {
+export class SwiftBuild {
   private containers = 0;
 
   private constructor(
@@ -39,7 +39,7 @@ export class Workshop {
     readonly sources: ReadonlyMap<string, string>,
   ) {}
 
-  static async open(): Promise<Workshop> {
+  static async open(): Promise<SwiftBuild> {
     const folder = join("/tmp", basename(await mkdtemp(join(ROOT, "/tmp/sincewe-"))));
     const sources = new Map<string, string>();
     for (const file of await sourceFiles("*.swift")) {
@@ -47,7 +47,7 @@ export class Workshop {
       await copyFile(join(REPO, file), join(ROOT, copy));
       sources.set(copy, await readFile(join(REPO, file), "utf8"));
     }
-    return new Workshop(folder, sources);
+    return new SwiftBuild(folder, sources);
   }
 
   parse(file: string): Promise<string> {

@@ -1,6 +1,6 @@
-import { box } from "./layers";
+import { box } from "../layers";
 import type { Look } from "./look";
-import { type Cut, cutOf } from "./prints";
+import { type WidgetImage, imageNamed } from "../images/widgetImage";
 import {
   LOCK_SIZES,
   type LockSize,
@@ -8,8 +8,8 @@ import {
   type Scene,
   WIDGET_SIZES,
   type WidgetSize,
-} from "./scene";
-import { LOCK_SCREEN } from "./styles/lockScreen";
+} from "../scene";
+import { LOCK_SCREEN } from "../styles/lockScreen";
 
 const SPOKEN = "{spokenCount} {phrase}. Next: {next}, {nextWhen}.";
 
@@ -26,9 +26,9 @@ export function counterScene({ style, choices }: Look, size: WidgetSize): Scene 
 }
 
 /** Every shape in which the look shows a photo. */
-export function cutsFor(look: Look): Cut[] {
+export function imagesFor(look: Look): WidgetImage[] {
   const layers = PHOTO_SIZES.flatMap((size) => counterScene(look, size).layers);
-  return layers.filter((layer) => layer.kind === "photo").map(({ image }) => cutOf(image));
+  return layers.filter((layer) => layer.kind === "photo").map(({ image }) => imageNamed(image));
 }
 
 function isLockSize(size: WidgetSize): size is LockSize {

@@ -1,17 +1,17 @@
-import type { Rect, Size } from "../geometry";
+import type { Rect, Size } from "../../geometry";
 
 /** What is done to a photo's pixels, apart from cropping and scaling. */
-export interface Finish {
+export interface Effects {
   /** As in SVG's `feColorMatrix`, on sRGB values. */
   matrix: readonly number[] | null;
   /** The Gaussian's deviation, as a share of the photo's longer side. */
   blur: number;
 }
 
-/** An image for a photo layer. A saved widget's is ready; a preview's is cut and finished live. */
+/** An image for a photo layer. A saved widget's is ready; a preview's is cropped and filtered as it is drawn. */
 export interface Picture {
   uri: string;
-  uncut?: { size: Size; crop: Rect; finish: Finish };
+  original?: { size: Size; crop: Rect; effects: Effects };
 }
 
 /** By image name. */

@@ -1,12 +1,12 @@
-import { type Day, daysBetween, plusDays } from "../calendar";
-import { clamp } from "../clamp";
-import { WIDGET_FORMAT } from "./container";
+import { type Day, daysBetween, plusDays } from "../../calendar";
+import { clamp } from "../../clamp";
+import { WIDGET_FORMAT } from "../container";
 import { counterScene } from "./counterScene";
 import { SLOT_NAMES, slotValues } from "./counterSlots";
 import { type Look, lookOf, type WidgetSubject } from "./look";
-import { LOCK_SIZES, PHOTO_SIZES } from "./scene";
-import { slotNames } from "./slots";
-import type { Design, Row, Snapshot } from "./snapshot";
+import { LOCK_SIZES, PHOTO_SIZES } from "../scene";
+import { slotNames } from "../slots";
+import type { Design, Row, Snapshot } from "../snapshot";
 
 const DAYS_AHEAD = 730;
 

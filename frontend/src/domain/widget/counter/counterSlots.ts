@@ -1,5 +1,7 @@
 import { daysInWeek } from "date-fns/constants";
 
+import { type CountWords, countWordsOn } from "./countWords";
+import { type Look, photosOn } from "./look";
 import {
   type Day,
   type DayForm,
@@ -7,16 +9,14 @@ import {
   formatDay,
   formatNumber,
   plusDays,
-} from "../calendar";
-import { type Look, negativesOn } from "./look";
-import { type Tally, tallyOn } from "./tally";
-import { milestoneTitle } from "../milestones/builtIn";
-import { type Stretch, stretchesBetween } from "../milestones/stretch";
+} from "../../calendar";
+import { milestoneTitle } from "../../milestones/builtIn";
+import { type Stretch, stretchesBetween } from "../../milestones/stretch";
 
 interface Facts {
   look: Look;
   today: Day;
-  tally: Tally;
+  words: CountWords;
   stretch: Stretch;
   /** Three days back to three days on, and the letters of their weekdays. */
   week: Day[];
@@ -35,29 +35,29 @@ const WEEK_SLOTS = Array.from({ length: daysInWeek }, (_, index): [string, SlotW
 
 /** All that a style can show. Slots that change daily come first, which keeps snapshot rows short. */
 const SLOTS: Record<string, SlotWriter> = {
-  count: ({ tally }) => tally.count,
-  spokenCount: ({ tally }) => tally.spoken,
-  amount: ({ tally }) => `${tally.count} ${tally.unit}`.trim(),
-  countHead: ({ tally }) => (tally.unit ? tally.count : tally.count.replace(/ .*/, "")),
+  count: ({ words }) => words.count,
+  spokenCount: ({ words }) => words.spoken,
+  amount: ({ words }) => `${words.count} ${words.unit}`.trim(),
+  countHead: ({ words }) => (words.unit ? words.count : words.count.replace(/ .*/, "")),
   nextWhen: ({ stretch: { daysLeft }, look }) =>
     ["today", "tomorrow"][daysLeft] ?? `in ${formatAmount(daysLeft, "day", look.locale)}`,
   nextCount: ({ stretch: { daysLeft }, look }) =>
     daysLeft ? formatNumber(daysLeft, look.locale) : "Today",
   ...Object.fromEntries(WEEK_SLOTS),
   progress: ({ stretch }) => stretch.progress.toFixed(2),
-  photo: ({ look, today }) => negativesOn(look, today)[0]?.key,
-  secondPhoto: ({ look, today }) => negativesOn(look, today)[1]?.key,
-  countTail: ({ tally }) => tally.unit || tally.count.replace(/^\S+ ?/, ""),
+  photo: ({ look, today }) => photosOn(look, today)[0]?.key,
+  secondPhoto: ({ look, today }) => photosOn(look, today)[1]?.key,
+  countTail: ({ words }) => words.unit || words.count.replace(/^\S+ ?/, ""),
   monthCaps: ({ today, written }) =>
     written(`${today.slice(0, -2)}01`, "monthAndYear").toUpperCase(),
   nextUnit: ({ stretch }) => ["is the day", "day to go"][stretch.daysLeft] ?? "days to go",
   nextLink: ({ stretch }) => ["makes", "day until"][stretch.daysLeft] ?? "days until",
   next: ({ stretch, look }) => milestoneTitle(stretch.next, look.locale),
   nextDate: ({ stretch, written }) => written(stretch.next.day, "short"),
-  phrase: ({ tally }) => tally.phrase,
-  phraseCaps: ({ tally }) => tally.phrase.toUpperCase(),
-  date: ({ tally, written }) => written(tally.day, "short"),
-  footnote: ({ look, tally, written }) => look.caption || written(tally.day, "short"),
+  phrase: ({ words }) => words.phrase,
+  phraseCaps: ({ words }) => words.phrase.toUpperCase(),
+  date: ({ words, written }) => written(words.day, "short"),
+  footnote: ({ look, words, written }) => look.caption || written(words.day, "short"),
   caption: ({ look }) => look.caption,
 };
 
@@ -83,7 +83,7 @@ export function slotValues(
     const facts = {
       look,
       today,
-      tally: tallyOn(look, today),
+      words: countWordsOn(look, today),
       stretch: stretchOn(today),
       week: around.slice(index, index + daysInWeek),
       letters: letters.slice(index, index + daysInWeek),

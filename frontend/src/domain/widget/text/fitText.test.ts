@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 
 import { fitText, widthInEms } from "./fitText";
-import { FONTS } from "./fonts";
-import { box, line, paragraph } from "./layers";
+import { FONTS } from "../fonts";
+import { box, line, paragraph } from "../layers";
 
 describe("fitting text", () => {
   it("leaves a short line alone, and shrinks a long one to its frame", () => {

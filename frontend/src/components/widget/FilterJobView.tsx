@@ -4,21 +4,21 @@ import Svg from "react-native-svg";
 
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch } from "@/hooks/useStore";
-import { type Exposure, exposureEnded } from "@/store/widgets/slice";
+import { type FilterJob, filterJobEnded } from "@/store/widgets/slice";
 
 import { ScenePicture } from "./ScenePicture";
 
 interface Props {
-  exposure: Exposure;
+  job: FilterJob;
 }
 
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
-/** Draws one photo with its finish, out of sight, and hands a picture of it to the store. */
-export function ExposureView({ exposure: { uri, pixels, finish } }: Props): ReactNode {
+/** Draws one photo with its effects, out of sight, and hands a picture of it to the store. */
+export function FilterJobView({ job: { uri, pixels, effects } }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { viewCapture, log } = useServices();
-  const easel = useRef<View>(null);
+  const captured = useRef<View>(null);
   const [loaded, setLoaded] = useState(false);
 
   useEffect(() => {
@@ -26,13 +26,13 @@ export function ExposureView({ exposure: { uri, pixels, finish } }: Props): Reac
     const fail = (error: unknown): void => {
       if (!wanted) return;
       log.error("A photo couldn't be filtered for the widget", error);
-      dispatch(exposureEnded(null));
+      dispatch(filterJobEnded(null));
     };
-    const timer = setTimeout(() => fail(new Error("The photo was not drawn in time")), PATIENCE_MS);
-    if (loaded && easel.current) {
+    const timer = setTimeout(() => fail(new Error("The photo was not drawn in time")), TIMEOUT_MS);
+    if (loaded && captured.current) {
       viewCapture
-        .capture(easel.current, pixels)
-        .then((made) => wanted && dispatch(exposureEnded(made)), fail);
+        .capture(captured.current, pixels)
+        .then((made) => wanted && dispatch(filterJobEnded(made)), fail);
     }
     return () => {
       wanted = false;
@@ -43,17 +43,17 @@ export function ExposureView({ exposure: { uri, pixels, finish } }: Props): Reac
   const size = { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() };
   const whole = { size: pixels, crop: { x: 0, y: 0, ...pixels } };
   return (
-    <View aria-hidden style={styles.peephole}>
-      <View ref={easel} collapsable={false} style={size}>
+    <View aria-hidden style={styles.onePoint}>
+      <View ref={captured} collapsable={false} style={size}>
         <Svg {...size}>
           {/* A blur fades out at the edges, so the sharp photo always lies beneath it. */}
           <ScenePicture
-            picture={{ uri, uncut: { ...whole, finish: { ...finish, blur: 0 } } }}
+            picture={{ uri, original: { ...whole, effects: { ...effects, blur: 0 } } }}
             size={size}
             onLoad={() => setLoaded(true)}
           />
-          {finish.blur > 0 && (
-            <ScenePicture picture={{ uri, uncut: { ...whole, finish } }} size={size} />
+          {effects.blur > 0 && (
+            <ScenePicture picture={{ uri, original: { ...whole, effects } }} size={size} />
           )}
         </Svg>
       </View>
@@ -63,7 +63,7 @@ export function ExposureView({ exposure: { uri, pixels, finish } }: Props): Reac
 
 const styles = StyleSheet.create({
   // A phone doesn't draw what is wholly off screen, so one faint point of it stays on.
-  peephole: {
+  onePoint: {
     position: "absolute",
     width: 1,
     height: 1,
