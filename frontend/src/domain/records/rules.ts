@@ -1,5 +1,6 @@
 import { boolean, number, object, type ObjectSchema, string, type StringSchema } from "yup";
 
+import { MAX_PUSH_TOKEN_LENGTH } from "@sincewe/protocol/push";
 import { fitsCharacters } from "@sincewe/protocol/text";
 
 import { type Day, EARLIEST_DAY, isDay, isTimeZone, LATEST_DAY } from "../calendar";
@@ -82,7 +83,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     nickname: textRule(TEXT_LIMITS.nickname),
     notificationsEnabled: flag.nullable(),
     lastSeen: instantRule.nullable(),
-    pushToken: string().defined().max(512).nullable(),
+    pushToken: string().defined().max(MAX_PUSH_TOKEN_LENGTH).nullable(),
     timeZone: choice.test({ name: "zone", skipAbsent: true, test: isTimeZone }).nullable(),
     purchase: object({
       plan: choice.oneOf(PLANS),
