@@ -100,6 +100,7 @@ describe.each([
 
   test.each([
     { type: "note:received", noteId: randomUUID() },
+    { type: "note:received", noteId: randomUUID(), sealed: "A".repeat(128) },
     { type: "presence", notificationsEnabled: false },
     { type: "changed" },
   ])("passes $type to the partner alone", async (signal) => {
@@ -173,6 +174,15 @@ describe.each([
     expect(await connect({ sharedId: "ours" }).next()).toEqual(invalid);
     expect(await connect({ deviceId: "mine" }).next()).toEqual(invalid);
     expect(await answerTo(await joined(), { ...note(), noteId: "7" })).toEqual(invalid);
+  });
+
+  test.each([
+    ["invalid", "not base64"],
+    ["too_large", "A".repeat(132)],
+  ])("refuses a receipt whose seal is %s", async (reason, sealed) => {
+    const [a, noteId] = [await joined(), randomUUID()];
+    a.client.send({ type: "note:received", noteId, sealed });
+    expect(await a.next()).toEqual({ type: "refused", reason, noteId });
   });
 
   test("refuses a phone that sends too fast, and not its partner", async () => {

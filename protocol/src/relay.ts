@@ -1,10 +1,11 @@
-import { UUID } from "./formats";
+import { BASE64, UUID } from "./formats";
 
 const KB = 1024;
 
 export const MAX_SEALED_BYTES = 300 * KB;
 /** A smaller note travels as base64 in one frame; bytes take a second frame but no encoding. */
 export const SEALED_AS_BYTES_FROM = 4 * KB;
+export const MAX_SEALED_RECEIPT_LENGTH = 128;
 export const MAX_UNREAD_BYTES = 1024 * KB;
 export const MAX_EVENTS_PER_WINDOW = 120;
 export const EVENT_WINDOW_MS = 10_000;
@@ -25,7 +26,8 @@ export type SealedOnWire = string | Uint8Array;
 
 /** What the partner gets exactly as it was sent. */
 export type RelaySignal =
-  | { type: "note:received"; noteId: string }
+  /** `sealed`, in base64, proves that the receipt is the partner's. */
+  | { type: "note:received"; noteId: string; sealed?: string }
   | { type: "presence"; notificationsEnabled: boolean }
   | { type: "changed" };
 
@@ -79,7 +81,11 @@ export function readRequest(
     }
     case "note:received": {
       const noteId = readNoteId(payload);
-      return noteId ? { type, noteId } : "invalid";
+      const sealed = field(payload, "sealed");
+      if (!noteId) return "invalid";
+      if (sealed === undefined) return { type, noteId };
+      if (!matches(sealed, BASE64)) return "invalid";
+      return sealed.length > MAX_SEALED_RECEIPT_LENGTH ? "too_large" : { type, noteId, sealed };
     }
     case "presence": {
       const notificationsEnabled = field(payload, "notificationsEnabled");
