@@ -35,7 +35,7 @@ test("export, delete all data and import brings back every record and image", as
   await button(phone, "Delete all data").click();
   await button(phone, "Delete everything").click();
   await expect(page).toHaveURL("/welcome");
-  await expect.poll(() => imagesOf(phone)).toEqual({});
+  await expect.poll(() => phone.files("files")).toEqual({});
 
   await choose(phone, { ...file, name: "backup (1).ZIP" });
   await expect(page.getByRole("dialog")).toContainText(/February 29, 2020.*Photos2.*Dates1/);
@@ -70,6 +70,20 @@ test("a bad file or a cancelled import changes nothing, and a confirmed one repl
   await button(phone, "Replace everything").click();
   await expect(page.getByRole("button", { name: /Since February 29, 2020/ })).toBeVisible();
   await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("a long export shows its progress, and can be stopped", async ({ world }) => {
+  const phone = await world.phone({ counter: { notes: 5000 }, cloud: "off", route: "/settings" });
+  const { page } = phone;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 20 });
+
+  await button(phone, "Export a backup").click();
+  await expect(page.getByRole("progressbar", { name: "Export a backup" })).toBeVisible();
+  await button(phone, "Stop").dispatchEvent("click");
+  await devTools.send("Emulation.setCPUThrottlingRate", { rate: 1 });
+  await expect(page.getByText("Stopped. Nothing has been changed.")).toBeVisible();
+  expect(await phone.files("shared")).toEqual({});
 });
 
 test("while sharing, an import adds what is missing on both phones", async ({ world }) => {

@@ -11,17 +11,25 @@ export function progressBetween(from: number, to: number, onProgress?: OnProgres
   return (done) => onProgress?.(from * (1 - done) + to * done);
 }
 
+/** For work in many small steps: each report of progress may also give the screen a turn. */
+export function withPauses(onProgress?: OnProgress): (done: number) => Promise<void> {
+  const pause = timeSlice();
+  return async (done) => {
+    await pause();
+    await onProgress?.(done);
+  };
+}
+
 /** Works through the items in order, and never holds the screen for long between two of them. */
 export async function eachWithProgress<Item>(
   items: readonly Item[],
   onProgress: OnProgress | undefined,
   work: (item: Item, index: number) => Promise<void> | void,
 ): Promise<void> {
-  const pause = timeSlice();
+  const report = withPauses(onProgress);
   for (const [index, item] of items.entries()) {
-    await onProgress?.(index / items.length);
+    await report(index / items.length);
     await work(item, index);
-    await pause();
   }
-  await onProgress?.(1);
+  await report(1);
 }

@@ -16,10 +16,7 @@ export function BackupGroup(): ReactNode {
   const [gaps, setGaps] = useState<Gaps>({ files: 0, someNotes: false });
   const exporting = useLongCommand();
   const flow = useImport();
-  const leftOut = [
-    gaps.files > 0 && formatAmount(gaps.files, "picture", locale),
-    gaps.someNotes && "a few notes",
-  ].filter(Boolean);
+  const warning = gapsInWords(gaps, locale);
 
   return (
     <>
@@ -42,14 +39,22 @@ export function BackupGroup(): ReactNode {
           onPress={flow.choose}
         />
       </Group>
-      {leftOut.length > 0 && (
+      {warning !== null && (
         <Banner
           kind="warning"
-          title={`Your backup lacks ${leftOut.join(" and ")}`}
+          title={warning}
           message="It holds all that this phone could read. Let your cloud sync, then export again."
         />
       )}
       <ImportSheets {...flow} />
     </>
   );
+}
+
+function gapsInWords({ files, someNotes }: Gaps, locale: string): string | null {
+  if (files === 0) return someNotes ? "Your backup lacks a few notes" : null;
+  const pictures = formatAmount(files, "picture", locale);
+  return someNotes
+    ? `Your backup lacks ${pictures} and a few notes`
+    : `Your backup lacks ${pictures}`;
 }

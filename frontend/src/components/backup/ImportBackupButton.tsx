@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
 
-import { Button, ProgressBar } from "../ui";
+import { Button } from "../ui";
+import { CommandProgress } from "./CommandProgress";
 import { ImportSheets } from "./ImportSheets";
 import { useImport } from "./useImport";
 
 export function ImportBackupButton(): ReactNode {
   const flow = useImport();
-  const { busy, progress } = flow.checking;
+  const { busy } = flow.checking;
   return (
     <>
       <Button label="Import a backup" variant="plain" busy={busy} onPress={flow.choose} />
-      {progress !== null && <ProgressBar label="Checking your backup" progress={progress} />}
+      <CommandProgress label="Checking your backup" command={flow.checking} />
       <ImportSheets {...flow} />
     </>
   );

@@ -6,7 +6,8 @@ import { selectIdentity } from "@/store/records/selectors";
 import { selectChannel } from "@/store/sharing/selectors";
 import type { State } from "@/store/types";
 
-import { ChoiceSheet, ProgressBar, Sheet, Text } from "../ui";
+import { ChoiceSheet, Sheet, Text } from "../ui";
+import { CommandProgress } from "./CommandProgress";
 import { ContentsGroup } from "./ContentsGroup";
 import type { Import } from "./useImport";
 
@@ -53,8 +54,8 @@ export function ImportSheets({ backup, isAsking, applying, apply, dismiss }: Imp
         {message ? <Text tone="secondary">{message}</Text> : null}
       </ChoiceSheet>
       <Sheet visible={applying.busy} title="Importing…" onClose={applying.stop}>
-        <ProgressBar label="Importing your backup" progress={applying.progress ?? 0} />
         <Text tone="secondary">Keep SinceWe open until this is done.</Text>
+        <CommandProgress label="Importing your backup" command={applying} />
       </Sheet>
     </>
   );

@@ -3,24 +3,23 @@ import { StyleSheet, View } from "react-native";
 
 import { space } from "@/theme";
 
-import { LinkRow, ProgressBar } from "../ui";
+import { LinkRow } from "../ui";
+import { CommandProgress } from "./CommandProgress";
 import type { LongCommand } from "./useLongCommand";
 
 interface Props extends ComponentProps<typeof LinkRow> {
   command: LongCommand;
 }
 
-export function ProgressRow({ command: { busy, progress }, ...row }: Props): ReactNode {
+export function ProgressRow({ command, ...row }: Props): ReactNode {
   return (
     <>
-      <LinkRow {...row} busy={busy} />
-      {progress !== null && (
-        <View style={styles.bar}>
-          <ProgressBar label={row.label} progress={progress} />
-        </View>
-      )}
+      <LinkRow {...row} busy={command.busy} />
+      <View style={styles.progress}>
+        <CommandProgress label={row.label} command={command} />
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: space.lg, paddingBottom: space.md } });
+const styles = StyleSheet.create({ progress: { paddingLeft: space.lg } });

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
-import { Problem } from "@/domain/Problem";
 import { useCommand } from "@/hooks/useCommand";
+import { noticeRaised } from "@/store/notices/slice";
 import type { OnProgress } from "@/store/progress";
 import type { Thunk } from "@/store/types";
 
@@ -20,6 +20,8 @@ export interface LongCommand {
 
 const PAINT_EVERY_MS = 100;
 
+class Stopped extends Error {}
+
 export function useLongCommand(): LongCommand {
   const { busy, run } = useCommand();
   const [progress, setProgress] = useState<number | null>(null);
@@ -31,17 +33,23 @@ export function useLongCommand(): LongCommand {
     stop: () => void (stopped.current = true),
     run(work, failure, onDone) {
       let paintedAt = -Infinity;
-      async function onProgress(done: number): Promise<void> {
-        if (stopped.current) throw new Problem("Stopped. Nothing has been changed.");
+      function onProgress(done: number): void {
+        if (stopped.current) throw new Stopped();
         if (done < 1 && performance.now() - paintedAt < PAINT_EVERY_MS) return;
         setProgress(done);
-        // File calls can answer at once, which would leave the screen no turn to draw.
-        await new Promise((resume) => setTimeout(resume));
         paintedAt = performance.now();
       }
       stopped.current = false;
       setProgress(null);
-      run(work(onProgress), failure, onDone);
+      run(async (dispatch) => {
+        try {
+          const result = await dispatch(work(onProgress));
+          onDone?.(result);
+        } catch (error) {
+          if (!(error instanceof Stopped)) throw error;
+          dispatch(noticeRaised({ tone: "info", text: "Stopped. Nothing has been changed." }));
+        }
+      }, failure);
     },
   };
 }

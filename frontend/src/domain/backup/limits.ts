@@ -1,4 +1,4 @@
-const MB = 1_000_000;
+export const MB = 1_000_000;
 
 /** Far above real use. An export keeps to them too, so every backup can be imported. */
 export const LIMITS = {
@@ -7,8 +7,10 @@ export const LIMITS = {
   manifestBytes: 64 * MB,
   fileBytes: 20 * MB,
   directoryBytes: 20 * MB,
+  /** Of the manifest's JSON. Real notes reach its size limit before they reach this one. */
+  values: 3_000_000,
+  depth: 16,
+  notes: 200_000,
+  /** In all tables together. Every launch reads them. */
+  records: 5000,
 } as const;
-
-export function inMegabytes(bytes: number): string {
-  return `${(bytes / MB).toLocaleString("en")} MB`;
-}

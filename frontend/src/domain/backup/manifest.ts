@@ -1,16 +1,13 @@
-import { array, mixed, object, type Schema, string, ValidationError } from "yup";
-
 import type { Bytes } from "../bytes";
 import type { Instant } from "../calendar";
 import { BadBackup } from "./BadBackup";
-import { collectRecords, RECORD_RULES, type Records } from "./records";
+import { LIMITS } from "./limits";
+import type { Records } from "./records";
 import { type Note, noteFile } from "../notes/note";
-import { isNote, isNoteFile, knownFields } from "../notes/validate";
+import { isNoteFile } from "../notes/validate";
 import { isJpeg } from "../photos/isJpeg";
-import { type MemberId, ONLY } from "../records/model";
+import type { MemberId } from "../records/model";
 import { photoFile } from "../records/photoFile";
-import { idRule, instantRule } from "../records/rules";
-import { isPlainObject } from "../records/shape";
 
 export const MANIFEST_NAME = "manifest.json";
 export const SIGNATURE = { app: "SinceWe", version: 1 };
@@ -27,37 +24,12 @@ export interface Manifest {
 }
 
 interface Attachment {
-  /** Its name on a shelf and in a backup, made from a checked id. */
+  /** Its name on the phone and in a backup, made from a checked id. */
   name: string;
   isValid: (bytes: Bytes) => boolean;
 }
 
-const tableRule = mixed(isPlainObject);
-
-const manifestRule = object({
-  version: mixed().required().oneOf([SIGNATURE.version]),
-  exportedAt: instantRule.max(Date.UTC(9999, 0)),
-  memberId: idRule,
-  records: tableRule.required(),
-  notes: array(mixed(isNote).required()).required(),
-  missingFiles: array(string().required()).required(),
-});
-
-export function readManifest(bytes: Bytes): Manifest {
-  const json = parse(bytes);
-  if (!isPlainObject(json) || json.app !== SIGNATURE.app) throw new BadBackup("foreign");
-  if (Number(json.version) > SIGNATURE.version) throw new BadBackup("newer");
-
-  const { exportedAt, memberId, notes, missingFiles, ...rest } = check(manifestRule, json);
-  const records = collectRecords((table) =>
-    Object.entries(check(tableRule, rest.records[table], table) ?? {}).map(([id, values]) => [
-      check(idRule, id, `${table}.id`),
-      check<object>(RECORD_RULES[table], values, table),
-    ]),
-  );
-  if (!records.counter[ONLY]) throw new BadBackup("invalid", { where: "counter" });
-  return { exportedAt, memberId, records, notes: notes.map(knownFields), missingFiles };
-}
+const NOTES_IN_A_PIECE = 100;
 
 export function attachmentsOf({
   records,
@@ -72,21 +44,24 @@ export function attachmentsOf({
   ];
 }
 
-// The parser's and Yup's own errors quote what they read, so neither is kept as a cause.
-
-function parse(bytes: Bytes): unknown {
-  try {
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
-  } catch {
-    throw new BadBackup("unreadable_manifest");
-  }
+export function checkCounts(tables: readonly object[], notes: readonly unknown[]): void {
+  const records = tables.reduce((sum: number, table) => sum + Object.keys(table).length, 0);
+  if (records > LIMITS.records) throw new BadBackup("too_many_records");
+  if (notes.length > LIMITS.notes) throw new BadBackup("too_many_notes");
 }
 
-function check<Value>(rule: Schema<Value>, value: unknown, within?: string): Value {
-  try {
-    return rule.validateSync(value, { strict: true });
-  } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    throw new BadBackup("invalid", { where: [within, error.path].filter(Boolean).join(".") });
+/** The manifest's JSON in small pieces, each with the share of it that came before. */
+export function* writeManifest({
+  notes,
+  ...rest
+}: Manifest): Generator<[text: string, done: number]> {
+  checkCounts(Object.values(rest.records), notes);
+  const inside = (value: object): string => JSON.stringify(value).slice(1, -1);
+
+  yield [`{${inside({ ...SIGNATURE, ...rest })},"notes":[`, 0];
+  for (let at = 0; at < notes.length; at += NOTES_IN_A_PIECE) {
+    const piece = inside(notes.slice(at, at + NOTES_IN_A_PIECE));
+    yield [at === 0 ? piece : `,${piece}`, at / notes.length];
   }
+  yield ["]}", 1];
 }

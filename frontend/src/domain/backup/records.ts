@@ -1,4 +1,4 @@
-import type { AnyObjectSchema } from "yup";
+import { type AnyObjectSchema, reach } from "yup";
 
 import { isBlank, type Ledger, valuesOf } from "../records/ledger";
 import type { Fields, TableName } from "../records/model";
@@ -15,7 +15,9 @@ export const RECORD_RULES: Record<TableName, AnyObjectSchema> = {
   ...FIELD_RULES,
   counter: counter.partial().shape(counter.pick(["startDate", "createdAt"]).fields),
   widget: widget.partial(),
-  photos: photos.omit(["key"]),
+  photos: photos
+    .omit(["key"])
+    .shape({ focus: (reach(photos, "focus") as AnyObjectSchema).exact() }),
   members: members.pick(["nickname"]).partial(),
   preferences: preferences.omit(["appLock"]).partial(),
 };

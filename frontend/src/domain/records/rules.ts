@@ -61,7 +61,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
   }),
   photos: object({
     addedBy: idRule,
-    order: number().required(),
+    order: number().required().moreThan(-Infinity).lessThan(Infinity),
     width: pixels,
     height: pixels,
     focus: object({ x: fraction, y: fraction }).required(),

@@ -12,6 +12,9 @@ import {
 import type { Bytes } from "@/domain/bytes";
 import type { IncomingFile } from "@/services/Documents";
 
+import { type OnProgress, withPauses } from "../progress";
+import { timeSlice } from "../timeSlice";
+
 /** Holds one entry in memory at a time. A name is only ever looked up, never used as a path. */
 export class ZipReader {
   private constructor(
@@ -28,10 +31,16 @@ export class ZipReader {
     }
 
     const listings = await readRange(file, directory.offset, directory.length);
-    const entries = readEntries(listings, directory.count);
-    const unpacked = entries.reduce((sum, { size }) => sum + size, 0);
-    if (unpacked > LIMITS.unpackedBytes) throw new BadBackup("too_large");
-    return new ZipReader(file, new Map(entries.map((entry) => [entry.name, entry])));
+    const entries = new Map<string, ZipEntry>();
+    const pause = timeSlice();
+    let unpackedBytes = 0;
+    for (const entry of readEntries(listings, directory.count)) {
+      unpackedBytes += entry.size;
+      if (unpackedBytes > LIMITS.unpackedBytes) throw new BadBackup("too_large");
+      entries.set(entry.name, entry);
+      await pause();
+    }
+    return new ZipReader(file, entries);
   }
 
   get names(): string[] {
@@ -39,14 +48,37 @@ export class ZipReader {
   }
 
   async read(name: string, maxBytes: number): Promise<Bytes> {
+    const bytes = new Uint8Array(this.entry(name, maxBytes).size);
+    await this.stream(name, maxBytes, (piece, offset) => bytes.set(piece, offset));
+    return bytes;
+  }
+
+  /** Hands an entry over a piece at a time. The pieces are known to be sound once it resolves. */
+  async stream(
+    name: string,
+    maxBytes: number,
+    take: (piece: Bytes, offset: number) => void,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    const entry = this.entry(name, maxBytes);
+    const skip = headerLength(await readRange(this.file, entry.headerOffset, HEADER.length));
+    if (skip === null) throw new BadBackup("damaged");
+    const packed = await readRange(this.file, entry.headerOffset + skip, entry.packedSize);
+
+    const report = withPauses(onProgress);
+    let offset = 0;
+    for (const piece of unpackEntry(entry, packed)) {
+      take(piece, offset);
+      offset += piece.length;
+      await report(offset / entry.size);
+    }
+  }
+
+  private entry(name: string, maxBytes: number): ZipEntry {
     const entry = this.entries.get(name);
     if (!entry) throw new BadBackup("incomplete");
-    const { size, packedSize, headerOffset } = entry;
-    if (Math.max(size, packedSize) > maxBytes) throw new BadBackup("part_too_large");
-
-    const skip = headerLength(await readRange(this.file, headerOffset, HEADER.length));
-    if (skip === null) throw new BadBackup("damaged");
-    return unpackEntry(entry, await readRange(this.file, headerOffset + skip, packedSize));
+    if (Math.max(entry.size, entry.packedSize) > maxBytes) throw new BadBackup("part_too_large");
+    return entry;
   }
 }
 

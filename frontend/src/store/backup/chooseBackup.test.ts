@@ -14,6 +14,7 @@ import {
   openFile,
 } from "../../../../dev/testing/backups";
 import { World } from "../../../../dev/testing/World";
+import { zip64 } from "../../../../dev/testing/zip64";
 import { selectHasPlus } from "../plus/selectors";
 
 const MANIFEST = "manifest.json";
@@ -53,6 +54,12 @@ function relisted(zip, offset, value) {
 }
 const [FLAGS, METHOD, SIZE] = [8, 10, 24];
 
+/** Adds a field as text, for values that `JSON.stringify` couldn't write. */
+const withField = (field) =>
+  withEntry(MANIFEST, strToU8(`${strFromU8(entries[MANIFEST]).slice(0, -1)},${field}}`));
+const copies = (count, value) =>
+  Object.fromEntries(Array.from({ length: count }, (_, index) => [`id${index}`, value]));
+
 test.each([
   ["renamed", () => file],
   [
@@ -80,6 +87,8 @@ test.each([
       return withEntry(MANIFEST, strToU8(`\uFEFF${text.replaceAll("\n", "\r\n")}`));
     },
   ],
+  ["zipped again as Zip64", () => zip64(entries)],
+  ["with brackets and quotes in its text", () => withField(`"x":"\\\\\\"${"[".repeat(99)}"`)],
   ["with an entry named like a path", () => withEntry("../../root", strToU8("x"))],
   ["with a field that it doesn't know", () => edited((json) => (firstDate(json).constructor = 1))],
 ])("a backup %s imports the same", async (_, make) => {
@@ -95,6 +104,37 @@ test.each([
   ["half a backup", () => file.subarray(0, file.length / 2), /cut short/],
   ["some other zip", () => zipSync({ "a.txt": strToU8("a") }), /holds no SinceWe backup/],
   ["another app's backup", () => edited((json) => (json.app = "Other")), /holds no SinceWe/],
+  ["a backup inside another zip", () => zipSync({ "Us/SinceWe.ZIP": file }), /Unzip it once/],
+  [
+    "20 million empty notes",
+    () => withField(`"notes":[${"{},".repeat(20e6)}{}]`),
+    /up to 3,000,000 values/,
+  ],
+  [
+    "a value nested 5,000 deep",
+    () => withField(`"memberId":${"[".repeat(5000)}${"]".repeat(5000)}`),
+    /16 levels/,
+  ],
+  [
+    "100,000 dates",
+    () => edited((json) => (json.records.dates = copies(100_000, firstDate(json)))),
+    /up to 5,000 dates/,
+  ],
+  [
+    "too many notes",
+    () => edited((json) => (json.notes = Array(200_001).fill(0))),
+    /up to 200,000 notes/,
+  ],
+  [
+    "a start date in 2031",
+    () => edited((json) => (json.records.counter.only.startDate = "2031-01-01")),
+    /start date is in the future/,
+  ],
+  [
+    "a focus point that carries something else",
+    () => edited((json) => (Object.values(json.records.photos)[0].focus.more = "a".repeat(1e6))),
+    /\(photos\.focus\)/,
+  ],
   ["two backups", () => zipSync({ a: entries, b: entries }), /more than one/],
   [
     "a newer backup",
@@ -157,6 +197,15 @@ test.each([
   const { writes } = phone.disk;
   await expect(importFile(phone, make())).rejects.toThrow(message);
   expect(phone.disk.writes).toBe(writes);
+});
+
+test("a start date that is today only further east is taken", async () => {
+  const { phone } = await createPhone({ now: "2026-06-15 23:30", timeZone: "Pacific/Pago_Pago" });
+  await importFile(
+    phone,
+    edited((json) => (json.records.counter.only.startDate = "2026-06-17")),
+  );
+  expect((await contentsOf(phone)).counter.startDate).toBe("2026-06-17");
 });
 
 test("a purchase written into a backup grants nothing", async () => {

@@ -1,12 +1,16 @@
 import { LIMITS } from "@/domain/backup/limits";
-import { attachmentsOf, type Manifest, MANIFEST_NAME, SIGNATURE } from "@/domain/backup/manifest";
+import {
+  attachmentsOf,
+  type Manifest,
+  MANIFEST_NAME,
+  writeManifest,
+} from "@/domain/backup/manifest";
 import { recordsIn } from "@/domain/backup/records";
-import { jsonToBytes } from "@/domain/bytes";
 
 import { ZipWriter } from "./ZipWriter";
 import { readArchivedNotes } from "../notes/archive";
 import { selectToday } from "../phone/slice";
-import { eachWithProgress, type OnProgress } from "../progress";
+import { eachWithProgress, type OnProgress, progressBetween, withPauses } from "../progress";
 import { selectLedger, selectMemberId } from "../records/selectors";
 import { currentShelf } from "../records/thunks";
 import type { Thunk } from "../types";
@@ -16,6 +20,9 @@ export interface Gaps {
   files: number;
   someNotes: boolean;
 }
+
+/** How far the progress has come at the end of each stage. */
+const [NOTES_READ, FILES_WRITTEN] = [0.25, 0.75];
 
 export function exportBackup(onProgress?: OnProgress): Thunk<Promise<Gaps>> {
   return async (dispatch, getState, { documents, clock, log }) => {
@@ -29,25 +36,29 @@ export function exportBackup(onProgress?: OnProgress): Thunk<Promise<Gaps>> {
       missingFiles: [],
     };
     let someNotes = false;
+    const report = withPauses(onProgress);
     await dispatch(
       readArchivedNotes(({ notes, damaged }) => {
         manifest.notes.push(...notes);
         someNotes ||= damaged;
+        // How many notes are still to come is unknown, so the bar nears its mark ever more slowly.
+        const { length } = manifest.notes;
+        return report((NOTES_READ * length) / (length + 5000));
       }),
     );
 
     const file = await documents.create(`SinceWe ${selectToday(state)}.zip`, "application/zip");
     try {
       const zip = new ZipWriter(file);
-      await eachWithProgress(attachmentsOf(manifest), onProgress, async ({ name, isValid }) => {
+      const onFile = progressBetween(NOTES_READ, FILES_WRITTEN, onProgress);
+      await eachWithProgress(attachmentsOf(manifest), onFile, async ({ name, isValid }) => {
         const bytes = await files
           .read(name)
           .catch((error: unknown) => log.error("A file is left out of the backup", error));
-        if (bytes && isValid(bytes)) await zip.add(name, bytes, LIMITS.fileBytes);
+        if (bytes && isValid(bytes)) await zip.add(name, LIMITS.fileBytes, (write) => write(bytes));
         else manifest.missingFiles.push(name);
       });
-      const text = jsonToBytes({ ...SIGNATURE, ...manifest });
-      await zip.add(MANIFEST_NAME, text, LIMITS.manifestBytes, { deflate: true });
+      await addManifest(zip, manifest, progressBetween(FILES_WRITTEN, 1, onProgress));
       await zip.finish();
       await file.share();
     } catch (error) {
@@ -56,4 +67,13 @@ export function exportBackup(onProgress?: OnProgress): Thunk<Promise<Gaps>> {
     }
     return { files: manifest.missingFiles.length, someNotes };
   };
+}
+
+function addManifest(zip: ZipWriter, manifest: Manifest, onProgress: OnProgress): Promise<void> {
+  return zip.add(MANIFEST_NAME, LIMITS.manifestBytes, async (write) => {
+    for (const [text, done] of writeManifest(manifest)) {
+      await onProgress(done);
+      await write(new TextEncoder().encode(text));
+    }
+  });
 }
