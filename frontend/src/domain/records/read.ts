@@ -54,7 +54,9 @@ export function readWidgetConfig(row: Row | undefined): WidgetConfig {
 }
 
 export function readPreferences(row: Row | undefined): Preferences {
-  return { ...DEFAULT_PREFERENCES, ...valuesOf(row) };
+  const chosen = valuesOf(row);
+  // Until the user sets it, hiding the words of notes follows the app lock.
+  return { ...DEFAULT_PREFERENCES, hideNoteText: chosen.appLock === true, ...chosen };
 }
 
 export function readMember(id: string, row: Row | undefined): Member {

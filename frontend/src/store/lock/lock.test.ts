@@ -7,7 +7,8 @@ import { createPhone } from "../../../../dev/testing";
 import { chooseBackup } from "../backup/chooseBackup";
 import { selectNotice } from "../notices/slice";
 import { replaceCounter, switchToSetAside } from "../records/replace";
-import { selectLedger } from "../records/selectors";
+import { selectLedger, selectPreferences } from "../records/selectors";
+import { editPreferences } from "../records/thunks";
 
 async function lockedPhone() {
   const { phone, world } = await createPhone({ counter: {} });
@@ -111,4 +112,18 @@ test.each([
 
   phone.show("home");
   expect(phone.select(selectIsLocked)).toBe(true);
+});
+
+test("the lock hides the words of notes, unless its owner says otherwise", async () => {
+  const { phone } = await createPhone({ counter: {} });
+  const hidesText = () => phone.select(selectPreferences).hideNoteText;
+  await phone.dispatch(setAppLock(true));
+  expect(hidesText()).toBe(true);
+  await phone.dispatch(setAppLock(false));
+  expect(hidesText()).toBe(false);
+
+  await phone.dispatch(setAppLock(true));
+  await phone.dispatch(editPreferences({ hideNoteText: false }));
+  await phone.restart();
+  expect(hidesText()).toBe(false);
 });
