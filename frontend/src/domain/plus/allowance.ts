@@ -1,3 +1,7 @@
+import type { Day } from "../calendar";
+import { nextOccurrence } from "../milestones/ownDates";
+import type { OwnDate } from "../records/model";
+
 const FREE = {
   photos: 1,
   ownDates: 1,
@@ -44,4 +48,16 @@ export function withinLimit<Item extends { id: string }>(
   if (items.length <= limit) return items;
   const chosen = items.slice(limit).find(({ id }) => id === chosenId);
   return chosen ? [...items.slice(0, limit - 1), chosen] : items.slice(0, limit);
+}
+
+/** Like `withinLimit`, but a date that will never come again takes no place from one that will. */
+export function datesWithinLimit(
+  dates: readonly OwnDate[],
+  limit: number,
+  chosenId: string | null,
+  today: Day,
+): readonly OwnDate[] {
+  if (dates.length <= limit) return dates;
+  const upcoming = dates.filter((date) => nextOccurrence(date, today));
+  return withinLimit(upcoming.length > 0 ? upcoming : dates, limit, chosenId);
 }

@@ -4,7 +4,7 @@ import { reminderWords } from "./words";
 import { byDay, type Counting } from "../milestones/builtIn";
 import { cardRoute } from "../milestones/cardRoute";
 import { isOwn, type Occasion, occasionsBetween } from "../milestones/occasions";
-import { allowanceFor, withinLimit } from "../plus/allowance";
+import { allowanceFor, datesWithinLimit } from "../plus/allowance";
 import type { Counter, OwnDate } from "../records/model";
 
 export interface Reminder {
@@ -87,7 +87,7 @@ export function nextChimeDay({ minuteOfDay, timeZone }: Chime, after: Instant): 
 /** `until` is left out. */
 function dueBetween(terms: ReminderTerms, hasPlus: boolean, from: Day, until: Day): Due[] {
   const { ownDates, earlyReminders } = allowanceFor(hasPlus);
-  const dates = withinLimit(terms.dates, ownDates, terms.counter.activeDateId);
+  const dates = datesWithinLimit(terms.dates, ownDates, terms.counter.activeDateId, from);
   const source = { counting: terms.counter, hasPlus, dates: dates.filter(hasReminder) };
   const leads = LEADS.filter(({ daysBefore }) => earlyReminders || daysBefore === 0);
 

@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from "vitest";
 
-import { selectAccentName, selectEntitlement, selectHasPlus } from "./selectors";
+import { selectAccentName, selectActiveDates, selectEntitlement, selectHasPlus } from "./selectors";
 import { buyPlus, checkStore, loadOffers, restorePurchases } from "./thunks";
 import { createPhone, createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
@@ -143,4 +143,21 @@ test("a plan covers the partner until its paid period ends", async () => {
   alex.close();
   world.moveClock({ days: 30 });
   expect(sam.select(selectHasPlus)).toBe(false);
+});
+
+test("when Plus ends, the one free date is one that can still ring", async () => {
+  const dates = [
+    { title: "Lisbon", date: "2026-06-20", kind: "countdown", createdAt: 1 },
+    { title: "First kiss", date: "2025-08-01", kind: "anniversary", createdAt: 2 },
+  ];
+  const { phone, world } = await createPhone({
+    counter: { dates },
+    plus: "monthly",
+    notifications: "granted",
+  });
+  phone.atStore("stopRenewing");
+  world.moveClock({ days: 31 });
+  await world.settle();
+  expect(phone.select(selectActiveDates)).toMatchObject([{ title: "First kiss" }]);
+  expect(phone.inspect().scheduled.map(({ day }) => day)).toContain("2026-08-01");
 });

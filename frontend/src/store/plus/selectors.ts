@@ -1,10 +1,15 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { type Allowance, allowanceFor, withinLimit } from "@/domain/plus/allowance";
+import {
+  type Allowance,
+  allowanceFor,
+  datesWithinLimit,
+  withinLimit,
+} from "@/domain/plus/allowance";
 import { entitlementAt, plusExpectedUntil } from "@/domain/plus/entitlement";
 import { DEFAULT_PREFERENCES } from "@/domain/records/read";
 
-import { selectNow } from "../phone/slice";
+import { selectNow, selectToday } from "../phone/slice";
 import {
   selectCounter,
   selectOwnDates,
@@ -46,6 +51,7 @@ export const selectActivePhoto = createSelector(
 );
 
 export const selectActiveDates = createSelector(
-  [selectOwnDates, selectAllowance, selectCounter],
-  (dates, { ownDates }, counter) => withinLimit(dates, ownDates, counter?.activeDateId ?? null),
+  [selectOwnDates, selectAllowance, selectCounter, selectToday],
+  (dates, { ownDates }, counter, today) =>
+    datesWithinLimit(dates, ownDates, counter?.activeDateId ?? null, today),
 );
