@@ -1,5 +1,6 @@
-import { useCallback, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
+import { type Notice, noticeDismissed } from "@/store/notices/slice";
 import { reportFailure } from "@/store/notices/thunks";
 import type { Thunk } from "@/store/types";
 
@@ -18,13 +19,19 @@ export interface Command {
 export function useCommand(): Command {
   const dispatch = useAppDispatch();
   const [running, setRunning] = useState(0);
+  const lastFailure = useRef<Notice>(null);
 
   const run = useCallback<Command["run"]>(
     (thunk, failure, onDone) => {
+      // Trying again takes back the error of the last try.
+      if (lastFailure.current) dispatch(noticeDismissed(lastFailure.current));
+      lastFailure.current = null;
       setRunning((count) => count + 1);
       dispatch(thunk)
         .then(onDone)
-        .catch((error: unknown) => dispatch(reportFailure(error, failure)))
+        .catch((error: unknown) => {
+          lastFailure.current = dispatch(reportFailure(error, failure));
+        })
         .finally(() => setRunning((count) => count - 1));
     },
     [dispatch],

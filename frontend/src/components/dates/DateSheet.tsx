@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { useFormik } from "formik";
 import { type ReactNode, useState } from "react";
 
@@ -31,8 +30,6 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
   const [opened] = useState(() => (own ? dateFormOf(own, displayedDateId) : blankDateForm(today)));
   const [open, setOpen] = useState(true);
   const [deleting, setDeleting] = useState(false);
-  // The sheet steps aside for the paywall, and comes back with all that was typed.
-  const inFront = useIsFocused();
   const close = (): void => setOpen(false);
 
   const form = useFormik({
@@ -67,12 +64,12 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
 
   return (
     <Sheet
-      visible={open && inFront}
+      visible={open}
       title={own ? "Edit date" : "New date"}
       unsaved={form.dirty}
       footer={footer}
       onClose={close}
-      onHidden={open ? undefined : onGone}
+      onHidden={onGone}
     >
       {own && <PausedDateBanner id={own.id} />}
       <DateFields form={form} />

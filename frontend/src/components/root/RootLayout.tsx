@@ -12,6 +12,7 @@ import { Navigator } from "./Navigator";
 import { Notices } from "./Notices";
 import { LockGate } from "../lock/LockGate";
 import { TugOverlay } from "../notes/TugOverlay";
+import { SheetStack } from "../ui";
 import { FilterRenderer } from "../widget/FilterRenderer";
 
 export function RootLayout(): ReactNode {
@@ -25,9 +26,10 @@ export function RootLayout(): ReactNode {
           <>
             <FilterRenderer />
             <LockGate>
-              <Navigator />
-              <TugOverlay />
-              <Notices />
+              <SheetStack notice={<Notices />}>
+                <Navigator />
+                <TugOverlay />
+              </SheetStack>
             </LockGate>
           </>
         ) : (

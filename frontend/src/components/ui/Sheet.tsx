@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 
 import { space } from "@/theme";
@@ -6,14 +7,13 @@ import { space } from "@/theme";
 import { Button } from "./Button";
 import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
-import { ToastHost } from "./ToastHost";
 import { Veil } from "./Veil";
 
 interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** The sheet has left the screen. Until then iOS can present nothing else. */
+  /** The sheet has closed and left the screen. Until then iOS can present nothing else. */
   onHidden?: () => void;
   /** Asks before closing, so that typed text isn't lost. */
   unsaved?: boolean;
@@ -22,6 +22,9 @@ interface Props {
   children: ReactNode;
 }
 
+type Phase = "unopened" | "shown" | "leaving" | "hidden";
+
+/** It steps aside while another screen is in front of its own, and then comes back. */
 export function Sheet({
   visible,
   title,
@@ -31,17 +34,25 @@ export function Sheet({
   footer,
   children,
 }: Props): ReactNode {
-  const [onScreen, setOnScreen] = useState(visible);
+  const isFocused = useIsFocused();
+  const [phase, setPhase] = useState<Phase>("unopened");
   const [asking, setAsking] = useState(false);
-  if (visible && !onScreen) setOnScreen(true);
+  if (visible && isFocused && phase !== "shown") setPhase("shown");
+  // A tab that loses focus is frozen at once, which leaves no time to slide away.
+  if (!isFocused && phase === "shown") leaveScreen();
+
+  const isClosed = phase === "hidden" && !visible;
+  const reportHidden = useEffectEvent(() => onHidden?.());
+  useEffect(() => {
+    if (isClosed) reportHidden();
+  }, [isClosed]);
 
   const dismiss = unsaved ? () => setAsking(true) : onClose;
 
   function leaveScreen(): void {
-    setOnScreen(false);
     setAsking(false);
     // Android's Modal never calls onDismiss.
-    if (Platform.OS === "android") onHidden?.();
+    setPhase(Platform.OS === "android" ? "hidden" : "leaving");
   }
 
   const question = (
@@ -57,12 +68,12 @@ export function Sheet({
   return (
     <Modal
       aria-label={title}
-      visible={onScreen}
+      visible={phase === "shown"}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={dismiss}
-      onDismiss={onHidden}
+      onDismiss={() => setPhase("hidden")}
     >
       <Veil>
         <SheetPanel raised={visible} title={title} onDismiss={dismiss} onLowered={leaveScreen}>
@@ -77,7 +88,6 @@ export function Sheet({
             <View style={styles.footer}>{asking ? question : footer}</View>
           ) : null}
         </SheetPanel>
-        {visible && <ToastHost />}
       </Veil>
     </Modal>
   );

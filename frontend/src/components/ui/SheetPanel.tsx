@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, motion, radii, space } from "@/theme";
 
 import { ScreenHeader } from "./ScreenHeader";
+import { HEADER_HEIGHT, SheetStackEntry } from "./SheetStack";
 import { useEased } from "./useEased";
 
 interface Props {
@@ -24,6 +25,9 @@ interface Props {
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
+const GRIP_HEIGHT = 4;
+/** What a notice of four lines needs. */
+const NOTICE_HEIGHT = 112;
 
 /** The moving part of a sheet: its backdrop, its slide and its swipe. */
 export function SheetPanel({ raised, title, onDismiss, onLowered, children }: Props): ReactNode {
@@ -37,6 +41,10 @@ export function SheetPanel({ raised, title, onDismiss, onLowered, children }: Pr
   });
   const slide = shown.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
   const transform = [{ translateY: Animated.add(slide, drag) }];
+
+  const [panelTop, setPanelTop] = useState(height);
+  const underHeader = panelTop + space.sm + GRIP_HEIGHT + HEADER_HEIGHT;
+  const noticeTop = panelTop - top >= NOTICE_HEIGHT ? top + space.sm : underHeader;
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -62,6 +70,7 @@ export function SheetPanel({ raised, title, onDismiss, onLowered, children }: Pr
       >
         <Animated.View
           onAccessibilityEscape={onDismiss}
+          onLayout={({ nativeEvent }) => setPanelTop(nativeEvent.layout.y)}
           style={[styles.panel, { paddingBottom: bottom, transform }]}
         >
           <GestureDetector gesture={swipe}>
@@ -73,6 +82,7 @@ export function SheetPanel({ raised, title, onDismiss, onLowered, children }: Pr
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      {raised && <SheetStackEntry noticeTop={noticeTop} />}
     </GestureHandlerRootView>
   );
 }

@@ -10,23 +10,17 @@ import { useAnnouncement } from "./useAnnouncement";
 
 interface Props {
   kind: MessageKind;
-  title?: string;
-  message?: string;
+  text: string;
 }
 
-export function ToastCard({ kind, title, message }: Props): ReactNode {
-  useAnnouncement(title);
+export function ToastCard({ kind, text }: Props): ReactNode {
+  useAnnouncement(text);
   return (
     <View role="alert" style={styles.toast}>
       <IconDisc {...MESSAGE_LOOKS[kind]} size={32} />
-      <View style={styles.words}>
-        <Text variant="label">{title}</Text>
-        {message ? (
-          <Text variant="detail" tone="secondary">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="label" style={styles.words}>
+        {text}
+      </Text>
     </View>
   );
 }

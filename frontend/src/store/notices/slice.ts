@@ -1,21 +1,24 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-interface Notice {
+export interface Notice {
   tone: "info" | "success" | "error";
   text: string;
 }
 
-const initialState: { waiting: Notice | null } = { waiting: null };
+const initialState: { current: Notice | null } = { current: null };
 
 export const noticesSlice = createSlice({
   name: "notices",
   initialState,
   reducers: {
-    noticeRaised: (_, { payload }: PayloadAction<Notice>) => ({ waiting: payload }),
-    noticeShown: () => initialState,
+    noticeRaised: (_, { payload }: PayloadAction<Notice>) => ({ current: payload }),
+    /** Leaves a notice that has taken this one's place. */
+    noticeDismissed(state, { payload }: PayloadAction<Notice>) {
+      if (state.current?.text === payload.text) state.current = null;
+    },
   },
-  selectors: { selectNotice: (state) => state.waiting },
+  selectors: { selectNotice: (state) => state.current },
 });
 
-export const { noticeRaised, noticeShown } = noticesSlice.actions;
+export const { noticeRaised, noticeDismissed } = noticesSlice.actions;
 export const { selectNotice } = noticesSlice.selectors;
