@@ -1,35 +1,13 @@
-import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
 
-import { Screen, Segments } from "@/components/ui";
-import { useServices } from "@/hooks/useServices";
+import { Screen } from "@/components/ui";
 
-import { GUIDES, type Place } from "./guideSteps";
-import { PreviewStrip } from "./PreviewStrip";
-import { StepRow } from "./StepRow";
+import { WidgetGuide } from "./WidgetGuide";
 
 export function AddWidgetScreen(): ReactNode {
-  const guides = GUIDES[useServices().device.platform];
-  const [place, setPlace] = useState<Place>("home");
-  const { steps } = guides.find(({ value }) => value === place) ?? guides[0];
-
   return (
     <Screen title="Add a widget" exit="back">
-      {guides.length > 1 && (
-        <Segments label="Where it goes" options={guides} value={place} onChange={setPlace} />
-      )}
-      <PreviewStrip place={place} />
-      <View role="list">
-        {steps.map(([action, detail], index) => (
-          <StepRow
-            key={action}
-            number={index + 1}
-            action={action}
-            detail={detail}
-            last={index === steps.length - 1}
-          />
-        ))}
-      </View>
+      <WidgetGuide />
     </Screen>
   );
 }
