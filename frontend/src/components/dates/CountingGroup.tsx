@@ -28,6 +28,11 @@ export function CountingGroup(): ReactNode {
     run(editCounter(fields), "Your way of counting wasn't saved. Try again.");
   }
 
+  function markHundreds(everyHundredDays: boolean): void {
+    if (funMilestones) save({ everyHundredDays });
+    else openPaywall("funMilestones", () => save({ everyHundredDays }));
+  }
+
   return (
     <Group title="Counting" footnote={isShared ? "These apply on both your phones." : undefined}>
       <Segments
@@ -47,9 +52,7 @@ export function CountingGroup(): ReactNode {
         label="Mark every 100 days"
         locked={!funMilestones}
         value={funMilestones && counter.everyHundredDays}
-        onChange={(everyHundredDays) =>
-          funMilestones ? save({ everyHundredDays }) : openPaywall("funMilestones")
-        }
+        onChange={markHundreds}
       />
     </Group>
   );

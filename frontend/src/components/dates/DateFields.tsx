@@ -42,7 +42,7 @@ export function DateFields({ form }: Props): ReactNode {
         label={label}
         locked={!allowed}
         value={allowed && values[name]}
-        onChange={allowed ? set(name) : () => openPaywall(feature)}
+        onChange={allowed ? set(name) : () => openPaywall(feature, () => set(name)(true))}
       />
     );
   }

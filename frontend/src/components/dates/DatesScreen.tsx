@@ -18,7 +18,7 @@ export function DatesScreen(): ReactNode {
     setSavedId(null);
     setEditing(date);
   }, []);
-  const add = (): void => (canAdd ? edit("new") : openPaywall("ownDates"));
+  const add = (): void => (canAdd ? edit("new") : openPaywall("ownDates", () => edit("new")));
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Plan } from "@/domain/records/model";
@@ -10,7 +10,7 @@ import { AccentContext, accentNamed, space, useAccent } from "@/theme";
 
 import { goBack, Screen, Text } from "../ui";
 import { BuyFooter } from "./BuyFooter";
-import type { Wanted } from "./openPaywall";
+import { takeLockedAction, type Wanted } from "./openPaywall";
 import { PerksGroup } from "./PerksGroup";
 import { pitchFor } from "./pitches";
 import { PlanList } from "./PlanList";
@@ -33,9 +33,14 @@ export function PaywallScreen({ feature, wanted }: Props): ReactNode {
   const [plan, setPlan] = useState<Plan>("yearly");
   const { offers, retry } = useOffers();
 
+  const leave = useEffectEvent(() => {
+    dispatch(paywallClosed());
+    const lockedAction = takeLockedAction();
+    if (held) lockedAction?.();
+  });
   useEffect(() => {
     dispatch(paywallOpened());
-    return () => void dispatch(paywallClosed());
+    return () => leave();
   }, [dispatch]);
 
   // Buying, restoring, an approval and a partner's purchase all end the visit alike.

@@ -1,8 +1,12 @@
 import type { ReactNode } from "react";
 
+import { allowanceFor } from "@/domain/plus/allowance";
+import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectRoomForPhotos } from "@/store/photos/selectors";
 import { selectHasPlus } from "@/store/plus/selectors";
+import { selectPhotos } from "@/store/records/selectors";
+import { editWidgetConfig } from "@/store/records/thunks";
 
 import { openPaywall } from "../paywall/openPaywall";
 import { Button, ProgressBar, Text } from "../ui";
@@ -13,6 +17,17 @@ type Props = Pick<PhotoIntake, "progress" | "add">;
 export function PhotosFooter({ progress, add }: Props): ReactNode {
   const room = useAppSelector(selectRoomForPhotos);
   const hasPlus = useAppSelector(selectHasPlus);
+  const roomWithPlus = allowanceFor(true).photos - useAppSelector(selectPhotos).length;
+  const { run } = useCommand();
+
+  // The paywall promises a new photo each day, so more photos alone would not be enough.
+  function addAndRotate(): void {
+    run(
+      editWidgetConfig({ rotation: true }),
+      "Your photos don't rotate yet. Turn that on in Studio.",
+    );
+    if (roomWithPlus > 0) add(roomWithPlus);
+  }
 
   if (progress) {
     const { done, total } = progress;
@@ -39,5 +54,11 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
       </Text>
     );
   }
-  return <Button label="Add more with Plus" icon="lock" onPress={() => openPaywall("photos")} />;
+  return (
+    <Button
+      label="Add more with Plus"
+      icon="lock"
+      onPress={() => openPaywall("photos", addAndRotate)}
+    />
+  );
 }

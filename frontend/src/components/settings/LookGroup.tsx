@@ -29,7 +29,7 @@ export function LookGroup(): ReactNode {
     const locked = !allowance[FEATURES[setting]] && name !== DEFAULT_PREFERENCES[setting];
     const choice = { [setting]: name };
     const save = (): void => run(editPreferences(choice), "Couldn't save your choice. Try again.");
-    return { locked, onPress: locked ? () => openPaywall(FEATURES[setting], choice) : save };
+    return { locked, onPress: locked ? () => openPaywall(FEATURES[setting], save, choice) : save };
   }
 
   return (

@@ -2,6 +2,7 @@ import { useFormik } from "formik";
 import { useEffect, useRef } from "react";
 
 import { openPaywall } from "@/components/paywall/openPaywall";
+import type { PlusFeature } from "@/domain/plus/allowance";
 import type { WidgetConfig } from "@/domain/records/model";
 import { DEFAULT_WIDGET } from "@/domain/records/read";
 import { FIELD_RULES } from "@/domain/records/rules";
@@ -26,7 +27,8 @@ export interface WidgetDraft {
     value: WidgetConfig[Field],
   ) => { selected: boolean; locked: boolean; onPress: () => void };
   choose: (choice: Choice) => void;
-  offerPlus: (choice?: Choice) => void;
+  /** A purchase saves the draft. `example` only shows on the paywall. */
+  offerPlus: (example?: Choice) => void;
   save: () => void;
   discard: () => void;
 }
@@ -43,26 +45,34 @@ export function useWidgetDraft(): WidgetDraft {
   const form = useFormik({
     initialValues: NO_CHOICES,
     validationSchema: RULES,
-    onSubmit: (choices, { setValues }) =>
-      run(saveWidget(without(choices, inUse)), "Your widget couldn't be saved. Try again.", () => {
-        void setValues((latest) => without(latest, choices));
-      }),
+    onSubmit: (choices) => save(choices),
   });
   const config = { ...inUse, ...form.values };
   // A section that skips a render keeps its old handlers, so these read the newest values.
-  const newest = useRef(config);
+  const newest = useRef(form.values);
   useEffect(() => {
-    newest.current = config;
+    newest.current = form.values;
   });
 
-  function choose(choice: Choice): void {
-    void form.setValues((values) => ({ ...values, ...choice }), choice.caption !== undefined);
+  function save(choices: Choice): void {
+    run(saveWidget(without(choices, inUse)), "Your widget couldn't be saved. Try again.", () => {
+      void form.setValues((latest) => without(latest, choices));
+    });
   }
 
-  function offerPlus(choice?: Choice): void {
-    const { style, font, filter, caption, collage } = { ...newest.current, ...choice };
-    const feature = choice?.displayedDateId ? "dateOnWidget" : "widgetStudio";
-    openPaywall(feature, { style, font, filter, caption, collage });
+  function choose(choice: Choice): void {
+    // Without Plus, going back to the free option is no choice, and must not hide a kept design.
+    const implied = unlocked ? NO_CHOICES : DEFAULT_WIDGET;
+    void form.setValues(
+      (values) => without({ ...values, ...choice }, implied),
+      choice.caption !== undefined,
+    );
+  }
+
+  function offerPlus(tapped: Choice, example?: Choice): void {
+    const choices = { ...newest.current, ...tapped };
+    const { style, font, filter, caption, collage } = { ...inUse, ...choices, ...example };
+    openPaywall(featureOf(tapped), () => save(choices), { style, font, filter, caption, collage });
   }
 
   return {
@@ -80,7 +90,7 @@ export function useWidgetDraft(): WidgetDraft {
       return { selected: config[field] === value, locked, onPress };
     },
     choose,
-    offerPlus,
+    offerPlus: (example) => offerPlus(NO_CHOICES, example),
     save: () => form.handleSubmit(),
     discard: () => form.resetForm(),
   };
@@ -90,6 +100,11 @@ export function useWidgetDraft(): WidgetDraft {
 export function sameIn(...fields: (keyof WidgetConfig)[]) {
   return ({ draft: a }: { draft: WidgetDraft }, { draft: b }: { draft: WidgetDraft }): boolean =>
     a.unlocked === b.unlocked && fields.every((field) => a.config[field] === b.config[field]);
+}
+
+function featureOf({ displayedDateId, rotation }: Choice): PlusFeature {
+  if (displayedDateId) return "dateOnWidget";
+  return rotation ? "photos" : "widgetStudio";
 }
 
 function without(choices: Choice, known: Choice): Choice {
