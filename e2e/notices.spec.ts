@@ -46,10 +46,10 @@ test("a message that goes on the second try takes the first one's error with it"
 test("a tapped reminder opens above a sheet, which comes back with what was typed", async ({
   world,
 }) => {
-  const phone = await world.phone({ counter: {}, notifications: "granted", route: "/dates" });
-  const title = phone.page.getByRole("textbox", { name: "Title" });
-  await button(phone, "Add").click();
-  await title.fill("Lisbon");
+  const phone = await world.phone({ counter: {}, notifications: "granted", route: "/settings" });
+  const startDate = phone.page.getByLabel("Start date");
+  await button(phone, /^Together\. Since/).click();
+  await startDate.fill("2020-02-29");
   await expect.poll(async () => (await phone.inspect()).scheduled).not.toEqual([]);
   await phone.show("lock");
   await world.moveClock({ days: 1 });
@@ -58,5 +58,5 @@ test("a tapped reminder opens above a sheet, which comes back with what was type
   await expect(phone.page).toHaveURL(/card/);
   await expect(phone.page.getByRole("dialog")).toBeHidden();
   await button(phone, "Back").click();
-  await expect(title).toHaveValue("Lisbon");
+  await expect(startDate).toHaveValue("2020-02-29");
 });
