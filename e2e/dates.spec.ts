@@ -52,7 +52,7 @@ test("an early reminder opens the paywall, and the sheet waits as typed", async 
   await page.getByRole("switch", { name: "7 days before, needs Plus" }).click();
   await button(phone, "Start free trial").click();
 
-  await page.getByRole("switch", { name: "7 days before", exact: true }).click();
+  await expect(page.getByRole("switch", { name: "7 days before", exact: true })).toBeChecked();
   await page.getByRole("switch", { name: "Show on the widget" }).click();
   await button(phone, "Save date").click();
   await expect
