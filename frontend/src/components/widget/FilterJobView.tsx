@@ -41,20 +41,12 @@ export function FilterJobView({ job: { uri, pixels, effects } }: Props): ReactNo
   }, [dispatch, viewCapture, log, pixels, loaded]);
 
   const size = { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() };
-  const whole = { size: pixels, crop: { x: 0, y: 0, ...pixels } };
+  const original = { size: pixels, crop: { x: 0, y: 0, ...pixels }, effects };
   return (
     <View aria-hidden style={styles.onePoint}>
       <View ref={captured} collapsable={false} style={size}>
         <Svg {...size}>
-          {/* A blur fades out at the edges, so the sharp photo always lies beneath it. */}
-          <ScenePicture
-            picture={{ uri, original: { ...whole, effects: { ...effects, blur: 0 } } }}
-            size={size}
-            onLoad={() => setLoaded(true)}
-          />
-          {effects.blur > 0 && (
-            <ScenePicture picture={{ uri, original: { ...whole, effects } }} size={size} />
-          )}
+          <ScenePicture picture={{ uri, original }} size={size} onLoad={() => setLoaded(true)} />
         </Svg>
       </View>
     </View>

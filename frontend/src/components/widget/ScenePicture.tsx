@@ -1,5 +1,14 @@
 import { type ReactElement, useId } from "react";
-import { Defs, FeColorMatrix, FeGaussianBlur, Filter, G, Image } from "react-native-svg";
+import {
+  Defs,
+  FeColorMatrix,
+  FeGaussianBlur,
+  FeMerge,
+  FeMergeNode,
+  Filter,
+  G,
+  Image,
+} from "react-native-svg";
 
 import type { Size } from "@/domain/geometry";
 import type { Picture } from "@/domain/widget/images/picture";
@@ -10,7 +19,8 @@ interface Props {
   onLoad?: () => void;
 }
 
-// Phones filter sRGB values. A browser does too once told, though the library's types don't say so.
+// The filters are written for sRGB values. Android uses those, iOS does with our patch of the
+// library, and a browser does once told, though the library's types don't say so.
 const IN_SRGB = { colorInterpolationFilters: "sRGB" };
 
 /** Covers `size` from the origin of the SVG group that it is in. */
@@ -31,9 +41,21 @@ export function ScenePicture({ picture: { uri, original }, size, onLoad }: Props
     <>
       <Defs>
         <Filter id={id} x="0%" y="0%" width="100%" height="100%" {...IN_SRGB}>
-          {effects.matrix && <FeColorMatrix type="matrix" values={effects.matrix.join(" ")} />}
+          {effects.matrix && (
+            <FeColorMatrix type="matrix" values={effects.matrix.join(" ")} result="graded" />
+          )}
           {effects.blur > 0 && (
-            <FeGaussianBlur stdDeviation={effects.blur * Math.max(width, height)} />
+            <>
+              <FeGaussianBlur
+                stdDeviation={effects.blur * Math.max(width, height)}
+                result="blurred"
+              />
+              {/* A blur fades out at the edges, so the sharp photo lies beneath it. */}
+              <FeMerge>
+                <FeMergeNode in={effects.matrix ? "graded" : "SourceGraphic"} />
+                <FeMergeNode in="blurred" />
+              </FeMerge>
+            </>
           )}
         </Filter>
       </Defs>
