@@ -8,6 +8,10 @@ export function characterCount(text: string): number {
   return countGraphemes(text);
 }
 
+export function splitCharacters(text: string): string[] {
+  return [...splitGraphemes(text)];
+}
+
 export function firstCharacter(text: string): string {
   const [first = ""] = splitGraphemes(text);
   return first;

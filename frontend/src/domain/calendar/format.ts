@@ -1,5 +1,5 @@
 import type { Day } from "./day";
-import { dateFormatter, numberFormatter } from "./formatters";
+import { dateFormatter, formatOnce, numberFormatter } from "./formatters";
 import type { Instant, TimeZone } from "./zone";
 
 const DAY_FORMS = {
@@ -17,8 +17,10 @@ export type DayForm = keyof typeof DAY_FORMS;
 
 /** In the phone's language but always Gregorian, so that both partners read the same date. */
 export function formatDay(day: Day, locale: string, form: DayForm = "long"): string {
-  const options = { ...DAY_FORMS[form], calendar: "gregory", timeZone: "UTC" };
-  return dateFormatter(locale, options).format(Date.parse(day));
+  return formatOnce(`${locale} ${form} ${day}`, () => {
+    const options = { ...DAY_FORMS[form], calendar: "gregory", timeZone: "UTC" };
+    return dateFormatter(locale, options).format(Date.parse(day));
+  });
 }
 
 export function formatTime(instant: Instant, locale: string, timeZone: TimeZone): string {
@@ -26,7 +28,7 @@ export function formatTime(instant: Instant, locale: string, timeZone: TimeZone)
 }
 
 export function formatNumber(value: number, locale: string): string {
-  return numberFormatter(locale).format(value);
+  return formatOnce(`${locale} ${value}`, () => numberFormatter(locale).format(value));
 }
 
 /** "1 day", "1,000 days". */

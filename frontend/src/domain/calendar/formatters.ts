@@ -17,3 +17,17 @@ export function numberFormatter(locale: string): Intl.NumberFormat {
   numberFormatters.set(locale, formatter);
   return formatter;
 }
+
+/** Enough for every number and date in the widgets' two years. */
+const MOST_REMEMBERED = 4000;
+const formatted = new Map<string, string>();
+
+/** On a phone each Intl call crosses into native code, so recent results are kept by `key`. */
+export function formatOnce(key: string, format: () => string): string {
+  let text = formatted.get(key);
+  if (text === undefined) {
+    if (formatted.size >= MOST_REMEMBERED) formatted.clear();
+    formatted.set(key, (text = format()));
+  }
+  return text;
+}
