@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { afterEach, beforeEach, expect, onTestFinished, test } from "vitest";
+import { afterEach, beforeEach, expect, onTestFailed, onTestFinished, test } from "vitest";
 
 import { createInviteApi } from "@/adapters/inviteApi";
 import { createSocketRelay } from "@/adapters/socketRelay";
@@ -90,6 +90,23 @@ test("relays with the database down, from the start or mid-run, and recovers by 
   const log = server.logLines.join("\n");
   expect(log.match(/The database is back/g)).toHaveLength(2);
   expect(log).not.toMatch(/127\.0\.0\.1|Marked|example\.com|aaaa|bbbb|cccc|cHJl|AB3K90/);
+});
+
+test("stops when npm, which started it, gets SIGTERM", async () => {
+  const settings = { DATABASE_URL: link.url, PATH: process.env.PATH };
+  const npm = await spawnReleaseServer(settings, [
+    "npm",
+    "start",
+    "--silent",
+    "--offline",
+    "--no-update-notifier",
+  ]);
+  const { pid } = JSON.parse(npm.logLines.at(-1));
+  onTestFailed(() => process.kill(pid));
+
+  const stopping = npm.stop();
+  await expect.poll(() => npm.logLines.at(-1), PATIENTLY).toContain("Stopping");
+  expect(await stopping).toBe(0);
 });
 
 test("on SIGTERM, finishes the call under way and lets phones go", async () => {

@@ -2,7 +2,12 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 
+type Command = [program: string, ...args: string[]];
+
+const BY_NODE: Command = [process.execPath, "--import", "tsx", "src/main.ts"];
+
 export interface ReleaseServer {
+  pid: number;
   port: number;
   url: string;
   logLines: string[];
@@ -11,8 +16,11 @@ export interface ReleaseServer {
 }
 
 /** The release entry in a process of its own. Rejects with what it printed if it won't start. */
-export async function spawnReleaseServer(settings: Record<string, string>): Promise<ReleaseServer> {
-  const child = spawn(process.execPath, ["--import", "tsx", "src/main.ts"], {
+export async function spawnReleaseServer(
+  settings: Record<string, string>,
+  [program, ...args]: Command = BY_NODE,
+): Promise<ReleaseServer> {
+  const child = spawn(program, args, {
     cwd: new URL("../../backend", import.meta.url),
     env: { NODE_ENV: "production", PORT: "0", BIND_ADDRESS: "127.0.0.1", ...settings },
   });
@@ -35,5 +43,5 @@ export async function spawnReleaseServer(settings: Record<string, string>): Prom
     return child.exitCode;
   }
 
-  return { port, url: `http://127.0.0.1:${port}`, logLines, stop };
+  return { pid: child.pid!, port, url: `http://127.0.0.1:${port}`, logLines, stop };
 }
