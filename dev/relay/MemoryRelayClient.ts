@@ -78,8 +78,8 @@ export class MemoryRelayClient implements Relay {
             // Notes arrive in the form they were sent in, which here is always bytes.
             if (this.connection === connection && !this.dead) this.receive(message as RelayEvent);
           });
-          return true;
         },
+        hasRoomFor: () => true,
         close: () => {
           const replaced = this.subscriber;
           this.disconnect();

@@ -6,9 +6,14 @@ export const MAX_SEALED_BYTES = 300 * KB;
 /** A smaller note travels as base64 in one frame; bytes take a second frame but no encoding. */
 export const SEALED_AS_BYTES_FROM = 4 * KB;
 export const MAX_SEALED_RECEIPT_LENGTH = 128;
-export const MAX_UNREAD_BYTES = 1024 * KB;
-export const MAX_EVENTS_PER_WINDOW = 120;
 export const EVENT_WINDOW_MS = 10_000;
+export const MAX_EVENTS_PER_WINDOW = 120;
+
+// Past these the relay hangs up. They lie well above the limits that get a refusal with a reason.
+export const MAX_FRAME_BYTES = 512 * KB;
+export const MAX_FRAMES_PER_WINDOW = 10 * MAX_EVENTS_PER_WINDOW;
+export const MAX_BYTES_PER_WINDOW = MAX_EVENTS_PER_WINDOW * MAX_FRAME_BYTES;
+export const MAX_UNREAD_BYTES = 1024 * KB;
 
 const SHARED_ID = /^[\da-f]{32}$/;
 /** Looking for one stray character is several times cheaper than matching the whole text. */

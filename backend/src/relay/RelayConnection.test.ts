@@ -39,6 +39,7 @@ test("whoever comes and goes, a signal reaches the partner alone, and no room is
           const phone = { deviceId: `device ${pick % 3}`, number: phones.length };
           const transport = {
             send: ({ type }) => type === "changed" && heard.push(phone.number),
+            hasRoomFor: () => true,
             close() {},
           };
           phone.connection = new RelayConnection(

@@ -13,8 +13,9 @@ import { EventWindow } from "./EventWindow";
 
 /** The way back to one phone. */
 export interface RelayTransport {
-  /** False, with nothing sent, if the phone has too much unread. */
-  send(message: RelayMessage<SealedOnWire>): boolean;
+  send(message: RelayMessage<SealedOnWire>): void;
+  /** False while the phone has too much unread to be given this much more. */
+  hasRoomFor(bytes: number): boolean;
   /** Ends the connection for good: the phone doesn't try again. */
   close(): void;
 }
@@ -22,7 +23,7 @@ export interface RelayTransport {
 /** One connection of each room, by `sharedId`. The other, if there is one, is its partner. */
 export type Rooms = Map<string, RelayConnection>;
 
-/** One connected phone, and all the relay's rules for it. It knows no transport. */
+/** One connected phone, and all the relay's rules for it. It knows nothing of Socket.IO. */
 export class RelayConnection {
   private readonly events = new EventWindow();
   private state: "connected" | "joined" | "closed" = "connected";
@@ -87,12 +88,18 @@ export class RelayConnection {
   private forward(request: RelayRequest<SealedOnWire>): void {
     if (request.type === "note:send") {
       const { noteId, sealed } = request;
-      const forwarded = this.partner?.transport.send({ type: "note:new", noteId, sealed });
+      const forwarded = this.sendToPartner({ type: "note:new", noteId, sealed }, sealed.length);
       this.transport.send({ type: forwarded ? "ack" : "away", noteId });
       return;
     }
     if (request.type === "presence") this.lastPresence = request;
-    this.partner?.transport.send(request);
+    this.sendToPartner(request);
+  }
+
+  private sendToPartner(message: RelayMessage<SealedOnWire>, bytes = 0): boolean {
+    if (!this.partner?.transport.hasRoomFor(bytes)) return false;
+    this.partner.transport.send(message);
+    return true;
   }
 
   private refuse(reason: Refusal, payload?: unknown): void {

@@ -1,18 +1,35 @@
-import type { Server as HttpServer } from "node:http";
+import type { Server as HttpServer, IncomingMessage } from "node:http";
 
-import { Server } from "socket.io";
+import { Server, type Socket } from "socket.io";
 
-import { isRelayAuth, type RelayAuth } from "@sincewe/protocol/relay";
+import { isRelayAuth, MAX_FRAME_BYTES, type RelayAuth } from "@sincewe/protocol/relay";
 
-import { RelayConnection, type Rooms } from "./RelayConnection";
-import { SocketTransport } from "./SocketTransport";
+import { RelayConnection, type RelayTransport, type Rooms } from "./RelayConnection";
+import { type Session, TrafficMeter } from "./TrafficMeter";
 
-/** Above our own limit, so that a note a little too large gets a refusal and not a closed connection. */
-const MAX_FRAME_BYTES = 512 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 20_000;
+
+/** Given a session's id, Engine.IO would move the session to a WebSocket that has no meter. */
+function refuseUpgrades(
+  { url = "" }: IncomingMessage,
+  _: unknown,
+  next: (error?: Error) => void,
+): void {
+  const { searchParams } = new URL(url, "http://relay");
+  next(searchParams.has("sid") ? new Error("invalid") : undefined);
+}
+
+function transportOver(socket: Socket, meter: TrafficMeter): RelayTransport {
+  return {
+    send: ({ type, ...payload }) => void socket.emit(type, payload),
+    hasRoomFor: (bytes) => meter.hasRoomFor(bytes),
+    close: () => void socket.disconnect(true),
+  };
+}
 
 export function attachRelay(httpServer: HttpServer): Server {
   const rooms: Rooms = new Map();
+  const meters = new WeakMap<Session, TrafficMeter>();
   const io = new Server(httpServer, {
     transports: ["websocket"],
     maxHttpBufferSize: MAX_FRAME_BYTES,
@@ -20,21 +37,25 @@ export function attachRelay(httpServer: HttpServer): Server {
     serveClient: false,
   });
 
-  // As Socket.IO's tuning guide advises: the first request is otherwise held as long as the connection.
-  io.engine.on("connection", (connection: { request: unknown }) => {
-    connection.request = null;
+  io.engine.use(refuseUpgrades);
+  io.engine.on("connection", (session: Session) => {
+    meters.set(session, new TrafficMeter(session));
+    // As Socket.IO's tuning guide advises: the request is otherwise held as long as the session.
+    Object.assign(session, { request: null });
   });
 
-  io.use((socket, next) =>
-    next(isRelayAuth(socket.handshake.auth) ? undefined : new Error("invalid")),
-  );
+  io.use((socket, next) => {
+    meters.get(socket.conn)!.countHandshake();
+    next(isRelayAuth(socket.handshake.auth) ? undefined : new Error("invalid"));
+  });
 
   io.on("connection", (socket) => {
     const { deviceId, sharedId } = socket.handshake.auth as RelayAuth;
     const auth = { deviceId, sharedId };
-    // Whatever else came in the handshake is let go.
+    // Frees whatever else the client put in its handshake.
     socket.handshake.auth = auth;
-    const connection = new RelayConnection(rooms, auth, new SocketTransport(socket));
+    const transport = transportOver(socket, meters.get(socket.conn)!);
+    const connection = new RelayConnection(rooms, auth, transport);
     socket.onAny((type: unknown, payload: unknown) =>
       connection.receive(type, payload, performance.now()),
     );
