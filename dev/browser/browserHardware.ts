@@ -1,7 +1,10 @@
+import axios from "axios";
+
 import { cipher } from "@/adapters/cipher";
 import { copyText } from "@/adapters/copyText";
 import { createDriveCloud } from "@/adapters/drive/driveCloud";
 import { createInviteApi } from "@/adapters/inviteApi";
+import { createICloud } from "@/adapters/ios/iCloud";
 import { pickImages } from "@/adapters/pickImages";
 import { postPush } from "@/adapters/postPush";
 import { randomness } from "@/adapters/randomness";
@@ -17,7 +20,8 @@ import { pickers } from "./pickers";
 import { pretendQr } from "./qr";
 import { serverUrl } from "./serverUrl";
 import { indexedVolume } from "./storage";
-import { createHttpCloud } from "../cloud/httpCloud";
+import { httpCloudKit } from "../cloud/httpCloudKit";
+import { iCloudParts } from "../cloud/iCloudParts";
 import { loopbackSettings } from "../drive/loopbackSettings";
 import type { Hardware } from "../phone/assembleServices";
 import type { PhoneSettings, System } from "../phone/state";
@@ -38,6 +42,11 @@ export function browserHardware(system: System): Hardware {
     pickImages,
     copyText,
     whenIdle,
+    sleep: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+    setCloudFull(account, isFull) {
+      const url = `${serverUrl}/dev/full-clouds/${account}`;
+      axios(url, { method: isFull ? "PUT" : "DELETE" }).catch(console.warn);
+    },
     sendPush: (push) => postPush(serverUrl, push),
     connect: () => ({
       cloud: cloudOf(system.get()),
@@ -51,5 +60,5 @@ export function browserHardware(system: System): Hardware {
 function cloudOf({ platform, cloudAccount }: PhoneSettings): CloudStore {
   return platform === "android"
     ? createDriveCloud(loopbackSettings(serverUrl, cloudAccount))
-    : createHttpCloud(serverUrl, cloudAccount);
+    : createICloud(httpCloudKit(serverUrl, cloudAccount), iCloudParts(randomness));
 }

@@ -9,7 +9,13 @@ import { Watched } from "../phone/Watched";
 
 export function newBrowserState(id = crypto.randomUUID().slice(0, 8)): SystemState {
   const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  return { ...newSystemState(id), locale, timeZone, notch: window.parent !== window };
+  return {
+    ...newSystemState(id),
+    locale,
+    timeZone,
+    cloudLatency: 30,
+    notch: window.parent !== window,
+  };
 }
 
 /** Each origin is a phone of its own. */

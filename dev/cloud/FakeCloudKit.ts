@@ -1,6 +1,9 @@
-import type { Bytes } from "@/domain/bytes";
+import { hex, utf8 } from "@scure/base";
 
-import type { CloudKit, Zone } from "../../frontend/modules/cloud-kit/CloudKit";
+import { CloudError, type Space } from "@/services/CloudStore";
+
+import { type Folder, MemoryCloud } from "./MemoryCloud";
+import type { CloudKit, Zone, ZoneChanges } from "../../frontend/modules/cloud-kit/CloudKit";
 import { intercept } from "../phone/intercept";
 
 /** The raw values of `CKError.Code`. */
@@ -20,17 +23,6 @@ const CODES = {
   accountTemporarilyUnavailable: 36,
 };
 
-/** Small, so that a listing of a few items already takes several pages. */
-const PAGE = 2;
-const SHARE = "cloudkit.zoneshare";
-
-interface StoredZone {
-  owner: string;
-  guests: Set<string>;
-  /** A deleted record stays, with no bytes, for the change feed. */
-  records: Map<string, { serial: number; bytes: Bytes | null }>;
-}
-
 export function refusal(codes: (keyof typeof CODES)[], retryAfterSeconds = 0): Error {
   const code = `CKError ${codes.map((name) => CODES[name]).join()} ${retryAfterSeconds.toFixed(1)}`;
   return Object.assign(new Error(codes.join()), { code });
@@ -38,74 +30,78 @@ export function refusal(codes: (keyof typeof CODES)[], retryAfterSeconds = 0): E
 
 /** Stands in for our native module and Apple's servers, as their documentation describes them. */
 export class FakeCloudKit {
-  condition: "on" | "off" | "full" | "unreachable" = "on";
-  /** By `OWNER/NAME`. */
-  readonly zones = new Map<string, StoredZone>();
-  private serial = 0;
+  condition: "on" | "off" | "unreachable" = "on";
+  /** How many records one page of changes holds. */
+  pageSize = 200;
+  /** By change token, each record's version as its holder has been told. */
+  private readonly told: Map<string, string>[] = [];
+
+  /** Each zone is a folder of `cloud`. */
+  constructor(readonly cloud = new MemoryCloud()) {}
 
   /** The native module of a phone that is signed in to whatever `account` gives at each call. */
   moduleFor(account: () => string): CloudKit {
-    const pathOf = ({ name, owner = account() }: Zone): string => `${owner}/${name}`;
-    const enter = (zone: Zone): StoredZone => {
-      const stored = this.zones.get(pathOf(zone));
-      if (!stored || (zone.owner && !stored.guests.has(account()))) throw refusal(["zoneNotFound"]);
-      return stored;
-    };
-    const write = (zone: Zone, name: string, bytes: Bytes | null): string => {
-      if (bytes && this.condition === "full") throw refusal(["partialFailure", "quotaExceeded"]);
-      enter(zone).records.set(name, { serial: (this.serial += 1), bytes });
-      return String(this.serial);
+    const { cloud } = this;
+    const userId = (): string => `_${hex.encode(utf8.decode(account()))}`;
+    const addressOf = ({ name, owner = userId() }: Zone): string =>
+      name === "private" ? `private/${account()}` : `shared/${owner}/${name}`;
+    const spaceOf = (zone: Zone): Space =>
+      zone.name === "private" ? "private" : { address: addressOf(zone) };
+    const enter = (zone: Zone): Folder => {
+      const folder = cloud.folders.get(addressOf(zone));
+      if (!folder || (zone.owner && !folder.guests.has(account()))) throw refusal(["zoneNotFound"]);
+      return folder;
     };
 
     const calls: CloudKit = {
-      account: async () => (this.condition === "off" ? null : account()),
-      saveZone: async (zone) => {
-        const empty = { owner: account(), guests: new Set<string>(), records: new Map() };
-        this.zones.set(pathOf(zone), this.zones.get(pathOf(zone)) ?? empty);
+      account: async () => (this.condition === "off" ? null : userId()),
+      saveZone: async (zone) => void cloud.folder(addressOf(zone), account()),
+      async deleteZone(zone) {
+        if (!cloud.folders.delete(addressOf(zone))) throw refusal(["zoneNotFound"]);
       },
-      deleteZone: async (zone) => {
-        if (!this.zones.delete(pathOf(zone))) throw refusal(["zoneNotFound"]);
+      async saveRecord(zone, name, bytes) {
+        enter(zone);
+        return cloud.storeFor(account()).put(spaceOf(zone), name, bytes).catch(asQuotaRefusal);
       },
-      saveRecord: async (zone, name, bytes) => write(zone, name, bytes.slice()),
       async fetchRecord(zone, name) {
-        const bytes = enter(zone).records.get(name)?.bytes;
-        if (!bytes) throw refusal(["unknownItem"]);
-        return bytes;
+        const item = enter(zone).items.get(name);
+        if (!item) throw refusal(["unknownItem"]);
+        return item.bytes;
       },
-      deleteRecord: async (zone, name) => void write(zone, name, null),
-      async fetchChanges(zone, token) {
-        const since = [...enter(zone).records]
-          .map(([name, record]) => ({ name, ...record }))
-          .filter(({ serial }) => serial > Number(token))
-          .sort((a, b) => a.serial - b.serial);
-        const page = since.slice(0, PAGE);
-        return {
-          changed: page.flatMap(({ name, serial, bytes }) =>
-            bytes ? { name, version: String(serial) } : [],
-          ),
-          removed: page.flatMap(({ name, bytes }) => (bytes ? [] : name)),
-          token: String(page.at(-1)?.serial ?? Number(token)),
-          hasMore: since.length > PAGE,
-        };
-      },
+      deleteRecord: async (zone, name) => void enter(zone).items.delete(name),
+      fetchChanges: async (zone, token) => this.changesIn(enter(zone), token),
       async shareZone(zone) {
-        write(zone, SHARE, new Uint8Array());
-        return `https://icloud.invalid/${pathOf(zone)}`;
+        if (cloud.fullAccounts.has(enter(zone).owner)) throw refusal(["quotaExceeded"]);
+        return `https://icloud.invalid/${addressOf(zone)}`;
       },
-      acceptShare: async (link) => {
-        const zone = this.zones.get(new URL(link).pathname.slice(1));
-        if (!zone?.records.has(SHARE)) throw refusal(["unknownItem"]);
-        if (zone.owner === account()) throw refusal(["invalidArguments"]);
-        zone.guests.add(account());
+      async acceptShare(link) {
+        const folder = cloud.folders.get(new URL(link).pathname.slice(1));
+        if (!folder) throw refusal(["unknownItem"]);
+        if (folder.owner === account()) throw refusal(["invalidArguments"]);
+        folder.guests.add(account());
       },
       leaveShare: async (zone) => void enter(zone).guests.delete(account()),
       subscribe: async () => undefined,
     };
-
     return intercept(calls, async (call, args, method) => {
       if (this.condition === "unreachable") throw refusal(["networkUnavailable"]);
       if (this.condition === "off" && method !== "account") throw refusal(["notAuthenticated"]);
       return call(...args);
     });
   }
+
+  private changesIn({ items }: Folder, token: string | null): ZoneChanges {
+    const told = new Map(token === null ? [] : this.told[Number(token)]);
+    const news = [...items.values()].filter(({ name, version }) => told.get(name) !== version);
+    const changed = news.slice(0, this.pageSize).map(({ name, version }) => ({ name, version }));
+    const removed = [...told.keys()].filter((name) => !items.has(name));
+    for (const { name, version } of changed) told.set(name, version);
+    for (const name of removed) told.delete(name);
+    const hasMore = news.length > changed.length;
+    return { changed, removed, hasMore, token: String(this.told.push(told) - 1) };
+  }
+}
+
+function asQuotaRefusal(error: unknown): never {
+  throw error instanceof CloudError ? refusal(["partialFailure", "quotaExceeded"]) : error;
 }

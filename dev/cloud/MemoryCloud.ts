@@ -12,7 +12,7 @@ export interface StoredItem {
   version: string;
 }
 
-interface Folder {
+export interface Folder {
   owner: string;
   guests: Set<string>;
   guestsMayWrite: boolean;
@@ -24,7 +24,8 @@ export class MemoryCloud {
   /** Called with each item that is written. */
   onPut?: (item: StoredItem) => void;
   readonly folders = new Map<string, Folder>();
-  private readonly listeners = new Set<{ account: string; call: () => void }>();
+  /** The accounts that have no room left. A folder counts against its owner, whoever writes. */
+  readonly fullAccounts = new Set<string>();
   private serial = 0;
 
   constructor(public layout: SpaceLayout = "one_address") {}
@@ -63,6 +64,7 @@ export class MemoryCloud {
         [...enter(space, "read").items.values()].map(({ name, version }) => ({ name, version })),
       put: async (space, name, bytes) => {
         const folder = enter(space, "write");
+        if (this.fullAccounts.has(folder.owner)) throw new CloudError("full");
         const item = {
           folder: addressOf(space),
           name,
@@ -71,15 +73,11 @@ export class MemoryCloud {
         };
         folder.items.set(name, item);
         this.onPut?.(item);
-        this.announce(folder, account);
         return item.version;
       },
       remove: async (space, name) => void enter(space, "write").items.delete(name),
-      onChange: (call) => {
-        const listener = { account, call };
-        this.listeners.add(listener);
-        return () => this.listeners.delete(listener);
-      },
+      // Neither real cloud tells a running app of a change.
+      onChange: () => () => undefined,
       createSpace: async () => this.newAddress(account),
       reserveAddress: async () => (this.layout === "one_address" ? null : this.newAddress(account)),
       openSpace: async (inviter) => {
@@ -91,19 +89,20 @@ export class MemoryCloud {
         const folder = this.folders.get(own);
         if (!folder) return;
         if (folder.owner === account) this.folders.delete(own);
-        this.announce(folder, account);
         folder.guests.delete(account);
       },
     };
   }
 
   private newAddress(account: string): string {
+    if (this.fullAccounts.has(account)) throw new CloudError("full");
     const address = `shared/${this.nextId()}`;
     this.folder(address, account);
     return address;
   }
 
-  private folder(address: string, owner: string): Folder {
+  /** Makes the folder if there is none. */
+  folder(address: string, owner: string): Folder {
     const folder = this.folders.get(address) ?? {
       owner,
       guests: new Set(),
@@ -112,12 +111,6 @@ export class MemoryCloud {
     };
     this.folders.set(address, folder);
     return folder;
-  }
-
-  private announce({ owner, guests }: Folder, writer: string): void {
-    for (const { account, call } of this.listeners) {
-      if (account !== writer && (account === owner || guests.has(account))) queueMicrotask(call);
-    }
   }
 
   /** Differs between runs, since a dev phone remembers versions across a restart of this cloud. */

@@ -50,7 +50,11 @@ export class LoopbackDrive {
   readonly requests: string[] = [];
   /** Drive may send fewer files than were asked for. */
   longestPage = 1000;
-  quotaBytes = Infinity;
+  readonly fullAccounts = new Set<string>();
+  /** What the requests so far have cost of the project's quota. */
+  units = 0;
+  /** How many more downloads by API key pass before Google takes them for a robot's. */
+  downloadsByKeyLeft = Infinity;
   /** A work or school account's administrator can forbid links. */
   allowsLinks = true;
   /** May throw in place of a request, or of the answer to one that was carried out. */
@@ -148,9 +152,7 @@ export class LoopbackDrive {
   }
 
   private fill(file: StoredFile, content: Buffer): void {
-    const others = [...this.files.values()].filter((f) => f.owner === file.owner && f !== file);
-    const used = others.reduce((sum, other) => sum + (other.content?.length ?? 0), content.length);
-    if (used > this.quotaBytes) throw new DriveFault(403, "storageQuotaExceeded");
+    if (this.fullAccounts.has(file.owner)) throw new DriveFault(403, "storageQuotaExceeded");
     this.lastWrite = Math.max(Date.now(), this.lastWrite + 1);
     file.content = content;
     file.md5Checksum = createHash("md5").update(content).digest("hex");

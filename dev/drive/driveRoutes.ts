@@ -33,6 +33,12 @@ export function driveRoutes(drive: LoopbackDrive): Router {
       const title = `${request.method} ${request.path}`;
       const query = request.query as Query;
       drive.requests.push(title);
+      drive.units += unitsOf(request);
+      const isDownloadByKey = query.alt === "media" && !request.get("Authorization");
+      if (isDownloadByKey && (drive.downloadsByKeyLeft -= 1) < 0) {
+        response.status(403).send("<html><title>Sorry...</title></html>");
+        return;
+      }
       try {
         drive.interfere?.(title, "before");
         const answer = run({
@@ -140,6 +146,13 @@ export function driveRoutes(drive: LoopbackDrive): Router {
     );
 
   return Router().use(LOOPBACK_PATH, routes);
+}
+
+/** Drive's price list: a download 200, a list 100, a write 50, and any other read 5. */
+export function unitsOf({ method, path, query }: Request): number {
+  if (method !== "GET") return 50;
+  if (query.alt === "media") return 200;
+  return path.endsWith(FILES) ? 100 : 5;
 }
 
 function callerOf(drive: LoopbackDrive, request: Request): Caller {

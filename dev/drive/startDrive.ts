@@ -2,7 +2,6 @@ import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 
 import express, { Router } from "express";
-import { onTestFinished } from "vitest";
 
 import type { DriveSettings } from "@/adapters/drive/DriveClient";
 import { createDriveCloud } from "@/adapters/drive/driveCloud";
@@ -12,7 +11,7 @@ import { driveRoutes } from "./driveRoutes";
 import { LoopbackDrive } from "./LoopbackDrive";
 import { loopbackSettings } from "./loopbackSettings";
 
-interface TestDrive {
+export interface TestDrive {
   drive: LoopbackDrive;
   /** Sees each request before Drive does. */
   inTheWay: Router;
@@ -21,7 +20,7 @@ interface TestDrive {
   stop: () => void;
 }
 
-/** A loopback Drive that stops when the test ends. */
+/** A Drive on a free port of this machine. */
 export async function startDrive(): Promise<TestDrive> {
   const drive = new LoopbackDrive();
   const inTheWay = Router();
@@ -29,7 +28,6 @@ export async function startDrive(): Promise<TestDrive> {
   await once(server, "listening");
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const stop = (): void => server.close().closeAllConnections();
-  onTestFinished(stop);
   return {
     drive,
     inTheWay,

@@ -2,6 +2,7 @@ import type { Services } from "@/services/Services";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 import { storeFor } from "@/store/createStore";
 
+import { Freezer } from "./Freezer";
 import { intercept, type Method } from "./intercept";
 
 /** These hold nothing that could outlive a process. */
@@ -11,28 +12,33 @@ const INERT = ["serverUrl", "pickers", "qr", "random", "haptics"];
 const INSTANT = ["now", "timeZone", "locale", "isOnline", "isOnScreen"];
 
 /**
- * One run of the app. JavaScript can't stop code that is under way, so once the process is killed
- * its services do nothing and never answer.
+ * One run of the app. JavaScript can't stop code that is under way, so a frozen process waits at
+ * its next call to a service, and a killed one never gets an answer.
  */
 export class AppProcess {
   readonly services: Services;
   readonly store: ReturnType<typeof storeFor>;
   readonly death: Promise<void>;
+  readonly freezer: Freezer;
   /** The calls that have yet to answer, apart from the app store's, which may never. */
   unanswered = 0;
   private alive = true;
   private readonly atDeath: Unsubscribe[] = [];
 
   constructor(services: Services) {
-    const mortal = Object.entries(services).map(([name, service]: [string, object]) => [
-      name,
-      INERT.includes(name)
-        ? service
-        : intercept(service, (call, args, method) => this.serve(name, method, call, args)),
-    ]);
+    const mortal = Object.fromEntries(
+      Object.entries(services).map(([name, service]: [string, object]) => [
+        name,
+        INERT.includes(name)
+          ? service
+          : intercept(service, (call, args, method) => this.serve(name, method, call, args)),
+      ]),
+    ) as unknown as Services;
+    this.freezer = new Freezer(services.lifecycle);
     this.death = new Promise((resolve) => this.atDeath.push(resolve));
-    this.atDeath.push(() => services.relay.disconnect());
-    this.services = Object.fromEntries(mortal) as Services;
+    this.atDeath.push(() => services.relay.disconnect(), this.freezer.stop);
+    const lifecycle = { ...mortal.lifecycle, finishInBackground: this.freezer.keepAwake };
+    this.services = { ...mortal, lifecycle };
     this.store = storeFor(this.services);
   }
 
@@ -43,21 +49,26 @@ export class AppProcess {
   }
 
   private serve(service: string, method: string, call: Method, args: unknown[]): unknown {
-    if (!this.alive && method.startsWith("on")) return () => undefined;
-    if (!this.alive && !INSTANT.includes(method)) return never();
+    const subscribes = method.startsWith("on");
+    if (INSTANT.includes(method)) return call(...args);
+    if (!this.alive) return subscribes ? () => undefined : never();
+    const { thaw } = this.freezer;
+    if (thaw && !subscribes) return thaw.then(() => this.serve(service, method, call, args));
+
     const result = call(...args);
     if (typeof result === "function") this.atDeath.push(result as Unsubscribe);
     if (!(result instanceof Promise)) return result;
 
     const weight = service === "billing" ? 0 : 1;
     this.unanswered += weight;
-    return result.finally(() => {
+    return result.finally(async () => {
       this.unanswered -= weight;
-      return this.alive ? undefined : never();
+      await this.freezer.thaw;
+      if (!this.alive) await never();
     });
   }
 }
 
-function never(): unknown {
+function never(): Promise<never> {
   return new Promise(() => undefined);
 }

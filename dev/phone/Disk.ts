@@ -26,6 +26,10 @@ export class Disk {
     });
   }
 
+  cancelFaults(): void {
+    this.faults.clear();
+  }
+
   guard<Store extends Writable>(store: Store): Store {
     return {
       ...store,

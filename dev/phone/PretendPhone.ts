@@ -22,6 +22,7 @@ import { filesOn } from "./files";
 import { instantOf, type Moment } from "./moments";
 import { runNotificationExtension } from "./notificationExtension";
 import { dismissAlert, runReminders, showAlert } from "./notifications";
+import { reportFullCloud } from "./offline";
 import {
   type Album,
   type PhoneSettings,
@@ -54,6 +55,7 @@ export class PretendPhone {
     this.disk = new Disk(system);
     this.widgetFiles = filesOn(hardware.volumes.widgets);
     runReminders(system, this.clock);
+    reportFullCloud(system, hardware);
     system.subscribe(() => {
       const { online, waitingPush } = system.get();
       if (online && waitingPush) void this.receivePush(waitingPush);
@@ -146,9 +148,10 @@ export class PretendPhone {
   runBackgroundTask(): Promise<void> {
     return this.backgroundTasks.runExclusive(async () => {
       if (this.switchedOff) return;
-      const { store, death } = this.run();
+      const { store, death, freezer } = this.run();
+      const task = (): Promise<void> => store.ready.then(() => store.dispatch(catchUp()));
       try {
-        await Promise.race([store.ready.then(() => store.dispatch(catchUp())), death]);
+        await freezer.keepAwake(() => Promise.race([task(), death]));
       } finally {
         if (!this.inspect().appOpen) this.kill();
       }
@@ -164,7 +167,7 @@ export class PretendPhone {
       showAlert(this.system, await runNotificationExtension(push, this.inspect(), tools));
       remember(this.system, "widgetReloads", this.now());
     }
-    await this.runBackgroundTask();
+    if (!push.alert && this.inspect().wakesForPush) await this.runBackgroundTask();
   }
 
   /** Taps a notification that is showing; the newest, unless an id is given. */

@@ -25,6 +25,8 @@ export interface Hardware {
   pickImages: (limit: number) => Promise<PickedImage[]>;
   copyText: (text: string) => Promise<void>;
   whenIdle: () => Promise<void>;
+  sleep: (ms: number) => Promise<void>;
+  setCloudFull: (account: string, isFull: boolean) => void;
   sendPush: PushGateway["notifyPartner"];
   /** Called at each launch. */
   connect: () => Pick<Services, "cloud" | "invites" | "relay" | "support">;
@@ -57,7 +59,7 @@ export function assembleServices(
     ...basics,
     billing,
     clock,
-    cloud: cloudOver(system, remote.cloud, hardware.services.random),
+    cloud: cloudOver(system, remote.cloud, hardware),
     documents: pretendDocuments(hardware.fileExchange),
     files: disk.guard(filesOn(volumes.files)),
     invites: apiOver(network, remote.invites),

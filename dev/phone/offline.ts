@@ -1,10 +1,10 @@
 import type { CloudStore } from "@/services/CloudStore";
 import type { Network } from "@/services/Network";
-import type { Randomness } from "@/services/Randomness";
 import type { Relay } from "@/services/Relay";
 import { ServerError } from "@/services/ServerError";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 
+import type { Hardware } from "./assembleServices";
 import { intercept } from "./intercept";
 import type { System } from "./state";
 import { type Conditions, withConditions } from "../cloud/withConditions";
@@ -15,7 +15,7 @@ export function apiOver<Api extends object>(network: Network, api: Api): Api {
   );
 }
 
-export function cloudOver(system: System, cloud: CloudStore, random: Randomness): CloudStore {
+export function cloudOver(system: System, cloud: CloudStore, hardware: Hardware): CloudStore {
   const name = system.get().platform === "ios" ? "iCloud" : "Google Drive";
   const conditions: Conditions = {
     current() {
@@ -23,9 +23,17 @@ export function cloudOver(system: System, cloud: CloudStore, random: Randomness)
       return online || condition === "off" ? condition : "unreachable";
     },
     turnOn: () => system.set({ cloud: "on" }),
-    chance: () => random.bytes(1)[0]! / 256,
+    chance: () => hardware.services.random.bytes(1)[0]! / 256,
+    travel: (extraMs) => hardware.sleep(system.get().cloudLatency + extraMs),
   };
   return { ...withConditions(cloud, conditions), name };
+}
+
+/** It is an account that fills up, so the cloud is told, and a partner can be affected too. */
+export function reportFullCloud(system: System, { setCloudFull }: Hardware): void {
+  const report = (isFull: boolean): void => setCloudFull(system.get().cloudAccount, isFull);
+  report(system.get().cloud === "full");
+  system.watch(({ cloud }) => cloud === "full", report);
 }
 
 export function relayOver(network: Network, relay: Relay, dropsAcks: () => boolean): Relay {

@@ -24,6 +24,8 @@ export interface PhoneSettings {
   online: boolean;
   cloud: CloudCondition;
   cloudAccount: string;
+  /** How long each cloud call takes, in milliseconds. */
+  cloudLatency: number;
   notifications: NotificationPermission;
   /** What the user says when the app asks to notify. */
   notificationPrompt: Answer;
@@ -33,6 +35,8 @@ export interface PhoneSettings {
   storeAnswer: StoreAnswer;
   /** What becomes of the pushes that this phone asks for. */
   pushOutcome: PushOutcome;
+  /** Whether an iPhone wakes the app for a silent push, which it is free not to do. */
+  wakesForPush: boolean;
   /** Notes still reach the partner, but this phone never hears that they did. */
   dropAcks: boolean;
   diskFull: boolean;
@@ -88,6 +92,7 @@ export function newSystemState(id: string): SystemState {
     online: true,
     cloud: "on",
     cloudAccount: id,
+    cloudLatency: 3,
     notifications: "unasked",
     notificationPrompt: "granted",
     photoAccess: "granted",
@@ -95,6 +100,7 @@ export function newSystemState(id: string): SystemState {
     screenLock: "unlocks",
     storeAnswer: "succeed",
     pushOutcome: "sent",
+    wakesForPush: false,
     dropAcks: false,
     diskFull: false,
     cameraSees: null,

@@ -32,6 +32,7 @@ export function systemServices(
     lifecycle: {
       isOnScreen: () => isOnScreen(system.get()),
       whenIdle,
+      finishInBackground: (work) => work(),
       onChange: (listener) => system.watch(isOnScreen, listener),
     },
     network: {

@@ -8,7 +8,8 @@ import { type RunningServer, startServer } from "@sincewe/backend/server";
 import type { Push } from "@sincewe/protocol/push";
 
 import { NO_LIMITS } from "./testServer";
-import { cloudRoutes } from "../cloud/cloudRoutes";
+import { cloudKitRoutes } from "../cloud/cloudKitRoutes";
+import { FakeCloudKit } from "../cloud/FakeCloudKit";
 import { MemoryCloud } from "../cloud/MemoryCloud";
 import { driveRoutes } from "../drive/driveRoutes";
 import { LoopbackDrive } from "../drive/LoopbackDrive";
@@ -37,12 +38,21 @@ export async function startDevServer({ settings, logger, onPush }: Options): Pro
   const streams = new Set<Response>();
 
   const front = Router().use(cors({ origin: LOCAL_PAGES, maxAge: 600 }));
-  front.use((request, response, next) => {
-    if (request.headers.accept === "text/event-stream") streams.add(response);
-    response.on("close", () => streams.delete(response));
-    next();
-  }, cloudRoutes(cloud));
+  front.use(
+    (request, response, next) => {
+      if (request.headers.accept === "text/event-stream") streams.add(response);
+      response.on("close", () => streams.delete(response));
+      next();
+    },
+    cloudKitRoutes(new FakeCloudKit(cloud)),
+  );
   front.use(driveRoutes(drive));
+  front.all("/dev/full-clouds/:account", ({ method, params }, response) => {
+    for (const { fullAccounts } of [cloud, drive]) {
+      fullAccounts[method === "PUT" ? "add" : "delete"](params.account);
+    }
+    response.sendStatus(204);
+  });
   front.put("/dev/clock", json(), (request, response) => {
     clock.skew = number()
       .required()

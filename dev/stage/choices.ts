@@ -74,6 +74,7 @@ export const CHOICES: Record<string, Choice[]> = {
       label: "Its pushes",
       options: { sent: "Arrive", unavailable: "Are lost", dead_token: "Dead token" },
     },
+    { setting: "wakesForPush", label: "Wakes for a silent push" },
     { setting: "dropAcks", label: "Drop acks" },
     { setting: "diskFull", label: "Disk is full" },
   ],

@@ -10,6 +10,8 @@ import type { MemoryRelayClient } from "../relay/MemoryRelayClient";
 
 /** A phone in Node: the app's real store on services that live in memory. */
 export class TestPhone extends PretendPhone {
+  onCloudCall?: (method: string) => void;
+
   constructor(
     system: System,
     trueTime: TrueTime,
@@ -45,6 +47,23 @@ export class TestPhone extends PretendPhone {
   /** The app dies just before its `nth` write from now. Resolves when it does. */
   crashAtWrite(nth: number): Promise<void> {
     return this.disk.failWrite(nth, () => this.close());
+  }
+
+  /** The app dies as its `nth` cloud call from now is carried out, and never hears the answer. */
+  crashAtCloudCall(nth: number): void {
+    let calls = 0;
+    this.onCloudCall = () => {
+      if ((calls += 1) === nth) this.close();
+    };
+  }
+
+  cancelCrashes(): void {
+    this.disk.cancelFaults();
+    this.onCloudCall = undefined;
+  }
+
+  whenClosed(): Promise<void> {
+    return this.process?.death ?? Promise.resolve();
   }
 
   /** What the user chooses when the app next asks for a file. */

@@ -1,13 +1,17 @@
+import { setTimeout as realSleep } from "node:timers/promises";
+
 import { createInviteApi } from "@/adapters/inviteApi";
 import { createSupportApi } from "@/adapters/supportApi";
 import type { Instant, TimeZone } from "@/domain/calendar";
 import type { Push, PushOutcome } from "@/services/PushGateway";
 import { ServerError } from "@/services/ServerError";
 
-import { testHardware } from "./testHardware";
+import { type TestHardware, testHardware } from "./testHardware";
 import { TestPhone } from "./TestPhone";
 import { untilIdle } from "./untilIdle";
+import { directCloud, type WorldCloud } from "./worldClouds";
 import { MemoryCloud } from "../cloud/MemoryCloud";
+import { MemoryInvites } from "../invites/MemoryInvites";
 import { intercept } from "../phone/intercept";
 import { instantOf, lengthOf, type Moment, type Span, TEST_START } from "../phone/moments";
 import type { PhoneOptions } from "../phone/PhoneOptions";
@@ -23,6 +27,12 @@ export interface WorldOptions {
   /** The zone that moments are read in, and that each phone starts in. */
   timeZone?: TimeZone;
   seed?: number | string;
+  /** Left out, phones call `world.cloud` with no adapter between. */
+  through?: WorldCloud;
+  /** Invites that need no server. */
+  memoryInvites?: boolean;
+  /** How a cloud call's time passes. Left out, it is real time, even under fake timers. */
+  sleep?: (ms: number) => Promise<void>;
 }
 
 /** All that test phones share. Its clock stands still until it is moved. */
@@ -30,16 +40,24 @@ export class World {
   readonly phones: TestPhone[] = [];
   readonly cloud = new MemoryCloud();
   readonly relay = new MemoryRelay();
+  readonly through: WorldCloud;
+  /** The calls to a cloud or a server that have reached it, and have yet to answer. */
+  realCalls = 0;
+  private readonly invites?: MemoryInvites;
+  private readonly sleep: (ms: number) => Promise<void>;
   private readonly time: Watched<{ now: Instant }>;
   private readonly timeZone: TimeZone;
   private readonly seed: number | string;
 
   constructor(
-    { now = TEST_START, timeZone = "UTC", seed = 1 }: WorldOptions = {},
+    { now = TEST_START, timeZone = "UTC", seed = 1, ...options }: WorldOptions = {},
     readonly server?: TestServer,
   ) {
     this.timeZone = timeZone;
     this.seed = seed;
+    this.through = options.through ?? directCloud(this.cloud);
+    this.invites = options.memoryInvites ? new MemoryInvites(this.now) : undefined;
+    this.sleep = options.sleep ?? realSleep;
     this.time = new Watched({ now: 0 });
     this.setClock(now);
   }
@@ -63,18 +81,24 @@ export class World {
     const system = new Watched({ ...newSystemState(id), timeZone: this.timeZone, ...settings });
     const serverUrl = this.server?.url ?? "https://sincewe.test";
     const relay = this.relay.client();
-    const hardware = testHardware(`${this.seed}/${id}`, {
+    const hardware: TestHardware = testHardware(`${this.seed}/${id}`, {
       serverUrl,
       sendPush: async (push) => this.deliver(push),
+      sleep: this.sleep,
+      setCloudFull: (account, isFull) =>
+        this.through.fullAccounts[isFull ? "add" : "delete"](account),
       connect: () => ({
-        cloud: this.cloud.storeFor(system.get().cloudAccount),
-        invites: this.ifServed(createInviteApi(serverUrl)),
+        cloud: this.counted(
+          this.through.storeFor(system.get().cloudAccount, hardware.services.random),
+          (method) => phone.onCloudCall?.(method),
+        ),
+        invites: this.invites ?? this.counted(this.ifServed(createInviteApi(serverUrl))),
         relay,
         support: this.ifServed(createSupportApi(serverUrl)),
       }),
     });
     const trueTime = { now: this.now, subscribe: this.time.subscribe };
-    const phone = new TestPhone(system, trueTime, hardware, relay);
+    const phone: TestPhone = new TestPhone(system, trueTime, hardware, relay);
     this.phones.push(phone);
 
     await phone.open();
@@ -85,12 +109,16 @@ export class World {
 
   /** Waits until no phone has a call or a job under way. It doesn't wait for timers. */
   async settle(): Promise<void> {
-    do await untilIdle();
-    while (this.phones.some((phone) => phone.isBusy));
+    await untilIdle();
+    while (this.phones.some((phone) => phone.isBusy)) await realSleep(1).then(untilIdle);
+  }
+
+  switchOff(): void {
+    for (const phone of this.phones) phone.switchOff();
   }
 
   async close(): Promise<void> {
-    for (const phone of this.phones) phone.switchOff();
+    this.switchOff();
     await this.server?.close();
   }
 
@@ -98,6 +126,16 @@ export class World {
     const phone = this.phones.find((each) => pushTokenOf(each.inspect().id) === push.token);
     void phone?.receivePush(push);
     return phone ? "sent" : "dead_token";
+  }
+
+  private counted<Api extends object>(api: Api, onCall?: (method: string) => void): Api {
+    return intercept(api, (call, args, method) => {
+      const result = call(...args);
+      if (!(result instanceof Promise)) return result;
+      onCall?.(String(method));
+      this.realCalls += 1;
+      return result.finally(() => (this.realCalls -= 1));
+    });
   }
 
   private ifServed<Api extends object>(api: Api): Api {

@@ -14,7 +14,9 @@ export interface TestHardware extends Hardware {
   sharedFiles: File[];
 }
 
-type Links = Pick<Hardware, "connect" | "sendPush"> & { serverUrl: string };
+type Links = Pick<Hardware, "connect" | "sendPush" | "setCloudFull" | "sleep"> & {
+  serverUrl: string;
+};
 
 const needsScreen = (): never => {
   throw new Error("A test phone has no screen: use a browser test");

@@ -10,6 +10,7 @@ const shows = (state: AppStateStatus): boolean => state === "active" || state ==
 export const lifecycle: Lifecycle = {
   isOnScreen: () => shows(AppState.currentState),
   whenIdle: async () => (shows(AppState.currentState) ? whenIdle() : undefined),
+  finishInBackground: (work) => work(),
   onChange(listener) {
     let onScreen = shows(AppState.currentState);
     const subscription = AppState.addEventListener("change", (state) => {

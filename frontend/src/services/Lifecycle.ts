@@ -5,5 +5,7 @@ export interface Lifecycle {
   isOnScreen(): boolean;
   /** Resolves once the screen has nothing left to draw, and at once with no screen. */
   whenIdle(): Promise<void>;
+  /** Asks the system to keep the app running, with its timers and network, until the work ends. */
+  finishInBackground<Result>(work: () => Promise<Result>): Promise<Result>;
   onChange(listener: (onScreen: boolean) => void): Unsubscribe;
 }

@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, onTestFinished } from "vitest";
 
 import { leaveSharing } from "@/store/sharing/leave";
 import { selectPartner } from "@/store/sharing/selectors";
@@ -11,12 +11,18 @@ import { startDrive } from "../../../../dev/drive/startDrive";
 import { createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
 
+async function driveForTest() {
+  const started = await startDrive();
+  onTestFinished(started.stop);
+  return started;
+}
+
 const bytesOf = (text) => new TextEncoder().encode(text);
 const namesIn = (drive) => [...drive.files.values()].map(({ name }) => name);
 const failing = (failure) => ({ name: "CloudError", failure });
 
 async function startSharing() {
-  const started = await startDrive();
+  const started = await driveForTest();
   const [alex, sam] = [started.phone("alex"), started.phone("sam")];
   const space = { address: await alex.createSpace() };
   await alex.put(space, "note", bytesOf("hello"));
@@ -30,10 +36,10 @@ function failNext(drive, faults, { stage = "before", request = "" } = {}) {
 }
 
 describeCloudStore("Google Drive", async () => {
-  const { drive, phone, stop } = await startDrive();
+  const { drive, phone, stop } = await driveForTest();
   const become = {
     off: () => failNext(drive, Array(9).fill(new DriveFault(401, "authError"))),
-    full: () => (drive.quotaBytes = 0),
+    full: () => drive.fullAccounts.add("one"),
     unreachable: stop,
   };
   return { phone, become: (condition) => become[condition]() };
@@ -41,7 +47,7 @@ describeCloudStore("Google Drive", async () => {
 
 describe("authorization", () => {
   test("is off, and asks Drive nothing, until the user agrees", async () => {
-    const { drive, phone, settingsOf } = await startDrive();
+    const { drive, phone, settingsOf } = await driveForTest();
     const google = settingsOf("alex").authorization;
     let agreed = false;
     const cloud = phone("alex", {
@@ -67,7 +73,7 @@ describe("authorization", () => {
   });
 
   test("is out of reach, not off, when the phone can't get a token", async () => {
-    const { phone } = await startDrive();
+    const { phone } = await driveForTest();
     const authorization = { token: () => Promise.reject(new Error("NETWORK_ERROR")) };
     const status = phone("alex", { authorization }).status();
     await expect(status).rejects.toMatchObject(failing("unreachable"));
@@ -87,14 +93,14 @@ describe("a busy Drive", () => {
   });
 
   test("is left alone after four tries", async () => {
-    const { drive, phone } = await startDrive();
+    const { drive, phone } = await driveForTest();
     failNext(drive, Array(9).fill(new DriveFault(500, "backendError")));
     await expect(phone("alex").list("private")).rejects.toMatchObject(failing("unreachable"));
     expect(drive.requests).toHaveLength(4);
   });
 
   test("gets one folder and one file from creates that are sent twice", async () => {
-    const { drive, phone } = await startDrive();
+    const { drive, phone } = await driveForTest();
     const loseAnswerTo = (request) =>
       failNext(drive, [new DriveFault(502, "backendError")], { stage: "after", request });
     const cloud = phone("alex");
@@ -109,7 +115,7 @@ describe("a busy Drive", () => {
 
 describe("files", () => {
   async function startWithTwins() {
-    const { drive, phone } = await startDrive();
+    const { drive, phone } = await driveForTest();
     const phones = [phone("alex"), phone("alex")];
     for (const each of phones) await each.list("private");
     await phones[0].put("private", "seat", bytesOf("older"));
@@ -210,7 +216,7 @@ describe("a shared folder", () => {
   });
 
   test("is not left behind by an account that may not share", async () => {
-    const { drive, phone } = await startDrive();
+    const { drive, phone } = await driveForTest();
     drive.allowsLinks = false;
     await expect(phone("work").createSpace()).rejects.toThrow("needs a personal account");
     expect(namesIn(drive)).toEqual([]);
@@ -219,7 +225,7 @@ describe("a shared folder", () => {
   test.each(["", "1/../about", "1/x' or name = 'seat", "1/x/key\r\nHost: y"])(
     "is never asked for at the address %j",
     async (address) => {
-      const { drive, phone } = await startDrive();
+      const { drive, phone } = await driveForTest();
       await expect(phone("sam").list({ address })).rejects.toMatchObject(failing("gone"));
       expect(drive.requests).toEqual([]);
     },
@@ -228,7 +234,7 @@ describe("a shared folder", () => {
 
 describe("a pair's sync", () => {
   async function pairOnDrive() {
-    const { drive, phone } = await startDrive();
+    const { drive, phone } = await driveForTest();
     const world = await createWorld({ server: true });
     world.cloud.storeFor = phone;
     const pair = await pairedPhones(world, { platform: "android" }, { platform: "android" });

@@ -9,6 +9,7 @@ import { FakeCloudKit, refusal } from "../../../../dev/cloud/FakeCloudKit";
 const BYTES = Uint8Array.of(1);
 
 function iPhone(apple = new FakeCloudKit(), name = "one") {
+  apple.pageSize = 2;
   const user = { name };
   const native = { ...apple.moduleFor(() => user.name) };
   for (const method of Object.keys(native)) vi.spyOn(native, method);
@@ -25,7 +26,8 @@ describeCloudStore("iCloud", async () => {
   const apple = new FakeCloudKit();
   return {
     phone: (account) => iPhone(apple, account).cloud,
-    become: (condition) => (apple.condition = condition),
+    become: (condition) =>
+      condition === "full" ? apple.cloud.fullAccounts.add("one") : (apple.condition = condition),
   };
 });
 
@@ -45,7 +47,7 @@ test("an expired token starts the listing over, and forgets what has gone since"
   const { apple, cloud, native } = iPhone();
   for (const name of "ab") await cloud.put("private", name, BYTES);
   await cloud.list("private");
-  apple.zones.get("one/private").records.delete("item.a");
+  apple.cloud.folders.get("private/one").items.delete("item.a");
   native.fetchChanges.mockRejectedValueOnce(refusal(["partialFailure", "changeTokenExpired"]));
   expect(await namesIn(cloud, "private")).toEqual(["b"]);
 });
@@ -54,7 +56,7 @@ test("a private zone that the user deleted is empty, and the next write makes it
   const { apple, cloud, native } = iPhone();
   await cloud.put("private", "old", BYTES);
   await cloud.list("private");
-  apple.zones.clear();
+  apple.cloud.folders.clear();
   native.fetchChanges.mockRejectedValueOnce(refusal(["userDeletedZone"]));
   expect(await cloud.list("private")).toEqual([]);
   await cloud.put("private", "new", BYTES);
@@ -66,7 +68,7 @@ test("a write never brings a closed shared space back", async () => {
   const address = await cloud.createSpace();
   await cloud.closeSpace(address);
   await expect(cloud.put({ address }, "a", BYTES)).rejects.toMatchObject({ failure: "gone" });
-  expect(apple.zones.size).toBe(0);
+  expect(apple.cloud.folders.size).toBe(0);
 });
 
 test("waits as long as CloudKit asks before trying again", async () => {

@@ -13,7 +13,11 @@ const ITEM = "item.";
 /** A space is a zone. A shared one lives in the inviter's iCloud, and opens to whoever has its link. */
 export function createICloud(
   cloudKit: CloudKit,
-  { device, log, random }: Pick<Services, "device" | "log" | "random">,
+  {
+    device,
+    log,
+    random,
+  }: Pick<Services, "log" | "random"> & { device: Pick<Services["device"], "openSettings"> },
 ): CloudStore {
   // Both go by account too, which can change at any moment.
   const listings = new Map<string, Listing>();
