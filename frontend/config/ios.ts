@@ -1,4 +1,5 @@
 import type { PlatformConfig } from "./PlatformConfig";
+import { withBackgroundLaunch } from "./withBackgroundLaunch";
 import { withWidgetResources } from "../plugins/withWidgetResources";
 import { APP_GROUP, APP_ID } from "../src/constants/appIds";
 
@@ -22,6 +23,8 @@ export function iosConfig(server: URL): PlatformConfig {
       // The first with StandBy, and with widgets that draw to their edges.
       deploymentTarget: "17.0",
       associatedDomains: [`applinks:${server.host}`],
+      // A phone's backup always holds the photos, so it must hold the records that name them.
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
       entitlements: {
         // An App Group is a keychain group too.
         "com.apple.security.application-groups": [APP_GROUP],
@@ -43,6 +46,12 @@ export function iosConfig(server: URL): PlatformConfig {
         })),
       },
     },
-    plugins: [withWidgetResources, "@bacons/apple-targets"],
+    plugins: [
+      // Built with the iOS 27 SDK, an app that has no scenes dies at launch.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+      withBackgroundLaunch,
+      withWidgetResources,
+      "@bacons/apple-targets",
+    ],
   };
 }

@@ -88,6 +88,24 @@ test("the app is dark, opens its own links and wakes in the background", async (
   ]);
 });
 
+test("the app's window comes from a scene, and JavaScript starts without one", async () => {
+  expect((await plist("ios/SinceWe/Info.plist")).UIApplicationSceneManifest).toMatchObject({
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }],
+    },
+  });
+  const delegate = await text("ios/SinceWe/AppDelegate.swift");
+  expect(delegate).toContain("ExpoAppDelegate, ExpoReactNativeFactoryProvider");
+  expect(delegate).not.toContain("UIWindow(");
+  expect(delegate).toMatch(
+    /reactNativeFactory = factory[^}]*initializeReactHost\([^}]*return super/,
+  );
+});
+
+test("a phone's backup holds the records along with the photos", async () => {
+  expect((await plist("ios/SinceWe/Info.plist")).RCTAsyncStorageExcludeFromBackup).toBe(false);
+});
+
 test("the privacy manifest declares no tracking", async () => {
   expect(await plist("ios/SinceWe/PrivacyInfo.xcprivacy")).toMatchObject({
     NSPrivacyTracking: false,
