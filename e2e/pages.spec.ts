@@ -27,6 +27,18 @@ test("an invite link shows its code and leads to the app, and the server never s
   expect(JSON.stringify(requests)).not.toMatch(/ab3k90/i);
 });
 
+test("a link whose # a chat app escaped shows the invite, and no log holds the code", async ({
+  page,
+}) => {
+  for (const path of ["/join%23DXQSTQ", "/join/%23dxqstq.?fbclid=1", "/join%2523DXQSTQ"]) {
+    await page.goto(server.url + path);
+    await expect(page.getByText("DXQSTQ", { exact: true })).toBeVisible();
+    expect(new URL(page.url()).pathname).toBe("/join");
+  }
+  expect(server.logLines.join()).toContain("302");
+  expect(server.logLines.join()).not.toMatch(/DXQSTQ/i);
+});
+
 test("a link without a whole code says what to do", async ({ page }) => {
   for (const fragment of ["", "#AB3", "#AB3K90X", "#<b>AB3K90"]) {
     await page.goto(`${server.url}/join${fragment}`);

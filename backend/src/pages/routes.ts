@@ -20,6 +20,12 @@ function page(markup: string, status = 200): RequestHandler {
   return (_request, response) => response.status(status).send(markup);
 }
 
+/** Some chat apps escape an invite link's `#`, which makes the code part of its path. */
+const ESCAPED_INVITE = new RegExp(`^${PAGES.join}/?%(?:25)*23([\\dA-Z]*)`, "i");
+
+const unescapeInvite: RequestHandler<{ 0: string }> = (request, response) =>
+  response.set("Cache-Control", "no-store").redirect(`${PAGES.join}#${request.params[0]}`);
+
 /** Goes last: it answers whatever no other route has. */
 export function pageRoutes(config: Config): Router {
   const home = layout({
@@ -35,6 +41,7 @@ export function pageRoutes(config: Config): Router {
   return Router()
     .get("/", page(home))
     .get(PAGES.join, page(joinPage(config)))
+    .get(ESCAPED_INVITE, unescapeInvite)
     .get(PAGES.privacy, page(privacyPage()))
     .get(PAGES.terms, page(termsPage()))
     .get(PAGES.support, page(supportPage(config)))

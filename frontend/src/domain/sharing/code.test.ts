@@ -11,6 +11,7 @@ import {
   readCode,
   spacedCode,
   stretchCode,
+  whyNoCode,
 } from "./code";
 
 const SERVER = "https://sincewe.example";
@@ -32,6 +33,75 @@ test.each([
   `[15/06, 12:00] Alex: ${inviteMessage(SERVER, "AB3K90").replaceAll("\n", "")}`,
 ])("%j reads as AB3K90", (text) => {
   expect(readCode(text)).toBe("AB3K90");
+});
+
+const LINK = inviteLink(SERVER, "DXQSTQ");
+
+test.each([
+  "code:DXQSTQ",
+  'the code is "DXQSTQ"',
+  "here you go DXQSTQ",
+  "HERE YOU GO DXQSTQ",
+  "thanks, the code for the app is dxq stq",
+  "here's the code please use it: Dxqstq",
+  "邀请码是DXQSTQ。",
+  "[15/06, 12:00] Alexei: DXQ-STQ",
+  "my code is DXQSTQ and the door is 482913",
+  "https://youtu.be/abc123 DXQSTQ",
+  `https://l.example.com/l.php?u=${encodeURIComponent(LINK)}&h=AT0abc`,
+  `https://safe.example.com/?url=${encodeURIComponent(encodeURIComponent(LINK))}%26data%3D05`,
+  `_${LINK}_`,
+  `<${LINK}|Join me>`,
+  `[${LINK.replace("#", "\\#")}](${LINK})`,
+  `\u2066${LINK.replace("join#DX", "jo\u00ADin#\u200BDX\u2060")}\u2069`,
+])("%j reads as DXQSTQ", (text) => {
+  expect(readCode(text)).toBe("DXQSTQ");
+});
+
+test.each(["DXQSTQ or AB3K90?", `${LINK} no wait ${inviteLink(SERVER, "AB3K90")}`])(
+  "%j has two readings, and the message says so",
+  (text) => {
+    expect(readCode(text)).toBeNull();
+    expect(whyNoCode(text)).toMatch(/more than one code/);
+  },
+);
+
+test("a code is found among any words, marks and invisible characters", () => {
+  const words = "here you go the app thanks please Darling 100 see LOVE 12:30 ❤️ código 邀请".split(
+    " ",
+  );
+  const chatter = fc.array(fc.constantFrom(...words)).map((some) => some.join(", "));
+  const marks = fc.constantFrom("  ", '""', "“”", "**", "__", "()", "<>", "``", "「」", "\n.");
+  const code = fc.uint8Array({ minLength: 4, maxLength: 4 }).map(codeFrom);
+  const form = fc.constantFrom(String, spacedCode, (each) => inviteLink(SERVER, each));
+  const hidden = fc.array(fc.tuple(fc.nat(), fc.constantFrom(..."\u00AD\u200B\u200F\u202A\uFEFF")));
+
+  const isFound = fc.property(
+    chatter,
+    marks,
+    code,
+    form,
+    chatter,
+    hidden,
+    (before, [open, close], sent, write, after, invisibles) => {
+      const text = [...`${before}: ${open}${write(sent)}${close}, ${after}`];
+      for (const [at, mark] of invisibles) text.splice(at % text.length, 0, mark);
+      expect(readCode(text.join(""))).toBe(sent);
+    },
+  );
+  fc.assert(isFound, { seed: 2, numRuns: 2000 });
+});
+
+test("any text gives a well-formed code or none", () => {
+  const piece = fc.oneof(
+    fc.string({ unit: "binary" }),
+    fc.string(),
+    fc.constantFrom("/join", "#", "%23", "%", "code ", "https://"),
+  );
+  const isWellFormed = fc.property(fc.array(piece), (pieces) => {
+    expect(readCode(pieces.join("")) ?? "000000").toMatch(/^[0-9A-HJKMNP-TV-Z]{6}$/);
+  });
+  fc.assert(isWellFormed, { seed: 3, numRuns: 2000 });
 });
 
 test("I and L read as 1", () => {
