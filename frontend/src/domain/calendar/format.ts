@@ -15,10 +15,9 @@ const DAY_FORMS = {
 
 export type DayForm = keyof typeof DAY_FORMS;
 
-/** In the phone's language but always Gregorian, so that both partners read the same date. */
 export function formatDay(day: Day, locale: string, form: DayForm = "long"): string {
   return formatOnce(`${locale} ${form} ${day}`, () => {
-    const options = { ...DAY_FORMS[form], calendar: "gregory", timeZone: "UTC" };
+    const options = { ...DAY_FORMS[form], timeZone: "UTC" };
     return dateFormatter(locale, options).format(Date.parse(day));
   });
 }

@@ -2,14 +2,23 @@
 const dateFormatters = new Map<string, Intl.DateTimeFormat>();
 const numberFormatters = new Map<string, Intl.NumberFormat>();
 
+/** In the locale's language but always Gregorian, so that both partners read the same date. */
 export function dateFormatter(
   locale: string,
   options: Intl.DateTimeFormatOptions,
 ): Intl.DateTimeFormat {
   const key = locale + JSON.stringify(options);
-  const formatter = dateFormatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  const formatter = dateFormatters.get(key) ?? new Intl.DateTimeFormat(gregorian(locale), options);
   dateFormatters.set(key, formatter);
   return formatter;
+}
+
+/**
+ * Names the calendar in the locale's own tag, in place of any other. Hermes on an iPhone hands the
+ * `calendar` option straight to `NSCalendar`, which doesn't know the name "gregory".
+ */
+function gregorian(locale: string): string {
+  return locale.replace(/-ca(-\w{3,})+/, "").replace(/-u\b|(?=-x-)|$/, "-u-ca-gregory");
 }
 
 export function numberFormatter(locale: string): Intl.NumberFormat {

@@ -30,7 +30,6 @@ function wallClock(instant: Instant, timeZone: TimeZone): number {
   // On an iPhone, Hermes has neither a sound `formatToParts` nor the zone names of @date-fns/tz.
   const face = dateFormatter("en-US", {
     timeZone,
-    calendar: "gregory",
     hourCycle: "h23",
     year: "numeric",
     month: "numeric",
