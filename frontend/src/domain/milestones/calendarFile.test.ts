@@ -16,6 +16,7 @@ function exported(source: Partial<CalendarExport> = {}) {
     locale: "en-US",
     ...source,
   });
+  for (const line of text.split("\r\n")) expect(Buffer.byteLength(line)).toBeLessThanOrEqual(75);
   const asRead = new TextDecoder().decode(new TextEncoder().encode(text));
   return new ICAL.Component(ICAL.parse(asRead)).getAllSubcomponents("vevent").map((component) => {
     const event = new ICAL.Event(component);

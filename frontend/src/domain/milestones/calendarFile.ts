@@ -16,6 +16,7 @@ export interface CalendarExport extends OccasionSource {
 }
 
 const YEARS_AHEAD = 10;
+const LINE_OCTETS = 75;
 
 /** An iCalendar file of all-day events: the anniversary, coming milestones and every own date. */
 export function calendarFile(source: CalendarExport): string {
@@ -44,7 +45,22 @@ export function calendarFile(source: CalendarExport): string {
     { productId: "-//SinceWe//Dates//EN", calName: "SinceWe" },
   );
   if (!value) throw new Error("The calendar couldn't be written", { cause: error });
-  return value;
+  // The library folds lines by characters, where the standard counts octets.
+  return value.replace(/\r\n[\t ]/g, "").replace(/[^\r\n]+/g, folded);
+}
+
+/** Breaks a line as RFC 5545, 3.1 says: never inside a character, and with a space to go on. */
+function folded(line: string): string {
+  const encoder = new TextEncoder();
+  if (encoder.encode(line).length <= LINE_OCTETS) return line;
+  let octets = 0;
+  return Array.from(line, (character) => {
+    const { length } = encoder.encode(character);
+    octets += length;
+    if (octets <= LINE_OCTETS) return character;
+    octets = 1 + length;
+    return `\r\n ${character}`;
+  }).join("");
 }
 
 /** A plain yearly rule would skip 29 February in three years out of four. */
