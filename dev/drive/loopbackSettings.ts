@@ -19,6 +19,11 @@ export function loopbackSettings(serverUrl: string, account: string): DriveSetti
     if (kept === refused) kept = null;
   }
 
-  const authorization = { token, discard, ask: async (): Promise<void> => undefined };
+  const authorization = {
+    token,
+    discard,
+    ask: async (): Promise<void> => undefined,
+    chooseAccount: async (): Promise<boolean> => false,
+  };
   return { url, apiKey: LOOPBACK_API_KEY, authorization };
 }
