@@ -4,6 +4,8 @@ import { Platform } from "react-native";
 
 import type { Documents } from "@/services/Documents";
 
+import { pickerGone } from "./pickerGone";
+
 const INCOMING = "incoming";
 const OUTGOING = "outgoing";
 const CAPTURES = "captures";
@@ -14,6 +16,7 @@ export const documents: Documents = {
   async pick() {
     // Any type: mail and chat apps relabel a zip, and the import names what is wrong with a file.
     const { result: picked } = await File.pickFileAsync({ mimeTypes: "*/*" });
+    await pickerGone();
     if (!picked) return null;
     const { name } = picked;
     const file = await bringIn(picked);
