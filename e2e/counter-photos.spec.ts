@@ -61,3 +61,15 @@ for (const stored of STORED) {
     expect(await cornerChannels(sharp(kept))).toEqual(CORNER_CHANNELS);
   });
 }
+
+test("black lines on a transparent PNG are kept on white", async ({ world }) => {
+  const lines = '<svg width="200" height="200"><path d="M0 0h100v200h100V100H0z"/></svg>';
+  const buffer = await sharp(Buffer.from(lines)).png().toBuffer();
+  const phone = await world.phone({ counter: { days: 99 }, route: "/photos" });
+  const add = phone.page.getByRole("button", { name: "Add a photo" });
+  await phone.pick(add, { name: "sketch.png", mimeType: "image/png", buffer });
+  await expect(phone.page.getByText("Added by you")).toBeVisible();
+
+  const [kept] = Object.values(await phone.files("files")).map((bytes) => Buffer.from(bytes));
+  expect(await cornerChannels(sharp(kept))).toEqual(["000", "111", "111", "000"]);
+});

@@ -1,12 +1,17 @@
 import { base64 } from "@scure/base";
 
 import { createImageEditor } from "@/adapters/imageEditor";
+import type { Bytes } from "@/domain/bytes";
 import type { ViewCapture } from "@/services/ViewCapture";
 
 import { bytesAt } from "../phone/files";
 
-export const imageEditor = createImageEditor((uri) =>
-  bytesAt(uri).finally(() => URL.revokeObjectURL(uri)),
+const takeBytes = (uri: string): Promise<Bytes> =>
+  bytesAt(uri).finally(() => URL.revokeObjectURL(uri));
+
+export const imageEditor = createImageEditor(
+  { takeBytes, takeBase64: async (uri) => base64.encode(await takeBytes(uri)) },
+  (edits, size) => edits.extent({ ...size, backgroundColor: "white" }),
 );
 
 /** The real adapter, loaded on first use because its browser half is large. */

@@ -30,7 +30,12 @@ export const sharpImageEditor: ImageEditor = {
       const { x, y, width, height } = crop;
       image.extract({ left: floor(x), top: floor(y), width: floor(width), height: floor(height) });
     }
-    image.resize({ ...size, fit: "fill" }).jpeg({ quality: Math.round(quality * 100) });
+    image
+      .resize({ ...size, fit: "fill" })
+      .flatten({ background: "white" })
+      .jpeg({ quality: Math.round(quality * 100) });
     return new Uint8Array(await image.toBuffer());
   },
+  renderBase64: async (uri, rendering) =>
+    Buffer.from(await sharpImageEditor.render(uri, rendering)).toString("base64"),
 };

@@ -7,6 +7,7 @@ export interface PlatformParts {
     | "appIcons"
     | "billing"
     | "cloud"
+    | "images"
     | "notifications"
     | "pickers"
     | "push"

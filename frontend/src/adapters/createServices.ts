@@ -7,9 +7,8 @@ import { cipher } from "./cipher";
 import { clock } from "./clock";
 import { device } from "./device";
 import { documents, gatherCapture } from "./documents";
-import { createFileStore, takeFile } from "./fileStore";
+import { createFileStore } from "./fileStore";
 import { haptics } from "./haptics";
-import { createImageEditor } from "./imageEditor";
 import { createInviteApi } from "./inviteApi";
 import { lifecycle } from "./lifecycle";
 import { log } from "./log";
@@ -34,7 +33,6 @@ export function createServices(serverUrl: string, platform: PlatformParts): Serv
     documents,
     files: createFileStore(Paths.document),
     haptics,
-    images: createImageEditor(takeFile),
     invites: createInviteApi(serverUrl),
     keyValues: asyncStorage,
     lifecycle,

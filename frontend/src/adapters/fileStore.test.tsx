@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-import { createFileStore, takeFile } from "./fileStore";
+import { createFileStore, temporaryFiles } from "./fileStore";
 
 let files;
 let count = 0;
@@ -34,6 +34,6 @@ test("a write that fails leaves the old file whole, and no other", async () => {
 
 test("taking a file deletes it", async () => {
   await files.write("a.jpg", Uint8Array.of(7));
-  expect([...(await takeFile(await files.uri("a.jpg")))]).toEqual([7]);
+  expect([...(await temporaryFiles.takeBytes(await files.uri("a.jpg")))]).toEqual([7]);
   expect(await files.read("a.jpg")).toBeNull();
 });

@@ -1,7 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-import type { Bytes } from "@/domain/bytes";
 import type { FileStore } from "@/services/FileStore";
+
+import type { TemporaryFiles } from "./imageEditor";
 
 export function createFileStore(root: Directory): FileStore {
   return {
@@ -33,8 +34,17 @@ export function createFileStore(root: Directory): FileStore {
   };
 }
 
-/** Reads a temporary file, and deletes it. */
-export function takeFile(uri: string): Promise<Bytes> {
+export async function readBase64(root: Directory, name: string): Promise<string | null> {
+  const file = new File(root, name);
+  return file.exists ? file.base64() : null;
+}
+
+export const temporaryFiles: TemporaryFiles = {
+  takeBytes: (uri) => take(uri, (file) => file.bytes()),
+  takeBase64: (uri) => take(uri, (file) => file.base64()),
+};
+
+function take<Content>(uri: string, read: (file: File) => Promise<Content>): Promise<Content> {
   const file = new File(uri);
-  return file.bytes().finally(() => file.delete());
+  return read(file).finally(() => file.delete());
 }

@@ -9,10 +9,12 @@ export interface Rendering {
   quality: number;
 }
 
-/** Both calls reject when the file is not an image that the phone can read. */
+/** Each call rejects when the file is not an image that the phone can read. */
 export interface ImageEditor {
   /** The size in pixels once upright. */
   measure(uri: string): Promise<Size>;
-  /** An upright JPEG that holds none of the original's metadata. */
+  /** An upright JPEG with none of the original's metadata, and white where that was transparent. */
   render(uri: string, rendering: Rendering): Promise<Bytes>;
+  /** The same JPEG, encoded by the phone: JavaScript takes a tenth of a second over a photo. */
+  renderBase64(uri: string, rendering: Rendering): Promise<string>;
 }

@@ -3,7 +3,7 @@ import { CameraView } from "expo-camera";
 import { File } from "expo-file-system";
 
 import { createPlatform } from ".";
-import { findQrCode } from "./findQrCode";
+import { findQrCode } from "./images";
 import { homeScreen } from "../../../modules/home-screen";
 
 jest.mock("@react-native-community/datetimepicker", () => ({}));
@@ -14,7 +14,7 @@ jest.mock("expo-notifications", () => ({
 jest.mock("../../../modules/drive-authorization", () => ({}));
 jest.mock("../../../modules/home-screen", () => ({ homeScreen: { showIcon: jest.fn() } }));
 jest.mock("../drive/driveCloud", () => ({ createDriveCloud: () => ({}) }));
-jest.mock("./findQrCode", () => ({ findQrCode: jest.fn() }));
+jest.mock("./images", () => ({ findQrCode: jest.fn() }));
 
 function servicesWithKey(key) {
   Object.assign(process.env, { EXPO_PUBLIC_DRIVE_API_KEY: key });

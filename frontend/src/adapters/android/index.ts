@@ -10,19 +10,22 @@ import { driveAuthorization } from "../../../modules/drive-authorization";
 import { homeScreen } from "../../../modules/home-screen";
 import { clock } from "../clock";
 import { createDriveCloud } from "../drive/driveCloud";
-import { createFileStore } from "../fileStore";
+import { createFileStore, readBase64 } from "../fileStore";
 import { log } from "../log";
 import type { PlatformParts } from "../PlatformParts";
 import { createScreenLock } from "../screenLock";
 import { noPush, noStore } from "./absent";
 import { createChannelledNotifications } from "./channelledNotifications";
+import { images } from "./images";
 import { pickers } from "./pickers";
 import { stillsQr } from "./stillsQr";
 import { createHomeWidgets } from "./widgets/homeWidgets";
 
 export function createPlatform(): PlatformParts {
+  const widgetFolder = new Directory(Paths.document, "widgets");
   const widgets = createHomeWidgets({
-    files: createFileStore(new Directory(Paths.document, "widgets")),
+    files: createFileStore(widgetFolder),
+    readBase64: (name) => readBase64(widgetFolder, name),
     refreshAt: (instant) => homeScreen.refreshWidgetsAt(instant),
     clock,
     log,
@@ -36,6 +39,7 @@ export function createPlatform(): PlatformParts {
         apiKey: driveApiKey(process.env.EXPO_PUBLIC_DRIVE_API_KEY),
         authorization: driveAuthorization,
       }),
+      images,
       notifications: createChannelledNotifications(),
       pickers,
       push: noPush,

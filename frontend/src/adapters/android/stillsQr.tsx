@@ -7,19 +7,15 @@ import { StyleSheet } from "react-native";
 import type { QrReader, ViewfinderProps } from "@/services/QrReader";
 
 import { cameraQr } from "../cameraQr";
-import { takeFile } from "../fileStore";
-import { createImageEditor } from "../imageEditor";
 import { log } from "../log";
-import { CLOSE_LOOK, findQrCode, GLANCE } from "./findQrCode";
+import { findQrCode } from "./images";
 
-/** Leaves the thread free for taps. */
+/** Lets the camera's picture move and focus between two stills. */
 const PAUSE_MS = 400;
-
-const images = createImageEditor(takeFile);
 
 async function readStill(camera: CameraView): Promise<string | null> {
   const { uri } = await camera.takePictureAsync({ shutterSound: false });
-  return findQrCode(images, uri, GLANCE).finally(() => new File(uri).delete());
+  return findQrCode(uri).finally(() => new File(uri).delete());
 }
 
 function Viewfinder({ onRead }: ViewfinderProps): ReactElement {
@@ -59,5 +55,5 @@ function Viewfinder({ onRead }: ViewfinderProps): ReactElement {
 export const stillsQr: QrReader = {
   ...cameraQr,
   Viewfinder,
-  readImage: (uri) => findQrCode(images, uri, CLOSE_LOOK),
+  readImage: findQrCode,
 };

@@ -8,6 +8,8 @@ import { cloudKit } from "../../../modules/cloud-kit";
 import { storeKit } from "../../../modules/store-kit";
 import { cameraQr } from "../cameraQr";
 import { device } from "../device";
+import { temporaryFiles } from "../fileStore";
+import { createImageEditor } from "../imageEditor";
 import { log } from "../log";
 import { createNotifications } from "../notifications";
 import type { PlatformParts } from "../PlatformParts";
@@ -29,6 +31,7 @@ export function createPlatform(serverUrl: string): PlatformParts {
       appIcons,
       billing: createAppStore(storeKit),
       cloud: createICloud(cloudKit, { device, log, random: randomness }),
+      images: createImageEditor(temporaryFiles),
       notifications: createNotifications({ now: () => null, later: calendarTrigger }),
       pickers,
       push: createApplePush(serverUrl),

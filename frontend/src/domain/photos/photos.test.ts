@@ -47,7 +47,10 @@ test.each([
   [4032, 3024, 2048, 1536],
   [3024, 4032, 1536, 2048],
   [640, 480, 640, 480],
-  [16_000, 2, 2048, 1],
+  [1080, 10_000, 1000, 9259],
+  [10_800, 2400, 4500, 1000],
+  [1170, 16_000, 855, 11_694],
+  [40_000, 2, 16_384, 1],
 ])("a %i by %i photo is stored at %i by %i", (width, height, ...stored) => {
   expect(Object.values(storedSize({ width, height }))).toEqual(stored);
 });

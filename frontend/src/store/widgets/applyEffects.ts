@@ -1,7 +1,6 @@
 import { addListener, isAnyOf } from "@reduxjs/toolkit";
-import { base64 } from "@scure/base";
 
-import type { Size } from "@/domain/geometry";
+import { scaledDown, type Size } from "@/domain/geometry";
 import type { Effects } from "@/domain/widget/images/picture";
 
 import type { Thunk } from "../types";
@@ -17,8 +16,10 @@ interface SourceImage {
   pixels: Size;
 }
 
-/** The longer side in pixels: enough for the large widget, and for a blur. */
-const WORKING_SIDE = { sharp: 1400, blurred: 256 };
+/** The shorter side in pixels: enough for the large widget, and for a blur. */
+const WORKING_SIDE = { sharp: 1050, blurred: 192 };
+/** The largest view that every phone can draw. */
+const LONGEST_SIDE = 4096;
 
 /** The image with its effects, which only a mounted view can draw. Null when there is no such view. */
 export function applyEffects(
@@ -30,17 +31,17 @@ export function applyEffects(
     if (!selectRendererIsMounted(getState())) return null;
 
     const { width, height } = source.pixels;
-    const scale = Math.min(
-      1,
-      WORKING_SIDE[effects.blur ? "blurred" : "sharp"] / Math.max(width, height),
+    const side = WORKING_SIDE[effects.blur ? "blurred" : "sharp"];
+    const pixels = scaledDown(
+      source.pixels,
+      Math.min(side / Math.min(width, height), LONGEST_SIDE / Math.max(width, height)),
     );
-    const pixels = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-    const jpeg = await images.render(source.uri, { size: pixels, quality: 0.95 });
+    const jpeg = await images.renderBase64(source.uri, { size: pixels, quality: 0.95 });
     if (!selectRendererIsMounted(getState())) return null;
 
     // Android reports no load for an address that it has drawn before, so each one holds an id.
     const id = random.uuid();
-    const inline = `data:image/jpeg;id=${id};base64,${base64.encode(jpeg)}`;
+    const inline = `data:image/jpeg;id=${id};base64,${jpeg}`;
     const uri = await new Promise<string | null>((resolve) => {
       dispatch(
         addListener({

@@ -28,7 +28,9 @@ async function placeWidgets() {
 
   const { clock, log, widgets: container } = phone.services;
   const refreshAt = jest.fn(async () => undefined);
-  const widgets = createHomeWidgets({ files: container.files, clock, log, refreshAt });
+  const { files } = container;
+  const readBase64 = async (name) => Buffer.from(await files.read(name)).toString("base64");
+  const widgets = createHomeWidgets({ files, readBase64, clock, log, refreshAt });
   const run = (widgetAction, catchUp = async () => undefined) =>
     widgets.task(catchUp)({ widgetAction, widgetInfo: COUNTER });
   const spoken = (name) => shown[name]?.props.accessibilityLabel;

@@ -1,4 +1,3 @@
-import { base64 } from "@scure/base";
 import { Mutex } from "async-mutex";
 import type { ReactElement } from "react";
 import {
@@ -23,6 +22,8 @@ import { SceneWidget } from "./SceneWidget";
 
 interface Parts extends Pick<Services, "clock" | "log"> {
   files: FileStore;
+  /** One of `files`, encoded by the phone. Null if it is missing. */
+  readBase64: (name: string) => Promise<string | null>;
   refreshAt: (instant: Instant) => Promise<void>;
 }
 
@@ -34,7 +35,13 @@ interface HomeWidgets extends WidgetHost {
 /** The library gives its task 30 seconds. */
 const CATCH_UP_MS = 25_000;
 
-export function createHomeWidgets({ files, clock, log, refreshAt }: Parts): HomeWidgets {
+export function createHomeWidgets({
+  files,
+  readBase64,
+  clock,
+  log,
+  refreshAt,
+}: Parts): HomeWidgets {
   // One at a time, so that a slow drawing of old files never covers a newer one.
   const drawing = new Mutex();
   const today = (): Day => dayAt(clock.now(), clock.timeZone());
@@ -44,7 +51,9 @@ export function createHomeWidgets({ files, clock, log, refreshAt }: Parts): Home
     const day = today();
     const face = await read(files, day, sizeFor(widget));
     await refreshAt(instantAt(plusDays(day, 1), 0, clock.timeZone()));
-    return <SceneWidget face={face} pictures={await inlinePictures(files, face)} frame={widget} />;
+    return (
+      <SceneWidget face={face} pictures={await inlinePictures(readBase64, face)} frame={widget} />
+    );
   }
 
   function draw({ widgetName, widgetId }: WidgetInfo): Promise<void> {
@@ -69,10 +78,10 @@ export function createHomeWidgets({ files, clock, log, refreshAt }: Parts): Home
   };
 }
 
-async function inlinePictures(files: FileStore, face: Face): Promise<Pictures> {
+async function inlinePictures(readBase64: Parts["readBase64"], face: Face): Promise<Pictures> {
   const pictures = imageNames(face).map(async (name) => {
-    const jpeg = await files.read(name);
-    return jpeg ? [[name, { uri: `data:image/jpeg;base64,${base64.encode(jpeg)}` }] as const] : [];
+    const jpeg = await readBase64(name);
+    return jpeg ? [[name, { uri: `data:image/jpeg;base64,${jpeg}` }] as const] : [];
   });
   return Object.fromEntries((await Promise.all(pictures)).flat());
 }
