@@ -2,7 +2,7 @@ import { pino } from "pino";
 
 import { ConfigError, readConfig } from "./config";
 import { faultOf } from "./fault";
-import { createApnsSender } from "./push/apns";
+import { createPushSender } from "./push/createPushSender";
 import { startServer } from "./server";
 
 async function serve(): Promise<void> {
@@ -15,7 +15,7 @@ async function serve(): Promise<void> {
   });
   const stopSignal = new Promise((stop) => process.once("SIGTERM", stop).once("SIGINT", stop));
 
-  const pushSender = createApnsSender(config, logger);
+  const pushSender = createPushSender(config, logger);
   const server = await startServer({ config, clock: Date, pushSender, logger });
   logger.info({ port: server.port }, "Listening");
 

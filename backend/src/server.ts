@@ -14,6 +14,8 @@ import { securityHeaders } from "./http/securityHeaders";
 import { trackConnections } from "./http/trackConnections";
 import { InviteStore } from "./invites/InviteStore";
 import { inviteRoutes } from "./invites/routes";
+import { isLocalProxy } from "./limits/caller";
+import { createLimits } from "./limits/limits";
 import { appLinkRoutes } from "./pages/appLinks";
 import { pageRoutes } from "./pages/routes";
 import type { PushSender } from "./push/PushSender";
@@ -25,7 +27,7 @@ import { type Clock, MINUTE_MS } from "./time";
 
 const SWEEP_EVERY_MS = MINUTE_MS;
 const CLOSE_GRACE_MS = 5000;
-/** After a restart, every phone calls back within seconds. */
+/** After a restart, every phone reconnects within seconds. */
 const BACKLOG = 4096;
 
 interface ServerOptions {
@@ -53,16 +55,17 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const database = openDatabase(config.DATABASE_URL, logger);
   const invites = new InviteStore(database, clock);
   const inbox = new SupportInbox(database, clock);
+  const limits = createLimits(config, clock);
 
-  const app = express().set("trust proxy", config.PROXY_HOPS);
+  const app = express().set("trust proxy", config.PROXY_HOPS ?? isLocalProxy);
   if (front) app.use(front);
   app.use(logRequests(logger), securityHeaders);
   app.get("/health", async (_request, response) => {
     response.json({ status: "ok", database: (await database.isUp()) ? "up" : "down" });
   });
-  app.use(inviteRoutes(invites, config));
-  app.use(supportRoutes(inbox, config));
-  app.use(pushRoutes(pushSender, config));
+  app.use(inviteRoutes(invites, limits));
+  app.use(supportRoutes(inbox, limits));
+  app.use(pushRoutes(pushSender, limits));
   app.use(appLinkRoutes(config), pageRoutes(config));
   app.use(answerError(logger));
 
@@ -74,6 +77,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { port } = httpServer.address() as AddressInfo;
 
   async function sweep(): Promise<void> {
+    for (const limit of Object.values(limits)) limit.sweep();
     try {
       await invites.sweep();
       await inbox.sweep();

@@ -13,6 +13,7 @@ export const NO_LIMITS = {
   INVITES_PER_HOUR: "1000000",
   SUPPORT_MESSAGES_PER_HOUR: "1000000",
   PUSHES_PER_MINUTE: "1000000",
+  PUSHES_TO_ONE_PHONE_PER_MINUTE: "1000000",
 };
 
 export interface TestServer extends RunningServer {

@@ -1,6 +1,7 @@
 import type { InviteClaim, InviteParts, InviteProgress } from "./invites";
 import type { Push, PushOutcome } from "./push";
 import type { SupportMessage } from "./support";
+import type { WebPushSettings } from "./webPush";
 
 /** Every call posts JSON, so that no id, secret or token is ever part of an address. */
 interface Calls {
@@ -12,6 +13,7 @@ interface Calls {
   "/v1/invites/cancel": (request: InviteClaim) => InviteProgress;
   "/v1/support": (request: SupportMessage) => void;
   "/v1/push": (request: Push) => { outcome: PushOutcome };
+  "/v1/push/settings": (request: object) => WebPushSettings;
 }
 
 export type Route = keyof Calls;

@@ -21,7 +21,9 @@ export function answerError(logger: Logger): ErrorRequestHandler {
 
   return (error: unknown, _request, response, next) => {
     const failure = failureOf(error);
-    if (response.headersSent) next(new FailureError(failure));
-    else response.status(FAILURE_STATUS[failure]).json({ failure });
+    if (response.headersSent) return next(new FailureError(failure));
+    if (error instanceof FailureError && error.retryAfterMs)
+      response.set("Retry-After", String(Math.ceil(error.retryAfterMs / 1000)));
+    response.status(FAILURE_STATUS[failure]).json({ failure });
   };
 }

@@ -54,6 +54,10 @@ export class InviteStore {
     return { expiresAt: invite.expiresAt.getTime() };
   }
 
+  async exists(id: string): Promise<boolean> {
+    return (await this.database.run((db) => db.$count(invites, eq(invites.id, id)))) > 0;
+  }
+
   async lookUp(id: string): Promise<{ preview: string }> {
     const invite = await this.find(id);
     if (this.statusOf(invite) !== "open" || !invite.preview) throw refusalOfClosed(invite);

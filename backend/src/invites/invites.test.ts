@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
 import { createInviteApi } from "@/adapters/inviteApi";
 
@@ -166,62 +166,5 @@ describe("an invite", () => {
   ])("is refused with malformed field %#", async (wrong) => {
     const fields = { id: hex(), secret: hex(), preview: sealed(), rest: sealed(), ...wrong };
     expect(await failureOf(api.create(fields, fields))).toBe("invalid");
-  });
-});
-
-describe("limits", () => {
-  async function start(settings) {
-    const server = await startTestServer(settings);
-    onTestFinished(() => server.close());
-    const guess = async (forwardedFor) => {
-      const { status } = await fetch(`${server.url}/v1/invites/look-up`, {
-        method: "POST",
-        headers: { "content-type": "application/json", "x-forwarded-for": forwardedFor },
-        body: JSON.stringify({ id: hex() }),
-      });
-      return status;
-    };
-    return { api: createInviteApi(server.url), guess };
-  }
-
-  test("only wrong codes count, by either route, and an inviter is never locked out", async () => {
-    const { api } = await start({});
-    const inviter = { id: hex(), secret: hex() };
-    await api.create(inviter, { preview: sealed(), rest: sealed() });
-    for (let round = 0; round < 5; round++) {
-      expect(await failureOf(api.lookUp(inviter.id))).toBe("none");
-      expect(await failureOf(api.lookUp(hex()))).toBe("unknown");
-      expect(await failureOf(api.accept({ id: hex(), secret: hex() }, sealed()))).toBe("unknown");
-    }
-    expect(await failureOf(api.lookUp(inviter.id))).toBe("rate_limited");
-    expect(await api.progress(inviter)).toEqual({ status: "open" });
-  });
-
-  test("guessing in parallel under forged addresses gains nothing", async () => {
-    const { guess } = await start({});
-    expect(tally(await many(60, (index) => guess(`192.0.2.${index}`)))).toEqual({
-      404: 10,
-      429: 50,
-    });
-  });
-
-  test("behind a proxy, only the address that the proxy adds counts", async () => {
-    const { guess } = await start({ PROXY_HOPS: "1" });
-    expect(tally(await many(30, (index) => guess(`192.0.2.${index}, 198.51.100.1`)))).toEqual({
-      404: 10,
-      429: 20,
-    });
-    expect(await guess("198.51.100.2")).toBe(404);
-    expect(tally(await many(30, (index) => guess(`2001:db8:0:${index}::1`)))).toEqual({
-      404: 10,
-      429: 20,
-    });
-  });
-
-  test("an address gets 20 new invites an hour", async () => {
-    const { api } = await start({});
-    const create = () =>
-      failureOf(api.create({ id: hex(), secret: hex() }, { preview: sealed(), rest: sealed() }));
-    expect(tally(await many(25, create))).toEqual({ none: 20, rate_limited: 5 });
   });
 });

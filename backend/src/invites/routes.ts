@@ -1,6 +1,5 @@
 import type { Router } from "express";
 
-import { FAILURE_STATUS } from "@sincewe/protocol/http";
 import {
   acceptanceSchema,
   inviteClaimSchema,
@@ -8,34 +7,38 @@ import {
   newInviteSchema,
 } from "@sincewe/protocol/invites";
 
-import type { Config } from "../config";
-import { call } from "../http/call";
-import { limitByAddress } from "../http/limit";
-import { HOUR_MS, MINUTE_MS } from "../time";
+import { FailureError } from "../FailureError";
 import type { InviteStore } from "./InviteStore";
+import { call } from "../http/call";
+import type { Caller } from "../limits/caller";
+import type { Limits } from "../limits/limits";
 
-export function inviteRoutes(store: InviteStore, config: Config): Router[] {
-  const wrongCodes = limitByAddress(
-    config.WRONG_CODES_PER_10_MINUTES,
-    10 * MINUTE_MS,
-    (status) => status === FAILURE_STATUS.unknown,
-  );
+export function inviteRoutes(store: InviteStore, { invites, wrongCodes }: Limits): Router[] {
+  /**
+   * Only a wrong code counts. Past the limit a right one is refused too, also if it was already
+   * being looked up, or guesses sent in parallel could still be told apart.
+   */
+  async function checkCode(id: string, caller: Caller): Promise<void> {
+    wrongCodes.check(caller);
+    if (await store.exists(id)) return wrongCodes.check(caller);
+    wrongCodes.take(caller);
+    throw new FailureError("unknown");
+  }
 
   return [
     call("/v1/invites/create", {
       schema: newInviteSchema,
-      limit: limitByAddress(config.INVITES_PER_HOUR, HOUR_MS),
+      // `taken` reveals that a code is in use, so this limit bounds guessing too.
+      limit: invites,
       answer: (invite) => store.create(invite),
     }),
     call("/v1/invites/look-up", {
       schema: inviteIdSchema,
-      limit: wrongCodes,
-      answer: ({ id }) => store.lookUp(id),
+      answer: ({ id }, caller) => checkCode(id, caller).then(() => store.lookUp(id)),
     }),
     call("/v1/invites/accept", {
       schema: acceptanceSchema,
-      limit: wrongCodes,
-      answer: (acceptance) => store.accept(acceptance),
+      answer: (claim, caller) => checkCode(claim.id, caller).then(() => store.accept(claim)),
     }),
     call("/v1/invites/progress", {
       schema: inviteClaimSchema,

@@ -35,8 +35,9 @@ export function privacyPage(): string {
         and time, random ids for your phone and your pair, and whether your notifications are on.
       </p>
       <p>
-        <strong>Notifications</strong> on iPhone go through our server to Apple, with your partner’s
-        device token and the encrypted note. We keep neither.
+        <strong>Notifications</strong> go through our server to Apple, or on Android to Google or
+        the push service that your partner’s phone uses. They carry that phone’s push address and
+        the encrypted note. We keep neither.
       </p>
       <p>
         <strong>Your network address</strong> is held in memory while you’re connected and for up to

@@ -1,10 +1,6 @@
-import { execFileSync } from "node:child_process";
 import { randomUUID, verify } from "node:crypto";
 import { once } from "node:events";
-import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { createSecureServer } from "node:http2";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { text } from "node:stream/consumers";
 
 import { pino } from "pino";
@@ -12,13 +8,13 @@ import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
 import { MAX_PUSH_SEALED_LENGTH } from "@sincewe/protocol/push";
 
+import { createSelfSigned } from "../../../dev/server/selfSigned";
 import { readConfig } from "../config";
 import { createApnsSender } from "./apns";
 
 const token = "ab12".repeat(16);
 const note = { noteId: randomUUID(), sealed: "c2VhbGVkIG5vdGU=" };
-const folder = mkdtempSync(join(tmpdir(), "sincewe-apns-"));
-const [keyFile, certFile] = [join(folder, "key.p8"), join(folder, "cert.pem")];
+const tls = createSelfSigned();
 const logLines = [];
 const logger = pino({ base: null }, { write: (line) => logLines.push(line) });
 let apple;
@@ -32,31 +28,23 @@ function senderWith(APNS_KEY_FILE) {
   const endpoint = {
     address: "localhost",
     port: apple.address().port,
-    ca: [readFileSync(certFile)],
+    ca: [tls.cert],
   };
   return createApnsSender(config, logger, endpoint);
 }
 
 beforeAll(async () => {
-  const selfSigned =
-    "req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=localhost";
-  execFileSync("openssl", [...selfSigned.split(" "), "-keyout", keyFile, "-out", certFile], {
-    stdio: "pipe",
+  apple = createSecureServer(tls, async (incoming, response) => {
+    const body = await text(incoming);
+    request = {
+      headers: incoming.headers,
+      size: Buffer.byteLength(body),
+      payload: JSON.parse(body),
+    };
+    answer(response);
   });
-  apple = createSecureServer(
-    { key: readFileSync(keyFile), cert: readFileSync(certFile) },
-    async (incoming, response) => {
-      const body = await text(incoming);
-      request = {
-        headers: incoming.headers,
-        size: Buffer.byteLength(body),
-        payload: JSON.parse(body),
-      };
-      answer(response);
-    },
-  );
   await once(apple.listen(0, "localhost"), "listening");
-  sender = senderWith(keyFile);
+  sender = senderWith(tls.keyFile);
 });
 
 beforeEach(() => {
@@ -67,7 +55,7 @@ beforeEach(() => {
 afterAll(async () => {
   await sender.close();
   apple.close();
-  rmSync(folder, { recursive: true });
+  tls.remove();
 });
 
 test("an alert has fixed words and the sealed note, under a signed token", async () => {
@@ -87,7 +75,7 @@ test("an alert has fixed words and the sealed note, under a signed token", async
 
   const parts = request.headers.authorization.replace("bearer ", "").split(".");
   const [header, claims, signature] = parts.map((part) => Buffer.from(part, "base64url"));
-  const key = { key: readFileSync(keyFile), dsaEncoding: "ieee-p1363" };
+  const key = { key: tls.key, dsaEncoding: "ieee-p1363" };
   expect(JSON.parse(header)).toMatchObject({ alg: "ES256", kid: "KEY1234567" });
   expect(JSON.parse(claims)).toMatchObject({ iss: "TEAM123456" });
   expect(verify("sha256", Buffer.from(`${parts[0]}.${parts[1]}`), key, signature)).toBe(true);
@@ -134,5 +122,5 @@ test("a broken connection fails one push, and the next goes through", async () =
 test("with no key nothing is sent, and a file that is no key is named", async () => {
   expect(await senderWith(undefined).send({ token, alert: true })).toBe("unavailable");
   expect(request).toBeNull();
-  expect(() => senderWith(certFile)).toThrow("APNS_KEY_FILE must be a readable .p8 key");
+  expect(() => senderWith(tls.certFile)).toThrow("APNS_KEY_FILE must be a readable .p8 key");
 });

@@ -1,15 +1,14 @@
 import apn from "@parse/node-apn";
 import type { Logger } from "pino";
 
-import { MAX_PUSH_SEALED_LENGTH, type Push } from "@sincewe/protocol/push";
+import { carriedNote, FIXED_ALERT_WORDS, type Push } from "@sincewe/protocol/push";
 
 import { type Config, ConfigError } from "../config";
 import { faultOf } from "../fault";
 import type { PushSender } from "./PushSender";
 
-/** A caller chooses no words, so a stolen token can't put any on someone's Lock Screen. */
 const ALERT = {
-  alert: { title: "SinceWe", body: "Your partner left you a note." },
+  alert: FIXED_ALERT_WORDS,
   sound: "default",
   "thread-id": "notes",
   "mutable-content": 1,
@@ -20,8 +19,8 @@ const DEAD_TOKEN_REASONS = ["Unregistered", "ExpiredToken", "BadDeviceToken"];
 
 type Endpoint = Pick<apn.ProviderOptions, "address" | "port" | "ca">;
 
-function notificationOf({ alert, note }: Push, topic: string): apn.Notification {
-  const fits = note && note.sealed.length <= MAX_PUSH_SEALED_LENGTH;
+function notificationOf(push: Push, topic: string): apn.Notification {
+  const { alert, note } = push;
   return new apn.Notification({
     topic,
     pushType: alert ? "alert" : "background",
@@ -31,7 +30,7 @@ function notificationOf({ alert, note }: Push, topic: string): apn.Notification 
     rawPayload: {
       aps: alert ? ALERT : SILENT,
       // expo-notifications hands the app what is under `body`.
-      body: fits ? { noteId: note.noteId, sealed: note.sealed } : {},
+      body: carriedNote(push) ?? {},
     },
   });
 }
@@ -48,7 +47,7 @@ function openProvider(options: apn.ProviderOptions): apn.Provider {
 export function createApnsSender(config: Config, logger: Logger, endpoint?: Endpoint): PushSender {
   const { APNS_KEY_FILE: key, APNS_KEY_ID: keyId, APPLE_TEAM_ID: teamId } = config;
   if (!key || !keyId || !teamId) {
-    logger.warn("Pushes are off: APNS_KEY_FILE is not set");
+    logger.warn("Pushes to iPhone are off: APNS_KEY_FILE is not set");
     return { send: async () => "unavailable" };
   }
   const production = config.APNS_ENVIRONMENT === "production";

@@ -1,17 +1,30 @@
-import type { Router } from "express";
+import { hash } from "node:crypto";
 
+import type { Router } from "express";
+import { object } from "yup";
+
+import { WRONG_TYPE } from "@sincewe/protocol/fields";
 import { pushSchema } from "@sincewe/protocol/push";
 
-import type { Config } from "../config";
-import { call } from "../http/call";
-import { limitByAddress } from "../http/limit";
-import { MINUTE_MS } from "../time";
 import type { PushSender } from "./PushSender";
+import { call } from "../http/call";
+import type { Limits } from "../limits/limits";
 
-export function pushRoutes(sender: PushSender, config: Config): Router {
-  return call("/v1/push", {
-    schema: pushSchema,
-    limit: limitByAddress(config.PUSHES_PER_MINUTE, MINUTE_MS),
-    answer: async (push) => ({ outcome: await sender.send(push) }),
-  });
+export function pushRoutes(sender: PushSender, limits: Limits): Router[] {
+  return [
+    call("/v1/push", {
+      schema: pushSchema,
+      limit: limits.pushes,
+      async answer(push, caller) {
+        // Counted for each sender, so that a former partner can't use up the new one's pushes.
+        const network = `${caller.network} ${hash("sha256", push.token.toLowerCase())}`;
+        limits.pushesToOnePhone.take({ ...caller, network });
+        return { outcome: await sender.send(push) };
+      },
+    }),
+    call("/v1/push/settings", {
+      schema: object().typeError(WRONG_TYPE),
+      answer: async () => sender.webPushSettings ?? { publicKey: null, hosts: [] },
+    }),
+  ];
 }

@@ -12,7 +12,7 @@ import { DAY_MS } from "../time";
 let server;
 
 beforeEach(async () => {
-  server = await startTestServer({});
+  server = await startTestServer({ SUPPORT_MESSAGES_PER_HOUR: "10" });
 });
 afterEach(() => server.close());
 
@@ -64,7 +64,7 @@ test("refuses what is empty, too long or malformed", async () => {
   expect(await stored()).toEqual([]);
 });
 
-test("takes ten messages an hour from an address, not counting tries while it is down", async () => {
+test("limits the messages from an address, not counting tries while it is down", async () => {
   server.databaseLink.cut();
   for (let tries = 0; tries < 12; tries++)
     await expect(send()).rejects.toMatchObject({ failure: "unavailable" });
