@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
+import type { IncomingMessage } from "node:http";
 import { get } from "node:https";
 import { type AddressInfo, createServer } from "node:net";
 import { devNull } from "node:os";
@@ -17,13 +18,19 @@ import { PushSubscriber } from "../../dev/server/PushSubscriber";
 import { type ReleaseServer, spawnReleaseServer } from "../../dev/server/releaseServer";
 import { createSelfSigned } from "../../dev/server/selfSigned";
 
+interface NtfyEvent {
+  event: string;
+  message: string;
+  encoding?: "base64";
+}
+
 const tls = createSelfSigned();
 let host: string;
 let ntfy: ChildProcess;
 let database: TestDatabase;
 let server: ReleaseServer;
 
-async function freePort() {
+async function freePort(): Promise<number> {
   const probe = createServer();
   await once(probe.listen(0, "127.0.0.1"), "listening");
   const { port } = probe.address() as AddressInfo;
@@ -31,13 +38,14 @@ async function freePort() {
   return port;
 }
 
-async function getFromNtfy(path: string) {
-  const [response] = await once(get(`https://${host}${path}`, { ca: tls.cert }), "response");
-  return response;
+function getFromNtfy(path: string): Promise<IncomingMessage> {
+  return new Promise((resolve, reject) =>
+    get(`https://${host}${path}`, { ca: tls.cert }, resolve).on("error", reject),
+  );
 }
 
 /** Subscribes as ntfy's Android app does for UnifiedPush. */
-async function subscribe() {
+async function subscribe(): Promise<{ token: string; nextPayload: () => Promise<unknown> }> {
   const topic = `up${randomBytes(6).toString("hex")}`;
   const stream = await getFromNtfy(`/${topic}/json`);
   const reader = createInterface(stream);
@@ -46,7 +54,8 @@ async function subscribe() {
     stream.destroy();
   });
   const lines = reader[Symbol.asyncIterator]();
-  const nextEvent = async () => JSON.parse((await lines.next()).value);
+  const nextEvent = async (): Promise<NtfyEvent> =>
+    JSON.parse(String((await lines.next()).value)) as NtfyEvent;
   expect(await nextEvent()).toMatchObject({ event: "open" });
 
   const phone = new PushSubscriber();
@@ -54,7 +63,7 @@ async function subscribe() {
     token: phone.tokenFor(`https://${host}/${topic}?up=1`),
     async nextPayload() {
       const { message, encoding } = await nextEvent();
-      return JSON.parse(phone.open(Buffer.from(message, encoding)));
+      return JSON.parse(phone.open(Buffer.from(message, encoding))) as unknown;
     },
   };
 }
