@@ -7,6 +7,8 @@ export interface Row {
   readonly fields: Readonly<Record<string, Cell>>;
   /** A tombstone: every field stamped before it is gone. */
   readonly deleted?: Stamp;
+  /** Fields whose values this release can't use. They are kept and synced, but read as absent. */
+  readonly unusable?: readonly string[];
 }
 
 export type Table = Readonly<Record<string, Row>>;
@@ -28,6 +30,15 @@ export function ledgerOf(entries: readonly Entry[]): Ledger {
   return ledger;
 }
 
+/** The same ledger, with these rows in place of its own. */
+export function withEntries(ledger: Ledger, entries: readonly Entry[]): Ledger {
+  const tables = Object.entries(ledgerOf(entries)).map(([table, rows]): [string, Table] => [
+    table,
+    { ...ledger[table], ...rows },
+  ]);
+  return { ...ledger, ...Object.fromEntries(tables) };
+}
+
 export function rowOf(values: object, stamp: Stamp): Row {
   const cells = Object.entries(values).map(([name, value]): [string, Cell] => [
     name,
@@ -39,6 +50,7 @@ export function rowOf(values: object, stamp: Stamp): Row {
 export function valuesOf(row: Row | undefined): Record<string, unknown> {
   const values: Record<string, unknown> = {};
   for (const [name, cell] of Object.entries(row?.fields ?? {})) values[name] = cell[1];
+  for (const name of row?.unusable ?? []) delete values[name];
   return values;
 }
 

@@ -46,6 +46,8 @@ export interface Photo {
   focus: Point;
   /** Seals the image in the shared space; base64. */
   key: string;
+  /** Of the image. A photo from format 1 has none. */
+  digest?: string;
   createdAt: Instant;
 }
 
@@ -57,6 +59,8 @@ export interface OwnDate {
   remindOnDay: boolean;
   remind7: boolean;
   remind3: boolean;
+  /** A date from format 1 doesn't say. */
+  addedBy?: MemberId;
   createdAt: Instant;
 }
 
@@ -76,6 +80,8 @@ export interface Member {
   /** Null unless the member chose to share it. */
   timeZone: TimeZone | null;
   purchase: Purchase | null;
+  /** Names the pairing in which this member said that the partner is the one they wrote to before. */
+  confirmedPairing: string | null;
 }
 
 export interface Preferences {

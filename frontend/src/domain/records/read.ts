@@ -38,11 +38,12 @@ const MEMBER_DEFAULTS: Fields<"members"> = {
   pushToken: null,
   timeZone: null,
   purchase: null,
+  confirmedPairing: null,
 };
 
 /** Only making or restoring a record stamps `createdAt`, so a late edit can't undo a delete. */
 export function exists(row: Row | undefined): row is Row {
-  return row?.fields.createdAt !== undefined;
+  return row?.fields.createdAt !== undefined && !row.unusable?.includes("createdAt");
 }
 
 export function readCounter(row: Row | undefined): Counter | null {

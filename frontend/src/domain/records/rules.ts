@@ -68,6 +68,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     key: string()
       .required()
       .matches(/^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/),
+    digest: idRule.optional(),
     createdAt: instantRule,
   }),
   dates: object({
@@ -77,6 +78,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     remindOnDay: flag,
     remind7: flag,
     remind3: flag,
+    addedBy: idRule.optional(),
     createdAt: instantRule,
   }),
   members: object({
@@ -85,6 +87,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     lastSeen: instantRule.nullable(),
     pushToken: string().defined().max(MAX_PUSH_TOKEN_LENGTH).nullable(),
     timeZone: choice.test({ name: "zone", skipAbsent: true, test: isTimeZone }).nullable(),
+    confirmedPairing: idRule.nullable(),
     purchase: object({
       plan: choice.oneOf(PLANS),
       expiresAt: instantRule.nullable(),
