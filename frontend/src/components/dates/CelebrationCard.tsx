@@ -9,6 +9,7 @@ import { anniversaryYear, type Occasion } from "@/domain/milestones/occasions";
 import { reminderWords } from "@/domain/reminders/words";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale } from "@/store/phone/slice";
+import { selectCounter } from "@/store/records/selectors";
 import { space, useAccent, withAlpha } from "@/theme";
 
 import { Confetti } from "./Confetti";
@@ -19,7 +20,8 @@ interface Props {
 
 export function CelebrationCard({ occasion }: Props): ReactNode {
   const { shape } = useAccent();
-  const { title, body } = reminderWords(occasion, 0, useAppSelector(selectLocale));
+  const label = useAppSelector((state) => selectCounter(state)?.label ?? "");
+  const { title, body } = reminderWords(occasion, 0, label, useAppSelector(selectLocale));
   const year = anniversaryYear(occasion);
 
   return (

@@ -44,7 +44,7 @@ export function CountingGroup(): ReactNode {
       />
       <SwitchRow
         label="First day is day 1"
-        detail="Day milestones come a day sooner. Anniversaries stay put."
+        detail="Adds one to your count in days, so day milestones come a day sooner. Y/M/D and anniversaries don't change."
         value={counter.firstDayIsOne}
         onChange={(firstDayIsOne) => save({ firstDayIsOne })}
       />

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, IconButton, Knot, Text, ThreadLine, Touchable, useIsCramped } from "@/components/ui";
 import { cardRoute } from "@/domain/milestones/cardRoute";
-import { entryWords } from "@/domain/milestones/entryWords";
 import { isOwn } from "@/domain/milestones/occasions";
 import type { TimelineEntry } from "@/domain/milestones/timeline";
+import { entryWords } from "@/domain/milestones/words";
 import type { OwnDate } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale } from "@/store/phone/slice";

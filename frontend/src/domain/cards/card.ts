@@ -1,6 +1,6 @@
 import type { Accent } from "../accents";
 import type { Rect } from "../geometry";
-import type { CountWords } from "../milestones/entryWords";
+import type { CountWords } from "../milestones/words";
 import type { Layer } from "../widget/scene";
 
 /** In pixels, which are also the units that cards are designed in. */
@@ -27,8 +27,8 @@ export type CardWords = {
   number: string;
   /** "days together". */
   phrase: string;
+  /** Often the couple's own words, so it is shown as typed. */
   title: string;
-  capitalTitle: string;
   from: string;
   to: string;
   /** From and to, in one line. */

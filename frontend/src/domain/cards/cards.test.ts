@@ -18,8 +18,8 @@ const dates = [
   ownDate({ id: "long", title: "The weekend we got lost in the Dolomites", date: "2026-06-15" }),
 ];
 
-const wordsFor = (params: CardParams, today = "2026-06-15") =>
-  occasionWords(occasionAt(params, counter, dates)!, counter, today, "en-US");
+const wordsFor = (params: CardParams, today = "2026-06-15", label = "Together") =>
+  occasionWords(occasionAt(params, counter, dates)!, { ...counter, label }, today, "en-US");
 
 function year(number: number, now: string, notesSent = 0, photosAdded = 0, counting = counter) {
   const span = yearSpan(counting.startDate, number, "Europe/Berlin");
@@ -34,6 +34,32 @@ describe("a milestone card", () => {
     [{ key: "trip" }, "Lisbon: 5 days to go, Jun 15, 2026 – Jun 20, 2026"],
   ])("for %j reads %s", (params, spoken) => {
     expect(spokenCard(wordsFor(params))).toBe(spoken);
+  });
+
+  it.each([
+    [{ key: "d100" }, "2024-06-01", "100 days together: 7 days to go, Jun 1, 2024 – Jun 8, 2024"],
+    [
+      { key: "kiss", years: "2" },
+      "2026-03-01",
+      "First kiss: 1 day to go, Mar 1, 2026 – Mar 2, 2026",
+    ],
+  ])("for %j says on %s that the day is still ahead", (params, today, spoken) => {
+    expect(spokenCard(wordsFor(params, today))).toBe(spoken);
+  });
+
+  it.each([
+    ["Married", "You and me: 100 days married"],
+    ["Since we met", "You and me: 100 days since we met"],
+    ["Inês & João", "Inês & João: 100 days and counting"],
+    ["TOGETHER", "TOGETHER: 100 days and counting"],
+  ])("with the label %s reads %s", (label, spoken) => {
+    expect(spokenCard(wordsFor({ key: "d100" }, "2026-06-15", label))).toContain(`${spoken},`);
+  });
+
+  it.each(MILESTONE_STYLES)("in $name shows the couple's words as typed", ({ design }) => {
+    const words = wordsFor({ key: "d100" }, "2026-06-15", "In-Soo & Mia");
+    const texts = design(ACCENTS.red, words).inFront.filter((layer) => layer.kind === "text");
+    expect(texts.map(({ text }) => fillSlots(text, words))).toContain("In-Soo & Mia");
   });
 
   it("for a countdown follows it to its day and past it", () => {
@@ -73,6 +99,21 @@ describe("Our Year", () => {
     const ourWay = { ...counter, firstDayIsOne: true };
     const content = year(1, "2024-04-01T12:00Z", 0, 0, ourWay);
     expect([content.words.number, content.figures[0]?.count]).toEqual(["33", "33"]);
+  });
+
+  it("counts a first day that is day 1 in the first year alone", () => {
+    const counts = (number: number, now: string) => {
+      const content = year(number, now, 0, 0, { ...counter, firstDayIsOne: true });
+      return [content.words.number, content.figures[0]?.count, content.progress];
+    };
+    expect(counts(1, "2030-01-01")).toEqual(["366", "366", 1]);
+    expect(counts(2, "2025-03-10T12:00Z")).toEqual(["376", "10", 10 / 365]);
+    expect(counts(2, "2030-01-01")).toEqual(["731", "365", 1]);
+  });
+
+  it("says married to a couple who chose that label", () => {
+    const { words } = year(1, "2030-01-01", 0, 0, { ...counter, label: "Married" });
+    expect(words.phrase).toBe("days married");
   });
 });
 

@@ -21,6 +21,7 @@ export function centredColumn(width: number, color: Color): Pen {
 }
 
 export const CAPITALS = { font: FONTS.sansBold, tracking: 6 } satisfies TextOptions;
+export const TITLE = { font: FONTS.sansBold, tracking: 0.5 } satisfies TextOptions;
 
 /** The mark and the app's name, small and centred. */
 export function signature(baseline: number, color: Color, markColor = color): Layer[] {

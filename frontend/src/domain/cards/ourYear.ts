@@ -5,6 +5,7 @@ import {
   dayAt,
   dayCount,
   daysBetween,
+  daysTogether,
   hoursTogether,
   type Instant,
   instantAt,
@@ -12,11 +13,11 @@ import {
   type TimeZone,
 } from "../calendar";
 import type { CardWords } from "./card";
-import { amountWords, cardWords } from "./words";
-import type { CountWords } from "../milestones/entryWords";
+import { amountWords, cardWords, togetherWords } from "./words";
+import type { CountWords } from "../milestones/words";
 import type { Counter } from "../records/model";
 
-type Counting = Pick<Counter, "startDate" | "firstDayIsOne">;
+type Counting = Pick<Counter, "startDate" | "firstDayIsOne" | "label">;
 
 /** One of a couple's years, from the midnight that begins it to the midnight of its anniversary. */
 interface YearSpan {
@@ -61,8 +62,9 @@ export function yearContent(
   const isOver = now >= ends;
   const today = dayAt(now, span.timeZone);
   const lastDay = isOver ? anniversary : today;
-  const length = daysBetween(firstDay, anniversary);
-  const days = isOver ? length : dayCount({ ...counter, startDate: firstDay }, today);
+  const total = dayCount(counter, lastDay);
+  // Taken from the total, so that the years add up to it whichever day is counted as day 1.
+  const days = total - (year === 1 ? 0 : dayCount(counter, firstDay));
   const hours = hoursTogether(firstDay, Math.min(now, ends), span.timeZone);
 
   const amounts: [amount: number, unit: string, after: string][] = [
@@ -71,7 +73,7 @@ export function yearContent(
     [notesSent, "note", "sent"],
     [photosAdded, "photo", "added"],
   ];
-  const together = amountWords(dayCount(counter, lastDay), "day", "together", locale);
+  const together = togetherWords(total, "day", counter.label, locale);
   const title = isOver ? `Year ${year}` : `Year ${year}, so far`;
 
   return {
@@ -80,6 +82,6 @@ export function yearContent(
       locale,
     ),
     figures: amounts.filter(([amount]) => amount > 0).map((each) => amountWords(...each, locale)),
-    progress: days / length,
+    progress: daysTogether(firstDay, lastDay) / daysBetween(firstDay, anniversary),
   };
 }

@@ -1,8 +1,9 @@
-import { type Day, formatDay, formatNumber } from "../calendar";
+import { type Day, daysBetween, formatDay, formatNumber } from "../calendar";
+import { offeredLabel } from "../label";
 import type { CardWords } from "./card";
-import { type CountWords, distanceWords } from "../milestones/entryWords";
 import { isOwn, type Occasion } from "../milestones/occasions";
 import { readOwnDate } from "../milestones/ownDates";
+import { type CountWords, distanceWords, occasionHeadline } from "../milestones/words";
 import type { Counter } from "../records/model";
 
 interface Subject extends CountWords {
@@ -16,11 +17,17 @@ export function occasionWords(
   today: Day,
   locale: string,
 ): CardWords {
+  const { label, startDate } = counter;
+  if (occasion.day > today) {
+    const toGo = distanceWords("ahead", daysBetween(today, occasion.day), locale);
+    const title = occasionHeadline(occasion, label, locale);
+    return cardWords({ ...toGo, title, days: [today, occasion.day] }, locale);
+  }
   if (!isOwn(occasion)) {
-    const together = amountWords(occasion.amount, occasion.unit, "together", locale);
-    // The usual label would only say "together" twice.
-    const title = /^together$/i.test(counter.label) ? "You and me" : counter.label;
-    return cardWords({ ...together, title, days: [counter.startDate, occasion.day] }, locale);
+    const together = togetherWords(occasion.amount, occasion.unit, label, locale);
+    // An offered label is already said after the amount.
+    const title = offeredLabel(label) ? "You and me" : label;
+    return cardWords({ ...together, title, days: [startDate, occasion.day] }, locale);
   }
 
   const { title, date } = occasion.own;
@@ -30,8 +37,17 @@ export function occasionWords(
   }
   const kind = occasion.own.kind === "countdown" ? "countdown" : "milestone";
   const { phase, days } = readOwnDate({ date, kind }, today);
-  const ends: Subject["days"] = phase === "ahead" ? [today, date] : [date, today];
-  return cardWords({ ...distanceWords(phase, days, locale), title, days: ends }, locale);
+  return cardWords({ ...distanceWords(phase, days, locale), title, days: [date, today] }, locale);
+}
+
+/** "100" and "days married". A label of the couple's own could mean anything, so none is assumed. */
+export function togetherWords(
+  amount: number,
+  unit: string,
+  label: string,
+  locale: string,
+): CountWords {
+  return amountWords(amount, unit, offeredLabel(label) ?? "and counting", locale);
 }
 
 export function amountWords(
@@ -47,7 +63,7 @@ export function amountWords(
 export function cardWords({ count, unit, title, days }: Subject, locale: string): CardWords {
   const [from, to] = [formatDay(days[0], locale, "short"), formatDay(days[1], locale, "short")];
   const span = from === to ? formatDay(days[0], locale) : `${from} – ${to}`;
-  return { number: count, phrase: unit, title, capitalTitle: title.toUpperCase(), from, to, span };
+  return { number: count, phrase: unit, title, from, to, span };
 }
 
 export function spokenCard(words: CardWords, figures: CountWords[] = []): string {

@@ -10,6 +10,7 @@ function exported(source: Partial<CalendarExport> = {}) {
     hasPlus: false,
     dates: [],
     counterId: "ours",
+    label: "Together",
     muted: new Set(),
     today: "2024-11-01",
     now: Date.parse("2024-11-01"),
@@ -40,6 +41,10 @@ describe("the calendar file, read by ical.js", () => {
       { title: "9 months together", days: ["2024-11-29"] },
       { title: "11 months together", days: ["2025-01-29"] },
     ]);
+  });
+
+  it("words a milestone with the couple's label", () => {
+    expect(exported({ label: "Married" })[1]?.title).toBe("9 months married");
   });
 
   it("repeats only an own anniversary", () => {

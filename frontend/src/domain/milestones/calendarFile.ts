@@ -3,12 +3,14 @@ import { createEvents, type DateArray, type EventAttributes } from "ics";
 
 import { type Day, type Instant, plusDays, plusMonths } from "../calendar";
 import { oneLine } from "../oneLine";
-import { milestonesBetween, milestoneTitle } from "./builtIn";
+import { milestonesBetween } from "./builtIn";
 import type { OccasionSource } from "./occasions";
+import { occasionHeadline } from "./words";
 
 export interface CalendarExport extends OccasionSource {
   /** Part of each event's id, so that a second import updates the first and doubles nothing. */
   counterId: string;
+  label: string;
   muted: ReadonlySet<string>;
   today: Day;
   now: Instant;
@@ -20,7 +22,7 @@ const LINE_OCTETS = 75;
 
 /** An iCalendar file of all-day events: the anniversary, coming milestones and every own date. */
 export function calendarFile(source: CalendarExport): string {
-  const { counting, hasPlus, dates, counterId, muted, today, now, locale } = source;
+  const { counting, hasPlus, dates, counterId, label, muted, today, now, locale } = source;
   const event = (key: string, title: string, day: Day, yearly: boolean): EventAttributes => ({
     uid: `${key}.${counterId}@sincewe`,
     title: oneLine(title),
@@ -37,9 +39,7 @@ export function calendarFile(source: CalendarExport): string {
       event("anniversary", "Our anniversary", counting.startDate, true),
       ...milestonesBetween(counting, hasPlus, today, horizon)
         .filter(({ unit, key }) => unit !== "year" && !muted.has(key))
-        .map((each) =>
-          event(each.key, `${milestoneTitle(each, locale)} together`, each.day, false),
-        ),
+        .map((each) => event(each.key, occasionHeadline(each, label, locale), each.day, false)),
       ...dates.map(({ id, title, date, kind }) => event(id, title, date, kind === "anniversary")),
     ],
     { productId: "-//SinceWe//Dates//EN", calName: "SinceWe" },

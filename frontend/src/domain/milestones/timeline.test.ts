@@ -1,10 +1,10 @@
 import { describe, expect, it } from "vitest";
 
 import { cardRoute, occasionAt } from "./cardRoute";
-import { entryWords } from "./entryWords";
 import { occasionsBetween } from "./occasions";
 import { readOwnDate } from "./ownDates";
 import { timelineOn } from "./timeline";
+import { entryWords } from "./words";
 import { ownDate } from "../../../../dev/samples/dates";
 
 const counting = { startDate: "2023-03-10", firstDayIsOne: false, everyHundredDays: false };

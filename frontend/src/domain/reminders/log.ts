@@ -1,17 +1,20 @@
 import { dayAt, daysBetween, type Instant, isTimeZone } from "../calendar";
-import { type Chime, nextChimeDay, type Reminder } from "./plan";
+import { type ReminderTime, nextReminderDay, type Reminder } from "./plan";
 import { isPlainObject } from "../records/shape";
 
-/** What the phone was last asked to ring. It lets each reminder ring once, wherever it flies. */
-export interface ReminderLog extends Chime {
+/**
+ * What the phone was last asked to ring, and what it has lately rung. The phone doesn't report a
+ * reminder that it showed, so one counts as rung once its time has come and it no longer waits.
+ */
+export interface ReminderLog extends ReminderTime {
   scheduled: Reminder[];
   rung: Reminder[];
 }
 
 interface Review {
-  /** Lately rung. A flight west or a later reminder time would bring these round again. */
+  /** A flight west or a later reminder time would otherwise schedule these a second time. */
   rung: Reminder[];
-  /** Their time has gone unmarked, and a new schedule would drop them. */
+  /** Never shown, though their time has now passed, so a new schedule leaves them out. */
   missed: Reminder[];
 }
 
@@ -22,13 +25,13 @@ const DAYS_REMEMBERED = 2;
 export function reviewLog(
   log: ReminderLog | null,
   waiting: readonly string[],
-  chime: Chime,
+  time: ReminderTime,
   now: Instant,
 ): Review {
   if (!log) return { rung: [], missed: [] };
-  const [nextThere, nextHere] = [nextChimeDay(log, now), nextChimeDay(chime, now)];
-  const today = dayAt(now, chime.timeZone);
-  const moved = log.timeZone !== chime.timeZone;
+  const [nextThere, nextHere] = [nextReminderDay(log, now), nextReminderDay(time, now)];
+  const today = dayAt(now, time.timeZone);
+  const moved = log.timeZone !== time.timeZone;
 
   const passed = log.scheduled.filter(({ id, day }) => day < nextThere && !waiting.includes(id));
   const missed = log.scheduled.filter(({ id, day }) => {
@@ -37,7 +40,7 @@ export function reviewLog(
     const delayed = day === today && waiting.includes(id);
     return day < nextHere && (flownOver || delayed);
   });
-  const rung = [...log.rung, ...passed, ...missed].filter(
+  const rung = [...log.rung, ...passed].filter(
     ({ day }) => Math.abs(daysBetween(day, nextHere)) <= DAYS_REMEMBERED,
   );
   return { rung, missed };

@@ -2,19 +2,20 @@ import { describe, expect, it } from "vitest";
 
 import { busyDates, ownDate } from "../../../../dev/samples/dates";
 import { plusDays } from "../calendar";
-import { planReminders, type ReminderTerms } from "./plan";
+import { planReminders, type ReminderSettings } from "./plan";
 
 const counter = {
   startDate: "2026-01-01",
   firstDayIsOne: false,
   everyHundredDays: false,
   activeDateId: null,
+  label: "Together",
 };
 
-function plan(now: string, terms: Partial<ReminderTerms> = {}) {
+function plan(now: string, settings: Partial<ReminderSettings> = {}) {
   const usual = { dates: [], muted: new Set<string>(), plusUntil: -Infinity, locale: "en-US" };
-  const chime = { minuteOfDay: 540, timeZone: "UTC" };
-  return planReminders({ counter, ...usual, ...chime, ...terms }, Date.parse(`${now}Z`));
+  const time = { minuteOfDay: 540, timeZone: "UTC" };
+  return planReminders({ counter, ...usual, ...time, ...settings }, Date.parse(`${now}Z`));
 }
 
 const lines = (...args: Parameters<typeof plan>) =>
@@ -42,14 +43,14 @@ describe("the reminder plan", () => {
   });
 
   it("adds early reminders with Plus, and none for a milestone that is off", () => {
-    const terms = { plusUntil: Infinity, muted: new Set(["month_4"]) };
-    expect(lines("2026-04-02T00:00", terms).slice(0, 4)).toEqual([
+    const settings = { plusUntil: Infinity, muted: new Set(["month_4"]) };
+    expect(lines("2026-04-02T00:00", settings).slice(0, 4)).toEqual([
       "2026-04-04 Coming up: 100 days",
       "2026-04-08 Coming up: 100 days",
       "2026-04-11 100 days together",
       "2026-05-25 Coming up: 5 months",
     ]);
-    expect(plan("2026-04-02T00:00", terms)[0]?.body).toBe("It's in 7 days, on Saturday.");
+    expect(plan("2026-04-02T00:00", settings)[0]?.body).toBe("It's in 7 days, on Saturday.");
   });
 
   it("follows each of an own date's switches", () => {
@@ -62,12 +63,12 @@ describe("the reminder plan", () => {
   });
 
   it("goes back to the free reminders and the chosen date when Plus ends", () => {
-    const terms = {
+    const settings = {
       counter: { ...counter, startDate: "2016-01-01", activeDateId: "date-1" },
       dates: busyDates(2, "2020-07-10"),
       plusUntil: Date.parse("2026-07-17T00:00Z"),
     };
-    expect(lines("2026-07-01T00:00", terms).slice(0, 7)).toEqual([
+    expect(lines("2026-07-01T00:00", settings).slice(0, 7)).toEqual([
       "2026-07-03 Coming up: Date 0",
       "2026-07-07 Coming up: Date 0",
       "2026-07-10 Date 0",

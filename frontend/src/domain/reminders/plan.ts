@@ -16,14 +16,13 @@ export interface Reminder {
   minuteOfDay: number;
 }
 
-/** When reminders ring. */
-export interface Chime {
+export interface ReminderTime {
   minuteOfDay: number;
   timeZone: TimeZone;
 }
 
-export interface ReminderTerms extends Chime {
-  counter: Counting & Pick<Counter, "activeDateId">;
+export interface ReminderSettings extends ReminderTime {
+  counter: Counting & Pick<Counter, "activeDateId" | "label">;
   dates: readonly OwnDate[];
   muted: ReadonlySet<string>;
   plusUntil: Instant;
@@ -50,10 +49,10 @@ const DAYS_AHEAD = 3650;
 const FIRST_STEP_DAYS = 30;
 
 /** The soonest reminders that are still to ring. */
-export function planReminders(terms: ReminderTerms, now: Instant): Reminder[] {
-  const first = nextChimeDay(terms, now);
+export function planReminders(settings: ReminderSettings, now: Instant): Reminder[] {
+  const first = nextReminderDay(settings, now);
   const end = plusDays(first, DAYS_AHEAD);
-  const plusEnds = nextChimeDay(terms, clamp(terms.plusUntil, now, Date.parse(end)));
+  const plusEnds = nextReminderDay(settings, clamp(settings.plusUntil, now, Date.parse(end)));
 
   const due: Due[] = [];
   // Looks ahead in growing steps, since a couple with many dates fills the plan within weeks.
@@ -65,34 +64,34 @@ export function planReminders(terms: ReminderTerms, now: Instant): Reminder[] {
     const hasPlus = from < plusEnds;
     const [step, limit] = [plusDays(from, days), hasPlus ? plusEnds : end];
     const until = step < limit ? step : limit;
-    due.push(...dueBetween(terms, hasPlus, from, until).slice(0, MAX_REMINDERS - due.length));
+    due.push(...dueBetween(settings, hasPlus, from, until).slice(0, MAX_REMINDERS - due.length));
     from = until;
   }
 
   return due.map(({ occasion, daysBefore, day }) => ({
     id: `${day}_${occasion.key}_${daysBefore}`,
-    ...reminderWords(occasion, daysBefore, terms.locale),
+    ...reminderWords(occasion, daysBefore, settings.counter.label, settings.locale),
     route: cardRoute(occasion),
     day,
-    minuteOfDay: terms.minuteOfDay,
+    minuteOfDay: settings.minuteOfDay,
   }));
 }
 
 /** The first day on which reminders ring later than an instant. */
-export function nextChimeDay({ minuteOfDay, timeZone }: Chime, after: Instant): Day {
+export function nextReminderDay({ minuteOfDay, timeZone }: ReminderTime, after: Instant): Day {
   const day = dayAt(after, timeZone);
   return instantAt(day, minuteOfDay, timeZone) > after ? day : plusDays(day, 1);
 }
 
 /** `until` is left out. */
-function dueBetween(terms: ReminderTerms, hasPlus: boolean, from: Day, until: Day): Due[] {
+function dueBetween(settings: ReminderSettings, hasPlus: boolean, from: Day, until: Day): Due[] {
   const { ownDates, earlyReminders } = allowanceFor(hasPlus);
-  const dates = datesWithinLimit(terms.dates, ownDates, terms.counter.activeDateId, from);
-  const source = { counting: terms.counter, hasPlus, dates: dates.filter(hasReminder) };
+  const dates = datesWithinLimit(settings.dates, ownDates, settings.counter.activeDateId, from);
+  const source = { counting: settings.counter, hasPlus, dates: dates.filter(hasReminder) };
   const leads = LEADS.filter(({ daysBefore }) => earlyReminders || daysBefore === 0);
 
   return occasionsBetween(source, from, plusDays(until, LEADS[0].daysBefore))
-    .filter(({ key }) => !terms.muted.has(key))
+    .filter(({ key }) => !settings.muted.has(key))
     .flatMap((occasion) =>
       leads
         .filter(({ toggle }) => !isOwn(occasion) || occasion.own[toggle])

@@ -1,18 +1,19 @@
 import { formatAmount, formatDay } from "../calendar";
 import { anniversaryYear, isOwn, type Occasion, occasionTitle } from "../milestones/occasions";
+import { occasionHeadline } from "../milestones/words";
 
 export function reminderWords(
   occasion: Occasion,
   daysBefore: number,
+  label: string,
   locale: string,
 ): { title: string; body: string } {
-  const name = occasionTitle(occasion, locale);
   if (daysBefore === 0) {
-    return { title: isOwn(occasion) ? name : `${name} together`, body: greeting(occasion, locale) };
+    return { title: occasionHeadline(occasion, label, locale), body: greeting(occasion, locale) };
   }
   const weekday = formatDay(occasion.day, locale, "weekday");
   return {
-    title: `Coming up: ${name}`,
+    title: `Coming up: ${occasionTitle(occasion, locale)}`,
     body: `It's in ${formatAmount(daysBefore, "day", locale)}, on ${weekday}.`,
   };
 }

@@ -7,6 +7,7 @@ import { ONLY } from "@/domain/records/model";
 import { selectLocale, selectToday } from "../phone/slice";
 import { goodMomentCame } from "../rating/listeners";
 import {
+  selectCounter,
   selectIdentity,
   selectMutedMilestones,
   selectOwnDates,
@@ -57,12 +58,14 @@ export function switchMilestone(key: string, enabled: boolean): Thunk {
 export function exportCalendar(): Thunk {
   return async (_, getState, { clock, documents }) => {
     const state = getState();
-    const [source, identity] = [selectOccasionSource(state), selectIdentity(state)];
-    if (!source || !identity) throw new Error("There is no counter on this phone");
+    const source = selectOccasionSource(state);
+    const [counter, identity] = [selectCounter(state), selectIdentity(state)];
+    if (!source || !counter || !identity) throw new Error("There is no counter on this phone");
     const text = calendarFile({
       ...source,
       dates: selectOwnDates(state),
       counterId: identity.counterId,
+      label: counter.label,
       muted: selectMutedMilestones(state),
       today: selectToday(state),
       now: clock.now(),

@@ -78,6 +78,56 @@ describe("the phone's schedule", () => {
     ]);
   });
 
+  it("rings today's reminder after its time is turned through an hour that has gone", async () => {
+    const { phone, goTo, rung, scheduled } = await onDay99();
+    await goTo("2026-04-11T06:30");
+    for (const hour of [7, 19]) {
+      await phone.dispatch(editPreferences({ reminderMinute: hour * 60 }));
+      await scheduled();
+    }
+    await goTo("2026-04-13T00:00");
+    expect(rung()).toEqual(["2026-04-11T17:00 100 days together"]);
+  });
+
+  it.each([
+    ["before", "2026-04-11T06:00", "2026-04-11T18:00"],
+    ["after", "2026-04-11T07:30", "2026-04-11T07:00"],
+  ])("rings once when quiet began %s 09:00 and ends with 20:00 chosen", async (_, from, at) => {
+    const { phone, goTo, rung } = await onDay99();
+    await goTo(from);
+    await phone.dispatch(editPreferences({ quiet: true }));
+    await goTo(from);
+    await goTo("2026-04-11T10:00");
+    await phone.dispatch(editPreferences({ quiet: false, reminderMinute: 20 * 60 }));
+    await goTo("2026-04-11T10:00");
+    await goTo("2026-04-13T00:00");
+    expect(rung()).toEqual([`${at} 100 days together`]);
+  });
+
+  it("rings in the evening what had no permission to ring in the morning", async () => {
+    const { phone, goTo, rung, scheduled } = await onDay99();
+    phone.set({ notifications: "denied" });
+    await phone.runBackgroundTask();
+    await goTo("2026-04-11T10:00");
+    await phone.dispatch(editPreferences({ reminderMinute: 20 * 60 }));
+    phone.set({ notifications: "granted" });
+    await phone.runBackgroundTask();
+    await scheduled();
+    await goTo("2026-04-13T00:00");
+    expect(rung()).toEqual(["2026-04-11T18:00 100 days together"]);
+  });
+
+  it.each([
+    ["Married", "100 days married"],
+    ["Since we met", "100 days since we met"],
+    ["In-Soo & Mia", "100 days · In-Soo & Mia"],
+    ["TOGETHER FOREVER", "100 days · TOGETHER FOREVER"],
+  ])("words the label %s as %s", async (label, title) => {
+    const { phone, scheduled } = await onDay99();
+    await phone.dispatch(editCounter({ label }));
+    expect((await scheduled())[0]).toBe(title);
+  });
+
   it("is topped up by the background task", async () => {
     const dates = busyDates(25, "2020-04-20").map(({ id: _, ...date }) => date);
     const counter = { startDate: "2016-01-01", dates };

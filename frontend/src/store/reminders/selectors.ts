@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { nextChimeDay, type ReminderTerms } from "@/domain/reminders/plan";
+import { nextReminderDay, type ReminderSettings, type ReminderTime } from "@/domain/reminders/plan";
 
 import { selectIsQuiet } from "../dates/selectors";
 import {
@@ -21,22 +21,26 @@ import type { State } from "../types";
 const selectMayRemind = (state: State): boolean =>
   selectNotificationPermission(state) === "granted" && !selectIsQuiet(state);
 
+export const selectReminderTime = createSelector(
+  [(state: State) => selectPreferences(state).reminderMinute, selectTimeZone],
+  (minuteOfDay, timeZone): ReminderTime => ({ minuteOfDay, timeZone }),
+);
+
 /** Null while nothing may ring. */
-export const selectReminderTerms = createSelector(
+export const selectReminderSettings = createSelector(
   [
     (state: State) => (selectMayRemind(state) ? selectCounter(state) : null),
     selectOwnDates,
     selectMutedMilestones,
     selectPlusExpectedUntil,
-    (state: State) => selectPreferences(state).reminderMinute,
-    selectTimeZone,
+    selectReminderTime,
     selectLocale,
   ],
-  (counter, dates, muted, plusUntil, minuteOfDay, timeZone, locale): ReminderTerms | null =>
-    counter && { counter, dates, muted, plusUntil, minuteOfDay, timeZone, locale },
+  (counter, dates, muted, plusUntil, time, locale): ReminderSettings | null =>
+    counter && { counter, dates, muted, plusUntil, ...time, locale },
 );
 
-export const selectNextChimeDay = createSelector(
-  [selectReminderTerms, selectNow],
-  (terms, now) => terms && nextChimeDay(terms, now),
+export const selectNextReminderDay = createSelector(
+  [selectReminderSettings, selectNow],
+  (settings, now) => settings && nextReminderDay(settings, now),
 );

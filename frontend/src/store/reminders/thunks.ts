@@ -7,7 +7,7 @@ import { selectIsOnScreen } from "../phone/slice";
 import { selectShelfId } from "../records/selectors";
 import { currentShelf } from "../records/thunks";
 import type { Thunk } from "../types";
-import { selectReminderTerms } from "./selectors";
+import { selectReminderSettings, selectReminderTime } from "./selectors";
 
 const LOG_KEY = "reminder-log";
 
@@ -15,26 +15,25 @@ const LOG_KEY = "reminder-log";
 export function scheduleReminders(): Thunk {
   return (dispatch, getState, { clock, notifications, onceMore }) =>
     onceMore("reminders", async () => {
-      const terms = selectReminderTerms(getState());
-      if (!terms) return notifications.schedule([]);
+      if (!selectShelfId(getState())) return notifications.schedule([]);
 
+      const settings = selectReminderSettings(getState());
+      const time = selectReminderTime(getState());
       const shelf = dispatch(currentShelf());
       // Unlike `read`, this passes over a damaged log, which must never stop the reminders.
       const before = (await shelf.readAll(LOG_KEY, isReminderLog)).values[0]?.[1] ?? null;
       const now = clock.now();
-      const { rung, missed } = reviewLog(before, await notifications.waiting(), terms, now);
-      const scheduled = planReminders(terms, now).filter(
-        (reminder) => !rung.some(({ id }) => id === reminder.id),
-      );
+      const { rung, missed } = reviewLog(before, await notifications.waiting(), time, now);
+      const planned = settings ? planReminders(settings, now) : [];
+      const scheduled = planned.filter((reminder) => !rung.some(({ id }) => id === reminder.id));
 
       await notifications.schedule(scheduled);
-      // Someone who has the app open sees the day on Home.
-      if (!selectIsOnScreen(getState())) {
-        for (const reminder of missed) await notifications.show(reminder);
-      }
+      // Someone who has the app open sees the day on Home, and may yet pick a later time today.
+      const shown = settings && !selectIsOnScreen(getState()) ? missed : [];
+      for (const reminder of shown) await notifications.show(reminder);
 
-      const { minuteOfDay, timeZone } = terms;
-      const log: ReminderLog = { minuteOfDay, timeZone, scheduled, rung };
+      // An empty schedule is logged too, or what it cancelled would later be taken for rung.
+      const log: ReminderLog = { ...time, scheduled, rung: [...rung, ...shown] };
       const isCurrent = shelf.id === selectShelfId(getState());
       if (isCurrent && !isEqual(log, before)) await shelf.write({ [LOG_KEY]: log });
     });

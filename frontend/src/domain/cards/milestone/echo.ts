@@ -8,7 +8,7 @@ import type { Path } from "../../widget/scene";
 import { heartPath } from "../../widget/shapes";
 import { heartFrame, MIDDLE, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
-import { CAPITALS, centredColumn, signature } from "../lettering";
+import { centredColumn, signature, TITLE } from "../lettering";
 
 const CENTRE = 750;
 const PHOTO = heartFrame(MIDDLE, CENTRE, 860);
@@ -30,7 +30,7 @@ export function echoCard({ shape, gradient: [ink, deep] }: Accent): CardDesign {
     inFront: [
       ...rings.reverse(),
       stroked(PHOTO, PALETTE.paper, 16, heartPath(PHOTO)),
-      write("{capitalTitle}", 284, 30, CAPITALS),
+      write("{title}", 294, 42, TITLE),
       write("{number}", 1424, 300, { font: FONTS.round, color: dark }),
       write("{number}", 1412, 300, { font: FONTS.round }),
       write("{phrase}", 1510, 66, { font: FONTS.sansBold }),

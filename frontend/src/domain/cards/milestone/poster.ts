@@ -5,7 +5,7 @@ import { PALETTE } from "../../widget/palette";
 import { sizeForDigits, widthInEms } from "../../widget/text/fitText";
 import { disc, heart, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
-import { CAPITALS, column, signature } from "../lettering";
+import { column, signature, TITLE } from "../lettering";
 
 const [LEFT, WIDTH] = [80, 920];
 const [PHOTO_TOP, FOOT] = [340, 1520];
@@ -49,7 +49,7 @@ export function posterCard({ gradient: [ink, deep] }: Accent, words: CardWords):
     ],
     photo: { frame: inset(mount, 12) },
     inFront: [
-      column(LEFT, WIDTH - 70)("{capitalTitle}", 302, 36, { ...CAPITALS, color: PALETTE.linen }),
+      column(LEFT, WIDTH - 70)("{title}", 304, 48, { ...TITLE, color: PALETTE.linen }),
       write("{number}", baseline, size, { font: FONTS.poster }),
       ...lines.map((text, index) =>
         phrase(text, FOOT - (lines.length - 1 - index) * phraseSize, phraseSize),

@@ -9,7 +9,7 @@ import type { Layer, Path } from "../../widget/scene";
 import { rectanglePath } from "../../widget/shapes";
 import { disc, markPath, MIDDLE, panel, repeated, thread, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
-import { CAPITALS, centredColumn, signature } from "../lettering";
+import { centredColumn, signature, TITLE } from "../lettering";
 
 const ARCH = box(170, 340, 740, 770);
 const BELOW_CURVE = box(170, 690, 740, 420);
@@ -39,7 +39,7 @@ export function threadCard({ shape, text, gradient: [, deep] }: Accent): CardDes
     photo: { frame: ARCH, corners: { top: ARCH.width / 2, bottom: FOOT_CORNER } },
     inFront: [
       ...thread(shape, tiedAcross()),
-      write("{capitalTitle}", 300, 28, { ...CAPITALS, color: PALETTE.linen }),
+      write("{title}", 296, 42, { ...TITLE, color: PALETTE.linen }),
       write("{number}", 1400, 290, { font: FONTS.serif }),
       write("{phrase}", 1500, 92, { font: FONTS.hand, color: text }),
       write("{span}", 1574, 30, { color: PALETTE.mist }),

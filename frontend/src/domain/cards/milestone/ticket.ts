@@ -7,7 +7,7 @@ import { pathOf } from "../../widget/path";
 import type { Layer } from "../../widget/scene";
 import { barcode, dots, heart, MIDDLE, repeated, traced, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
-import { CAPITALS, centredColumn, column, signature } from "../lettering";
+import { CAPITALS, centredColumn, column, signature, TITLE } from "../lettering";
 
 const RAYS = 18;
 const TEAR = 1320;
@@ -45,7 +45,7 @@ export function ticketCard({ gradient: [ink, deep] }: Accent, { number }: CardWo
       write("ADMIT TWO", 333, 34, { ...CAPITALS, tracking: 9, color: ink }),
       write("{number}", 1146, 220, { font: FONTS.serif, color: ink }),
       write("{phrase}", 1224, 58, { font: FONTS.serif }),
-      write("{capitalTitle}", 1280, 24, { ...CAPITALS, ...small }),
+      write("{title}", 1284, 34, { ...TITLE, color: PALETTE.softInk }),
       from("FROM", 1392, 22, small),
       from("{from}", 1440, 38),
       to("TO", 1392, 22, small),

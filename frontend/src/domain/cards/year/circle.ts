@@ -16,7 +16,7 @@ const TICKS = 120;
 const TICKS_IN_MONTH = TICKS / 12;
 
 /** The year as a dial around the photo, lit as far as it has gone. */
-export function circleCard(accent: Accent, { progress }: YearContent): CardDesign {
+export function circleCard(accent: Accent, { progress, words }: YearContent): CardDesign {
   const write = centredColumn(900, PALETTE.paper);
   // The heart takes the place of the ticks at the top.
   const ticks = repeated(TICKS - 5, (index) => index + 3);
@@ -37,7 +37,7 @@ export function circleCard(accent: Accent, { progress }: YearContent): CardDesig
     photo: { frame: PHOTO, corners: { top: PHOTO.width / 2, bottom: PHOTO.width / 2 } },
     inFront: [
       write("Our Year", 354, 104, { font: FONTS.serif }),
-      write("{capitalTitle}", 414, 26, { ...CAPITALS, color: PALETTE.mist }),
+      write(words.title.toUpperCase(), 414, 26, { ...CAPITALS, color: PALETTE.mist }),
       write("{number}", 1478, 210, { font: FONTS.serif }),
       write("{phrase}", 1568, 80, { font: FONTS.hand, color: accent.text }),
       ...signature(1660, PALETTE.mist, accent.shape),

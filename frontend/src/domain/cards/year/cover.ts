@@ -13,7 +13,10 @@ const SEAL = { x: 880, y: 1200 };
 const SCALLOPS = 20;
 
 /** The front of a magazine, with the year's figures along its foot. */
-export function coverCard({ gradient: [ink] }: Accent, { figures }: YearContent): CardDesign {
+export function coverCard(
+  { gradient: [ink] }: Accent,
+  { figures, words }: YearContent,
+): CardDesign {
   const write = column(LEFT, WIDTH, { color: PALETTE.ink });
   const seal = column(SEAL.x - 100, 200, { align: "center", color: PALETTE.paper });
   const share = WIDTH / Math.max(1, figures.length);
@@ -33,7 +36,7 @@ export function coverCard({ gradient: [ink] }: Accent, { figures }: YearContent)
     photo: { frame: box(LEFT, 580, WIDTH, 740) },
     inFront: [
       centredColumn(WIDTH + 20, ink)("Our Year", 466, 216, { font: FONTS.serif }),
-      write("{capitalTitle}", 551, 26, CAPITALS),
+      write(words.title.toUpperCase(), 551, 26, CAPITALS),
       write("{span}", 551, 28, { align: "right" }),
       ...rosette(30, PALETTE.linen),
       ...rosette(23, ink),

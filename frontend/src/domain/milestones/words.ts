@@ -1,5 +1,6 @@
 import { formatAmount, formatDay, formatNumber } from "../calendar";
-import { isOwn, occasionTitle } from "./occasions";
+import { offeredLabel } from "../label";
+import { isOwn, type Occasion, occasionTitle } from "./occasions";
 import type { Phase, TimelineEntry } from "./timeline";
 
 export interface CountWords {
@@ -16,6 +17,12 @@ interface EntryWords extends CountWords {
 const NO_BREAK_SPACE = "\u00a0";
 const DIRECTIONS = { ahead: "to go", since: "since", over: "ago" };
 const STATUSES = { on: "", off: "Off", paused: "Paused" };
+
+/** "100 days married", "100 days · Inês & João", or an own date's title. */
+export function occasionHeadline(occasion: Occasion, label: string, locale: string): string {
+  const title = occasionTitle(occasion, locale);
+  return isOwn(occasion) ? title : `${title} ${offeredLabel(label) ?? `· ${label}`}`;
+}
 
 /** "12" and "days to go". */
 export function distanceWords(phase: Phase, days: number, locale: string): CountWords {
