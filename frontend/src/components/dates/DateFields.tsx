@@ -21,6 +21,7 @@ const KINDS = [
 
 const KIND_WORDS: Record<DateKind, { hint: string; example: string }> = {
   anniversary: { hint: "Comes round every year.", example: "Our first kiss" },
+  birthday: { hint: "Comes round every year.", example: "Mia's birthday" },
   countdown: { hint: "Happens once, then moves to Past.", example: "Trip to Lisbon" },
   milestone: { hint: "Happens once, then counts the days since.", example: "Moved in together" },
 };

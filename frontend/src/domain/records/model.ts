@@ -1,8 +1,9 @@
 import type { Day, Instant, TimeZone } from "../calendar";
 import type { Point } from "../geometry";
+import type { Stamp } from "./stamp";
 
 export const COUNT_FORMATS = ["days", "ymd"] as const;
-export const DATE_KINDS = ["anniversary", "countdown", "milestone"] as const;
+export const DATE_KINDS = ["anniversary", "countdown", "milestone", "birthday"] as const;
 export const PLANS = ["monthly", "yearly", "lifetime"] as const;
 
 export type CountFormat = (typeof COUNT_FORMATS)[number];
@@ -34,6 +35,8 @@ export interface WidgetConfig {
   rotation: boolean;
   collage: string;
   displayedDateId: string | null;
+  /** The Countdown widget's date. With none, it follows the soonest occasion. */
+  countdownDateId: string | null;
 }
 
 export interface Photo {
@@ -94,6 +97,8 @@ export interface Preferences {
   hideNoteText: boolean;
   appLock: boolean;
   ratingAskedOn: Day | null;
+  /** The newest of the partner's notes that has been read, and the day on which one last was. */
+  lastReadNote: { stamp: Stamp; day: Day } | null;
 }
 
 interface MilestoneSetting {
@@ -106,7 +111,15 @@ export interface CardRecord {
   id: string;
   milestoneKey: string;
   style: string;
+  accent?: string;
   createdAt: Instant;
+}
+
+/** What a finished year added up to, kept because its photos can be deleted later. */
+interface YearRecord {
+  /** The year's first day. */
+  id: Day;
+  photosAdded: number;
 }
 
 export interface Tables {
@@ -118,6 +131,7 @@ export interface Tables {
   preferences: Preferences;
   milestones: MilestoneSetting;
   cards: CardRecord;
+  years: YearRecord;
 }
 
 export type TableName = keyof Tables;
@@ -127,4 +141,4 @@ export type Fields<Name extends TableName> = Omit<Tables[Name], "id">;
 export const ONLY = "only";
 
 /** These never reach the partner. */
-export const PERSONAL_TABLES: readonly string[] = ["preferences", "milestones", "cards"];
+export const PERSONAL_TABLES: readonly string[] = ["preferences", "milestones", "cards", "years"];

@@ -19,6 +19,7 @@ export const DEFAULT_WIDGET: WidgetConfig = {
   rotation: false,
   collage: "none",
   displayedDateId: null,
+  countdownDateId: null,
 };
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -29,6 +30,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   hideNoteText: false,
   appLock: false,
   ratingAskedOn: null,
+  lastReadNote: null,
 };
 
 const MEMBER_DEFAULTS: Fields<"members"> = {

@@ -7,6 +7,7 @@ import { type Day, EARLIEST_DAY, isDay, isTimeZone, LATEST_DAY } from "../calend
 import { TEXT_LIMITS } from "./limits";
 import { COUNT_FORMATS, DATE_KINDS, type Fields, PLANS, type TableName } from "./model";
 import { isName } from "./shape";
+import { isStamp } from "./stamp";
 
 export function textRule(limit: number): StringSchema<string> {
   return string()
@@ -58,6 +59,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     rotation: flag,
     collage: choice,
     displayedDateId: idRule.nullable(),
+    countdownDateId: idRule.nullable(),
   }),
   photos: object({
     addedBy: idRule,
@@ -108,7 +110,17 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     hideNoteText: flag,
     appLock: flag,
     ratingAskedOn: dayRule.nullable(),
+    lastReadNote: object({ stamp: choice.test("stamp", isStamp), day: dayRule })
+      .exact()
+      .defined()
+      .nullable(),
   }),
   milestones: object({ enabled: flag }),
-  cards: object({ milestoneKey: choice, style: choice, createdAt: instantRule }),
+  cards: object({
+    milestoneKey: choice,
+    style: choice,
+    accent: choice.optional(),
+    createdAt: instantRule,
+  }),
+  years: object({ photosAdded: number().required().integer().min(0) }),
 };
