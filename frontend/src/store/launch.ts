@@ -1,4 +1,5 @@
 import { messageFor } from "./notices/thunks";
+import { loadFlags } from "./phone/flags";
 import { readClock, readNotificationPermission } from "./phone/thunks";
 import { openStoredCounter } from "./records/open";
 import { launched, launchFailed } from "./records/slice";
@@ -16,6 +17,7 @@ export function launch(): Thunk {
         loadDeviceId(services),
         dispatch(openStoredCounter()),
         dispatch(readNotificationPermission()),
+        dispatch(loadFlags()),
       ]);
       await Promise.all([dispatch(loadSharing()), dispatch(recallLostSeat())]);
       dispatch(launched({ deviceId }));

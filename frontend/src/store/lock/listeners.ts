@@ -1,17 +1,15 @@
 import { selectIsOnScreen } from "../phone/slice";
-import { selectShelfId } from "../records/selectors";
-import { shelfOpened } from "../records/slice";
-import { editPreferences } from "../records/thunks";
+import { selectPreferences } from "../records/selectors";
 import type { State, Wiring } from "../types";
 import { selectHasLock } from "./selectors";
 import { pickerClosed, proofChanged, selectProof } from "./slice";
-import { unlockApp } from "./thunks";
+import { repairLock, unlockApp } from "./thunks";
 
 /** Long enough for the app to come back from behind Android's passcode prompt. */
 const RETURN_MS = 5000;
 
 /** A picker that stays open longer may have been left for someone else to find. */
-const PICKING_MS = 120_000;
+const PICKING_MS = 60_000;
 
 const selectShouldAsk = (state: State): boolean =>
   selectHasLock(state) && selectIsOnScreen(state) && selectProof(state) === "due";
@@ -44,10 +42,6 @@ export function wireLock({ services: { clock }, dispatch, listen, watch }: Wirin
     },
   });
 
-  // The setting is stored with the counter, so another counter would bring its own.
-  listen({
-    predicate: (action, now, before) =>
-      shelfOpened.match(action) && selectHasLock(before) && selectShelfId(now) !== null,
-    effect: () => dispatch(editPreferences({ appLock: true })),
-  });
+  // Another counter brings preferences of its own.
+  watch(selectPreferences, repairLock);
 }

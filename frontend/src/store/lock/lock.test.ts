@@ -9,6 +9,7 @@ import { selectNotice } from "../notices/slice";
 import { replaceCounter, switchToSetAside } from "../records/replace";
 import { selectLedger, selectPreferences } from "../records/selectors";
 import { editPreferences } from "../records/thunks";
+import { deleteAllData } from "../sync/erase";
 
 async function lockedPhone() {
   const { phone, world } = await createPhone({ counter: {} });
@@ -94,7 +95,7 @@ test("removing the passcode locks nobody out", async () => {
 
 test.each([
   ["android", 1, false],
-  ["android", 3, true],
+  ["android", 1.5, true],
   ["ios", 1, true],
 ])("on %s, %i min off screen with a picker open locks: %s", async (platform, minutes, locks) => {
   const { phone, world } = await createPhone({ counter: {}, platform });
@@ -126,4 +127,30 @@ test("the lock hides the words of notes, unless its owner says otherwise", async
   await phone.dispatch(editPreferences({ hideNoteText: false }));
   await phone.restart();
   expect(hidesText()).toBe(false);
+});
+
+test("the lock outlasts damage to the stored preferences", async () => {
+  const { phone, world } = await lockedPhone();
+  const { keyValues } = phone.hardware;
+  phone.close();
+  phone.set({ cloud: "unreachable" });
+  const keys = (await keyValues.keys()).filter((key) => /preferences|appLock/.test(key));
+  await keyValues.write(keys.map((key) => [key, '{"format":1,"val']));
+
+  await phone.open();
+  expect(phone.select(selectIsLocked)).toBe(true);
+  await world.settle();
+  expect(phone.select(selectPreferences)).toMatchObject({ appLock: true, hideNoteText: true });
+});
+
+test.each([
+  ["turning it off", setAppLock(false)],
+  ["deleting all data", deleteAllData()],
+])("no lock comes back after %s", async (_, command) => {
+  const { phone, world } = await lockedPhone();
+  await phone.dispatch(command);
+  await world.settle();
+  await phone.restart();
+  await world.settle();
+  expect(phone.select(selectHasLock)).toBe(false);
 });

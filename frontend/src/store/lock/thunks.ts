@@ -1,9 +1,15 @@
 import { Problem } from "@/domain/Problem";
 
 import { noticeRaised } from "../notices/slice";
+import { clearFlags, setFlag } from "../phone/flags";
+import { selectHasFlag } from "../phone/slice";
+import { selectIdentity } from "../records/selectors";
 import { editPreferences } from "../records/thunks";
 import type { Thunk } from "../types";
+import { selectHasLock } from "./selectors";
 import { pickerClosed, proofChanged, selectProof } from "./slice";
+
+const LOCK_LANE = "app-lock";
 
 /** Without a passcode nobody could pass the lock, so it opens and turns itself off. */
 export function unlockApp(): Thunk {
@@ -26,7 +32,7 @@ export function unlockApp(): Thunk {
 
 /** The lock goes on only for someone who has just passed it. */
 export function setAppLock(appLock: boolean): Thunk {
-  return async (dispatch, _, { screenLock }) => {
+  return async (dispatch, _, { inTurn, screenLock }) => {
     if (appLock) {
       if (!(await screenLock.isSetUp())) {
         throw new Problem("Set a passcode in your phone's settings first. SinceWe locks with it.");
@@ -34,8 +40,23 @@ export function setAppLock(appLock: boolean): Thunk {
       if (!(await screenLock.unlock("Turn on the app lock"))) return;
       dispatch(proofChanged("given"));
     }
-    await dispatch(editPreferences({ appLock }));
+    await inTurn(LOCK_LANE, async () => {
+      await dispatch(editPreferences({ appLock }));
+      await dispatch(appLock ? setFlag("appLock") : clearFlags(["appLock"]));
+    });
   };
+}
+
+/** If the preference or the flag says that the lock is on, it makes both say so. */
+export function repairLock(): Thunk {
+  return (dispatch, getState, { inTurn }) =>
+    inTurn(LOCK_LANE, async () => {
+      const state = getState();
+      if (!selectHasLock(state) || !selectIdentity(state)) return;
+      await dispatch(
+        selectHasFlag(state, "appLock") ? editPreferences({ appLock: true }) : setFlag("appLock"),
+      );
+    });
 }
 
 /** Opens one of the system's pickers, which on Android would otherwise count as leaving the app. */

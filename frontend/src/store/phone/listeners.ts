@@ -1,8 +1,10 @@
+import { selectIdentity } from "../records/selectors";
 import type { Wiring } from "../types";
-import { phoneChanged } from "./slice";
+import { clearFlags } from "./flags";
+import { FLAGS, phoneChanged } from "./slice";
 import { readClock, readNotificationPermission } from "./thunks";
 
-export function wirePhone({ services, dispatch, start, keep }: Wiring): void {
+export function wirePhone({ services, dispatch, listen, start, keep }: Wiring): void {
   const { clock, lifecycle, network } = services;
   dispatch(phoneChanged({ onScreen: lifecycle.isOnScreen(), online: network.isOnline() }));
 
@@ -15,4 +17,10 @@ export function wirePhone({ services, dispatch, start, keep }: Wiring): void {
       if (onScreen) start(readNotificationPermission());
     }),
   );
+
+  // Deleting all data leaves the phone as a fresh install finds it.
+  listen({
+    predicate: (_, now, before) => selectIdentity(before) !== null && !selectIdentity(now),
+    effect: () => dispatch(clearFlags(FLAGS)),
+  });
 }

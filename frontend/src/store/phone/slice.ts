@@ -3,6 +3,23 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Day, Instant, TimeZone } from "@/domain/calendar";
 import type { NotificationPermission } from "@/services/Notifications";
 
+/** What this phone remembers for itself, outside any counter, cloud or backup. */
+export const FLAGS = [
+  "appLock",
+  "counterStarted",
+  "pairingBegun",
+  "notificationsOffered",
+  "widgetOffered",
+  "inviteOffered",
+  "purchasePending",
+  "renewalAsked",
+] as const;
+
+export type Flag = (typeof FLAGS)[number];
+
+/** When each flag was set. */
+export type Flags = Partial<Record<Flag, Instant>>;
+
 interface PhoneState {
   /** At most a minute old. */
   now: Instant;
@@ -12,6 +29,7 @@ interface PhoneState {
   onScreen: boolean;
   online: boolean;
   notifications: NotificationPermission;
+  flags: Flags;
 }
 
 const initialState: PhoneState = {
@@ -22,6 +40,7 @@ const initialState: PhoneState = {
   onScreen: false,
   online: true,
   notifications: "unasked",
+  flags: {},
 };
 
 export const phoneSlice = createSlice({
@@ -30,6 +49,9 @@ export const phoneSlice = createSlice({
   reducers: {
     phoneChanged(state, { payload }: PayloadAction<Partial<PhoneState>>) {
       Object.assign(state, payload);
+    },
+    flagsChanged(state, { payload }: PayloadAction<Flags>) {
+      Object.assign(state.flags, payload);
     },
   },
   selectors: {
@@ -40,10 +62,12 @@ export const phoneSlice = createSlice({
     selectIsOnScreen: (state) => state.onScreen,
     selectIsOnline: (state) => state.online,
     selectNotificationPermission: (state) => state.notifications,
+    selectFlags: (state) => state.flags,
+    selectHasFlag: (state, flag: Flag) => state.flags[flag] !== undefined,
   },
 });
 
-export const { phoneChanged } = phoneSlice.actions;
+export const { phoneChanged, flagsChanged } = phoneSlice.actions;
 export const {
   selectNow,
   selectToday,
@@ -52,4 +76,6 @@ export const {
   selectIsOnScreen,
   selectIsOnline,
   selectNotificationPermission,
+  selectFlags,
+  selectHasFlag,
 } = phoneSlice.selectors;

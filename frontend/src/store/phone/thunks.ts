@@ -1,6 +1,7 @@
 import { dayAt } from "@/domain/calendar";
 
 import type { Thunk } from "../types";
+import { setFlag } from "./flags";
 import { phoneChanged } from "./slice";
 
 export function readClock(): Thunk<void> {
@@ -20,5 +21,7 @@ export function readNotificationPermission(): Thunk {
 export function askForNotifications(): Thunk {
   return async (dispatch, _, { notifications }) => {
     dispatch(phoneChanged({ notifications: await notifications.requestPermission() }));
+    // After one refusal Android reports "unasked" again, since it would allow a second question.
+    await dispatch(setFlag("notificationsOffered"));
   };
 }
