@@ -1,41 +1,55 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import type { Instant } from "@/domain/calendar";
-import type { Plan, Purchase } from "@/domain/records/model";
+import type { Plan } from "@/domain/records/model";
 
-const TRIAL_DAYS = 7;
+export const TRIAL_DAYS = 7;
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
+
+type Period = keyof typeof PERIOD_DAYS;
+
+export interface Subscription {
+  plan: Period;
+  expiresAt: Instant;
+  isTrial: boolean;
+  /** Null once it is cancelled. */
+  renewsAs: Period | null;
+}
 
 /** What the store knows about one customer. It is plain JSON. */
 export interface Account {
-  purchase: Purchase | null;
+  /** It stays once it has run out, since only a first subscription has a trial. */
+  subscription: Subscription | null;
+  ownsLifetime: boolean;
   awaitingApproval: Plan | null;
-  hasSubscribed: boolean;
 }
 
 export const NEW_ACCOUNT: Account = {
-  purchase: null,
+  subscription: null,
+  ownsLifetime: false,
   awaitingApproval: null,
-  hasSubscribed: false,
 };
 
-export function trialDays(account: Account, plan: Plan): number | null {
-  return plan === "yearly" && !account.hasSubscribed ? TRIAL_DAYS : null;
+export function afterSale(account: Account, plan: Plan, now: Instant): Account {
+  const sold = { ...account, awaitingApproval: null };
+  if (plan === "lifetime") return { ...sold, ownsLifetime: true };
+
+  // Within one group, resuming or changing a plan leaves the paid period as it is.
+  const running = subscriptionAt(account, now);
+  if (running) return { ...sold, subscription: { ...running, renewsAs: plan } };
+
+  const isTrial = plan === "yearly" && !account.subscription;
+  const expiresAt = now + (isTrial ? TRIAL_DAYS : PERIOD_DAYS[plan]) * millisecondsInDay;
+  return { ...sold, subscription: { plan, expiresAt, isTrial, renewsAs: plan } };
 }
 
-export function newPurchase(account: Account, plan: Plan, now: Instant): Purchase {
-  if (plan === "lifetime") return { plan, expiresAt: null, willRenew: false };
-  const days = trialDays(account, plan) ?? PERIOD_DAYS[plan];
-  return { plan, expiresAt: now + days * millisecondsInDay, willRenew: true };
-}
+/** The subscription as it stands at `now`: renewed as often as was due, or null once it has run out. */
+export function subscriptionAt({ subscription }: Account, now: Instant): Subscription | null {
+  if (!subscription || subscription.expiresAt > now) return subscription;
+  const { renewsAs, expiresAt } = subscription;
+  if (!renewsAs) return null;
 
-/** The purchase as it stands at `now`: renewed as often as was due, or null once it has run out. */
-export function purchaseAt({ purchase }: Account, now: Instant): Purchase | null {
-  if (!purchase || purchase.plan === "lifetime" || purchase.expiresAt === null) return purchase;
-  if (purchase.expiresAt > now) return purchase;
-  if (!purchase.willRenew) return null;
-
-  const period = PERIOD_DAYS[purchase.plan] * millisecondsInDay;
-  const renewals = Math.floor((now - purchase.expiresAt) / period) + 1;
-  return { ...purchase, expiresAt: purchase.expiresAt + renewals * period };
+  const period = PERIOD_DAYS[renewsAs] * millisecondsInDay;
+  const renewals = Math.floor((now - expiresAt) / period) + 1;
+  return { plan: renewsAs, expiresAt: expiresAt + renewals * period, isTrial: false, renewsAs };
 }

@@ -1,9 +1,11 @@
 import { Mutex } from "async-mutex";
 
+import { createAppStore } from "@/adapters/ios/appStore";
 import type { Bytes } from "@/domain/bytes";
 import { type Day, dayAt, type Instant } from "@/domain/calendar";
 import type { Plan } from "@/domain/records/model";
 import type { Belongings } from "@/domain/sharing/carryOver";
+import type { Billing } from "@/services/Billing";
 import type { Clock } from "@/services/Clock";
 import type { FileStore } from "@/services/FileStore";
 import type { Push } from "@/services/PushGateway";
@@ -31,17 +33,18 @@ import {
   type Screen,
   type System,
 } from "./state";
-import { pretendBilling } from "./systemServices";
-import type { FakeBilling } from "../billing/FakeBilling";
+import { pretendStoreKit } from "./systemServices";
+import type { FakeStoreKit } from "../billing/FakeStoreKit";
 
 /** The operating system of a phone that isn't there: it runs the app, and obeys a few controls. */
 export class PretendPhone {
-  readonly billing: FakeBilling;
+  readonly billing: Billing;
   readonly clock: Clock;
   readonly disk: Disk;
   /** The widgets' container, readable with the app closed. */
   readonly widgetFiles: FileStore;
   protected process: AppProcess | null = null;
+  private readonly storeKit: FakeStoreKit;
   private readonly backgroundTasks = new Mutex();
   private switchedOff = false;
 
@@ -51,7 +54,9 @@ export class PretendPhone {
     protected readonly hardware: Hardware,
   ) {
     this.clock = pretendClock(system, trueTime);
-    this.billing = pretendBilling(system, this.clock);
+    this.storeKit = pretendStoreKit(system, this.clock);
+    // Android can't sell Plus, as in a release, but a test may still grant it.
+    this.billing = { ...createAppStore(this.storeKit), canSell: system.get().platform === "ios" };
     this.disk = new Disk(system);
     this.widgetFiles = filesOn(hardware.volumes.widgets);
     runReminders(system, this.clock);
@@ -96,7 +101,7 @@ export class PretendPhone {
 
   /** The store sells a plan, and the app learns of it only when it next asks. */
   buyElsewhere(plan: Plan): void {
-    this.billing.buyElsewhere(plan);
+    this.storeKit.sell(plan);
   }
 
   async grantPlus(plan: Plan): Promise<void> {
@@ -116,7 +121,7 @@ export class PretendPhone {
   }
 
   atStore(event: "approvePending" | "stopRenewing" | "refund"): void {
-    this.billing[event]();
+    this.storeKit[event]();
   }
 
   /** Brings the app on screen, and launches it first if it is closed. */

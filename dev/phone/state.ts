@@ -5,7 +5,7 @@ import type { Push, PushOutcome } from "@/services/PushGateway";
 
 import type { Watched } from "./Watched";
 import { type Account, NEW_ACCOUNT } from "../billing/account";
-import type { StoreAnswer } from "../billing/FakeBilling";
+import type { StoreAnswer } from "../billing/FakeStoreKit";
 import type { CloudCondition } from "../cloud/withConditions";
 
 export type Album = "saved" | "shared";

@@ -5,7 +5,7 @@ import type { Services } from "@/services/Services";
 
 import { type SystemState, remember, type System } from "./state";
 import { version } from "../../frontend/package.json";
-import { FakeBilling } from "../billing/FakeBilling";
+import { FakeStoreKit } from "../billing/FakeStoreKit";
 
 type SystemServices = Pick<
   Services,
@@ -48,18 +48,13 @@ export function systemServices(
   };
 }
 
-/** Android can't sell Plus, as in a release. */
-export function pretendBilling(system: System, clock: Clock): FakeBilling {
-  const { platform, storeAccount, storeAnswer } = system.get();
-  const billing = new FakeBilling({
+export function pretendStoreKit(system: System, clock: Clock): FakeStoreKit {
+  return new FakeStoreKit({
     now: () => clock.now(),
-    canSell: platform === "ios",
-    account: storeAccount,
-    onSave: (account) => system.set({ storeAccount: account }),
+    answer: () => system.get().storeAnswer,
+    account: () => system.get().storeAccount,
+    save: (storeAccount) => system.set({ storeAccount }),
   });
-  billing.answer = storeAnswer;
-  system.subscribe(() => (billing.answer = system.get().storeAnswer));
-  return billing;
 }
 
 export function pretendKeychain(system: System): SecretStore {

@@ -10,7 +10,8 @@ export function Happenings({ link }: { link: PhoneLink }): ReactElement {
   const { phone } = link;
   const state = useSystemState(link);
   const partner = partnerOf(link);
-  const { purchase, awaitingApproval } = state.storeAccount;
+  const { subscription, ownsLifetime, awaitingApproval } = state.storeAccount;
+  const bought = ownsLifetime ? "lifetime" : subscription?.plan;
   const [reminder] = state.scheduled;
   const sharedLink = /http\S+/.exec(state.sharedTexts.at(-1) ?? "")?.[0];
   const openedLink = state.openedLinks.at(-1);
@@ -18,12 +19,12 @@ export function Happenings({ link }: { link: PhoneLink }): ReactElement {
 
   const entries: Record<string, ReactElement | string | number | null | undefined> = {
     [`Next reminder, on ${reminder?.day}`]: reminder?.title,
-    "Store account": (purchase ?? awaitingApproval) && (
+    "Store account": (bought ?? awaitingApproval) && (
       <span className="actions">
         {awaitingApproval && action("Approve", () => phone.atStore("approvePending"))}
-        {purchase?.willRenew &&
-          action(`Cancel ${purchase.plan}`, () => phone.atStore("stopRenewing"))}
-        {purchase && action("Refund", () => phone.atStore("refund"))}
+        {subscription?.renewsAs &&
+          action(`Cancel ${subscription.plan}`, () => phone.atStore("stopRenewing"))}
+        {bought && action("Refund", () => phone.atStore("refund"))}
       </span>
     ),
     "Shared link": sharedLink && (

@@ -6,7 +6,7 @@ import type { Entitlement, Product, StoreKit } from "../../../modules/store-kit/
 
 const DAYS_IN = { day: 1, week: 7, month: 30, year: 365 };
 
-const productId = (plan: Plan): string => `${APP_ID}.plus.${plan}`;
+export const productId = (plan: Plan): string => `${APP_ID}.plus.${plan}`;
 
 export function createAppStore(store: StoreKit): Billing {
   const current = async (): Promise<Purchase | null> => longestOf(await store.entitlements());
