@@ -7,13 +7,14 @@ import { type ReactElement, useEffect } from "react";
 import { startBackgroundWork } from "@/adapters/backgroundWork";
 import { createServices } from "@/adapters/createServices";
 import { createPlatform } from "@/adapters/platform";
+import { withSystemScreens } from "@/adapters/systemScreens";
 import { App } from "@/App";
 import { serverAddress } from "@/constants/serverAddress";
 import { storeFor } from "@/store/createStore";
 
 const serverUrl = serverAddress(process.env.EXPO_PUBLIC_SERVER_URL).origin;
 const platform = createPlatform(serverUrl);
-const services = createServices(serverUrl, platform);
+const services = withSystemScreens(createServices(serverUrl, platform));
 
 void preventAutoHideAsync();
 startBackgroundWork(services, platform);

@@ -1,3 +1,4 @@
+import { withSystemScreens } from "@/adapters/systemScreens";
 import type { PickedImage } from "@/services/PhotoLibrary";
 import type { PushGateway } from "@/services/PushGateway";
 import type { QrReader } from "@/services/QrReader";
@@ -54,7 +55,7 @@ export function assembleServices(
     remember(system, "keptImages", album);
   }
 
-  return {
+  return withSystemScreens({
     ...hardware.services,
     ...basics,
     billing,
@@ -69,6 +70,7 @@ export function assembleServices(
     photoLibrary: {
       pick: async (limit) => (photosDenied() ? "denied" : hardware.pickImages(limit)),
       save: async (uri) => (photosDenied() ? "denied" : keep("saved", uri).then(() => "saved")),
+      hasAccess: async () => !photosDenied(),
     },
     push: pretendPush(system, hardware.sendPush),
     qr: { ...hardware.qr, requestCamera: async () => system.get().cameraAccess },
@@ -84,5 +86,5 @@ export function assembleServices(
       files: disk.guard(filesOn(volumes.widgets)),
       reload: async () => remember(system, "widgetReloads", clock.now()),
     },
-  };
+  });
 }

@@ -1,4 +1,4 @@
-import { Asset, requestPermissionsAsync } from "expo-media-library";
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
 
 import type { PhotoLibrary } from "@/services/PhotoLibrary";
 
@@ -14,4 +14,5 @@ export const photoLibrary: PhotoLibrary = {
     await Asset.create(uri);
     return "saved";
   },
+  hasAccess: async () => (await getPermissionsAsync(ADD_ONLY, [])).granted,
 };

@@ -7,4 +7,6 @@ export interface PhotoLibrary {
   /** No images means that the user cancelled. */
   pick(limit: number): Promise<PickedImage[] | "denied">;
   save(uri: string): Promise<"saved" | "denied">;
+  /** Never asks. */
+  hasAccess(): Promise<boolean>;
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { PhotoAccessBanner } from "@/components/photos/PhotoAccessBanner";
+import { usePhotoDenial } from "@/components/photos/usePhotoDenial";
 import { Button } from "@/components/ui";
 import { CARD_SIZE } from "@/domain/cards/card";
 import { useCommand } from "@/hooks/useCommand";
@@ -22,7 +23,7 @@ export function CardActions({ face, milestoneKey, styleId }: Props): ReactNode {
   const { viewCapture } = useServices();
   const [saving, sharing] = [useCommand(), useCommand()];
   const original = useRef<View>(null);
-  const [denied, setDenied] = useState(false);
+  const [denied, setDenied] = usePhotoDenial();
   const [settledId, setSettledId] = useState<string>();
   const waiting = face.photo !== null && face.photo.id !== settledId;
 

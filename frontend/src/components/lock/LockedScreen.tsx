@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectProof } from "@/store/lock/slice";
+import { selectAuthentication } from "@/store/lock/slice";
 import { unlockApp } from "@/store/lock/thunks";
 
 import { Button, EmptyState, Screen } from "../ui";
@@ -11,7 +11,7 @@ import { Button, EmptyState, Screen } from "../ui";
 const TITLE = "SinceWe is locked";
 
 export function LockedScreen(): ReactNode {
-  const isAsking = useAppSelector(selectProof) === "asking";
+  const isAsking = useAppSelector(selectAuthentication) === "asking";
   const { run } = useCommand();
   const unlock = (): void => run(unlockApp(), "Couldn't unlock SinceWe. Try again.");
   return (

@@ -1,8 +1,7 @@
-import { useState } from "react";
-
 import { useCommand } from "@/hooks/useCommand";
 import type { PickedImage } from "@/services/PhotoLibrary";
-import { openPicker } from "@/store/lock/thunks";
+
+import { usePhotoDenial } from "./usePhotoDenial";
 
 export interface PhotoPicker {
   denied: boolean;
@@ -12,12 +11,12 @@ export interface PhotoPicker {
 
 export function usePhotoPicker(): PhotoPicker {
   const { run } = useCommand();
-  const [denied, setDenied] = useState(false);
+  const [denied, setDenied] = usePhotoDenial();
   return {
     denied,
     pick: (limit, onPicked) =>
       run(
-        (dispatch, _, { photoLibrary }) => dispatch(openPicker(() => photoLibrary.pick(limit))),
+        (_, __, { photoLibrary }) => photoLibrary.pick(limit),
         "Couldn't get that from your photo library. Try another photo.",
         (picked) => {
           setDenied(picked === "denied");

@@ -7,7 +7,6 @@ import type { Bytes } from "@/domain/bytes";
 import type { Instant } from "@/domain/calendar";
 import type { IncomingFile } from "@/services/Documents";
 
-import { openPicker } from "../lock/thunks";
 import { eachWithProgress, type OnProgress, progressBetween, withPauses } from "../progress";
 import type { Thunk } from "../types";
 import { ZipReader } from "./ZipReader";
@@ -22,8 +21,8 @@ export interface Backup {
 
 /** Null if the user cancels. It changes nothing on the phone. */
 export function chooseBackup(onProgress?: OnProgress): Thunk<Promise<Backup | null>> {
-  return async (dispatch, _, { documents, clock }) => {
-    const file = await dispatch(openPicker(() => documents.pick()));
+  return async (_, __, { documents, clock }) => {
+    const file = await documents.pick();
     try {
       return file && (await openBackup(file, clock.now(), onProgress));
     } catch (error) {

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { selectHasLock, selectIsLocked } from "./selectors";
-import { selectProof } from "./slice";
+import { selectAuthentication } from "./slice";
 import { setAppLock, unlockApp } from "./thunks";
 import { createPhone } from "../../../../dev/testing";
 import { chooseBackup } from "../backup/chooseBackup";
@@ -22,6 +22,13 @@ async function lockedPhone() {
   return { phone, world };
 }
 
+async function unlockedAndroid() {
+  const { phone, world } = await createPhone({ counter: {}, platform: "android" });
+  await phone.dispatch(setAppLock(true));
+  phone.set({ screenLock: "refuses" });
+  return { phone, world };
+}
+
 const unlockWith = (unlock) => (dispatch, getState, extra) =>
   unlockApp()(dispatch, getState, { ...extra, screenLock: { isSetUp: async () => true, unlock } });
 
@@ -34,11 +41,11 @@ test("the lock goes on only for someone who can pass it", async () => {
 });
 
 test.each([
-  [true, "given"],
+  [true, "passed"],
   [false, "refused"],
 ])(
   "a prompt that puts the app in the background and answers %s isn't repeated",
-  async (answer, proof) => {
+  async (answer, outcome) => {
     const { phone, world } = await lockedPhone();
     phone.set({ screenLock: answer ? "refuses" : "unlocks" });
     await phone.dispatch(
@@ -49,7 +56,7 @@ test.each([
     );
     await phone.open();
     await world.settle();
-    expect(phone.select(selectProof)).toBe(proof);
+    expect(phone.select(selectAuthentication)).toBe(outcome);
   },
 );
 
@@ -82,7 +89,7 @@ test("a prompt that fails leaves the app locked, and can be tried again", async 
   await expect(phone.dispatch(unlockWith(() => Promise.reject(new Error("Busy"))))).rejects.toThrow(
     "Busy",
   );
-  expect(phone.select(selectProof)).toBe("refused");
+  expect(phone.select(selectAuthentication)).toBe("refused");
 });
 
 test("removing the passcode locks nobody out", async () => {
@@ -97,7 +104,7 @@ test.each([
   ["android", 1, false],
   ["android", 1.5, true],
   ["ios", 1, true],
-])("on %s, %i min off screen with a picker open locks: %s", async (platform, minutes, locks) => {
+])("on %s, %d min off screen with a picker open locks: %s", async (platform, minutes, locks) => {
   const { phone, world } = await createPhone({ counter: {}, platform });
   await phone.dispatch(setAppLock(true));
   phone.set({ screenLock: "refuses" });
@@ -153,4 +160,30 @@ test.each([
   await phone.restart();
   await world.settle();
   expect(phone.select(selectHasLock)).toBe(false);
+});
+
+test.each([
+  ["the share sheet", ({ shareSheet }) => shareSheet.shareImage("data:,card")],
+  ["a permission dialog", ({ notifications }) => notifications.requestPermission()],
+  ["the camera's dialog", ({ qr }) => qr.requestCamera()],
+  ["Google's consent screen", ({ cloud }) => cloud.turnOn()],
+])("on Android, %s doesn't lock the app", async (_, open) => {
+  const { phone, world } = await unlockedAndroid();
+  const closed = open(phone.services);
+  phone.show("home");
+  await closed;
+  world.moveClock({ minutes: 0.5 });
+  await phone.open();
+  expect(phone.select(selectIsLocked)).toBe(false);
+
+  phone.show("home");
+  expect(phone.select(selectIsLocked)).toBe(true);
+});
+
+test("sharing text on Android, which answers before its sheet shows, doesn't lock the app", async () => {
+  const { phone } = await unlockedAndroid();
+  await phone.services.shareSheet.shareText("Join me");
+  phone.show("home");
+  await phone.open();
+  expect(phone.select(selectIsLocked)).toBe(false);
 });

@@ -1,10 +1,11 @@
 import { selectHasFlag } from "../phone/slice";
 import { selectPreferences } from "../records/selectors";
 import type { State } from "../types";
-import { selectProof } from "./slice";
+import { selectAuthentication } from "./slice";
 
 /** Kept twice: the preference moves to a new phone, and the flag outlasts a damaged record. */
-export const selectHasLock = (state: State): boolean => selectPreferences(state).appLock || selectHasFlag(state, "appLock");
+export const selectHasLock = (state: State): boolean =>
+  selectPreferences(state).appLock || selectHasFlag(state, "appLock");
 
 export const selectIsLocked = (state: State): boolean =>
-  selectHasLock(state) && !["given", "picking"].includes(selectProof(state));
+  selectHasLock(state) && selectAuthentication(state) !== "passed";

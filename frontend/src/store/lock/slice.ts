@@ -1,27 +1,27 @@
-import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { phoneChanged } from "../phone/slice";
 
-/** How far the person holding the phone has come in showing that it is theirs. */
-type Proof = "due" | "asking" | "refused" | "given" | "picking";
+/** `due` brings up the phone's prompt by itself; after `refused`, the user asks for it. */
+type Authentication = "due" | "asking" | "refused" | "passed";
 
-const initialState: { proof: Proof } = { proof: "due" };
+const initialState: { authentication: Authentication } = { authentication: "due" };
 
 export const lockSlice = createSlice({
   name: "lock",
   initialState,
   reducers: {
-    proofChanged: (_, { payload }: PayloadAction<Proof>) => ({ proof: payload }),
+    authenticationChanged: (_, { payload }: PayloadAction<Authentication>) => ({
+      authentication: payload,
+    }),
   },
   extraReducers: (builder) =>
     builder.addCase(phoneChanged, (state, { payload }) => {
-      // Android's passcode prompt and pickers are screens that put the app in the background.
-      if (payload.onScreen === false && !["asking", "picking"].includes(state.proof))
-        state.proof = "due";
+      if (payload.onScreen === false && state.authentication === "refused")
+        state.authentication = "due";
     }),
-  selectors: { selectProof: (state) => state.proof },
+  selectors: { selectAuthentication: (state) => state.authentication },
 });
 
-export const pickerClosed = createAction("lock/pickerClosed");
-export const { proofChanged } = lockSlice.actions;
-export const { selectProof } = lockSlice.selectors;
+export const { authenticationChanged } = lockSlice.actions;
+export const { selectAuthentication } = lockSlice.selectors;

@@ -7,25 +7,25 @@ import { selectIdentity } from "../records/selectors";
 import { editPreferences } from "../records/thunks";
 import type { Thunk } from "../types";
 import { selectHasLock } from "./selectors";
-import { pickerClosed, proofChanged, selectProof } from "./slice";
+import { authenticationChanged, selectAuthentication } from "./slice";
 
 const LOCK_LANE = "app-lock";
 
 /** Without a passcode nobody could pass the lock, so it opens and turns itself off. */
 export function unlockApp(): Thunk {
   return async (dispatch, getState, { screenLock }) => {
-    dispatch(proofChanged("asking"));
+    dispatch(authenticationChanged("asking"));
     try {
       const hasPasscode = await screenLock.isSetUp();
       if (hasPasscode && !(await screenLock.unlock("Unlock SinceWe"))) return;
-      dispatch(proofChanged("given"));
+      dispatch(authenticationChanged("passed"));
       if (hasPasscode) return;
 
       await dispatch(setAppLock(false));
       const text = "Your phone no longer has a passcode, so the app lock is off.";
       dispatch(noticeRaised({ tone: "info", text }));
     } finally {
-      if (selectProof(getState()) === "asking") dispatch(proofChanged("refused"));
+      if (selectAuthentication(getState()) === "asking") dispatch(authenticationChanged("refused"));
     }
   };
 }
@@ -38,7 +38,7 @@ export function setAppLock(appLock: boolean): Thunk {
         throw new Problem("Set a passcode in your phone's settings first. SinceWe locks with it.");
       }
       if (!(await screenLock.unlock("Turn on the app lock"))) return;
-      dispatch(proofChanged("given"));
+      dispatch(authenticationChanged("passed"));
     }
     await inTurn(LOCK_LANE, async () => {
       await dispatch(editPreferences({ appLock }));
@@ -57,13 +57,4 @@ export function repairLock(): Thunk {
         selectHasFlag(state, "appLock") ? editPreferences({ appLock: true }) : setFlag("appLock"),
       );
     });
-}
-
-/** Opens one of the system's pickers, which on Android would otherwise count as leaving the app. */
-export function openPicker<Picked>(pick: () => Promise<Picked>): Thunk<Promise<Picked>> {
-  return (dispatch, getState, { device }) => {
-    if (device.platform === "android" && selectProof(getState()) === "given")
-      dispatch(proofChanged("picking"));
-    return pick().finally(() => dispatch(pickerClosed()));
-  };
 }
