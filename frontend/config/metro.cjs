@@ -6,7 +6,8 @@ module.exports = function metroConfig(project) {
 
   // The router's drawer has Reanimated installed, and Gesture Handler loads it whenever it can be
   // found. Nothing here uses it, and it would be a tenth of the bundle and slow every launch.
-  config.resolver.blockList.push(/node_modules[\\/]react-native-reanimated[\\/]/);
+  // package.json keeps the same two out of native linking: one half without the other can crash.
+  config.resolver.blockList.push(/node_modules[\\/]react-native-(reanimated|worklets)[\\/]/);
 
   // A module runs when it is first used, so the first screen doesn't wait for the others.
   config.transformer.getTransformOptions = async () => ({

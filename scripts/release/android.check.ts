@@ -9,7 +9,7 @@ import { ANDROID_WIDGETS, APP_SCHEME, launcherAlias } from "@/constants/appIds";
 import { FONTS } from "@/domain/widget/fonts";
 import { PAGES } from "@sincewe/protocol/http";
 
-import { prebuild, SERVER_HOST } from "./expo";
+import { type Autolinking, autolinking, type Library, prebuild, SERVER_HOST } from "./expo";
 import { run } from "./run";
 
 /** docs/android.md gives the reason for each. */
@@ -44,15 +44,6 @@ interface Named {
   $?: Record<string, string | undefined>;
 }
 
-interface Library {
-  sourceDir: string;
-}
-
-interface Autolinking {
-  resolve: { modules: { projects: Library[] }[]; configuration?: { buildFromSource?: string[] } };
-  "react-native-config": { dependencies: Record<string, { platforms: { android?: Library } }> };
-}
-
 const { Manifest } = AndroidConfig;
 const MANIFEST = "src/main/AndroidManifest.xml";
 
@@ -69,19 +60,12 @@ const text = (path: string): string => readFileSync(path, "utf8");
 const nameOf = ({ $ }: Named): string => $?.["android:name"] ?? "";
 const distinct = (names: string[]): string[] => [...new Set(names)].sort();
 
-async function autolinking<Command extends keyof Autolinking>(
-  command: Command,
-): Promise<Autolinking[Command]> {
-  const words = ["expo-modules-autolinking", command, "--platform", "android", "--json"];
-  return JSON.parse(await run("npx", words, { cwd: project })) as Autolinking[Command];
-}
-
 beforeAll(async () => {
   project = await prebuild("android");
   manifest = await Manifest.readAndroidManifestAsync(inApp(MANIFEST));
   application = Manifest.getMainApplicationOrThrow(manifest);
-  expoModules = await autolinking("resolve");
-  const { dependencies } = await autolinking("react-native-config");
+  expoModules = await autolinking("resolve", "android");
+  const { dependencies } = await autolinking("react-native-config", "android");
   libraries = [
     ...expoModules.modules.flatMap(({ projects }) => projects),
     ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android ?? []),
@@ -99,6 +83,14 @@ test("the app and its modules ask for no other permission", async () => {
 test("no module links a service that hasn't been reviewed", () => {
   const builds = ["build.gradle", "build.gradle.kts"].flatMap(inLibraries).map(text);
   expect(distinct(builds.join().match(SERVICE_LIBRARY) ?? [])).toEqual(REVIEWED_LIBRARIES);
+});
+
+test("our native modules are linked, one of them with ZXing", () => {
+  const linked = JSON.stringify(expoModules.modules);
+  for (const name of ["bitmaps.Bitmaps", "drive.DriveAuthorization", "homescreen.HomeScreen"]) {
+    expect(linked).toContain(`app.sincewe.${name}Module`);
+  }
+  expect(inLibraries("build.gradle").map(text).join()).toContain("com.google.zxing:core");
 });
 
 test("Firebase can't start, and ML Kit is left out", () => {

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { beforeAll, describe, expect, test } from "vitest";
 
-import { expo, exportRelease, SERVER_HOST } from "./expo";
+import { autolinking, expo, exportRelease, SERVER_HOST } from "./expo";
 
 const FOREIGN = {
   ios: /\/adapters\/(android|drive)\/|react-native-android-widget/,
@@ -35,6 +35,14 @@ describe.each(["ios", "android"] as const)("the %s release bundle", (platform) =
   test("holds nothing from dev/, and no test", () => {
     const strays = /^\/(dev|e2e|bench|backend|scripts)\/|@sincewe\/dev|\.test\.tsx?$/;
     expect(sources.filter((source) => strays.test(source))).toEqual([]);
+  });
+
+  test("has no Reanimated, and links none of its native code", async () => {
+    const { dependencies } = await autolinking("react-native-config", platform);
+    const linked = Object.keys(dependencies);
+    expect(linked).toContain("react-native-gesture-handler");
+    const isReanimated = (name: string): boolean => /react-native-(reanimated|worklets)/.test(name);
+    expect([...sources, ...linked].filter(isReanimated)).toEqual([]);
   });
 
   test("holds the server's address", () => {

@@ -8,6 +8,15 @@ import { REPO, run, sourceFiles } from "./run";
 
 export const SERVER_HOST = "sincewe.example.com";
 
+export interface Library {
+  sourceDir: string;
+}
+
+export interface Autolinking {
+  resolve: { modules: { projects: Library[] }[]; configuration?: { buildFromSource?: string[] } };
+  "react-native-config": { dependencies: Record<string, { platforms: { android?: Library } }> };
+}
+
 const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
 const SETTINGS = {
   EXPO_PUBLIC_SERVER_URL: `https://${SERVER_HOST}`,
@@ -52,4 +61,14 @@ export async function prebuild(platform: PhonePlatform): Promise<string> {
   const cwd = join(copy, "frontend");
   await expo(["prebuild", "--platform", platform, "--no-install"], { cwd });
   return cwd;
+}
+
+/** The native code that a build links: Expo's modules, or React Native's. */
+export async function autolinking<Command extends keyof Autolinking>(
+  command: Command,
+  platform: PhonePlatform,
+): Promise<Autolinking[Command]> {
+  const words = ["expo-modules-autolinking", command, "--platform", platform, "--json"];
+  const answer = await run("npx", ["--no", "--", ...words], { cwd: join(REPO, "frontend") });
+  return JSON.parse(answer) as Autolinking[Command];
 }

@@ -9,7 +9,7 @@ import { APP_GROUP, APP_ID } from "@/constants/appIds";
 import { EXTENSION_KEY_ITEM } from "@/domain/notes/pushCard";
 import { FONTS } from "@/domain/widget/fonts";
 
-import { prebuild, SERVER_HOST } from "./expo";
+import { autolinking, prebuild, SERVER_HOST } from "./expo";
 import { run } from "./run";
 
 const GROUPS = { "com.apple.security.application-groups": [APP_GROUP] };
@@ -131,8 +131,7 @@ test("the widgets have their fonts and built-in faces", async () => {
 });
 
 test("our two native modules are linked", async () => {
-  const resolve = ["expo-modules-autolinking", "resolve", "--platform", "apple", "--json"];
-  const linked = await run("npx", ["--no", "--", ...resolve], { cwd: project });
+  const linked = JSON.stringify(await autolinking("resolve", "ios"));
   expect(linked).toContain('"podName":"SinceWeCloudKit"');
   expect(linked).toContain('"podName":"SinceWeStoreKit"');
 });
