@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -40,14 +41,24 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
     onPress: () => run(setHeart(note, !hearted), "Your heart couldn't be saved. Try again."),
   };
   const unsend = { label: "Unsend", icon: "undo", variant: "destructive" } as const;
-  const choices = own ? [heart, { ...unsend, onPress: () => setConfirming(true) }] : [heart];
+  const report: Choice = {
+    label: "Report",
+    icon: "shield",
+    onPress: () => router.push({ pathname: "/support", params: { note: note.id } }),
+  };
+  const isShared = pair !== null && involves(note, pair.partner);
+  const choices = [
+    ...(isShared ? [heart] : []),
+    ...(isShared && own ? [{ ...unsend, onPress: () => setConfirming(true) }] : []),
+    ...(own ? [] : [report]),
+  ];
 
   return (
     <>
       <ChoiceSheet
         visible={visible && standing !== null}
         title={own ? "Your note" : author}
-        choices={pair && involves(note, pair.partner) ? choices : []}
+        choices={choices}
         cancelLabel="Done"
         onClose={onClose}
       >

@@ -1,7 +1,9 @@
+import { router } from "expo-router";
 import { useFormik } from "formik";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import type { Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import type { PhonePlatform } from "@/services/Device";
@@ -12,20 +14,26 @@ import {
   supportFormSchema,
 } from "@sincewe/protocol/support";
 
-import { Button, Group, LeaveGuard, Row, Screen, TextField } from "../ui";
+import { Button, Group, LeaveGuard, LinkRow, Row, Screen, TextField } from "../ui";
+import { ReportBanner } from "./ReportBanner";
 
 interface Props {
+  /** The note that the message is about, if the user came to report one. */
+  reported: Note | null;
   onSent: (draft: SupportDraft) => void;
 }
 
 const PLATFORM_NAMES: Record<PhonePlatform, string> = { ios: "iOS", android: "Android" };
 
-export function SupportForm({ onSent }: Props): ReactNode {
+export function SupportForm({ reported, onSent }: Props): ReactNode {
   const { device, random } = useServices();
   const [id] = useState(() => random.uuid());
   const { busy, run } = useCommand();
   const form = useFormik<SupportDraft>({
-    initialValues: { message: "", replyTo: "" },
+    initialValues: {
+      message: reported ? "I'm reporting a note that I received." : "",
+      replyTo: "",
+    },
     validationSchema: supportFormSchema,
     onSubmit: (draft) =>
       run(sendToSupport(id, draft), "Your message wasn't sent. Try again.", () => onSent(draft)),
@@ -34,12 +42,19 @@ export function SupportForm({ onSent }: Props): ReactNode {
 
   return (
     <Screen
-      title="Contact support"
+      title={reported ? "Report a note" : "Contact support"}
       exit="back"
       footer={
         <Button label="Send message" icon="send" busy={busy} onPress={() => form.handleSubmit()} />
       }
     >
+      {reported && (
+        <ReportBanner
+          note={reported}
+          message={form.values.message}
+          onChange={form.handleChange("message")}
+        />
+      )}
       <TextField
         label="Your message"
         placeholder="What happened, or what would you like to see?"
@@ -63,12 +78,20 @@ export function SupportForm({ onSent }: Props): ReactNode {
       />
       <Group
         title="Sent with it"
-        footnote={`Nothing from your counter, photos or notes is sent. We erase messages after ${SUPPORT_KEPT_DAYS} days.`}
+        footnote={`Nothing else from your counter, photos or notes is sent. We erase messages after ${SUPPORT_KEPT_DAYS} days.`}
       >
         <Row label="App version" value={device.appVersion} />
         <Row label="Platform" value={PLATFORM_NAMES[device.platform]} />
       </Group>
-      <LeaveGuard when={form.values.message.trim() !== ""} title="Discard your message?" />
+      {reported && (
+        <Group title="No more notes" footnote="Leaving sharing stops all further notes.">
+          <LinkRow icon="pair" label="Open sharing" onPress={() => router.push("/share")} />
+        </Group>
+      )}
+      <LeaveGuard
+        when={![form.initialValues.message, ""].includes(form.values.message.trim())}
+        title="Discard your message?"
+      />
     </Screen>
   );
 }
