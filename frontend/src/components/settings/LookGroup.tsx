@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "@/constants/appIcons";
 import { DEFAULT_PREFERENCES } from "@/domain/records/read";
 import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectAllowance, selectAppIconName } from "@/store/plus/selectors";
 import { editPreferences } from "@/store/records/thunks";
@@ -20,6 +21,7 @@ export function LookGroup(): ReactNode {
   const accent = useAccent();
   const iconName = useAppSelector(selectAppIconName);
   const chosenIcon = ALTERNATE_APP_ICONS.find(({ name }) => name === iconName) ?? MAIN_APP_ICON;
+  const { device } = useServices();
   const { run } = useCommand();
 
   function option(
@@ -48,7 +50,14 @@ export function LookGroup(): ReactNode {
           ))}
         </Options>
       </View>
-      <Row icon="phone" label="App icon" value={chosenIcon.name} />
+      <Row
+        icon="phone"
+        label="App icon"
+        value={chosenIcon.name}
+        detail={
+          device.platform === "android" ? "A new icon shows once you leave SinceWe." : undefined
+        }
+      />
       <View style={styles.options}>
         <Options label="App icon" scroll>
           {[MAIN_APP_ICON, ...ALTERNATE_APP_ICONS].map((icon) => (
