@@ -1,8 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { Image, StyleSheet } from "react-native";
 
+import { formatDay } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectOpeningDay } from "@/store/notes/selectors";
 import { sendPickedPhoto } from "@/store/notes/sendDraft";
+import { selectLocale } from "@/store/phone/slice";
 import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 import { colors, radii } from "@/theme";
 
@@ -17,6 +21,8 @@ export function PhotoNoteButton(): ReactNode {
   const ifAllowed = useMediaGate();
   const { denied, pick } = usePhotoPicker();
   const { run, busy } = useCommand();
+  const opensOn = useAppSelector(selectOpeningDay);
+  const locale = useAppSelector(selectLocale);
   const [photo, setPhoto] = useState<PhotoDraft | null>(null);
   const [wanted, setWanted] = useState(false);
   const close = (): void => setWanted(false);
@@ -29,7 +35,7 @@ export function PhotoNoteButton(): ReactNode {
 
   const send = photo && (
     <Button
-      label="Send photo"
+      label={opensOn ? `Send to open on ${formatDay(opensOn, locale, "short")}` : "Send photo"}
       icon="send"
       busy={busy || !wanted}
       onPress={() => run(sendPickedPhoto(photo), FAILURE, close)}
