@@ -2,7 +2,7 @@ import { hex, utf8 } from "@scure/base";
 
 import { CloudError, type Space } from "@/services/CloudStore";
 
-import { type Folder, MemoryCloud } from "./MemoryCloud";
+import { type Folder, MemoryCloud, type StoredItem } from "./MemoryCloud";
 import type { CloudKit, Zone, ZoneChanges } from "../../frontend/modules/cloud-kit/CloudKit";
 import { intercept } from "../phone/intercept";
 
@@ -52,6 +52,11 @@ export class FakeCloudKit {
       if (!folder || (zone.owner && !folder.guests.has(account()))) throw refusal(["zoneNotFound"]);
       return folder;
     };
+    const recordIn = (zone: Zone, name: string): StoredItem => {
+      const item = enter(zone).items.get(name);
+      if (!item) throw refusal(["unknownItem"]);
+      return item;
+    };
 
     const calls: CloudKit = {
       account: async () => (this.condition === "off" ? null : userId()),
@@ -61,13 +66,11 @@ export class FakeCloudKit {
       },
       async saveRecord(zone, name, bytes) {
         enter(zone);
-        return cloud.storeFor(account()).put(spaceOf(zone), name, bytes).catch(asQuotaRefusal);
+        const store = cloud.storeFor(account());
+        return (await store.put(spaceOf(zone), name, bytes).catch(asQuotaRefusal)).version;
       },
-      async fetchRecord(zone, name) {
-        const item = enter(zone).items.get(name);
-        if (!item) throw refusal(["unknownItem"]);
-        return item.bytes;
-      },
+      fetchRecord: async (zone, name) => recordIn(zone, name).bytes,
+      fetchVersion: async (zone, name) => recordIn(zone, name).version,
       deleteRecord: async (zone, name) => void enter(zone).items.delete(name),
       fetchChanges: async (zone, token) => this.changesIn(enter(zone), token),
       async shareZone(zone) {

@@ -60,6 +60,10 @@ export class MemoryCloud {
       status: async () => ({ state: "on", account }),
       turnOn: async () => undefined,
       get: async (space, name) => enter(space, "read").items.get(name)?.bytes ?? null,
+      async stat(space, name) {
+        const item = enter(space, "read").items.get(name);
+        return item ? { name, version: item.version } : null;
+      },
       list: async (space) =>
         [...enter(space, "read").items.values()].map(({ name, version }) => ({ name, version })),
       put: async (space, name, bytes) => {
@@ -73,7 +77,7 @@ export class MemoryCloud {
         };
         folder.items.set(name, item);
         this.onPut?.(item);
-        return item.version;
+        return { name, version: item.version };
       },
       remove: async (space, name) => void enter(space, "write").items.delete(name),
       // Neither real cloud tells a running app of a change.

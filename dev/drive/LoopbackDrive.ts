@@ -22,13 +22,13 @@ export interface Caller {
 }
 
 export interface NewFile {
-  id?: string;
   name: string;
   mimeType?: string;
   parents?: string[];
 }
 
 export interface StoredFile extends Required<NewFile> {
+  id: string;
   owner: string;
   space: Space;
   madeByApp: boolean;
@@ -59,7 +59,6 @@ export class LoopbackDrive {
   allowsLinks = true;
   /** May throw in place of a request, or of the answer to one that was carried out. */
   interfere?: (request: string, stage: "before" | "after") => void;
-  private readonly reservedIds = new Map<string, Space>();
   private lastWrite = 0;
 
   issueToken(grant: Grant): string {
@@ -71,13 +70,6 @@ export class LoopbackDrive {
   permissionId({ grant }: Caller): string {
     if (!grant) throw new DriveFault(401, "required");
     return createHash("sha256").update(grant.account).digest().readBigUInt64BE().toString();
-  }
-
-  generateIds(caller: Caller, space: Space, count: number): string[] {
-    accountIn(space, caller);
-    const ids = Array.from({ length: count }, newId);
-    for (const id of ids) this.reservedIds.set(id, space);
-    return ids;
   }
 
   get(caller: Caller, id: string): StoredFile {
@@ -99,20 +91,16 @@ export class LoopbackDrive {
   }
 
   create(caller: Caller, metadata: NewFile, content?: Buffer): StoredFile {
-    const { id = newId(), name, mimeType = "application/octet-stream" } = metadata;
+    const id = newId();
+    const { name, mimeType = "application/octet-stream" } = metadata;
     const [parent = "root"] = metadata.parents ?? [];
     const space = parent === "appDataFolder" ? parent : "drive";
     const owner = accountIn(space, caller);
     if (space === "drive" && parent !== "root") this.get(caller, parent);
-    if (this.files.has(id)) throw new DriveFault(409, "fileIdInUse");
-    if (metadata.id && this.reservedIds.get(id) !== space) {
-      throw new DriveFault(400, "fileIdNotUsable");
-    }
 
     const facts = { madeByApp: true, openToLink: false, resourceKey: newId(), trashed: false };
     const file: StoredFile = { ...facts, id, name, mimeType, parents: [parent], owner, space };
     if (content) this.fill(file, content);
-    this.reservedIds.delete(id);
     this.files.set(id, file);
     return file;
   }

@@ -82,12 +82,6 @@ export function driveRoutes(drive: LoopbackDrive): Router {
       method(`nextPageToken,files(${PLAIN_FIELDS})`, (call) => listFiles(drive, call)),
     )
     .get(
-      `${FILES}/generateIds`,
-      method("ids", ({ caller, query: { space = "drive", count = "10" } }) => ({
-        ids: drive.generateIds(caller, space as Space, Number(count)),
-      })),
-    )
-    .get(
       `${FILES}/:id`,
       method(PLAIN_FIELDS, ({ caller, id, query }) => {
         const file = drive.get(caller, id);
@@ -169,10 +163,9 @@ function callerOf(drive: LoopbackDrive, request: Request): Caller {
 
 function listFiles(drive: LoopbackDrive, { caller, query }: Call<unknown>): unknown {
   const { q = "", spaces = "drive", pageSize = "100", pageToken = "0" } = query;
-  const { parent = "root", name, trashed } = parseSearch(q);
+  const { parent = "root", trashed } = parseSearch(q);
   const found = drive
     .children(caller, spaces as Space, parent)
-    .filter((file) => name === undefined || name === file.name)
     .filter((file) => trashed === undefined || trashed === String(file.trashed));
   const start = Number(pageToken);
   const end = start + Math.min(Number(pageSize), drive.longestPage);

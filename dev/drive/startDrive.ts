@@ -33,7 +33,7 @@ export async function startDrive(): Promise<TestDrive> {
     inTheWay,
     settingsOf: (account) => loopbackSettings(url, account),
     phone: (account, changes) =>
-      createDriveCloud({ ...loopbackSettings(url, account), firstWaitMs: 1, ...changes }),
+      createDriveCloud({ ...loopbackSettings(url, account), ...changes }),
     stop,
   };
 }

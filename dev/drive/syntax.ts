@@ -4,12 +4,10 @@ import type { NewFile } from "./LoopbackDrive";
 
 export interface Search {
   parent?: string;
-  name?: string;
   trashed?: string;
 }
 
-const TERM =
-  /^(?:'(?<parent>[\w-]+)' in parents|name = '(?<name>(?:[^'\\]|\\.)*)'|trashed = (?<trashed>true|false))$/;
+const TERM = /^(?:'(?<parent>[\w-]+)' in parents|trashed = (?<trashed>true|false))$/;
 
 export function parseSearch(q: string): Search {
   const parts = q.split(" and ").flatMap((term) => {
@@ -17,7 +15,7 @@ export function parseSearch(q: string): Search {
     if (!groups) throw new DriveFault(400, "invalid");
     return Object.entries(groups).filter(([, value]) => value !== undefined);
   });
-  return Object.fromEntries(parts.map(([key, value]) => [key, value.replace(/\\(.)/g, "$1")]));
+  return Object.fromEntries(parts);
 }
 
 /** Keeps only what a mask such as `nextPageToken,files(id,name)` asks for. */

@@ -10,9 +10,9 @@ import type { Clock } from "@/services/Clock";
 import type { FileStore } from "@/services/FileStore";
 import type { Push } from "@/services/PushGateway";
 import { catchUp } from "@/store/catchUp";
+import { createInvite } from "@/store/lifecycle/invite";
+import { acceptInvite, lookUpInvite } from "@/store/lifecycle/join";
 import { checkStore } from "@/store/plus/thunks";
-import { createInvite } from "@/store/sharing/invite";
-import { acceptInvite, lookUpInvite } from "@/store/sharing/join";
 import { selectInvite } from "@/store/sharing/selectors";
 import type { Dispatch } from "@/store/types";
 

@@ -1,5 +1,5 @@
 import type { Instant } from "@/domain/calendar";
-import type { Note } from "@/domain/notes/note";
+import type { ArchivedNote } from "@/domain/notes/delivery";
 import type { MemberId } from "@/domain/records/model";
 import { stampAfter, ZERO_STAMP } from "@/domain/records/stamp";
 
@@ -15,7 +15,11 @@ const LINES = [
 const HOURS_APART = 3;
 
 /** Text notes that two people took turns to send, the last of them just before `until`. */
-export function sampleNotes(count: number, people: [MemberId, MemberId], until: Instant): Note[] {
+export function sampleNotes(
+  count: number,
+  people: [MemberId, MemberId],
+  until: Instant,
+): ArchivedNote[] {
   return Array.from({ length: count }, (_, index) => {
     const [author, recipient] = index % 2 === 0 ? people : [people[1], people[0]];
     const sentAt = until - (count - index) * HOURS_APART * 3_600_000;

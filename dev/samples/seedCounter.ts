@@ -3,10 +3,10 @@ import { base64 } from "@scure/base";
 import { dayAt, plusDays } from "@/domain/calendar";
 import { type Counter, type Fields, ONLY, type WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
-import { addMissingNotes } from "@/store/notes/archive";
-import { startCounter } from "@/store/records/replace";
+import { startCounter } from "@/store/lifecycle/counters";
+import { addMissingNotes } from "@/store/notes/storage/archive";
 import { selectMemberId } from "@/store/records/selectors";
-import { currentShelf, saveChanges } from "@/store/records/thunks";
+import { currentStorage, saveChanges } from "@/store/records/thunks";
 import type { Thunk } from "@/store/types";
 
 import { ownDate } from "./dates";
@@ -55,7 +55,7 @@ function storePicture(picture: number, order: number): Thunk<Promise<[string, Fi
     const id = random.uuid();
     const { uri, focus } = samplePicture(picture);
     const jpeg = await images.render(uri, { size: PICTURE_SIZE, quality: 0.9 });
-    await dispatch(currentShelf()).files.write(photoFile(id), jpeg);
+    await dispatch(currentStorage()).files.write(photoFile(id), jpeg);
     const addedBy = selectMemberId(getState());
     const key = base64.encode(random.bytes(32));
     return [id, { ...PICTURE_SIZE, addedBy, order, focus, key, createdAt: clock.now() }];

@@ -1,13 +1,14 @@
 import type { Bytes } from "@/domain/bytes";
 import { pack } from "@/domain/envelope";
+import { STROKES } from "@/domain/notes/drawing";
 import { type Note, type NoteContent, noteFile } from "@/domain/notes/note";
 import { photoFile } from "@/domain/records/photoFile";
 import { type Backup, chooseBackup } from "@/store/backup/chooseBackup";
 import { exportBackup } from "@/store/backup/exportBackup";
 import { replaceFromBackup } from "@/store/backup/importBackup";
-import { addMissingNotes, readArchivedNotes } from "@/store/notes/archive";
+import { addMissingNotes, readArchivedNotes } from "@/store/notes/storage/archive";
 import * as records from "@/store/records/selectors";
-import { currentShelf, nextStamp } from "@/store/records/thunks";
+import { currentStorage, nextStamp } from "@/store/records/thunks";
 
 import { plainPhoto } from "./images";
 import type { TestPhone } from "./TestPhone";
@@ -42,16 +43,15 @@ export async function keepNote(
     author: phone.select(records.selectMemberId),
     recipient: "partner",
     sentAt: phone.now(),
-    progress: "delivered",
     ...content,
   };
-  if (file) await phone.dispatch(currentShelf()).files.write(noteFile(note)!, file);
+  if (file) await phone.dispatch(currentStorage()).files.write(noteFile(note)!, file);
   await phone.dispatch(addMissingNotes([note]));
 }
 
 export async function keepEachKindOfNote(phone: TestPhone, text: string): Promise<void> {
   const size = { width: 32, height: 24 };
-  const dot = pack([{ ink: "red", nib: "fine", points: [[16, 12]] }]);
+  const dot = pack([{ ink: "red", nib: "fine", points: [[16, 12]] }], STROKES);
   await keepNote(phone, { kind: "text", text });
   await keepNote(phone, { kind: "drawing", size }, dot);
   await keepNote(phone, { kind: "photo", size }, await plainPhoto("gold", size.width, size.height));
@@ -62,9 +62,9 @@ export async function contentsOf(phone: TestPhone): Promise<Record<string, unkno
   const notes: Note[] = [];
   await phone.dispatch(readArchivedNotes((page) => void notes.push(...page.notes)));
   const photos = phone.select(records.selectPhotos).map((photo) => ({ ...photo, key: undefined }));
-  const shelf = phone.dispatch(currentShelf());
+  const storage = phone.dispatch(currentStorage());
   const read = async (name: string): Promise<[string, string | null]> => {
-    const bytes = await shelf.files.read(name);
+    const bytes = await storage.files.read(name);
     return [name, bytes && Buffer.from(bytes).toString("base64")];
   };
   const names = [

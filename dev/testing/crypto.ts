@@ -19,6 +19,7 @@ export const nodeCipher: Cipher = {
       .setAuthTag(sealed.subarray(-TAG_BYTES));
     return join(aes.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES)), aes.final());
   },
+  sha256: async (bytes) => join(createHash("sha256").update(bytes).digest()),
 };
 
 /** The same seed gives the same ids and keys, so a failing run can be repeated. */

@@ -4,8 +4,8 @@ import type { NoteState } from "@/domain/notes/delivery";
 import type { Stroke } from "@/domain/notes/drawing";
 import type { Note } from "@/domain/notes/note";
 import { fillSlots } from "@/domain/widget/slots";
-import { readArchivedNotes } from "@/store/notes/archive";
 import { selectNoteState } from "@/store/notes/selectors";
+import { readArchivedNotes } from "@/store/notes/storage/archive";
 import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 import { readNotesFace } from "@/store/widgets/readFaces";
 

@@ -27,6 +27,6 @@ export async function pairedPhones(
 
 async function isSettledIn(phone: Phone): Promise<boolean> {
   const state = await phone.storeState();
-  if (state?.sharing.keyring.bond?.stage !== "paired") return false;
+  if (state?.sharing.keyring.pairing.stage !== "paired") return false;
   return state.relay.joined && state.sync.covered === state.sync.requested;
 }

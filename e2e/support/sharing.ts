@@ -27,9 +27,9 @@ export async function acceptOnScreen(phone: Phone, nickname = "Sam"): Promise<vo
 }
 
 export async function photosOn(phone: Phone): Promise<unknown[]> {
-  const shelfId = (await phone.storeState())?.records.root.identity?.shelfId;
+  const storageId = (await phone.storeState())?.records.root.identity?.storageId;
   const files = Object.entries(await phone.files("files"));
   return files
-    .filter(([name]) => name.includes(`${shelfId}/photos/`))
+    .filter(([name]) => name.includes(`${storageId}/photos/`))
     .map(([, bytes]) => Buffer.from(bytes!));
 }

@@ -1,4 +1,11 @@
-import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
+} from "expo-crypto";
 
 import type { Cipher } from "@/services/Cipher";
 
@@ -12,4 +19,6 @@ export const cipher: Cipher = {
     const secret = await AESEncryptionKey.import(key);
     return aesDecryptAsync(AESSealedData.fromCombined(sealed), secret, { additionalData });
   },
+  sha256: async (bytes) =>
+    new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource)),
 };

@@ -2,10 +2,11 @@ import type { Bytes } from "./bytes";
 import { Problem } from "./Problem";
 import { isPlainObject } from "./records/shape";
 
-/** The version of all that is kept on the phone and in the cloud. */
-const FORMAT = 1;
-
-export type Guard<Value> = (value: unknown) => value is Value;
+/** One kind of value that is stored or sent. Each kind has a version of its own. */
+export interface Format<Value> {
+  version: number;
+  isValid: (value: unknown) => value is Value;
+}
 
 export class DamagedData extends Error {
   override name = "DamagedData";
@@ -17,36 +18,44 @@ export class NewerFormat extends Problem {
   }
 }
 
-export function wrap(value: unknown): string {
-  return JSON.stringify({ format: FORMAT, value });
+/** A format for objects that pass `check`. */
+export function objectFormat<Value>(
+  version: number,
+  check: (fields: Record<string, unknown>) => boolean,
+): Format<Value> {
+  return { version, isValid: (value): value is Value => isPlainObject(value) && check(value) };
 }
 
-/** Throws `DamagedData` or `NewerFormat`. */
-export function unwrap<Value>(text: string, isValid: Guard<Value>): Value {
+export function wrap<Value>(value: Value, { version }: Format<Value>): string {
+  return JSON.stringify({ format: version, value });
+}
+
+/** Throws `DamagedData` or `NewerFormat`. An older version passes if it has today's shape. */
+export function unwrap<Value>(text: string, { version, isValid }: Format<Value>): Value {
   const envelope = parse(text);
   if (!isPlainObject(envelope) || typeof envelope.format !== "number") {
     throw new DamagedData("The value has no format version");
   }
-  if (envelope.format > FORMAT) throw new NewerFormat();
+  if (envelope.format > version) throw new NewerFormat();
   if (!isValid(envelope.value)) throw new DamagedData("The value has the wrong shape");
   return envelope.value;
 }
 
-export function pack(value: unknown): Bytes {
-  return new TextEncoder().encode(wrap(value));
+export function pack<Value>(value: Value, format: Format<Value>): Bytes {
+  return new TextEncoder().encode(wrap(value, format));
 }
 
-export function unpack<Value>(bytes: Bytes, isValid: Guard<Value>): Value {
-  return unwrap(new TextDecoder().decode(bytes), isValid);
+export function unpack<Value>(bytes: Bytes, format: Format<Value>): Value {
+  return unwrap(new TextDecoder().decode(bytes), format);
 }
 
-/** Null, once `report` has been told, if `read` throws `DamagedData`. */
-export function unlessDamaged<Value>(
-  read: () => Value,
+/** Null, once `report` has been told, if `read` fails with `DamagedData`. */
+export async function unlessDamaged<Value>(
+  read: () => Value | Promise<Value>,
   report: (error: DamagedData) => void,
-): Value | null {
+): Promise<Value | null> {
   try {
-    return read();
+    return await read();
   } catch (error) {
     if (!(error instanceof DamagedData)) throw error;
     report(error);

@@ -1,7 +1,7 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { Provider } from "react-redux";
 
-import { currentShelf } from "@/store/records/thunks";
+import { currentStorage } from "@/store/records/thunks";
 import { photoArrived } from "@/store/sync/slice";
 
 import { useFileUri } from "./useFileUri";
@@ -23,7 +23,7 @@ test("a missing photo is found as soon as it arrives, without waiting for a sync
   await act(() => world.settle());
   expect(result.current).toBeNull();
 
-  await phone.dispatch(currentShelf()).files.write("photos/late.jpg", Uint8Array.of(1));
+  await phone.dispatch(currentStorage()).files.write("photos/late.jpg", Uint8Array.of(1));
   act(() => void phone.dispatch(photoArrived()));
   await act(() => world.settle());
   expect(result.current).toEqual(expect.any(String));

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { selectShelfId } from "@/store/records/selectors";
-import { openShelf } from "@/store/storage/shelf";
-import { selectPhotosArrived, selectSyncOutcome } from "@/store/sync/slice";
+import { selectImagesArrived, selectStorageId } from "@/store/records/selectors";
+import { CounterStorage } from "@/store/storage/CounterStorage";
 
 import { useServices } from "./useServices";
 import { useAppSelector } from "./useStore";
@@ -10,18 +9,17 @@ import { useAppSelector } from "./useStore";
 /** The address of one of the counter's files: undefined while looking, null if it is missing. */
 export function useFileUri(name: string | null): string | null | undefined {
   const services = useServices();
-  const shelfId = useAppSelector(selectShelfId);
+  const storageId = useAppSelector(selectStorageId);
   const [found, setFound] = useState<{ name: string; uri: string | null }>();
   const uri = found?.name === name ? found.uri : undefined;
   // A sync or an import may bring a missing file.
-  const lastSync = useAppSelector((state) => (uri === null ? selectSyncOutcome(state) : null));
-  const arrivals = useAppSelector((state) => (uri === null ? selectPhotosArrived(state) : null));
+  const arrivals = useAppSelector((state) => (uri === null ? selectImagesArrived(state) : null));
 
   useEffect(() => {
-    if (!name || !shelfId) return;
+    if (!name || !storageId) return;
     let wanted = true;
-    void openShelf(services, shelfId)
-      .files.uri(name)
+    void new CounterStorage(services, storageId).files
+      .uri(name)
       .catch((error: unknown) => {
         services.log.error("A file couldn't be opened", error);
         return null;
@@ -30,7 +28,7 @@ export function useFileUri(name: string | null): string | null | undefined {
     return () => {
       wanted = false;
     };
-  }, [services, shelfId, name, lastSync, arrivals]);
+  }, [services, storageId, name, arrivals]);
 
   return name ? uri : null;
 }

@@ -1,4 +1,5 @@
 import type { Bytes } from "@/domain/bytes";
+import type { ItemRef } from "@/domain/sync/cloudIndex";
 
 import type { Unsubscribe } from "./Unsubscribe";
 
@@ -8,9 +9,7 @@ export type SpaceAddress = string;
 /** The space that only this cloud account can see, or one address of a shared space. */
 export type Space = "private" | { address: SpaceAddress };
 
-export interface CloudItem {
-  /** Letters, digits, `.`, `_` and `-`; at most 200 of them. */
-  name: string;
+export interface CloudItem extends ItemRef {
   /** Changes whenever the item is written. */
   version: string;
 }
@@ -18,16 +17,27 @@ export interface CloudItem {
 /** `account` is an opaque id that differs between cloud accounts. */
 export type CloudStatus = { state: "on"; account: string } | { state: "off" };
 
-/** `gone` means that the cloud answered and the shared space no longer exists. */
-export type CloudFailure = "off" | "unreachable" | "full" | "gone";
+export type CloudFailure =
+  | "off"
+  | "unreachable"
+  | "full"
+  /** The shared space lies in the partner's storage, which is full. */
+  | "partner_full"
+  /** The user is signed in, but must first see to their account, such as by accepting new terms. */
+  | "account_on_hold"
+  /** The cloud answered, and this account can't find the shared space. */
+  | "gone";
 
 export class CloudError extends Error {
   override name = "CloudError";
   readonly failure: CloudFailure;
+  /** How long the cloud asked to be left alone. */
+  readonly retryAfterMs: number;
 
-  constructor(failure: CloudFailure, options?: ErrorOptions) {
-    super(`The cloud is ${failure}`, options);
+  constructor(failure: CloudFailure, options?: ErrorOptions & { retryAfterMs?: number }) {
+    super(`The cloud call failed: ${failure}`, options);
     this.failure = failure;
+    this.retryAfterMs = options?.retryAfterMs ?? 0;
   }
 }
 
@@ -38,12 +48,17 @@ export interface CloudStore {
   status(): Promise<CloudStatus>;
   /** Takes the user to where the cloud is turned on. */
   turnOn(): Promise<void>;
-  /** Creates or replaces an item, and gives its new version. */
-  put(space: Space, name: string, bytes: Bytes): Promise<string>;
-  get(space: Space, name: string): Promise<Bytes | null>;
-  list(space: Space): Promise<CloudItem[]>;
+  /** Lets the user pick another account. Missing where only the phone's own settings can. */
+  chooseAccount?: () => Promise<void>;
+  /** Replaces the item with this id. With none it makes one, which on Drive may share its name. */
+  put(space: Space, name: string, bytes: Bytes, id?: string): Promise<CloudItem>;
+  /** This and the next two calls need no id, but without one Drive must list the whole space. */
+  get(space: Space, name: string, id?: string): Promise<Bytes | null>;
+  /** Reads no content. It is the cheap way to ask whether an item has changed. */
+  stat(space: Space, name: string, id?: string): Promise<CloudItem | null>;
   /** A missing item is no error. */
-  remove(space: Space, name: string): Promise<void>;
+  remove(space: Space, name: string, id?: string): Promise<void>;
+  list(space: Space): Promise<CloudItem[]>;
   /** A hint that another phone wrote something. It may come late, or never. */
   onChange(listener: () => void): Unsubscribe;
   /** Makes a shared space, and gives this member's address in it. */

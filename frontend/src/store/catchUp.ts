@@ -1,4 +1,4 @@
-import { refreshNotesWidget } from "./notes/widget";
+import { refreshNotesWidget } from "./notes/widget/refresh";
 import { readClock, readNotificationPermission } from "./phone/thunks";
 import { checkStore } from "./plus/thunks";
 import { selectHasLaunched } from "./records/selectors";

@@ -4,8 +4,8 @@ import type { Services } from "@/services/Services";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 
 import { FEATURES } from "./features";
-import { createLanes } from "./lanes";
 import { launch } from "./launch";
+import { createLocks } from "./locks";
 import { selectHasLaunched } from "./records/selectors";
 import { reducer } from "./reducer";
 import type { Dispatch, Extra, State, Wiring } from "./types";
@@ -28,7 +28,7 @@ export function storeFor(services: Services): AppStore {
 }
 
 function createStore(services: Services): AppStore {
-  const extra: Extra = { ...services, ...createLanes() };
+  const extra: Extra = { ...services, ...createLocks() };
   const onError = (error: unknown): void => services.log.error("A background step failed", error);
   const listeners = createListenerMiddleware<State, Dispatch, Extra>({ extra, onError });
   const store = configureStore({

@@ -3,7 +3,6 @@ import { wireNotes } from "./notes/listeners";
 import { wirePhone } from "./phone/listeners";
 import { wirePlus } from "./plus/listeners";
 import { wireRating } from "./rating/listeners";
-import { wireRecords } from "./records/listeners";
 import { wireRelay } from "./relay/listeners";
 import { wireReminders } from "./reminders/listeners";
 import { wireSharing } from "./sharing/listeners";
@@ -13,7 +12,6 @@ import { wireWidgets } from "./widgets/listeners";
 
 export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
   wirePhone,
-  wireRecords,
   wireLock,
   wirePlus,
   wireWidgets,

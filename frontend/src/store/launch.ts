@@ -1,11 +1,14 @@
+import { migratePhone } from "./migrations/phone";
+import { loadFreeMediaNotes } from "./notes/freeMedia";
 import { messageFor } from "./notices/thunks";
 import { loadFlags } from "./phone/flags";
 import { readClock, readNotificationPermission } from "./phone/thunks";
-import { openStoredCounter } from "./records/open";
-import { launched, launchFailed } from "./records/slice";
-import { loadSharing } from "./sharing/keys";
+import { openRoot } from "./records/root";
+import { deviceIdLoaded, launched, launchFailed } from "./records/slice";
+import { loadKeyring } from "./sharing/keyring";
 import { loadDeviceId } from "./storage/deviceId";
-import { recallLostSeat } from "./sync/seat";
+import { readRoot } from "./storage/root";
+import { finishInterruptedCommand } from "./sync/recover";
 import type { Thunk } from "./types";
 
 /** Reads what the phone holds. Nothing reacts, and so nothing is written, until it succeeds. */
@@ -15,12 +18,18 @@ export function launch(): Thunk {
     try {
       const [deviceId] = await Promise.all([
         loadDeviceId(services),
-        dispatch(openStoredCounter()),
+        dispatch(migratePhone()),
         dispatch(readNotificationPermission()),
         dispatch(loadFlags()),
       ]);
-      await Promise.all([dispatch(loadSharing()), dispatch(recallLostSeat())]);
-      dispatch(launched({ deviceId }));
+      dispatch(deviceIdLoaded(deviceId));
+      await Promise.all([
+        readRoot(services).then((root) => dispatch(openRoot(root))),
+        dispatch(loadKeyring()),
+        dispatch(loadFreeMediaNotes()),
+      ]);
+      await dispatch(finishInterruptedCommand());
+      dispatch(launched());
     } catch (error) {
       services.log.error("Launch failed", error);
       dispatch(launchFailed(messageFor(error, "SinceWe couldn't read your counter just now.")));

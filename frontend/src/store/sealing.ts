@@ -1,4 +1,4 @@
-import { base64 } from "@scure/base";
+import { base64, hex } from "@scure/base";
 
 import { type Bytes, jsonToBytes } from "@/domain/bytes";
 import type { Cipher } from "@/services/Cipher";
@@ -22,4 +22,9 @@ export function seal(cipher: Cipher, { key, name, author }: Seal, plain: Bytes):
 
 export function unseal(cipher: Cipher, { key, name, author }: Seal, sealed: Bytes): Promise<Bytes> {
   return cipher.decrypt(base64.decode(key), sealed, jsonToBytes([name, author]));
+}
+
+/** Enough of a SHA-256 to tell any two chunks or images apart. */
+export async function digestOf(cipher: Cipher, bytes: Bytes): Promise<string> {
+  return hex.encode((await cipher.sha256(bytes)).slice(0, 12));
 }

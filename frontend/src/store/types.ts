@@ -8,11 +8,11 @@ import type {
 import type { Services } from "@/services/Services";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 
-import type { Lanes } from "./lanes";
+import type { Locks } from "./locks";
 import type { reducer } from "./reducer";
 
 export type State = ReturnType<typeof reducer>;
-export type Extra = Services & Lanes;
+export type Extra = Services & Locks;
 export type Dispatch = ThunkDispatch<State, Extra, UnknownAction>;
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, State, Extra, UnknownAction>;
 

@@ -12,8 +12,6 @@ export interface DriveSettings {
   /** Reads the partner's folder, which our scopes don't reach. */
   apiKey: string;
   authorization: DriveAuthorization;
-  /** Doubles with each retry. */
-  firstWaitMs?: number;
 }
 
 export interface DriveRequest extends Pick<AxiosRequestConfig, "method" | "params" | "data"> {
@@ -25,10 +23,9 @@ export interface DriveRequest extends Pick<AxiosRequestConfig, "method" | "param
 
 type Reply = AxiosResponse<ArrayBuffer>;
 
-const RETRIES = 3;
 const TIMEOUT_MS = 60_000;
 
-/** Signs each request, renews an expired token, and waits out a busy Drive. */
+/** Signs each request, and renews an expired token. Sync does all other retrying. */
 export class DriveClient {
   private known?: { token: string; account: string };
 
@@ -39,7 +36,7 @@ export class DriveClient {
     if (this.known?.token === (await this.token())) return this.known.account;
     const request = { url: "/drive/v3/about", params: { fields: "user(permissionId)" } };
     this.known = await this.withToken(async (token) => {
-      const about = await this.sendPatiently(request, bearing(token));
+      const about = await this.sendWith(request, bearing(token));
       return { token, account: parse<{ user: { permissionId: string } }>(about).user.permissionId };
     });
     return this.known.account;
@@ -55,8 +52,8 @@ export class DriveClient {
 
   send(request: DriveRequest): Promise<Reply> {
     return request.anonymous
-      ? this.sendPatiently(request, { "X-Goog-Api-Key": this.settings.apiKey })
-      : this.withToken((token) => this.sendPatiently(request, bearing(token)));
+      ? this.sendWith(request, { "X-Goog-Api-Key": this.settings.apiKey })
+      : this.withToken((token) => this.sendWith(request, bearing(token)));
   }
 
   private async token(): Promise<string> {
@@ -76,27 +73,21 @@ export class DriveClient {
     }
   }
 
-  private async sendPatiently(
+  private async sendWith(
     { anonymous: _, ...request }: DriveRequest,
     credentials: Record<string, string>,
   ): Promise<Reply> {
-    const { url, firstWaitMs = 500 } = this.settings;
-    for (let retries = 0; ; retries += 1) {
-      const reply = await axios<ArrayBuffer>({
-        ...request,
-        baseURL: url,
-        headers: { ...request.headers, ...credentials },
-        responseType: "arraybuffer",
-        timeout: TIMEOUT_MS,
-        validateStatus: null,
-      }).catch(unreachable);
-      if (reply.status < 300) return reply;
-
-      const refusal = new DriveRefusal(reply.status, new Uint8Array(reply.data));
-      if (!refusal.isPassing || retries === RETRIES) throw refusal;
-      const wait = firstWaitMs * (2 ** retries + Math.random());
-      await new Promise((resolve) => setTimeout(resolve, wait));
-    }
+    const reply = await axios<ArrayBuffer>({
+      ...request,
+      baseURL: this.settings.url,
+      headers: { ...request.headers, ...credentials },
+      responseType: "arraybuffer",
+      timeout: TIMEOUT_MS,
+      validateStatus: null,
+    }).catch(unreachable);
+    if (reply.status < 300) return reply;
+    const retryAfterSeconds = Number(reply.headers["retry-after"]);
+    throw new DriveRefusal(reply.status, new Uint8Array(reply.data), retryAfterSeconds);
   }
 }
 

@@ -1,34 +1,23 @@
 import type { Bytes } from "@/domain/bytes";
 import { CloudError, type CloudItem } from "@/services/CloudStore";
 
-import { type Linked, resourceKeyHeaders, type SharedFolder } from "./address";
+import { fileAt, itemIdOf, type Linked, resourceKeyHeaders, type SharedFolder } from "./address";
 import type { DriveClient } from "./DriveClient";
-import { nullIfMade, nullIfMissing } from "./DriveRefusal";
+import { nullIfMissing } from "./DriveRefusal";
 import {
   type Access,
   createFile,
   deleteFile,
   type DriveFile,
-  type DriveSpace,
   FILES,
+  listFiles,
+  readMetadata,
   replaceFile,
-  reserveIds,
-  searchFiles,
 } from "./files";
 
-const IDS_AT_A_TIME = 20;
-
-/**
- * One folder's files, by name. Drive knows files only by id and lets them share a name, so the
- * newest of a name counts, and the others go when it is next written or removed.
- */
+/** One folder's files. Drive knows them only by id, and lets two have the same name. */
 export class DriveFolder {
-  /** Newest first. */
-  private copies = new Map<string, DriveFile[]>();
-  private wasListed = false;
-  private spareIds: string[] = [];
   private readonly id: string;
-  private readonly space: DriveSpace;
 
   /** With no `shared` folder, it is the app's hidden one. */
   constructor(
@@ -36,100 +25,68 @@ export class DriveFolder {
     private readonly shared?: SharedFolder,
   ) {
     this.id = shared?.id ?? "appDataFolder";
-    this.space = shared ? "drive" : "appDataFolder";
   }
 
+  /** Newest first. */
   async list(): Promise<CloudItem[]> {
-    const files = await this.search();
-    this.copies = new Map();
-    this.wasListed = true;
-    for (const file of files) {
-      this.copies.set(file.name, [...(this.copies.get(file.name) ?? []), file]);
-    }
-    return files
-      .filter((file) => file === this.copies.get(file.name)?.[0])
-      .map((file) => ({ name: file.name, version: versionOf(file) }));
+    const query = {
+      spaces: this.shared ? "drive" : "appDataFolder",
+      q: `'${this.id}' in parents and trashed = false`,
+    };
+    const files = await listFiles(this.client, await this.access(), query).catch(nullIfMissing);
+    // A list doesn't reliably tell an empty folder from one that is gone.
+    if (!files?.length) await this.assertExists();
+    if (!files) throw new CloudError("unreachable");
+
+    const age = ({ modifiedTime, id }: DriveFile): string => modifiedTime + id;
+    return files.sort((a, b) => (age(a) < age(b) ? 1 : -1)).map(itemOf);
   }
 
-  async get(name: string): Promise<Bytes | null> {
-    const remembered = await this.download(this.copies.get(name) ?? []);
-    return remembered ?? this.download(await this.lookUp(name));
+  /** If the file with this id has gone, another of its name may have taken its place. */
+  async stat(name: string, id?: string): Promise<CloudItem | null> {
+    const file = id ? await this.metadataOf(fileAt(id)) : null;
+    // A search by name lags behind writes, and a list by parent doesn't.
+    return file ? itemOf(file) : ((await this.list()).find((item) => item.name === name) ?? null);
   }
 
-  async put(name: string, bytes: Bytes): Promise<string> {
-    const [newest, ...older] =
-      this.copies.get(name) ?? (this.wasListed ? [] : await this.lookUp(name));
-    const replaced =
-      newest && (await replaceFile(this.client, newest.id, bytes).catch(nullIfMissing));
-    const file = replaced ?? (await this.create(name, bytes).catch(nullIfMissing));
-    if (!file) {
-      await this.assertExists();
-      throw new CloudError((await this.isOwn()) ? "unreachable" : "gone");
-    }
-    for (const { id } of older) await deleteFile(this.client, id);
-    this.copies.set(name, [file]);
-    return versionOf(file);
-  }
-
-  async remove(name: string): Promise<void> {
-    const copies = this.copies.get(name) ?? (await this.lookUp(name));
-    // Oldest first, so that a removal that is cut short uncovers nothing stale.
-    for (const { id } of [...copies].reverse()) await deleteFile(this.client, id);
-    this.copies.delete(name);
-  }
-
-  async assertExists(): Promise<void> {
-    if (!this.shared) return;
-    const request = { url: `${FILES}/${this.id}`, params: { fields: "trashed" } };
-    const folder = await this.client
-      .json<{ trashed: boolean }>({ ...request, ...(await this.access()) })
-      .catch(nullIfMissing);
-    if (!folder || folder.trashed) throw new CloudError("gone");
-  }
-
-  private async create(name: string, bytes: Bytes): Promise<DriveFile> {
-    const id = await this.newId();
-    const made = await createFile(this.client, { id, name, parents: [this.id] }, bytes).catch(
-      nullIfMade,
-    );
-    return made ?? replaceFile(this.client, id, bytes);
-  }
-
-  private async newId(): Promise<string> {
-    const spare = this.spareIds.pop();
-    if (spare) return spare;
-    const [id, ...rest] = await reserveIds(this.client, this.space, IDS_AT_A_TIME);
-    this.spareIds = rest;
-    return id;
-  }
-
-  private async download([file]: DriveFile[]): Promise<Bytes | null> {
-    if (!file) return null;
+  async get(name: string, knownId?: string): Promise<Bytes | null> {
+    const id = knownId ?? (await this.stat(name))?.id;
+    if (!id) return null;
+    const file = fileAt(id);
     const request = { url: `${FILES}/${file.id}`, params: { alt: "media" } };
     return this.client.bytes({ ...request, ...(await this.access(file)) }).catch(nullIfMissing);
   }
 
-  private async lookUp(name: string): Promise<DriveFile[]> {
-    const files = await this.search(`name = '${name.replace(/['\\]/g, "\\$&")}'`);
-    if (files.length > 0) this.copies.set(name, files);
-    else this.copies.delete(name);
-    return files;
+  async put(name: string, bytes: Bytes, id?: string): Promise<CloudItem> {
+    const file =
+      (id ? await replaceFile(this.client, fileAt(id).id, bytes).catch(nullIfMissing) : null) ??
+      (await createFile(this.client, { name, parents: [this.id] }, bytes).catch(nullIfMissing));
+    if (file && !file.trashed) return itemOf(file);
+
+    await this.assertExists();
+    // The user has put this one file in the bin, where the partner can't see it.
+    if (file) return this.put(name, bytes);
+    throw new CloudError((await this.isOwn()) ? "unreachable" : "gone");
   }
 
-  private async search(...terms: string[]): Promise<DriveFile[]> {
-    const q = [`'${this.id}' in parents`, "trashed = false", ...terms].join(" and ");
-    const search = { spaces: this.space, q };
-    const files = await searchFiles(this.client, await this.access(), search).catch(nullIfMissing);
-    // A search doesn't reliably tell an empty folder from one that is gone.
-    if (!files?.length) await this.assertExists();
-    if (!files) throw new CloudError("unreachable");
-    const age = ({ modifiedTime, id }: DriveFile): string => modifiedTime + id;
-    return files.sort((a, b) => (age(a) < age(b) ? 1 : -1));
+  async remove(name: string, id?: string): Promise<void> {
+    const items = id ? [{ id }] : (await this.list()).filter((item) => item.name === name);
+    // Oldest first, so that a removal that is cut short uncovers nothing stale.
+    for (const item of items.reverse()) await deleteFile(this.client, fileAt(item.id ?? "").id);
+  }
+
+  async assertExists(): Promise<void> {
+    if (this.shared && !(await this.metadataOf(this.shared))) throw new CloudError("gone");
+  }
+
+  private async metadataOf(linked: Linked): Promise<DriveFile | null> {
+    const file = await readMetadata(this.client, await this.access(linked), linked.id);
+    return file && !file.trashed ? file : null;
   }
 
   private async access(...files: Linked[]): Promise<Access> {
     if (!this.shared || (await this.isOwn())) return {};
-    return { anonymous: true, headers: resourceKeyHeaders([this.shared, ...files]) };
+    return { anonymous: true, headers: resourceKeyHeaders([...new Set([this.shared, ...files])]) };
   }
 
   private async isOwn(): Promise<boolean> {
@@ -137,7 +94,7 @@ export class DriveFolder {
   }
 }
 
-/** Drive's own `version` also moves for its housekeeping, which would have sync write all again. */
-function versionOf(file: DriveFile): string {
-  return file.md5Checksum;
+/** Drive's own `version` also moves for its housekeeping, which would look like another's write. */
+function itemOf(file: DriveFile): CloudItem {
+  return { name: file.name, id: itemIdOf(file), version: file.md5Checksum };
 }

@@ -1,7 +1,8 @@
 import { type Bytes, jsonFromBytes } from "@/domain/bytes";
 import { CloudError, type CloudFailure } from "@/services/CloudStore";
 
-const RATE_LIMITS = ["rateLimitExceeded", "userRateLimitExceeded", "sharingRateLimitExceeded"];
+/** Google answers a burst of downloads by API key with a 403 page, for some minutes. */
+const BURST_PAUSE_SECONDS = 120;
 
 /** An answer other than success. It never means `gone`: only a look at the folder can tell that. */
 export class DriveRefusal extends CloudError {
@@ -9,27 +10,22 @@ export class DriveRefusal extends CloudError {
   /** Null when the answer isn't Drive's own, such as a proxy's page. */
   readonly reason: string | null;
 
-  constructor(status: number, body: Bytes) {
+  constructor(status: number, body: Bytes, retryAfterSeconds: number) {
     const reason = reasonIn(body);
-    super(failureOf(status, reason), { cause: `Drive answered ${status} (${reason})` });
+    const isBurst = status === 403 && reason === null;
+    const retryAfterMs = 1000 * (retryAfterSeconds || (isBurst ? BURST_PAUSE_SECONDS : 0));
+    super(failureOf(status, reason), {
+      cause: `Drive answered ${status} (${reason})`,
+      retryAfterMs,
+    });
     this.status = status;
     this.reason = reason;
-  }
-
-  get isPassing(): boolean {
-    return this.status === 429 || this.status >= 500 || RATE_LIMITS.includes(this.reason ?? "");
   }
 }
 
 /** For `catch`: gives null if Drive itself said that there is no such file. */
 export function nullIfMissing(error: unknown): null {
   if (error instanceof DriveRefusal && error.reason === "notFound") return null;
-  throw error;
-}
-
-/** For `catch`: gives null if the id is taken, since an earlier try got through after all. */
-export function nullIfMade(error: unknown): null {
-  if (error instanceof DriveRefusal && error.status === 409) return null;
   throw error;
 }
 

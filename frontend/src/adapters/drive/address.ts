@@ -1,3 +1,4 @@
+import { DamagedData } from "@/domain/envelope";
 import { CloudError, type SpaceAddress } from "@/services/CloudStore";
 
 /** A file or folder that may need its resource key to be opened by link. */
@@ -11,17 +12,28 @@ export interface SharedFolder extends Linked {
   owner: string;
 }
 
-// An address comes from the partner's phone, and its parts go into a path, a query and a header.
+// These come from the partner's phone, and their parts go into a path, a query and a header.
 const ADDRESS = /^([\w-]+)\/([\w-]+)(?:\/([\w-]+))?$/;
+const ITEM_ID = /^([\w-]+)(?:\/([\w-]+))?$/;
 
-export function addressOf({ owner, id, resourceKey }: SharedFolder): SpaceAddress {
-  return [owner, id, resourceKey].filter(Boolean).join("/");
+export function addressOf(folder: SharedFolder): SpaceAddress {
+  return `${folder.owner}/${itemIdOf(folder)}`;
 }
 
 export function folderAt(address: SpaceAddress): SharedFolder {
   const [, owner, id, resourceKey] = ADDRESS.exec(address) ?? [];
   if (!owner || !id) throw new CloudError("gone", { cause: "Not an address on Google Drive" });
   return { owner, id, resourceKey };
+}
+
+export function itemIdOf({ id, resourceKey }: Linked): string {
+  return resourceKey ? `${id}/${resourceKey}` : id;
+}
+
+export function fileAt(itemId: string): Linked {
+  const [, id, resourceKey] = ITEM_ID.exec(itemId) ?? [];
+  if (!id) throw new DamagedData("Not the id of a file on Google Drive");
+  return { id, resourceKey };
 }
 
 export function resourceKeyHeaders(files: Linked[]): Record<string, string> {

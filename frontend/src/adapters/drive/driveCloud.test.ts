@@ -1,6 +1,6 @@
 import { describe, expect, test, onTestFinished } from "vitest";
 
-import { leaveSharing } from "@/store/sharing/leave";
+import { leaveSharing } from "@/store/lifecycle/leave";
 import { selectPartner } from "@/store/sharing/selectors";
 import { syncNow } from "@/store/sync/syncNow";
 

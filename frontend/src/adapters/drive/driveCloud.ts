@@ -5,12 +5,12 @@ import { addressOf, folderAt, type Linked } from "./address";
 import { DRIVE_SCOPES } from "./DriveAuthorization";
 import { DriveClient, type DriveSettings } from "./DriveClient";
 import { DriveFolder } from "./DriveFolder";
-import { DriveRefusal, nullIfMade } from "./DriveRefusal";
-import { deleteFile, FILES, reserveIds } from "./files";
+import { DriveRefusal } from "./DriveRefusal";
+import { deleteFile, FILES } from "./files";
 
 const SHARED_FOLDER = {
   name: "SinceWe (shared with your partner)",
-  description: "Only your two phones can open these files. Deleting this folder ends sharing.",
+  description: "Only your two phones can open these files. Deleting this folder stops sharing.",
   mimeType: "application/vnd.google-apps.folder",
 };
 const ANYONE_WITH_THE_LINK = { type: "anyone", role: "reader", allowFileDiscovery: false };
@@ -22,15 +22,8 @@ const LINKS_FORBIDDEN = ["invalidSharingRequest", "publishOutNotPermitted"];
  */
 export function createDriveCloud(settings: DriveSettings): CloudStore {
   const client = new DriveClient(settings);
-  const hidden = new DriveFolder(client);
-  const shared = new Map<SpaceAddress, DriveFolder>();
-
-  function folderOf(space: Space): DriveFolder {
-    if (space === "private") return hidden;
-    const folder = shared.get(space.address) ?? new DriveFolder(client, folderAt(space.address));
-    shared.set(space.address, folder);
-    return folder;
-  }
+  const folderOf = (space: Space): DriveFolder =>
+    new DriveFolder(client, space === "private" ? undefined : folderAt(space.address));
 
   return {
     name: "Google Drive",
@@ -43,10 +36,12 @@ export function createDriveCloud(settings: DriveSettings): CloudStore {
       }
     },
     turnOn: () => settings.authorization.ask(DRIVE_SCOPES),
-    put: async (space, name, bytes) => folderOf(space).put(name, bytes),
-    get: async (space, name) => folderOf(space).get(name),
+    chooseAccount: async () => void (await settings.authorization.chooseAccount(DRIVE_SCOPES)),
+    put: async (space, ...item) => folderOf(space).put(...item),
+    get: async (space, ...item) => folderOf(space).get(...item),
+    stat: async (space, ...item) => folderOf(space).stat(...item),
     list: async (space) => folderOf(space).list(),
-    remove: async (space, name) => folderOf(space).remove(name),
+    remove: async (space, ...item) => folderOf(space).remove(...item),
     // Drive tells only servers of a change.
     onChange: () => () => undefined,
     createSpace: () => createSharedFolder(client),
@@ -58,11 +53,8 @@ export function createDriveCloud(settings: DriveSettings): CloudStore {
 
 async function createSharedFolder(client: DriveClient): Promise<SpaceAddress> {
   const owner = await client.account();
-  const [id] = await reserveIds(client, "drive", 1);
+  const { id } = await client.json<Linked>({ method: "POST", url: FILES, data: SHARED_FOLDER });
   const url = `${FILES}/${id}`;
-  await client
-    .send({ method: "POST", url: FILES, data: { ...SHARED_FOLDER, id } })
-    .catch(nullIfMade);
   try {
     await client.send({ method: "POST", url: `${url}/permissions`, data: ANYONE_WITH_THE_LINK });
     const folder = await client.json<Linked>({ url, params: { fields: "id,resourceKey" } });

@@ -1,4 +1,4 @@
-import { concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+import { bytesToHex, concatBytes, randomBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 
 import type { Bytes } from "@/domain/bytes";
 import { CloudError } from "@/services/CloudStore";
@@ -11,9 +11,9 @@ export interface DriveFile extends Linked {
   name: string;
   md5Checksum: string;
   modifiedTime: string;
+  trashed: boolean;
 }
 
-export type DriveSpace = "drive" | "appDataFolder";
 export type Access = Pick<DriveRequest, "anonymous" | "headers">;
 
 interface FilePage {
@@ -23,22 +23,22 @@ interface FilePage {
 }
 
 export const FILES = "/drive/v3/files";
-const FILE_FIELDS = "id,name,md5Checksum,modifiedTime,resourceKey";
+const FILE_FIELDS = "id,name,md5Checksum,modifiedTime,resourceKey,trashed";
 const LARGEST_PAGE = 1000;
 const LARGEST_SINGLE_UPLOAD = 5_000_000;
 const BINARY = "application/octet-stream";
 
-export async function searchFiles(
+export async function listFiles(
   client: DriveClient,
   access: Access,
-  search: { spaces: DriveSpace; q: string },
+  query: { spaces: string; q: string },
 ): Promise<DriveFile[]> {
   const fields = `nextPageToken,incompleteSearch,files(${FILE_FIELDS})`;
   // By id, since a file that is written meanwhile can turn up on two pages.
   const found = new Map<string, DriveFile>();
   let pageToken: string | undefined;
   do {
-    const params = { ...search, fields, pageSize: LARGEST_PAGE, pageToken };
+    const params = { ...query, fields, pageSize: LARGEST_PAGE, pageToken };
     const page: FilePage = await client.json({ ...access, url: FILES, params });
     if (page.incompleteSearch) throw new CloudError("unreachable", { cause: "A partial list" });
     for (const file of page.files) found.set(file.id, file);
@@ -47,27 +47,25 @@ export async function searchFiles(
   return [...found.values()];
 }
 
-/** A create that names one of these can be sent again without making a second file. */
-export async function reserveIds(
+export function readMetadata(
   client: DriveClient,
-  space: DriveSpace,
-  count: number,
-): Promise<[string, ...string[]]> {
-  const request = { url: `${FILES}/generateIds`, params: { space, count } };
-  return (await client.json<{ ids: [string, ...string[]] }>(request)).ids;
+  access: Access,
+  id: string,
+): Promise<DriveFile | null> {
+  const request = { ...access, url: `${FILES}/${id}`, params: { fields: FILE_FIELDS } };
+  return client.json<DriveFile>(request).catch(nullIfMissing);
 }
 
 export function createFile(
   client: DriveClient,
-  metadata: { id: string; name: string; parents: [string] },
+  metadata: { name: string; parents: [string] },
   bytes: Bytes,
 ): Promise<DriveFile> {
   const request = { method: "POST", url: `/upload${FILES}` };
   if (bytes.length > LARGEST_SINGLE_UPLOAD)
     return uploadInSession(client, request, metadata, bytes);
 
-  // Drive has only just drawn the id, so the content can't hold it.
-  const boundary = metadata.id.slice(-64);
+  const boundary = bytesToHex(randomBytes(16));
   const part = (type: string): string => `--${boundary}\r\nContent-Type: ${type}\r\n\r\n`;
   return client.json({
     ...request,

@@ -1,8 +1,13 @@
-import { CloudError, type CloudStore, type Space, type SpaceAddress } from "@/services/CloudStore";
+import {
+  CloudError,
+  type CloudItem,
+  type CloudStore,
+  type Space,
+  type SpaceAddress,
+} from "@/services/CloudStore";
 import type { Services } from "@/services/Services";
 
-import { on, patiently } from "./cloudKitFaults";
-import { type Listing, NO_LISTING, refreshListing } from "./zoneListing";
+import { on, throwCloudError } from "./cloudKitFaults";
 import type { CloudKit, Zone } from "../../../modules/cloud-kit/CloudKit";
 
 const PRIVATE_ZONE: Zone = { name: "private" };
@@ -19,30 +24,29 @@ export function createICloud(
     random,
   }: Pick<Services, "log" | "random"> & { device: Pick<Services["device"], "openSettings"> },
 ): CloudStore {
-  // Both go by account too, which can change at any moment.
-  const listings = new Map<string, Listing>();
-  const subscribed = new Set<string>();
-
   async function signedIn(): Promise<string> {
-    const account = await cloudKit.account();
+    const account = await cloudKit.account().catch(throwCloudError);
     if (!account) throw new CloudError("off");
     return account;
   }
 
   /** The private zone is made by its first write. A shared zone that is missing is gone for good. */
-  function within<Result>(
+  async function within<Result>(
     space: Space,
-    call: (zone: Zone, account: string) => Promise<Result>,
+    call: (zone: Zone) => Promise<Result>,
     withNoPrivateZone: () => Result | Promise<Result>,
   ): Promise<Result> {
-    return patiently(async () => {
-      const account = await signedIn();
-      if (space === "private") {
-        return call(PRIVATE_ZONE, account).catch(on(["noZone"], withNoPrivateZone));
-      }
-      const zone = zoneAt(space.address, account);
-      return call(zone, account).catch(on(["noZone"], (cause) => reportGone(account, cause)));
-    });
+    const account = await signedIn();
+    if (space === "private") {
+      return call(PRIVATE_ZONE)
+        .catch(on(["noZone"], withNoPrivateZone))
+        .catch(throwCloudError);
+    }
+    const zone = zoneAt(space.address, account);
+    return call(zone)
+      .catch(on(["noZone"], (cause) => reportGone(account, cause)))
+      .catch(on(["full"], (cause) => throwCloudError(cause, zone.owner ? "partner_full" : "full")))
+      .catch(throwCloudError);
   }
 
   /** A zone is also missing to an account that signed in during the call. */
@@ -59,25 +63,50 @@ export function createICloud(
       .catch(on(["noItem", "noZone"], (cause) => reportGone(account, cause)));
     // The zone can appear some time after its share is accepted, and until then it looks gone.
     await cloudKit.fetchChanges(zone, null);
+    await subscribe(zone);
   }
 
-  async function subscribeOnce(key: string, zone: Zone): Promise<void> {
-    if (subscribed.has(key)) return;
-    await cloudKit.subscribe(zone).then(
-      () => subscribed.add(key),
-      (error) => log.error("Subscribing to iCloud's changes failed", error),
-    );
+  /** iCloud keeps a subscription for the account, so it serves a later phone too. Sync works without. */
+  function subscribe(zone: Zone): Promise<void> {
+    return cloudKit
+      .subscribe(zone)
+      .catch((error) => log.error("Subscribing to iCloud's changes failed", error));
+  }
+
+  async function listFrom(
+    zone: Zone,
+    since: string | null = null,
+  ): Promise<Map<string, string | null>> {
+    const { changed, removed, token, hasMore } = await cloudKit.fetchChanges(zone, since);
+    return new Map([
+      ...removed.map((name) => [name, null] as const),
+      ...changed.map(({ name, version }) => [name, version] as const),
+      ...(hasMore ? await listFrom(zone, token) : []),
+    ]);
+  }
+
+  async function share(): Promise<SpaceAddress> {
+    const [owner, zone] = [await signedIn(), { name: `shared-${random.uuid()}` }];
+    await cloudKit.saveZone(zone);
+    await subscribe(zone);
+    return [owner, zone.name, await cloudKit.shareZone(zone)].join(" ");
   }
 
   return {
     name: "iCloud",
     async status() {
-      const account = await patiently(() => cloudKit.account().catch(on(["off"], () => null)));
+      const account = await cloudKit
+        .account()
+        .catch(on(["off"], () => null))
+        .catch(throwCloudError);
       return account ? { state: "on", account } : { state: "off" };
     },
     turnOn: () => device.openSettings(),
     put(space, name, bytes) {
-      const save = (zone: Zone): Promise<string> => cloudKit.saveRecord(zone, ITEM + name, bytes);
+      const save = async (zone: Zone): Promise<CloudItem> => ({
+        name,
+        version: await cloudKit.saveRecord(zone, ITEM + name, bytes),
+      });
       return within(space, save, () =>
         cloudKit.saveZone(PRIVATE_ZONE).then(() => save(PRIVATE_ZONE)),
       );
@@ -88,6 +117,16 @@ export function createICloud(
         (zone) => cloudKit.fetchRecord(zone, ITEM + name).catch(on(["noItem"], () => null)),
         () => null,
       ),
+    stat: (space, name) =>
+      within(
+        space,
+        (zone) =>
+          cloudKit.fetchVersion(zone, ITEM + name).then(
+            (version) => ({ name, version }),
+            on(["noItem"], () => null),
+          ),
+        () => null,
+      ),
     remove: (space, name) =>
       within(
         space,
@@ -95,44 +134,28 @@ export function createICloud(
         () => undefined,
       ),
     async list(space) {
-      const refresh = async (zone: Zone, account: string): Promise<Listing> => {
-        const key = `${account} ${zone.name}`;
-        const known = listings.get(key) ?? NO_LISTING;
-        // After a failure the zone may have been made anew, so the next listing starts over.
-        listings.delete(key);
-        const listing = await refreshListing(cloudKit, zone, known);
-        listings.set(key, listing);
-        if (space !== "private") await subscribeOnce(key, zone);
-        return listing;
-      };
-      const { versions } = await within(space, refresh, () => NO_LISTING);
-      return [...versions]
-        .filter(([name]) => name.startsWith(ITEM))
-        .map(([name, version]) => ({ name: name.slice(ITEM.length), version }));
+      const versions = await within(space, listFrom, () => new Map<string, string>());
+      return [...versions].flatMap(([name, version]) =>
+        version && name.startsWith(ITEM) ? { name: name.slice(ITEM.length), version } : [],
+      );
     },
     // A subscription speaks by silent push, and every silent push already runs a sync.
     onChange: () => () => undefined,
-    async createSpace() {
-      const zone = { name: `shared-${random.uuid()}` };
-      const owner = await patiently(signedIn);
-      await patiently(() => cloudKit.saveZone(zone));
-      return [owner, zone.name, await patiently(() => cloudKit.shareZone(zone))].join(" ");
-    },
+    createSpace: () => share().catch(throwCloudError),
     reserveAddress: async () => null,
-    openSpace: (inviter) => patiently(() => enter(inviter), ["busy", "noZone"]),
-    closeSpace: (own) =>
-      patiently(async () => {
-        const zone = zoneAt(own, await signedIn());
-        const closing = zone.owner ? cloudKit.leaveShare(zone) : cloudKit.deleteZone(zone);
-        await closing.catch(on(["noItem", "noZone"], () => undefined));
-      }),
+    openSpace: (inviter) => enter(inviter).catch(throwCloudError),
+    async closeSpace(own) {
+      const zone = zoneAt(own, await signedIn());
+      const closing = zone.owner ? cloudKit.leaveShare(zone) : cloudKit.deleteZone(zone);
+      await closing.catch(on(["noItem", "noZone"], () => undefined)).catch(throwCloudError);
+    },
   };
 }
 
 function partsOf(address: SpaceAddress): Record<"owner" | "name" | "link", string> {
   // It comes from the partner's phone, and CloudKit ends the app over a malformed name.
   const [, owner, name, link] = /^(\w{1,99}) (shared-[\w-]{1,99}) (https:\S+)$/.exec(address) ?? [];
-  if (!owner || !name || !link) throw new Error("The address is not one of iCloud's");
+  if (!owner || !name || !link) throw new CloudError("gone", { cause: "Not an address on iCloud" });
   return { owner, name, link };
 }
 

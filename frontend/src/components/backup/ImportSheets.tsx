@@ -1,11 +1,15 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
+import { ownPicksIn } from "@/domain/backup/restore";
+import type { Picks } from "@/domain/sharing/carryOver";
 import { useAppSelector } from "@/hooks/useStore";
+import type { Backup } from "@/store/backup/chooseBackup";
 import { addFromBackup, replaceFromBackup } from "@/store/backup/importBackup";
-import { selectIdentity } from "@/store/records/selectors";
-import { selectChannel } from "@/store/sharing/selectors";
+import { selectIdentity, selectMemberId } from "@/store/records/selectors";
+import { selectChannel, selectPartnerId } from "@/store/sharing/selectors";
 import type { State } from "@/store/types";
 
+import { BackupPicker } from "./BackupPicker";
 import { ChoiceSheet, Sheet, Text } from "../ui";
 import { CommandProgress } from "./CommandProgress";
 import { ContentsGroup } from "./ContentsGroup";
@@ -20,16 +24,18 @@ const QUESTIONS = {
     answers: [{ ...REPLACE, label: "Import backup", variant: "filled" }],
   },
   alone: {
-    message: "It takes the place of your counter, photos, dates and notes. That can't be undone.",
+    message:
+      "It takes the place of the counter you have now, which is kept under Earlier counters.",
     answers: [{ ...REPLACE, label: "Replace everything" }],
   },
   inviting: {
-    message: "Your invite is still open. Replacing your counter cancels it, and can't be undone.",
+    message:
+      "Your invite is still open. Replacing your counter cancels it, and keeps that counter under Earlier counters.",
     answers: [ADD, { ...REPLACE, label: "Cancel invite and replace" }],
   },
   sharing: {
     message:
-      "Photos and dates you add reach your partner too. Replacing can't be undone, and your partner keeps their copy.",
+      "Photos and dates you add reach your partner too. If you replace, your partner keeps their copy, and yours is kept under Earlier counters.",
     answers: [ADD, { ...REPLACE, label: "Leave sharing and replace" }],
   },
 } as const;
@@ -42,15 +48,32 @@ function selectSituation(state: State): keyof typeof QUESTIONS {
 
 export function ImportSheets({ backup, isAsking, applying, apply, dismiss }: Import): ReactNode {
   const { message, answers } = QUESTIONS[useAppSelector(selectSituation)];
+  const selfId = useAppSelector(selectMemberId);
+  const partnerId = useAppSelector(selectPartnerId);
+  const [chosen, setChosen] = useState<{ backup: Backup; picks: Picks }>();
+  const ownPicks =
+    backup && answers[0] === ADD ? ownPicksIn(backup.manifest, { selfId, partnerId }) : null;
+  const picks = (chosen?.backup === backup ? chosen.picks : ownPicks) ?? undefined;
+
   return (
     <>
       <ChoiceSheet
         visible={isAsking}
         title="Import this backup?"
-        choices={answers.map(({ how, ...choice }) => ({ ...choice, onPress: () => apply(how) }))}
+        choices={answers.map(({ how, ...choice }) => ({
+          ...choice,
+          onPress: () => apply((file, onProgress) => how(file, onProgress, picks)),
+        }))}
         onClose={dismiss}
       >
         {backup && <ContentsGroup manifest={backup.manifest} />}
+        {backup && picks && (
+          <BackupPicker
+            backup={backup}
+            picks={picks}
+            onChange={(changed) => setChosen({ backup, picks: changed })}
+          />
+        )}
         {message ? <Text tone="secondary">{message}</Text> : null}
       </ChoiceSheet>
       <Sheet visible={applying.busy} title="Importing…" onClose={applying.stop}>

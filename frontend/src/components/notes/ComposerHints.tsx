@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
-import { FREE_MEDIA_NOTES } from "@/domain/notes/mediaTally";
+import { FREE_MEDIA_NOTES } from "@/domain/notes/rules";
 import { useAppSelector } from "@/hooks/useStore";
 import {
   selectMediaNotesLeft,

@@ -6,8 +6,8 @@ import type { NoteState } from "@/domain/notes/delivery";
 import { isOpen, type Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
-import { retryNote } from "@/store/notes/outbox";
 import { selectNoteState } from "@/store/notes/selectors";
+import { retryNote } from "@/store/notes/send";
 import { selectLocale, selectTimeZone, selectToday } from "@/store/phone/slice";
 import { space } from "@/theme";
 

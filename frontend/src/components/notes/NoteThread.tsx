@@ -4,7 +4,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 import type { Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectHasOlderNotes, selectJustSentId, selectThread } from "@/store/notes/selectors";
+import { selectJustSentId, selectThread } from "@/store/notes/selectors";
+import { selectHasOlderNotes } from "@/store/notes/slice";
 import { readOlderNotes } from "@/store/notes/thread";
 import { space } from "@/theme";
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { Stroke } from "@/domain/notes/drawing";
 import { useAppDispatch } from "@/hooks/useStore";
-import { readStrokes } from "@/store/notes/strokes";
+import { readStrokes } from "@/store/notes/thread";
 
 /** A drawing's strokes: undefined while they are read, null if they are missing or damaged. */
 export function useStrokes(file: string | null): Stroke[] | null | undefined {

@@ -9,7 +9,7 @@ import { colors } from "@/theme";
 
 import { useReducedMotion } from "../ui";
 
-const PAGES = ["(tabs)", "add-widget", "photos", "share", "card", "our-year", "support"];
+const PAGES = ["(tabs)", "add-widget", "photos", "share", "card", "our-year", "support", "earlier"];
 const OVERLAYS = ["draw", "paywall"];
 
 export function Navigator(): ReactNode {

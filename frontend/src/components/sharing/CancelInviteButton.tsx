@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
-import { cancelInvite } from "@/store/sharing/invite";
+import { cancelInvite } from "@/store/lifecycle/invite";
 
 import { Button, ChoiceSheet } from "../ui";
 

@@ -2,12 +2,12 @@ import { useFormik } from "formik";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { CODE_LENGTH, readCode, spacedCode } from "@/domain/sharing/code";
+import { readCode, whyNoCode, spacedCode } from "@/domain/sharing/code";
 import { fonts } from "@/theme";
 
 import { Button, type ButtonVariant, Card, TextField } from "../ui";
-import { ObstacleBanner } from "./ObstacleBanner";
 import { ScanButtons } from "./ScanButtons";
+import { SharingErrorBanner } from "./SharingErrorBanner";
 import type { Attempt } from "./useAttempt";
 
 interface Props {
@@ -18,15 +18,13 @@ interface Props {
   onCode: (code: string) => void;
 }
 
-const NOT_A_CODE = `A code has ${CODE_LENGTH} letters and digits, and never a U. You can paste the whole invite too.`;
-
 export function CodeCard({ title, initialCode, attempt, emphasis, onCode }: Props): ReactNode {
   const form = useFormik({
     initialValues: { text: initialCode ? spacedCode(initialCode) : "" },
     onSubmit({ text }, { setFieldError }) {
       const code = readCode(text);
       if (code) onCode(code);
-      else setFieldError("text", NOT_A_CODE);
+      else setFieldError("text", whyNoCode(text));
     },
   });
 
@@ -56,7 +54,7 @@ export function CodeCard({ title, initialCode, attempt, emphasis, onCode }: Prop
         onSubmitEditing={() => form.handleSubmit()}
         style={styles.code}
       />
-      <ObstacleBanner obstacle={attempt.obstacle} />
+      <SharingErrorBanner refusal={attempt.refusal} />
       <Button
         label="Find invite"
         variant={emphasis}

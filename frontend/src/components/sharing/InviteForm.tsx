@@ -1,22 +1,23 @@
 import { FormikProvider, useFormik } from "formik";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { object } from "yup";
 
 import { startDateRule } from "@/domain/records/rules";
 import { nicknameRule } from "@/domain/sharing/inviteParts";
+import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { createInvite, prepareInviteCode } from "@/store/lifecycle/invite";
 import { selectToday } from "@/store/phone/slice";
 import { selectSelf } from "@/store/records/selectors";
-import { createInvite } from "@/store/sharing/invite";
-import { selectFormerPartner, selectHasLostKeys } from "@/store/sharing/selectors";
+import { selectFormerPartner, selectHasLostKeys, selectOwnPicks } from "@/store/sharing/selectors";
 
 import { Button, Card, DayField, Segments } from "../ui";
 import { BelongingsGroup } from "./BelongingsGroup";
 import { NicknameField } from "./NicknameField";
-import { ObstacleBanner } from "./ObstacleBanner";
+import { SharingErrorBanner } from "./SharingErrorBanner";
 import type { Attempt } from "./useAttempt";
 
-export function InviteForm({ busy, obstacle, run }: Attempt): ReactNode {
+export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
   const today = useAppSelector(selectToday);
   const former = useAppSelector(selectFormerPartner);
   const form = useFormik({
@@ -24,8 +25,7 @@ export function InviteForm({ busy, obstacle, run }: Attempt): ReactNode {
       nickname: useAppSelector(selectSelf).nickname,
       invitee: useAppSelector(selectHasLostKeys) ? "former" : "new",
       startDate: today,
-      photos: false,
-      dates: false,
+      ...useAppSelector(selectOwnPicks),
     },
     validationSchema: object({ nickname: nicknameRule, startDate: startDateRule(today) }),
     onSubmit({ nickname, invitee, ...belongings }) {
@@ -34,6 +34,11 @@ export function InviteForm({ busy, obstacle, run }: Attempt): ReactNode {
       run(createInvite({ nickname: nickname.trim(), afresh }), failure);
     },
   });
+  const prepare = useCommand().run;
+  useEffect(
+    () => prepare(prepareInviteCode(), "An invite code couldn't be made. Try again."),
+    [prepare],
+  );
   const { values, errors, setFieldValue, setValues } = form;
 
   return (
@@ -66,7 +71,7 @@ export function InviteForm({ busy, obstacle, run }: Attempt): ReactNode {
             <BelongingsGroup />
           </>
         )}
-        <ObstacleBanner obstacle={obstacle} />
+        <SharingErrorBanner refusal={refusal} />
         <Button label="Create invite" icon="link" busy={busy} onPress={() => form.handleSubmit()} />
       </Card>
     </FormikProvider>

@@ -6,16 +6,16 @@ import { formatDay } from "@/domain/calendar";
 import type { Belongings } from "@/domain/sharing/carryOver";
 import { nicknameRule } from "@/domain/sharing/inviteParts";
 import { useAppSelector } from "@/hooks/useStore";
+import { acceptInvite, type FoundInvite } from "@/store/lifecycle/join";
 import { selectLocale } from "@/store/phone/slice";
 import { selectCounter, selectSelf } from "@/store/records/selectors";
-import { acceptInvite, type FoundInvite } from "@/store/sharing/join";
-import { selectFormerPartner, selectJoining } from "@/store/sharing/selectors";
+import { selectJoining, selectOwnPicks } from "@/store/sharing/selectors";
 
 import { Button } from "../ui";
 import { BelongingsGroup } from "./BelongingsGroup";
 import { JoinedDiscs } from "./JoinedDiscs";
 import { NicknameField } from "./NicknameField";
-import { ObstacleBanner } from "./ObstacleBanner";
+import { SharingErrorBanner } from "./SharingErrorBanner";
 import { StartDateChoice } from "./StartDateChoice";
 import { UnfinishedJoin } from "./UnfinishedJoin";
 import { useAttempt } from "./useAttempt";
@@ -30,14 +30,12 @@ export function JoinForm({ invite, onDecline }: Props): ReactNode {
   const ownCounter = useAppSelector(selectCounter);
   const joining = useAppSelector(selectJoining);
   const locale = useAppSelector(selectLocale);
-  const neverShared = useAppSelector(selectFormerPartner) === null;
-  const { busy, obstacle, run } = useAttempt();
+  const { busy, refusal, run } = useAttempt();
   const form = useFormik<Belongings & { nickname: string }>({
     initialValues: {
       nickname: useAppSelector(selectSelf).nickname,
       startDate: null,
-      photos: neverShared && ownCounter !== null,
-      dates: neverShared && ownCounter !== null,
+      ...useAppSelector(selectOwnPicks),
     },
     validationSchema: object({ nickname: nicknameRule }),
     onSubmit: ({ nickname, ...belongings }) =>
@@ -46,21 +44,21 @@ export function JoinForm({ invite, onDecline }: Props): ReactNode {
         "Joining didn't finish. Try again.",
       ),
   });
-  if (joining && !busy) return <UnfinishedJoin joining={joining} cause={obstacle} />;
+  if (joining && !busy) return <UnfinishedJoin joining={joining} cause={refusal} />;
 
   return (
     <FormikProvider value={form}>
       <JoinedDiscs
         nicknames={[inviter, form.values.nickname.trim() || null]}
         title={`${inviter} invited you`}
-        message={`Together since ${formatDay(form.values.startDate ?? startDate, locale)}`}
+        message={`Since ${formatDay(form.values.startDate ?? startDate, locale)}`}
       />
       <NicknameField />
       {ownCounter && ownCounter.startDate !== startDate && (
         <StartDateChoice theirs={startDate} yours={ownCounter.startDate} />
       )}
       {ownCounter && <BelongingsGroup />}
-      <ObstacleBanner obstacle={obstacle} />
+      <SharingErrorBanner refusal={refusal} />
       <Button
         label={`Join ${inviter}`}
         icon="heart"

@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 
 import { useAppSelector } from "@/hooks/useStore";
-import { type FoundInvite, lookUpInvite } from "@/store/sharing/join";
+import { type FoundInvite, lookUpInvite } from "@/store/lifecycle/join";
 import { selectJoining } from "@/store/sharing/selectors";
 
 import { CloudCounterOffer } from "../sync/CloudCounterOffer";

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from "react";
 import type { Command } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { type Keeping, partWays } from "@/store/lifecycle/leave";
 import { selectSelf } from "@/store/records/selectors";
-import { type Keeping, partWays } from "@/store/sharing/leave";
 
 import { ChoiceSheet } from "../ui";
 

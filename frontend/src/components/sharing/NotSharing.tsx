@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Obstacle } from "@/domain/sharing/Obstacle";
+import { SharingError } from "@/domain/sharing/SharingError";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectSelf } from "@/store/records/selectors";
@@ -9,9 +9,8 @@ import { selectSyncOutcome } from "@/store/sync/slice";
 
 import { InviteOrJoin } from "./InviteOrJoin";
 import { JoinedDiscs } from "./JoinedDiscs";
-import { ObstacleBanner } from "./ObstacleBanner";
 import { PartingBanner } from "./PartingBanner";
-import { SetAsideGroup } from "./SetAsideGroup";
+import { SharingErrorBanner } from "./SharingErrorBanner";
 import { UnfinishedJoin } from "./UnfinishedJoin";
 import { SyncBanner } from "../sync/SyncBanner";
 
@@ -23,7 +22,7 @@ export function NotSharing(): ReactNode {
   const joining = useAppSelector(selectJoining);
   if (joining) return <UnfinishedJoin joining={joining} />;
 
-  const needsChoice = status === "unseated" || status === "other_counter";
+  const needsChoice = status === "replaced" || status === "copy_gone" || status === "other_counter";
   return (
     <>
       <JoinedDiscs
@@ -38,10 +37,9 @@ export function NotSharing(): ReactNode {
       <PartingBanner />
       {needsChoice && <SyncBanner />}
       {status === "off" && (
-        <ObstacleBanner kind="warning" obstacle={new Obstacle("cloud_off", cloud)} />
+        <SharingErrorBanner kind="warning" refusal={new SharingError("cloud_off", cloud)} />
       )}
       {status !== "off" && !needsChoice && <InviteOrJoin />}
-      <SetAsideGroup />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { EarlierThreadBanner } from "./EarlierThreadBanner";
 import { PartingBanner } from "./PartingBanner";
 import { PausedBanner } from "./PausedBanner";
 import { ReconnectBanner } from "./ReconnectBanner";
@@ -13,6 +14,7 @@ export function PartnerBanner(): ReactNode {
       <StartDateBanner />
       <PausedBanner />
       <ReconnectBanner />
+      <EarlierThreadBanner />
     </>
   );
 }

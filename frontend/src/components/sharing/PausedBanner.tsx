@@ -1,20 +1,68 @@
-import type { ReactNode } from "react";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
 
-import { Obstacle } from "@/domain/sharing/Obstacle";
+import { SharingError } from "@/domain/sharing/SharingError";
+import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { leaveSharing } from "@/store/lifecycle/leave";
+import { selectPartnerName } from "@/store/notes/selectors";
 import { selectIsOnOtherAccount, selectPairing } from "@/store/sharing/selectors";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
-import { ObstacleBanner } from "./ObstacleBanner";
+import { SharingErrorBanner } from "./SharingErrorBanner";
+import { Banner, ChoiceSheet } from "../ui";
 
-/** The two still share, but nothing can pass until this phone is back in its cloud account. */
+const FAILURE = "That didn't go through. Try again.";
+
+/** The two still share, but nothing can pass through their cloud just now. */
 export function PausedBanner(): ReactNode {
   const cloud = useServices().cloud.name;
-  const isPaired = useAppSelector(selectPairing) !== null;
-  const isOff = useAppSelector((state) => selectSyncOutcome(state).status === "off");
+  const pairing = useAppSelector(selectPairing);
+  const name = useAppSelector(selectPartnerName);
+  const status = useAppSelector((state) => selectSyncOutcome(state).status);
   const isOnOtherAccount = useAppSelector(selectIsOnOtherAccount);
-  if (!isPaired || !(isOff || isOnOtherAccount)) return null;
-  const obstacle = new Obstacle(isOff ? "cloud_off" : "other_account", cloud);
-  return <ObstacleBanner kind="warning" obstacle={obstacle} />;
+  const [asking, setAsking] = useState(false);
+  const { busy, run } = useCommand();
+  if (!pairing) return null;
+
+  if (status === "off" || isOnOtherAccount) {
+    const refusal = new SharingError(status === "off" ? "cloud_off" : "other_account", cloud);
+    return <SharingErrorBanner kind="warning" refusal={refusal} />;
+  }
+  if (!pairing.isPaused) {
+    return pairing.hasFormat1 && status === "synced" ? (
+      <Banner
+        icon="refresh"
+        title={`Waiting for ${name} to update SinceWe`}
+        message="What they send still reaches you. Yours is kept, and reaches them once they have."
+      />
+    ) : null;
+  }
+  return (
+    <>
+      <Banner
+        kind="warning"
+        icon="link"
+        title="Sharing is paused"
+        message={`The space you share with ${name} can't be found in ${cloud}. Everything on this phone is safe.`}
+        action={{ label: "Choose what to do", busy, onPress: () => setAsking(true) }}
+      />
+      <ChoiceSheet
+        visible={asking}
+        title="Pair again, or stop?"
+        message="Sharing goes on by itself if the space comes back. To pair again, you both end this link, and one of you sends a new invite."
+        choices={[
+          {
+            label: "Pair again",
+            variant: "filled",
+            onPress: () => run(leaveSharing(), FAILURE, () => router.navigate("/share")),
+          },
+          { label: "Stop sharing", onPress: () => run(leaveSharing(), FAILURE) },
+        ]}
+        cancelLabel="Keep waiting"
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
 }

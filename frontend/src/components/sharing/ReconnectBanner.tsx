@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
-import { leaveSharing } from "@/store/sharing/leave";
+import { leaveSharing } from "@/store/lifecycle/leave";
 import { selectFormerPartner, selectHasLostKeys } from "@/store/sharing/selectors";
 import { selectSyncOutcome } from "@/store/sync/slice";
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { codeInLink } from "@/domain/sharing/code";
-import { Obstacle } from "@/domain/sharing/Obstacle";
+import { SharingError } from "@/domain/sharing/SharingError";
 import { useServices } from "@/hooks/useServices";
 import { colors, radii } from "@/theme";
 
@@ -39,7 +39,7 @@ export function ScanSheet({ visible, onDone }: Props): ReactNode {
       </View>
       <Text role="status" tone={seen?.code === null ? "danger" : "secondary"} center>
         {seen?.code === null
-          ? new Obstacle("other_qr_code").message
+          ? new SharingError("other_qr_code").message
           : "Point the camera at the QR code on your partner's phone."}
       </Text>
     </Sheet>

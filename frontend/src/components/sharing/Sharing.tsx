@@ -4,9 +4,8 @@ import type { Member } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectEntitlement } from "@/store/plus/selectors";
-import { selectSelf } from "@/store/records/selectors";
+import { selectIsActiveDevice, selectSelf } from "@/store/records/selectors";
 import { shareTimeZone } from "@/store/sharing/ownStatus";
-import { selectHasSeat } from "@/store/sync/slice";
 
 import { SyncBanner } from "../sync/SyncBanner";
 import { Group, RiseIn, Row, SwitchRow } from "../ui";
@@ -24,7 +23,7 @@ interface Props {
 
 export function Sharing({ partner: { nickname }, safetyNumber }: Props): ReactNode {
   const self = useAppSelector(selectSelf);
-  const hasSeat = useAppSelector(selectHasSeat);
+  const isActiveDevice = useAppSelector(selectIsActiveDevice);
   const payer = useAppSelector((state) => selectEntitlement(state)?.source);
   const { run } = useCommand();
 
@@ -64,7 +63,7 @@ export function Sharing({ partner: { nickname }, safetyNumber }: Props): ReactNo
       <RiseIn order={3}>
         <SafetyNumberCard safetyNumber={safetyNumber} nickname={nickname} />
       </RiseIn>
-      {hasSeat && <LeaveGroup nickname={nickname} />}
+      {isActiveDevice && <LeaveGroup nickname={nickname} />}
     </>
   );
 }

@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 
-import type { Joining } from "@/domain/sharing/keyring";
-import type { Obstacle } from "@/domain/sharing/Obstacle";
+import type { Joining } from "@/domain/sharing/pairingState";
+import type { SharingError } from "@/domain/sharing/SharingError";
 import { useCommand } from "@/hooks/useCommand";
-import { resumeJoining, stopJoining } from "@/store/sharing/join";
+import { resumeJoining, stopJoining } from "@/store/lifecycle/join";
 
 import { Button } from "../ui";
 import { JoinedDiscs } from "./JoinedDiscs";
-import { ObstacleBanner } from "./ObstacleBanner";
+import { SharingErrorBanner } from "./SharingErrorBanner";
 import { useAttempt } from "./useAttempt";
 
 interface Props {
   joining: Joining;
   /** What cut the join short, if that is known. */
-  cause?: Obstacle | null;
+  cause?: SharingError | null;
 }
 
 export function UnfinishedJoin({ joining: { preview, reply }, cause = null }: Props): ReactNode {
@@ -26,7 +26,7 @@ export function UnfinishedJoin({ joining: { preview, reply }, cause = null }: Pr
         title="Almost there"
         message={`Joining ${preview.nickname} was cut short. SinceWe finishes by itself as soon as it can.`}
       />
-      {!resuming.busy && <ObstacleBanner obstacle={resuming.obstacle ?? cause} />}
+      {!resuming.busy && <SharingErrorBanner refusal={resuming.refusal ?? cause} />}
       <Button
         label="Try again now"
         icon="refresh"

@@ -1,25 +1,25 @@
 import { useCallback, useState } from "react";
 
-import { Obstacle } from "@/domain/sharing/Obstacle";
+import { SharingError } from "@/domain/sharing/SharingError";
 import { type Command, useCommand } from "@/hooks/useCommand";
 
 export interface Attempt extends Command {
-  obstacle: Obstacle | null;
+  refusal: SharingError | null;
 }
 
-/** A command whose `Obstacle` stays on screen, where any other failure passes as a toast. */
+/** A command whose `SharingError` stays on screen, where any other failure passes as a toast. */
 export function useAttempt(): Attempt {
   const { busy, run: runCommand } = useCommand();
-  const [obstacle, setObstacle] = useState<Obstacle | null>(null);
+  const [refusal, setRefusal] = useState<SharingError | null>(null);
 
   const run = useCallback<Command["run"]>(
     (thunk, failure, onDone) => {
-      setObstacle(null);
+      setRefusal(null);
       runCommand(
         (dispatch) =>
           dispatch(thunk).then(onDone, (error: unknown) => {
-            if (!(error instanceof Obstacle)) throw error;
-            setObstacle(error);
+            if (!(error instanceof SharingError)) throw error;
+            setRefusal(error);
           }),
         failure,
       );
@@ -27,5 +27,5 @@ export function useAttempt(): Attempt {
     [runCommand],
   );
 
-  return { busy, obstacle, run };
+  return { busy, refusal, run };
 }

@@ -4,29 +4,94 @@ import { formatDay } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { lookForCounter, restoreFromCloud } from "@/store/lifecycle/restore";
 import { selectLocale } from "@/store/phone/slice";
-import { restoreOnNewPhone } from "@/store/sync/restore";
+import { selectLeaveTasks } from "@/store/sharing/selectors";
+import { UNREADABLE_COPY } from "@/store/sync/adoptCatalog";
+import { selectIsErasePending } from "@/store/sync/erase";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
+import { useSyncWords } from "./useSyncWords";
+import { CommandProgress } from "../backup/CommandProgress";
+import { useLongCommand } from "../backup/useLongCommand";
 import { Banner } from "../ui";
 
+/** What a phone with no counter has to say about its cloud. */
 export function CloudCounterOffer(): ReactNode {
-  const { cloud } = useServices();
+  const cloud = useServices().cloud.name;
   const outcome = useAppSelector(selectSyncOutcome);
   const locale = useAppSelector(selectLocale);
+  const isErasing = useAppSelector(selectIsErasePending);
+  const isLeaving = useAppSelector(selectLeaveTasks).length > 0;
+  const { brief } = useSyncWords();
   const { busy, run } = useCommand();
-  if (outcome.status !== "other_counter") return null;
+  const restoring = useLongCommand();
+  const { status } = outcome;
 
-  const { startDate, shared } = outcome.counter;
-  const onPress = (): void =>
-    run(restoreOnNewPhone(), "Couldn't restore your counter. Check your connection and try again.");
+  if (status === "other_counter") {
+    if (!outcome.counter)
+      return (
+        <Banner
+          kind="warning"
+          icon="cloud"
+          title={`${cloud} holds a counter`}
+          message={UNREADABLE_COPY}
+        />
+      );
+    const since = formatDay(outcome.counter.startDate, locale);
+    const failure = "Couldn't restore your counter. Check your connection and try again.";
+    return (
+      <>
+        <Banner
+          kind="success"
+          icon="cloud"
+          title={`Your counter is in ${cloud}`}
+          message={`It counts from ${since}.`}
+          action={{
+            label: "Restore your counter",
+            busy: restoring.busy,
+            onPress: () => restoring.run(restoreFromCloud, failure),
+          }}
+        />
+        <CommandProgress label="Restoring your counter" command={restoring} />
+      </>
+    );
+  }
+  if (status === "synced" || status === "unknown") return null;
+
+  const action = {
+    label: "Try again",
+    busy,
+    onPress: () => run(lookForCounter(), `Couldn't look in ${cloud}. Try again.`),
+  };
+  if (isErasing) {
+    const message = `This phone is cleared. Keep SinceWe until it can reach ${cloud}, or your copy stays there.`;
+    return (
+      <Banner
+        kind="warning"
+        icon="cloud-off"
+        title={`${cloud} isn't cleared yet`}
+        message={message}
+        action={action}
+      />
+    );
+  }
+  if (isLeaving) {
+    const message =
+      "Your partner may not know yet that you left. Keep SinceWe until this has passed.";
+    return <Banner kind="warning" title={brief} message={message} />;
+  }
+  if (status === "off") return null;
   return (
     <Banner
-      kind="success"
-      icon="cloud"
-      title={`Your counter is in ${cloud.name}`}
-      message={`It counts from ${formatDay(startDate, locale)}${shared ? ", shared with your partner" : ""}.`}
-      action={{ label: "Restore your counter", busy, onPress }}
+      icon="cloud-off"
+      title={`Couldn't look in ${cloud}`}
+      message={
+        status === "outdated"
+          ? "A newer SinceWe saved your counter. Update the app to restore it."
+          : "If you had a counter before, it's still safe there."
+      }
+      action={{ ...action, label: "Look again" }}
     />
   );
 }

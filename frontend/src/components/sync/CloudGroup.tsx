@@ -4,10 +4,12 @@ import { formatAmount } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { changeCloudAccount, turnOnCloud } from "@/store/lifecycle/restore";
 import { selectLocale } from "@/store/phone/slice";
 import { selectSkippedItems, selectSyncOutcome } from "@/store/sync/slice";
-import { syncNow, turnOnCloud } from "@/store/sync/syncNow";
+import { syncNow } from "@/store/sync/syncNow";
 
+import { SyncProgressRow } from "./SyncProgressRow";
 import { Group, LinkRow, Row } from "../ui";
 import { SyncBanner } from "./SyncBanner";
 import { useSyncWords } from "./useSyncWords";
@@ -19,11 +21,26 @@ export function CloudGroup(): ReactNode {
   const locale = useAppSelector(selectLocale);
   const { icon, brief, detail } = useSyncWords();
   const { busy, run } = useCommand();
-  if (status === "unseated" || status === "other_counter") return <SyncBanner />;
+  const accountRow = cloud.chooseAccount && (
+    <LinkRow
+      icon="pair"
+      label="Use another account"
+      onPress={() => run(changeCloudAccount(), "Couldn't change the account. Try again.")}
+    />
+  );
+  if (status === "replaced" || status === "copy_gone" || status === "other_counter") {
+    return (
+      <>
+        <SyncBanner />
+        {accountRow && <Group>{accountRow}</Group>}
+      </>
+    );
+  }
 
   return (
     <Group title={cloud.name}>
       <Row icon={icon} label={brief} detail={detail} />
+      <SyncProgressRow />
       {skipped > 0 && (
         <Row
           icon="warning"
@@ -46,6 +63,7 @@ export function CloudGroup(): ReactNode {
           onPress={() => run(syncNow(), "Couldn't sync. Try again.")}
         />
       )}
+      {status !== "off" && accountRow}
     </Group>
   );
 }

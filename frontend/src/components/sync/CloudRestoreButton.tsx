@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
-import { lookForCounter } from "@/store/sync/lookForCounter";
+import { lookForCounter } from "@/store/lifecycle/restore";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
 import { Button } from "../ui";

@@ -1,11 +1,13 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectSelf } from "@/store/records/selectors";
+import { deleteAllData } from "@/store/lifecycle/leave";
+import { selectIsOnline } from "@/store/phone/slice";
+import { selectEarlierCounters, selectSelf } from "@/store/records/selectors";
 import { selectPartnerId } from "@/store/sharing/selectors";
-import { deleteAllData } from "@/store/sync/erase";
 import { selectOwnsCloudCopy, selectSyncOutcome } from "@/store/sync/slice";
 
 import { ChoiceSheet, Group, LinkRow } from "../ui";
@@ -16,22 +18,35 @@ export function EraseGroup(): ReactNode {
   const phoneOnly = !useAppSelector(selectOwnsCloudCopy);
   const isSharing = useAppSelector(selectPartnerId) !== null;
   const { purchase } = useAppSelector(selectSelf);
+  const isOnline = useAppSelector(selectIsOnline);
+  const isOutOfReach = !isOnline || ["off", "unreachable", "account_on_hold"].includes(status);
+  const earlier = useAppSelector(selectEarlierCounters).length;
   const [asking, setAsking] = useState(false);
   const { busy, run } = useCommand();
 
   const consequences = [
     phoneOnly
       ? `This clears only this phone. What's in ${cloud} stays.`
-      : `This clears your counter, photos, dates and notes from this phone and from ${cloud}. It can't be undone.`,
-    (status === "off" || status === "unreachable") &&
-      `${cloud} is cleared once SinceWe can reach it, so keep the app until then.`,
-    isSharing && !phoneOnly && "You'll stop sharing, and your partner keeps their copy.",
+      : `This clears every counter, photo, date and note from this phone and from ${cloud}. It can't be undone.`,
+    isOutOfReach && !phoneOnly && `${cloud} can't be reached now, and is cleared once it can.`,
+    isSharing &&
+      !phoneOnly &&
+      "You'll stop sharing, and your partner keeps their copy. Anything you sent that they haven't received stays sealed until they have it, for 30 days at most.",
+    (isOutOfReach || isSharing) && !phoneOnly && "Uninstalling SinceWe first stops all of that.",
     purchase?.willRenew && "Your subscription goes on until you cancel it in the store.",
   ];
 
   return (
     <>
       <Group>
+        {earlier > 0 && (
+          <LinkRow
+            icon="undo"
+            label="Earlier counters"
+            value={String(earlier)}
+            onPress={() => router.push("/earlier")}
+          />
+        )}
         <LinkRow
           icon="trash"
           label="Delete all data"

@@ -1,34 +1,54 @@
 import type { ReactNode } from "react";
 
+import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { restoreFromCloud, uploadAgain } from "@/store/lifecycle/restore";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
-import { Banner } from "../ui";
-import { EarlierBackupSheet } from "./EarlierBackupSheet";
 import { TwoCountersBanner } from "./TwoCountersBanner";
-import { useCloudRestore } from "./useCloudRestore";
 import { useSyncWords } from "./useSyncWords";
+import { useLongCommand } from "../backup/useLongCommand";
+import { Banner } from "../ui";
+
+const FAILURE = "That didn't go through. Check your connection and try again.";
 
 /** Speaks up only when sync needs something from the user. */
 export function SyncBanner(): ReactNode {
+  const cloud = useServices().cloud.name;
   const outcome = useAppSelector(selectSyncOutcome);
   const { icon, brief, detail } = useSyncWords();
-  const restore = useCloudRestore("Couldn't reconnect. Check your connection and try again.");
+  const { busy, run } = useLongCommand();
+  const look = { kind: "warning", icon, message: detail } as const;
 
-  if (outcome.status === "other_counter") return <TwoCountersBanner inCloud={outcome.counter} />;
-  if (outcome.status === "full") return <Banner kind="warning" title={brief} message={detail} />;
-  if (outcome.status !== "unseated") return null;
-
-  return (
-    <>
-      <Banner
-        kind="warning"
-        icon={icon}
-        title="This phone is disconnected"
-        message={detail}
-        action={{ label: "Reconnect this phone", busy: restore.busy, onPress: restore.start }}
-      />
-      <EarlierBackupSheet restore={restore} />
-    </>
-  );
+  switch (outcome.status) {
+    case "other_counter":
+      return <TwoCountersBanner inCloud={outcome.counter} />;
+    case "full":
+    case "partner_full":
+    case "account_on_hold":
+    case "outdated":
+      return <Banner {...look} title={brief} />;
+    case "replaced":
+      return (
+        <Banner
+          {...look}
+          title="This phone is disconnected"
+          action={{
+            label: "Reconnect this phone",
+            busy,
+            onPress: () => run(restoreFromCloud, FAILURE),
+          }}
+        />
+      );
+    case "copy_gone":
+      return (
+        <Banner
+          {...look}
+          title={`Your counter is no longer in ${cloud}`}
+          action={{ label: "Save it there again", busy, onPress: () => run(uploadAgain, FAILURE) }}
+        />
+      );
+    default:
+      return null;
+  }
 }

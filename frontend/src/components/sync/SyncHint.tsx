@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLongTransfer } from "@/store/sync/slice";
 import { space } from "@/theme";
 
 import { Icon, Text } from "../ui";
@@ -8,11 +10,12 @@ import { useSyncWords } from "./useSyncWords";
 
 export function SyncHint(): ReactNode {
   const { icon, brief } = useSyncWords();
+  const percent = useAppSelector(selectLongTransfer);
   return (
     <View style={styles.hint} testID="sync-hint">
       <Icon name={icon} size={16} tone="secondary" />
       <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3} style={styles.words}>
-        {brief}
+        {percent === null ? brief : `Syncing… ${percent}%`}
       </Text>
     </View>
   );

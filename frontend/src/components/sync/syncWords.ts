@@ -33,14 +33,40 @@ export function syncWords({ status }: SyncOutcome, pending: boolean, cloud: stri
         brief: `${cloud} is full`,
         detail: `Your changes are safe on this phone. Free some space in ${cloud} to sync them.`,
       };
+    case "partner_full":
+      return {
+        icon: "warning",
+        brief: `Your partner's ${cloud} is full`,
+        detail:
+          "What you share is kept there. Your changes are safe, and reach them once they free some space.",
+      };
+    case "account_on_hold":
+      return {
+        icon: "warning",
+        brief: `${cloud} needs your attention`,
+        detail:
+          "Your changes are safe on this phone. Open your phone's settings and check your account.",
+      };
+    case "outdated":
+      return {
+        icon: "warning",
+        brief: "Update SinceWe",
+        detail: "A newer version has saved something that this one can't read. Nothing is lost.",
+      };
+    case "copy_gone":
+      return {
+        icon: "cloud-off",
+        brief: "Only on this phone",
+        detail:
+          "It may have been deleted from another phone. Nothing syncs until you save it again, or delete it here too.",
+      };
     case "failed":
       return {
         icon: "warning",
         brief: "Couldn't sync",
-        detail:
-          "SinceWe keeps trying. Check that this phone has free space and the latest version.",
+        detail: "SinceWe keeps trying. Check that this phone has free space.",
       };
-    case "unseated":
+    case "replaced":
       return {
         icon: "cloud-off",
         brief: "Disconnected",

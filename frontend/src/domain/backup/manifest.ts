@@ -3,6 +3,7 @@ import type { Instant } from "../calendar";
 import { BadBackup } from "./BadBackup";
 import { LIMITS } from "./limits";
 import type { Records } from "./records";
+import type { ArchivedNote } from "../notes/delivery";
 import { type Note, noteFile } from "../notes/note";
 import { isNoteFile } from "../notes/validate";
 import { isJpeg } from "../photos/isJpeg";
@@ -18,7 +19,9 @@ export interface Manifest {
   /** The person who exported it. */
   memberId: MemberId;
   records: Records;
-  notes: Note[];
+  notes: ArchivedNote[];
+  /** The tombstones of unsent notes, so that no older backup can bring them back. */
+  unsent: Note[];
   /** The files that the exporting phone didn't have. */
   missingFiles: string[];
 }

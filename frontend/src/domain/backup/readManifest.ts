@@ -4,7 +4,8 @@ import { dayAt, type Instant } from "../calendar";
 import { BadBackup } from "./BadBackup";
 import { checkCounts, type Manifest, SIGNATURE } from "./manifest";
 import { collectRecords, RECORD_RULES } from "./records";
-import type { Note } from "../notes/note";
+import type { ArchivedNote } from "../notes/delivery";
+import { tombstoneOf } from "../notes/note";
 import { isNote, knownFields } from "../notes/validate";
 import { ONLY, type TableName } from "../records/model";
 import { idRule, instantRule } from "../records/rules";
@@ -28,6 +29,7 @@ const manifestRule = object({
   memberId: idRule,
   records: tableRule.required(),
   notes: mixed(isList).required(),
+  unsent: mixed(isList),
   missingFiles: mixed(areTexts).required(),
 });
 
@@ -44,7 +46,7 @@ export async function readManifest(
   const { exportedAt, memberId, missingFiles, ...unchecked } = check(manifestRule, json);
   const rowsOf = (table: TableName): Record<string, unknown> =>
     check<Record<string, unknown> | undefined>(tableRule, unchecked.records[table], table) ?? {};
-  checkCounts(TABLES.map(rowsOf), unchecked.notes);
+  checkCounts(TABLES.map(rowsOf), [...unchecked.notes, ...(unchecked.unsent ?? [])]);
 
   for (const table of TABLES) {
     for (const [id, values] of Object.entries(rowsOf(table))) {
@@ -58,13 +60,18 @@ export async function readManifest(
   if (!startDate) throw new BadBackup("invalid", { where: "counter" });
   if (startDate > dayAt(now, EARLIEST_ZONE)) throw new BadBackup("future_start");
 
-  const notes: Note[] = [];
+  const notes: ArchivedNote[] = [];
   for (const note of unchecked.notes) {
     if (!isNote(note)) throw new BadBackup("invalid", { where: `notes[${notes.length}]` });
-    notes.push(knownFields(note));
+    const isDelivered = !("progress" in note) || note.progress === "delivered";
+    notes.push({ ...knownFields(note), progress: isDelivered ? "delivered" : "sending" });
     await onStep(notes.length / unchecked.notes.length);
   }
-  return { exportedAt, memberId, records, notes, missingFiles };
+  const unsent = (unchecked.unsent ?? []).map((note, index) => {
+    if (!isNote(note)) throw new BadBackup("invalid", { where: `unsent[${index}]` });
+    return tombstoneOf(note);
+  });
+  return { exportedAt, memberId, records, notes, unsent, missingFiles };
 }
 
 function check<Value>(rule: Schema<Value>, value: unknown, within?: string): Value {

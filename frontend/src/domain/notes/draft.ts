@@ -1,6 +1,6 @@
 import { type Day, isDay } from "../calendar";
+import { objectFormat } from "../envelope";
 import { areStrokes, type Stroke } from "./drawing";
-import { isPlainObject } from "../records/shape";
 
 /** What has been written or drawn, and not yet sent. */
 export interface Draft {
@@ -11,11 +11,8 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = { text: "", strokes: [], opensOn: null };
 
-export function isDraft(value: unknown): value is Draft {
-  return (
-    isPlainObject(value) &&
-    typeof value.text === "string" &&
-    areStrokes(value.strokes) &&
-    (value.opensOn === null || isDay(value.opensOn))
-  );
-}
+export const DRAFT = objectFormat<Draft>(
+  1,
+  ({ text, strokes, opensOn }) =>
+    typeof text === "string" && areStrokes(strokes) && (opensOn === null || isDay(opensOn)),
+);

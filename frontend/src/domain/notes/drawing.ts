@@ -1,6 +1,6 @@
 import type { Bytes } from "../bytes";
 import { clamp } from "../clamp";
-import { DamagedData, unpack } from "../envelope";
+import { DamagedData, type Format, unpack } from "../envelope";
 import type { Point, Size } from "../geometry";
 import { isPlainObject } from "../records/shape";
 
@@ -88,10 +88,12 @@ export function pointCount(strokes: readonly Stroke[]): number {
   return strokes.reduce((count, { points }) => count + points.length, 0);
 }
 
+export const STROKES: Format<Stroke[]> = { version: 1, isValid: areStrokes };
+
 /** Null for anything that is not a drawing. */
 export function strokesFromBytes(bytes: Bytes): Stroke[] | null {
   try {
-    return unpack(bytes, areStrokes);
+    return unpack(bytes, STROKES);
   } catch (error) {
     if (error instanceof DamagedData) return null;
     throw error;

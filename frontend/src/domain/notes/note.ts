@@ -2,15 +2,12 @@ import type { Day, Instant } from "../calendar";
 import type { Size } from "../geometry";
 import type { MemberId } from "../records/model";
 import type { Stamp } from "../records/stamp";
+import type { ImageRef } from "../sync/image";
 
 /** An unsent note stays as a tombstone, so that no late copy can bring it back. */
 export const NOTE_KINDS = ["text", "drawing", "photo", "tug", "unsent"] as const;
 
-/** A note only ever moves forward through these. */
-export const PROGRESS = ["sending", "sent", "delivered"] as const;
-
 export type NoteKind = (typeof NOTE_KINDS)[number];
-export type Progress = (typeof PROGRESS)[number];
 
 /** The id names a note, and the stamp says which page it is on. */
 export interface NoteRef {
@@ -25,10 +22,13 @@ export interface Heart {
 }
 
 export interface NoteContent {
+  /** A stored note may be of a kind that only a newer release knows. */
   kind: NoteKind;
   text?: string;
   /** Of a drawing or a photo. */
   size?: Size;
+  /** Of a drawing's or a photo's file. */
+  digest?: string;
   /** The recipient sees nothing of the note before this day. */
   opensOn?: Day;
 }
@@ -37,24 +37,49 @@ export interface Note extends NoteRef, NoteContent {
   author: MemberId;
   recipient: MemberId;
   sentAt: Instant;
-  progress: Progress;
   hearts?: Heart[];
 }
 
-const EXTENSIONS: Partial<Record<NoteKind, string>> = { drawing: "json", photo: "jpg" };
+/** The notes that may pass between two people: those that they wrote each other between two stamps. */
+export interface Thread {
+  self: MemberId;
+  /** Null while an invite is open, when no note may pass. */
+  partner: MemberId | null;
+  since: Stamp;
+  until?: Stamp;
+}
 
-/** Where a drawing's strokes or a photo's image lie on the shelf; null for any other note. */
+const EXTENSIONS = new Map<NoteKind, string>([
+  ["drawing", "json"],
+  ["photo", "jpg"],
+]);
+
+/** Where a drawing's strokes or a photo's image lie among a counter's files; null for any other note. */
 export function noteFile({ id, kind }: Pick<Note, "id" | "kind">): string | null {
-  return hasFile(kind) ? `notes/${id}.${EXTENSIONS[kind]}` : null;
+  return hasFile(kind) ? `notes/${id}.${EXTENSIONS.get(kind)}` : null;
+}
+
+export function imageOfNote(note: Note): ImageRef | null {
+  const file = noteFile(note);
+  return file === null ? null : { id: note.id, stamp: note.stamp, digest: note.digest, file };
 }
 
 export function hasFile(kind: NoteKind): boolean {
-  return kind in EXTENSIONS;
+  return EXTENSIONS.has(kind);
 }
 
 /** False for a tug and for a tombstone. */
 export function hasContent({ kind }: NoteContent): boolean {
   return kind === "text" || hasFile(kind);
+}
+
+/** False for a tombstone, and for a kind that this release doesn't know. */
+export function isShown(note: NoteContent): boolean {
+  return hasContent(note) || note.kind === "tug";
+}
+
+export function isUnsent({ kind }: NoteContent): boolean {
+  return kind === "unsent";
 }
 
 export function isOpen({ opensOn }: NoteContent, today: Day): boolean {
@@ -63,6 +88,16 @@ export function isOpen({ opensOn }: NoteContent, today: Day): boolean {
 
 export function involves({ author, recipient }: Note, member: MemberId | null): boolean {
   return author === member || recipient === member;
+}
+
+export function isInSpan({ since, until }: Thread, stamp: Stamp): boolean {
+  return stamp >= since && (until === undefined || stamp <= until);
+}
+
+export function isInThread(thread: Thread, note: Note): boolean {
+  return (
+    involves(note, thread.self) && involves(note, thread.partner) && isInSpan(thread, note.stamp)
+  );
 }
 
 export function heartedBy({ hearts = [] }: Note): MemberId[] {
@@ -74,16 +109,17 @@ export function byStamp(a: NoteRef, b: NoteRef): number {
 }
 
 export function tombstoneOf({ id, stamp, author, recipient, sentAt }: Note): Note {
-  return { id, stamp, author, recipient, sentAt, kind: "unsent", progress: "delivered" };
+  return { id, stamp, author, recipient, sentAt, kind: "unsent" };
 }
 
-/** Joins two copies of a note. The order in which copies meet makes no difference. */
+/** Another copy of a note can unsend it or change its hearts, but never its words. */
 export function mergeNote(held: Note, other: Note): Note {
-  if (held.author !== other.author) return held;
-  if (held.kind === "unsent" || other.kind === "unsent") return tombstoneOf(held);
-  const further = PROGRESS.indexOf(other.progress) > PROGRESS.indexOf(held.progress) ? other : held;
-  const hearts = latestHearts([...(held.hearts ?? []), ...(other.hearts ?? [])], held);
-  return { ...held, progress: further.progress, ...(hearts.length > 0 && { hearts }) };
+  if (held.author !== other.author || held.stamp !== other.stamp) return held;
+  if (isUnsent(held) || isUnsent(other)) return tombstoneOf(held);
+
+  const { hearts: heldHearts = [], ...words } = held;
+  const hearts = latestHearts([...heldHearts, ...(other.hearts ?? [])], held);
+  return hearts.length > 0 ? { ...words, hearts } : words;
 }
 
 function latestHearts(hearts: Heart[], { author, recipient }: Note): Heart[] {

@@ -1,4 +1,5 @@
-import { hasFile, type Note } from "./note";
+import { MESSAGE, type Message } from "./message";
+import { hasFile, isUnsent, type Note } from "./note";
 import { undatedFile, type UndatedFile } from "./widgetFile";
 import { ANNOUNCEMENTS, nameOrPartner, previewOf } from "./words";
 import type { MemberId } from "../records/model";
@@ -19,23 +20,39 @@ export interface PushCard {
   body: string;
   hiddenBody: string;
   unsent: boolean;
-  widget?: UndatedFile & { stamp: Stamp };
+  /** The extension stores `file` as it is, so the app finds the note's own fields there. */
+  widget?: UndatedFile & { stamp: Stamp; file: PushedFile };
+  /** For the app, on a push that wakes it. It is missing where `widget` already holds the note. */
+  message?: Message;
+}
+
+/** A widget file that the extension wrote. The app's own have no `note`. */
+export interface PushedFile {
+  note?: Note;
 }
 
 export function pushCardName(noteId: string): string {
   return `push_${noteId}`;
 }
 
-/** Says that a note came, and leaves the note itself to sync. */
-export function bareCard({ kind }: Note, nickname: string): PushCard {
-  const body = ANNOUNCEMENTS[kind];
-  return { title: nameOrPartner(nickname), body, hiddenBody: body, unsent: kind === "unsent" };
+/** The cards that could announce a message, from the one that says most to the smallest. */
+export function cardsFor(message: Message, nickname: string): PushCard[] {
+  const { note } = message;
+  const body = ANNOUNCEMENTS[note.kind];
+  const bare = { title: nameOrPartner(nickname), body, hiddenBody: body, unsent: isUnsent(note) };
+  if (hasFile(note.kind) || bare.unsent || note.opensOn) return [{ ...bare, message }, bare];
+
+  const { file, days } = undatedFile(note);
+  const cardWith = (pushed: PushedFile): PushCard => ({
+    ...bare,
+    body: previewOf(note),
+    widget: { stamp: note.stamp, days, file: { ...file, ...pushed } },
+  });
+  return [cardWith({ note }), cardWith({}), { ...bare, message }, bare];
 }
 
-/** A card that brings the widget up to date by itself; null if the note needs its file. */
-export function wholeCard(note: Note, nickname: string): PushCard | null {
-  if (hasFile(note.kind)) return null;
-  const card = bareCard(note, nickname);
-  if (card.unsent) return card;
-  return { ...card, body: previewOf(note), widget: { stamp: note.stamp, ...undatedFile(note) } };
+/** Null if the card had no room for its note. */
+export function messageIn({ message, widget }: PushCard): Message | null {
+  const carried = message ?? { note: widget?.file.note };
+  return MESSAGE.isValid(carried) ? carried : null;
 }

@@ -1,8 +1,11 @@
 import type { StringSchema } from "yup";
 
 import { type Day, isDay } from "../calendar";
+import { allowanceFor } from "../plus/allowance";
 import { TEXT_LIMITS } from "../records/limits";
 import { dayRule, textRule } from "../records/rules";
+
+export const FREE_MEDIA_NOTES = allowanceFor(false).mediaNotes;
 
 export const noteTextRule = textRule(TEXT_LIMITS.note).trim().required("Write a note first.");
 

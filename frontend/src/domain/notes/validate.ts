@@ -2,10 +2,19 @@ import { UUID } from "@sincewe/protocol/formats";
 import { MAX_SEALED_BYTES } from "@sincewe/protocol/relay";
 import { fitsCharacters } from "@sincewe/protocol/text";
 
+import { jsonToBytes } from "../bytes";
 import type { Bytes } from "../bytes";
 import { isDay, LATEST_DAY } from "../calendar";
 import { strokesFromBytes } from "./drawing";
-import { hasFile, type Heart, type Note, NOTE_KINDS, type NoteRef, PROGRESS } from "./note";
+import {
+  hasFile,
+  type Heart,
+  type Note,
+  NOTE_KINDS,
+  type NoteRef,
+  type NoteContent,
+  type NoteKind,
+} from "./note";
 import { isJpeg } from "../photos/isJpeg";
 import { TEXT_LIMITS } from "../records/limits";
 import { isName, isPlainObject } from "../records/shape";
@@ -17,6 +26,11 @@ import { isStamp } from "../records/stamp";
 export const MAX_FILE_BYTES = MAX_SEALED_BYTES - 1024;
 
 const MAX_SIDE = 16_384;
+const MAX_NOTE_BYTES = 8192;
+const KNOWN_FIELDS = new Set<string>([
+  ...(["id", "stamp", "author", "recipient", "sentAt", "hearts"] satisfies (keyof Note)[]),
+  ...(["kind", "text", "size", "digest", "opensOn"] satisfies (keyof NoteContent)[]),
+]);
 const LAST_INSTANT = Date.parse(LATEST_DAY);
 
 export function isNoteRef(value: unknown): value is NoteRef & Record<string, unknown> {
@@ -25,27 +39,31 @@ export function isNoteRef(value: unknown): value is NoteRef & Record<string, unk
 }
 
 export function isHeart(value: unknown): value is Heart {
-  if (!isPlainObject(value)) return false;
+  if (!isPlainObject(value) || Object.keys(value).length > 3) return false;
   return isName(value.by) && isStamp(value.stamp) && typeof value.on === "boolean";
 }
 
-export function isNote(value: unknown): value is Note {
-  if (!isNoteRef(value)) return false;
-  const { sentAt, text, size, opensOn, hearts = [] } = value;
+/** A kind or a field that only a newer release knows passes unread, within a limit of size. */
+export function isStorableNote(value: unknown): value is Note {
+  if (!isNoteRef(value) || !isName(value.kind)) return false;
+  const { sentAt, opensOn, hearts = [] } = value;
   const kind = NOTE_KINDS.find((known) => known === value.kind);
+  const isWhollyKnown = kind && Object.keys(value).every((field) => KNOWN_FIELDS.has(field));
   return (
-    kind !== undefined &&
     isName(value.author) &&
     isName(value.recipient) &&
     isBetween(sentAt, 0, LAST_INSTANT) &&
-    PROGRESS.some((known) => known === value.progress) &&
-    (kind === "text" ? isNoteText(text) : text === undefined) &&
-    (hasFile(kind) ? isSize(size) : size === undefined) &&
     (opensOn === undefined || isDay(opensOn)) &&
     Array.isArray(hearts) &&
     hearts.length <= 2 &&
-    hearts.every(isHeart)
+    hearts.every(isHeart) &&
+    (!kind || hasContentOf(kind, value)) &&
+    (isWhollyKnown || jsonToBytes(value).length <= MAX_NOTE_BYTES)
   );
+}
+
+export function isNote(value: unknown): value is Note {
+  return isStorableNote(value) && NOTE_KINDS.includes(value.kind);
 }
 
 /** Whether these bytes can be the file of this drawing or photo. */
@@ -55,17 +73,18 @@ export function isNoteFile({ kind }: Note, bytes: Bytes): boolean {
   return kind === "photo" && isJpeg(bytes);
 }
 
-/** Builds a note anew from its known fields, so that nothing else can swell a page. */
+/** Builds a note anew from the fields that this release knows. */
 export function knownFields(note: Note): Note {
-  const { id, stamp, author, recipient, sentAt, kind, progress, text, size, opensOn, hearts } =
-    note;
-  return {
-    ...{ id, stamp, author, recipient, sentAt, kind, progress },
-    ...(text && { text }),
-    ...(size && { size: { width: size.width, height: size.height } }),
-    ...(opensOn && { opensOn }),
-    ...(hearts && { hearts: hearts.map(({ by, stamp, on }) => ({ by, stamp, on })) }),
-  };
+  const known = Object.entries(note).filter(([field]) => KNOWN_FIELDS.has(field));
+  return Object.fromEntries(known) as unknown as Note;
+}
+
+function hasContentOf(kind: NoteKind, { text, size, digest }: Record<string, unknown>): boolean {
+  return (
+    (kind === "text" ? isNoteText(text) : text === undefined) &&
+    (hasFile(kind) ? isSize(size) : size === undefined) &&
+    (digest === undefined || isName(digest))
+  );
 }
 
 function isNoteText(text: unknown): boolean {
@@ -73,7 +92,8 @@ function isNoteText(text: unknown): boolean {
 }
 
 function isSize(size: unknown): boolean {
-  return isPlainObject(size) && [size.width, size.height].every((n) => isBetween(n, 1, MAX_SIDE));
+  if (!isPlainObject(size) || Object.keys(size).length > 2) return false;
+  return [size.width, size.height].every((n) => isBetween(n, 1, MAX_SIDE));
 }
 
 function isBetween(value: unknown, lowest: number, highest: number): boolean {

@@ -14,10 +14,14 @@ export function isStamp(value: unknown): value is Stamp {
 
 /** Always later than `latest`, so a phone whose clock runs ahead doesn't win for ever. */
 export function stampAfter(latest: Stamp, now: Instant, deviceId: string): Stamp {
-  const time = parseInt(latest.slice(0, 12), 16);
+  const time = instantOf(latest);
   const count = parseInt(latest.slice(13, 17), 16);
   if (Math.floor(now) > time) return stampOf(Math.floor(now), 0, deviceId);
   return count < MAX_COUNT ? stampOf(time, count + 1, deviceId) : stampOf(time + 1, 0, deviceId);
+}
+
+export function instantOf(stamp: Stamp): Instant {
+  return parseInt(stamp.slice(0, 12), 16);
 }
 
 export function laterStamp(a: Stamp, b: Stamp): Stamp {

@@ -1,4 +1,5 @@
 import { dayAt, daysBetween, type Instant, isTimeZone } from "../calendar";
+import type { Format } from "../envelope";
 import { type ReminderTime, nextReminderDay, type Reminder } from "./plan";
 import { isPlainObject } from "../records/shape";
 
@@ -46,7 +47,9 @@ export function reviewLog(
   return { rung, missed };
 }
 
-export function isReminderLog(value: unknown): value is ReminderLog {
+export const REMINDER_LOG: Format<ReminderLog> = { version: 1, isValid: isReminderLog };
+
+function isReminderLog(value: unknown): value is ReminderLog {
   if (!isPlainObject(value)) return false;
   const { timeZone, minuteOfDay, scheduled, rung } = value;
   const isList = (list: unknown): boolean => Array.isArray(list) && list.every(isPlainObject);

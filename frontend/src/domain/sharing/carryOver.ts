@@ -15,12 +15,16 @@ import {
 import { exists, readAll, readCounter, readMember, readWidgetConfig } from "../records/read";
 import type { Stamp } from "../records/stamp";
 
+/** Photos and dates that a person has picked, by id. */
+export interface Picks {
+  photos: string[];
+  dates: string[];
+}
+
 /** What a person chooses to take from their counter into a new pairing. */
-export interface Belongings {
+export interface Belongings extends Picks {
   /** Null leaves the start date as it is found. */
   startDate: Day | null;
-  photos: boolean;
-  dates: boolean;
 }
 
 export interface Move {
@@ -32,13 +36,26 @@ export interface Move {
 
 /** The member that this counter was last shared with, if there was one. */
 export function formerPartnerIn(ledger: Ledger, selfId: MemberId): Member | null {
-  // A counter from a backup may name the partner only as the one who added a photo.
+  // A counter from a backup may name the partner only as the one who added something.
+  const added = [...Object.values(ledger.photos ?? {}), ...Object.values(ledger.dates ?? {})];
   const ids = [
     ...Object.entries(ledger.members ?? {}).flatMap(([id, row]) => (isBlank(row) ? [] : id)),
-    ...readAll<Photo>(ledger.photos).map(({ addedBy }) => addedBy),
+    ...added.map((row) => row.fields.addedBy?.[1]),
   ];
-  const id = ids.find((memberId) => memberId !== selfId);
+  const id = ids.find((each): each is MemberId => typeof each === "string" && each !== selfId);
   return id ? readMember(id, ledger.members?.[id]) : null;
+}
+
+/** What is ticked before a person picks: only what is known to be their own. */
+export function ownIdsAmong(
+  items: readonly { id: string; addedBy?: MemberId }[],
+  selfId: MemberId,
+  wasShared: boolean,
+): string[] {
+  // A date from format 1 doesn't say who added it.
+  return items
+    .filter(({ addedBy }) => (addedBy ? addedBy === selfId : !wasShared))
+    .map(({ id }) => id);
 }
 
 /** A new counter that looks like the old one, without a word that was written for someone else. */
@@ -59,9 +76,10 @@ export function carryOver({ from, into, nickname, belongings }: Move, stamp: Sta
   const ownCounter = readCounter(from.ledger.counter?.[ONLY]);
   const photosThere = readAll<Photo>(into.ledger.photos).sort(byOrder);
   const datesThere = readAll<OwnDate>(into.ledger.dates);
-  const photos = belongings.photos ? missing<Photo>(from.ledger.photos, into.ledger.photos) : [];
-  const dates = belongings.dates ? missing<OwnDate>(from.ledger.dates, into.ledger.dates) : [];
+  const photos = picked<Photo>(belongings.photos, from.ledger.photos, into.ledger.photos);
+  const dates = picked<OwnDate>(belongings.dates, from.ledger.dates, into.ledger.dates);
   const lastOrder = photosThere.at(-1)?.order ?? 0;
+  const addedBy = into.memberId;
 
   const edits: Partial<Counter> = {};
   if (belongings.startDate && belongings.startDate !== counter?.startDate) {
@@ -70,30 +88,30 @@ export function carryOver({ from, into, nickname, belongings }: Move, stamp: Sta
   }
   if (photos.length > 0) {
     edits.activePhotoId =
-      activeId(photosThere, counter?.activePhotoId) ?? ownCounter?.activePhotoId;
+      activeId(photosThere, counter?.activePhotoId) ?? activeId(photos, ownCounter?.activePhotoId);
   }
   if (dates.length > 0) {
-    edits.activeDateId = activeId(datesThere, counter?.activeDateId) ?? ownCounter?.activeDateId;
+    edits.activeDateId =
+      activeId(datesThere, counter?.activeDateId) ?? activeId(dates, ownCounter?.activeDateId);
   }
 
   const self = valuesOf(from.ledger.members?.[from.memberId]);
   const changes: Changes = {
     counter: { [ONLY]: edits },
     // Showing one's time zone is a choice made for one partner.
-    members: { [into.memberId]: { ...self, nickname, timeZone: null } },
+    members: { [into.memberId]: { ...self, nickname, timeZone: null, confirmedPairing: null } },
     photos: Object.fromEntries(
       photos
         .sort(byOrder)
         .map(({ id, ...photo }, index) => [
           id,
-          { ...photo, addedBy: into.memberId, order: lastOrder + 1 + index },
+          { ...photo, addedBy, order: lastOrder + 1 + index },
         ]),
     ),
-    dates: Object.fromEntries(dates.map(({ id, ...date }) => [id, date])),
+    dates: Object.fromEntries(dates.map(({ id, ...date }) => [id, { ...date, addedBy }])),
     // Reminders that were silenced after a parting ring again for someone new.
     preferences: formerPartnerIn(from.ledger, from.memberId) ? { [ONLY]: { quiet: false } } : {},
   };
-
   const personal = entriesOf(from.ledger).filter(([table]) => PERSONAL_TABLES.includes(table));
   const base = merge(into.ledger, ledgerOf(personal));
   return merge(base, stampChanges(base, changes, stamp));
@@ -103,8 +121,8 @@ function byOrder(a: Photo, b: Photo): number {
   return a.order - b.order;
 }
 
-function missing<Item extends Photo | OwnDate>(ours?: Table, theirs?: Table): Item[] {
-  return readAll<Item>(ours).filter(({ id }) => !exists(theirs?.[id]));
+function picked<Item extends Photo | OwnDate>(ids: string[], ours?: Table, theirs?: Table): Item[] {
+  return readAll<Item>(ours).filter(({ id }) => ids.includes(id) && !exists(theirs?.[id]));
 }
 
 function activeId(items: { id: string }[], chosenId: string | null = null): string | undefined {

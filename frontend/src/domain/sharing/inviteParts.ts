@@ -1,9 +1,11 @@
 import { object, type ObjectSchema, string } from "yup";
 
 import type { Day } from "../calendar";
+import { type Format, objectFormat } from "../envelope";
 import { TEXT_LIMITS } from "../records/limits";
 import type { MemberId } from "../records/model";
 import { dayRule, idRule, textRule } from "../records/rules";
+import { isStamp, type Stamp } from "../records/stamp";
 
 /** What anyone with the code sees. */
 export interface Preview {
@@ -20,6 +22,8 @@ export interface Rest {
   inviteKey: string;
   counterId: string;
   memberId: MemberId;
+  /** Later than every note that the inviter holds. Format 1 lacks it. */
+  since?: Stamp;
 }
 
 export interface Reply {
@@ -30,6 +34,8 @@ export interface Reply {
   memberId: MemberId;
   /** Used when both have the same id, as they do after one imports the other's backup. */
   spareMemberId: MemberId;
+  /** Later than every note that the joiner holds. Format 1 lacks it. */
+  since?: Stamp;
 }
 
 export interface Parts {
@@ -43,9 +49,10 @@ export const nicknameRule = textRule(TEXT_LIMITS.nickname)
   .required("Write a name for your partner to see.");
 
 const keyRule = string().required().length(44);
+const stampRule = string().test({ name: "stamp", skipAbsent: true, test: isStamp });
 const addressRule = string().required().max(512);
 
-export const PART_RULES: { [Name in keyof Parts]: ObjectSchema<Parts[Name]> } = {
+const PART_RULES: { [Name in keyof Parts]: ObjectSchema<Parts[Name]> } = {
   preview: object({
     nickname: nicknameRule,
     startDate: dayRule,
@@ -58,6 +65,7 @@ export const PART_RULES: { [Name in keyof Parts]: ObjectSchema<Parts[Name]> } = 
     inviteKey: keyRule,
     counterId: idRule,
     memberId: idRule,
+    since: stampRule,
   }),
   reply: object({
     nickname: nicknameRule,
@@ -65,8 +73,13 @@ export const PART_RULES: { [Name in keyof Parts]: ObjectSchema<Parts[Name]> } = 
     address: addressRule.nullable(),
     memberId: idRule,
     spareMemberId: idRule,
+    since: stampRule,
   }),
 };
+
+export function partFormat<Name extends keyof Parts>(name: Name): Format<Parts[Name]> {
+  return objectFormat(2, (part) => PART_RULES[name].isValidSync(part, { strict: true }));
+}
 
 export function joinerIdIn(reply: Reply, inviterId: MemberId): MemberId {
   return reply.memberId === inviterId ? reply.spareMemberId : reply.memberId;

@@ -6,7 +6,7 @@ import { piecesOf } from "@/domain/backup/unpackEntry";
 import type { Bytes } from "@/domain/bytes";
 import type { OutgoingFile } from "@/services/Documents";
 
-import { saving } from "../storage/shelf";
+import { saving } from "../storage/CounterStorage";
 import { timeSlice } from "../timeSlice";
 
 /**

@@ -14,13 +14,13 @@ import {
   keepNote,
   openFile,
 } from "../../../../dev/testing/backups";
+import { deleteAllData } from "../lifecycle/leave";
+import { restoreFromCloud } from "../lifecycle/restore";
 import { setAppLock } from "../lock/thunks";
 import { selectEntitlement, selectHasPlus } from "../plus/selectors";
 import { selectOwnDates, selectPhotos, selectPreferences } from "../records/selectors";
-import { currentShelf, editCounter, editPreferences, saveChanges } from "../records/thunks";
+import { currentStorage, editCounter, editPreferences, saveChanges } from "../records/thunks";
 import { selectFormerPartner } from "../sharing/selectors";
-import { deleteAllData } from "../sync/erase";
-import { restoreFromCloud } from "../sync/restore";
 import { syncNow } from "../sync/syncNow";
 
 const COUPLE = "👩‍❤️‍👨";
@@ -150,7 +150,7 @@ test.each(["fails", "kills the app"])(
 test("a missing photo is left out and counted, and a phone that has it keeps it", async () => {
   const { phone, world, saved, file: whole } = await fullPhone({ cloud: "off" });
   const lost = photoFile(saved.photos[0].id);
-  await phone.dispatch(currentShelf()).files.remove(lost);
+  await phone.dispatch(currentStorage()).files.remove(lost);
   expect(await phone.dispatch(exportBackup())).toEqual({ files: 1, someNotes: false });
   const partial = await exportFile(phone);
 

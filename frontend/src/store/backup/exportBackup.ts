@@ -8,11 +8,14 @@ import {
 import { recordsIn } from "@/domain/backup/records";
 
 import { ZipWriter } from "./ZipWriter";
-import { readArchivedNotes } from "../notes/archive";
+import { readArchivedNotes } from "../notes/storage/archive";
 import { selectToday } from "../phone/slice";
 import { eachWithProgress, type OnProgress, progressBetween, withPauses } from "../progress";
-import { selectLedger, selectMemberId } from "../records/selectors";
-import { currentShelf } from "../records/thunks";
+import { selectMemberId } from "../records/selectors";
+import { currentStorage } from "../records/thunks";
+import { storageOf } from "../storage/CounterStorage";
+import type { Identity } from "../storage/root";
+import { storedRecords } from "../storage/storedRecords";
 import type { Thunk } from "../types";
 
 /** What this phone couldn't read, and the backup therefore lacks. */
@@ -24,27 +27,31 @@ export interface Gaps {
 /** How far the progress has come at the end of each stage. */
 const [NOTES_READ, FILES_WRITTEN] = [0.25, 0.75];
 
-export function exportBackup(onProgress?: OnProgress): Thunk<Promise<Gaps>> {
-  return async (dispatch, getState, { documents, clock, log }) => {
+/** Of the counter in use, unless an earlier one is given. */
+export function exportBackup(onProgress?: OnProgress, earlier?: Identity): Thunk<Promise<Gaps>> {
+  return async (dispatch, getState, extra) => {
+    const { documents, clock, log } = extra;
     const state = getState();
-    const { files } = dispatch(currentShelf());
+    const storage = earlier ? storageOf(extra, earlier.storageId) : dispatch(currentStorage());
     const manifest: Manifest = {
       exportedAt: clock.now(),
-      memberId: selectMemberId(state),
-      records: recordsIn(selectLedger(state)),
+      memberId: earlier?.memberId ?? selectMemberId(state),
+      records: recordsIn((await storedRecords(storage)).ledger),
       notes: [],
+      unsent: [],
       missingFiles: [],
     };
     let someNotes = false;
     const report = withPauses(onProgress);
     await dispatch(
-      readArchivedNotes(({ notes, damaged }) => {
+      readArchivedNotes(({ notes, unsent, damaged }) => {
+        manifest.unsent.push(...unsent);
         manifest.notes.push(...notes);
         someNotes ||= damaged;
         // How many notes are still to come is unknown, so the bar nears its mark ever more slowly.
         const { length } = manifest.notes;
         return report((NOTES_READ * length) / (length + 5000));
-      }),
+      }, storage),
     );
 
     const file = await documents.create(`SinceWe ${selectToday(state)}.zip`, "application/zip");
@@ -52,7 +59,7 @@ export function exportBackup(onProgress?: OnProgress): Thunk<Promise<Gaps>> {
       const zip = new ZipWriter(file);
       const onFile = progressBetween(NOTES_READ, FILES_WRITTEN, onProgress);
       await eachWithProgress(attachmentsOf(manifest), onFile, async ({ name, isValid }) => {
-        const bytes = await files
+        const bytes = await storage.files
           .read(name)
           .catch((error: unknown) => log.error("A file is left out of the backup", error));
         if (bytes && isValid(bytes)) await zip.add(name, LIMITS.fileBytes, (write) => write(bytes));

@@ -24,7 +24,7 @@ import {
   selectOwnDates,
   selectPhotos,
 } from "../records/selectors";
-import { currentShelf, editCounter, editSelf, saveChanges } from "../records/thunks";
+import { currentStorage, editCounter, editSelf, saveChanges } from "../records/thunks";
 import { selectChannel, selectPartnerId } from "../sharing/selectors";
 
 async function couple(sams = {}) {
@@ -60,7 +60,7 @@ test("a deleted date returns and stays, and what the partner did since survives"
   const file = await exportFile(alex);
   await alex.dispatch(saveChanges({ dates: { [alex.select(selectOwnDates)[0].id]: null } }));
   const [{ id: first, ...photo }] = sam.select(selectPhotos);
-  await sam.dispatch(currentShelf()).files.write(photoFile("sams"), await plainPhoto());
+  await sam.dispatch(currentStorage()).files.write(photoFile("sams"), await plainPhoto());
   await sam.dispatch(saveChanges({ photos: { sams: { ...photo, order: 1 } } }));
   await sam.dispatch(editCounter({ label: "Married" }));
   await world.settle();

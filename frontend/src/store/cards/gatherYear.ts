@@ -1,6 +1,6 @@
 import { type YearContent, yearContent, yearSpan } from "@/domain/cards/ourYear";
 
-import { countNotesSent } from "../notes/archive";
+import { countNotesSent } from "../notes/storage/archive";
 import { reportFailure } from "../notices/thunks";
 import { selectLocale } from "../phone/slice";
 import { selectCounter, selectPhotos } from "../records/selectors";

@@ -9,6 +9,7 @@ import { goodMomentCame } from "../rating/listeners";
 import {
   selectCounter,
   selectIdentity,
+  selectMemberId,
   selectMutedMilestones,
   selectOwnDates,
   selectWidgetConfig,
@@ -23,7 +24,9 @@ export function addDate(form: DateForm): Thunk<Promise<string>> {
     if (!selectCanAddDate(getState())) throw new Problem("A second date of your own needs Plus.");
     const id = random.uuid();
     const { showOnWidget, ...fields } = dateFormSchema.validateSync(form);
-    const dates = { [id]: { ...fields, createdAt: clock.now() } };
+    const dates = {
+      [id]: { ...fields, addedBy: selectMemberId(getState()), createdAt: clock.now() },
+    };
     await dispatch(saveChanges({ dates, ...widgetChange(getState(), id, showOnWidget) }));
     dispatch(goodMomentCame());
     return id;

@@ -5,11 +5,11 @@ import { selectAuthentication } from "./slice";
 import { setAppLock, unlockApp } from "./thunks";
 import { createPhone } from "../../../../dev/testing";
 import { chooseBackup } from "../backup/chooseBackup";
+import { replaceCounter, switchToSetAside } from "../lifecycle/counters";
 import { selectNotice } from "../notices/slice";
-import { replaceCounter, switchToSetAside } from "../records/replace";
 import { selectLedger, selectPreferences } from "../records/selectors";
 import { editPreferences } from "../records/thunks";
-import { deleteAllData } from "../sync/erase";
+import { deleteAllData } from "../lifecycle/leave";
 
 async function lockedPhone() {
   const { phone, world } = await createPhone({ counter: {} });

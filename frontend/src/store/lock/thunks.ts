@@ -32,7 +32,7 @@ export function unlockApp(): Thunk {
 
 /** The lock goes on only for someone who has just passed it. */
 export function setAppLock(appLock: boolean): Thunk {
-  return async (dispatch, _, { inTurn, screenLock }) => {
+  return async (dispatch, _, { runExclusive, screenLock }) => {
     if (appLock) {
       if (!(await screenLock.isSetUp())) {
         throw new Problem("Set a passcode in your phone's settings first. SinceWe locks with it.");
@@ -40,7 +40,7 @@ export function setAppLock(appLock: boolean): Thunk {
       if (!(await screenLock.unlock("Turn on the app lock"))) return;
       dispatch(authenticationChanged("passed"));
     }
-    await inTurn(LOCK_LANE, async () => {
+    await runExclusive(LOCK_LANE, async () => {
       await dispatch(editPreferences({ appLock }));
       await dispatch(appLock ? setFlag("appLock") : clearFlags(["appLock"]));
     });
@@ -49,8 +49,8 @@ export function setAppLock(appLock: boolean): Thunk {
 
 /** If the preference or the flag says that the lock is on, it makes both say so. */
 export function repairLock(): Thunk {
-  return (dispatch, getState, { inTurn }) =>
-    inTurn(LOCK_LANE, async () => {
+  return (dispatch, getState, { runExclusive }) =>
+    runExclusive(LOCK_LANE, async () => {
       const state = getState();
       if (!selectHasLock(state) || !selectIdentity(state)) return;
       await dispatch(

@@ -1,79 +1,93 @@
 import { TaskAbortError } from "@reduxjs/toolkit";
 
 import { hasFailed } from "@/domain/notes/delivery";
-import { waitAfter } from "@/domain/sync/backoff";
+import { retryDelay } from "@/domain/sync/retry";
+import { CloudError } from "@/services/CloudStore";
 
-import { selectIsOnline, selectToday } from "../phone/slice";
-import { selectPreferences, selectSelf, selectShelfId } from "../records/selectors";
+import { attemptDelivery, waitForRetry } from "./delivery/attempt";
+import { receiptByRelay, receiveByRelay } from "./delivery/inbox";
+import { publishPushToken, selectTakesPushes } from "./delivery/push";
+import { lookForEarlierThread } from "./earlierThread";
+import { selectNextEntryId, selectPair, selectPartnerName } from "./selectors";
+import {
+  attemptEnded,
+  attemptStarted,
+  draftEdited,
+  selectNotesRevision,
+  selectOutbox,
+} from "./slice";
+import { keepDraft, openNotes } from "./thread";
+import { refreshNotesWidget } from "./widget/refresh";
+import { selectIsOnline, selectIsOnScreen, selectToday } from "../phone/slice";
+import {
+  selectImagesArrived,
+  selectPreferences,
+  selectSelf,
+  selectStorageId,
+} from "../records/selectors";
 import { relayHeard } from "../relay/slice";
 import type { State, Wiring } from "../types";
-import { receiptByRelay, receiveByRelay } from "./inbox";
-import { dropOldPartnersParcels } from "./outbox";
-import { publishPushToken, selectTakesPushes } from "./push";
-import { selectNextParcelId, selectPair, selectPartnerName } from "./selectors";
-import { draftEdited, selectNotesStatus, selectOutbox, tripEnded, tripStarted } from "./slice";
-import { keepDraft, openNotes } from "./thread";
-import { makeTrip } from "./trip";
-import { refreshNotesWidget } from "./widget";
 
 const selectHidesText = (state: State): boolean => selectPreferences(state).hideNoteText;
 const selectOwnToken = (state: State): string | null => selectSelf(state).pushToken;
 
+const WIDGET_INPUTS = [
+  selectStorageId,
+  selectNotesRevision,
+  selectImagesArrived,
+  selectPair,
+  selectPartnerName,
+  selectHidesText,
+  selectToday,
+  selectIsOnScreen,
+];
+
 export function wireNotes(wiring: Wiring): void {
   const { dispatch, listen, watch } = wiring;
-
-  watch(selectShelfId, openNotes);
-  for (const select of [
-    selectShelfId,
-    selectPair,
-    selectPartnerName,
-    selectHidesText,
-    selectToday,
-  ]) {
-    watch(select, refreshNotesWidget);
-  }
+  watch(selectStorageId, openNotes);
+  watch(selectPair, lookForEarlierThread);
+  for (const select of WIDGET_INPUTS) watch(select, refreshNotesWidget);
   for (const select of [selectTakesPushes, selectOwnToken, selectIsOnline])
     watch(select, publishPushToken);
-  for (const select of [selectPair, selectNotesStatus]) watch(select, dropOldPartnersParcels);
 
   listen({ actionCreator: draftEdited, effect: () => dispatch(keepDraft()) });
-
   listen({
     actionCreator: relayHeard,
     effect: async ({ payload: event }) => {
       if (event.type === "note:new") await dispatch(receiveByRelay(event.noteId, event.sealed));
-      if (event.type === "note:received") await dispatch(receiptByRelay(event.noteId));
+      if (event.type === "note:received" && event.sealed)
+        await dispatch(receiptByRelay(event.noteId, event.sealed));
     },
   });
-
-  wireTrips(wiring);
+  wireDelivery(wiring);
 }
 
-function wireTrips({ services, dispatch, getState, listen, watch }: Wiring): void {
-  const tripsMade = new Map<string, number>();
-
+function wireDelivery({ services, dispatch, getState, listen, watch }: Wiring): void {
+  const attemptsMade = new Map<string, number>();
   listen({
-    actionCreator: tripStarted,
+    actionCreator: attemptStarted,
     effect: async ({ payload: id }, listener) => {
-      const parcel = selectOutbox(getState())[id];
-      const count = (tripsMade.get(id) ?? 0) + 1;
-      tripsMade.set(id, count);
+      const [entry, count] = [selectOutbox(getState())[id], (attemptsMade.get(id) ?? 0) + 1];
+      attemptsMade.set(id, count);
+      let retryAfterMs = 0;
       try {
-        if (parcel) await makeTrip(parcel, waitAfter(count), listener);
+        if (entry) await attemptDelivery(entry, listener);
       } catch (error) {
         if (error instanceof TaskAbortError) throw error;
-        services.log.error("A note's trip failed", error);
-        await listener.delay(waitAfter(count));
+        // Sync meets the same trouble with the cloud, and shows it.
+        if (error instanceof CloudError) retryAfterMs = error.retryAfterMs;
+        else services.log.error("Sending a note failed", error);
       }
+      await waitForRetry(id, retryDelay(count, retryAfterMs), listener);
       const after = selectOutbox(getState())[id];
-      if (!after || hasFailed(after)) tripsMade.delete(id);
-      dispatch(tripEnded(id));
+      if (!after || hasFailed(after)) attemptsMade.delete(id);
+      dispatch(attemptEnded(id));
     },
   });
 
-  // This comes second, so that each trip has joined the queue before the next one starts.
-  watch(selectNextParcelId, () => () => {
-    const id = selectNextParcelId(getState());
-    if (id) dispatch(tripStarted(id));
+  // This comes second, so that each attempt has joined the queue before the next one starts.
+  watch(selectNextEntryId, () => () => {
+    const id = selectNextEntryId(getState());
+    if (id) dispatch(attemptStarted(id));
   });
 }

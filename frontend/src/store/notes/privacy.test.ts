@@ -17,11 +17,10 @@ import {
   wordsOn,
 } from "../../../../dev/testing/notes";
 import { pair } from "../../../../dev/testing/pair";
+import { leaveSharing, deleteAllData } from "../lifecycle/leave";
 import { editPreferences } from "../records/thunks";
 import { relayHeard } from "../relay/slice";
 import { seal } from "../sealing";
-import { leaveSharing } from "../sharing/leave";
-import { deleteAllData } from "../sync/erase";
 import { syncNow } from "../sync/syncNow";
 
 const MARK = "marmalade-on-the-moon";

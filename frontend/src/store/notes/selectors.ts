@@ -1,32 +1,41 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import type { Day } from "@/domain/calendar";
-import { hasFailed, holdsFreeNote, noteState, type NoteState } from "@/domain/notes/delivery";
-import { byStamp, type Note } from "@/domain/notes/note";
+import { hasFailed, isEntryOf, noteState, type NoteState } from "@/domain/notes/delivery";
+import { byStamp, isShown, type Note, type Thread } from "@/domain/notes/note";
 import { TUG_LASTS_MS } from "@/domain/notes/widgetFile";
 import { nameOrPartner } from "@/domain/notes/words";
 import type { MemberId } from "@/domain/records/model";
 import { ZERO_STAMP } from "@/domain/records/stamp";
+import { threadOf } from "@/domain/sharing/pairingState";
+import { digest } from "@/domain/sync/digest";
 
 import { selectIsOnline, selectIsOnScreen, selectNow, selectToday } from "../phone/slice";
 import { selectAllowance } from "../plus/selectors";
-import { selectMemberId } from "../records/selectors";
+import {
+  selectIsActiveDevice,
+  selectIdentity,
+  selectMemberId,
+  selectSelf,
+} from "../records/selectors";
 import { selectIsInRoom } from "../relay/slice";
 import {
   selectChannel,
+  selectLeaveTasks,
+  selectMembership,
   selectPartner,
   selectPartnerId,
   selectPartnerNotifications,
 } from "../sharing/selectors";
 import type { State } from "../types";
 import {
-  selectDeadToken,
+  selectAttempts,
   selectDraft,
   selectFeaturedNote,
-  selectMediaTally,
+  selectFreeMediaNotes,
+  selectHasOlderNotes,
   selectOutbox,
   selectPages,
-  selectTrips,
   selectWaitingTug,
 } from "./slice";
 
@@ -51,21 +60,49 @@ export const selectPair = createSelector(
     sharedId && key && self && partner ? { sharedId, key, self, partner } : null,
 );
 
+/** Names this pairing in a member's record, and gives nothing of its room away. */
+export const selectPairingName = createSelector(
+  [selectPair],
+  (pair) => pair && digest(pair.sharedId),
+);
+
+/** Who has said, in this pairing, that the other is the one they wrote to before. */
+export function selectConfirmations(state: State): { own: boolean; partners: boolean } {
+  const name = selectPairingName(state) ?? false;
+  return {
+    own: selectSelf(state).confirmedPairing === name,
+    partners: selectPartner(state)?.confirmedPairing === name,
+  };
+}
+
+/** Which notes pass in each direction. Earlier ones are taken once this person agrees, and offered once both do. */
+export const selectPairThreads = createSelector(
+  [
+    selectMembership,
+    (state: State) => selectConfirmations(state).own,
+    (state: State) => selectConfirmations(state).partners,
+  ],
+  (membership, own, partners): { incoming: Thread; outgoing: Thread } | null => {
+    if (!membership) return null;
+    const thread = threadOf(membership);
+    const whole = { ...thread, since: ZERO_STAMP };
+    return { incoming: own ? whole : thread, outgoing: own && partners ? whole : thread };
+  },
+);
+
 export const selectPartnerName = (state: State): string =>
   nameOrPartner(selectPartner(state)?.nickname);
 
 /** Null if the partner's phone takes no push. */
-export function selectPartnerToken(state: State): string | null {
-  const token = selectPartner(state)?.pushToken ?? null;
-  return token === selectDeadToken(state) ? null : token;
-}
+export const selectPartnerToken = (state: State): string | null =>
+  selectPartner(state)?.pushToken ?? null;
 
 export const selectPartnerHearsNothing = (state: State): boolean =>
   selectPartnerNotifications(state)?.enabled === false;
 
 /** The notes read so far, oldest first. */
 export const selectThread = createSelector([selectPages], (pages) =>
-  pages.flatMap(({ notes }) => notes.filter(({ kind }) => kind !== "unsent")),
+  pages.flatMap(({ notes }) => notes.filter(isShown)),
 );
 
 /** The thread's last note, if it is this member's. */
@@ -74,44 +111,59 @@ export function selectJustSentId(state: State): string | null {
   return last?.author === selectMemberId(state) ? last.id : null;
 }
 
-export const selectHasOlderNotes = (state: State): boolean =>
-  (selectPages(state)[0]?.from ?? ZERO_STAMP) > ZERO_STAMP;
-
 export const selectHasDamagedNotes = (state: State): boolean =>
   selectPages(state).some(({ damaged }) => damaged);
 
-/** What waits to go to this partner, oldest first. */
-export const selectParcels = createSelector([selectOutbox, selectPair], (outbox, pair) =>
-  Object.values(outbox)
-    .filter(({ sharedId }) => sharedId === pair?.sharedId)
-    .sort((a, b) => byStamp(a.message, b.message)),
+/** What this partner has yet to confirm, oldest first. */
+export const selectPendingEntries = createSelector(
+  [selectOutbox, selectPairThreads],
+  (outbox, threads) =>
+    Object.values(outbox)
+      .filter((entry) => threads && isEntryOf(threads.outgoing, entry))
+      .sort(byStamp),
 );
 
-/** The id of the parcel whose turn on the relay it is. */
-export const selectNextParcelId = createSelector(
-  [selectParcels, selectTrips, selectIsInRoom, selectIsOnline],
-  (parcels, trips, inRoom, online) => {
-    const asking = Object.values(trips).filter((trip) => trip === "asking").length;
-    if (!inRoom || !online || asking >= MOST_ASKING) return null;
-    return (
-      parcels.find((parcel) => !trips[parcel.message.id] && !hasFailed(parcel))?.message.id ?? null
+/** Those that owe a push which could go now. */
+export const selectUnpushedEntries = createSelector(
+  [selectPendingEntries, selectPartnerToken, selectIsOnline, selectIsActiveDevice],
+  (entries, token, isOnline, isActive) =>
+    token && isOnline && isActive ? entries.filter((entry) => entry.push && !hasFailed(entry)) : [],
+);
+
+/** The id of the outbox entry whose turn it is. One that the cloud has needs the relay no more. */
+export const selectNextEntryId = createSelector(
+  [selectPendingEntries, selectUnpushedEntries, selectAttempts, selectIsInRoom],
+  (entries, unpushed, attempts, isInRoom) => {
+    if (Object.values(attempts).filter((stage) => stage === "asking").length >= MOST_ASKING)
+      return null;
+    const due = new Set(unpushed);
+    const next = entries.find(
+      (entry) =>
+        !attempts[entry.id] &&
+        (due.has(entry) || (isInRoom && !entry.publishedIn && !hasFailed(entry))),
     );
+    return next?.id ?? null;
   },
 );
 
-export function selectNoteState(state: State, note: Note): NoteState {
-  const parcel = selectOutbox(state)[note.id];
-  return noteState(note, parcel?.sharedId === selectPair(state)?.sharedId ? parcel : undefined);
+/** The threads that the counter in use still delivers to: the partner's, and any that a leave is finishing. */
+const selectOpenThreads = createSelector(
+  [selectPairThreads, selectLeaveTasks, selectIdentity],
+  (threads, leaves, identity) => [
+    ...(threads ? [threads.outgoing] : []),
+    ...leaves
+      .filter(({ membership }) => membership.copyId === identity?.copyId)
+      .map(({ membership, leftAt }) => ({ ...threadOf(membership), until: leftAt })),
+  ],
+);
+
+export function selectNoteState(state: State, { id }: Note): NoteState {
+  return noteState(selectOutbox(state)[id], selectOpenThreads(state));
 }
 
-/** How many more drawings and photos this member may send; `Infinity` with Plus. */
-export const selectMediaNotesLeft = createSelector(
-  [selectAllowance, selectMediaTally, selectMemberId, selectParcels],
-  ({ mediaNotes }, tally, self, parcels) => {
-    const underWay = parcels.filter(holdsFreeNote).map(({ message }) => message.id);
-    return Math.max(0, mediaNotes - new Set([...(tally[self] ?? []), ...underWay]).size);
-  },
-);
+/** How many more drawings and photos this phone may send; `Infinity` with Plus. */
+export const selectMediaNotesLeft = (state: State): number =>
+  Math.max(0, selectAllowance(state).mediaNotes - selectFreeMediaNotes(state).length);
 
 /** The day chosen for the next note, unless it has come. */
 export function selectOpeningDay(state: State): Day | null {

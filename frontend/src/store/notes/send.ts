@@ -1,10 +1,10 @@
 import type { Bytes } from "@/domain/bytes";
 import type { Day } from "@/domain/calendar";
 import { pack } from "@/domain/envelope";
-import { type Stroke, trimmed } from "@/domain/notes/drawing";
-import type { Message } from "@/domain/notes/message";
+import { type OutboxEntry, quietEntry } from "@/domain/notes/delivery";
+import { type Stroke, STROKES, trimmed } from "@/domain/notes/drawing";
 import {
-  involves,
+  isInThread,
   type Note,
   type NoteContent,
   noteFile,
@@ -15,17 +15,21 @@ import { noteTextRule } from "@/domain/notes/rules";
 import { isNote, isNoteFile } from "@/domain/notes/validate";
 import { Problem } from "@/domain/Problem";
 
-import { selectToday } from "../phone/slice";
-import type { PhotoDraft } from "../photos/intake";
-import { stampSeen } from "../records/slice";
-import { currentShelf, nextStamp } from "../records/thunks";
-import { selectHasSeat } from "../sync/slice";
-import type { Thunk } from "../types";
-import { dropParcel, post } from "./outbox";
+import { countMediaNotes } from "./freeMedia";
 import { shrinkForNote } from "./photo";
-import { type Pair, selectMediaNotesLeft, selectPair } from "./selectors";
+import { type Pair, selectMediaNotesLeft, selectPair, selectPairThreads } from "./selectors";
 import { selectOutbox } from "./slice";
 import { openNotes } from "./thread";
+import { selectToday } from "../phone/slice";
+import type { PhotoDraft } from "../photos/intake";
+import { selectIsActiveDevice } from "../records/selectors";
+import { stampSeen } from "../records/slice";
+import { currentStorage, nextStamp } from "../records/thunks";
+import { digestOf } from "../sealing";
+import { syncRequested } from "../syncRequested";
+import type { Thunk } from "../types";
+import { changeOutbox, updateEntries } from "./storage/outbox";
+import { saveNotes } from "./storage/saveNotes";
 
 export function sendText(written: string, opensOn: Day | null = null): Thunk {
   return asSender((pair) => async (dispatch) => {
@@ -39,7 +43,7 @@ export function sendText(written: string, opensOn: Day | null = null): Thunk {
 
 export function sendDrawing(drawn: readonly Stroke[], opensOn: Day | null = null): Thunk {
   const { size, strokes } = trimmed(drawn);
-  return asSender((pair) => send(pair, { kind: "drawing", size }, opensOn, pack(strokes)));
+  return asSender((pair) => send(pair, { kind: "drawing", size }, opensOn, pack(strokes, STROKES)));
 }
 
 export function sendPhoto(photo: PhotoDraft, opensOn: Day | null = null): Thunk {
@@ -54,42 +58,46 @@ export function sendTug(): Thunk {
 }
 
 export function setHeart(note: Note, on: boolean): Thunk {
-  return amend(note, ({ self, sharedId }) => (dispatch) => {
+  return amend(note, ({ self }) => (dispatch) => {
     for (const { stamp } of note.hearts ?? []) dispatch(stampSeen(stamp));
     const ref = dispatch(newRef());
-    const heart = { by: self, stamp: ref.stamp, on };
-    const message: Message = {
-      ...ref,
-      type: "heart",
-      on: { id: note.id, stamp: note.stamp },
-      heart,
-    };
-    return dispatch(post({ ...note, hearts: [heart] }, { message, sharedId, alerts: false }));
+    const hearted = { ...note, hearts: [{ by: self, stamp: ref.stamp, on }] };
+    return dispatch(post(hearted, { ...ref, change: "heart", push: "silent" }));
   });
 }
 
 export function unsendNote(note: Note): Thunk {
-  return amend(note, ({ self, sharedId }) => async (dispatch, getState) => {
+  return amend(note, ({ self }) => async (dispatch, getState) => {
     if (note.author !== self) throw new Problem("You can unsend only your own notes.");
-    const tombstone = tombstoneOf(note);
-    const message: Message = { ...dispatch(newRef()), type: "note", note: tombstone };
     // Only an alert is sure to reach a closed phone, where it takes the place of the note's own.
-    const alerts = !note.opensOn && !selectOutbox(getState())[note.id]?.alerts;
-    await dispatch(post(tombstone, { message, sharedId, alerts }));
-    await dispatch(dropParcel(note.id));
+    const hadAlert = !note.opensOn && !selectOutbox(getState())[note.id]?.push;
+    const entry = {
+      ...dispatch(newRef()),
+      change: "unsend",
+      push: hadAlert ? "alert" : "silent",
+    } as const;
+    await dispatch(saveNotes(dispatch(currentStorage()), [tombstoneOf(note)]));
+    await dispatch(post(tombstoneOf(note), entry));
   });
+}
+
+export function retryNote(id: string): Thunk {
+  return async (dispatch) => {
+    await dispatch(updateEntries(dispatch(currentStorage()), [id], { failures: 0 }));
+    dispatch(syncRequested());
+  };
 }
 
 /** One at a time, so that notes keep the order of their taps and a free one is never spent twice. */
 function asSender(job: (pair: Pair) => Thunk): Thunk {
-  return (dispatch, getState, { inTurn }) => {
+  return (dispatch, getState, { runExclusive }) => {
     const pair = selectPair(getState());
-    return inTurn("compose", async () => {
+    return runExclusive("send", async () => {
       await dispatch(openNotes());
       if (!pair || pair.sharedId !== selectPair(getState())?.sharedId) {
         throw new Problem("You're not sharing with a partner, so this has nowhere to go.");
       }
-      if (!selectHasSeat(getState())) {
+      if (!selectIsActiveDevice(getState())) {
         throw new Problem("SinceWe has moved to your other phone. Send notes from there.");
       }
       await dispatch(job(pair));
@@ -98,14 +106,15 @@ function asSender(job: (pair: Pair) => Thunk): Thunk {
 }
 
 function amend(note: Note, job: (pair: Pair) => Thunk): Thunk {
-  return asSender((pair) => {
-    if (involves(note, pair.partner)) return job(pair);
+  return asSender((pair) => (dispatch, getState) => {
+    const threads = selectPairThreads(getState());
+    if (threads && isInThread(threads.outgoing, note)) return dispatch(job(pair));
     throw new Problem("This note is from before you two shared, so it can't be changed.");
   });
 }
 
 function send(pair: Pair, content: NoteContent, opensOn: Day | null, file?: Bytes): Thunk {
-  return async (dispatch, getState, { clock }) => {
+  return async (dispatch, getState, { cipher, clock }) => {
     const note: Note = {
       ...dispatch(newRef()),
       ...content,
@@ -113,7 +122,7 @@ function send(pair: Pair, content: NoteContent, opensOn: Day | null, file?: Byte
       author: pair.self,
       recipient: pair.partner,
       sentAt: clock.now(),
-      progress: "sending",
+      ...(file && { digest: await digestOf(cipher, file) }),
     };
     if (!isNote(note) || (file && !isNoteFile(note, file)))
       throw new Error("The note is malformed");
@@ -123,10 +132,25 @@ function send(pair: Pair, content: NoteContent, opensOn: Day | null, file?: Byte
       if (selectMediaNotesLeft(getState()) === 0) {
         throw new Problem("Your free drawings and photos are used up. With Plus there's no limit.");
       }
-      await dispatch(currentShelf()).files.write(name, file);
+      await dispatch(currentStorage()).files.write(name, file);
     }
-    const message: Message = { id: note.id, stamp: note.stamp, type: "note", note };
-    await dispatch(post(note, { message, sharedId: pair.sharedId, alerts: !note.opensOn }));
+    await dispatch(post(note, { push: note.opensOn ? "silent" : "alert" }));
+    if (file) await dispatch(countMediaNotes([note.id]));
+  };
+}
+
+/** Stores a note as it now stands, with the outbox entry that hurries it to the partner. */
+function post(note: Note, fields: Partial<OutboxEntry>): Thunk {
+  return async (dispatch, getState) => {
+    const entry = {
+      ...quietEntry({ note, partner: selectPair(getState())?.partner ?? "" }),
+      ...fields,
+    };
+    const overtaken = entry.change === "unsend" && { [note.id]: null };
+    await dispatch(
+      changeOutbox(dispatch(currentStorage()), () => ({ ...overtaken, [entry.id]: entry }), note),
+    );
+    dispatch(syncRequested());
   };
 }
 

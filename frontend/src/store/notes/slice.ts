@@ -1,44 +1,49 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { Parcel } from "@/domain/notes/delivery";
+import type { Outbox } from "@/domain/notes/delivery";
 import { type Draft, EMPTY_DRAFT } from "@/domain/notes/draft";
-import type { MediaTally } from "@/domain/notes/mediaTally";
-import type { Note } from "@/domain/notes/note";
+import { isUnsent, type Note } from "@/domain/notes/note";
 import type { Page } from "@/domain/notes/page";
 
-import { shelfOpened } from "../records/slice";
+import { rootOpened } from "../records/slice";
 
-/** `asking` holds one of the few places on the relay; `resting` waits for anything else. */
-type Trip = "asking" | "resting";
+export const SCREENFUL_OF_NOTES = 20;
 
 interface NotesState {
-  shelfId: string | null;
+  storageId: string | null;
   status: "loading" | "ready" | "failed";
-  /** The newest page, and the older ones that have been scrolled to; oldest first. */
+  /** The newest pages, and the older ones that have been scrolled to; oldest first. */
   pages: Page[];
-  outbox: Record<string, Parcel>;
-  trips: Record<string, Trip>;
+  hasOlder: boolean;
+  /** Counts the changes to any page, in view or not. */
+  revision: number;
+  outbox: Outbox;
+  /** The outbox entries with an attempt under way. `asking` holds one of the few places on the relay. */
+  attempts: Record<string, "asking" | "waiting">;
   draft: Draft;
-  mediaTally: MediaTally;
+  /** The ids of the first drawings and photos that this phone sent. */
+  freeMediaNotes: string[];
+  /** This phone holds notes from an earlier pairing with a member of the partner's id. */
+  hasEarlierThread: boolean;
   /** The partner's note that the widget shows today. */
   featured: Note | null;
   /** A tug that has yet to be felt. */
   tug: Note | null;
-  /** A push token that the partner's phone no longer answers to. */
-  deadToken: string | null;
 }
 
 const initialState: NotesState = {
-  shelfId: null,
+  storageId: null,
   status: "loading",
   pages: [],
+  hasOlder: false,
+  revision: 0,
   outbox: {},
-  trips: {},
+  attempts: {},
   draft: EMPTY_DRAFT,
-  mediaTally: {},
+  freeMediaNotes: [],
+  hasEarlierThread: false,
   featured: null,
   tug: null,
-  deadToken: null,
 };
 
 export const notesSlice = createSlice({
@@ -48,81 +53,80 @@ export const notesSlice = createSlice({
     notesChanged(state, { payload }: PayloadAction<Partial<NotesState>>) {
       Object.assign(state, payload);
     },
-    olderPageRead(state, { payload }: PayloadAction<Page>) {
-      state.pages = [payload, ...(original(state.pages) ?? [])];
-    },
     pagesWritten(state, { payload }: PayloadAction<Page[]>) {
-      const shown = original(state.pages) ?? [];
-      const inView = payload.filter(({ from }) => shown[0] && from >= shown[0].from);
-      const pages = new Map([...shown, ...inView].map((page) => [page.from, page]));
-      state.pages = [...pages.values()].sort((a, b) => (a.from < b.from ? -1 : 1));
+      state.revision += 1;
+      let shown = original(state.pages) ?? [];
+      for (const page of payload) {
+        const isOlder = page.prefix < (shown[0]?.prefix ?? "");
+        // A restore brings years of pages, which stay out of view until they are scrolled to.
+        state.hasOlder ||=
+          isOlder && shown.flatMap(({ notes }) => notes).length >= SCREENFUL_OF_NOTES;
+        if (isOlder && state.hasOlder) continue;
+        const others = shown.filter(({ prefix }) => !page.prefix.startsWith(prefix));
+        shown = [...others, page].sort((a, b) => (a.prefix < b.prefix ? -1 : 1));
+      }
+      state.pages = shown;
 
       // It can lie on a page that is not in view, and still gets hearts.
       const featuredId = state.featured?.id;
       const featured = payload
         .flatMap(({ notes }) => notes)
         .findLast(({ id }) => id === featuredId);
-      if (featured) state.featured = featured.kind === "unsent" ? null : featured;
+      if (featured) state.featured = isUnsent(featured) ? null : featured;
     },
-    parcelStored(state, { payload }: PayloadAction<Parcel>) {
-      state.outbox[payload.message.id] = payload;
+    attemptStarted(state, { payload }: PayloadAction<string>) {
+      state.attempts[payload] = "asking";
     },
-    parcelRemoved(state, { payload }: PayloadAction<string>) {
-      delete state.outbox[payload];
+    attemptAnswered(state, { payload }: PayloadAction<string>) {
+      state.attempts[payload] = "waiting";
     },
-    tripStarted(state, { payload }: PayloadAction<string>) {
-      state.trips[payload] = "asking";
-    },
-    tripAnswered(state, { payload }: PayloadAction<string>) {
-      state.trips[payload] = "resting";
-    },
-    tripEnded(state, { payload }: PayloadAction<string>) {
-      delete state.trips[payload];
+    attemptEnded(state, { payload }: PayloadAction<string>) {
+      delete state.attempts[payload];
     },
     draftEdited(state, { payload }: PayloadAction<Partial<Draft>>) {
       Object.assign(state.draft, payload);
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(shelfOpened, (state, { payload }) => {
-      const shelfId = payload.root.identity?.shelfId ?? null;
-      if (shelfId === state.shelfId) return state;
-      // The tally is the person's, so joining another counter or importing gives no free note back.
-      return { ...initialState, shelfId, mediaTally: shelfId ? state.mediaTally : {} };
+    builder.addCase(rootOpened, (state, { payload }) => {
+      const storageId = payload.root.identity?.storageId ?? null;
+      if (storageId === state.storageId) return state;
+      return { ...initialState, storageId, freeMediaNotes: state.freeMediaNotes };
     }),
   selectors: {
     selectNotesStatus: (state) => state.status,
     selectPages: (state) => state.pages,
+    selectHasOlderNotes: (state) => state.hasOlder,
+    selectNotesRevision: (state) => state.revision,
     selectOutbox: (state) => state.outbox,
-    selectTrips: (state) => state.trips,
+    selectAttempts: (state) => state.attempts,
     selectDraft: (state) => state.draft,
-    selectMediaTally: (state) => state.mediaTally,
+    selectFreeMediaNotes: (state) => state.freeMediaNotes,
+    selectHasEarlierThread: (state) => state.hasEarlierThread,
     selectFeaturedNote: (state) => state.featured,
     selectWaitingTug: (state) => state.tug,
-    selectDeadToken: (state) => state.deadToken,
   },
 });
 
 export const {
   notesChanged,
-  olderPageRead,
   pagesWritten,
-  parcelStored,
-  parcelRemoved,
-  tripStarted,
-  tripAnswered,
-  tripEnded,
+  attemptStarted,
+  attemptAnswered,
+  attemptEnded,
   draftEdited,
 } = notesSlice.actions;
 
 export const {
   selectNotesStatus,
   selectPages,
+  selectHasOlderNotes,
+  selectNotesRevision,
   selectOutbox,
-  selectTrips,
+  selectAttempts,
   selectDraft,
-  selectMediaTally,
+  selectFreeMediaNotes,
+  selectHasEarlierThread,
   selectFeaturedNote,
   selectWaitingTug,
-  selectDeadToken,
 } = notesSlice.selectors;

@@ -22,10 +22,10 @@ import {
   storedNotes,
   wordsOn,
 } from "../../../../dev/testing/notes";
+import { replaceCounter } from "../lifecycle/counters";
+import { restoreFromCloud } from "../lifecycle/restore";
 import { selectNotice } from "../notices/slice";
-import { replaceCounter } from "../records/replace";
 import { selectLedger } from "../records/selectors";
-import { restoreFromCloud } from "../sync/restore";
 
 const pageKeys = (phone) =>
   [...phone.hardware.values.keys()].filter((key) => key.includes("notes/pages/")).sort();

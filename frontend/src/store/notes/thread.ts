@@ -1,80 +1,98 @@
-import { EMPTY_DRAFT, isDraft } from "@/domain/notes/draft";
-import { ZERO_STAMP } from "@/domain/records/stamp";
+import { DRAFT, EMPTY_DRAFT } from "@/domain/notes/draft";
+import { type Stroke, strokesFromBytes } from "@/domain/notes/drawing";
+import { isShown } from "@/domain/notes/note";
+import type { Page } from "@/domain/notes/page";
 
-import { selectShelfId } from "../records/selectors";
-import { stampSeen } from "../records/slice";
-import type { Thunk } from "../types";
-import { storeTally } from "./mediaTally";
-import { readOutbox } from "./outbox";
-import { readIfWhole } from "./pageIndex";
-import { selectHasOlderNotes, selectThread } from "./selectors";
 import {
   notesChanged,
-  olderPageRead,
+  SCREENFUL_OF_NOTES,
   selectDraft,
-  selectMediaTally,
   selectNotesStatus,
   selectPages,
 } from "./slice";
-import { withNotebook, withShelf } from "./withNotebook";
+import type { NoteStore } from "./storage/NoteStore";
+import { storedOutbox } from "./storage/outbox";
+import { withNoteStore } from "./storage/saveNotes";
+import { selectStorageId } from "../records/selectors";
+import { stampSeen } from "../records/slice";
+import { currentStorage } from "../records/thunks";
+import type { Thunk } from "../types";
 
-const DRAFT = "notes/draft";
+const DRAFT_KEY = "notes/draft";
 
-/** Reads the newest page, the outbox and the draft, unless they have been read. */
+/** Reads the newest notes, the outbox and the draft, unless they have been read. */
 export function openNotes(): Thunk {
-  return (dispatch, getState, { inTurn }) =>
-    inTurn("open-notes", async () => {
-      const shelfId = selectShelfId(getState());
-      if (!shelfId || selectNotesStatus(getState()) === "ready") return;
-      await dispatch(readNewest()).catch((error: unknown) => {
-        // A counter that has been replaced meanwhile is opened in its own turn.
-        if (shelfId !== selectShelfId(getState())) return;
-        dispatch(notesChanged({ status: "failed" }));
-        throw error;
-      });
-      // An empty list has no top to scroll to.
-      const state = getState();
-      if (selectHasOlderNotes(state) && selectThread(state).length === 0)
-        await dispatch(readOlderNotes());
-    });
+  return async (dispatch, getState) => {
+    if (!selectStorageId(getState())) return;
+    const storage = dispatch(currentStorage());
+    const isNeeded = (): boolean =>
+      storage.id === selectStorageId(getState()) && selectNotesStatus(getState()) !== "ready";
+
+    const open = async (store: NoteStore): Promise<void> => {
+      if (!isNeeded()) return;
+      const [shown, { entries }, draft] = await Promise.all([
+        withOlderPages(store, []),
+        storedOutbox(storage),
+        storage.read(DRAFT_KEY, DRAFT),
+      ]);
+      dispatch(stampSeen(store.summaries.at(-1)?.last ?? ""));
+      dispatch(
+        notesChanged({ ...shown, status: "ready", outbox: entries, draft: draft ?? EMPTY_DRAFT }),
+      );
+    };
+    try {
+      if (isNeeded()) await dispatch(withNoteStore(storage, open));
+    } catch (error) {
+      if (isNeeded()) dispatch(notesChanged({ status: "failed" }));
+      throw error;
+    }
+  };
 }
 
 export function readOlderNotes(): Thunk {
   return (dispatch, getState) =>
     dispatch(
-      withNotebook(async (notebook) => {
-        const oldest = selectPages(getState())[0]?.from ?? ZERO_STAMP;
-        for (const { from } of notebook.index.filter((entry) => entry.from < oldest).reverse()) {
-          const page = await notebook.pageAt(from);
-          if (notebook.shelf.id !== selectShelfId(getState())) return;
-          dispatch(olderPageRead(page));
-          if (page.notes.some(({ kind }) => kind !== "unsent")) return;
-        }
+      withNoteStore(dispatch(currentStorage()), async (store) => {
+        if (store.storage.id !== selectStorageId(getState())) return;
+        dispatch(notesChanged(await withOlderPages(store, selectPages(getState()))));
       }),
     );
 }
 
 export function keepDraft(): Thunk {
-  return (dispatch, getState, { onceMore }) =>
-    onceMore("note-draft", () =>
-      dispatch(withShelf((shelf) => shelf.write({ [DRAFT]: selectDraft(getState()) }))),
+  return (dispatch, getState, { coalesce }) =>
+    coalesce("draft", () =>
+      dispatch(currentStorage()).write({ [DRAFT_KEY]: selectDraft(getState()) }, DRAFT),
     );
 }
 
-function readNewest(): Thunk {
-  return (dispatch, getState) =>
-    dispatch(
-      withNotebook(async (notebook) => {
-        const { shelf, index } = notebook;
-        const [page, outbox, draft, mediaTally] = await Promise.all([
-          notebook.pageAt(index.at(-1)?.from ?? ZERO_STAMP),
-          dispatch(readOutbox(shelf)),
-          readIfWhole(shelf, DRAFT, isDraft).then((kept) => kept ?? EMPTY_DRAFT),
-          storeTally(shelf, selectMediaTally(getState())),
-        ]);
-        if (shelf.id !== selectShelfId(getState())) return;
-        dispatch(stampSeen(page.notes.at(-1)?.stamp ?? page.from));
-        dispatch(notesChanged({ status: "ready", pages: [page], outbox, draft, mediaTally }));
-      }),
-    );
+/** Null if the drawing's file is missing or can't be read. */
+export function readStrokes(file: string): Thunk<Promise<Stroke[] | null>> {
+  return async (dispatch, _, { log }) => {
+    try {
+      const bytes = await dispatch(currentStorage()).files.read(file);
+      return bytes && strokesFromBytes(bytes);
+    } catch (error) {
+      log.error("A drawing couldn't be read", error);
+      return null;
+    }
+  };
+}
+
+/** Reads back from the oldest page in view until there is another screenful. */
+async function withOlderPages(
+  store: NoteStore,
+  shown: readonly Page[],
+): Promise<{ pages: Page[]; hasOlder: boolean }> {
+  const oldest = shown[0]?.prefix;
+  const older = store.summaries.filter(({ prefix }) => oldest === undefined || prefix < oldest);
+  const pages = [...shown];
+  for (let count = 0; count < SCREENFUL_OF_NOTES;) {
+    const next = older.pop();
+    if (!next) break;
+    const page = await store.read(next.prefix);
+    count += page.notes.filter(isShown).length;
+    pages.unshift(page);
+  }
+  return { pages, hasOlder: older.length > 0 };
 }

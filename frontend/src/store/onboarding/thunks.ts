@@ -1,8 +1,8 @@
 import type { CounterForm } from "@/domain/counterForm";
 
+import { startCounter } from "../lifecycle/counters";
 import { askForNotifications } from "../phone/thunks";
 import { keepPhoto, type PhotoDraft } from "../photos/intake";
-import { startCounter } from "../records/replace";
 import type { Thunk } from "../types";
 
 export interface Answers {

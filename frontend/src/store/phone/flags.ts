@@ -1,10 +1,10 @@
-import { unlessDamaged, unwrap, wrap } from "@/domain/envelope";
+import { type Format, unlessDamaged, unwrap, wrap } from "@/domain/envelope";
 
 import type { Thunk } from "../types";
 import { type Flag, FLAGS, type Flags, flagsChanged } from "./slice";
 
 const keyOf = (flag: Flag): string => `flags/${flag}`;
-const isNumber = (value: unknown): value is number => typeof value === "number";
+const SET_AT: Format<number> = { version: 1, isValid: (value) => typeof value === "number" };
 
 /** A flag is set if its key exists, so damage to the value loses only its time. */
 export function loadFlags(): Thunk {
@@ -12,11 +12,11 @@ export function loadFlags(): Thunk {
     const report = (error: Error): void => log.error("A flag's time is damaged", error);
     const texts = await keyValues.read(FLAGS.map(keyOf));
     const flags: Flags = {};
-    FLAGS.forEach((flag, index) => {
+    for (const [index, flag] of FLAGS.entries()) {
       const text = texts[index];
-      if (typeof text !== "string") return;
-      flags[flag] = unlessDamaged(() => unwrap(text, isNumber), report) ?? 0;
-    });
+      if (typeof text !== "string") continue;
+      flags[flag] = (await unlessDamaged(() => unwrap(text, SET_AT), report)) ?? 0;
+    }
     dispatch(flagsChanged(flags));
   };
 }
@@ -27,7 +27,7 @@ export function setFlag(flag: Flag): Thunk {
     const now = clock.now();
     dispatch(flagsChanged({ [flag]: now }));
     await keyValues
-      .write([[keyOf(flag), wrap(now)]])
+      .write([[keyOf(flag), wrap(now, SET_AT)]])
       .catch((error: unknown) => log.error(`The flag ${flag} wasn't stored`, error));
   };
 }

@@ -7,8 +7,8 @@ import type { PickedImage } from "@/services/PhotoLibrary";
 
 import { selectActivePhoto } from "../plus/selectors";
 import { selectMemberId, selectPhotos } from "../records/selectors";
-import { currentShelf, saveChanges } from "../records/thunks";
-import { newKey } from "../sealing";
+import { currentStorage, saveChanges } from "../records/thunks";
+import { digestOf, newKey } from "../sealing";
 import type { Thunk } from "../types";
 import { selectRoomForPhotos } from "./selectors";
 
@@ -43,9 +43,10 @@ export function preparePhoto({ uri }: PickedImage): Thunk<Promise<PhotoDraft>> {
 
 /** Adds a photo at the end, or in the place of one that it replaces. */
 export function keepPhoto({ jpeg, width, height, focus }: PhotoDraft, replaced?: Photo): Thunk {
-  return async (dispatch, getState, { clock, random }) => {
+  return async (dispatch, getState, { cipher, clock, random }) => {
     const id = random.uuid();
-    const { files } = dispatch(currentShelf());
+    const { files } = dispatch(currentStorage());
+    const digest = await digestOf(cipher, jpeg);
     await files.write(photoFile(id), jpeg);
 
     const state = getState();
@@ -56,6 +57,7 @@ export function keepPhoto({ jpeg, width, height, focus }: PhotoDraft, replaced?:
       addedBy: selectMemberId(state),
       order: replaced?.order ?? (selectPhotos(state).at(-1)?.order ?? -1) + 1,
       key: newKey(random),
+      digest,
       createdAt: clock.now(),
     };
     const takesOver = replaced && replaced.id === selectActivePhoto(state)?.id;
@@ -78,8 +80,8 @@ export function addPhotos(
   picked: readonly PickedImage[],
   onProgress: (done: number) => void,
 ): Thunk<Promise<IntakeReport>> {
-  return (dispatch, getState, { inTurn, log }) =>
-    inTurn("photo intake", async () => {
+  return (dispatch, getState, { runExclusive, log }) =>
+    runExclusive("photos", async () => {
       const unreadable: PickedImage[] = [];
       for (const [done, image] of picked.entries()) {
         if (selectRoomForPhotos(getState()) === 0)

@@ -2,9 +2,10 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { withinLimit } from "@/domain/plus/allowance";
 import type { Photo } from "@/domain/records/model";
+import { readMember } from "@/domain/records/read";
 
 import { selectAllowance } from "../plus/selectors";
-import { selectCounter, selectMemberId, selectPhotos } from "../records/selectors";
+import { selectCounter, selectLedger, selectMemberId, selectPhotos } from "../records/selectors";
 import { selectPartner } from "../sharing/selectors";
 import type { State } from "../types";
 
@@ -21,5 +22,7 @@ export const selectPhotosInUse = createSelector(
 export function selectAdderName(state: State, { addedBy }: Photo): string {
   if (addedBy === selectMemberId(state)) return "you";
   const partner = selectPartner(state);
-  return addedBy === partner?.id ? partner.nickname || "your partner" : "someone else";
+  const { nickname } =
+    addedBy === partner?.id ? partner : readMember(addedBy, selectLedger(state).members?.[addedBy]);
+  return nickname || "your partner";
 }

@@ -6,8 +6,8 @@ import { saveChanges } from "../records/thunks";
 import type { Thunk } from "../types";
 
 export function movePhoto(id: string, places: number): Thunk {
-  return (dispatch, getState, { inTurn }) =>
-    inTurn("photo order", () =>
+  return (dispatch, getState, { runExclusive }) =>
+    runExclusive("photos", () =>
       dispatch(saveChanges({ photos: ordersAfterMove(selectPhotos(getState()), id, places) })),
     );
 }

@@ -1,14 +1,14 @@
 import { DEFAULT_PREFERENCES } from "@/domain/records/read";
 
 import { selectIsOnline, selectIsOnScreen } from "../phone/slice";
-import { selectShelfId } from "../records/selectors";
+import { selectStorageId } from "../records/selectors";
 import type { Thunk, Wiring } from "../types";
 import { selectAppIconName, selectIsPeriodOver } from "./selectors";
 import { checkStore } from "./thunks";
 
 export function wirePlus({ services, watch, start, keep }: Wiring): void {
   keep(services.billing.onChange(() => start(checkStore())));
-  for (const select of [selectShelfId, selectIsOnScreen, selectIsOnline, selectIsPeriodOver]) {
+  for (const select of [selectStorageId, selectIsOnScreen, selectIsOnline, selectIsPeriodOver]) {
     watch(select, checkStore);
   }
 

@@ -4,8 +4,8 @@ import { selectAccentName, selectActiveDates, selectEntitlement, selectHasPlus }
 import { buyPlus, checkStore, loadOffers, restorePurchases } from "./thunks";
 import { createPhone, createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
+import { startCounter } from "../lifecycle/counters";
 import { selectNotice } from "../notices/slice";
-import { startCounter } from "../records/replace";
 import { editPreferences } from "../records/thunks";
 
 afterEach(() => vi.useRealTimers());

@@ -6,7 +6,7 @@ import type { Offer, PurchaseOutcome } from "@/services/Billing";
 
 import { noticeRaised } from "../notices/slice";
 import { selectIsOnline } from "../phone/slice";
-import { selectSelf, selectShelfId } from "../records/selectors";
+import { selectSelf, selectStorageId } from "../records/selectors";
 import { editSelf } from "../records/thunks";
 import type { Thunk } from "../types";
 
@@ -49,15 +49,15 @@ export function restorePurchases(): Thunk<Promise<boolean>> {
 
 /** Brings the member's record up to date with the store. A refusal or a time-out changes nothing. */
 export function checkStore(): Thunk {
-  return (dispatch, getState, { billing, onceMore }) =>
-    onceMore("store-check", async () => {
+  return (dispatch, getState, { billing, coalesce }) =>
+    coalesce("store-check", async () => {
       const before = getState();
-      if (!selectShelfId(before)) return;
+      if (!selectStorageId(before)) return;
       const purchase = await answerWithin(ANSWER_MS, billing.current());
 
       const after = getState();
       const overtaken =
-        selectShelfId(after) !== selectShelfId(before) ||
+        selectStorageId(after) !== selectStorageId(before) ||
         selectSelf(after).purchase !== selectSelf(before).purchase;
       // Offline the store answers from its cache, which may lack a renewal.
       const trusted = purchase !== null || selectIsOnline(after);

@@ -16,19 +16,34 @@ import {
   readPreferences,
   readWidgetConfig,
 } from "@/domain/records/read";
+import { type DeviceRole, mayWrite } from "@/domain/sync/activeDevice";
 
 import type { Identity, Root } from "../storage/root";
 import type { State } from "../types";
 
-export const selectHasLaunched = (state: State): boolean => state.records.deviceId !== null;
+export const selectHasLaunched = (state: State): boolean => state.records.hasLaunched;
 export const selectLaunchFailure = (state: State): string | null => state.records.launchFailure;
 export const selectRoot = (state: State): Root => state.records.root;
 export const selectIdentity = (state: State): Identity | null => state.records.root.identity;
+export const selectEarlierCounters = (state: State): Identity[] => selectRoot(state).earlier;
+export const selectImagesArrived = (state: State): number => state.records.imagesArrived;
 export const selectLedger = (state: State): Ledger => state.records.ledger;
 
 /** Changes whenever the counter is replaced or erased. */
-export const selectShelfId = (state: State): string | null =>
-  selectIdentity(state)?.shelfId ?? null;
+export const selectStorageId = (state: State): string | null =>
+  selectIdentity(state)?.storageId ?? null;
+
+/** What this phone is to the cloud account that it was last seen in. */
+export function selectDeviceRole(state: State): DeviceRole | undefined {
+  const { devices, account } = selectRoot(state);
+  return account === null ? undefined : devices[account];
+}
+
+/** False once another phone has taken over, or the cloud's copy has gone, until the user decides. */
+export function selectIsActiveDevice(state: State): boolean {
+  const device = selectDeviceRole(state);
+  return device === undefined || mayWrite(device);
+}
 
 /** Empty while there is no counter. */
 export const selectMemberId = (state: State): MemberId => selectIdentity(state)?.memberId ?? "";

@@ -13,7 +13,7 @@ import {
   selectOwnDates,
   selectPhotos,
 } from "./selectors";
-import { currentShelf, editCounter, saveChanges } from "./thunks";
+import { currentStorage, editCounter, saveChanges } from "./thunks";
 import { selectNotice } from "../notices/slice";
 
 const dates = [
@@ -91,7 +91,7 @@ test("deleting a photo's record removes its file", async () => {
   const [{ id }] = phone.select(selectPhotos);
   await phone.dispatch(saveChanges({ photos: { [id]: null } }));
   await world.settle();
-  expect(await phone.dispatch(currentShelf()).files.read(photoFile(id))).toBeNull();
+  expect(await phone.dispatch(currentStorage()).files.read(photoFile(id))).toBeNull();
 });
 
 test("a counter that was set aside comes back whole", async () => {
@@ -104,7 +104,7 @@ test("a counter that was set aside comes back whole", async () => {
   await phone.restart();
   await phone.dispatch(switchToSetAside());
   expect(phone.select(selectPhotos)).toEqual([photo]);
-  expect(await phone.dispatch(currentShelf()).files.read(photoFile(photo.id))).not.toBeNull();
+  expect(await phone.dispatch(currentStorage()).files.read(photoFile(photo.id))).not.toBeNull();
 });
 
 test("photos are found after an update moves the documents folder", async () => {
@@ -117,7 +117,7 @@ test("photos are found after an update moves the documents folder", async () => 
   await phone.dispatch(seedCounter({ photos: 1 }));
   await world.settle();
   const address = () =>
-    phone.dispatch(currentShelf()).files.uri(photoFile(phone.select(selectPhotos)[0].id));
+    phone.dispatch(currentStorage()).files.uri(photoFile(phone.select(selectPhotos)[0].id));
   expect(await address()).toContain("old-folder");
 
   folder = "new-folder";

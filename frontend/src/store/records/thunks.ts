@@ -1,5 +1,12 @@
 import { type Changes, stampChanges } from "@/domain/records/changes";
-import { entriesOf, type Ledger, ledgerOf } from "@/domain/records/ledger";
+import {
+  entriesOf,
+  type Entry,
+  latestStampIn,
+  type Ledger,
+  ledgerOf,
+  withEntries,
+} from "@/domain/records/ledger";
 import { merge } from "@/domain/records/merge";
 import {
   type Counter,
@@ -8,27 +15,27 @@ import {
   type Preferences,
   type WidgetConfig,
 } from "@/domain/records/model";
+import { deletedPhotosIn, photoFile } from "@/domain/records/photoFile";
 import { type Stamp, stampAfter } from "@/domain/records/stamp";
+import { markUnusable } from "@/domain/records/validate";
 
-import { openShelf, type Shelf } from "../storage/shelf";
-import { writeEntries } from "../storage/storedRecords";
+import { type CounterStorage, storageOf } from "../storage/CounterStorage";
+import { storedRecords, writeEntries } from "../storage/storedRecords";
+import { syncRequested } from "../syncRequested";
 import type { Thunk } from "../types";
 import {
   selectCounter,
   selectDeviceId,
-  selectLedger,
   selectMemberId,
-  selectShelfId,
+  selectStorageId,
 } from "./selectors";
 import { recordsSaved, stampSeen } from "./slice";
 
-export const RECORDS_LANE = "records";
-
-export function currentShelf(): Thunk<Shelf> {
-  return (_, getState, services) => {
-    const shelfId = selectShelfId(getState());
-    if (!shelfId) throw new Error("There is no counter on this phone");
-    return openShelf(services, shelfId);
+export function currentStorage(): Thunk<CounterStorage> {
+  return (_, getState, extra) => {
+    const storageId = selectStorageId(getState());
+    if (!storageId) throw new Error("There is no counter on this phone");
+    return storageOf(extra, storageId);
   };
 }
 
@@ -43,28 +50,41 @@ export function nextStamp(): Thunk<Stamp> {
 
 /** Stamps and stores a user's edit. The screen shows it only once it is safely stored. */
 export function saveChanges(changes: Changes): Thunk {
-  return (dispatch) =>
-    dispatch(mergeIn((ledger) => stampChanges(ledger, changes, dispatch(nextStamp()))));
-}
-
-/** Stores records that already carry their stamps. */
-export function mergeRecords(records: Ledger): Thunk {
-  return mergeIn(() => records);
-}
-
-function mergeIn(recordsFor: (ledger: Ledger) => Ledger): Thunk {
-  return async (dispatch, getState, { inTurn }) => {
-    const shelf = dispatch(currentShelf());
-    await inTurn(RECORDS_LANE, async () => {
-      if (shelf.id !== selectShelfId(getState())) throw new Error("The counter was replaced");
-      const before = selectLedger(getState());
-      const ledger = merge(before, recordsFor(before));
-      if (ledger === before) return;
-      const changed = entriesOf(ledger).filter(([table, id, row]) => row !== before[table]?.[id]);
-      await writeEntries(shelf, changed);
-      dispatch(recordsSaved({ ledger, changed: ledgerOf(changed) }));
-    });
+  return async (dispatch) => {
+    const stamped = (ledger: Ledger): Ledger =>
+      stampChanges(ledger, changes, dispatch(nextStamp()));
+    if (await dispatch(mergeRecords(dispatch(currentStorage()), stamped)))
+      dispatch(syncRequested());
   };
+}
+
+/** Merges stamped records into any copy of a counter. False if they changed nothing. */
+export function mergeRecords(
+  storage: CounterStorage,
+  recordsFor: (ledger: Ledger) => Ledger,
+  { areFromOutside = false } = {},
+): Thunk<Promise<boolean>> {
+  return (dispatch, getState, { runExclusive }) =>
+    runExclusive("storage", async () => {
+      const stored = await storedRecords(storage);
+      const before = stored.ledger;
+      const arriving = recordsFor(before);
+      const merged = merge(before, arriving);
+      const changed = entriesOf(arriving).flatMap(([table, id]): Entry[] => {
+        const [old, row] = [before[table]?.[id], merged[table]?.[id]];
+        if (!row || row === old) return [];
+        return [[table, id, areFromOutside || old?.unusable ? markUnusable(table, row) : row]];
+      });
+      if (changed.length === 0) return false;
+
+      await writeEntries(storage, changed);
+      stored.ledger = withEntries(before, changed);
+      dispatch(stampSeen(latestStampIn(ledgerOf(changed))));
+      if (storage.id === selectStorageId(getState())) dispatch(recordsSaved(stored.ledger));
+      for (const id of deletedPhotosIn(ledgerOf(changed)))
+        await storage.files.remove(photoFile(id));
+      return true;
+    });
 }
 
 export function editCounter(fields: Partial<Counter>): Thunk {

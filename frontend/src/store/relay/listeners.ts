@@ -1,7 +1,6 @@
 import { selectIsOnline, selectIsOnScreen, selectNotificationPermission } from "../phone/slice";
-import { selectDeviceId } from "../records/selectors";
-import { selectChannel } from "../sharing/selectors";
-import { selectHasSeat } from "../sync/slice";
+import { selectDeviceId, selectIsActiveDevice } from "../records/selectors";
+import { selectChannel, selectLeaveTasks } from "../sharing/selectors";
 import type { State, Thunk, Wiring } from "../types";
 import { relayHeard, selectIsInRoom } from "./slice";
 
@@ -18,8 +17,10 @@ export function wireRelay({ watch, listen, keep, dispatch, services }: Wiring): 
 }
 
 function selectWantedRoom(state: State): string | undefined {
-  const present = selectIsOnScreen(state) && selectIsOnline(state) && selectHasSeat(state);
-  return present ? selectChannel(state)?.sharedId : undefined;
+  const present = selectIsOnScreen(state) && selectIsOnline(state) && selectIsActiveDevice(state);
+  // Until a leave is answered, the room still carries each phone's hint that it has written.
+  const channel = selectChannel(state) ?? selectLeaveTasks(state).at(-1)?.membership.channel;
+  return present ? channel?.sharedId : undefined;
 }
 
 function enterWantedRoom(): Thunk<void> {
@@ -37,6 +38,6 @@ function enterWantedRoom(): Thunk<void> {
 function sendPresence(): Thunk<void> {
   return (_, getState, { relay }) => {
     const notificationsEnabled = selectNotificationPermission(getState()) === "granted";
-    relay.send({ type: "presence", notificationsEnabled });
+    if (selectChannel(getState())) relay.send({ type: "presence", notificationsEnabled });
   };
 }

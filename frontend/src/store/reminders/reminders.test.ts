@@ -4,9 +4,9 @@ import { scheduleReminders } from "./thunks";
 import { busyDates } from "../../../../dev/samples/dates";
 import { createPhone } from "../../../../dev/testing";
 import { switchMilestone } from "../dates/thunks";
+import { deleteAllData } from "../lifecycle/leave";
 import { askForNotifications } from "../phone/thunks";
 import { editCounter, editPreferences } from "../records/thunks";
-import { deleteAllData } from "../sync/erase";
 
 const BERLIN = "Europe/Berlin";
 const LOS_ANGELES = "America/Los_Angeles";

@@ -1,11 +1,11 @@
 import isEqual from "fast-deep-equal";
 
-import { isReminderLog, type ReminderLog, reviewLog } from "@/domain/reminders/log";
+import { REMINDER_LOG, type ReminderLog, reviewLog } from "@/domain/reminders/log";
 import { planReminders } from "@/domain/reminders/plan";
 
 import { selectIsOnScreen } from "../phone/slice";
-import { selectShelfId } from "../records/selectors";
-import { currentShelf } from "../records/thunks";
+import { selectStorageId } from "../records/selectors";
+import { currentStorage } from "../records/thunks";
 import type { Thunk } from "../types";
 import { selectReminderSettings, selectReminderTime } from "./selectors";
 
@@ -13,15 +13,14 @@ const LOG_KEY = "reminder-log";
 
 /** Makes the phone's schedule equal the plan, which is empty while nothing may ring. */
 export function scheduleReminders(): Thunk {
-  return (dispatch, getState, { clock, notifications, onceMore }) =>
-    onceMore("reminders", async () => {
-      if (!selectShelfId(getState())) return notifications.schedule([]);
+  return (dispatch, getState, { clock, notifications, coalesce }) =>
+    coalesce("reminders", async () => {
+      if (!selectStorageId(getState())) return notifications.schedule([]);
 
       const settings = selectReminderSettings(getState());
       const time = selectReminderTime(getState());
-      const shelf = dispatch(currentShelf());
-      // Unlike `read`, this passes over a damaged log, which must never stop the reminders.
-      const before = (await shelf.readAll(LOG_KEY, isReminderLog)).values[0]?.[1] ?? null;
+      const storage = dispatch(currentStorage());
+      const before = await storage.read(LOG_KEY, REMINDER_LOG);
       const now = clock.now();
       const { rung, missed } = reviewLog(before, await notifications.waiting(), time, now);
       const planned = settings ? planReminders(settings, now) : [];
@@ -34,7 +33,7 @@ export function scheduleReminders(): Thunk {
 
       // An empty schedule is logged too, or what it cancelled would later be taken for rung.
       const log: ReminderLog = { ...time, scheduled, rung: [...rung, ...shown] };
-      const isCurrent = shelf.id === selectShelfId(getState());
-      if (isCurrent && !isEqual(log, before)) await shelf.write({ [LOG_KEY]: log });
+      const isCurrent = storage.id === selectStorageId(getState());
+      if (isCurrent && !isEqual(log, before)) await storage.write({ [LOG_KEY]: log }, REMINDER_LOG);
     });
 }

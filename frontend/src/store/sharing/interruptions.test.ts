@@ -15,7 +15,7 @@ import { tapRemoteCalls } from "../../../../dev/testing/remoteCalls";
 import type { TestPhone } from "../../../../dev/testing/TestPhone";
 import type { World } from "../../../../dev/testing/World";
 import { selectCounter, selectIdentity, selectOwnDates, selectRoot } from "../records/selectors";
-import { currentShelf } from "../records/thunks";
+import { currentStorage } from "../records/thunks";
 import { syncNow } from "../sync/syncNow";
 
 const ALEXS = { startDate: "2025-02-14", dates: [{ title: "Paris", date: "2025-05-01" }] };
@@ -107,7 +107,7 @@ describe("with the app killed before each write in turn", { timeout: 180_000 }, 
 
       expectSharing(alex, sam);
       expect(sam.select(selectRoot).setAside).toEqual(before);
-      expect(await alex.dispatch(currentShelf()).files.list(PHOTO_FOLDER)).toHaveLength(1);
+      expect(await alex.dispatch(currentStorage()).files.list(PHOTO_FOLDER)).toHaveLength(1);
       for (const phone of [alex, sam]) phone.switchOff();
     }
     expect(crashes).toBeGreaterThan(5);

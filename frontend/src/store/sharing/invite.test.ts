@@ -17,7 +17,7 @@ import { pairedPhones } from "../../../../dev/testing/pair";
 import { World } from "../../../../dev/testing/World";
 import { selectNotice } from "../notices/slice";
 import { selectCounter, selectPhotos } from "../records/selectors";
-import { currentShelf } from "../records/thunks";
+import { currentStorage } from "../records/thunks";
 
 async function invited() {
   const world = await createWorld({ server: true });
@@ -37,7 +37,7 @@ describe("an invite", () => {
       world.cloud.layout = layout;
       const alex = await world.phone({ counter: { startDate: "2025-02-14", photos: 1 } });
       const file = photoFile(alex.select(selectPhotos)[0]!.id);
-      const image = await alex.dispatch(currentShelf()).files.read(file);
+      const image = await alex.dispatch(currentStorage()).files.read(file);
       const code = await alex.invite("Alex");
       alex.close();
 
@@ -46,7 +46,7 @@ describe("an invite", () => {
       await sam.join(code, "Sam");
       await world.settle();
       expect(sam.select(selectCounter)?.startDate).toBe("2025-02-14");
-      expect(Buffer.compare((await sam.dispatch(currentShelf()).files.read(file))!, image!)).toBe(
+      expect(Buffer.compare((await sam.dispatch(currentStorage()).files.read(file))!, image!)).toBe(
         0,
       );
       expect(sam.select(selectPartner)?.nickname).toBe("Alex");

@@ -11,9 +11,9 @@ import { createWorld } from "../../../../dev/testing";
 import { everythingOn, wordsOn } from "../../../../dev/testing/notes";
 import { pair } from "../../../../dev/testing/pair";
 import type { TestPhone } from "../../../../dev/testing/TestPhone";
+import { replaceCounter } from "../lifecycle/counters";
 import { sendText } from "../notes/send";
 import { selectActiveDates, selectActivePhoto, selectEntitlement } from "../plus/selectors";
-import { replaceCounter } from "../records/replace";
 import {
   selectCounter,
   selectIdentity,
@@ -23,14 +23,14 @@ import {
   selectPhotos,
   selectPreferences,
 } from "../records/selectors";
-import { currentShelf, editCounter, editPreferences, editWidgetConfig } from "../records/thunks";
+import { currentStorage, editCounter, editPreferences, editWidgetConfig } from "../records/thunks";
 
 const titles = (phone: TestPhone) =>
   phone
     .select(selectOwnDates)
     .map(({ title }) => title)
     .sort();
-const images = (phone: TestPhone) => phone.dispatch(currentShelf()).files.list(PHOTO_FOLDER);
+const images = (phone: TestPhone) => phone.dispatch(currentStorage()).files.list(PHOTO_FOLDER);
 
 async function twoCounters() {
   const world = await createWorld({ server: true });

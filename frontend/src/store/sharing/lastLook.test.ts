@@ -8,10 +8,10 @@ import { pairedPhones } from "@sincewe/dev/testing/pair";
 
 import { leaveSharing } from "./leave";
 import { selectParting } from "./selectors";
+import { replaceCounter } from "../lifecycle/counters";
 import { sendText } from "../notes/send";
-import { replaceCounter } from "../records/replace";
 import { selectLedger, selectPhotos } from "../records/selectors";
-import { currentShelf, saveChanges } from "../records/thunks";
+import { currentStorage, saveChanges } from "../records/thunks";
 import { syncNow } from "../sync/syncNow";
 
 /** While Sam is offline, Alex sends a note and swaps their one photo for another. */
@@ -35,7 +35,7 @@ async function samIsBehind() {
   sam.set({ online: false });
   const [{ id, ...photo }] = alex.select(selectPhotos);
   const newId = crypto.randomUUID();
-  await alex.dispatch(currentShelf()).files.write(photoFile(newId), await plainPhoto());
+  await alex.dispatch(currentStorage()).files.write(photoFile(newId), await plainPhoto());
   await alex.dispatch(saveChanges({ photos: { [id]: null, [newId]: photo } }));
   await alex.dispatch(sendText("Last words"));
   await world.settle();
@@ -58,7 +58,7 @@ test.each([
   await sam.restart();
   await world.settle();
   expect(await wordsOn(sam)).toEqual(["Last words"]);
-  expect(await sam.dispatch(currentShelf()).files.list(PHOTO_FOLDER)).toHaveLength(2);
+  expect(await sam.dispatch(currentStorage()).files.list(PHOTO_FOLDER)).toHaveLength(2);
   await alex.dispatch(syncNow());
   expect(alex.select(selectParting)).toEqual({ nickname: "Sam" });
 });

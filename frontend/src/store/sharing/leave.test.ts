@@ -13,12 +13,12 @@ import {
 } from "./selectors";
 import { createWorld } from "../../../../dev/testing";
 import { pair, pairedPhones } from "../../../../dev/testing/pair";
+import { deleteAllData } from "../lifecycle/leave";
+import { restoreFromCloud } from "../lifecycle/restore";
 import { selectHasPlus } from "../plus/selectors";
 import { selectCounter, selectPreferences } from "../records/selectors";
-import { currentShelf, editCounter } from "../records/thunks";
+import { currentStorage, editCounter } from "../records/thunks";
 import { selectIsInRoom } from "../relay/slice";
-import { deleteAllData } from "../sync/erase";
-import { restoreFromCloud } from "../sync/restore";
 import { syncNow } from "../sync/syncNow";
 
 describe.each([
@@ -58,7 +58,7 @@ describe.each([
     ).toEqual([]);
     for (const phone of [leaver, other]) {
       expect(phone.select(selectCounter)?.label).toBe("Last words");
-      expect(await phone.dispatch(currentShelf()).files.list(PHOTO_FOLDER)).toHaveLength(1);
+      expect(await phone.dispatch(currentStorage()).files.list(PHOTO_FOLDER)).toHaveLength(1);
       expect(JSON.stringify(phone.inspect().keychain)).not.toContain(pairKey);
       expect(phone.select(selectIsInRoom)).toBe(false);
       expect(phone.select(selectHasLostKeys)).toBe(false);
@@ -96,7 +96,7 @@ describe.each([
     await other.open();
     await world.settle();
     expect(other.select(selectParting)).toEqual({ nickname });
-    expect(await other.dispatch(currentShelf()).files.list(PHOTO_FOLDER)).toHaveLength(1);
+    expect(await other.dispatch(currentStorage()).files.list(PHOTO_FOLDER)).toHaveLength(1);
     expect(world.cloud.items("shared")).toEqual([]);
   });
 
@@ -172,8 +172,8 @@ test("a new phone goes on sharing, and the old one can neither leave nor undo it
   const fresh = await world.phone({ cloudAccount: "sam" });
   await fresh.dispatch(restoreFromCloud());
 
-  await expect(old.dispatch(leaveSharing())).rejects.toMatchObject({ reason: "unseated" });
-  await expect(old.invite("Sam")).rejects.toMatchObject({ reason: "unseated" });
+  await expect(old.dispatch(leaveSharing())).rejects.toMatchObject({ reason: "replaced" });
+  await expect(old.invite("Sam")).rejects.toMatchObject({ reason: "replaced" });
   await world.settle();
   expect([old, fresh].map((phone) => phone.select(selectIsInRoom))).toEqual([false, true]);
 

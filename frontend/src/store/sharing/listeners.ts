@@ -1,9 +1,8 @@
 import { selectIsOnScreen, selectNotificationPermission, selectTimeZone } from "../phone/slice";
 import { selectCounter } from "../records/selectors";
 import { relayHeard } from "../relay/slice";
-import { selectHasSeat, syncEnded, syncRequested } from "../sync/slice";
+import { syncRequested } from "../syncRequested";
 import type { Wiring } from "../types";
-import { runServerErrands } from "./errands";
 import { publishOwnStatus } from "./ownStatus";
 import { selectChannel, selectInvite, selectIsInviteOverdue } from "./selectors";
 import { presenceHeard } from "./slice";
@@ -34,13 +33,5 @@ export function wireSharing({ watch, listen, dispatch, getState, services }: Wir
   listen({
     predicate: (_, now, before) => selectIsInviteOverdue(now) && !selectIsInviteOverdue(before),
     effect: () => void dispatch(syncRequested()),
-  });
-
-  // After the sync, so that a slow server holds nothing back.
-  listen({
-    actionCreator: syncEnded,
-    effect: async () => {
-      if (selectHasSeat(getState())) await dispatch(runServerErrands());
-    },
   });
 }

@@ -1,9 +1,8 @@
 import { millisecondsInHour } from "date-fns/constants";
 
 import { selectIsOnScreen, selectNotificationPermission, selectTimeZone } from "../phone/slice";
-import { selectSelf } from "../records/selectors";
+import { selectIsActiveDevice, selectSelf } from "../records/selectors";
 import { editSelf } from "../records/thunks";
-import { selectHasSeat } from "../sync/slice";
 import type { Thunk } from "../types";
 import { selectChannel } from "./selectors";
 
@@ -14,7 +13,7 @@ const RENEW_AFTER_MS = 6 * millisecondsInHour;
 export function publishOwnStatus(): Thunk {
   return async (dispatch, getState, { clock }) => {
     const state = getState();
-    if (!selectChannel(state) || !selectHasSeat(state)) return;
+    if (!selectChannel(state) || !selectIsActiveDevice(state)) return;
     const self = selectSelf(state);
 
     const notificationsEnabled = selectNotificationPermission(state) === "granted";

@@ -1,11 +1,11 @@
 import { codeInLink } from "@/domain/sharing/code";
-import { Obstacle } from "@/domain/sharing/Obstacle";
+import { SharingError } from "@/domain/sharing/SharingError";
 
 import type { Thunk } from "../types";
 
 export function askForCamera(): Thunk {
   return async (_, __, { qr }) => {
-    if ((await qr.requestCamera()) === "denied") throw new Obstacle("camera_denied");
+    if ((await qr.requestCamera()) === "denied") throw new SharingError("camera_denied");
   };
 }
 
@@ -13,7 +13,7 @@ export function codeInImage(uri: string): Thunk<Promise<string>> {
   return async (_, __, { qr }) => {
     const text = await qr.readImage(uri);
     const code = text && codeInLink(text);
-    if (!code) throw new Obstacle(text ? "other_qr_code" : "no_qr_code");
+    if (!code) throw new SharingError(text ? "other_qr_code" : "no_qr_code");
     return code;
   };
 }

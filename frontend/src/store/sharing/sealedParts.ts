@@ -2,8 +2,8 @@ import { base64, hex } from "@scure/base";
 
 import { DamagedData, pack, unpack } from "@/domain/envelope";
 import type { StretchedCode } from "@/domain/sharing/code";
-import { PART_RULES, type Parts } from "@/domain/sharing/inviteParts";
-import type { Ticket } from "@/domain/sharing/keyring";
+import { partFormat, type Parts } from "@/domain/sharing/inviteParts";
+import type { Ticket } from "@/domain/sharing/pairingState";
 import type { Cipher } from "@/services/Cipher";
 import type { Randomness } from "@/services/Randomness";
 
@@ -19,7 +19,7 @@ export async function sealPart<Name extends keyof Parts>(
   name: Name,
   part: Parts[Name],
 ): Promise<string> {
-  return base64.encode(await seal(cipher, { key, name, author: id }, pack(part)));
+  return base64.encode(await seal(cipher, { key, name, author: id }, pack(part, partFormat(name))));
 }
 
 /** Throws `DamagedData` or `NewerFormat`. */
@@ -35,7 +35,5 @@ export async function openPart<Name extends keyof Parts>(
   } catch (cause) {
     throw new DamagedData(`The invite's ${name} won't open`, { cause });
   }
-  return unpack(plain, (part): part is Parts[Name] =>
-    PART_RULES[name].required().isValidSync(part, { strict: true }),
-  );
+  return unpack(plain, partFormat(name));
 }

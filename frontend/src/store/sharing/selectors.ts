@@ -3,36 +3,57 @@ import { createSelector } from "@reduxjs/toolkit";
 import type { Day } from "@/domain/calendar";
 import type { MemberId } from "@/domain/records/model";
 import { readMember } from "@/domain/records/read";
-import { formerPartnerIn } from "@/domain/sharing/carryOver";
-import type { Channel } from "@/domain/sharing/channel";
+import { formerPartnerIn, ownIdsAmong, type Picks } from "@/domain/sharing/carryOver";
 import {
+  type Channel,
   type Invite,
   type Joining,
-  keyringFor,
+  type Keyring,
+  membershipOf,
   type Pairing,
-  type Parting,
-} from "@/domain/sharing/keyring";
+  type PairingState,
+  tasksOfKind,
+} from "@/domain/sharing/pairingState";
 import { theirTime } from "@/domain/sharing/theirTime";
 
 import { selectNow, selectTimeZone } from "../phone/slice";
-import { selectCounter, selectIdentity, selectLedger, selectMemberId } from "../records/selectors";
+import {
+  selectCounter,
+  selectIdentity,
+  selectLedger,
+  selectMemberId,
+  selectOwnDates,
+  selectPhotos,
+  selectRoot,
+} from "../records/selectors";
 import type { State } from "../types";
 import type { NotificationStatus } from "./slice";
 
-export const selectKeyring = createSelector(
-  [(state: State) => state.sharing.keyring, selectIdentity],
-  keyringFor,
-);
+export const selectKeyring = (state: State): Keyring => state.sharing.keyring;
+export const selectPairingState = (state: State): PairingState => selectKeyring(state).pairing;
 
-export const selectJoining = (state: State): Joining | null => selectKeyring(state).joining;
-export const selectParting = (state: State): Parting | null => selectKeyring(state).parting;
+/** Null unless the counter in use is shared, or has an invite. */
+export function selectMembership(state: State): Invite | Pairing | null {
+  const membership = membershipOf(selectPairingState(state));
+  return membership && membership.copyId === selectIdentity(state)?.copyId ? membership : null;
+}
 
 export const selectChannel = (state: State): Channel | null =>
-  selectKeyring(state).bond?.channel ?? null;
+  selectMembership(state)?.channel ?? null;
+
+export function selectJoining(state: State): Joining | null {
+  const pairing = selectPairingState(state);
+  return pairing.stage === "joining" ? pairing : null;
+}
+
+/** The partner has left, and this person hasn't yet said what to do with their copy. */
+export const selectParting = createSelector([selectPairingState], (pairing) =>
+  pairing.stage === "single" && pairing.leftBy !== null ? { nickname: pairing.leftBy } : null,
+);
 
 export function selectInvite(state: State): Invite | null {
-  const { bond } = selectKeyring(state);
-  return bond?.stage === "inviting" ? bond : null;
+  const membership = selectMembership(state);
+  return membership?.stage === "inviting" ? membership : null;
 }
 
 /** Only the server can say whether it expired, or was accepted in time. */
@@ -41,9 +62,13 @@ export function selectIsInviteOverdue(state: State): boolean {
 }
 
 export function selectPairing(state: State): Pairing | null {
-  const { bond } = selectKeyring(state);
-  return bond?.stage === "paired" ? bond : null;
+  const membership = selectMembership(state);
+  return membership?.stage === "paired" ? membership : null;
 }
+
+export const selectLeaveTasks = createSelector([selectKeyring], (keyring) =>
+  tasksOfKind(keyring, "leave"),
+);
 
 /** Null unless the two are sharing. */
 export const selectPartnerId = (state: State): MemberId | null =>
@@ -84,15 +109,23 @@ export const selectFormerPartner = createSelector(
   (ledger, memberId, partnerId) => (partnerId ? null : formerPartnerIn(ledger, memberId)),
 );
 
+/** What is ticked to come along into a new pairing, before the person picks. */
+export const selectOwnPicks = createSelector(
+  [selectPhotos, selectOwnDates, selectMemberId, selectFormerPartner],
+  (photos, dates, selfId, former): Picks => ({
+    photos: ownIdsAmong(photos, selfId, former !== null),
+    dates: ownIdsAmong(dates, selfId, former !== null),
+  }),
+);
+
 /** The records came back, from a backup or a phone's restore, but the keys to the partner didn't. */
 export function selectHasLostKeys(state: State): boolean {
-  return selectKeyring(state).copyId === null && selectFormerPartner(state) !== null;
+  return selectPairingState(state).stage === "none" && selectFormerPartner(state) !== null;
 }
 
 export function selectIsOnOtherAccount(state: State): boolean {
-  const { account } = state.sharing;
-  const { bond } = selectKeyring(state);
-  return bond !== null && account !== null && account !== bond.account;
+  const [{ account }, membership] = [selectRoot(state), selectMembership(state)];
+  return membership !== null && account !== null && account !== membership.account;
 }
 
 /** The start date as it was, while this person hasn't been told that the partner changed it. */

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Instant } from "@/domain/calendar";
-import { EMPTY_KEYRING, type Keyring } from "@/domain/sharing/keyring";
+import { EMPTY_KEYRING, type Keyring } from "@/domain/sharing/pairingState";
 
 export interface NotificationStatus {
   enabled: boolean;
@@ -10,13 +10,11 @@ export interface NotificationStatus {
 
 interface SharingState {
   keyring: Keyring;
-  /** The cloud account that the last sync ran under. */
-  account: string | null;
   /** What the partner last said over the relay. */
   presence: NotificationStatus | null;
 }
 
-const initialState: SharingState = { keyring: EMPTY_KEYRING, account: null, presence: null };
+const initialState: SharingState = { keyring: EMPTY_KEYRING, presence: null };
 
 export const sharingSlice = createSlice({
   name: "sharing",
@@ -24,10 +22,8 @@ export const sharingSlice = createSlice({
   reducers: {
     keyringChanged(state, { payload }: PayloadAction<Keyring>) {
       state.keyring = payload;
-      if (!payload.bond) state.presence = null;
-    },
-    accountSeen(state, { payload }: PayloadAction<string>) {
-      state.account = payload;
+      if (payload.pairing.stage === "single" || payload.pairing.stage === "none")
+        state.presence = null;
     },
     presenceHeard(state, { payload }: PayloadAction<NotificationStatus>) {
       state.presence = payload;
@@ -35,4 +31,4 @@ export const sharingSlice = createSlice({
   },
 });
 
-export const { keyringChanged, accountSeen, presenceHeard } = sharingSlice.actions;
+export const { keyringChanged, presenceHeard } = sharingSlice.actions;

@@ -1,6 +1,6 @@
 import { selectCounter } from "../records/selectors";
 import type { Thunk } from "../types";
-import { changeKeyring } from "./keys";
+import { applyPairingEvent } from "./keyring";
 import { selectPairing, selectReplacedStartDate } from "./selectors";
 
 /** Ends the announcement of the partner's change. */
@@ -9,11 +9,7 @@ export function acknowledgeStartDate(): Thunk {
     const knownStartDate = selectCounter(getState())?.startDate;
     const pairing = selectPairing(getState());
     if (!knownStartDate || !pairing || pairing.knownStartDate === knownStartDate) return;
-    await dispatch(
-      changeKeyring(({ bond }) =>
-        bond?.stage === "paired" ? { bond: { ...bond, knownStartDate } } : {},
-      ),
-    );
+    await dispatch(applyPairingEvent({ type: "noted", facts: { knownStartDate } }));
   };
 }
 

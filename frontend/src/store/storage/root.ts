@@ -1,51 +1,74 @@
-import { DamagedData, unwrap, wrap } from "@/domain/envelope";
-import type { MemberId } from "@/domain/records/model";
+import { DamagedData, objectFormat, unwrap, wrap } from "@/domain/envelope";
 import { isName, isPlainObject } from "@/domain/records/shape";
+import type { DeviceRole } from "@/domain/sync/activeDevice";
+import { type CopyIds, hasCopyIds } from "@/domain/sync/catalog";
 import type { KeyValueStore } from "@/services/KeyValueStore";
+import type { Services } from "@/services/Services";
 
-import { saving } from "./shelf";
+import { saving, storageIdsWithFiles } from "./CounterStorage";
 
-export interface Identity {
-  shelfId: string;
-  /** The same on both partners' phones. Only records of one counter ever merge. */
-  counterId: string;
-  memberId: MemberId;
-  /** Names this person's copy in their own cloud. It outlasts a join or an import. */
-  copyId: string;
+/** A copy of a counter, and where this phone keeps it. */
+export interface Identity extends CopyIds {
+  storageId: string;
 }
 
-/** The one value that says which shelf is in use. */
+/** The one value through which all others are found. */
 export interface Root {
+  /** The counter in use. */
   identity: Identity | null;
-  /** The counter that this phone had before it joined or restored another. */
-  setAside: Identity | null;
+  /** Newest first. */
+  earlier: Identity[];
+  /** The cloud account that this phone was last seen signed in to. */
+  account: string | null;
+  /** By cloud account. */
+  devices: Record<string, DeviceRole | undefined>;
+  /** Storage that was found with no root, as after a phone's restore. Only a person deletes it. */
+  unclaimed: string[];
+  /** The copy that this install kept in a cloud in format 1, until that has been migrated. */
+  format1: { copyId: string; account: string | null } | null;
 }
 
-export const EMPTY_ROOT: Root = { identity: null, setAside: null };
+export const EMPTY_ROOT: Root = {
+  identity: null,
+  earlier: [],
+  account: null,
+  devices: {},
+  unclaimed: [],
+  format1: null,
+};
 
-// Everything else is found through the root, so it is kept twice.
-const KEYS = ["root", "root-spare"];
+/** It is kept twice, in case one is damaged. */
+export const ROOT_KEYS = ["root", "root-spare"];
 
-export async function readRoot(keyValues: KeyValueStore): Promise<Root> {
-  const [text, spare] = (await keyValues.read(KEYS)).filter((value) => value !== null);
-  if (text === undefined) return EMPTY_ROOT;
+const ROOT = objectFormat<Root>(
+  2,
+  ({ identity, earlier, devices }) =>
+    (identity === null || isIdentity(identity)) &&
+    Array.isArray(earlier) &&
+    earlier.every(isIdentity) &&
+    isPlainObject(devices),
+);
+
+export async function readRoot({ keyValues, files }: Services): Promise<Root> {
+  const [text, spare] = (await keyValues.read(ROOT_KEYS)).filter((value) => value !== null);
+  if (text === undefined) return { ...EMPTY_ROOT, unclaimed: await storageIdsWithFiles(files) };
   try {
-    return unwrap(text, isRoot);
+    return unwrap(text, ROOT);
   } catch (error) {
-    if (error instanceof DamagedData && spare !== undefined) return unwrap(spare, isRoot);
+    if (error instanceof DamagedData && spare !== undefined) return unwrap(spare, ROOT);
     throw error;
   }
 }
 
 export function writeRoot(keyValues: KeyValueStore, root: Root): Promise<void> {
-  return saving(keyValues.write(KEYS.map((key) => [key, wrap(root)])));
+  return saving(keyValues.write(ROOT_KEYS.map((key) => [key, wrap(root, ROOT)])));
 }
 
-function isRoot(value: unknown): value is Root {
-  return isPlainObject(value) && [value.identity, value.setAside].every(isIdentityOrNull);
+/** The counter in use, if any, and then the earlier ones. */
+export function copiesIn({ identity, earlier }: Pick<Root, "identity" | "earlier">): Identity[] {
+  return identity ? [identity, ...earlier] : earlier;
 }
 
-function isIdentityOrNull(value: unknown): boolean {
-  if (!isPlainObject(value)) return value === null;
-  return [value.shelfId, value.counterId, value.memberId, value.copyId].every(isName);
+function isIdentity(value: unknown): boolean {
+  return hasCopyIds(value) && isName(value.storageId);
 }

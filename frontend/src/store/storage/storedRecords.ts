@@ -1,23 +1,31 @@
-import { type Entry, type Ledger, ledgerOf } from "@/domain/records/ledger";
+import type { Format } from "@/domain/envelope";
+import { type Entry, type Ledger, ledgerOf, type Row } from "@/domain/records/ledger";
 import { isRow } from "@/domain/records/shape";
 
-import type { Shelf } from "./shelf";
+import type { CounterStorage } from "./CounterStorage";
+import { memoize } from "../memoize";
+
+interface StoredRecords {
+  ledger: Ledger;
+  /** A record could not be read. Sync looks for it in the cloud. */
+  damaged: boolean;
+}
 
 // One value a record, so that a damaged value costs one record.
 const PREFIX = "records/";
+const RECORD: Format<Row> = { version: 1, isValid: isRow };
 
-export async function readLedger(shelf: Shelf): Promise<{ ledger: Ledger; damagedKeys: string[] }> {
-  const { values, damagedKeys } = await shelf.readAll(PREFIX, isRow);
+/** Read once, and then kept up to date by whoever writes. */
+export const storedRecords = memoize(async (storage: CounterStorage): Promise<StoredRecords> => {
+  const { values, damagedKeys } = await storage.readAll(PREFIX, RECORD);
   const entries = values.map(([key, row]): Entry => {
     const [, table = "", id = ""] = key.split("/");
     return [table, id, row];
   });
-  return { ledger: ledgerOf(entries), damagedKeys };
-}
+  return { ledger: ledgerOf(entries), damaged: damagedKeys.length > 0 };
+});
 
-export async function writeEntries(shelf: Shelf, entries: readonly Entry[]): Promise<void> {
-  if (entries.length === 0) return;
-  await shelf.write(
-    Object.fromEntries(entries.map(([table, id, row]) => [`${PREFIX}${table}/${id}`, row])),
-  );
+export function writeEntries(storage: CounterStorage, entries: readonly Entry[]): Promise<void> {
+  const rows = entries.map(([table, id, row]) => [`${PREFIX}${table}/${id}`, row] as const);
+  return storage.write(Object.fromEntries(rows), RECORD);
 }

@@ -1,34 +1,23 @@
-import { CloudError } from "@/services/CloudStore";
+import { CloudError, type CloudFailure } from "@/services/CloudStore";
 
-import { Overtaken } from "./Overtaken";
+import { SyncInterrupted } from "../replication/Round";
 
-type Step = () => Promise<unknown>;
-
-/** Runs steps in order, so that one that fails holds no other back, and then throws the failure. */
-export function eachDespiteFailure(...steps: Step[]): Promise<void> {
-  return eachDespite((error) => !(error instanceof Overtaken), steps);
-}
-
-/** A full cloud can still be read, so only that failure waits for the later steps. */
-export function eachDespiteFullCloud(steps: readonly Step[]): Promise<void> {
-  return eachDespite(isFullCloud, steps);
-}
-
-async function eachDespite(
-  canWait: (error: unknown) => boolean,
-  steps: readonly Step[],
-): Promise<void> {
+/** Runs steps in order, so that one that fails holds no other back, and then throws the first failure. */
+export async function eachDespiteFailure(...steps: (() => unknown)[]): Promise<void> {
   const failures: unknown[] = [];
   for (const step of steps) {
-    await step().catch((error: unknown) => {
-      if (!canWait(error)) throw error;
+    try {
+      await step();
+    } catch (error) {
+      if (error instanceof SyncInterrupted) throw error;
       failures.push(error);
-    });
+    }
   }
-  // "Full" is thrown only when it is all that went wrong, and so means that every read succeeded.
-  if (failures.length > 0) throw failures.find((error) => !isFullCloud(error)) ?? failures[0];
+  // The user can do something about their own full cloud, so that comes before the partner's.
+  if (failures.length > 0)
+    throw failures.find((error) => !isCloudFailure(error, "partner_full")) ?? failures[0];
 }
 
-export function isFullCloud(error: unknown): boolean {
-  return error instanceof CloudError && error.failure === "full";
+export function isCloudFailure(error: unknown, failure: CloudFailure): boolean {
+  return error instanceof CloudError && error.failure === failure;
 }

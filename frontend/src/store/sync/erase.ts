@@ -1,65 +1,68 @@
-import { wrap } from "@/domain/envelope";
-import { PATIENCE_MS } from "@/domain/sync/backoff";
+import { type PendingTask, tasksOfKind } from "@/domain/sharing/pairingState";
+import { mayWrite } from "@/domain/sync/activeDevice";
 
-import { eraseCounters } from "../records/replace";
-import { selectDeviceId, selectIdentity } from "../records/selectors";
-import { adoptKeys, exportKeys } from "../sharing/keys";
-import { abandonSharing } from "../sharing/syncSteps";
-import { saving } from "../storage/shelf";
-import type { Thunk } from "../types";
-import { removeCounter, removePrivateItems } from "./privateSpace";
-import { readSeat, SEAT_ITEM } from "./seat";
-import { selectOwnsCloudCopy, syncEnded, syncRequested } from "./slice";
+import { checkTerm } from "./activeDevice";
+import { isIndex, MARKER_NAME, privateFolder } from "./cloudCopy";
+import { findFormat1Copy, retireFormat1 } from "../migrations/privateSpace";
+import { changeRoot } from "../records/root";
+import { selectDeviceId, selectDeviceRole, selectRoot } from "../records/selectors";
+import { inBatches, type Round } from "../replication/Round";
+import { changeKeyring } from "../sharing/keyring";
+import { selectKeyring } from "../sharing/selectors";
+import type { State, Thunk } from "../types";
 
-/** A key `erase/COPY/COUNTER/TIME` stands for a copy that is still to be cleared from the cloud. */
-const QUEUE = "erase/";
+export const selectIsErasePending = (state: State): boolean =>
+  tasksOfKind(selectKeyring(state), "erase").length > 0;
 
-/** Clears the phone now, and the cloud as soon as it can. Without the seat it clears only the phone. */
-export function deleteAllData(): Thunk {
-  return async (dispatch, getState, { clock, documents, keyValues, notifications }) => {
-    await Promise.all([documents.clearCopies(), notifications.dismissAll()]);
-    const identity = selectIdentity(getState());
-    if (identity && selectOwnsCloudCopy(getState())) {
-      const key = `${QUEUE}${identity.copyId}/${identity.counterId}/${clock.now()}`;
-      await saving(keyValues.write([[key, wrap(true)]]));
-      await dispatch(abandonSharing());
-    } else {
-      await dispatch(adoptKeys(null));
+/** Clears the private space after "Delete all data", unless another phone had taken over by then. */
+export function finishErasing(round: Round): Thunk {
+  return async (dispatch, getState) => {
+    const isHere = ({ account }: PendingTask): boolean =>
+      (account ?? round.account) === round.account;
+    const isErase = (task: PendingTask): boolean => task.kind === "erase" && isHere(task);
+    const erases = tasksOfKind(selectKeyring(getState()), "erase").filter(isHere);
+    if (erases.length === 0) return;
+
+    // Listed before the term is checked, so that nothing of a later phone's can be among them.
+    const folder = privateFolder(round);
+    const items = await folder.list();
+    const [device, { format1 }] = [selectDeviceRole(getState()), selectRoot(getState())];
+    const isOwn = mayWrite(device)
+      ? (await dispatch(checkTerm(round, device))) !== "replaced"
+      : !items.some(isIndex) &&
+        (await findFormat1Copy(round, items))?.wasWrittenBy(
+          selectDeviceId(getState()),
+          format1?.copyId,
+        ) !== false;
+
+    if (isOwn) {
+      await dispatch(
+        changeKeyring(({ tasks }) => ({
+          tasks: tasks.map((task) => (isErase(task) ? { ...task, isAllowed: true } : task)),
+        })),
+      );
+      const rest = (await retireFormat1(round, items)).filter((item) => !isIndex(item));
+      // Indexes go first, so that a part is never offered as the whole, and the marker last.
+      for (const stage of [
+        items.filter(isIndex),
+        ...[false, true].map((last) => rest.filter(({ name }) => (name === MARKER_NAME) === last)),
+      ]) {
+        await inBatches(round, stage, (item) => folder.remove(item));
+      }
     }
-    await dispatch(eraseCounters());
-    dispatch(syncEnded({ outcome: { status: "unknown" }, skipped: 0 }));
-    dispatch(syncRequested());
-  };
-}
 
-export function finishErasing(): Thunk {
-  return async (dispatch, _, { clock, keyValues }) => {
-    for (const key of (await keyValues.keys()).filter((name) => name.startsWith(QUEUE))) {
-      const [, copyId = "", counterId = "", queuedAt] = key.split("/");
-      const found = await dispatch(eraseCopy(copyId, counterId));
-      // A copy that isn't here may be in an account that the phone will return to.
-      if (found || clock.now() >= Number(queuedAt) + PATIENCE_MS) await keyValues.remove([key]);
-    }
-  };
-}
-
-/** False if this cloud account's seat names no such copy. */
-function eraseCopy(copyId: string, counterId: string): Thunk<Promise<boolean>> {
-  return async (dispatch, getState, { cloud }) => {
-    const seat = await dispatch(readSeat());
-    const state = getState();
-    // A first sync that was cut short leaves items, and no seat.
-    if (!seat && counterId !== selectIdentity(state)?.counterId)
-      await dispatch(removeCounter(counterId));
-    if (seat?.copyId !== copyId) return false;
-
-    if (seat.deviceId === selectDeviceId(state)) {
-      await dispatch(removePrivateItems((name) => name !== SEAT_ITEM));
-      await cloud.remove("private", SEAT_ITEM);
-    } else if (!dispatch(exportKeys())) {
-      // The seat had moved without this phone knowing, so its queued leave must not go out.
-      await dispatch(adoptKeys(null));
-    }
-    return true;
+    // A phone that had been replaced speaks for nobody, so its leave notice must not go out.
+    const speaks = isOwn || erases.some(({ isAllowed }) => isAllowed);
+    await dispatch(
+      changeRoot(({ devices }) => ({
+        devices: { ...devices, [round.account]: undefined },
+        format1: null,
+      })),
+    );
+    await dispatch(
+      changeKeyring(({ tasks }) => ({
+        tasks: tasks.filter((task) => !(speaks ? isErase(task) : isHere(task))),
+      })),
+    );
   };
 }

@@ -1,14 +1,21 @@
-import { waitAfter } from "@/domain/sync/backoff";
+import { retryDelay } from "@/domain/sync/retry";
 
-import { selectIsOnline, selectIsOnScreen, selectNow } from "../phone/slice";
-import { selectHasLaunched, selectLedger } from "../records/selectors";
-import { relayHeard } from "../relay/slice";
-import { selectChannel } from "../sharing/selectors";
-import type { State, Wiring } from "../types";
-import { syncEnded, syncRequested } from "./slice";
+import { selectIsSyncPending, syncEnded } from "./slice";
 import { syncNow } from "./syncNow";
+import { checkPhotos } from "../counters/photoFiles";
+import { selectUnpushedEntries } from "../notes/selectors";
+import { selectIsOnline, selectIsOnScreen, selectNow } from "../phone/slice";
+import { selectHasLaunched, selectStorageId } from "../records/selectors";
+import { launched } from "../records/slice";
+import { relayHeard } from "../relay/slice";
+import { selectChannel, selectLeaveTasks } from "../sharing/selectors";
+import { syncRequested } from "../syncRequested";
+import type { State, Wiring } from "../types";
+import { whenIdle } from "../whenIdle";
 
-const WORTH_RETRYING = ["unreachable", "full", "failed"];
+const WORTH_RETRYING = ["unreachable", "full", "partner_full", "account_on_hold", "failed"];
+/** A little under what an iPhone grants. */
+const BACKGROUND_TIME_MS = 25_000;
 
 export function wireSync({
   services,
@@ -19,14 +26,15 @@ export function wireSync({
   start,
   keep,
 }: Wiring): void {
+  let failures = 0;
+  /** The cloud has asked to be left alone, and the retry that follows covers all that happens meanwhile. */
+  let isHeld = false;
   const sync = (): void => {
-    if (selectHasLaunched(getState())) start(syncNow());
+    if (selectHasLaunched(getState()) && !isHeld) start(syncNow());
   };
 
-  for (const select of [selectLedger, selectChannel])
-    watch(select, () => () => dispatch(syncRequested()));
+  listen({ actionCreator: launched, effect: () => void dispatch(syncRequested()) });
   listen({ actionCreator: syncRequested, effect: sync });
-
   keep(services.cloud.onChange(sync));
   listen({
     predicate: (action) =>
@@ -34,24 +42,44 @@ export function wireSync({
     effect: sync,
   });
   listen({ predicate: (_, now, before) => mayHaveMissedSomething(now, before), effect: sync });
+  watch(selectStorageId, whenIdle(checkPhotos));
 
-  let failures = 0;
   listen({
     actionCreator: syncEnded,
-    effect: async ({ payload }, listener) => {
+    effect: async ({ payload: { outcome } }, listener) => {
       listener.cancelActiveListeners();
-      failures = WORTH_RETRYING.includes(payload.outcome?.status ?? "") ? failures + 1 : 0;
-      if (failures === 0 || !selectIsOnline(getState())) return;
-      await listener.delay(waitAfter(failures));
+      const retryAfterMs = "retryAfterMs" in outcome ? outcome.retryAfterMs : 0;
+      failures = WORTH_RETRYING.includes(outcome.status) ? failures + 1 : 0;
+      isHeld = Boolean(retryAfterMs);
+      if (!isHeld && (failures === 0 || !selectIsOnline(getState()))) return;
+      await listener.delay(retryDelay(failures, retryAfterMs));
+      isHeld = false;
       sync();
     },
   });
+
+  // Both systems suspend an app within seconds of its leaving the screen, unless it asks for time.
+  listen({
+    predicate: (_, now, before) => isLeavingWorkUnsent(now) && !isLeavingWorkUnsent(before),
+    effect: (_, listener) =>
+      services.lifecycle.finishInBackground(async () => {
+        const isDone = (): boolean => !isLeavingWorkUnsent(getState());
+        if (!isDone()) await listener.condition(isDone, BACKGROUND_TIME_MS);
+      }),
+  });
+}
+
+function isLeavingWorkUnsent(state: State): boolean {
+  if (selectIsOnScreen(state) || !selectIsOnline(state)) return false;
+  const canSync = ["synced", "unknown", "unreachable"].includes(state.sync.outcome.status);
+  return selectUnpushedEntries(state).length > 0 || (canSync && selectIsSyncPending(state));
 }
 
 function mayHaveMissedSomething(now: State, before: State): boolean {
   const became = (select: (state: State) => boolean): boolean => select(now) && !select(before);
   // A partner who writes from outside the relay's room tells nobody, so an open app looks each minute.
-  const isWatching = selectIsOnScreen(now) && selectChannel(now) !== null;
+  const isWatching =
+    selectIsOnScreen(now) && (selectChannel(now) !== null || selectLeaveTasks(now).length > 0);
   return (
     became(selectIsOnScreen) ||
     became(selectIsOnline) ||

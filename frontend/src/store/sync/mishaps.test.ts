@@ -11,11 +11,11 @@ import { deleteAllData } from "./erase";
 import { restoreFromCloud } from "./restore";
 import { selectSyncOutcome } from "./slice";
 import { syncNow } from "./syncNow";
+import { leaveSharing } from "../lifecycle/leave";
 import { sendText } from "../notes/send";
 import { selectNotice } from "../notices/slice";
 import { selectCounter, selectIdentity, selectOwnDates } from "../records/selectors";
-import { currentShelf, editCounter } from "../records/thunks";
-import { leaveSharing } from "../sharing/leave";
+import { currentStorage, editCounter } from "../records/thunks";
 import { selectParting, selectPartner } from "../sharing/selectors";
 
 const TRIP = { title: "Trip", date: "2027-05-01" };
@@ -103,7 +103,7 @@ describe("a full cloud", () => {
     await world.settle();
     const fresh = await world.phone({ cloudAccount: "mine", cloud: "full" });
     await expect(fresh.dispatch(restoreFromCloud())).rejects.toThrow("Free some space in iCloud");
-    expect(await fresh.dispatch(currentShelf()).files.list(PHOTO_FOLDER)).toHaveLength(1);
+    expect(await fresh.dispatch(currentStorage()).files.list(PHOTO_FOLDER)).toHaveLength(1);
   });
 });
 

@@ -9,8 +9,8 @@ import { deleteAllData } from "./erase";
 import { replaceCloudCounter, restoreFromCloud, restoreIfNothingIsLost } from "./restore";
 import { selectSyncOutcome } from "./slice";
 import { syncNow } from "./syncNow";
+import { replaceCounter } from "../lifecycle/counters";
 import { sendText } from "../notes/send";
-import { replaceCounter } from "../records/replace";
 import { selectCounter, selectLedger, selectPhotos, selectRoot } from "../records/selectors";
 import { selectParting, selectPartner } from "../sharing/selectors";
 

@@ -8,7 +8,7 @@ import { deleteAllData } from "./erase";
 import { replaceCloudCounter, restoreFromCloud } from "./restore";
 import { selectIsSyncPending, selectSkippedItems, selectSyncOutcome } from "./slice";
 import { syncNow, turnOnCloud } from "./syncNow";
-import { startCounter } from "../records/replace";
+import { startCounter } from "../lifecycle/counters";
 import {
   selectCounter,
   selectMemberId,
@@ -16,7 +16,7 @@ import {
   selectPhotos,
   selectRoot,
 } from "../records/selectors";
-import { currentShelf, editCounter, saveChanges } from "../records/thunks";
+import { currentStorage, editCounter, saveChanges } from "../records/thunks";
 
 const counter = {
   startDate: "2024-02-29",
@@ -47,7 +47,7 @@ const images = (phone) =>
   Promise.all(
     phone
       .select(selectPhotos)
-      .map(({ id }) => phone.dispatch(currentShelf()).files.read(photoFile(id))),
+      .map(({ id }) => phone.dispatch(currentStorage()).files.read(photoFile(id))),
   );
 const versions = (world) =>
   world.cloud.items("private").map(({ name, version }) => [name, version]);
@@ -105,7 +105,7 @@ describe("a new phone", () => {
     await phone.dispatch(editCounter({ label: "Stale" }));
     await world.settle();
     await phone.restart();
-    expect(status(phone)).toBe("unseated");
+    expect(status(phone)).toBe("replaced");
 
     await phone.dispatch(deleteAllData());
     await world.settle();
@@ -131,7 +131,7 @@ test("with its keychain gone, a phone shows the counter and reconnects with its 
   await phone.restart();
   await phone.dispatch(editCounter({ label: "Married" }));
   await world.settle();
-  expect(status(phone)).toBe("unseated");
+  expect(status(phone)).toBe("replaced");
 
   await phone.dispatch(restoreFromCloud());
   expect(status(phone)).toBe("synced");

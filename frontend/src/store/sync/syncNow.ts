@@ -1,94 +1,129 @@
+import { NewerFormat } from "@/domain/envelope";
 import { CloudError } from "@/services/CloudStore";
 import { ServerError } from "@/services/ServerError";
 
-import { selectDeviceId, selectIdentity } from "../records/selectors";
-import { settleSharing } from "../sharing/settle";
-import type { Thunk } from "../types";
-import { eachDespiteFailure } from "./eachDespiteFailure";
+import { OtherCounter } from "./activeDevice";
 import { finishErasing } from "./erase";
-import { guardCounter, Overtaken } from "./Overtaken";
-import { privatePlace, syncPrivateSpace } from "./privateSpace";
-import { readSeat, rememberLostSeat } from "./seat";
-import { syncSharedSpace } from "./sharedSpace";
-import { selectHasSeat, selectSyncRequests, syncEnded, type SyncOutcome } from "./slice";
-import type { Round } from "./visit";
+import { finishInterruptedCommand, tidyStorage } from "./recover";
+import { selectSyncRequests, syncAdvanced, syncEnded, type SyncOutcome } from "./slice";
+import { syncSpaces } from "./syncSpaces";
+import { memoize } from "../memoize";
+import { changeRoot } from "../records/root";
+import { selectIsActiveDevice } from "../records/selectors";
+import { interruptible, type Round, SyncInterrupted } from "../replication/Round";
+import { syncRequested } from "../syncRequested";
+import type { Extra, Thunk } from "../types";
 
-export const SYNC_LANE = "sync";
+const schedulerOf = memoize((_: Extra) => ({
+  /** How often a sync has been asked for. */
+  calls: 0,
+  commandsWaiting: 0,
+  /** Stops the sync that is under way. */
+  controller: new AbortController(),
+  wasInterrupted: false,
+  /** The items that couldn't be read since the last sync ended. */
+  skipped: 0,
+}));
 
 /** Never rejects: how it went is in `selectSyncOutcome`. */
 export function syncNow(): Thunk {
-  return (dispatch, _, { onceMore }) => onceMore(SYNC_LANE, () => dispatch(runRound()));
+  return async (dispatch, _, extra) => {
+    const scheduler = schedulerOf(extra);
+    scheduler.calls += 1;
+    do await extra.coalesce("sync", () => extra.runExclusive("sync", () => dispatch(runRound())));
+    while (scheduler.wasInterrupted);
+  };
 }
 
-export function turnOnCloud(): Thunk {
-  return async (dispatch, _, { cloud }) => {
-    await cloud.turnOn();
-    await dispatch(syncNow());
+/**
+ * Stops any sync, and runs a command that has the counters, the keyring and the cloud to itself. So no
+ * sync ever sees the counter or the partner change under it.
+ */
+export function withSyncPaused<Result>(command: Thunk<Promise<Result>>): Thunk<Promise<Result>> {
+  return (dispatch, _, extra) => {
+    const scheduler = schedulerOf(extra);
+    scheduler.commandsWaiting += 1;
+    scheduler.controller.abort();
+    return extra.runExclusive("sync", async () => {
+      try {
+        await dispatch(finishInterruptedCommand());
+        return await dispatch(command);
+      } finally {
+        scheduler.commandsWaiting -= 1;
+        await dispatch(tidyQuietly({ always: true }));
+        dispatch(syncRequested());
+      }
+    });
+  };
+}
+
+/** Finds out which cloud account the phone is in, and first clears what was deleted there. */
+export function openRound(
+  options: Partial<Pick<Round, "onProgress" | "isAwaited">> & { signal?: AbortSignal } = {},
+): Thunk<Promise<Round>> {
+  return async (dispatch, _, extra) => {
+    const cloud = interruptible(extra.cloud, extra.clock, options.signal);
+    const status = await cloud.status();
+    if (status.state === "off") throw new CloudError("off");
+    await dispatch(changeRoot(() => ({ account: status.account })));
+
+    const round: Round = {
+      cloud,
+      account: status.account,
+      onProgress: options.onProgress ?? (() => undefined),
+      isAwaited: options.isAwaited ?? (() => false),
+      onSkipped(error) {
+        schedulerOf(extra).skipped += 1;
+        extra.log.error("A cloud item was skipped", error);
+      },
+    };
+    await dispatch(finishErasing(round));
+    return round;
   };
 }
 
 function runRound(): Thunk {
-  return async (dispatch, getState, { log }) => {
-    if (!selectHasSeat(getState())) return;
-    const requests = selectSyncRequests(getState());
-    let skipped = 0;
-    const round: Round = {
-      assertCurrent: guardCounter(getState),
-      onSkipped(error) {
-        skipped += 1;
-        log.error("A cloud item was skipped", error);
-      },
-    };
+  return async (dispatch, getState, extra) => {
+    const scheduler = schedulerOf(extra);
+    scheduler.wasInterrupted = scheduler.commandsWaiting > 0;
+    if (scheduler.wasInterrupted) return;
+    scheduler.controller = new AbortController();
+    const [{ calls }, covered] = [scheduler, selectSyncRequests(getState())];
 
     try {
-      const outcome = await dispatch(syncSpaces(round)).finally(() => round.assertCurrent());
-      dispatch(
-        syncEnded(
-          outcome.status === "synced" ? { outcome, skipped, covered: requests } : { outcome },
-        ),
+      await dispatch(finishInterruptedCommand());
+      const round = await dispatch(
+        openRound({
+          signal: scheduler.controller.signal,
+          isAwaited: () => scheduler.calls > calls,
+          onProgress: (done, total) => void dispatch(syncAdvanced({ done, total })),
+        }),
       );
+      await dispatch(syncSpaces(round));
+      const status = selectIsActiveDevice(getState()) ? "synced" : "unknown";
+      dispatch(syncEnded({ outcome: { status }, covered, skipped: scheduler.skipped }));
+      scheduler.skipped = 0;
     } catch (error) {
-      if (error instanceof Overtaken) return dispatch(runRound());
+      scheduler.wasInterrupted = error instanceof SyncInterrupted;
+      if (scheduler.wasInterrupted) return;
       const outcome = outcomeOf(error);
-      if (outcome.status === "failed") log.error("Sync failed", error);
+      if (outcome.status === "failed") extra.log.error("Sync failed", error);
       dispatch(syncEnded({ outcome }));
     }
+    await dispatch(tidyQuietly());
   };
 }
 
-function syncSpaces(round: Round): Thunk<Promise<SyncOutcome>> {
-  return async (dispatch, getState, { cloud }) => {
-    const status = await cloud.status();
-    if (status.state === "off") return { status: "off" };
-    await dispatch(finishErasing());
-
-    const seat = await dispatch(readSeat());
-    round.assertCurrent();
-    const identity = selectIdentity(getState());
-    if (seat && seat.copyId !== identity?.copyId)
-      return { status: "other_counter", counter: seat.counter };
-    if (seat && seat.deviceId !== selectDeviceId(getState())) {
-      await dispatch(rememberLostSeat());
-      return { status: "unseated" };
-    }
-
-    await eachDespiteFailure(
-      async () => {
-        await dispatch(settleSharing());
-        if (identity) await dispatch(syncSharedSpace(round));
-      },
-      async () => {
-        if (identity)
-          await dispatch(
-            syncPrivateSpace(privatePlace(identity.counterId, status.account), seat, round),
-          );
-      },
-    );
-    return { status: "synced" };
-  };
+/** The next sync tries again, so a failure here is neither a command's nor this sync's. */
+function tidyQuietly(options?: { always: boolean }): Thunk {
+  return (dispatch, _, { log }) =>
+    dispatch(tidyStorage(options)).catch((error) => log.error("Tidying failed", error));
 }
 
 function outcomeOf(error: unknown): SyncOutcome {
-  if (error instanceof CloudError && error.failure !== "gone") return { status: error.failure };
+  if (error instanceof OtherCounter) return { status: "other_counter", counter: error.counter };
+  if (error instanceof NewerFormat) return { status: "outdated" };
+  if (error instanceof CloudError && error.failure !== "gone")
+    return { status: error.failure, retryAfterMs: error.retryAfterMs };
   return { status: error instanceof ServerError ? "unreachable" : "failed" };
 }

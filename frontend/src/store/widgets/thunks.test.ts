@@ -14,9 +14,9 @@ import { readCounterFace, readNotesFace } from "./readFaces";
 import { rendererUnmounted, rendererMounted, filterJobEnded, selectFilterJob } from "./slice";
 import { publishWidgets, saveWidget } from "./thunks";
 import { createPhone, plainPhoto } from "../../../../dev/testing";
-import { eraseCounters } from "../records/replace";
+import { eraseCounters } from "../lifecycle/counters";
 import { selectPhotos } from "../records/selectors";
-import { currentShelf, editCounter, saveChanges } from "../records/thunks";
+import { currentStorage, editCounter, saveChanges } from "../records/thunks";
 
 const { snapshots, counterImages } = WIDGET_FOLDERS;
 
@@ -94,7 +94,7 @@ describe("publishing", () => {
     const [{ id: sample, ...fields }] = phone.select(selectPhotos);
     const ids = Array.from({ length: 20 }, () => crypto.randomUUID());
     await phone.dispatch(saveChanges({ photos: { [sample]: null } }));
-    for (const id of ids) await phone.dispatch(currentShelf()).files.write(photoFile(id), large);
+    for (const id of ids) await phone.dispatch(currentStorage()).files.write(photoFile(id), large);
     await phone.dispatch(
       saveChanges({
         photos: Object.fromEntries(ids.map((id) => [id, { ...fields, width: 4032, height: 3024 }])),
@@ -130,7 +130,7 @@ describe("publishing", () => {
   it("shows the count while a photo is missing, and the photo once it comes", async () => {
     const { phone, world } = await createPhone({ counter: { photos: 2 } });
     const { id } = phone.select(selectPhotos)[1];
-    const { files } = phone.dispatch(currentShelf());
+    const { files } = phone.dispatch(currentStorage());
     const jpeg = await files.read(photoFile(id));
     await files.remove(photoFile(id));
     phone.set({ online: false });

@@ -5,7 +5,7 @@ import type { WidgetSubject } from "@/domain/widget/counter/look";
 
 import { noticeRaised } from "../notices/slice";
 import { selectToday } from "../phone/slice";
-import { currentShelf, editWidgetConfig } from "../records/thunks";
+import { currentStorage, editWidgetConfig } from "../records/thunks";
 import type { Thunk } from "../types";
 import { writeNewest } from "./containerFiles";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
@@ -14,8 +14,8 @@ import { listImages, writeImages, imageNamesFor } from "./writeImages";
 
 /** Makes the counter widget's files match the records, and reloads it if that changed any. */
 export function publishWidgets(): Thunk {
-  return (dispatch, getState, { onceMore }) =>
-    onceMore("widgets", () => {
+  return (dispatch, getState, { coalesce }) =>
+    coalesce("widgets", () => {
       const subject = selectWidgetSubject(getState());
       return dispatch(subject ? publish(subject) : clear()).catch((error: unknown) => {
         // What is missing is tried again after each sync and each return to the app.
@@ -40,7 +40,7 @@ function publish(subject: WidgetSubject): Thunk {
   return async (dispatch, getState, { widgets }) => {
     const planned = periodsAhead(subject, selectToday(getState()), selectFirstFreeDay(getState()));
     const run = {
-      originals: dispatch(currentShelf()).files,
+      originals: dispatch(currentStorage()).files,
       written: await listImages(widgets.files),
     };
     const imagesBefore = run.written.size;

@@ -13,7 +13,7 @@ import {
 import { FILTERS, effectsOf } from "@/domain/widget/options";
 import type { FileStore } from "@/services/FileStore";
 
-import { saving } from "../storage/shelf";
+import { saving } from "../storage/CounterStorage";
 import type { Thunk } from "../types";
 import { applyEffects } from "./applyEffects";
 

@@ -1,0 +1,1 @@
+export { EarlierCountersScreen as default } from "@/components/earlier/EarlierCountersScreen";

@@ -1,0 +1,101 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { exportBackup } from "@/store/backup/exportBackup";
+import { bringBackCounter, deleteEarlierCounter } from "@/store/lifecycle/counters";
+import { selectInvite, selectPartner } from "@/store/sharing/selectors";
+import type { Identity } from "@/store/storage/root";
+import { space } from "@/theme";
+
+import { CounterSummaryRow } from "./CounterSummaryRow";
+import { useCounterPreview } from "./useCounterPreview";
+import { CommandProgress } from "../backup/CommandProgress";
+import { useLongCommand } from "../backup/useLongCommand";
+import { Button, Card, ChoiceSheet, IconButton, Spinner } from "../ui";
+
+interface Props {
+  copy: Identity;
+}
+
+export function EarlierCounterCard({ copy }: Props): ReactNode {
+  const cloud = useServices().cloud.name;
+  const partner = useAppSelector(selectPartner);
+  const isInviting = useAppSelector(selectInvite) !== null;
+  const preview = useCounterPreview(copy);
+  const [asking, setAsking] = useState<"switch" | "delete" | null>(null);
+  const { busy, run } = useCommand();
+  const exporting = useLongCommand();
+
+  const close = (): void => setAsking(null);
+  const bringBack = (): void =>
+    run(bringBackCounter(copy), "That counter couldn't be brought back. Try again.", () =>
+      router.dismissTo("/"),
+    );
+  const exportCopy = (): void =>
+    exporting.run(
+      (onProgress) => exportBackup(onProgress, copy),
+      "Couldn't export that counter. Try again.",
+    );
+  const remove = (): void =>
+    run(deleteEarlierCounter(copy), "That counter couldn't be deleted. Try again.");
+
+  return (
+    <Card testID="earlier-counter">
+      {preview ? <CounterSummaryRow {...preview} /> : <Spinner label="Reading this counter" />}
+      <View style={styles.actions}>
+        <Button
+          compact
+          variant="quiet"
+          icon="undo"
+          label="Bring back"
+          busy={busy}
+          disabled={!preview?.summary}
+          style={styles.main}
+          onPress={() => setAsking("switch")}
+        />
+        <IconButton
+          icon="upload"
+          label="Export this counter"
+          disabled={exporting.busy || !preview?.summary}
+          onPress={exportCopy}
+        />
+        <IconButton icon="trash" label="Delete this counter" onPress={() => setAsking("delete")} />
+      </View>
+      <CommandProgress label="Exporting this counter" command={exporting} />
+
+      {partner ? (
+        <ChoiceSheet
+          visible={asking === "switch"}
+          title={`You're sharing with ${partner.nickname}`}
+          message="Leave sharing first to use another counter. This one is safe here meanwhile."
+          choices={[{ label: "Open sharing", onPress: () => router.push("/share") }]}
+          onClose={close}
+        />
+      ) : (
+        <ChoiceSheet
+          visible={asking === "switch"}
+          title="Switch counters?"
+          message={`The one you have now moves to this list, so you can switch again at any time.${isInviting ? " Your open invite ends." : ""}`}
+          choices={[{ label: "Switch counters", variant: "filled", onPress: bringBack }]}
+          onClose={close}
+        />
+      )}
+      <ChoiceSheet
+        visible={asking === "delete"}
+        title="Delete this counter?"
+        message={`Its photos, dates and notes go from this phone and your ${cloud}. This can't be undone.`}
+        choices={[{ label: "Delete counter", variant: "destructive", onPress: remove }]}
+        onClose={close}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  main: { flex: 1 },
+});

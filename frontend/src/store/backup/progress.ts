@@ -1,1 +1,0 @@
-export { eachWithProgress, type OnProgress } from "../progress";

@@ -1,0 +1,77 @@
+import { type Task } from "@/domain/sharing/pairingState";
+import { transition } from "@/domain/sharing/transition";
+import { mayWrite } from "@/domain/sync/activeDevice";
+
+import { requireActiveDevice } from "./guards";
+import { selectPairThreads } from "../notes/selectors";
+import { noticeRaised } from "../notices/slice";
+import { selectIsOnline } from "../phone/slice";
+import { selectRoot } from "../records/selectors";
+import { editPreferences, nextStamp } from "../records/thunks";
+import { changeKeyring } from "../sharing/keyring";
+import { selectPairing } from "../sharing/selectors";
+import { copiesIn, type Root } from "../storage/root";
+import { endSharing } from "../sync/pairing/leave";
+import { erasePhone } from "../sync/recover";
+import { selectOwnsCloudCopy, syncEnded } from "../sync/slice";
+import { syncNow, withSyncPaused } from "../sync/syncNow";
+import type { Thunk } from "../types";
+
+/** What becomes of this phone's copy once sharing ends. */
+export type Keeping = "keep" | "keep_quietly" | "erase";
+
+/** Ends sharing, or an open invite. Offline it ends here at once, and the partner is told later. */
+export function leaveSharing(): Thunk {
+  return async (dispatch, getState) => {
+    // After the leave only the partner's additions still arrive, and no longer their edits.
+    if (selectPairing(getState()) && selectIsOnline(getState())) await dispatch(syncNow());
+    dispatch(requireActiveDevice());
+    await dispatch(withSyncPaused(endSharing("self")));
+  };
+}
+
+/** Leaves, unless the partner already has, and then does as this person chose. */
+export function partWays(keeping: Keeping): Thunk {
+  return async (dispatch) => {
+    if (keeping === "erase") return dispatch(deleteAllData());
+    await dispatch(leaveSharing());
+    if (keeping === "keep_quietly") await dispatch(editPreferences({ quiet: true }));
+    dispatch(noticeRaised({ tone: "info", text: "Sharing has ended. Your copy stays with you." }));
+  };
+}
+
+/** Clears the phone now, and the cloud as soon as it can. A phone that was replaced clears only itself. */
+export function deleteAllData(): Thunk {
+  return withSyncPaused(async (dispatch, getState) => {
+    const state = getState();
+    const ending = {
+      type: "ended",
+      at: dispatch(nextStamp()),
+      since: selectPairThreads(state)?.outgoing.since,
+    } as const;
+    await dispatch(
+      changeKeyring(({ pairing }) => ({
+        pairing: { stage: "none" },
+        ...(selectOwnsCloudCopy(state)
+          ? { queue: [...transition(pairing, ending).tasks, ...eraseTasks(selectRoot(state))] }
+          : { tasks: [] }),
+      })),
+    );
+    await dispatch(erasePhone());
+    dispatch(syncEnded({ outcome: { status: "unknown" } }));
+  });
+}
+
+/** One for each cloud account that this phone has kept a copy in. */
+function eraseTasks(root: Root): Task[] {
+  const accounts = Object.entries(root.devices).flatMap(([account, device]) =>
+    mayWrite(device) && (device.role === "active" || device.reason !== "first") ? account : [],
+  );
+  const copyIds = copiesIn(root).map(({ copyId }) => copyId);
+  return [...accounts, ...(root.format1 ? [root.format1.account] : [])].map((account) => ({
+    kind: "erase",
+    account,
+    copyIds,
+    isAllowed: false,
+  }));
+}

@@ -1,0 +1,112 @@
+import { DamagedData, unlessDamaged } from "@/domain/envelope";
+import { Problem } from "@/domain/Problem";
+import { adoptKeyring } from "@/domain/sharing/adoptKeyring";
+
+import { translateErrors } from "./guards";
+import { previewImage } from "../counters/photoFiles";
+import { format1ImageId } from "../migrations/privateSpace";
+import { noticeRaised } from "../notices/slice";
+import type { OnProgress } from "../progress";
+import { setDeviceRole } from "../records/root";
+import { nextStamp } from "../records/thunks";
+import { imageItem } from "../replication/ImageQueue";
+import type { Round } from "../replication/Round";
+import { changeKeyring } from "../sharing/keyring";
+import { newClaim } from "../sync/activeDevice";
+import { adoptCatalog, UNREADABLE_COPY } from "../sync/adoptCatalog";
+import { findCloudCopy, privateFolder } from "../sync/cloudCopy";
+import { selectSkippedItems, selectSyncOutcome, syncEnded } from "../sync/slice";
+import { openRound, syncNow, withSyncPaused } from "../sync/syncNow";
+import type { Thunk } from "../types";
+
+const PARTLY_READ =
+  "Part of your cloud's copy couldn't be read. A backup from your other phone can bring it back.";
+
+/**
+ * Makes this the person's active phone, with all that their cloud holds. It can be cancelled until
+ * the counter shows. From then on each sync carries it further, whatever becomes of this call.
+ */
+export function restoreFromCloud(onProgress?: OnProgress): Thunk {
+  return async (dispatch, getState) => {
+    await dispatch(
+      takeOver(
+        (round) => async () => {
+          const copy = await findCloudCopy(round).catch((error: unknown) => {
+            throw error instanceof DamagedData ? new Problem(UNREADABLE_COPY) : error;
+          });
+          if (copy)
+            await dispatch(adoptCatalog(round, copy, dispatch(newClaim("restore", copy.writer))));
+          else await dispatch(setDeviceRole(round.account, undefined));
+        },
+        onProgress,
+      ),
+    );
+    if (selectSkippedItems(getState()) > 0)
+      dispatch(noticeRaised({ tone: "error", text: PARTLY_READ }));
+  };
+}
+
+/** Puts this phone's counters in the cloud. The one there stays until they are whole, and its partner is told. */
+export function replaceCloudCounter(): Thunk {
+  return takeOver((round) => async (dispatch) => {
+    const copy = await unlessDamaged(() => findCloudCopy(round), round.onSkipped);
+    await dispatch(setDeviceRole(round.account, dispatch(newClaim("replace", copy?.writer))));
+    const situation = { account: round.account, at: dispatch(nextStamp()), keepsOwn: true };
+    if (copy)
+      await dispatch(changeKeyring((ours) => adoptKeyring(ours, copy.catalog.keyring, situation)));
+  });
+}
+
+/** For a phone whose copy has gone from the cloud, once its owner has said that they still want it there. */
+export function uploadAgain(): Thunk {
+  return takeOver((round) => setDeviceRole(round.account, undefined));
+}
+
+export function turnOnCloud(): Thunk {
+  return async (dispatch, _, { cloud }) => {
+    await cloud.turnOn();
+    await dispatch(syncNow());
+  };
+}
+
+export function changeCloudAccount(): Thunk {
+  return withSyncPaused(async (_, __, { cloud }) => cloud.chooseAccount?.());
+}
+
+/** For a phone with no counter, turning the cloud on if it must. One that it finds is then offered. */
+export function lookForCounter(): Thunk {
+  return async (dispatch, getState, { cloud }) => {
+    await dispatch(selectSyncOutcome(getState()).status === "off" ? turnOnCloud() : syncNow());
+    const { status } = selectSyncOutcome(getState());
+    if (status === "off" || status === "other_counter") return;
+    if (status !== "synced")
+      throw new Problem(`Couldn't reach ${cloud.name}. Check your connection.`);
+    dispatch(noticeRaised({ tone: "info", text: `There's no counter in this ${cloud.name} yet.` }));
+  };
+}
+
+/** The address of a photo of the counter in the cloud, fetched only to be shown. Null if it isn't there. */
+export function fetchCloudPhoto(photoId: string): Thunk<Promise<string | null>> {
+  return async (dispatch, _, { cloud }) => {
+    const folder = privateFolder({ cloud });
+    const isPhoto = (name: string): boolean =>
+      name === imageItem(folder, photoId).name || format1ImageId(name) === photoId;
+    const item = (await folder.list()).find(({ name }) => isPhoto(name));
+    return item ? dispatch(previewImage(photoId, () => folder.get(item))) : null;
+  };
+}
+
+function takeOver(claim: (round: Round) => Thunk, onProgress?: OnProgress): Thunk {
+  return translateErrors(async (dispatch) => {
+    await dispatch(
+      withSyncPaused(async () => {
+        const round = await dispatch(
+          openRound({ onProgress: (done, total) => onProgress?.(done / total) }),
+        );
+        await dispatch(claim(round));
+        dispatch(syncEnded({ outcome: { status: "unknown" } }));
+      }),
+    );
+    await dispatch(syncNow());
+  });
+}

@@ -1,0 +1,63 @@
+import { millisecondsInWeek } from "date-fns/constants";
+
+import { isInThread, isOpen, isShown, type Note, type Thread } from "@/domain/notes/note";
+import { ANNOUNCEMENTS, previewOf } from "@/domain/notes/words";
+import { WIDGET_FOLDERS } from "@/domain/widget/container";
+
+import { selectIsOnScreen, selectToday } from "../../phone/slice";
+import { selectPreferences, selectStorageId } from "../../records/selectors";
+import { selectPairing } from "../../sharing/selectors";
+import type { CounterStorage } from "../../storage/CounterStorage";
+import type { Thunk } from "../../types";
+import { selectPartnerName } from "../selectors";
+import { notesChanged } from "../slice";
+import { saveNotes } from "../storage/saveNotes";
+
+/** Merges notes from the partner, by whichever way they came. Any outside the thread are passed over. */
+export function receiveNotes(
+  storage: CounterStorage,
+  thread: Thread,
+  notes: readonly Note[],
+): Thunk {
+  return async (dispatch, getState, { clock, notifications, widgets }) => {
+    const { added, unsent } = await dispatch(
+      saveNotes(
+        storage,
+        notes.filter((note) => isInThread(thread, note)),
+      ),
+    );
+    const pairing = selectPairing(getState());
+    if (storage.id !== selectStorageId(getState())) return;
+
+    // A thread that is brought back whole is no news.
+    const isNews = ({ author, stamp }: Note): boolean =>
+      author === thread.partner && stamp >= (pairing ?? thread).since;
+    for (const { id } of unsent.filter(isNews)) {
+      // The mark outlasts the note's file, so that a late push can't bring the note back.
+      if (pairing)
+        await widgets.files.write(`${WIDGET_FOLDERS.unsentNotes}/${id}`, new Uint8Array());
+      await notifications.dismiss(id);
+    }
+    for (const note of pairing ? added.filter(isShown).filter(isNews) : []) {
+      if (note.sentAt > clock.now() - millisecondsInWeek) await dispatch(announce(note));
+    }
+  };
+}
+
+function announce(note: Note): Thunk {
+  return async (dispatch, getState, { notifications, push }) => {
+    if (note.kind === "tug") dispatch(notesChanged({ tug: note }));
+    const state = getState();
+    if (selectIsOnScreen(state) || !isOpen(note, selectToday(state))) return;
+    // Where a push shows an alert by itself, the sender's has done so.
+    if ((await push.status()) !== "unsupported") return;
+
+    const body = selectPreferences(state).hideNoteText ? ANNOUNCEMENTS[note.kind] : previewOf(note);
+    await notifications.show({
+      id: note.id,
+      title: selectPartnerName(state),
+      body,
+      route: "/notes",
+    });
+  };
+}

@@ -1,2 +1,0 @@
-export { exchangeNotes, takeNotes } from "./exchange";
-export { mirrorNotes, takeMirroredNotes } from "./mirror";

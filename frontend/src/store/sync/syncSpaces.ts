@@ -1,0 +1,137 @@
+import { mayWrite } from "@/domain/sync/activeDevice";
+
+import { assignRole, OtherCounter } from "./activeDevice";
+import { eachDespiteFailure, isCloudFailure } from "./eachDespiteFailure";
+import { collectReply } from "./pairing/inviteReply";
+import { continueJoining, endsTheJoin } from "./pairing/join";
+import { endSharing } from "./pairing/leave";
+import { PrivateSpace } from "./PrivateSpace";
+import { SharedSpace } from "./SharedSpace";
+import { runTasks } from "./tasks";
+import { replicaOf } from "../counters/CounterReplica";
+import { removeOwnFormat1Items, takeFormat1Items } from "../migrations/sharedSpace";
+import { selectPairThreads } from "../notes/selectors";
+import { reportFailure } from "../notices/thunks";
+import { selectDeviceRole, selectIdentity, selectIsActiveDevice } from "../records/selectors";
+import type { Round } from "../replication/Round";
+import { applyPairingEvent } from "../sharing/keyring";
+import { selectJoining, selectKeyring, selectMembership } from "../sharing/selectors";
+import type { Thunk } from "../types";
+
+/** Null if this phone may not write there, or has nothing to keep and isn't about to. */
+export function openPrivateSpace(
+  round: Round,
+  { isAboutToJoin = false } = {},
+): Thunk<Promise<PrivateSpace | null>> {
+  return async (dispatch, getState) => {
+    const hasSomethingToKeep =
+      isAboutToJoin || Boolean(selectIdentity(getState()) ?? selectJoining(getState()));
+    if (!selectDeviceRole(getState())) await dispatch(assignRole(round, hasSomethingToKeep));
+    const device = selectDeviceRole(getState());
+    return mayWrite(device) ? dispatch(PrivateSpace.open(round, device)) : null;
+  };
+}
+
+/** One whole sync. Records and notes go first, to the partner and then the private space, and images last. */
+export function syncSpaces(round: Round): Thunk {
+  return async (dispatch, getState) => {
+    const runOwedTasks = (): Promise<void> =>
+      dispatch(
+        runTasks(
+          round,
+          selectKeyring(getState()).tasks.filter(({ kind }) => kind !== "confirm"),
+        ),
+      );
+
+    const home = await dispatch(openPrivateSpace(round)).catch(async (error: unknown) => {
+      if (error instanceof OtherCounter)
+        await eachDespiteFailure(() => Promise.reject(error), runOwedTasks);
+      throw error;
+    });
+    if (!selectIsActiveDevice(getState())) return;
+
+    let transferSharedImages: Thunk | null = null;
+    await eachDespiteFailure(
+      () => dispatch(collectReply()),
+      async () => (transferSharedImages = await dispatch(exchangeWithPartner(round, home))),
+      runOwedTasks,
+      () => dispatch(saveAndGoOn(round, home)),
+      () => transferSharedImages && dispatch(transferSharedImages),
+      () => home?.transferImages(),
+    );
+  };
+}
+
+/** Gives the images' part, for later. Null if there is no partner or invite to sync with. */
+function exchangeWithPartner(
+  round: Round,
+  home: PrivateSpace | null,
+): Thunk<Promise<Thunk | null>> {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const [membership, threads, identity] = [
+      selectMembership(state),
+      selectPairThreads(state),
+      selectIdentity(state),
+    ];
+    // Another account can't see the space, but it is still there.
+    if (membership?.account !== round.account || !threads || !identity) return null;
+
+    const replica = dispatch(replicaOf(identity.storageId, threads));
+    const onOwnLeave = (): Promise<void> => dispatch(endSharing("self"));
+    const options = { replica, thread: threads.outgoing, isBackedUp: home?.hasImage, onOwnLeave };
+    const space = await dispatch(SharedSpace.open(round, membership, options));
+    try {
+      await space.pullPartner();
+      const hasLeftInFormat1 =
+        membership.hasFormat1 && (await dispatch(takeFormat1Items(round, membership, replica)));
+      const hasLeft = hasLeftInFormat1 === true || space.partnersHeader?.left !== undefined;
+      // What this person's last phone had sent must be among what is owed.
+      await space.pullOwn().catch((error: unknown) => {
+        if (!hasLeft || !isCloudFailure(error, "gone")) throw error;
+      });
+      if (hasLeft) return await dispatch(endSharing("partner")).then(() => null);
+      await dispatch(applyPairingEvent({ type: "noted", facts: { isPaused: false } }));
+      await space.publish(replica);
+    } catch (error) {
+      if (!isCloudFailure(error, "gone")) throw error;
+      if (membership.stage === "inviting") await dispatch(endSharing("self"));
+      return dispatch(applyPairingEvent({ type: "noted", facts: { isPaused: true } })).then(
+        () => null,
+      );
+    }
+
+    if (membership.hasFormat1 && space.partnersHeader) {
+      await dispatch(removeOwnFormat1Items(round, membership));
+      await dispatch(applyPairingEvent({ type: "noted", facts: { hasFormat1: false } }));
+    }
+    return () =>
+      eachDespiteFailure(
+        () => space.releaseImages(replica),
+        () => space.transferImages(replica),
+        () => space.publish(replica),
+      );
+  };
+}
+
+/** What can't be undone at the server waits until the private space holds the keys that follow from it. */
+function saveAndGoOn(round: Round, home: PrivateSpace | null): Thunk {
+  return async (dispatch, getState) => {
+    const { pairing, tasks } = selectKeyring(getState());
+    const confirms = tasks.filter(({ kind }) => kind === "confirm");
+    await (pairing.stage === "joining" || confirms.length > 0
+      ? home?.publishAsActive()
+      : home?.publish());
+    await eachDespiteFailure(
+      () =>
+        pairing.stage === "joining" &&
+        dispatch(continueJoining(round, pairing)).catch((error: unknown) => {
+          if (!endsTheJoin(error)) throw error;
+          dispatch(
+            reportFailure(error, "Joining didn't finish. Ask your partner for a new invite."),
+          );
+        }),
+      () => dispatch(runTasks(round, confirms)),
+    );
+  };
+}
