@@ -1,0 +1,107 @@
+import { sendPhoto, sendText, setHeart, unsendNote } from "@/store/notes/send";
+import { keepPhoto } from "@/store/photos/intake";
+import { selectCounter, selectMemberId } from "@/store/records/selectors";
+import { editCounter, saveChanges } from "@/store/records/thunks";
+import { selectChannel } from "@/store/sharing/selectors";
+import type { Thunk } from "@/store/types";
+
+import { markedPhoto, markOf, shownOn } from "./marks";
+import type { Amendment, Item, Person, Simulation } from "./Simulation";
+import { ownDate } from "../samples/dates";
+import type { TestPhone } from "../testing/TestPhone";
+
+/** One thing that a person does, or that befalls them. `choice` settles its details. */
+export type Step = (simulation: Simulation, person: Person, choice: number) => unknown;
+
+export function pick<Option>(options: readonly Option[], choice: number): Option | undefined {
+  return options[choice % options.length];
+}
+
+function write(
+  kind: Item["kind"],
+  command: (mark: string) => Thunk<Promise<unknown>>,
+  phoneOf = (person: Person): TestPhone | null => person.phone,
+): Step {
+  return (simulation, author) => {
+    const phone = phoneOf(author);
+    if (!phone) return;
+    return simulation.use(phone, async () => {
+      if (!phone.select(selectCounter)) return;
+      const couple = simulation.couples.get(phone.select(selectChannel)?.sharedId ?? "");
+      const item: Item = {
+        kind,
+        author,
+        mark: markOf(simulation.items.size),
+        step: simulation.step,
+        sharedId: simulation.sharedIdOf(phone),
+        owners: new Set([author]),
+        audience: new Set([author, ...(couple?.people ?? [])]),
+        mayBeGone: true,
+      };
+      simulation.items.set(item.mark, item);
+      await phone.dispatch(command(item.mark));
+      // A replaced phone promises nothing, but what it does get across must reach both.
+      item.mayBeGone = phone !== author.phone;
+    });
+  };
+}
+
+function amend(kind: Amendment["kind"]): Step {
+  return (simulation, by, choice) =>
+    simulation.use(by.phone, async () => {
+      const note = pick((await shownOn(by.phone)).notes, choice);
+      const item = simulation.items.get(note?.mark ?? "");
+      if (!note || !item) return;
+      if (kind === "unsend" && item.author === by) item.mayBeGone = true;
+      const isCurrent = item.sharedId === simulation.sharedIdOf(by.phone);
+      await by.phone.dispatch(kind === "heart" ? setHeart(note, true) : unsendNote(note));
+      if (isCurrent)
+        simulation.amendments.push({ kind, by, mark: item.mark, step: simulation.step });
+    });
+}
+
+function remove(table: "dates" | "photos"): Step {
+  return (simulation, { phone }, choice) =>
+    simulation.use(phone, async () => {
+      const shown = pick((await shownOn(phone))[table], choice);
+      const item = simulation.items.get(shown?.mark ?? "");
+      if (!shown || !item) return;
+      item.mayBeGone = true;
+      await phone.dispatch(saveChanges({ [table]: { [shown.id]: null } }));
+    });
+}
+
+function addDate(title: string): Thunk {
+  return (dispatch, getState, { clock, random }) => {
+    const date = { id: random.uuid(), title, date: "2030-05-01", createdAt: clock.now() };
+    const { id, ...fields } = ownDate(date);
+    return dispatch(
+      saveChanges({ dates: { [id]: { ...fields, addedBy: selectMemberId(getState()) } } }),
+    );
+  };
+}
+
+export const EVERYDAY_STEPS = {
+  sendText: write("note", sendText),
+  sendPhoto: write("note", (mark) => sendPhoto(markedPhoto(mark))),
+  sendFromOldPhone: write("note", sendText, ({ oldPhone }) => oldPhone),
+  heart: amend("heart"),
+  unsend: amend("unsend"),
+  addDate: write("date", addDate),
+  addPhoto: write("photo", (mark) => keepPhoto(markedPhoto(mark))),
+  deleteDate: remove("dates"),
+  deletePhoto: remove("photos"),
+  editLabel: (simulation, { phone }) =>
+    simulation.use(phone, async () => {
+      const label = `Label ${simulation.step}`;
+      if (phone.select(selectCounter)) await phone.dispatch(editCounter({ label }));
+    }),
+
+  toggleNetwork: (_, { phone }) => phone.set({ online: !phone.inspect().online }),
+  changeCloud: (_, { phone }, choice) =>
+    phone.set({ cloud: pick(["full", "on", "full", "on", "flaky", "unreachable", "off"], choice) }),
+  dieAtWrite: (_, { phone }, choice) => void phone.crashAtWrite(1 + (choice % 30)),
+  dieAtCloudCall: (_, { phone }, choice) => phone.crashAtCloudCall(1 + (choice % 20)),
+  putAway: (_, { phone }, choice) => (choice % 2 === 0 ? phone.show("home") : phone.close()),
+  wait: (simulation, _, choice) => simulation.wait(pick([5000, 150, 450, 1200], choice) ?? 0),
+} satisfies Record<string, Step>;

@@ -1,0 +1,111 @@
+import { expect } from "vitest";
+
+import { heartedBy } from "@/domain/notes/note";
+import { selectNoteState } from "@/store/notes/selectors";
+import { selectCounter, selectMemberId } from "@/store/records/selectors";
+import { selectIsSyncPending, selectSyncOutcome } from "@/store/sync/slice";
+
+import { marksOn, shownOn } from "./marks";
+import type { Couple, Person, Simulation } from "./Simulation";
+
+/** Notes what each phone holds now, and whether it says that its cloud holds it too. */
+export function observe({ people }: Simulation): void {
+  for (const person of people) {
+    const { phone } = person;
+    if (!phone.inspect().appOpen) continue;
+    const held = marksOn(phone);
+    for (const mark of held) person.kept.add(mark);
+    const { status } = phone.select(selectSyncOutcome);
+    const isSynced = status === "synced" && !phone.select(selectIsSyncPending);
+    if (isSynced && !person.unhealed.has("cloud")) person.synced = held;
+  }
+}
+
+/** Checks the five promises of docs/architecture.md, once every phone and cloud is well again. */
+export async function expectPromisesKept(simulation: Simulation): Promise<void> {
+  for (const [sharedId, couple] of simulation.couples) {
+    const sharing = couple.people.filter(({ phone }) => simulation.sharedIdOf(phone) === sharedId);
+    if (!couple.isCutOff) expect(sharing.length, "Both are paired, or neither").not.toBe(1);
+    if (sharing.length === 2) await expectNothingFellBetween(simulation, sharedId, couple);
+    else expectLeaveCameLast(simulation, sharedId, couple);
+  }
+  for (const person of simulation.people) {
+    const held = marksOn(person.phone);
+    const items = [...simulation.items.values()];
+    const lost = items.filter(
+      ({ mark, mayBeGone }) => !mayBeGone && person.kept.has(mark) && !held.has(mark),
+    );
+    expect(
+      lost.map(({ mark }) => mark),
+      `Only a person deletes: ${person.name}`,
+    ).toEqual([]);
+    const leaked = items.filter(({ mark, audience }) => held.has(mark) && !audience.has(person));
+    expect(
+      leaked.map(({ mark }) => mark),
+      `Nothing unpicked reaches ${person.name}`,
+    ).toEqual([]);
+    await expectTruthOnScreen(simulation, person);
+  }
+}
+
+async function expectNothingFellBetween(
+  { items, amendments }: Simulation,
+  sharedId: string,
+  { people }: Couple,
+): Promise<void> {
+  const promise = "Nothing falls between two phones";
+  const views = people.map(async ({ phone }) => {
+    const { notes, photos, dates } = await shownOn(phone);
+    const ours = notes.filter(({ mark }) => items.get(mark)?.sharedId === sharedId);
+    return {
+      counter: phone.select(selectCounter),
+      marks: [...ours, ...photos, ...dates].map(({ mark }) => mark),
+      hearts: Object.fromEntries(ours.map((note) => [note.mark, heartedBy(note)])),
+    };
+  });
+  const [ours, theirs] = await Promise.all(views);
+  expect(ours, promise).toEqual(theirs);
+
+  for (const { mark, ...item } of items.values()) {
+    if (item.sharedId === sharedId && !item.mayBeGone) expect(ours?.marks, promise).toContain(mark);
+  }
+  for (const { kind, mark, by, step } of amendments) {
+    if (items.get(mark)?.sharedId !== sharedId || by.lostAt > step) continue;
+    if (kind === "unsend") {
+      for (const { phone } of people)
+        expect(marksOn(phone), "Unsent stays unsent").not.toContain(mark);
+    } else if (ours?.marks.includes(mark)) {
+      expect(ours.hearts[mark], promise).toContain(by.phone.select(selectMemberId));
+    }
+  }
+}
+
+function expectLeaveCameLast({ items }: Simulation, sharedId: string, couple: Couple): void {
+  const [leaver] = couple.leavers;
+  const other = couple.people.find((person) => !couple.leavers.includes(person));
+  if (!leaver || !other || couple.isCutOff) return;
+  const held = marksOn(other.phone);
+  for (const item of items.values()) {
+    const wasSent = item.sharedId === sharedId && item.author === leaver && !item.mayBeGone;
+    if (wasSent && Math.max(other.lostAt, leaver.movedAt) < item.step) {
+      expect(held, "A leave comes after all that was sent before it").toContain(item.mark);
+    }
+  }
+}
+
+async function expectTruthOnScreen({ items, couples }: Simulation, person: Person): Promise<void> {
+  const promise = `The screen tells ${person.name} the truth`;
+  const { phone } = person;
+  expect(phone.select(selectSyncOutcome).status, promise).toBe("synced");
+  for (const note of (await shownOn(phone)).notes) {
+    const item = items.get(note.mark);
+    const couple = couples.get(item?.sharedId ?? "");
+    const reader = couple?.people.find((each) => each !== person);
+    if (item?.author !== person || !reader || couple?.isCutOff) continue;
+    const state = selectNoteState(phone.store.getState(), note);
+    expect(["delivered", "abandoned"], promise).toContain(state);
+    if (state === "delivered" && !item.mayBeGone && reader.lostAt < item.step) {
+      expect(marksOn(reader.phone), promise).toContain(item.mark);
+    }
+  }
+}
