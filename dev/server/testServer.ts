@@ -1,6 +1,7 @@
 import { pino } from "pino";
 
 import { readConfig } from "@sincewe/backend/config";
+import type { PushSender } from "@sincewe/backend/push/PushSender";
 import { type RunningServer, startServer } from "@sincewe/backend/server";
 import type { Push } from "@sincewe/protocol/push";
 
@@ -23,6 +24,7 @@ export interface TestServer extends RunningServer {
   clock: { time: number };
   logLines: string[];
   pushes: Push[];
+  pushSender: PushSender;
 }
 
 /** The real server on a free port and a database of its own, which `close` drops. */
@@ -34,6 +36,12 @@ export async function startTestServer(
   const clock = { time: Date.now(), now: () => clock.time };
   const logLines: string[] = [];
   const pushes: Push[] = [];
+  const pushSender: PushSender = {
+    async send(push) {
+      pushes.push(push);
+      return "sent";
+    },
+  };
   const server = await startServer({
     config: readConfig({
       DATABASE_URL: databaseLink.url,
@@ -43,12 +51,7 @@ export async function startTestServer(
     }),
     clock,
     logger: pino({ level: "debug", base: null }, { write: (line) => logLines.push(line) }),
-    pushSender: {
-      async send(push) {
-        pushes.push(push);
-        return "sent";
-      },
-    },
+    pushSender,
   });
 
   async function close(): Promise<void> {
@@ -57,5 +60,5 @@ export async function startTestServer(
     await database.drop();
   }
 
-  return { ...server, database, databaseLink, clock, logLines, pushes, close };
+  return { ...server, database, databaseLink, clock, logLines, pushes, pushSender, close };
 }

@@ -34,7 +34,7 @@ export interface Push {
 /** `dead_token`: trying again is no use until the partner's phone has registered again. */
 export type PushOutcome = "sent" | "dead_token" | "unavailable";
 
-export const pushedNoteSchema: ObjectSchema<PushedNote> = object({
+const pushedNoteSchema: ObjectSchema<PushedNote> = object({
   noteId: formattedField(UUID),
   sealed: formattedField(BASE64, Infinity),
 }).typeError(WRONG_TYPE);
@@ -49,6 +49,11 @@ export const pushSchema: ObjectSchema<Push> = object({
 })
   .typeError(WRONG_TYPE)
   .required();
+
+/** Null if a push's payload holds no note. */
+export function readPushedNote(payload: unknown): PushedNote | null {
+  return pushedNoteSchema.required().isValidSync(payload, { strict: true }) ? payload : null;
+}
 
 /** The note that reaches the phone: its own two fields alone, and only if it fits. */
 export function carriedNote({ note }: Push): PushedNote | null {

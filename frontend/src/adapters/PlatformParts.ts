@@ -1,4 +1,17 @@
+import type { PushGateway } from "@/services/PushGateway";
 import type { Services } from "@/services/Services";
+
+/** The app, as a task that runs with no screen sees it. */
+export interface HeadlessApp {
+  /** Resolves once the store is ready. */
+  start: () => Promise<void>;
+  /** Starts the app too, and then syncs and updates widgets and reminders. */
+  catchUp: () => Promise<void>;
+}
+
+export interface PushAdapter extends PushGateway {
+  registerTask: (app: HeadlessApp) => Promise<void>;
+}
 
 /** All that differs between an iPhone and an Android phone. */
 export interface PlatformParts {
@@ -8,6 +21,7 @@ export interface PlatformParts {
     | "billing"
     | "cloud"
     | "images"
+    | "lifecycle"
     | "notifications"
     | "pickers"
     | "push"
@@ -15,8 +29,6 @@ export interface PlatformParts {
     | "screenLock"
     | "widgets"
   >;
-  /** Has each silent push run the named task. */
-  runOnPush?: (task: string) => Promise<unknown>;
-  /** Has each update that the system gives a widget run this too. */
-  runOnWidgetUpdate?: (catchUp: () => Promise<void>) => void;
+  /** Tells the system what to run when it starts the app for a push, a widget or unsent work. */
+  registerTasks: (app: HeadlessApp) => Promise<void>;
 }

@@ -10,7 +10,6 @@ import { documents, gatherCapture } from "./documents";
 import { createFileStore } from "./fileStore";
 import { haptics } from "./haptics";
 import { createInviteApi } from "./inviteApi";
-import { lifecycle } from "./lifecycle";
 import { log } from "./log";
 import { createNetwork } from "./network";
 import { photoLibrary } from "./photoLibrary";
@@ -35,7 +34,6 @@ export function createServices(serverUrl: string, platform: PlatformParts): Serv
     haptics,
     invites: createInviteApi(serverUrl),
     keyValues: asyncStorage,
-    lifecycle,
     log,
     network: createNetwork(),
     photoLibrary,

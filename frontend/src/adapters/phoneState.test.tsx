@@ -2,7 +2,7 @@ import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { AppState } from "react-native";
 
 import { clock } from "./clock";
-import { lifecycle } from "./lifecycle";
+import { createLifecycle } from "./lifecycle";
 import { createNetwork } from "./network";
 
 jest.mock("expo-network", () => ({
@@ -10,6 +10,7 @@ jest.mock("expo-network", () => ({
   getNetworkStateAsync: jest.fn(),
 }));
 
+const lifecycle = createLifecycle((work) => work());
 const listeners = new Set();
 
 function become(...states) {

@@ -1,7 +1,6 @@
-// Play's store needs a billing library, and its push needs Firebase. SinceWe ships neither.
+// Play's store needs a billing library, which SinceWe doesn't ship.
 import { Problem } from "@/domain/Problem";
 import type { Billing } from "@/services/Billing";
-import type { PushGateway } from "@/services/PushGateway";
 
 export const noStore: Billing = {
   canSell: false,
@@ -10,10 +9,4 @@ export const noStore: Billing = {
   restore: async () => null,
   current: async () => null,
   onChange: () => () => undefined,
-};
-
-export const noPush: PushGateway = {
-  register: async () => null,
-  notifyPartner: async () => "unavailable",
-  status: async () => "unsupported",
 };

@@ -11,17 +11,20 @@ import { homeScreen } from "../../../modules/home-screen";
 import { clock } from "../clock";
 import { createDriveCloud } from "../drive/driveCloud";
 import { createFileStore, readBase64 } from "../fileStore";
+import { createLifecycle } from "../lifecycle";
 import { log } from "../log";
 import type { PlatformParts } from "../PlatformParts";
 import { createScreenLock } from "../screenLock";
-import { noPush, noStore } from "./absent";
+import { noStore } from "./absent";
+import { BackgroundTime } from "./BackgroundTime";
 import { createChannelledNotifications } from "./channelledNotifications";
 import { images } from "./images";
 import { pickers } from "./pickers";
 import { stillsQr } from "./stillsQr";
+import { createWebPush } from "./webPush";
 import { createHomeWidgets } from "./widgets/homeWidgets";
 
-export function createPlatform(): PlatformParts {
+export function createPlatform(serverUrl: string): PlatformParts {
   const widgetFolder = new Directory(Paths.document, "widgets");
   const widgets = createHomeWidgets({
     files: createFileStore(widgetFolder),
@@ -30,6 +33,9 @@ export function createPlatform(): PlatformParts {
     clock,
     log,
   });
+  const backgroundTime = new BackgroundTime();
+  const lifecycle = createLifecycle(backgroundTime.finish);
+  const push = createWebPush(serverUrl, lifecycle);
   return {
     services: {
       appIcons: { choose: chooseIcon },
@@ -40,14 +46,19 @@ export function createPlatform(): PlatformParts {
         authorization: driveAuthorization,
       }),
       images,
+      lifecycle,
       notifications: createChannelledNotifications(),
       pickers,
-      push: noPush,
+      push,
       qr: stillsQr,
       screenLock: createScreenLock(hideFromRecents),
       widgets,
     },
-    runOnWidgetUpdate: (catchUp) => registerWidgetTaskHandler(widgets.task(catchUp)),
+    registerTasks(app) {
+      registerWidgetTaskHandler(widgets.task(app.catchUp));
+      backgroundTime.registerTask(app);
+      return push.registerTask(app);
+    },
   };
 }
 

@@ -1,4 +1,3 @@
-import { registerTaskAsync } from "expo-notifications";
 import {
   disableAppSwitcherProtectionAsync,
   enableAppSwitcherProtectionAsync,
@@ -10,6 +9,7 @@ import { cameraQr } from "../cameraQr";
 import { device } from "../device";
 import { temporaryFiles } from "../fileStore";
 import { createImageEditor } from "../imageEditor";
+import { createLifecycle } from "../lifecycle";
 import { log } from "../log";
 import { createNotifications } from "../notifications";
 import type { PlatformParts } from "../PlatformParts";
@@ -19,6 +19,7 @@ import { appIcons } from "./appIcons";
 import { createApplePush } from "./applePush";
 import { createAppStore } from "./appStore";
 import { calendarTrigger } from "./calendarTrigger";
+import { finishInBackground } from "./finishInBackground";
 import { createICloud } from "./iCloud";
 import { pickers } from "./pickers";
 import { createWidgetKit } from "./widgetKit";
@@ -26,21 +27,23 @@ import { createWidgetKit } from "./widgetKit";
 const FULL_BLUR = 1;
 
 export function createPlatform(serverUrl: string): PlatformParts {
+  const push = createApplePush(serverUrl);
   return {
     services: {
       appIcons,
       billing: createAppStore(storeKit),
       cloud: createICloud(cloudKit, { device, log, random: randomness }),
       images: createImageEditor(temporaryFiles),
+      lifecycle: createLifecycle(finishInBackground),
       notifications: createNotifications({ now: () => null, later: calendarTrigger }),
       pickers,
-      push: createApplePush(serverUrl),
+      push,
       qr: cameraQr,
       screenLock: createScreenLock((hidden) =>
         hidden ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync(),
       ),
       widgets: createWidgetKit(),
     },
-    runOnPush: registerTaskAsync,
+    registerTasks: push.registerTask,
   };
 }
