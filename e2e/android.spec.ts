@@ -46,8 +46,8 @@ test("two Android phones pair on Google Drive, and a photo and a note cross", as
   for (const phone of [alex, sam]) expect((await phone.inspect()).errors).toEqual([]);
 });
 
-test("notes reach a closed app by background sync, and raise notifications", async ({ world }) => {
-  const { alex, sam } = await phonesOnNotes(world, ANDROID, ANDROID);
+test("with no distributor, notes come by background sync and raise alerts", async ({ world }) => {
+  const { alex, sam } = await phonesOnNotes(world, ANDROID, { ...ANDROID, pushDistributor: false });
   await sam.close();
   await sendPhotoNote(alex);
   await writeNote(alex, "Sleep well");

@@ -16,7 +16,6 @@ import { loadSystem, newBrowserState } from "./storage";
 import { wallTime } from "./wallTime";
 import type { Hardware } from "../phone/assembleServices";
 import { PretendPhone } from "../phone/PretendPhone";
-import { pushTokenOf } from "../phone/push";
 import type { PhoneSettings } from "../phone/state";
 import type { CoupleName } from "../samples/couples";
 import type { Seed } from "../samples/seedCounter";
@@ -32,13 +31,13 @@ declare global {
 export class BrowserPhone extends PretendPhone {
   constructor(system = loadSystem()) {
     super(system, wallTime, browserHardware(system));
-    const { id, notch, appOpen } = this.inspect();
+    const { notch, appOpen } = this.inspect();
     document.documentElement.classList.toggle("notch", notch);
     system.watch(
       ({ errors }) => errors,
       (errors) => console.warn(errors.at(-1)),
     );
-    new EventSource(`${serverUrl}/dev/pushes/${pushTokenOf(id)}`).onmessage = ({ data }) =>
+    new EventSource(`${serverUrl}/dev/pushes`).onmessage = ({ data }) =>
       this.receivePush(JSON.parse(data as string) as Push);
     void Promise.resolve(appOpen && this.run().store.ready).then(() => {
       window.phone = this;

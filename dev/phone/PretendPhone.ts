@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 
 import { createAppStore } from "@/adapters/ios/appStore";
+import { NoteListeners } from "@/adapters/NoteListeners";
 import type { Bytes } from "@/domain/bytes";
 import { type Day, dayAt, type Instant } from "@/domain/calendar";
 import type { Plan } from "@/domain/records/model";
@@ -15,6 +16,7 @@ import { acceptInvite, lookUpInvite } from "@/store/lifecycle/join";
 import { checkStore } from "@/store/plus/thunks";
 import { selectInvite } from "@/store/sharing/selectors";
 import type { Dispatch } from "@/store/types";
+import { carriedNote } from "@sincewe/protocol/push";
 
 import { AppProcess } from "./AppProcess";
 import { assembleServices, type Hardware } from "./assembleServices";
@@ -43,9 +45,11 @@ export class PretendPhone {
   readonly disk: Disk;
   /** The widgets' container, readable with the app closed. */
   readonly widgetFiles: FileStore;
+  readonly noteListeners = new NoteListeners();
   protected process: AppProcess | null = null;
   private readonly storeKit: FakeStoreKit;
   private readonly backgroundTasks = new Mutex();
+  private headlessTasks = 0;
   private switchedOff = false;
 
   constructor(
@@ -62,8 +66,10 @@ export class PretendPhone {
     runReminders(system, this.clock);
     reportFullCloud(system, hardware);
     system.subscribe(() => {
-      const { online, waitingPush } = system.get();
-      if (online && waitingPush) void this.receivePush(waitingPush);
+      const { online, waitingPushes } = system.get();
+      if (!online || waitingPushes.length === 0) return;
+      system.set({ waitingPushes: [] });
+      for (const push of waitingPushes) void this.receivePush(push);
     });
   }
 
@@ -151,28 +157,21 @@ export class PretendPhone {
 
   /** Works with the app closed too, and then leaves it closed. */
   runBackgroundTask(): Promise<void> {
-    return this.backgroundTasks.runExclusive(async () => {
-      if (this.switchedOff) return;
-      const { store, death, freezer } = this.run();
-      const task = (): Promise<void> => store.ready.then(() => store.dispatch(catchUp()));
-      try {
-        await freezer.keepAwake(() => Promise.race([task(), death]));
-      } finally {
-        if (!this.inspect().appOpen) this.kill();
-      }
-    });
+    return this.backgroundTasks.runExclusive(() =>
+      this.runHeadless(() => this.dispatch(catchUp())),
+    );
   }
 
   async receivePush(push: Push): Promise<void> {
-    const { online, screen } = this.inspect();
-    this.system.set({ waitingPush: online ? null : push });
-    if (!online) return;
-    if (push.alert && screen !== "app") {
-      const tools = { cipher: this.hardware.services.cipher, files: this.widgetFiles };
-      showAlert(this.system, await runNotificationExtension(push, this.inspect(), tools));
-      remember(this.system, "widgetReloads", this.now());
+    const { online, platform, pushDistributor, pushToken, waitingPushes } = this.inspect();
+    if (push.token !== pushToken) return;
+    if (!online) {
+      this.system.set({ waitingPushes: platform === "ios" ? [push] : [...waitingPushes, push] });
+    } else if (platform === "ios") {
+      await this.receiveApplePush(push);
+    } else if (pushDistributor) {
+      await this.runHeadless(() => this.noteListeners.deliver(carriedNote(push)));
     }
-    if (!push.alert && this.inspect().wakesForPush) await this.runBackgroundTask();
   }
 
   /** Taps a notification that is showing; the newest, unless an id is given. */
@@ -198,6 +197,35 @@ export class PretendPhone {
 
   protected run(): AppProcess {
     return (this.process ??= new AppProcess(assembleServices(this.hardware, this)));
+  }
+
+  private async receiveApplePush(push: Push): Promise<void> {
+    const { screen, wakesForPush } = this.inspect();
+    if (push.alert && screen !== "app") {
+      const tools = { cipher: this.hardware.services.cipher, files: this.widgetFiles };
+      showAlert(this.system, await runNotificationExtension(push, this.inspect(), tools));
+      remember(this.system, "widgetReloads", this.now());
+    }
+    if (push.alert || !wakesForPush) return;
+    await this.runHeadless(async () => {
+      const note = carriedNote(push);
+      if (note) await this.noteListeners.deliver(note);
+      await this.runBackgroundTask();
+    });
+  }
+
+  /** Starts a closed app with no screen, and ends it again once the last such task is done. */
+  private async runHeadless(task: () => Promise<void>): Promise<void> {
+    if (this.switchedOff) return;
+    const process = this.run();
+    const { store, death, freezer } = process;
+    const done = store.ready.then(() => (this.process === process ? task() : undefined));
+    this.headlessTasks++;
+    try {
+      await freezer.keepAwake(() => Promise.race([done, death]));
+    } finally {
+      if (--this.headlessTasks === 0 && !this.inspect().appOpen) this.kill();
+    }
   }
 
   private kill(): void {

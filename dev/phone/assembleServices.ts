@@ -1,3 +1,4 @@
+import type { NoteListeners } from "@/adapters/NoteListeners";
 import { withSystemScreens } from "@/adapters/systemScreens";
 import type { PickedImage } from "@/services/PhotoLibrary";
 import type { PushGateway } from "@/services/PushGateway";
@@ -33,14 +34,16 @@ export interface Hardware {
   connect: () => Pick<Services, "cloud" | "invites" | "relay" | "support">;
 }
 
+/** What outlasts one run of the app. */
+interface PhoneParts extends Pick<Services, "clock" | "billing"> {
+  system: System;
+  disk: Disk;
+  noteListeners: NoteListeners;
+}
+
 export function assembleServices(
   hardware: Hardware,
-  {
-    system,
-    disk,
-    clock,
-    billing,
-  }: { system: System; disk: Disk } & Pick<Services, "clock" | "billing">,
+  { system, disk, clock, billing, noteListeners }: PhoneParts,
 ): Services {
   const { volumes } = hardware;
   const basics = systemServices(system, clock, hardware.whenIdle);
@@ -72,7 +75,7 @@ export function assembleServices(
       save: async (uri) => (photosDenied() ? "denied" : keep("saved", uri).then(() => "saved")),
       hasAccess: async () => !photosDenied(),
     },
-    push: pretendPush(system, hardware.sendPush),
+    push: pretendPush(system, hardware.sendPush, noteListeners.add),
     qr: { ...hardware.qr, requestCamera: async () => system.get().cameraAccess },
     relay: relayOver(network, remote.relay, () => system.get().dropAcks),
     secrets: disk.guard(pretendKeychain(system)),

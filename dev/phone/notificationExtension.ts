@@ -11,29 +11,30 @@ import { dated } from "@/domain/notes/widgetFile";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
 import type { Cipher } from "@/services/Cipher";
 import type { FileStore } from "@/services/FileStore";
-import type { Alert } from "@/services/Notifications";
 import type { Push } from "@/services/PushGateway";
 import { unseal } from "@/store/sealing";
+import { carriedNote, FIXED_ALERT_WORDS } from "@sincewe/protocol/push";
 
-import type { SystemState } from "./state";
+import type { ShownAlert, SystemState } from "./state";
 
 const { receivedNotes, unsentNotes } = WIDGET_FOLDERS;
-const FIXED_WORDS = { title: "SinceWe", body: "Your partner left you a note.", route: "/notes" };
 
 /** What an iPhone's notification extension does with an alert, as docs/notes.md sets out. */
 export async function runNotificationExtension(
-  { note }: Push,
+  push: Push,
   { keychain, timeZone }: SystemState,
   { cipher, files }: { cipher: Cipher; files: FileStore },
-): Promise<Alert> {
-  const untouched = { ...FIXED_WORDS, id: note?.noteId ?? "note" };
+): Promise<ShownAlert> {
+  const note = carriedNote(push);
+  const alert = { ...FIXED_ALERT_WORDS, id: push.note?.noteId ?? "note", route: "/notes" };
+  const unopened = { ...alert, passive: true };
   const item = keychain[EXTENSION_KEY_ITEM];
-  if (!note || !item) return untouched;
+  if (!note || !item) return unopened;
 
   const { key, author, hideText } = JSON.parse(item) as ExtensionKey;
   const under = { key, author, name: pushCardName(note.noteId) };
   const plain = await unseal(cipher, under, base64.decode(note.sealed)).catch(() => null);
-  if (!plain) return untouched;
+  if (!plain) return unopened;
 
   const { title, body, hiddenBody, unsent, widget } = jsonFromBytes(plain) as PushCard;
   const mark = `${unsentNotes}/${note.noteId}`;
@@ -45,5 +46,7 @@ export async function runNotificationExtension(
       jsonToBytes(dated(widget, timeZone)),
     );
   }
-  return { ...untouched, title, body: gone || hideText ? hiddenBody : body };
+  return gone
+    ? { ...unopened, title, body: hiddenBody }
+    : { ...alert, title, body: hideText ? hiddenBody : body };
 }

@@ -1,30 +1,49 @@
 import { hex } from "@scure/base";
 
-import type { Push, PushGateway, PushOutcome } from "@/services/PushGateway";
+import type { PushGateway } from "@/services/PushGateway";
+import { ServerError } from "@/services/ServerError";
+import { subscriptionToken } from "@sincewe/protocol/webPush";
 
-import { remember, type System } from "./state";
+import { remember, type System, type SystemState } from "./state";
 
-export function pushTokenOf(phoneId: string): string {
-  return hex.encode(new TextEncoder().encode(phoneId)).padStart(32, "0");
+/** An iPhone gets the same token each time, as a real one may. Android's keys are always new. */
+function newToken({ id, platform, pushDistributor, pushGeneration }: SystemState): string | null {
+  const address = hex.encode(new TextEncoder().encode(id)).padStart(32, "0");
+  if (platform === "ios") return address;
+  if (!pushDistributor) return null;
+  const key = (length: number): string => String(pushGeneration).padStart(length, "A");
+  return subscriptionToken({
+    endpoint: `https://push.sincewe.test/${address}`,
+    keys: { p256dh: key(87), auth: key(22) },
+  });
 }
 
-/** Android has no push, as in a release. */
 export function pretendPush(
   system: System,
-  send: (push: Push) => Promise<PushOutcome>,
+  send: PushGateway["notifyPartner"],
+  onNote: PushGateway["onNote"],
 ): PushGateway {
-  const hasPush = (): boolean => system.get().platform === "ios";
   return {
-    register: async () => (hasPush() ? pushTokenOf(system.get().id) : null),
+    async register() {
+      const { platform, online } = system.get();
+      if (platform === "android" && !online) throw new ServerError("offline");
+      system.set({ pushToken: newToken(system.get()) });
+      return system.get().pushToken;
+    },
+    async unregister() {
+      system.set({ pushToken: null, pushGeneration: system.get().pushGeneration + 1 });
+    },
     async notifyPartner(push) {
       remember(system, "pushesSent", push);
       const { online, pushOutcome } = system.get();
-      if (!online || !hasPush()) return "unavailable";
+      if (!online) return "unavailable";
       return pushOutcome === "sent" ? send(push) : pushOutcome;
     },
+    onNote,
     async status() {
-      if (!hasPush()) return "unsupported";
-      return system.get().notifications === "granted" ? "on" : "off";
+      const { platform, notifications } = system.get();
+      if (platform === "android") return "unsupported";
+      return notifications === "granted" ? "on" : "off";
     },
   };
 }

@@ -37,6 +37,8 @@ export interface PhoneSettings {
   pushOutcome: PushOutcome;
   /** Whether an iPhone wakes the app for a silent push, which it is free not to do. */
   wakesForPush: boolean;
+  /** Whether an Android phone has Play services, or another app that delivers pushes. */
+  pushDistributor: boolean;
   /** Notes still reach the partner, but this phone never hears that they did. */
   dropAcks: boolean;
   diskFull: boolean;
@@ -44,6 +46,8 @@ export interface PhoneSettings {
   cameraSees: string | null;
 }
 
+/** A passive alert makes no sound, and leaves the screen dark. */
+export type ShownAlert = Alert & { passive?: boolean };
 export type TimedAlert = ScheduledAlert & { at: Instant };
 
 /** What the app has asked of the phone, oldest first. */
@@ -72,11 +76,15 @@ export interface SystemState extends PhoneSettings, PhoneHistory {
   storeAccount: Account;
   scheduled: TimedAlert[];
   /** The notifications that are showing. */
-  alerts: Alert[];
+  alerts: ShownAlert[];
   /** The route of a tapped notification that the app has yet to take. */
   tappedRoute: string | null;
-  /** Like APNs, the pretend push service keeps only the last push for a phone that is offline. */
-  waitingPush: Push | null;
+  /** Null unless the app is registered for pushes. */
+  pushToken: string | null;
+  /** How often the app has unregistered. */
+  pushGeneration: number;
+  /** What the push service keeps while the phone is offline: for an iPhone, only the last push. */
+  waitingPushes: Push[];
 }
 
 export type System = Watched<SystemState>;
@@ -101,6 +109,7 @@ export function newSystemState(id: string): SystemState {
     storeAnswer: "succeed",
     pushOutcome: "sent",
     wakesForPush: false,
+    pushDistributor: true,
     dropAcks: false,
     diskFull: false,
     cameraSees: null,
@@ -113,7 +122,9 @@ export function newSystemState(id: string): SystemState {
     scheduled: [],
     alerts: [],
     tappedRoute: null,
-    waitingPush: null,
+    pushToken: null,
+    pushGeneration: 0,
+    waitingPushes: [],
     firedReminders: [],
     pushesSent: [],
     ratingRequests: [],

@@ -59,9 +59,8 @@ export async function startDevServer({ settings, logger, onPush }: Options): Pro
       .validateSync((request.body as { skew: unknown }).skew);
     response.sendStatus(204);
   });
-  front.get("/dev/pushes/:token", (_, response) =>
-    response.type("text/event-stream").flushHeaders(),
-  );
+  // Every pretend phone hears every push, and takes those with its own token.
+  front.get("/dev/pushes", (_, response) => response.type("text/event-stream").flushHeaders());
 
   const server = await startServer({
     config: readConfig({ ...NO_LIMITS, BIND_ADDRESS: "127.0.0.1", ...settings }),
@@ -72,7 +71,7 @@ export async function startDevServer({ settings, logger, onPush }: Options): Pro
       async send(push) {
         onPush(push);
         for (const stream of streams) {
-          if (stream.req.originalUrl !== `/dev/pushes/${push.token}`) continue;
+          if (stream.req.originalUrl !== "/dev/pushes") continue;
           stream.write(`data: ${JSON.stringify(push)}\n\n`);
         }
         return "sent";

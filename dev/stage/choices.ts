@@ -75,6 +75,7 @@ export const CHOICES: Record<string, Choice[]> = {
       options: { sent: "Arrive", unavailable: "Are lost", dead_token: "Dead token" },
     },
     { setting: "wakesForPush", label: "Wakes for a silent push" },
+    { setting: "pushDistributor", label: "Android has a push distributor" },
     { setting: "dropAcks", label: "Drop acks" },
     { setting: "diskFull", label: "Disk is full" },
   ],

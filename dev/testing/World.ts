@@ -15,7 +15,6 @@ import { MemoryInvites } from "../invites/MemoryInvites";
 import { intercept } from "../phone/intercept";
 import { instantOf, lengthOf, type Moment, type Span, TEST_START } from "../phone/moments";
 import type { PhoneOptions } from "../phone/PhoneOptions";
-import { pushTokenOf } from "../phone/push";
 import { newSystemState } from "../phone/state";
 import { Watched } from "../phone/Watched";
 import { MemoryRelay } from "../relay/MemoryRelay";
@@ -123,7 +122,7 @@ export class World {
   }
 
   private deliver(push: Push): PushOutcome {
-    const phone = this.phones.find((each) => pushTokenOf(each.inspect().id) === push.token);
+    const phone = this.phones.find((each) => each.inspect().pushToken === push.token);
     void phone?.receivePush(push);
     return phone ? "sent" : "dead_token";
   }

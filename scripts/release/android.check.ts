@@ -10,7 +10,6 @@ import { FONTS } from "@/domain/widget/fonts";
 import { PAGES } from "@sincewe/protocol/http";
 
 import { type Autolinking, autolinking, type Library, prebuild, SERVER_HOST } from "./expo";
-import { run } from "./run";
 
 /** docs/android.md gives the reason for each. */
 const PERMISSIONS = [
@@ -36,9 +35,11 @@ const REVIEWED_LIBRARIES = [
   "com.google.android.play:review-ktx",
   "com.google.firebase:firebase-messaging",
   "com.google.mlkit:barcode-scanning",
+  "org.unifiedpush.android:connector",
+  "org.unifiedpush.android:embedded-fcm-distributor",
 ];
 const SERVICE_LIBRARY =
-  /com\.(?:android\.(?:installreferrer|billingclient)|google\.(?:firebase|mlkit|android\.(?:gms|play|datatransport))):[\w-]+/g;
+  /(?:org\.unifiedpush\.android|com\.(?:android\.(?:installreferrer|billingclient)|google\.(?:firebase|mlkit|android\.(?:gms|play|datatransport)))):[\w-]+/g;
 
 interface Named {
   $?: Record<string, string | undefined>;
@@ -87,10 +88,31 @@ test("no module links a service that hasn't been reviewed", () => {
 
 test("our native modules are linked, one of them with ZXing", () => {
   const linked = JSON.stringify(expoModules.modules);
-  for (const name of ["bitmaps.Bitmaps", "drive.DriveAuthorization", "homescreen.HomeScreen"]) {
+  for (const name of [
+    "bitmaps.Bitmaps",
+    "drive.DriveAuthorization",
+    "homescreen.HomeScreen",
+    "push.UnifiedPush",
+    "work.ExpeditedWork",
+  ]) {
     expect(linked).toContain(`app.sincewe.${name}Module`);
   }
   expect(inLibraries("build.gradle").map(text).join()).toContain("com.google.zxing:core");
+});
+
+test("a push reaches a private service, which starts the task that the app registers", () => {
+  const manifests = inLibraries(MANIFEST).map(text);
+  expect(manifests.find((each) => each.includes("PushEventService"))).toMatch(
+    /exported="false".*connector\.PUSH_EVENT/s,
+  );
+  // The push module's build file depends on this Gradle project by name.
+  expect(JSON.stringify(libraries)).toContain('"name":"expedited-work"');
+
+  const [started, registered] = [
+    ...inLibraries("src/main/java/app/sincewe/push/PushEventService.kt"),
+    "frontend/src/adapters/android/webPush.ts",
+  ].map((path) => /PUSH_TASK = "(.+)"/.exec(text(path))?.[1]);
+  expect([started, registered]).toEqual([expect.any(String), started]);
 });
 
 test("Firebase can't start, and ML Kit is left out", () => {

@@ -130,8 +130,9 @@ test("the widgets have their fonts and built-in faces", async () => {
   );
 });
 
-test("our two native modules are linked", async () => {
+test("our native modules are linked", async () => {
   const linked = JSON.stringify(await autolinking("resolve", "ios"));
+  expect(linked).toContain('"podName":"SinceWeBackgroundTime"');
   expect(linked).toContain('"podName":"SinceWeCloudKit"');
   expect(linked).toContain('"podName":"SinceWeStoreKit"');
 });

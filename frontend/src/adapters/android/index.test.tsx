@@ -13,6 +13,8 @@ jest.mock("expo-notifications", () => ({
 }));
 jest.mock("../../../modules/drive-authorization", () => ({}));
 jest.mock("../../../modules/home-screen", () => ({ homeScreen: { showIcon: jest.fn() } }));
+jest.mock("../../../modules/expedited-work", () => ({}));
+jest.mock("../../../modules/unified-push", () => ({}));
 jest.mock("../drive/driveCloud", () => ({ createDriveCloud: () => ({}) }));
 jest.mock("./images", () => ({ findQrCode: jest.fn() }));
 

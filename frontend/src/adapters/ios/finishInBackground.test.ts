@@ -1,7 +1,7 @@
 import { expect, test, vi } from "vitest";
 
-import { backgroundTime } from "../../../modules/background-time";
 import { finishInBackground } from "./finishInBackground";
+import { backgroundTime } from "../../../modules/background-time";
 
 vi.mock("../../../modules/background-time", () => ({ backgroundTime: {} }));
 
