@@ -19,7 +19,7 @@ export const RECORD_RULES: Record<TableName, AnyObjectSchema> = {
     .omit(["key"])
     .shape({ focus: (reach(photos, "focus") as AnyObjectSchema).exact() }),
   members: members.pick(["nickname"]).partial(),
-  preferences: preferences.omit(["appLock"]).partial(),
+  preferences: preferences.omit(["appLock", "celebratedPartnerId"]).partial(),
 };
 
 /** Keeps only the tables and fields that a backup may hold, on the way out and on the way in. */

@@ -72,6 +72,10 @@ export interface Purchase {
   /** Null for a lifetime plan. */
   expiresAt: Instant | null;
   willRenew: boolean;
+  /** Left out unless this period is a free trial. */
+  isTrial?: boolean;
+  /** Left out unless a subscription goes on renewing beside this lifetime plan. */
+  isStillSubscribed?: boolean;
 }
 
 export interface Member {
@@ -99,6 +103,8 @@ export interface Preferences {
   ratingAskedOn: Day | null;
   /** The newest of the partner's notes that has been read, and the day on which one last was. */
   lastReadNote: { stamp: Stamp; day: Day } | null;
+  /** The partner whose pairing was last celebrated. */
+  celebratedPartnerId: MemberId | null;
 }
 
 interface MilestoneSetting {

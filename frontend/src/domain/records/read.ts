@@ -31,6 +31,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   appLock: false,
   ratingAskedOn: null,
   lastReadNote: null,
+  celebratedPartnerId: null,
 };
 
 const MEMBER_DEFAULTS: Fields<"members"> = {

@@ -94,6 +94,8 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
       plan: choice.oneOf(PLANS),
       expiresAt: instantRule.nullable(),
       willRenew: flag,
+      isTrial: boolean(),
+      isStillSubscribed: boolean(),
     })
       .defined()
       .nullable(),
@@ -114,6 +116,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
       .exact()
       .defined()
       .nullable(),
+    celebratedPartnerId: idRule.nullable(),
   }),
   milestones: object({ enabled: flag }),
   cards: object({
