@@ -8,7 +8,7 @@ const text = ({ page }, words) => page.getByText(words).filter({ visible: true }
 
 for (const [plan, action, status] of [
   [/^Monthly, \$2\.99 a month/, "Subscribe", "Monthly plan, renews on July 15, 2026"],
-  [/^Yearly, \$17\.99 a year, 7-day/, "Start free trial", "Yearly plan, renews on June 22, 2026"],
+  [/^Yearly, \$17\.99 a year, 7-day/, "Start free trial", "You have Plus on a free trial"],
   [/^Lifetime, \$39\.99 once/, "Buy Plus", "Lifetime plan, nothing more to pay"],
 ] as const) {
   test(`"${action}" leads back to the locked style, unlocked`, async ({ world }) => {
@@ -73,7 +73,10 @@ test("nothing unlocks until the store says so", async ({ world }) => {
 
   await buyAndHear("pend");
   await expect(text(phone, "Waiting for approval")).toBeVisible();
-  await expect(phone.page).toHaveURL("/paywall");
+  await phone.restart("/settings");
+  await expect(text(phone, "Waiting for approval")).toBeVisible();
+  await phone.restart("/paywall");
+  await expect(text(phone, "Waiting for approval")).toBeVisible();
 
   await phone.atStore("approvePending");
   await expect(phone.page).toHaveURL("/");
@@ -118,4 +121,60 @@ test("a phone with no store says so, whatever the link holds", async ({ world })
   await expect(radio(phone, /^Yearly/)).toHaveCount(0);
   await button(phone, "Close").click();
   await expect(phone.page).toHaveURL("/");
+});
+
+test("on a small phone the chosen plan is in view, and an error leaves Close in reach", async ({
+  world,
+}) => {
+  const viewport = { width: 320, height: 568 };
+  const phone = await world.phone({ counter, viewport, route: "/paywall?feature=yearStats" });
+  await expect(radio(phone, /^Yearly/)).toBeChecked();
+  await expect.soft(radio(phone, /^Yearly/)).toBeInViewport({ ratio: 1 });
+
+  const topOf = async (words) => (await text(phone, words).boundingBox()).y;
+  expect.soft(await topOf("In every plan")).toBeLessThan(await topOf("Restore purchases"));
+
+  await phone.set({ storeAnswer: "refuse" });
+  await button(phone, "Start free trial").click();
+  await text(phone, "didn't complete your purchase").hover();
+  await button(phone, "Close").click({ timeout: 2000 });
+});
+
+test("subscribing again after cancelling closes the paywall", async ({ world }) => {
+  const phone = await world.phone({ counter, plus: "yearly", route: "/settings" });
+  await phone.atStore("stopRenewing");
+  await button(phone, "ends on June 22, 2026").click();
+  await button(phone, "Subscribe").click();
+  await expect(phone.page).toHaveURL("/settings");
+  await expect(text(phone, "Yearly plan, first payment on June 22, 2026")).toBeVisible();
+});
+
+test("a subscriber who buys Lifetime is reminded to cancel, until they do", async ({ world }) => {
+  const phone = await world.phone({ counter, plus: "monthly", route: "/settings" });
+  await button(phone, "You have Plus").click();
+  await radio(phone, /^Lifetime/).click();
+  await button(phone, "Buy Plus").click();
+  await expect(phone.page).toHaveURL("/settings");
+
+  await phone.restart("/settings");
+  await expect(text(phone, "Your subscription still renews")).toBeVisible();
+  await expect(text(phone, "nothing more to pay")).toBeHidden();
+  await button(phone, "Manage subscription").click();
+  await expect
+    .poll(async () => (await phone.inspect()).openedLinks)
+    .toEqual([expect.stringMatching(/subscriptions/)]);
+  await phone.expectAccessible();
+
+  await phone.atStore("stopRenewing");
+  await expect(text(phone, "Lifetime plan, nothing more to pay")).toBeVisible();
+  await expect(button(phone, "Manage subscription")).toBeHidden();
+});
+
+test("the paywall explains a partner's renewal that was never confirmed", async ({ world }) => {
+  const { alex, sam } = await pairedPhones(world, { counter, plus: "monthly" });
+  await alex.set({ online: false });
+  await alex.close();
+  await world.moveClock({ days: 34 });
+  await sam.open("/paywall");
+  await expect(text(sam, /due to renew on July 15, 2026\. Ask them to open SinceWe/)).toBeVisible();
 });

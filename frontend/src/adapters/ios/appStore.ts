@@ -49,7 +49,10 @@ function trialDays(intro: Product["intro"]): number | null {
 
 function longestOf(entitlements: Entitlement[]): Purchase | null {
   const end = ({ expiresAt }: Purchase): number => expiresAt ?? Number.MAX_SAFE_INTEGER;
-  return entitlements.flatMap(purchasesIn).sort((a, b) => end(b) - end(a))[0] ?? null;
+  const [longest, ...others] = entitlements.flatMap(purchasesIn).sort((a, b) => end(b) - end(a));
+  // Buying a lifetime plan doesn't end a subscription: only its owner can.
+  const isStillSubscribed = longest?.plan === "lifetime" && others.some((each) => each.willRenew);
+  return isStillSubscribed ? { ...longest, isStillSubscribed } : (longest ?? null);
 }
 
 function purchasesIn(entitlement: Entitlement): Purchase[] {
@@ -58,5 +61,7 @@ function purchasesIn(entitlement: Entitlement): Purchase[] {
   if (plan === "lifetime") return [{ plan, expiresAt: null, willRenew: false }];
   // Offline the store may not know about renewal, and a plan renews until it is cancelled.
   const { expiresAt = 0, graceEndsAt = 0, willRenew = true } = entitlement;
-  return [{ plan, expiresAt: Math.round(Math.max(expiresAt, graceEndsAt)), willRenew }];
+  const purchase = { plan, expiresAt: Math.round(Math.max(expiresAt, graceEndsAt)), willRenew };
+  // The free trial is the only introductory offer.
+  return [entitlement.isIntroductory ? { ...purchase, isTrial: true } : purchase];
 }

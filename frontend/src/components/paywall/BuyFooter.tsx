@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
@@ -6,33 +6,26 @@ import type { Offer } from "@/services/Billing";
 import { selectEntitlement } from "@/store/plus/selectors";
 import { buyPlus } from "@/store/plus/thunks";
 
-import { Banner, Button, Text } from "../ui";
+import { Button, Text } from "../ui";
 import { billingTerms, buyLabel } from "./offerWords";
 
 interface Props {
   offer: Offer;
+  onBought: () => void;
 }
 
-export function BuyFooter({ offer }: Props): ReactNode {
+export function BuyFooter({ offer, onBought }: Props): ReactNode {
   const held = useAppSelector(selectEntitlement);
-  const [isPending, setPending] = useState(false);
   const { busy, run } = useCommand();
   const subscribedTo = held?.source === "self" && held.willRenew ? held.plan : null;
 
   const buy = (): void =>
-    run(buyPlus(offer.plan), "The store didn't complete your purchase. Try again.", (status) =>
-      setPending(status === "pending"),
-    );
+    run(buyPlus(offer.plan), "The store didn't complete your purchase. Try again.", (status) => {
+      if (status === "purchased") onBought();
+    });
 
   return (
     <>
-      {isPending && (
-        <Banner
-          icon="clock"
-          title="Waiting for approval"
-          message="Plus unlocks by itself once the store confirms your purchase."
-        />
-      )}
       <Button
         label={subscribedTo === offer.plan ? "This is your plan" : buyLabel(offer)}
         disabled={subscribedTo === offer.plan}
@@ -40,9 +33,7 @@ export function BuyFooter({ offer }: Props): ReactNode {
         onPress={buy}
       />
       <Text variant="caption" tone="secondary" center>
-        {subscribedTo && offer.plan === "lifetime"
-          ? "Your subscription goes on until you cancel it in the store."
-          : billingTerms(offer)}
+        {billingTerms(offer, subscribedTo !== null)}
       </Text>
     </>
   );

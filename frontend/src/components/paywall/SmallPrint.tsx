@@ -6,7 +6,7 @@ import { space } from "@/theme";
 import { PAGES } from "@sincewe/protocol/http";
 
 import { Button, type ButtonProps, Text } from "../ui";
-import { useRestore } from "./useRestore";
+import { useRestore } from "./storeActions";
 
 const TERMS =
   "One plan covers you both while you share. It is personal, not for a family group. A subscription renews unless you cancel it at least a day before its period ends.";

@@ -1,3 +1,4 @@
+import { PLAN_TITLES } from "@/domain/plus/words";
 import type { Plan } from "@/domain/records/model";
 import type { Offer } from "@/services/Billing";
 
@@ -21,11 +22,17 @@ export function buyLabel({ plan, trialDays }: Offer): string {
   return plan === "lifetime" ? "Buy Plus" : "Subscribe";
 }
 
-export function billingTerms(offer: Offer): string {
-  if (offer.plan === "lifetime") return `Pay ${cost(offer)}. Nothing renews.`;
-  return offer.trialDays
-    ? `Free for ${offer.trialDays} days, then ${cost(offer)}.`
-    : `${cost(offer)} until you cancel.`;
+/** Names the plan, since its card may be scrolled out of view. */
+export function billingTerms(offer: Offer, isSubscribed: boolean): string {
+  const { plan, displayPrice, trialDays } = offer;
+  if (plan === "lifetime") {
+    return isSubscribed
+      ? `Lifetime: pay ${displayPrice} once. Your subscription goes on until you cancel it.`
+      : `Lifetime: pay ${displayPrice} once. Nothing renews.`;
+  }
+  return trialDays
+    ? `${PLAN_TITLES[plan]}: free for ${trialDays} days, then ${cost(offer)}.`
+    : `${PLAN_TITLES[plan]}: ${cost(offer)} until you cancel.`;
 }
 
 /** Whole percent saved against twelve monthly payments, never rounded up. */

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import type { Plan } from "@/domain/records/model";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch } from "@/hooks/useStore";
 import type { Offer } from "@/services/Billing";
@@ -10,6 +11,9 @@ export interface Offers {
   offers: readonly Offer[] | null;
   retry: () => void;
 }
+
+/** The first is the one chosen at the start, so that it is in view on the smallest phone. */
+const ORDER: readonly Plan[] = ["yearly", "monthly", "lifetime"];
 
 export function useOffers(): Offers {
   const dispatch = useAppDispatch();
@@ -24,5 +28,8 @@ export function useOffers(): Offers {
     });
   }, [offers, dispatch, log]);
 
-  return { offers, retry: () => setOffers(null) };
+  return {
+    offers: offers && ORDER.flatMap((plan) => offers.filter((offer) => offer.plan === plan)),
+    retry: () => setOffers(null),
+  };
 }

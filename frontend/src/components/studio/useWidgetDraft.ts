@@ -102,8 +102,8 @@ export function sameIn(...fields: (keyof WidgetConfig)[]) {
     a.unlocked === b.unlocked && fields.every((field) => a.config[field] === b.config[field]);
 }
 
-function featureOf({ displayedDateId, rotation }: Choice): PlusFeature {
-  if (displayedDateId) return "dateOnWidget";
+function featureOf({ displayedDateId, countdownDateId, rotation }: Choice): PlusFeature {
+  if (displayedDateId ?? countdownDateId) return "dateOnWidget";
   return rotation ? "photos" : "widgetStudio";
 }
 

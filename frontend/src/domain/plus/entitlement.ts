@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { Instant } from "../calendar";
 import type { Member, MemberId, Purchase } from "../records/model";
 
@@ -8,6 +10,9 @@ export interface Entitlement extends Purchase {
 
 type Payer = Pick<Member, "id" | "purchase">;
 
+/** A renewal is known only once the payer's app has run, so a renewing plan gets this long. */
+export const RENEWAL_GRACE_MS = 3 * millisecondsInDay;
+
 /** Null without Plus. `partner` is null unless the two are sharing. */
 export function entitlementAt(
   now: Instant,
@@ -15,10 +20,20 @@ export function entitlementAt(
   partner: Payer | null,
 ): Entitlement | null {
   const from = (source: Entitlement["source"], payer: Payer | null): Entitlement | null =>
-    payer?.purchase && (payer.purchase.expiresAt ?? Infinity) > now
+    payer?.purchase && unlockedUntil(payer.purchase) > now
       ? { ...payer.purchase, source, payerId: payer.id }
       : null;
   return from("self", self) ?? from("partner", partner);
+}
+
+function unlockedUntil({ expiresAt, willRenew }: Purchase): Instant {
+  return (expiresAt ?? Infinity) + (willRenew ? RENEWAL_GRACE_MS : 0);
+}
+
+/** When a plan was due to renew, if that has passed with no word from the store. */
+export function overdueRenewal(now: Instant, payer: Payer | null): Instant | null {
+  const { expiresAt, willRenew } = payer?.purchase ?? {};
+  return willRenew && expiresAt && expiresAt <= now ? expiresAt : null;
 }
 
 /**

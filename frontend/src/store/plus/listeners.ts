@@ -3,6 +3,7 @@ import { DEFAULT_PREFERENCES } from "@/domain/records/read";
 import { selectIsOnline, selectIsOnScreen } from "../phone/slice";
 import { selectStorageId } from "../records/selectors";
 import type { Thunk, Wiring } from "../types";
+import { askPayerAboutRenewal, selectShouldAskPayer } from "./renewal";
 import { selectAppIconName, selectIsPeriodOver } from "./selectors";
 import { checkStore } from "./thunks";
 
@@ -10,6 +11,9 @@ export function wirePlus({ services, watch, start, keep }: Wiring): void {
   keep(services.billing.onChange(() => start(checkStore())));
   for (const select of [selectStorageId, selectIsOnScreen, selectIsOnline, selectIsPeriodOver]) {
     watch(select, checkStore);
+  }
+  for (const select of [selectShouldAskPayer, selectIsOnScreen]) {
+    watch(select, askPayerAboutRenewal);
   }
 
   watch((state) => selectIsOnScreen(state) && selectAppIconName(state), showAppIcon);

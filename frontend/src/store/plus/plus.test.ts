@@ -1,6 +1,12 @@
 import { afterEach, expect, test, vi } from "vitest";
 
-import { selectAccentName, selectActiveDates, selectEntitlement, selectHasPlus } from "./selectors";
+import {
+  selectAccentName,
+  selectActiveDates,
+  selectEntitlement,
+  selectHasPlus,
+  selectIsAwaitingApproval,
+} from "./selectors";
 import { buyPlus, checkStore, loadOffers, restorePurchases } from "./thunks";
 import { createPhone, createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
@@ -160,4 +166,51 @@ test("when Plus ends, the one free date is one that can still ring", async () =>
   await world.settle();
   expect(phone.select(selectActiveDates)).toMatchObject([{ title: "First kiss" }]);
   expect(phone.inspect().scheduled.map(({ day }) => day)).toContain("2026-08-01");
+});
+
+test("a request for approval is remembered until it is granted, or for a day", async () => {
+  const { phone, world } = await withCounter({ storeAnswer: "pend" });
+  await phone.dispatch(buyPlus("monthly"));
+  await phone.restart();
+  expect(phone.select(selectIsAwaitingApproval)).toBe(true);
+  world.moveClock({ days: 1 });
+  expect(phone.select(selectIsAwaitingApproval)).toBe(false);
+
+  await phone.dispatch(buyPlus("monthly"));
+  phone.atStore("approvePending");
+  await world.settle();
+  expect(phone.select(selectIsAwaitingApproval)).toBe(false);
+  expect(phone.select(selectNotice).text).toBe("Plus is yours.");
+});
+
+test("a subscription goes on renewing beside Lifetime, and outlasts its refund", async () => {
+  const { phone, world } = await withCounter({ plus: "monthly" });
+  await phone.dispatch(buyPlus("lifetime"));
+  world.moveClock({ days: 45 });
+  await phone.dispatch(checkStore());
+  expect(phone.select(selectEntitlement)).toMatchObject({
+    plan: "lifetime",
+    isStillSubscribed: true,
+  });
+  phone.atStore("refund");
+  await world.settle();
+  expect(planOf(phone)).toBe("monthly");
+});
+
+test("a trial is one until its first payment", async () => {
+  const { phone, world } = await withCounter({ plus: "yearly" });
+  expect(phone.select(selectEntitlement).isTrial).toBe(true);
+  world.moveClock({ days: 7 });
+  await world.settle();
+  expect(phone.select(selectEntitlement)).not.toHaveProperty("isTrial");
+});
+
+test("a move from yearly to monthly waits for the renewal, and says so", async () => {
+  const { phone, world } = await withCounter({ plus: "yearly" });
+  await phone.dispatch(buyPlus("monthly"));
+  expect(phone.select(selectNotice).text).toMatch(/when it next renews/);
+  expect(planOf(phone)).toBe("yearly");
+  world.moveClock({ days: 7 });
+  await world.settle();
+  expect(planOf(phone)).toBe("monthly");
 });

@@ -1,4 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { millisecondsInDay } from "date-fns/constants";
 
 import {
   type Allowance,
@@ -6,10 +7,10 @@ import {
   datesWithinLimit,
   withinLimit,
 } from "@/domain/plus/allowance";
-import { entitlementAt, plusExpectedUntil } from "@/domain/plus/entitlement";
+import { entitlementAt, overdueRenewal, plusExpectedUntil } from "@/domain/plus/entitlement";
 import { DEFAULT_PREFERENCES } from "@/domain/records/read";
 
-import { selectNow, selectToday } from "../phone/slice";
+import { selectFlags, selectNow, selectToday } from "../phone/slice";
 import {
   selectCounter,
   selectOwnDates,
@@ -19,6 +20,9 @@ import {
 } from "../records/selectors";
 import { selectPartner } from "../sharing/selectors";
 import type { State } from "../types";
+
+/** The App Store drops a request after a day, and tells the app nothing of that or of a refusal. */
+const APPROVAL_MS = millisecondsInDay;
 
 export const selectEntitlement = createSelector(
   [selectNow, selectSelf, selectPartner],
@@ -43,6 +47,12 @@ export function selectAppIconName(state: State): string {
 
 export const selectIsPeriodOver = (state: State): boolean =>
   (selectSelf(state).purchase?.expiresAt ?? Infinity) <= selectNow(state);
+
+/** When the partner's plan was due to renew, while their phone has not said whether it did. */
+export const selectPartnerRenewalDue = createSelector([selectNow, selectPartner], overdueRenewal);
+
+export const selectIsAwaitingApproval = (state: State): boolean =>
+  selectNow(state) < (selectFlags(state).purchasePending ?? -Infinity) + APPROVAL_MS;
 
 /** The photo on Home and on cards, and the one that stays on the widget without Plus. */
 export const selectActivePhoto = createSelector(

@@ -1,14 +1,17 @@
 import isEqual from "fast-deep-equal";
 
+import { confirmPurchase } from "@/domain/plus/words";
 import { Problem } from "@/domain/Problem";
 import type { Plan, Purchase } from "@/domain/records/model";
 import type { Offer, PurchaseOutcome } from "@/services/Billing";
 
 import { noticeRaised } from "../notices/slice";
+import { clearFlags, setFlag } from "../phone/flags";
 import { selectIsOnline } from "../phone/slice";
 import { selectSelf, selectStorageId } from "../records/selectors";
 import { editSelf } from "../records/thunks";
 import type { Thunk } from "../types";
+import { selectIsAwaitingApproval } from "./selectors";
 
 const ANSWER_MS = 10_000;
 
@@ -23,8 +26,12 @@ export function loadOffers(): Thunk<Promise<Offer[]>> {
 export function buyPlus(plan: Plan): Thunk<Promise<PurchaseOutcome["status"]>> {
   return (dispatch, _, { billing }) => {
     const buying = billing.purchase(plan).then(async (outcome) => {
-      if (outcome.status === "purchased")
-        await dispatch(celebrate(outcome.purchase, "Plus is yours."));
+      if (outcome.status === "purchased") {
+        await dispatch(keepPurchase(outcome.purchase, confirmPurchase(outcome.purchase, plan)));
+      } else if (outcome.status === "pending") {
+        await dispatch(setFlag("purchasePending"));
+        dispatch(noticeRaised({ tone: "info", text: "Your purchase needs approval first." }));
+      }
       return outcome.status;
     });
     return answerWithin(SHEET_MS, buying);
@@ -36,7 +43,7 @@ export function restorePurchases(): Thunk<Promise<boolean>> {
   return (dispatch, _, { billing }) => {
     const restoring = billing.restore().then(async (purchase) => {
       if (purchase === "cancelled") return false;
-      if (purchase) await dispatch(celebrate(purchase, "Plus is restored."));
+      if (purchase) await dispatch(keepPurchase(purchase, "Plus is restored."));
       else
         dispatch(
           noticeRaised({ tone: "info", text: "This store account has no Plus to restore." }),
@@ -56,21 +63,28 @@ export function checkStore(): Thunk {
       const purchase = await answerWithin(ANSWER_MS, billing.current());
 
       const after = getState();
-      const overtaken =
+      const isStale =
         selectStorageId(after) !== selectStorageId(before) ||
         selectSelf(after).purchase !== selectSelf(before).purchase;
       // Offline the store answers from its cache, which may lack a renewal.
       const trusted = purchase !== null || selectIsOnline(after);
-      if (trusted && !overtaken && !isEqual(purchase, selectSelf(after).purchase))
-        await dispatch(editSelf({ purchase }));
+      const held = selectSelf(after).purchase;
+      if (!trusted || isStale || isEqual(purchase, held)) return;
+
+      const isApproved =
+        purchase && purchase.plan !== held?.plan && selectIsAwaitingApproval(after);
+      await dispatch(
+        isApproved ? keepPurchase(purchase, confirmPurchase(purchase)) : editSelf({ purchase }),
+      );
     });
 }
 
-function celebrate(purchase: Purchase, text: string): Thunk {
+function keepPurchase(purchase: Purchase, text: string): Thunk {
   return async (dispatch, _, { haptics }) => {
     await dispatch(editSelf({ purchase }));
     haptics.play("success");
     dispatch(noticeRaised({ tone: "success", text }));
+    await dispatch(clearFlags(["purchasePending"]));
   };
 }
 
