@@ -6,7 +6,7 @@ import { ToastCard } from "./ToastCard";
 
 interface Props {
   message: { tone: MessageKind; text: string };
-  /** Its time is up, or it was swiped away. */
+  /** Its time is up, or it was tapped or swiped away. */
   onHidden: () => void;
 }
 
@@ -14,8 +14,8 @@ const GLANCE_MS = 2500;
 const READING_MS_PER_CHARACTER = 45;
 
 function cardFor(kind: MessageKind): ToastConfig[string] {
-  return function draw({ isVisible, text1 = "" }) {
-    return isVisible && <ToastCard kind={kind} text={text1} />;
+  return function draw({ isVisible, text1 = "", hide }) {
+    return isVisible && <ToastCard kind={kind} text={text1} onPress={() => hide()} />;
   };
 }
 

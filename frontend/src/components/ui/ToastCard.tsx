@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 
 import { colors, radii, space } from "@/theme";
 
@@ -11,17 +11,18 @@ import { useAnnouncement } from "./useAnnouncement";
 interface Props {
   kind: MessageKind;
   text: string;
+  onPress: () => void;
 }
 
-export function ToastCard({ kind, text }: Props): ReactNode {
+export function ToastCard({ kind, text, onPress }: Props): ReactNode {
   useAnnouncement(text);
   return (
-    <View role="alert" style={styles.toast}>
+    <Pressable role="alert" onPress={onPress} style={styles.toast}>
       <IconDisc {...MESSAGE_LOOKS[kind]} size={32} />
       <Text variant="label" style={styles.words}>
         {text}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 
