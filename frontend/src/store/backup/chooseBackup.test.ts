@@ -108,6 +108,11 @@ test.each([
   [
     "20 million empty notes",
     () => withField(`"notes":[${"{},".repeat(20e6)}{}]`),
+    /up to 200,000 notes/,
+  ],
+  [
+    "millions of values in short lists",
+    () => edited((json) => (json.more = Array(2000).fill(Array(2000).fill(0)))),
     /up to 3,000,000 values/,
   ],
   [
