@@ -1,4 +1,4 @@
-import { button, expect, test } from "./support";
+import { button, expect, photo, test } from "./support";
 import { expectNotesWidget, noteRow, phonesOnNotes, writeNote } from "./support/notes";
 
 const noteAlerts = async (phone) =>
@@ -33,6 +33,17 @@ test("a heart goes on a note, and comes off again", async ({ world }) => {
   await button(sam, "Alex: Got the job, with a heart").click();
   await button(sam, "Take back your heart").click();
   await expect(button(alex, "You: Got the job")).toBeVisible();
+});
+
+test("a photo for a later day says when it opens before it is sent", async ({ world }) => {
+  const { alex } = await phonesOnNotes(world, { viewport: { width: 320, height: 568 } });
+  await button(alex, "Open later").click();
+  await alex.page.getByLabel("Opens on").fill("2026-06-20");
+  await button(alex, "Choose this day").click();
+  await alex.pick(button(alex, "Pick a photo"), await photo("teal"));
+  await expect(alex.page.getByRole("dialog")).toContainText("It opens on June 20, 2026.");
+  await button(alex, "Send for later").click();
+  await expect(noteRow(alex, "You: a photo")).toContainText("Opens Jun 20, 2026");
 });
 
 test("a note for a chosen day is on the widget that morning, with both apps closed", async ({

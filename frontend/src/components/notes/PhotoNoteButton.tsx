@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { Image, StyleSheet } from "react-native";
+import { Image, StyleSheet, Text } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
@@ -35,7 +35,7 @@ export function PhotoNoteButton(): ReactNode {
 
   const send = photo && (
     <Button
-      label={opensOn ? `Send to open on ${formatDay(opensOn, locale, "short")}` : "Send photo"}
+      label={opensOn ? "Send for later" : "Send photo"}
       icon="send"
       busy={busy || !wanted}
       onPress={() => run(sendPickedPhoto(photo), FAILURE, close)}
@@ -67,6 +67,9 @@ export function PhotoNoteButton(): ReactNode {
           />
         ) : (
           <PhotoAccessBanner />
+        )}
+        {photo && opensOn && (
+          <Text tone="accent" center>{`It opens on ${formatDay(opensOn, locale)}.`}</Text>
         )}
       </Sheet>
     </>
