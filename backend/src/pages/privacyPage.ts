@@ -54,8 +54,9 @@ export function privacyPage(): string {
       </p>
       <p>
         <strong>A message to support,</strong> with the app’s version, your kind of phone and a
-        reply address if you give one. We use it only to help you, and erase it after
-        ${SUPPORT_KEPT_DAYS} days, or sooner if you ask.
+        reply address if you give one. If you report a note, we get its words only if you add them.
+        We use it only to help you, and erase it after ${SUPPORT_KEPT_DAYS} days, or sooner if you
+        ask.
       </p>
 
       <h2>What encryption can’t cover</h2>
