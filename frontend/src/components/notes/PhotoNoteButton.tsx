@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { Image, StyleSheet, Text } from "react-native";
+import { Image, StyleSheet } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
@@ -12,7 +12,7 @@ import { colors, radii } from "@/theme";
 
 import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
 import { usePhotoPicker } from "../photos/usePhotoPicker";
-import { Button, IconButton, Sheet } from "../ui";
+import { Button, IconButton, Sheet, Text } from "../ui";
 import { useMediaGate } from "./useMediaGate";
 
 const FAILURE = "That photo couldn't be sent. Try again.";
