@@ -46,6 +46,8 @@ test("buying from a second photo opens the library, and the photos rotate", asyn
   const phone = await world.phone({ counter, route: "/photos" });
   await button(phone, "Add more with Plus").click();
   await phone.pick(button(phone, "Start free trial"), [await photo("red"), await photo("blue")]);
+  await button(phone, "See next photo").click();
+  await button(phone, "Keep this crop").click();
   await expect(phone.page.getByText(/^3 of 20/)).toBeVisible();
   await phone.open("/studio");
   await expect(toggle(phone, "Rotate photos")).toBeChecked();

@@ -35,6 +35,7 @@ async function phoneWithThree(world) {
     button(phone, "Add photos"),
     await Promise.all(COLORS.map((color) => photo(color))),
   );
+  await button(phone, "Close").click();
   await expectGrid(phone, COLORS);
   return phone;
 }
@@ -44,6 +45,7 @@ test("one photo is free and can be replaced; a second opens the paywall", async 
   await expect(phone.page.getByText("Pick your favourite")).toBeVisible();
   await phone.expectAccessible();
   await phone.pick(button(phone, "Add a photo"), await photo("lime"));
+  await button(phone, "Keep this crop").click();
 
   await tiles(phone).click();
   await phone.pick(button(phone, "Replace"), BROKEN);
@@ -51,6 +53,7 @@ test("one photo is free and can be replaced; a second opens the paywall", async 
   await expectGrid(phone, ["lime"]);
   await tiles(phone).click();
   await phone.pick(button(phone, "Replace"), await photo("blue"));
+  await button(phone, "Keep this crop").click();
   await expectGrid(phone, ["blue"]);
   await expectWidget(phone, "small", "blue");
 
@@ -64,6 +67,7 @@ test("an unreadable file is named, the others are kept, and twenty is the most",
   const phone = await world.phone({ counter: { days: 40 }, plus: "monthly", route: "/photos" });
   const small = await photo("blue", 80, 60);
   await phone.pick(button(phone, "Add photos"), [small, BROKEN, ...Array(21).fill(small)]);
+  await button(phone, "Close").click();
 
   await expect(phone.page.getByRole("alert")).toContainText(
     /1 file couldn't be read.*holiday\.jpg/,
@@ -103,6 +107,7 @@ test("a focus point in a portrait's top quarter stays on the medium widget", asy
   const buffer = await sharp(top.buffer).extend({ bottom: 1200, background: "blue" }).toBuffer();
   const phone = await world.phone({ counter: { days: 40 }, route: "/photos" });
   await phone.pick(button(phone, "Add a photo"), { ...top, buffer });
+  await button(phone, "Keep this crop").click();
   await expectGrid(phone, ["blue"]);
   await expectWidget(phone, "medium", "blue");
 
@@ -160,4 +165,40 @@ test("a photo whose file is missing says so, and the count still shows", async (
   await tiles(phone).click();
   await expect(phone.page.getByText("This photo isn't on this phone")).toBeVisible();
   await phone.expectAccessible();
+});
+
+for (const [route, action] of [
+  ["/photos", "Add a photo"],
+  ["/card?key=d100", "Save to Photos"],
+]) {
+  test(`after "${action}", the banner goes once photo access is allowed`, async ({ world }) => {
+    const phone = await world.phone({ counter: { days: 100 }, photoAccess: "denied", route });
+    const banner = phone.page.getByText("Photo access is off");
+    await button(phone, action).click();
+    await button(phone, "Open settings").click();
+    await phone.show("home");
+    await phone.open();
+    await expect(banner).toBeVisible();
+
+    await phone.show("home");
+    await phone.set({ photoAccess: "granted" });
+    await phone.open();
+    await expect(banner).toBeHidden();
+  });
+}
+
+test("an album that two phones filled past twenty says so, and never asks for Plus", async ({
+  world,
+}) => {
+  const counter = { photos: Array(23).fill(0) };
+  const phone = await world.phone({ counter, plus: "lifetime", route: "/photos" });
+  await expect(phone.page.getByRole("status")).toContainText(/23 photos.*uses 20\. Delete 3/);
+  await tile(phone, 2).click();
+  await expect(phone.page.getByRole("dialog")).toContainText("Show on Home");
+  await expect(phone.page.getByRole("dialog")).not.toContainText("Plus");
+  await button(phone, "Close").click();
+
+  await tile(phone, 2).hover();
+  await phone.page.mouse.wheel(0, 5000);
+  await expect(tile(phone, 23)).toHaveAccessibleName("Photo 23, added by you, not in use");
 });

@@ -81,6 +81,7 @@ test("each filter changes the pixels of the written images", async ({ world }) =
     phone.page.getByRole("button", { name: /^Add .*photo/ }).last(),
     await photo("#4080B0"),
   );
+  await phone.page.getByRole("button", { name: "Keep this crop" }).click();
   await expect.poll(() => writtenImages(phone)).toHaveLength(3);
   await phone.open("/studio");
 

@@ -4,13 +4,15 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-g
 
 import { clamp } from "@/domain/clamp";
 import type { Point } from "@/domain/geometry";
+import { WIDGET_SIZES } from "@/domain/widget/scene";
 import { colors, radii, sizes, space, withAlpha } from "@/theme";
 
 import { Icon, Text } from "../ui";
 import { CoverImage, type Framing } from "./CoverImage";
 
 interface Props {
-  uri: string;
+  /** Undefined while the file is being looked up. */
+  uri: string | undefined;
   photo: Framing;
   /** Called when the finger lifts. */
   onChange: (focus: Point) => void;
@@ -23,6 +25,8 @@ const NUDGES = [
   { name: "left", label: "Move left", x: -0.1, y: 0 },
   { name: "right", label: "Move right", x: 0.1, y: 0 },
 ];
+
+const CROPS = [WIDGET_SIZES.small, WIDGET_SIZES.medium].map(({ width, height }) => width / height);
 
 const percent = (fraction: number): `${number}%` => `${Math.round(fraction * 100)}%`;
 const inside = (x: number, y: number): Point => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) });
@@ -69,19 +73,26 @@ export function FocusPicker({ uri, photo, onChange, onUnreadable }: Props): Reac
           onAccessibilityAction={nudge}
           style={[styles.photo, { width, height }]}
         >
-          <CoverImage uri={uri} photo={photo} onError={onUnreadable} />
+          {uri ? <CoverImage uri={uri} photo={photo} onError={onUnreadable} /> : null}
           <View style={[styles.ring, { left: focus.x * width, top: focus.y * height }]}>
             <Icon name="heart" size={16} tone="white" filled />
           </View>
         </View>
       </GestureDetector>
-      <View style={styles.result}>
-        <View style={styles.wideWidget}>
-          <CoverImage uri={uri} photo={{ ...photo, focus }} />
-        </View>
-        <Text variant="detail" tone="secondary" style={styles.hint}>
-          Tap your faces to keep them in view on every widget.
-        </Text>
+      <Text variant="detail" tone="secondary" center>
+        Tap your faces to keep them in view.
+      </Text>
+      <View
+        accessible
+        role="img"
+        aria-label="Its crop on a small and a medium widget"
+        style={styles.crops}
+      >
+        {CROPS.map((aspectRatio) => (
+          <View key={aspectRatio} style={[styles.crop, { flex: aspectRatio, aspectRatio }]}>
+            {uri ? <CoverImage uri={uri} photo={{ ...photo, focus }} /> : null}
+          </View>
+        ))}
       </View>
     </GestureHandlerRootView>
   );
@@ -103,7 +114,6 @@ const styles = StyleSheet.create({
     backgroundColor: withAlpha(colors.ground, 0.35),
     pointerEvents: "none",
   },
-  result: { flexDirection: "row", alignItems: "center", gap: space.md },
-  wideWidget: { width: 102, height: 48, borderRadius: radii.input, overflow: "hidden" },
-  hint: { flex: 1 },
+  crops: { flexDirection: "row", alignItems: "center", gap: space.md },
+  crop: { borderRadius: radii.group, backgroundColor: colors.raised, overflow: "hidden" },
 });

@@ -7,8 +7,9 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectAllowance } from "@/store/plus/selectors";
 import { space } from "@/theme";
 
-import { Banner, Text } from "../ui";
+import { Text } from "../ui";
 import { IntakeBanners } from "./IntakeBanners";
+import { OverLimitBanner } from "./OverLimitBanner";
 import { PhotoTile, TILE_MARGIN } from "./PhotoTile";
 import type { PhotoIntake } from "./usePhotoIntake";
 
@@ -21,6 +22,7 @@ interface Props {
 
 export function PhotoGrid({ photos, intake, onOpen, onHold }: Props): ReactNode {
   const limit = useAppSelector(selectAllowance).photos;
+  const isOverLimit = photos.length > limit;
   const list = useRef<FlashListRef<Photo>>(null);
   const { denied, report } = intake;
   const hasBanner = denied || Boolean(report && report.unreadable.length + report.leftOut > 0);
@@ -32,15 +34,11 @@ export function PhotoGrid({ photos, intake, onOpen, onHold }: Props): ReactNode 
   const header = (
     <View style={styles.header}>
       <IntakeBanners {...intake} />
-      {limit === 1 && photos.length > 1 && (
-        <Banner
-          icon="lock"
-          title="One photo shows without Plus"
-          message="Tap the one you want to show. The others stay saved, and come back with Plus."
-        />
-      )}
+      {isOverLimit && <OverLimitBanner count={photos.length} limit={limit} />}
       <Text variant="detail" tone="secondary">
-        {limit > 1 && `${photos.length} of ${limit}. `}Tap to edit, or hold to delete.
+        {limit > 1 && !isOverLimit
+          ? `${photos.length} of ${limit}. Tap to edit, or hold to delete.`
+          : "Tap to edit, or hold to delete."}
       </Text>
     </View>
   );

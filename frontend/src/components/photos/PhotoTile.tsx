@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { Photo } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectAdderName, selectPhotosInUse } from "@/store/photos/selectors";
-import { selectActivePhoto } from "@/store/plus/selectors";
+import { selectActivePhoto, selectHasPlus } from "@/store/plus/selectors";
 import { colors, radii, space } from "@/theme";
 
 import { Icon, LockBadge, spokenOption, Text, Touchable } from "../ui";
@@ -20,11 +20,17 @@ interface Props {
 
 export const TILE_MARGIN = space.md / 2;
 
+const ON_HOME = { text: "On Home", spoken: "on Home" };
+const NOT_IN_USE = { text: "Not in use", spoken: "not in use" };
+
 export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
   const isOnHome = useAppSelector((state) => selectActivePhoto(state)?.id === photo.id);
-  const locked = !useAppSelector(selectPhotosInUse).some(({ id }) => id === photo.id);
+  const isInUse = useAppSelector(selectPhotosInUse).some(({ id }) => id === photo.id);
+  const hasPlus = useAppSelector(selectHasPlus);
+  const locked = !isInUse && !hasPlus;
+  const badge = isOnHome ? ON_HOME : isInUse || locked ? null : NOT_IN_USE;
   const adder = useAppSelector((state) => selectAdderName(state, photo));
-  const spoken = `Photo ${place}, added by ${adder}${isOnHome ? ", on Home" : ""}`;
+  const spoken = [`Photo ${place}, added by ${adder}`, badge?.spoken].filter(Boolean).join(", ");
 
   const missing = (
     <View style={styles.missing}>
@@ -39,16 +45,14 @@ export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
     <Touchable aria-label={spokenOption(spoken, locked)} style={styles.tile} {...presses}>
       <View style={styles.picture}>
         <CouplePhoto photo={photo} fallback={missing} />
-        {locked && (
-          <View style={styles.resting}>
-            <LockBadge style={styles.lock} />
-          </View>
+        {!isInUse && (
+          <View style={styles.dimmed}>{locked && <LockBadge style={styles.lock} />}</View>
         )}
-        {isOnHome && (
+        {badge && (
           <View style={styles.badge}>
-            <Icon name="heart" size={12} tone="white" filled />
+            {isOnHome && <Icon name="heart" size={12} tone="white" filled />}
             <Text variant="caption" tone="white" maxFontSizeMultiplier={1.4}>
-              On Home
+              {badge.text}
             </Text>
           </View>
         )}
@@ -73,7 +77,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.sm,
   },
-  resting: { position: "absolute", inset: 0, backgroundColor: colors.overPhoto },
+  dimmed: { position: "absolute", inset: 0, backgroundColor: colors.overPhoto },
   lock: { top: space.sm, right: space.sm, padding: space.sm },
   badge: {
     position: "absolute",

@@ -50,7 +50,9 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
   if (hasPlus) {
     return (
       <Text variant="detail" tone="secondary" center>
-        Your album is full. Delete a photo to add another.
+        {roomWithPlus < 0
+          ? "Your album is full."
+          : "Your album is full. Delete a photo to add another."}
       </Text>
     );
   }

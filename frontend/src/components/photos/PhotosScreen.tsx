@@ -6,6 +6,7 @@ import { selectPhotos } from "@/store/records/selectors";
 import { Afterwards, EmptyState, Screen } from "../ui";
 import { DeletePhotoSheet } from "./DeletePhotoSheet";
 import { IntakeBanners } from "./IntakeBanners";
+import { NewPhotosSheet } from "./NewPhotosSheet";
 import { PhotoGrid } from "./PhotoGrid";
 import { PhotosFooter } from "./PhotosFooter";
 import { PhotoSheet } from "./PhotoSheet";
@@ -13,7 +14,9 @@ import { usePhotoIntake } from "./usePhotoIntake";
 
 export function PhotosScreen(): ReactNode {
   const photos = useAppSelector(selectPhotos);
-  const intake = usePhotoIntake();
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const intake = usePhotoIntake(setNewIds);
+  const newPhotos = photos.filter(({ id }) => newIds.includes(id));
   const [opened, setOpened] = useState<{ id: string; sheet: "photo" | "delete" | null }>();
   const photo = photos.find(({ id }) => id === opened?.id);
   const footer = <PhotosFooter {...intake} />;
@@ -40,12 +43,15 @@ export function PhotosScreen(): ReactNode {
           onHold={(id) => setOpened({ id, sheet: "delete" })}
         />
       </Afterwards>
+      {newPhotos.length > 0 && !(photo && opened?.sheet) && (
+        <NewPhotosSheet photos={newPhotos} onClosed={() => setNewIds([])} />
+      )}
       {photo && opened?.sheet === "photo" && (
         <PhotoSheet
           photo={photo}
-          onClosed={(errand) => {
-            setOpened({ id: photo.id, sheet: errand === "delete" ? "delete" : null });
-            if (errand === "replace") intake.replace(photo);
+          onClosed={(action) => {
+            setOpened({ id: photo.id, sheet: action === "delete" ? "delete" : null });
+            if (action === "replace") intake.replace(photo);
           }}
         />
       )}

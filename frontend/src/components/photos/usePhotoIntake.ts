@@ -15,7 +15,7 @@ export interface PhotoIntake {
   replace: (old: Photo) => void;
 }
 
-export function usePhotoIntake(): PhotoIntake {
+export function usePhotoIntake(onAdded: (photoIds: string[]) => void): PhotoIntake {
   const { denied, pick } = usePhotoPicker();
   const { busy, run } = useCommand();
   const [progress, setProgress] = useState({ done: 0, total: 1 });
@@ -33,12 +33,17 @@ export function usePhotoIntake(): PhotoIntake {
     add: (room) =>
       pick(room, (images) => {
         const adding = addPhotos(images, (done) => advance(done, images.length));
-        run(adding, "Couldn't add your photos. Try again.", setReport);
+        run(adding, "Couldn't add your photos. Try again.", (outcome) => {
+          setReport(outcome);
+          onAdded(outcome.addedIds);
+        });
       }),
     replace: (old) =>
       pick(1, ([image]) => {
         advance(0, 1);
-        run(replacePhoto(old, image), "Couldn't replace your photo. Try again.");
+        run(replacePhoto(old, image), "Couldn't replace your photo. Try again.", (id) =>
+          onAdded([id]),
+        );
       }),
   };
 }

@@ -21,7 +21,8 @@ test("an unreadable file is reported and the others are kept", async () => {
   const report = await phone.dispatch(
     addPhotos([good, broken, good], (done) => progress.push(done)),
   );
-  expect(report).toEqual({ unreadable: [broken], leftOut: 0 });
+  const addedIds = phone.select(selectPhotos).map(({ id }) => id);
+  expect(report).toEqual({ addedIds, unreadable: [broken], leftOut: 0 });
   expect(progress).toEqual([0, 1, 2]);
   expect(phone.select(selectPhotos).map(({ order }) => order)).toEqual([0, 1]);
 });

@@ -20,6 +20,7 @@ export interface PhotoDraft extends Pick<Photo, "width" | "height" | "focus"> {
 }
 
 export interface IntakeReport {
+  addedIds: string[];
   unreadable: PickedImage[];
   /** How many found no room. */
   leftOut: number;
@@ -41,8 +42,11 @@ export function preparePhoto({ uri }: PickedImage): Thunk<Promise<PhotoDraft>> {
   };
 }
 
-/** Adds a photo at the end, or in the place of one that it replaces. */
-export function keepPhoto({ jpeg, width, height, focus }: PhotoDraft, replaced?: Photo): Thunk {
+/** Adds a photo at the end, or in the place of one that it replaces, and gives its id. */
+export function keepPhoto(
+  { jpeg, width, height, focus }: PhotoDraft,
+  replaced?: Photo,
+): Thunk<Promise<string>> {
   return async (dispatch, getState, { cipher, clock, random }) => {
     const id = random.uuid();
     const { files } = dispatch(currentStorage());
@@ -67,11 +71,12 @@ export function keepPhoto({ jpeg, width, height, focus }: PhotoDraft, replaced?:
         ...(takesOver && { counter: { [ONLY]: { activePhotoId: id } } }),
       }),
     );
+    return id;
   };
 }
 
 /** The old photo goes only once the new one is safely stored. */
-export function replacePhoto(old: Photo, image: PickedImage): Thunk {
+export function replacePhoto(old: Photo, image: PickedImage): Thunk<Promise<string>> {
   return async (dispatch) => dispatch(keepPhoto(await dispatch(preparePhoto(image)), old));
 }
 
@@ -82,19 +87,20 @@ export function addPhotos(
 ): Thunk<Promise<IntakeReport>> {
   return (dispatch, getState, { runExclusive, log }) =>
     runExclusive("photos", async () => {
+      const addedIds: string[] = [];
       const unreadable: PickedImage[] = [];
       for (const [done, image] of picked.entries()) {
         if (selectRoomForPhotos(getState()) === 0)
-          return { unreadable, leftOut: picked.length - done };
+          return { addedIds, unreadable, leftOut: picked.length - done };
         onProgress(done);
         try {
-          await dispatch(keepPhoto(await dispatch(preparePhoto(image))));
+          addedIds.push(await dispatch(keepPhoto(await dispatch(preparePhoto(image)))));
         } catch (error) {
           if (!(error instanceof UnreadablePhoto)) throw error;
           log.error("A picked file is not a readable photo", error);
           unreadable.push(image);
         }
       }
-      return { unreadable, leftOut: 0 };
+      return { addedIds, unreadable, leftOut: 0 };
     });
 }

@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+
+import { useAppSelector } from "@/hooks/useStore";
+import { selectHasPlus } from "@/store/plus/selectors";
+
+import { Banner } from "../ui";
+
+interface Props {
+  count: number;
+  limit: number;
+}
+
+/** An album outgrows its limit when Plus ends, or when photos from two places come together. */
+export function OverLimitBanner({ count, limit }: Props): ReactNode {
+  return useAppSelector(selectHasPlus) ? (
+    <Banner
+      icon="photo"
+      title={`Together you added ${count} photos`}
+      message={`All are saved, but your widget uses ${limit}. Delete ${count - limit}, or move your favourites earlier.`}
+    />
+  ) : (
+    <Banner
+      icon="lock"
+      title="One photo shows without Plus"
+      message="Tap the one you want to show. The others stay saved, and come back with Plus."
+    />
+  );
+}
