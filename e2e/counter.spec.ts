@@ -11,6 +11,8 @@ async function enterStartDate(phone, day) {
 async function finishOnboarding(phone, answer = "Turn on notifications") {
   await button(phone, "Continue").click();
   await button(phone, answer).click();
+  await button(phone, "I've added it").click();
+  await button(phone, "Skip for now").click();
   await expect(phone.page.getByRole("tab", { name: "Home", selected: true })).toBeVisible();
 }
 
@@ -22,15 +24,10 @@ test.describe("onboarding", () => {
     await enterStartDate(phone, "2026-01-01");
 
     await phone.pick(button(phone, "Add a photo"), await photo(0));
+    await button(phone, "Keep this crop").click();
     await radio(phone, "Married").click();
     await phone.expectAccessible();
-    await button(phone, "Set focus").click();
-    await phone.expectAccessible();
-    await button(phone, "Keep this focus").click();
-    await button(phone, "Continue").click();
-    await expect(phone.page.getByText(/A reminder for 100 days/)).toBeVisible();
-    await phone.expectAccessible();
-    await button(phone, "Turn on notifications").click();
+    await finishOnboarding(phone);
 
     await expect(count(phone)).toHaveText("99 days");
     await expect(phone.page.getByText("Next: 100 days, in 1 day")).toBeVisible();
@@ -63,6 +60,7 @@ test.describe("onboarding", () => {
     const phone = await world.phone();
     await enterStartDate(phone, "2024-02-14");
     await phone.pick(button(phone, "Add a photo"), await photo("red"));
+    await button(phone, "Keep this crop").click();
     await radio(phone, "Your own").click();
     await button(phone, "Continue").click();
     await expect(phone.page.getByRole("alert")).toHaveText("Write a label, or pick one above.");

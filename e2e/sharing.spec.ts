@@ -1,6 +1,12 @@
 import { button, expect, photo, test } from "./support";
 import { pairedPhones } from "./support/pair";
-import { acceptOnScreen, enterCode, inviteOnScreen, photosOn } from "./support/sharing";
+import {
+  acceptOnScreen,
+  enterCode,
+  inviteOnScreen,
+  photosOn,
+  skipFirstMinutesOn,
+} from "./support/sharing";
 
 test("a code entered within 48 hours gives the same start date and photo, with the inviter closed", async ({
   world,
@@ -103,6 +109,7 @@ test("the camera joins once it is allowed and sees an invite", async ({ world })
 
 test("a joiner with a counter picks a start date and what to bring", async ({ world }) => {
   const alex = await world.phone({ counter: { days: 99, photos: 1 } });
+  await skipFirstMinutesOn(alex);
   const code = await alex.invite("Alex");
   const dates = [{ title: "Rome", date: "2025-08-01" }];
   const sam = await world.phone({ counter: { days: 120, photos: [3], dates }, route: "/share" });

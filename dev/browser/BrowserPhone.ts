@@ -5,6 +5,7 @@ import type { Changes } from "@/domain/records/changes";
 import { fillSlots } from "@/domain/widget/slots";
 import type { Push } from "@/services/PushGateway";
 import type { Services } from "@/services/Services";
+import { endCelebration, leaveStep } from "@/store/onboarding/thunks";
 import { saveChanges } from "@/store/records/thunks";
 import type { State } from "@/store/types";
 import { readCounterFace } from "@/store/widgets/readFaces";
@@ -107,6 +108,12 @@ export class BrowserPhone extends PretendPhone {
 
   saveChanges(changes: Changes): Promise<void> {
     return this.dispatch(saveChanges(changes));
+  }
+
+  /** Goes past the steps and the celebration that follow a pairing. */
+  async skipFirstMinutes(): Promise<void> {
+    const skips = [leaveStep("notifications"), leaveStep("widget"), endCelebration()];
+    await Promise.all(skips.map((skip) => this.dispatch(skip)));
   }
 
   async seedCounter(seed: Seed): Promise<void> {

@@ -5,6 +5,7 @@ import { type Counter, type Fields, ONLY, type WidgetConfig } from "@/domain/rec
 import { photoFile } from "@/domain/records/photoFile";
 import { startCounter } from "@/store/lifecycle/counters";
 import { addMissingNotes } from "@/store/notes/storage/archive";
+import { leaveStep } from "@/store/onboarding/thunks";
 import { selectMemberId } from "@/store/records/selectors";
 import { currentStorage, saveChanges } from "@/store/records/thunks";
 import type { Thunk } from "@/store/types";
@@ -15,7 +16,7 @@ import { sampleNotes } from "./sampleNotes";
 
 type SeedDate = Pick<Fields<"dates">, "title" | "date"> & Partial<Fields<"dates">>;
 
-/** A ready-made counter. */
+/** A ready-made counter, on a phone that is past onboarding. */
 export interface Seed extends Partial<Counter> {
   /** Days together, for a seed with no `startDate`; 99 if left out. */
   days?: number;
@@ -32,6 +33,7 @@ export function seedCounter(seed: Seed): Thunk {
   return async (dispatch, getState, { clock, random }) => {
     const createdAt = clock.now();
     const startDate = plusDays(dayAt(createdAt, clock.timeZone()), -days);
+    await dispatch(leaveStep("notifications"));
     await dispatch(startCounter({ startDate, ...rest }));
 
     const pictures = typeof photos === "number" ? [...Array(photos).keys()] : photos;

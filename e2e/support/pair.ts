@@ -7,7 +7,9 @@ import type { Phone } from "./phone";
 export async function pair(inviter: Phone, joiner: Phone): Promise<void> {
   await joiner.join(await inviter.invite("Alex"), "Sam");
   for (const phone of [inviter, joiner]) {
-    await expect.poll(() => isSettledIn(phone), { timeout: 30_000 }).toBe(true);
+    await settled(phone);
+    await phone.skipFirstMinutes();
+    await settled(phone);
   }
 }
 
@@ -23,6 +25,10 @@ export async function pairedPhones(
   await sam.page.waitForURL("/");
   await sam.open(route);
   return { alex, sam };
+}
+
+function settled(phone: Phone): Promise<void> {
+  return expect.poll(() => isSettledIn(phone), { timeout: 30_000 }).toBe(true);
 }
 
 async function isSettledIn(phone: Phone): Promise<boolean> {

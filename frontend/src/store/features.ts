@@ -1,5 +1,6 @@
 import { wireLock } from "./lock/listeners";
 import { wireNotes } from "./notes/listeners";
+import { wireOnboarding } from "./onboarding/listeners";
 import { wirePhone } from "./phone/listeners";
 import { wirePlus } from "./plus/listeners";
 import { wireRating } from "./rating/listeners";
@@ -13,6 +14,7 @@ import { wireWidgets } from "./widgets/listeners";
 export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
   wirePhone,
   wireLock,
+  wireOnboarding,
   wirePlus,
   wireWidgets,
   wireReminders,

@@ -1,13 +1,12 @@
-import { type ReactNode, useEffect } from "react";
-import { Keyboard, StyleSheet } from "react-native";
+import { type ReactNode, useEffect, useSyncExternalStore } from "react";
+import { AppState, Keyboard, StyleSheet } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectHasLock, selectIsLocked } from "@/store/lock/selectors";
 
-import { Mark, Screen, Veil, VeilContext } from "../ui";
+import { Covered, LockCoverContext, Mark, Screen } from "../ui";
 import { LockedScreen } from "./LockedScreen";
-import { useIsInterrupted } from "./useIsInterrupted";
 
 interface Props {
   children: ReactNode;
@@ -17,7 +16,11 @@ export function LockGate({ children }: Props): ReactNode {
   const { screenLock, log } = useServices();
   const hasLock = useAppSelector(selectHasLock);
   const isLocked = useAppSelector(selectIsLocked);
-  const isInterrupted = useIsInterrupted();
+  // On iOS the app switcher shows a live app, which is not yet in the background.
+  const isInterrupted = useSyncExternalStore(
+    onAppState,
+    () => AppState.currentState === "inactive",
+  );
 
   useEffect(() => {
     screenLock
@@ -36,12 +39,18 @@ export function LockGate({ children }: Props): ReactNode {
         <Mark size={120} />
       </Screen>
     ) : null;
+  const cover = isLocked ? <LockedScreen /> : blank;
 
   return (
-    <VeilContext value={isLocked ? <LockedScreen /> : blank}>
-      <Veil>{children}</Veil>
-    </VeilContext>
+    <LockCoverContext value={cover}>
+      <Covered by={cover}>{children}</Covered>
+    </LockCoverContext>
   );
+}
+
+function onAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
 }
 
 const styles = StyleSheet.create({ blank: { alignItems: "center", justifyContent: "center" } });

@@ -11,7 +11,8 @@ import { StartDateField } from "../counter/StartDateField";
 import { useCounterForm } from "../counter/useCounterForm";
 import { CloudCounterOffer } from "../sync/CloudCounterOffer";
 import { CloudRestoreButton } from "../sync/CloudRestoreButton";
-import { Button, RiseIn, Screen, Text } from "../ui";
+import { Button, RiseIn, Screen } from "../ui";
+import { Headline } from "./Headline";
 import { WelcomeThread } from "./WelcomeThread";
 
 interface Props {
@@ -27,12 +28,10 @@ export function DateStep({ startDate, onNext }: Props): ReactNode {
     <Screen>
       <RiseIn style={styles.hero}>
         <WelcomeThread />
-        <Text role="heading" variant="display" center>
-          {"When did\nit all begin?"}
-        </Text>
-        <Text tone="secondary" center>
-          {"SinceWe counts every day since.\nNo account, no ads, just you two."}
-        </Text>
+        <Headline
+          title={"When did\nit all begin?"}
+          message={"SinceWe counts every day since.\nNo account, no ads, just you two."}
+        />
       </RiseIn>
       <CloudCounterOffer />
       <RiseIn order={1} style={styles.form}>

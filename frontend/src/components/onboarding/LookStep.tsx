@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { CounterForm } from "@/domain/counterForm";
 import { useCommand } from "@/hooks/useCommand";
+import { startOwnCounter } from "@/store/onboarding/thunks";
 import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 import { space } from "@/theme";
 
@@ -10,41 +11,57 @@ import { CounterCard } from "../counter/CounterCard";
 import { LabelField } from "../counter/LabelField";
 import { useCounterForm } from "../counter/useCounterForm";
 import { CoverImage } from "../photos/CoverImage";
+import { CropSheet } from "../photos/CropSheet";
 import { FocusPicker } from "../photos/FocusPicker";
 import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
 import { PhotoWash } from "../photos/PhotoWash";
 import { usePhotoPicker } from "../photos/usePhotoPicker";
-import { Button, RiseIn, Sheet } from "../ui";
-import { StepScreen } from "./StepScreen";
+import { CloudCounterOffer } from "../sync/CloudCounterOffer";
+import { Button, RiseIn, Screen } from "../ui";
+import { StepCount } from "./StepCount";
+import { useAndroidBack } from "./useAndroidBack";
 
 interface Props {
   counter: CounterForm;
   photo: PhotoDraft | null;
   onPhoto: (photo: PhotoDraft) => void;
   onBack: (counter: CounterForm) => void;
-  onNext: (counter: CounterForm) => void;
 }
 
 /** What the rest of the step needs; the card takes what is left. */
 const FORM_HEIGHT = 410;
 
-export function LookStep({ counter, photo, onPhoto, onBack, onNext }: Props): ReactNode {
+export function LookStep({ counter, photo, onPhoto, onBack }: Props): ReactNode {
   const { height } = useWindowDimensions();
-  const form = useCounterForm(counter, onNext);
+  const starting = useCommand();
+  const form = useCounterForm(counter, (answers) =>
+    starting.run(startOwnCounter(answers, photo), "Couldn't start your counter. Try again."),
+  );
   const { denied, pick } = usePhotoPicker();
   const { busy, run } = useCommand();
-  const [focusing, setFocusing] = useState(false);
+  const [cropping, setCropping] = useState(false);
+  const goBack = (): void => onBack(form.values);
+  useAndroidBack(goBack);
+
+  function showCrop(draft: PhotoDraft): void {
+    onPhoto(draft);
+    setCropping(true);
+  }
 
   const choosePhoto = (): void =>
-    pick(1, ([image]) => run(preparePhoto(image), "Couldn't add that photo. Try again.", onPhoto));
+    pick(1, ([image]) => run(preparePhoto(image), "Couldn't add that photo. Try again.", showCrop));
 
   return (
-    <StepScreen
-      step={2}
+    <Screen
       title="Make it yours"
-      onBack={() => onBack(form.values)}
-      footer={<Button label="Continue" disabled={busy} onPress={form.handleSubmit} />}
+      exit="back"
+      onExit={goBack}
+      action={<StepCount step="look" />}
+      footer={
+        <Button label="Continue" busy={starting.busy} disabled={busy} onPress={form.handleSubmit} />
+      }
     >
+      <CloudCounterOffer />
       {denied && <PhotoAccessBanner />}
       <RiseIn>
         <CounterCard
@@ -63,10 +80,10 @@ export function LookStep({ counter, photo, onPhoto, onBack, onNext }: Props): Re
             />
             {photo && (
               <Button
-                label="Set focus"
+                label="Adjust crop"
                 variant="overPhoto"
                 compact
-                onPress={() => setFocusing(true)}
+                onPress={() => setCropping(true)}
               />
             )}
           </View>
@@ -74,20 +91,16 @@ export function LookStep({ counter, photo, onPhoto, onBack, onNext }: Props): Re
       </RiseIn>
       <LabelField form={form} />
       {photo && (
-        <Sheet
-          visible={focusing}
-          title="Focus point"
-          onClose={() => setFocusing(false)}
-          footer={<Button label="Keep this focus" onPress={() => setFocusing(false)} />}
-        >
+        <CropSheet visible={cropping} onClose={() => setCropping(false)}>
           <FocusPicker
+            key={photo.uri}
             uri={photo.uri}
             photo={photo}
             onChange={(focus) => onPhoto({ ...photo, focus })}
           />
-        </Sheet>
+        </CropSheet>
       )}
-    </StepScreen>
+    </Screen>
   );
 }
 

@@ -4,12 +4,12 @@ import { type CounterForm, SUGGESTED_LABELS } from "@/domain/counterForm";
 import type { PhotoDraft } from "@/store/photos/intake";
 
 import { DateStep } from "./DateStep";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { LookStep } from "./LookStep";
-import { RemindersStep } from "./RemindersStep";
 
-type Step = "date" | "look" | "reminders";
+type Step = "date" | "look";
 
-/** Nothing is stored until the last step, so a counter in the cloud can still be restored. */
+/** Nothing is stored until both steps are done, so a counter in the cloud can still be restored. */
 export function OnboardingScreen(): ReactNode {
   const [step, setStep] = useState<Step>("date");
   const [counter, setCounter] = useState<CounterForm>({
@@ -23,20 +23,14 @@ export function OnboardingScreen(): ReactNode {
     setStep(next);
   };
 
-  switch (step) {
-    case "date":
-      return <DateStep startDate={counter.startDate} onNext={goTo("look")} />;
-    case "look":
-      return (
-        <LookStep
-          counter={counter}
-          photo={photo}
-          onPhoto={setPhoto}
-          onBack={goTo("date")}
-          onNext={goTo("reminders")}
-        />
-      );
-    case "reminders":
-      return <RemindersStep counter={counter} photo={photo} onBack={() => setStep("look")} />;
-  }
+  return (
+    <>
+      {step === "date" ? (
+        <DateStep startDate={counter.startDate} onNext={goTo("look")} />
+      ) : (
+        <LookStep counter={counter} photo={photo} onPhoto={setPhoto} onBack={goTo("date")} />
+      )}
+      <DoubleTapGuard page={step} />
+    </>
+  );
 }

@@ -1,38 +1,44 @@
-import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
-import { BackHandler, Platform } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
-import { CloudCounterOffer } from "../sync/CloudCounterOffer";
-import { Screen, Text } from "../ui";
+import { useAppDispatch } from "@/hooks/useStore";
+import type { OptionalStep } from "@/store/onboarding/selectors";
+import { leaveStep } from "@/store/onboarding/thunks";
+
+import { type Action, Button, Screen } from "../ui";
+import { StepCount } from "./StepCount";
+import { useAndroidBack } from "./useAndroidBack";
 
 interface Props {
-  step: number;
+  step: OptionalStep;
+  /** Without one, the content stands in the middle under a heading of its own. */
   title?: string;
-  onBack: () => void;
-  footer: ReactNode;
+  action: Action;
   children: ReactNode;
 }
 
-const STEPS = 3;
+/** A step that follows getting a counter, and can be skipped. */
+export function StepScreen({ step, title, action, children }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const skip = (): void => void dispatch(leaveStep(step));
+  useAndroidBack(skip);
 
-/** A later step of onboarding, from which Android's back goes to the step before. */
-export function StepScreen({ step, title, onBack, footer, children }: Props): ReactNode {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
+  const footer = (
+    <>
+      <Button {...action} />
+      <Button label="Skip for now" variant="plain" disabled={action.busy} onPress={skip} />
+    </>
   );
-
-  const place = <Text variant="caption" tone="secondary">{`${step} of ${STEPS}`}</Text>;
   return (
-    <Screen title={title} exit="back" onExit={onBack} action={place} footer={footer}>
-      <CloudCounterOffer />
+    <Screen
+      title={title}
+      action={<StepCount step={step} />}
+      footer={footer}
+      contentStyle={!title && styles.middle}
+    >
       {children}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ middle: { justifyContent: "center", paddingBottom: 0 } });

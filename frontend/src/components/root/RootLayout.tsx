@@ -12,6 +12,7 @@ import { Navigator } from "./Navigator";
 import { Notices } from "./Notices";
 import { LockGate } from "../lock/LockGate";
 import { TugOverlay } from "../notes/TugOverlay";
+import { FirstMinutes } from "../onboarding/FirstMinutes";
 import { SheetStack } from "../ui";
 import { FilterRenderer } from "../widget/FilterRenderer";
 
@@ -27,7 +28,9 @@ export function RootLayout(): ReactNode {
             <FilterRenderer />
             <LockGate>
               <SheetStack notice={<Notices />}>
-                <Navigator />
+                <FirstMinutes>
+                  <Navigator />
+                </FirstMinutes>
                 <TugOverlay />
               </SheetStack>
             </LockGate>

@@ -1,13 +1,13 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useContext, useEffect, useEffectEvent, useState } from "react";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 
 import { space } from "@/theme";
 
 import { Button } from "./Button";
+import { Covered, LockCoverContext } from "./Covered";
 import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
-import { Veil } from "./Veil";
 
 interface Props {
   visible: boolean;
@@ -34,6 +34,7 @@ export function Sheet({
   footer,
   children,
 }: Props): ReactNode {
+  const lockCover = useContext(LockCoverContext);
   const isFocused = useIsFocused();
   const [phase, setPhase] = useState<Phase>("unopened");
   const [asking, setAsking] = useState(false);
@@ -75,7 +76,7 @@ export function Sheet({
       onRequestClose={dismiss}
       onDismiss={() => setPhase("hidden")}
     >
-      <Veil>
+      <Covered by={lockCover}>
         <SheetPanel raised={visible} title={title} onDismiss={dismiss} onLowered={leaveScreen}>
           <ScrollView
             tabIndex={0}
@@ -88,7 +89,7 @@ export function Sheet({
             <View style={styles.footer}>{asking ? question : footer}</View>
           ) : null}
         </SheetPanel>
-      </Veil>
+      </Covered>
     </Modal>
   );
 }

@@ -61,6 +61,10 @@ export function SheetStackEntry({ noticeTop }: { noticeTop: number }): ReactNode
   return sheetIds.at(-1) === id && <View style={[styles.layer, { top: noticeTop }]}>{notice}</View>;
 }
 
+export function useHasOpenSheet(): boolean {
+  return useContext(StackContext).sheetIds.length > 0;
+}
+
 const styles = StyleSheet.create({
   layer: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
 });

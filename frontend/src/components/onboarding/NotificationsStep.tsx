@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatDay, plusDays } from "@/domain/calendar";
+import { milestoneTitle } from "@/domain/milestones/builtIn";
+import { stretchOn } from "@/domain/milestones/stretch";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale, selectToday } from "@/store/phone/slice";
+import { askForNotifications } from "@/store/phone/thunks";
+import { selectHasPlus } from "@/store/plus/selectors";
+import { selectCounter } from "@/store/records/selectors";
+import { selectPartner } from "@/store/sharing/selectors";
+import { space } from "@/theme";
+
+import { RiseIn } from "../ui";
+import { AlertPreview } from "./AlertPreview";
+import { Headline } from "./Headline";
+import { StepScreen } from "./StepScreen";
+
+export function NotificationsStep(): ReactNode {
+  const counter = useAppSelector(selectCounter);
+  const hasPlus = useAppSelector(selectHasPlus);
+  const isShared = useAppSelector(selectPartner) !== null;
+  const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
+  const { busy, run } = useCommand();
+  if (!counter) return null;
+
+  const { next } = stretchOn(counter, hasPlus, plusDays(today, 1));
+  const onPress = (): void =>
+    run(askForNotifications(), "Notifications weren't turned on. Try again.");
+
+  return (
+    <StepScreen step="notifications" action={{ label: "Turn on notifications", busy, onPress }}>
+      <Headline
+        title={"Never miss a day\nthat matters"}
+        message="A reminder for 100 days, each month of your first year and every anniversary."
+      />
+      <View style={styles.alerts}>
+        <RiseIn order={1}>
+          <AlertPreview
+            title={milestoneTitle(next, locale)}
+            message={`Your next one, on ${formatDay(next.day, locale, "dayAndMonth")}`}
+          />
+        </RiseIn>
+        <RiseIn order={3}>
+          <AlertPreview
+            title="A note from your partner"
+            message={isShared ? "The moment they send it" : "Once you share your counter"}
+          />
+        </RiseIn>
+      </View>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({ alerts: { gap: space.sm, marginTop: space.sm } });

@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { endCelebration } from "@/store/onboarding/thunks";
+import { selectPreferences } from "@/store/records/selectors";
+import { selectPartner } from "@/store/sharing/selectors";
+
+import { Confetti } from "../dates/Confetti";
+import { Button, Screen } from "../ui";
+import { Headline } from "./Headline";
+import { useAndroidBack } from "./useAndroidBack";
+import { WidgetPair } from "./WidgetPair";
+
+export function PairedScreen(): ReactNode {
+  const { haptics } = useServices();
+  const { quiet } = useAppSelector(selectPreferences);
+  const name = useAppSelector(selectPartner)?.nickname;
+  const { run } = useCommand();
+  const close = (): void => run(endCelebration(), "That couldn't be saved. Try again.");
+  useAndroidBack(close);
+
+  useEffect(() => {
+    if (!quiet) haptics.play("success");
+  }, [haptics, quiet]);
+
+  function writeNote(): void {
+    router.dismissTo("/notes");
+    close();
+  }
+
+  const footer = (
+    <>
+      <Button label="Send a first note" icon="send" onPress={writeNote} />
+      <Button label="Write one later" variant="plain" onPress={close} />
+    </>
+  );
+  return (
+    <Screen footer={footer} contentStyle={styles.middle}>
+      <View>
+        {!quiet && <Confetti />}
+        <WidgetPair />
+      </View>
+      <Headline
+        title={name ? `You and ${name} are connected` : "You two are connected"}
+        message="You share one counter now, and what you write lands on their widget."
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ middle: { justifyContent: "center" } });
