@@ -108,8 +108,9 @@
   }
 
   .accessories {
-    display: flex;
-    gap: 24px;
+    display: grid;
+    grid-template-columns: auto auto;
+    gap: 12px 24px;
   }
 
   .alerts {

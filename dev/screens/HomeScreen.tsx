@@ -1,15 +1,23 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { HOME_SIZES, WIDGET_SIZES } from "@/domain/widget/scene";
+import { WIDGET_SIZES } from "@/domain/widget/scene";
 
 import { AppIcon } from "./AppIcon";
 import type { ScreenProps } from "./ScreenProps";
 import { Widget } from "./Widget";
 
-const KINDS = [
-  { kind: "counter", title: "SinceWe" },
-  { kind: "notes", title: "Notes" },
+const TITLES = { counter: "SinceWe", countdown: "Countdown", notes: "Notes" };
+
+const PLACED = [
+  ["counter", "small"],
+  ["notes", "small"],
+  ["countdown", "medium"],
+  ["counter", "medium"],
+  ["notes", "medium"],
+  ["counter", "large"],
+  ["notes", "large"],
+  ["countdown", "small"],
 ] as const;
 
 export function HomeScreen({ phone }: ScreenProps): ReactElement {
@@ -19,14 +27,12 @@ export function HomeScreen({ phone }: ScreenProps): ReactElement {
   return (
     <section className="screen wallpaper" aria-label="Home Screen">
       <div className="widgets" style={{ width }}>
-        {HOME_SIZES.flatMap((size) =>
-          KINDS.map(({ kind, title }) => (
-            <figure key={kind + size}>
-              <Widget phone={phone} kind={kind} size={size} scale={scale} />
-              <figcaption>{title}</figcaption>
-            </figure>
-          )),
-        )}
+        {PLACED.map(([kind, size]) => (
+          <figure key={kind + size}>
+            <Widget phone={phone} kind={kind} size={size} scale={scale} />
+            <figcaption>{TITLES[kind]}</figcaption>
+          </figure>
+        ))}
       </div>
       <button className="dock glass" aria-label="Open SinceWe" onClick={() => void phone.open()}>
         <AppIcon phone={phone} size={60} />

@@ -10,10 +10,14 @@ export function LockScreen({ phone }: ScreenProps): ReactElement {
     <section className="screen wallpaper lock" aria-label="Lock Screen">
       <p className="date">{dateText(phone)}</p>
       <Widget phone={phone} kind="counter" size="inline" scale={1} />
+      <Widget phone={phone} kind="countdown" size="inline" scale={1} />
       <p className="time">{timeText(phone)}</p>
       <div className="accessories">
         <Widget phone={phone} kind="counter" size="rectangular" scale={1} />
         <Widget phone={phone} kind="counter" size="circular" scale={1} />
+        <Widget phone={phone} kind="countdown" size="rectangular" scale={1} />
+        <Widget phone={phone} kind="countdown" size="circular" scale={1} />
+        <Widget phone={phone} kind="notes" size="rectangular" scale={1} />
       </div>
       <div className="alerts">
         {phone.inspect().alerts.map((alert) => (

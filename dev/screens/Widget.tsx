@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect, useState } from "react";
 
-import { type Face, type HomeSize, WIDGET_SIZES, type WidgetSize } from "@/domain/widget/scene";
-import { readCounterFace, readNotesFace } from "@/store/widgets/readFaces";
+import type { WidgetKind } from "@/domain/widget/kinds";
+import { type Face, WIDGET_SIZES, type WidgetSize } from "@/domain/widget/scene";
+import { readFace } from "@/store/widgets/readFaces";
 
 import type { ScreenProps } from "./ScreenProps";
 import { StoredScene } from "./StoredScene";
 
 interface Props extends ScreenProps {
-  kind: "counter" | "notes";
+  kind: WidgetKind;
   size: WidgetSize;
   scale: number;
 }
@@ -22,11 +23,7 @@ export function Widget({ phone, kind, size, scale }: Props): ReactElement {
 
   useEffect(() => {
     let current = true;
-    const reading =
-      kind === "counter"
-        ? readCounterFace(files, today, size)
-        : readNotesFace(files, today, size as HomeSize);
-    void reading.then((read) => current && setFace(read));
+    void readFace(kind, files, today, size).then((read) => current && setFace(read));
     return () => {
       current = false;
     };

@@ -1,28 +1,17 @@
 import type { ReactNode } from "react";
 
 import { SceneView } from "@/components/widget/SceneView";
-import { noteTemplates } from "@/domain/notes/scenes";
-import { WIDGET_FORMAT } from "@/domain/widget/container";
 import { previewOf } from "@/domain/widget/counter/preview";
-import { type NoteFile, notesFace } from "@/domain/widget/noteFiles";
 
-import { drawn, sampleLook, TODAY } from "./samples";
+import { drawn, sampleLook, sampleNote, TODAY } from "./samples";
 
 const COUPLE = { days: 847, uris: drawn(0) };
-const NOTE: NoteFile = {
-  format: WIDGET_FORMAT,
-  id: "",
-  kind: "text",
-  sentOn: TODAY,
-  slots: { text: "Thinking of you" },
-};
+const WAITING = { days: 353, uris: drawn(1), kind: "countdown" } as const;
 
 const PREVIEWS = {
   counter: previewOf(sampleLook(COUPLE, "classic"), TODAY, "small", COUPLE.uris),
-  notes: {
-    face: notesFace(noteTemplates("Your partner", false), [NOTE], TODAY, "medium"),
-    pictures: {},
-  },
+  countdown: previewOf(sampleLook(WAITING, "classic"), TODAY, "small", WAITING.uris),
+  notes: { face: sampleNote("Thinking of you", "medium", "Your partner"), pictures: {} },
 };
 
 /** What Android's widget picker shows, at twice the size for a sharp picture. */

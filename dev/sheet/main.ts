@@ -1,4 +1,4 @@
-// Draws every widget style with the app's own renderer: a sheet to check by eye, the README's
+// Draws every widget style with the app's own renderer: sheets to check by eye, the README's
 // picture, and the previews in Android's widget picker.
 import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
@@ -8,11 +8,12 @@ import { build } from "esbuild";
 import sharp from "sharp";
 
 import { FONTS } from "@/domain/widget/fonts";
+import { WIDGET_KINDS } from "@/domain/widget/kinds";
 
 import { chromiumOptions } from "../../e2e/support/chromium";
 
 const inRepo = (path: string): string => fileURLToPath(new URL(`../../${path}`, import.meta.url));
-const SHEET = inRepo("test-results/widget-sheet.png");
+const SHEETS = inRepo("test-results/widget-sheets");
 const SHOWCASE = inRepo("docs/images/widgets.jpg");
 const PREVIEWS = inRepo("frontend/assets/widgets");
 
@@ -37,16 +38,19 @@ try {
     });
   }
   await page.addScriptTag({ content: outputFiles.map(({ text }) => text).join("") });
-  await page.locator("#sheet").screenshot({ path: SHEET, timeout: 120_000 });
-  const showcase = await page.locator("#showcase").screenshot();
+  const showcase = await page.locator("#showcase").screenshot({ timeout: 120_000 });
+  for (const sheet of await page.locator("[data-sheet]").all()) {
+    const path = `${SHEETS}/${await sheet.getAttribute("data-sheet")}.png`;
+    await sheet.screenshot({ path, timeout: 120_000 });
+  }
   await sharp(showcase)
     .jpeg({ quality: 88, mozjpeg: true, chromaSubsampling: "4:4:4" })
     .toFile(SHOWCASE);
-  for (const name of ["counter", "notes"]) {
+  for (const name of WIDGET_KINDS) {
     const preview = await page.locator(`#${name}`).screenshot({ omitBackground: true });
     await sharp(preview).png({ compressionLevel: 9 }).toFile(`${PREVIEWS}/${name}.png`);
   }
-  console.log(`Wrote ${SHEET}, ${SHOWCASE} and ${PREVIEWS}`);
+  console.log(`Wrote ${SHEETS}, ${SHOWCASE} and ${PREVIEWS}`);
 } finally {
   await browser.close();
 }

@@ -7,18 +7,30 @@ import { type HomeSize, LOCK_SIZES, type WidgetSize } from "@/domain/widget/scen
 import { STYLES } from "@/domain/widget/styles";
 
 import { PickerPreviews } from "./PickerPreviews";
-import { drawn, HARD_CASES, type Sample, sampleLook, TODAY } from "./samples";
+import {
+  drawn,
+  HARD_CASES,
+  LONG_TEXTS,
+  NOTES,
+  type Sample,
+  sampleLook,
+  sampleNote,
+  SPECIAL_DAYS,
+  TODAY,
+} from "./samples";
 
 const SHEET_SIZES: WidgetSize[] = ["small", "standBy", "medium", "large", ...LOCK_SIZES];
+const NOTE_SIZES = ["small", "rectangular", "medium", "large"] as const;
+const SHEETS = { photos: HARD_CASES, texts: LONG_TEXTS, days: SPECIAL_DAYS };
 const GRID_AREAS: Record<HomeSize, string> = {
   small: "auto",
   medium: "auto / span 2",
   large: "span 2 / span 2",
 };
 
-const SHOWCASE: [style: string, HomeSize, Omit<Sample, "days">][] = [
+const SHOWCASE: [style: string, HomeSize, Omit<Sample, "days"> & { days?: number }][] = [
   ["classic", "large", { uris: drawn(0) }],
-  ["heart", "small", { uris: drawn(9) }],
+  ["heart", "small", { uris: drawn(9), kind: "countdown", title: "Lisbon" }],
   ["bold", "small", { uris: drawn(3) }],
   ["stamp", "medium", { uris: drawn(1), config: { caption: "Same sky, always" } }],
   ["nextUp", "medium", { uris: drawn(13) }],
@@ -26,7 +38,7 @@ const SHOWCASE: [style: string, HomeSize, Omit<Sample, "days">][] = [
   ["minimal", "medium", { uris: drawn(4), counter: { countFormat: "ymd" } }],
   ["calendar", "medium", { uris: drawn(2), accent: "sky" }],
   ["glass", "medium", { uris: drawn(11) }],
-  ["split", "medium", { uris: drawn(19), accent: "lilac" }],
+  ["split", "medium", { uris: drawn(19), accent: "lilac", days: 730 }],
   ["calendar", "small", { uris: drawn(18) }],
   ["stamp", "small", { uris: drawn(16) }],
 ];
@@ -36,6 +48,8 @@ function widget(style: string, size: WidgetSize, sample: Sample): ReactNode {
     <SceneView key={size} {...previewOf(sampleLook(sample, style), TODAY, size, sample.uris)} />
   );
 }
+
+const CELL: CSSProperties = { display: "flex", flexWrap: "wrap", gap: 12 };
 
 const board = (columns: string, gap: string): CSSProperties => ({
   display: "grid",
@@ -57,14 +71,25 @@ createRoot(document.body).render(
         </div>
       ))}
     </div>
-    <div id="sheet" style={board(`repeat(${HARD_CASES.length}, 364px)`, "24px")}>
-      {Object.keys(STYLES).flatMap((style) =>
-        HARD_CASES.map((sample, index) => (
-          <div key={style + index} style={{ display: "flex", flexWrap: "wrap", gap: 12 }}>
-            {SHEET_SIZES.map((size) => widget(style, size, sample))}
-          </div>
-        )),
-      )}
+    {Object.entries(SHEETS).map(([name, samples]) => (
+      <div key={name} data-sheet={name} style={board(`repeat(${samples.length}, 364px)`, "24px")}>
+        {Object.keys(STYLES).flatMap((style) =>
+          samples.map((sample, index) => (
+            <div key={style + index} style={CELL}>
+              {SHEET_SIZES.map((size) => widget(style, size, sample))}
+            </div>
+          )),
+        )}
+      </div>
+    ))}
+    <div data-sheet="notes" style={board("repeat(4, 364px)", "24px")}>
+      {NOTES.map((text, index) => (
+        <div key={text} style={CELL}>
+          {NOTE_SIZES.map((size) => (
+            <SceneView key={size} face={sampleNote(text, size, "Alex", index ** 3)} pictures={{}} />
+          ))}
+        </div>
+      ))}
     </div>
   </>,
 );

@@ -1,7 +1,12 @@
 import { plusDays } from "@/domain/calendar";
-import type { Counter, WidgetConfig } from "@/domain/records/model";
-import { DEFAULT_WIDGET } from "@/domain/records/read";
-import { type Look, lookOf } from "@/domain/widget/counter/look";
+import { fitted, noteTemplates } from "@/domain/notes/scenes";
+import type { Counter, OwnDate, WidgetConfig } from "@/domain/records/model";
+import { COUNTER_DEFAULTS, DEFAULT_WIDGET } from "@/domain/records/read";
+import { WIDGET_FORMAT } from "@/domain/widget/container";
+import { type Look, lookFor, lookOf } from "@/domain/widget/counter/look";
+import type { CountingKind } from "@/domain/widget/kinds";
+import { type NoteSize, notesFace } from "@/domain/widget/noteFiles";
+import type { Face } from "@/domain/widget/scene";
 
 import { PICTURE_SIZE, samplePicture } from "../samples/pictures";
 
@@ -9,6 +14,9 @@ export interface Sample {
   days: number;
   /** The addresses of its photos. */
   uris: string[];
+  kind?: CountingKind;
+  /** The title of a date 71 days ahead, which the widget counts down to. */
+  title?: string;
   accent?: string;
   counter?: Partial<Counter>;
   config?: Partial<WidgetConfig>;
@@ -41,8 +49,52 @@ export const HARD_CASES: Sample[] = [
   },
 ];
 
+/** The longest labels, titles and captions, in Latin, Cyrillic, Japanese and emoji. */
+export const LONG_TEXTS: Sample[] = [
+  {
+    days: 847,
+    uris: drawn(1),
+    title: "Our honeymoon in New Zealand",
+    config: { caption: "Anh yêu em nhiều" },
+  },
+  {
+    days: 847,
+    uris: drawn(2, 5),
+    counter: { label: "Inês & João" },
+    config: { caption: "ЛЮБЛЮ ЖДУ ЦЕЛУЮ МОЮ МАШУ ЛЮБЛЮ", collage: "stacked" },
+  },
+  {
+    days: 847,
+    uris: drawn(4),
+    kind: "countdown",
+    title: "ふたりの初めての海外旅行、ニュージーランドへ出発する日。ずっと楽しみにしていたね",
+  },
+  { days: 1000, uris: drawn(3), counter: { label: "👩‍❤️‍👨🥰💞".repeat(8) } },
+];
+
+/** An occasion, a countdown, and a caption of the usual length. */
+export const SPECIAL_DAYS: Sample[] = [
+  { days: 100, uris: drawn(0) },
+  { days: 847, uris: drawn(9), kind: "countdown" },
+  { days: 847, uris: drawn(11), title: "Lisbon", config: { caption: "Still my favourite person" } },
+  { days: 1000, uris: drawn(13), kind: "countdown", accent: "lilac" },
+];
+
+export const NOTES = [
+  "Miss you",
+  "I miss you so much today. The flat is far too quiet without you, and the cat has taken your side of the bed. Come home soon, my love, please!",
+  "One\nTwo\nThree\nFour\nFive\nSix\nSeven\nEight\nNine\nTen",
+  "Anh nhớ em nhiều lắm",
+  "Люблю тебя, жду и целую. Возвращайся скорее домой, без тебя здесь слишком тихо, а кот уже занял твою половину кровати. Скучаю очень сильно!",
+  "今日もおつかれさま。早く会いたいなぁ。「おかえり」って言える日まで、あとちょっとだね。".repeat(
+    3,
+  ),
+  "🥰💞👩‍❤️‍👨😘".repeat(35),
+  "Good morning ☀️ coffee's on me 🥰",
+];
+
 export function sampleLook(
-  { days, uris, accent = "red", counter, config }: Sample,
+  { days, uris, kind = "counter", title, accent = "red", ...changes }: Sample,
   style: string,
 ): Look {
   const photo = {
@@ -52,24 +104,45 @@ export function sampleLook(
     key: "",
     createdAt: 0,
   };
-  const subject = {
-    counter: {
-      startDate: plusDays(TODAY, -days),
-      startDateSetBy: null,
-      label: "Together",
-      countFormat: "days" as const,
-      firstDayIsOne: false,
-      everyHundredDays: false,
-      activePhotoId: null,
-      activeDateId: null,
-      createdAt: 0,
-      ...counter,
-    },
-    config: { ...DEFAULT_WIDGET, ...config, style },
-    photos: uris.map((_, order) => ({ ...photo, id: String(order), order })),
-    dates: [],
-    accent,
-    locale: "en-GB",
+  const dates = title
+    ? [
+        {
+          id: "date",
+          title,
+          date: plusDays(TODAY, 71),
+          kind: "countdown",
+          createdAt: Date.parse(plusDays(TODAY, -100)),
+        } as OwnDate,
+      ]
+    : [];
+  const config = {
+    ...DEFAULT_WIDGET,
+    displayedDateId: "date",
+    countdownDateId: "date",
+    ...changes.config,
+    style,
   };
-  return lookOf(subject, true);
+  const counter = {
+    ...COUNTER_DEFAULTS,
+    startDate: plusDays(TODAY, -days),
+    createdAt: 0,
+    ...changes.counter,
+  };
+  const photos = uris.map((_, order) => ({ ...photo, id: String(order), order }));
+  const look = lookOf(
+    { counter, config, photos, dates, accent, locale: "en-GB", isQuiet: false },
+    true,
+  );
+  return lookFor(kind, look, config);
+}
+
+export function sampleNote(text: string, size: NoteSize, partner = "Alex", daysOld = 0): Face {
+  const note = {
+    format: WIDGET_FORMAT,
+    id: "",
+    kind: "text",
+    sentOn: plusDays(TODAY, -daysOld),
+    slots: fitted({ text }),
+  } as const;
+  return notesFace(noteTemplates(partner, false), [note], TODAY, size)!;
 }

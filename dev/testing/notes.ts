@@ -71,10 +71,10 @@ export async function statesOn(phone: TestPhone): Promise<NoteState[]> {
   return notes.map((note) => selectNoteState(phone.store.getState(), note));
 }
 
-/** What a screen reader says of the Notes widget. It needs no running app. */
+/** What a screen reader says of the Notes widget, but for the note's age. It needs no running app. */
 export async function notesWidget(phone: TestPhone): Promise<string> {
   const { scene, slots } = await readNotesFace(phone.widgetFiles, phone.today(), "small");
-  return fillSlots(scene.label, slots);
+  return fillSlots(scene.label, { ...slots, spokenAge: "" });
 }
 
 /** All that the phone keeps, as text. */

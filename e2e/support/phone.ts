@@ -3,7 +3,8 @@ import { buffer } from "node:stream/consumers";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import { LOCK_SIZES, type WidgetSize } from "@/domain/widget/scene";
+import type { WidgetKind } from "@/domain/widget/kinds";
+import { isLockSize, type WidgetSize } from "@/domain/widget/scene";
 
 import type { Upload } from "./photos";
 import { answer, type Call, remotePhone, type RemotePhone } from "../../dev/browser/remote";
@@ -12,7 +13,7 @@ import { answer, type Call, remotePhone, type RemotePhone } from "../../dev/brow
 interface Hands {
   page: Page;
   /** Goes to the screen that holds a widget. Its accessible name is the widget's spoken label. */
-  widget(size: WidgetSize, kind?: "counter" | "notes"): Promise<Locator>;
+  widget(size: WidgetSize, kind?: WidgetKind): Promise<Locator>;
   /** Taps something that opens the photo library or the file picker, and picks. */
   pick(opener: Locator, files: Upload | Upload[] | string | string[]): Promise<void>;
   /** Taps something that shares a file, and gives that file. */
@@ -42,7 +43,7 @@ export async function drivePhone(page: Page): Promise<Phone> {
   const phone: Phone = remotePhone<Hands>(send, {
     page,
     async widget(size, kind = "counter") {
-      const screen = LOCK_SIZES.some((lock) => lock === size) ? "lock" : "home";
+      const screen = isLockSize(size) ? "lock" : "home";
       await phone.show(size === "standBy" ? "standby" : screen);
       return page.getByTestId(`widget-${kind}-${size}`).getByRole("img").first();
     },

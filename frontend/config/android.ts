@@ -28,6 +28,13 @@ const WIDGETS: Widget[] = [
   },
   {
     ...EVERY_WIDGET,
+    name: ANDROID_WIDGETS.countdown,
+    description: "The days until your next date or milestone.",
+    previewImage: "./assets/widgets/countdown.png",
+    targetCellWidth: 2,
+  },
+  {
+    ...EVERY_WIDGET,
     name: ANDROID_WIDGETS.notes,
     description: "The latest note from your partner.",
     previewImage: "./assets/widgets/notes.png",

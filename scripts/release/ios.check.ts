@@ -126,7 +126,7 @@ test("the widgets have their fonts and built-in faces", async () => {
   const fonts = Object.values(FONTS).map((name) => `${name}.ttf`);
   expect((await plist("targets/widgets/Info.plist")).UIAppFonts).toEqual(fonts);
   expect((await readdir(join(project, "targets/widgets/Generated"))).sort()).toEqual(
-    [...fonts, "counter.json", "notes.json"].sort(),
+    [...fonts, "counter.json", "countdown.json", "notes.json"].sort(),
   );
 });
 

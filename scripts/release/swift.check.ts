@@ -4,22 +4,25 @@ import { jsonToBytes } from "@/domain/bytes";
 import { type Day, instantAt, plusDays } from "@/domain/calendar";
 import { EXTENSION_KEY_ITEM, type ExtensionKey, pushCardName } from "@/domain/notes/pushCard";
 import { openAppFace } from "@/domain/widget/openAppFace";
-import { HOME_SIZES, type HomeSize, LOCK_SIZES, PHOTO_SIZES } from "@/domain/widget/scene";
+import { HOME_SIZES, LOCK_SIZES, PHOTO_SIZES } from "@/domain/widget/scene";
 import { fillSlots, visibleLayers } from "@/domain/widget/slots";
 import { STYLES } from "@/domain/widget/styles";
+import { textLines } from "@/domain/widget/text/textLines";
 import { sendDrawing, sendPhoto, sendText, sendTug, unsendNote } from "@/store/notes/send";
 import { editPreferences } from "@/store/records/thunks";
 import { unseal } from "@/store/sealing";
 import type { Thunk } from "@/store/types";
-import { readCounterFace, readNotesFace } from "@/store/widgets/readFaces";
+import { readFace } from "@/store/widgets/readFaces";
 
 import { type Answer, type Ask, type Question, SwiftBuild } from "./swift/SwiftBuild";
 import { createPhone } from "../../dev/testing";
+import { FIRST_RELEASE_DAY, putFirstReleaseWidgets } from "../../dev/testing/firstReleaseWidgets";
 import { createCouple, pickedPhoto, SQUIGGLE, storedNotes } from "../../dev/testing/notes";
 import type { TestPhone } from "../../dev/testing/TestPhone";
 import { builtInFaces } from "../../frontend/plugins/builtInFaces";
 
 const SIZES = [...PHOTO_SIZES, ...LOCK_SIZES];
+const NOTE_SIZES = [...HOME_SIZES, "rectangular"] as const;
 const NOON = 12 * 60;
 
 let swiftBuild: SwiftBuild;
@@ -44,18 +47,12 @@ async function agreed(phone: TestPhone, reading: Reading = {}): Promise<string |
   async function expected(ahead: number): Promise<Answer> {
     const day = plusDays(on, ahead);
     const at = ahead === 0 ? now : instantAt(day, 0, timeZone);
-    const face = await (kind === "notes"
-      ? readNotesFace(phone.widgetFiles, day, size as HomeSize)
-      : readCounterFace(phone.widgetFiles, day, size));
+    const face = await readFace(kind, phone.widgetFiles, day, size);
     if (ahead === 4 || face.scene.label === openAppFace(size, "/").scene.label) return { at };
-    const fill = (template: string): string => fillSlots(template, face.slots);
-    const texts = visibleLayers(face).filter((layer) => layer.kind === "text");
-    return {
-      at,
-      ...face,
-      label: fill(face.scene.label),
-      words: texts.map(({ text }) => fill(text)),
-    };
+    const lines = visibleLayers(face).flatMap((layer) =>
+      layer.kind === "text" && layer.fit ? textLines(layer, face.slots) : [],
+    );
+    return { at, ...face, label: fillSlots(face.scene.label, face.slots), lines };
   }
 
   const swift = ask ?? (await swiftBuild.container(phone.hardware.widgetFiles));
@@ -75,7 +72,8 @@ test("every Swift file parses, and names no style", async () => {
 
 test.each([
   ["counter", SIZES, "520"],
-  ["notes", HOME_SIZES, "Miss you"],
+  ["countdown", SIZES, "Countdown: 2 years"],
+  ["notes", NOTE_SIZES, "Miss you"],
 ] as const)("the %s widget reads its built-in faces", async (kind, sizes, sample) => {
   const ask = await swiftBuild.container(new Map([["faces", jsonToBytes(builtInFaces()[kind])]]));
   for (const size of sizes) {
@@ -102,7 +100,7 @@ describe("the counter", () => {
     expect(await agreed(phone, { on: plusDays(phone.today(), 400) })).toContain("499");
     expect(await agreed(phone, { on: plusDays(phone.today(), 728) })).toContain("827");
     expect(await agreed(phone, { on: plusDays(phone.today(), 800) })).toBeUndefined();
-    expect(await agreed(phone, { on: plusDays(phone.today(), -2) })).toBeUndefined();
+    expect(await agreed(phone, { on: plusDays(phone.today(), -3) })).toBeUndefined();
   });
 
   test("counts Gregorian days on a phone with the Buddhist calendar", async () => {
@@ -142,7 +140,42 @@ describe("the counter", () => {
   });
 });
 
+test("the countdown reads at every size, cuts a long title alike, and moves on", async () => {
+  const title = "ふたりの旅行 👩‍❤️‍👨 Наш медовый месяц in Aotearoa";
+  const dates = [{ title, date: "2026-06-17", kind: "countdown" as const }];
+  const { phone } = await createPhone({
+    now: "2026-06-15",
+    counter: { days: 89, dates },
+    plus: "lifetime",
+  });
+  const kind = "countdown";
+  for (const size of SIZES) {
+    expect(await agreed(phone, { kind, size })).toBe(`Countdown: ${title}, in 2 days.`);
+  }
+  expect(await agreed(phone, { kind, on: "2026-06-25" })).toBe("Countdown: 100 days, tomorrow.");
+});
+
+test("the first release's files still draw", async () => {
+  const { phone } = await createPhone();
+  phone.close();
+  await putFirstReleaseWidgets(phone.widgetFiles);
+  const on = FIRST_RELEASE_DAY;
+  for (const size of SIZES) expect(await agreed(phone, { size, on })).toContain("99 days");
+  expect(await agreed(phone, { kind: "notes", on })).toContain("Miss you");
+  expect(await agreed(phone, { kind: "notes", on, size: "rectangular" })).toBeUndefined();
+});
+
 describe("notes", () => {
+  test("tells a note's age on any later day", async () => {
+    const { alex, sam, wait } = await createCouple();
+    await alex.dispatch(sendText("Hello"));
+    await wait(1);
+    const after = (days: number): Reading => ({ kind: "notes", on: plusDays(sam.today(), days) });
+    expect(await agreed(sam, after(-1))).toBe("Note from Alex: Hello");
+    expect(await agreed(sam, after(5))).toBe("Note from Alex: Hello (5 days ago)");
+    expect(await agreed(sam, after(400))).toBe("Note from Alex: Hello (Over a year ago)");
+  });
+
   test("picks the same note through each kind, a later day and hidden text", async () => {
     const { alex, sam, wait } = await createCouple({ plus: "lifetime" });
     const later = plusDays(sam.today(), 2);
@@ -158,7 +191,7 @@ describe("notes", () => {
     for (const [phone, step, label] of steps) {
       await phone.dispatch(step);
       await wait(1);
-      for (const size of HOME_SIZES) {
+      for (const size of NOTE_SIZES) {
         expect(await agreed(sam, { kind: "notes", size })).toContain(label);
       }
     }

@@ -6,7 +6,7 @@ export const APP_GROUP = `group.${APP_ID}`;
 export const APP_SCHEME = "sincewe";
 
 /** A launcher knows a placed widget by its class, so these never change. */
-export const ANDROID_WIDGETS = { counter: "Counter", notes: "Notes" };
+export const ANDROID_WIDGETS = { counter: "Counter", countdown: "Countdown", notes: "Notes" };
 
 /** On Android each icon is an alias of the main activity. */
 export function launcherAlias(iconName: string): string {

@@ -3,7 +3,9 @@ import { basename, dirname, join } from "node:path";
 
 import type { Bytes } from "@/domain/bytes";
 import type { Instant, TimeZone } from "@/domain/calendar";
+import type { WidgetKind } from "@/domain/widget/kinds";
 import type { Face, WidgetSize } from "@/domain/widget/scene";
+import type { TextLine } from "@/domain/widget/text/textLines";
 
 import { REPO, run, sourceFiles } from "../run";
 
@@ -11,7 +13,7 @@ import { REPO, run, sourceFiles } from "../run";
 const ROOT = process.env.SWIFT_ROOT ?? "";
 
 export interface Question {
-  kind: "counter" | "notes";
+  kind: WidgetKind;
   size: WidgetSize;
   now: Instant;
   timeZone: TimeZone;
@@ -24,7 +26,7 @@ export interface Question {
 export interface Answer extends Partial<Face> {
   at: Instant;
   label?: string;
-  words?: string[];
+  lines?: TextLine[];
 }
 
 export type Files = ReadonlyMap<string, Bytes>;

@@ -3,7 +3,7 @@ import { Text as NativeText } from "react-native";
 
 import { dayCount, formatAmount, formatYearsMonthsDays, yearsMonthsDays } from "@/domain/calendar";
 import type { Counter } from "@/domain/records/model";
-import { widthInEms } from "@/domain/widget/text/fitText";
+import { widthInEms } from "@/domain/widget/text/measure";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { fonts } from "@/theme";

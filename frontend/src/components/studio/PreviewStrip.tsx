@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { Text } from "@/components/ui";
 import { CounterPreview } from "@/components/widget/CounterPreview";
 import { LockScreenPreview } from "@/components/widget/LockScreenPreview";
-import { HOME_SIZES, WIDGET_SIZES } from "@/domain/widget/scene";
+import { WIDGET_SIZES } from "@/domain/widget/scene";
 import { colors, radii, space } from "@/theme";
 
 import type { Place } from "./guideSteps";
@@ -13,6 +14,12 @@ interface Props {
 }
 
 const WIDGET_HEIGHT = 136;
+const SHOWN = [
+  { name: "Counter", kind: "counter", size: "small" },
+  { name: "Countdown", kind: "countdown", size: "small" },
+  { name: "Counter, medium", kind: "counter", size: "medium" },
+  { name: "Counter, large", kind: "counter", size: "large" },
+] as const;
 
 export function PreviewStrip({ place }: Props): ReactNode {
   if (place !== "home") {
@@ -30,9 +37,16 @@ export function PreviewStrip({ place }: Props): ReactNode {
       style={styles.bleed}
       contentContainerStyle={styles.strip}
     >
-      {HOME_SIZES.map((size) => {
-        const { width, height } = WIDGET_SIZES[size];
-        return <CounterPreview key={size} size={size} width={(width * WIDGET_HEIGHT) / height} />;
+      {SHOWN.map(({ name, ...widget }) => {
+        const { width, height } = WIDGET_SIZES[widget.size];
+        return (
+          <View key={name} style={styles.widget}>
+            <CounterPreview {...widget} width={(width * WIDGET_HEIGHT) / height} />
+            <Text variant="caption" tone="secondary">
+              {name}
+            </Text>
+          </View>
+        );
       })}
     </ScrollView>
   );
@@ -48,5 +62,6 @@ const styles = StyleSheet.create({
   },
   night: { backgroundColor: colors.black },
   bleed: { flexGrow: 0, marginHorizontal: -space.gutter },
-  strip: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.lg },
+  strip: { gap: space.md, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  widget: { alignItems: "center", gap: space.sm },
 });

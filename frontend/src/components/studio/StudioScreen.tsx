@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Afterwards, Screen, useBottomInset } from "@/components/ui";
 import { space } from "@/theme";
 
 import { CaptionField } from "./CaptionField";
+import { CountdownOptions } from "./CountdownOptions";
 import { DateOptions } from "./DateOptions";
 import { DraftActions } from "./DraftActions";
 import { FilterOptions } from "./FilterOptions";
@@ -14,9 +15,10 @@ import { KeptWidgetBanner } from "./KeptWidgetBanner";
 import { PhotoOptions } from "./PhotoOptions";
 import { PreviewStage, type Surface } from "./PreviewStage";
 import { StyleOptions } from "./StyleOptions";
+import { SurfaceSegments } from "./SurfaceSegments";
 import { useWidgetDraft } from "./useWidgetDraft";
 
-/** On a shorter phone a fixed preview would leave the options no room, so it scrolls with them. */
+/** On a shorter phone the preview is smaller, and its sizes scroll away with the options. */
 const ROOMY_HEIGHT = 760;
 
 export function StudioScreen(): ReactNode {
@@ -24,7 +26,9 @@ export function StudioScreen(): ReactNode {
   const [surface, setSurface] = useState<Surface>("medium");
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const paddingBottom = useBottomInset() + space.xxl;
-  const stage = <PreviewStage config={draft.config} surface={surface} onSurface={setSurface} />;
+  const sizes = <SurfaceSegments value={surface} onChange={setSurface} />;
+  // The main preview answers a tap first.
+  const laterDraft = useDeferredValue(draft);
 
   function makeRoomForKeyboard(): void {
     if (surface === "large") setSurface("medium");
@@ -32,12 +36,15 @@ export function StudioScreen(): ReactNode {
 
   return (
     <Screen title="Studio" action={<DraftActions draft={draft} />} scroll={false}>
-      {roomy && <View style={styles.fixed}>{stage}</View>}
+      <View style={styles.fixed}>
+        <PreviewStage config={draft.config} surface={surface} compact={!roomy} />
+        {roomy && sizes}
+      </View>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.options, { paddingBottom }]}
       >
-        {!roomy && stage}
+        {!roomy && sizes}
         {!draft.unlocked && <KeptWidgetBanner />}
         <Afterwards>
           <StyleOptions draft={draft} />
@@ -46,6 +53,7 @@ export function StudioScreen(): ReactNode {
           <CaptionField draft={draft} onFocus={makeRoomForKeyboard} />
           <PhotoOptions draft={draft} />
           <DateOptions draft={draft} />
+          <CountdownOptions draft={laterDraft} />
           <GuideGroup />
         </Afterwards>
       </ScrollView>
@@ -54,6 +62,6 @@ export function StudioScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fixed: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  fixed: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
   options: { gap: space.xl, paddingHorizontal: space.gutter, paddingTop: space.sm },
 });

@@ -17,7 +17,7 @@ export const GUIDES: Record<PhonePlatform, readonly [Guide, ...Guide[]]> = {
       steps: [
         ["Hold your Home Screen", "Press an empty spot until the apps wiggle."],
         ["Tap Edit, then Add Widget", "It's in the top corner. An older iPhone shows a plus."],
-        ["Search for SinceWe", "Swipe through the sizes of the counter and of Notes."],
+        ["Search for SinceWe", "Swipe through Counter, Countdown and Notes."],
         ["Tap Add Widget", "It counts on by itself, every midnight."],
       ],
     },
@@ -28,7 +28,7 @@ export const GUIDES: Record<PhonePlatform, readonly [Guide, ...Guide[]]> = {
         ["Hold your Lock Screen", "Unlock your iPhone first, without swiping up."],
         ["Tap Customise", "Choose Lock Screen if it asks."],
         ["Tap Add Widgets", "Or tap the date, for one line above the clock."],
-        ["Pick SinceWe", "Choose the round or the wide one, then tap Done."],
+        ["Pick SinceWe", "Choose Counter, Countdown or Notes, then tap Done."],
       ],
     },
     {
@@ -49,7 +49,7 @@ export const GUIDES: Record<PhonePlatform, readonly [Guide, ...Guide[]]> = {
       steps: [
         ["Hold your home screen", "Press an empty spot until a menu opens."],
         ["Tap Widgets", "Then search for SinceWe, or scroll down to it."],
-        ["Drag a widget into place", "There's one for your counter and one for Notes."],
+        ["Drag a widget into place", "Choose Counter, Countdown or Notes, or all three."],
         ["Stretch it to fit", "Hold it and pull an edge. Each size has its own design."],
       ],
     },

@@ -4,8 +4,9 @@ import { memo, type ReactNode, useDeferredValue, useMemo } from "react";
 import type { WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
 import { DEFAULT_WIDGET } from "@/domain/records/read";
-import { lookOf, photosOn } from "@/domain/widget/counter/look";
+import { lookFor, lookOf, photosOn } from "@/domain/widget/counter/look";
 import { previewOf } from "@/domain/widget/counter/preview";
+import type { CountingKind } from "@/domain/widget/kinds";
 import type { WidgetSize } from "@/domain/widget/scene";
 import { useFileUri } from "@/hooks/useFileUri";
 import { useAppSelector } from "@/hooks/useStore";
@@ -15,6 +16,7 @@ import { selectWidgetsHavePlus, selectWidgetSubject } from "@/store/widgets/sele
 import { SceneView } from "./SceneView";
 
 interface Props {
+  kind?: CountingKind;
   size: WidgetSize;
   /** In points; the size's own if left out. */
   width?: number;
@@ -26,6 +28,7 @@ interface Props {
 
 /** The couple's widget for today, drawn live from their records. */
 export const CounterPreview = memo(function CounterPreview({
+  kind = "counter",
   size,
   width,
   config,
@@ -36,15 +39,15 @@ export const CounterPreview = memo(function CounterPreview({
   const needsPlus = config !== undefined && !isEqual(config, DEFAULT_WIDGET);
   const hasPlus = useAppSelector(selectWidgetsHavePlus) || needsPlus;
   const today = useAppSelector(selectToday);
-  const look = useMemo(
-    () =>
-      subject &&
-      lookOf(
-        { ...subject, accent: accent ?? subject.accent, config: { ...subject.config, ...config } },
-        hasPlus,
-      ),
-    [subject, accent, config, hasPlus],
-  );
+  const look = useMemo(() => {
+    if (!subject) return null;
+    const tried = {
+      ...subject,
+      accent: accent ?? subject.accent,
+      config: { ...subject.config, ...config },
+    };
+    return lookFor(kind, lookOf(tried, hasPlus), tried.config);
+  }, [kind, subject, accent, config, hasPlus]);
   const [first, second] = look ? photosOn(look, today).map(({ photo }) => photoFile(photo.id)) : [];
   const firstUri = useFileUri(first ?? null);
   const secondUri = useFileUri(second ?? null);

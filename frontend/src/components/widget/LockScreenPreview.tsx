@@ -9,16 +9,25 @@ import { CounterPreview } from "./CounterPreview";
 
 interface Props {
   config?: Partial<WidgetConfig>;
+  withoutClock?: boolean;
 }
 
 /** The three Lock Screen widgets, where they sit around the clock. */
-export function LockScreenPreview({ config }: Props): ReactNode {
+export function LockScreenPreview({ config, withoutClock }: Props): ReactNode {
   return (
     <View style={styles.screen}>
       <CounterPreview size="inline" width={224} config={config} />
-      <Text aria-hidden variant="number" tone="white" allowFontScaling={false} style={styles.clock}>
-        9:41
-      </Text>
+      {!withoutClock && (
+        <Text
+          aria-hidden
+          variant="number"
+          tone="white"
+          allowFontScaling={false}
+          style={styles.clock}
+        >
+          9:41
+        </Text>
+      )}
       <View style={styles.row}>
         <CounterPreview size="circular" width={68} config={config} />
         <CounterPreview size="rectangular" width={154} config={config} />

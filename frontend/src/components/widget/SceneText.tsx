@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import { SYSTEM_FONT } from "@/domain/widget/fonts";
 import type { Slots, TextLayer } from "@/domain/widget/scene";
-import { fillSlots } from "@/domain/widget/slots";
-import { fitText } from "@/domain/widget/text/fitText";
+import { lineBox, textLines } from "@/domain/widget/text/textLines";
 
 import { placement } from "./placement";
 
@@ -13,47 +13,50 @@ interface Props {
   scale: number;
 }
 
-/** A line gets twice its frame's width, so that a letter wider than we reckoned is never cut. */
+/** A line gets twice its frame's width, so that a letter wider than we reckoned never wraps it. */
 const LINE_START = { left: "0%", center: "-50%", right: "-100%" } as const;
 
 export function SceneText({ layer, slots, scale }: Props): ReactElement | null {
-  const text = fillSlots(layer.text, slots);
-  if (text === "") return null;
+  const lines = textLines(layer, slots);
+  if (lines.length === 0) return null;
 
-  const { frame, rotation = 0, tracking = 0, shadow } = layer;
-  const { size, lineHeight, ascent } = fitText(layer, text);
-  const place = placement(frame, rotation, scale);
-  const type = {
-    color: layer.color,
-    fontFamily: layer.font,
-    fontSize: size * scale,
-    lineHeight: lineHeight * scale,
-    letterSpacing: tracking * scale,
-    textAlign: layer.align,
+  const { frame, rotation = 0, align, color, shadow } = layer;
+  const halo = shadow && {
+    textShadowOffset: { width: 0, height: 0 },
+    textShadowColor: shadow.color,
+    textShadowRadius: shadow.radius * scale,
   };
-  const onBaseline = { left: LINE_START[layer.align], top: (frame.height - ascent) * scale };
 
   return (
-    <View style={[styles.frame, place]}>
-      <Text
-        allowFontScaling={false}
-        style={[
-          type,
-          !layer.paragraph && [styles.line, onBaseline],
-          shadow && {
-            textShadowOffset: { width: 0, height: 0 },
-            textShadowColor: shadow.color,
-            textShadowRadius: shadow.radius * scale,
-          },
-        ]}
-      >
-        {text}
-      </Text>
+    <View style={[styles.frame, placement(frame, rotation, scale)]}>
+      {lines.map((line) => {
+        const { top, height } = lineBox(line);
+        const type = {
+          color,
+          fontSize: line.size * scale,
+          letterSpacing: line.tracking * scale,
+          textAlign: align,
+          left: LINE_START[align],
+          top: top * scale,
+          lineHeight: height * scale,
+        };
+        const font = line.font === SYSTEM_FONT ? styles.systemFont : { fontFamily: line.font };
+        return (
+          <Text
+            key={line.baseline}
+            allowFontScaling={false}
+            style={[styles.line, type, font, halo]}
+          >
+            {line.text}
+          </Text>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: "absolute", justifyContent: "center" },
+  frame: { position: "absolute" },
   line: { position: "absolute", width: "200%" },
+  systemFont: { fontWeight: "500" },
 });

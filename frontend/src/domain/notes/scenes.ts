@@ -2,8 +2,10 @@ import { MARK } from "@/constants/mark";
 
 import { mixed, withAlpha } from "../color";
 import type { Rect } from "../geometry";
+import { ANNOUNCEMENTS } from "./words";
 import { WIDGET_FOLDERS, WIDGET_FORMAT } from "../widget/container";
 import { FONTS } from "../widget/fonts";
+import { WIDGET_ROUTES } from "../widget/kinds";
 import {
   box,
   centreOf,
@@ -14,15 +16,24 @@ import {
   stroked,
   turned,
 } from "../widget/layers";
-import type { NoteTemplates } from "../widget/noteFiles";
+import { NOTE_AGES } from "../widget/noteAges";
+import type { NoteSize, NoteTemplates } from "../widget/noteFiles";
 import { PALETTE } from "../widget/palette";
 import { pathOf, stretched } from "../widget/path";
-import { type Color, type HomeSize, type Layer, type Scene, WIDGET_SIZES } from "../widget/scene";
+import {
+  type Color,
+  type HomeSize,
+  type Layer,
+  type Scene,
+  type Slots,
+  WIDGET_SIZES,
+} from "../widget/scene";
 import { heartPath, rectanglePath } from "../widget/shapes";
+import { withFits, withFitSlots } from "../widget/text/fitSlots";
 
 interface Measures {
   margin: number;
-  /** The strip at the bottom, which holds the signature and the thread. */
+  /** The strip at the bottom, which holds the signature, the note's age and the thread. */
   foot: number;
   handwriting: number;
   signature: number;
@@ -59,41 +70,88 @@ export function photoArea(size: HomeSize): Rect {
 export function noteArea(size: HomeSize): Rect {
   const { width, height } = WIDGET_SIZES[size];
   const { margin, foot } = MEASURES[size];
-  return box(margin, margin * 0.75, width - 2 * margin, height - foot - margin * 0.65);
+  return box(margin, margin * 0.75, width - 2 * margin, height - foot - margin * 0.8);
 }
 
 /** `partner` is a name, or null while the two are not sharing. */
 export function noteTemplates(partner: string | null, hideText: boolean): NoteTemplates {
-  const waiting = partner ? ["The next note", "lands here"] : ["Share SinceWe", "to trade notes"];
+  const waiting = partner ? "The next note lands here" : "Share SinceWe to trade notes";
+  const designs = {
+    empty: design(waiting, waiting, (size) => [
+      ...night(size),
+      handwriting(waiting, size, "faint"),
+    ]),
+    hidden: design("{partner} left you a note", ANNOUNCEMENTS.text, (size) => [
+      ...night(size),
+      ...envelope(size),
+    ]),
+    text: textDesign(),
+    drawing: design("A drawing from {partner}", ANNOUNCEMENTS.drawing, night),
+    photo: design("A photo from {partner}", ANNOUNCEMENTS.photo, photo),
+  };
+  const scenes = Object.values(designs).flatMap((each) => Object.values(each));
   return {
     format: WIDGET_FORMAT,
     hideText,
-    slots: { partner: partner ?? "", signature: partner ?? "" },
-    designs: {
-      empty: design(waiting.join(" "), (size) => [
-        ...night(size),
-        handwriting(waiting.join("\n"), size, "faint"),
-      ]),
-      hidden: design("{partner} left you a note", (size) => [...night(size), ...envelope(size)]),
-      text: design("Note from {partner}: {text}", (size) => [
-        gradient(whole(size), [PALETTE.paper, PALETTE.linen]),
-        handwriting("{text}", size, "ink"),
-        ...signed(size, PALETTE.softInk),
-      ]),
-      drawing: design("A drawing from {partner}", night),
-      photo: design("A photo from {partner}", photo),
-    },
+    designs,
+    slots: withFits(scenes, { partner: partner ?? "", signature: partner ?? "" }),
+    ages: NOTE_AGES.map(({ days, words }) => ({
+      days,
+      slots: withFits(Object.values(designs.text), {
+        age: words,
+        spokenAge: days > 0 ? ` (${words})` : "",
+      }),
+    })),
   };
 }
 
-function design(label: string, layers: (size: HomeSize) => Layer[]): Record<HomeSize, Scene> {
-  return forEachSize((size) => ({
+/** A note's or a tug's slots, with the fits of the texts that they write. */
+export function fitted(slots: Slots): Slots {
+  return withFits(Object.values(textDesign()), slots);
+}
+
+function textDesign(): Record<NoteSize, Scene> {
+  return design("Note from {partner}: {text}", "{text}", (size) => [
+    gradient(whole(size), [PALETTE.paper, PALETTE.linen]),
+    handwriting("{text}", size, "ink"),
+    ...signed(size, PALETTE.softInk),
+  ]);
+}
+
+/** The Lock Screen has one colour and little room, so there `words` stand for the note. */
+function design(
+  label: string,
+  words: string,
+  layers: (size: HomeSize) => Layer[],
+): Record<NoteSize, Scene> {
+  const scene = (size: NoteSize, all: Layer[]): Scene => ({
     ...WIDGET_SIZES[size],
+    layers: withFitSlots(size, all),
+    label: `{tugSpoken}${label}{spokenAge}`,
+    route: WIDGET_ROUTES.notes,
+  });
+  const onHomeScreen = forEachSize((size) => ({
+    ...scene(size, [...layers(size), ...tugRibbon(size)]),
     background: PALETTE.night,
-    layers: [...layers(size), ...tugRibbon(size)],
-    label: `{tugSpoken}${label}`,
-    route: "/notes",
   }));
+  return { ...onHomeScreen, rectangular: scene("rectangular", onLockScreen(words)) };
+}
+
+function onLockScreen(words: string): Layer[] {
+  const heart = box(1, 5, 12, 11);
+  const bold = { font: FONTS.sansBold };
+  const faint = {
+    color: withAlpha(PALETTE.white, 0.8),
+    align: "right",
+    when: "signature",
+  } as const;
+  return [
+    filled(heart, PALETTE.white, heartPath(heart)),
+    line("{signature}", box(18, 2, 74, 13), bold),
+    line("{tug}", box(18, 2, 154, 13), { ...bold, when: "tug" }),
+    line("{age}", box(94, 4, 78, 11), faint),
+    paragraph(words, box(1, 24, 171, 50), { size: 16, align: "left", anchor: "top" }),
+  ];
 }
 
 function night(size: HomeSize): Layer[] {
@@ -141,7 +199,18 @@ function envelope(size: HomeSize): Layer[] {
 }
 
 function signed(size: HomeSize, ink: Color, strand: Color = PALETTE.thread): Layer[] {
-  return [thread(size, strand), footnote("{signature}", size, ink)];
+  const {
+    frame: { x, y, width, height },
+    ...name
+  } = footnote("{signature}", size, ink);
+  return [
+    thread(size, strand),
+    { ...name, frame: box(x, y - height * 0.8, width, height) },
+    line("{age}", box(x, y + height * 0.38, width, height * 0.84), {
+      color: ink,
+      when: "signature",
+    }),
+  ];
 }
 
 /** A tug empties the signature's slot, and takes its place. */

@@ -3,7 +3,7 @@ import { millisecondsInHour } from "date-fns/constants";
 import { type Day, dayAt, type Instant, type TimeZone } from "../calendar";
 import { type Drawing, INKS, NIBS } from "./drawing";
 import { hasContent, isOpen, type Note } from "./note";
-import { forEachSize, noteArea } from "./scenes";
+import { fitted, forEachSize, noteArea } from "./scenes";
 import { strokePath } from "./strokePath";
 import { TUG_WORDS } from "./words";
 import { WIDGET_FORMAT } from "../widget/container";
@@ -26,7 +26,12 @@ export interface UndatedFile {
   days: Record<string, Instant>;
 }
 
-export function undatedFile({ id, kind, text, sentAt, opensOn }: Note): UndatedFile {
+export function undatedFile(note: Note): UndatedFile {
+  const { file, days } = unfittedFile(note);
+  return { file: { ...file, slots: fitted(file.slots) }, days };
+}
+
+function unfittedFile({ id, kind, text, sentAt, opensOn }: Note): UndatedFile {
   const slots = kind === "tug" ? TUG_SLOTS : { text: text ?? "", image: id };
   return {
     file: { format: WIDGET_FORMAT, id, kind, slots, ...(opensOn && { notBefore: opensOn }) },
@@ -51,7 +56,7 @@ export function widgetNotes(
 ): { showing: Note | null; wanted: Note[] } {
   const lastPlain = notes.findLast((note) => hasContent(note) && !note.opensOn);
   const contenders = notes.filter((note) => note === lastPlain || note.opensOn);
-  const files = contenders.map((note) => dated(undatedFile(note), timeZone));
+  const files = contenders.map((note) => dated(unfittedFile(note), timeZone));
   const showingId = noteShowing(files, today)?.id;
   const showing = contenders.find(({ id }) => id === showingId) ?? null;
   const waiting = contenders

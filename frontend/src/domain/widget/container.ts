@@ -13,6 +13,11 @@ export const WIDGET_FOLDERS = {
   noteImages: "notes/images",
 } as const;
 
+export const SNAPSHOT_FOLDERS = {
+  counter: WIDGET_FOLDERS.snapshots,
+  countdown: "counter/countdown",
+} as const;
+
 export interface WidgetFile {
   format: typeof WIDGET_FORMAT;
 }

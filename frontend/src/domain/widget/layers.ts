@@ -40,6 +40,14 @@ export function paragraph(
   return line(text, frame, { align: "center", paragraph: true, ...options });
 }
 
+/** One text of a stack. */
+export type Stacked = TextOptions & Pick<TextLayer, "text" | "size">;
+
+/** Texts that share a frame, from top to bottom, and make room for each other. */
+export function stack(frame: Rect, shared: TextOptions, ...texts: Stacked[]): TextLayer[] {
+  return texts.map(({ text, ...own }) => line(text, frame, { paragraph: true, ...shared, ...own }));
+}
+
 /** The colours are spread evenly. */
 export function gradient(
   frame: Rect,

@@ -3,15 +3,19 @@ import { box, filled, gradient, inset, line, paragraph } from "./layers";
 import { PALETTE } from "./palette";
 import { type Face, type Layer, WIDGET_SIZES, type WidgetSize } from "./scene";
 import { heartPath } from "./shapes";
+import { withFits, withFitSlots } from "./text/fitSlots";
 
 const REQUEST = "Open SinceWe";
 
 /** What a widget shows when the app has left it nothing for today. */
 export function openAppFace(size: WidgetSize, route: string): Face {
-  return {
-    scene: { ...WIDGET_SIZES[size], layers: layers(size), label: REQUEST, route },
-    slots: {},
+  const scene = {
+    ...WIDGET_SIZES[size],
+    layers: withFitSlots(size, layers(size)),
+    label: REQUEST,
+    route,
   };
+  return { scene, slots: withFits([scene], {}) };
 }
 
 function layers(size: WidgetSize): Layer[] {

@@ -7,6 +7,8 @@ export const PALETTE = {
   night: "#151318",
   plum: "#33202D",
   thread: "#E63946",
+  gold: "#FFD166",
+  mint: "#8FDDD0",
   ink: "#2A1E24",
   softInk: "#6F5F66",
   mist: "#C4B8BD",

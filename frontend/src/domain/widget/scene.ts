@@ -21,6 +21,10 @@ export type HomeSize = (typeof HOME_SIZES)[number];
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 export type LockSize = (typeof LOCK_SIZES)[number];
 
+export function isLockSize(size: WidgetSize): size is LockSize {
+  return LOCK_SIZES.some((lockSize) => lockSize === size);
+}
+
 /** In points, wherever the system doesn't round a widget itself. */
 export const WIDGET_CORNER = 23;
 
@@ -78,14 +82,25 @@ export interface TextLayer extends Placed {
   kind: "text";
   text: Template;
   font: FontName;
-  /** The largest size; text shrinks until it fits. */
+  /** The largest size. */
   size: number;
   color: Color;
   align: "left" | "center" | "right";
-  /** Points added after each character, whatever size the text shrinks to. */
+  /** Points added after each character of a text that is all capitals. */
   tracking?: number;
-  /** A paragraph is centred in its frame's height. Other text is one line, on the frame's bottom. */
+  /**
+   * A paragraph wraps inside its frame, and paragraphs with the same frame stack in it. Other text
+   * is one line, whose baseline is the frame's bottom.
+   */
   paragraph?: boolean;
+  /** Where paragraphs sit in their frame's height; in the middle if left out. */
+  anchor?: "top" | "bottom";
+  /** A paragraph that never wraps, such as a count. */
+  oneLine?: boolean;
+  /** A paragraph that is dropped before another in its stack is cut short. */
+  lesser?: boolean;
+  /** The slot that holds the outcome of all the above: a `TextFit`. */
+  fit?: string;
   shadow?: { color: Color; radius: number };
 }
 

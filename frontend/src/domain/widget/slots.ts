@@ -7,7 +7,7 @@ export function fillSlots(template: Template, slots: Slots): string {
   return template.replace(SLOT, (_, name: string) => slots[name] ?? "");
 }
 
-/** Every slot that a scene reads. */
+/** Every slot that a scene reads, apart from its texts' fits. */
 export function slotNames({ label, layers }: Scene): string[] {
   const templates = layers.flatMap((layer) => [
     layer.when && `{${layer.when}}`,
@@ -15,8 +15,11 @@ export function slotNames({ label, layers }: Scene): string[] {
     layer.kind === "photo" && layer.image,
     layer.kind === "path" && layer.progress && `{${layer.progress}}`,
   ]);
-  const mentions = [label, ...templates].join().match(SLOT) ?? [];
-  return [...new Set(mentions)].map((mention) => mention.slice(1, -1));
+  return slotsIn([label, ...templates].join());
+}
+
+export function slotsIn(template: Template): string[] {
+  return [...new Set(template.match(SLOT))].map((mention) => mention.slice(1, -1));
 }
 
 export function visibleLayers({ scene, slots }: Face): Layer[] {

@@ -4,24 +4,34 @@ import type { Face, Scene, WidgetSize } from "./scene";
 
 export type Design = Record<WidgetSize, Scene>;
 
-/** A row may stop early. The columns that it leaves out keep their values from the rows above. */
-export type Row = [day: Day, design: string, ...values: string[]];
+/**
+ * A cell is a value, or the index of one in `values`. A row may stop early: the columns that it
+ * leaves out keep their values from the rows above.
+ */
+export type Row = [day: Day, design: string, ...cells: (string | number)[]];
 
-/** What the counter widget shows on each coming day. */
+/** What the Counter or the Countdown widget shows on each coming day. */
 export interface Snapshot extends WidgetFile {
   designs: Record<string, Design>;
   /** The slots that a row's values fill, those that change most often first. */
   columns: string[];
   rows: Row[];
+  /** Each value once. The first release wrote its values in the rows. */
+  values?: string[];
 }
 
-export function snapshotFace(snapshot: Snapshot, today: Day, size: WidgetSize): Face | null {
-  const values: string[] = [];
-  for (const [day, design, ...changed] of snapshot.rows) {
-    values.splice(0, changed.length, ...changed);
+export function snapshotFace(
+  { designs, columns, rows, values = [] }: Snapshot,
+  today: Day,
+  size: WidgetSize,
+): Face | null {
+  const cells: (string | number)[] = [];
+  for (const [day, design, ...changed] of rows) {
+    cells.splice(0, changed.length, ...changed);
     if (day !== today) continue;
-    const scene = snapshot.designs[design]?.[size];
-    const slots = snapshot.columns.map((name, index) => [name, values[index] ?? ""] as const);
+    const scene = designs[design]?.[size];
+    const filled = cells.map((cell) => (typeof cell === "number" ? values[cell] : cell));
+    const slots = columns.map((name, index) => [name, filled[index] ?? ""] as const);
     return scene ? { scene, slots: Object.fromEntries(slots) } : null;
   }
   return null;

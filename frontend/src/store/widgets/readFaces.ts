@@ -1,32 +1,54 @@
 import type { Day } from "@/domain/calendar";
-import { WIDGET_FOLDERS } from "@/domain/widget/container";
+import { SNAPSHOT_FOLDERS, WIDGET_FOLDERS } from "@/domain/widget/container";
 import type { Pictures } from "@/domain/widget/images/picture";
-import { notesFace, type NoteTemplates, type ReceivedFile } from "@/domain/widget/noteFiles";
+import { WIDGET_ROUTES, type WidgetKind } from "@/domain/widget/kinds";
+import {
+  notesFace,
+  type NoteSize,
+  type NoteTemplates,
+  type ReceivedFile,
+} from "@/domain/widget/noteFiles";
 import { openAppFace } from "@/domain/widget/openAppFace";
-import type { Face, HomeSize, WidgetSize } from "@/domain/widget/scene";
+import type { Face, WidgetSize } from "@/domain/widget/scene";
 import { imageNames } from "@/domain/widget/slots";
 import { type Snapshot, snapshotFace } from "@/domain/widget/snapshot";
 import type { FileStore } from "@/services/FileStore";
 
 import { readNewest, readWidgetFile } from "./containerFiles";
 
-/** What the counter widget shows, from the container alone. */
-export async function readCounterFace(
+/** What a widget shows, from the container alone. */
+export async function readFace(
+  kind: WidgetKind,
   files: FileStore,
   today: Day,
   size: WidgetSize,
 ): Promise<Face> {
-  const snapshot = await readNewest<Snapshot>(files, WIDGET_FOLDERS.snapshots);
-  return (snapshot && snapshotFace(snapshot, today, size)) ?? openAppFace(size, "/");
+  return (await storedFace(kind, files, today, size)) ?? openAppFace(size, WIDGET_ROUTES[kind]);
 }
 
-/** What the Notes widget shows, from the container alone. */
-export async function readNotesFace(files: FileStore, today: Day, size: HomeSize): Promise<Face> {
+export function readCounterFace(files: FileStore, today: Day, size: WidgetSize): Promise<Face> {
+  return readFace("counter", files, today, size);
+}
+
+export function readNotesFace(files: FileStore, today: Day, size: NoteSize): Promise<Face> {
+  return readFace("notes", files, today, size);
+}
+
+async function storedFace(
+  kind: WidgetKind,
+  files: FileStore,
+  today: Day,
+  size: WidgetSize,
+): Promise<Face | null> {
+  if (kind !== "notes") {
+    const snapshot = await readNewest<Snapshot>(files, SNAPSHOT_FOLDERS[kind]);
+    return snapshot && snapshotFace(snapshot, today, size);
+  }
   const [templates, received] = await Promise.all([
     readNewest<NoteTemplates>(files, WIDGET_FOLDERS.noteTemplates),
     readReceived(files),
   ]);
-  return templates ? notesFace(templates, received, today, size) : openAppFace(size, "/notes");
+  return templates && notesFace(templates, received, today, size as NoteSize);
 }
 
 export async function readPictures(files: FileStore, face: Face): Promise<Pictures> {

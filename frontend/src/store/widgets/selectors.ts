@@ -22,27 +22,36 @@ export const selectWidgetSubject = createSelector(
     selectPhotos,
     selectOwnDates,
     (state: State) => selectPreferences(state).accent,
+    (state: State) => selectPreferences(state).quiet,
     selectLocale,
   ],
-  (counter, config, photos, dates, accent, locale): WidgetSubject | null =>
-    counter && { counter, config, photos, dates, accent, locale },
+  (counter, config, photos, dates, accent, isQuiet, locale): WidgetSubject | null =>
+    counter && { counter, config, photos, dates, accent, isQuiet, locale },
 );
 
 /** Unlike the app's locks, widgets trust a plan that is due to renew. */
 export const selectWidgetsHavePlus = (state: State): boolean =>
   selectPlusExpectedUntil(state) > selectNow(state);
 
-/** The day on which widgets lose Plus, though never today while it lasts. */
+/** The first day on which widgets have no Plus. They keep it for the whole of the last paid day. */
 export const selectFirstFreeDay = createSelector(
-  [selectWidgetsHavePlus, selectPlusExpectedUntil, selectToday, selectTimeZone],
-  (hasPlus, until, today, timeZone): Day => {
+  [selectWidgetsHavePlus, selectPlusExpectedUntil, selectTimeZone],
+  (hasPlus, until, timeZone): Day => {
     if (!hasPlus) return EARLIEST_DAY;
     if (until === Infinity) return LATEST_DAY;
-    const lastDay = dayAt(until, timeZone);
-    return lastDay > today ? lastDay : plusDays(today, 1);
+    return plusDays(dayAt(until - 1, timeZone), 1);
   },
 );
 
-export const selectCountableDates = createSelector([selectOwnDates, selectToday], (dates, today) =>
-  dates.filter((date) => readOwnDate(date, today).phase !== "over"),
+/** Each date with how it stands today, the nearest first. */
+const selectDateReadings = createSelector([selectOwnDates, selectToday], (dates, today) =>
+  dates.map((date) => ({ date, ...readOwnDate(date, today) })).sort((a, b) => a.days - b.days),
+);
+
+export const selectCountableDates = createSelector([selectDateReadings], (readings) =>
+  readings.filter(({ phase }) => phase !== "over").map(({ date }) => date),
+);
+
+export const selectComingDates = createSelector([selectDateReadings], (readings) =>
+  readings.filter(({ phase }) => phase === "ahead" || phase === "today").map(({ date }) => date),
 );

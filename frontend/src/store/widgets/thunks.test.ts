@@ -5,18 +5,26 @@ import { jsonToBytes } from "@/domain/bytes";
 import { plusDays } from "@/domain/calendar";
 import { photoFile } from "@/domain/records/photoFile";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
+import { buildSnapshot } from "@/domain/widget/counter/buildSnapshot";
 import { PIXEL_BUDGETS } from "@/domain/widget/images/widgetImage";
 import { PHOTO_SIZES } from "@/domain/widget/scene";
-import { fillSlots, imageNames } from "@/domain/widget/slots";
+import { fillSlots, imageNames, visibleLayers } from "@/domain/widget/slots";
+import { textLines } from "@/domain/widget/text/textLines";
 
 import { writeNewest } from "./containerFiles";
-import { readCounterFace, readNotesFace } from "./readFaces";
+import { readCounterFace, readFace, readNotesFace } from "./readFaces";
 import { rendererUnmounted, rendererMounted, filterJobEnded, selectFilterJob } from "./slice";
 import { publishWidgets, saveWidget } from "./thunks";
 import { createPhone, plainPhoto } from "../../../../dev/testing";
+import {
+  FIRST_RELEASE_DAY,
+  putFirstReleaseWidgets,
+} from "../../../../dev/testing/firstReleaseWidgets";
 import { eraseCounters } from "../lifecycle/counters";
 import { selectPhotos } from "../records/selectors";
 import { currentStorage, editCounter, saveChanges } from "../records/thunks";
+
+vi.mock("@/domain/widget/counter/buildSnapshot", { spy: true });
 
 const { snapshots, counterImages } = WIDGET_FOLDERS;
 
@@ -50,6 +58,30 @@ describe("the counter widget, with the app closed", () => {
     expect(await countOn(phone)).toBe(count);
   });
 
+  it("has a count after a flight from Kiritimati to Pago Pago, two days back", async () => {
+    const { phone } = await createPhone({
+      now: "2026-04-10 00:20",
+      timeZone: "Pacific/Kiritimati",
+      counter: { startDate: "2026-01-01" },
+    });
+    phone.close();
+    phone.set({ timeZone: "Pacific/Pago_Pago" });
+    expect(await countOn(phone)).toBe("97");
+  });
+
+  it("keeps Plus through the whole of the last paid day", async () => {
+    const { phone, world } = await createPhone({
+      now: "2026-04-10 15:00",
+      counter: { widget: { caption: "Us" } },
+      plus: "monthly",
+    });
+    await phone.atStore("stopRenewing");
+    await phone.runBackgroundTask();
+    await world.settle();
+    expect(spoken(await faceOf(phone, "small", "2026-05-10"))).toContain("Us");
+    expect(spoken(await faceOf(phone, "small", "2026-05-11"))).not.toContain("Us");
+  });
+
   it("takes the newest snapshot that is whole, and the app writes past a torn one", async () => {
     const { phone, world } = await createPhone({ counter: { days: 99 } });
     const torn = jsonToBytes({ format: 1, rows: [] }).slice(0, -3);
@@ -62,7 +94,41 @@ describe("the counter widget, with the app closed", () => {
   });
 });
 
+it("draws the first release's files until the app next runs, which replaces them", async () => {
+  const { phone, world } = await createPhone({ now: FIRST_RELEASE_DAY, counter: { days: 7 } });
+  const files = phone.widgetFiles;
+  const lines = async (kind, size) => {
+    const face = await readFace(kind, files, plusDays(FIRST_RELEASE_DAY, 2), size);
+    const texts = visibleLayers(face).filter((layer) => layer.kind === "text");
+    return texts.flatMap((layer) => textLines(layer, face.slots)).map(({ text }) => text);
+  };
+  phone.close();
+  await putFirstReleaseWidgets(files);
+  expect(await lines("counter", "small")).toEqual(["101", "days together"]);
+  expect(await lines("notes", "small")).toEqual(["Miss you", "Alex"]);
+  expect(await lines("notes", "rectangular")).toEqual(["Open SinceWe"]);
+  expect(await lines("countdown", "small")).toEqual(["Open SinceWe"]);
+
+  await phone.open();
+  await world.settle();
+  expect(await lines("counter", "small")).toEqual(["9", "days together"]);
+  expect(await lines("countdown", "circular")).toEqual(["21", "to go"]);
+});
+
 describe("publishing", () => {
+  it("builds no snapshot when nothing changed, even after a restart", async () => {
+    const { phone, world } = await createPhone({ counter: { photos: 1 } });
+    vi.mocked(buildSnapshot).mockClear();
+    await phone.restart();
+    await phone.runBackgroundTask();
+    await world.settle();
+    expect(buildSnapshot).not.toHaveBeenCalled();
+
+    world.moveClock({ days: 1 });
+    await phone.runBackgroundTask();
+    expect(buildSnapshot).toHaveBeenCalledTimes(2);
+  });
+
   it("tries again after a write fails, so that no old count stays", async () => {
     const { phone, world } = await createPhone({ counter: { days: 99 }, cloud: "off" });
     await world.settle();

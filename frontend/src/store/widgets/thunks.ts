@@ -1,18 +1,18 @@
 import type { WidgetConfig } from "@/domain/records/model";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
-import { buildSnapshot, type Period, periodsAhead } from "@/domain/widget/counter/buildSnapshot";
+import { type Period, periodsAhead } from "@/domain/widget/counter/buildSnapshot";
 import type { WidgetSubject } from "@/domain/widget/counter/look";
 
 import { noticeRaised } from "../notices/slice";
 import { selectToday } from "../phone/slice";
 import { currentStorage, editWidgetConfig } from "../records/thunks";
 import type { Thunk } from "../types";
-import { writeNewest } from "./containerFiles";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
 import { publishingEnded, selectImagesArePending } from "./slice";
 import { listImages, writeImages, imageNamesFor } from "./writeImages";
+import { writeSnapshots } from "./writeSnapshots";
 
-/** Makes the counter widget's files match the records, and reloads it if that changed any. */
+/** Makes the Counter's and the Countdown's files match the records, and reloads if that changed any. */
 export function publishWidgets(): Thunk {
   return (dispatch, getState, { coalesce }) =>
     coalesce("widgets", () => {
@@ -49,11 +49,7 @@ function publish(subject: WidgetSubject): Thunk {
       periods.push({ ...period, look: await dispatch(writeImages(period.look, run)) });
     }
 
-    const changed = await writeNewest(
-      widgets.files,
-      WIDGET_FOLDERS.snapshots,
-      buildSnapshot(periods),
-    );
+    const changed = await dispatch(writeSnapshots(periods, subject.config));
     if (changed || run.written.size > imagesBefore) await widgets.reload();
 
     const inUse = new Set(periods.flatMap(({ look }) => imageNamesFor(look)));

@@ -6,7 +6,7 @@ import { FONTS } from "@/domain/widget/fonts";
 import { box, line } from "@/domain/widget/layers";
 import { HOME_SIZES } from "@/domain/widget/scene";
 import { STYLES } from "@/domain/widget/styles";
-import { fitText } from "@/domain/widget/text/fitText";
+import { textLines } from "@/domain/widget/text/textLines";
 
 import { sizeFor, textBox } from "./layout";
 import { SceneWidget } from "./SceneWidget";
@@ -67,12 +67,13 @@ test.each(HOME_SIZES)("a launcher's usual cells get the %s scene", (size) => {
 
 test("a line stands on its frame's bottom edge, and turns about the frame's centre", () => {
   const layer = line("847", box(10, 20, 100, 30), { font: FONTS.serif, size: 30, align: "left" });
-  const fitted = fitText(layer, "847");
+  const [fitted] = textLines(layer, {});
+  const ascent = 30 * 0.978;
   const upright = textBox(layer, fitted);
   expect(upright.x).toBeCloseTo(10);
-  expect(upright.y + fitted.ascent).toBeCloseTo(50);
+  expect(upright.y + ascent).toBeCloseTo(50);
 
   const upsideDown = textBox({ ...layer, rotation: 180 }, fitted);
   expect(upsideDown.x + upsideDown.width).toBeCloseTo(110);
-  expect(upsideDown.y + upsideDown.height - fitted.ascent).toBeCloseTo(20);
+  expect(upsideDown.y + upsideDown.height - ascent).toBeCloseTo(20);
 });

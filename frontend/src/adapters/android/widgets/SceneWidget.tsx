@@ -6,6 +6,7 @@ import type { Size } from "@/domain/geometry";
 import type { Pictures } from "@/domain/widget/images/picture";
 import { type Face, WIDGET_CORNER } from "@/domain/widget/scene";
 import { fillSlots, visibleLayers } from "@/domain/widget/slots";
+import { textLines } from "@/domain/widget/text/textLines";
 
 import { sceneSvg } from "./sceneSvg";
 import { WidgetText } from "./WidgetText";
@@ -24,8 +25,7 @@ export function SceneWidget({ face, pictures, frame }: Props): ReactElement {
   const size = { width: scene.width * scale, height: scene.height * scale };
   const texts = visibleLayers(face)
     .filter((layer) => layer.kind === "text")
-    .map((layer) => ({ layer, text: fillSlots(layer.text, slots) }))
-    .filter(({ text }) => text !== "");
+    .flatMap((layer) => textLines(layer, slots).map((line) => ({ layer, line })));
 
   return (
     <OverlapWidget>

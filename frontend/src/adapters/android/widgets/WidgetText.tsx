@@ -6,33 +6,33 @@ import {
   type TextWidgetStyle,
 } from "react-native-android-widget";
 
+import { SYSTEM_FONT } from "@/domain/widget/fonts";
 import { inset } from "@/domain/widget/layers";
 import type { TextLayer } from "@/domain/widget/scene";
-import { fitText } from "@/domain/widget/text/fitText";
+import type { TextLine } from "@/domain/widget/text/textLines";
 
 import { textBox } from "./layout";
 
 interface Props {
   layer: TextLayer;
-  text: string;
+  line: TextLine;
   scale: number;
 }
 
-export function WidgetText({ layer, text, scale }: Props): ReactElement {
-  const { rotation, tracking = 0, shadow, paragraph } = layer;
-  const fitted = fitText(layer, text);
-  // A view wantedImages off whatever leaves it, its shadow too.
+export function WidgetText({ layer, line, scale }: Props): ReactElement {
+  const { rotation, shadow } = layer;
+  // A view cuts off whatever leaves it, its shadow too.
   const halo = shadow?.radius ?? 0;
-  const box = inset(textBox(layer, fitted), -halo);
+  const box = inset(textBox(layer, line), -halo);
 
   const type: TextWidgetStyle = {
     width: "match_parent",
     padding: halo * scale,
     color: layer.color as HexColor,
-    fontFamily: layer.font,
-    fontSize: fitted.size * scale,
-    letterSpacing: tracking * scale,
+    fontSize: line.size * scale,
+    letterSpacing: line.tracking * scale,
     textAlign: layer.align,
+    ...(line.font === SYSTEM_FONT ? { fontWeight: "500" } : { fontFamily: line.font }),
     ...(shadow && { textShadowColor: shadow.color as HexColor, textShadowRadius: halo * scale }),
   };
 
@@ -44,15 +44,9 @@ export function WidgetText({ layer, text, scale }: Props): ReactElement {
         width: box.width * scale,
         height: Math.ceil(box.height * scale),
         rotation,
-        justifyContent: paragraph ? "center" : "flex-start",
       }}
     >
-      <TextWidget
-        text={text}
-        maxLines={paragraph ? undefined : 1}
-        allowFontScaling={false}
-        style={type}
-      />
+      <TextWidget text={line.text} maxLines={1} allowFontScaling={false} style={type} />
     </FlexWidget>
   );
 }

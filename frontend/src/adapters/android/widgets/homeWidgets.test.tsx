@@ -7,6 +7,7 @@ const AndroidWidget = (NativeModules.AndroidWidget = {});
 const { createHomeWidgets } = jest.requireActual("./homeWidgets");
 
 const COUNTER = { widgetName: "Counter", widgetId: 1, width: 156, height: 210 };
+const COUNTDOWN = { widgetName: "Countdown", widgetId: 3, width: 156, height: 210 };
 const NOTES = { widgetName: "Notes", widgetId: 2, width: 340, height: 210 };
 
 let world;
@@ -15,7 +16,7 @@ afterEach(async () => {
   await world.close();
 });
 
-/** A phone on day 99 with both widgets placed, ten minutes before midnight in Paris. */
+/** A phone on day 99 with each widget placed, ten minutes before midnight in Paris. */
 async function placeWidgets() {
   world = new World({ now: "2026-06-15 23:50", timeZone: "Europe/Paris" });
   const phone = await world.phone({ platform: "android", counter: { days: 99, photos: 1 } });
@@ -23,7 +24,7 @@ async function placeWidgets() {
 
   const shown = {};
   AndroidWidget.getWidgetInfo = async (name) =>
-    [COUNTER, NOTES].filter(({ widgetName }) => widgetName === name);
+    [COUNTER, COUNTDOWN, NOTES].filter(({ widgetName }) => widgetName === name);
   AndroidWidget.drawWidgetById = ({ light }, name) => (shown[name] = light.children[0]);
 
   const { clock, log, widgets: container } = phone.services;
@@ -42,6 +43,8 @@ test("a reload draws each placed widget from the container", async () => {
   await widgets.reload();
   expect(spoken("Counter")).toContain("99 days");
   expect(shown.Counter.children[0].props.svgString).toContain('"data:image/jpeg;base64,/9j/');
+  expect(spoken("Countdown")).toBe("Countdown: 100 days, tomorrow.");
+  expect(shown.Countdown.props.clickActionData.uri).toBe("sincewe:///dates");
   expect(shown.Notes.props.clickActionData.uri).toMatch(/^sincewe:\/\/\/(notes|share)$/);
 });
 

@@ -10,12 +10,13 @@ import {
 import { ANDROID_WIDGETS } from "@/constants/appIds";
 import { type Day, dayAt, type Instant, instantAt, plusDays } from "@/domain/calendar";
 import type { Pictures } from "@/domain/widget/images/picture";
+import { WIDGET_KINDS } from "@/domain/widget/kinds";
 import type { Face } from "@/domain/widget/scene";
 import { imageNames } from "@/domain/widget/slots";
 import type { FileStore } from "@/services/FileStore";
 import type { Services } from "@/services/Services";
 import type { WidgetHost } from "@/services/WidgetHost";
-import { readCounterFace, readNotesFace } from "@/store/widgets/readFaces";
+import { readFace } from "@/store/widgets/readFaces";
 
 import { sizeFor } from "./layout";
 import { SceneWidget } from "./SceneWidget";
@@ -47,9 +48,9 @@ export function createHomeWidgets({
   const today = (): Day => dayAt(clock.now(), clock.timeZone());
 
   async function renderWidget(widget: WidgetInfo): Promise<ReactElement> {
-    const read = widget.widgetName === ANDROID_WIDGETS.notes ? readNotesFace : readCounterFace;
+    const kind = WIDGET_KINDS.find((each) => ANDROID_WIDGETS[each] === widget.widgetName);
     const day = today();
-    const face = await read(files, day, sizeFor(widget));
+    const face = await readFace(kind ?? "counter", files, day, sizeFor(widget));
     await refreshAt(instantAt(plusDays(day, 1), 0, clock.timeZone()));
     return (
       <SceneWidget face={face} pictures={await inlinePictures(readBase64, face)} frame={widget} />

@@ -1,6 +1,6 @@
 import type { Rect, Size } from "@/domain/geometry";
 import { type HomeSize, type TextLayer, WIDGET_SIZES } from "@/domain/widget/scene";
-import type { FittedText } from "@/domain/widget/text/fitText";
+import { lineBox, type TextLine } from "@/domain/widget/text/textLines";
 
 const { small, medium, large } = WIDGET_SIZES;
 
@@ -16,15 +16,14 @@ export function sizeFor({ width, height }: Size): HomeSize {
   return Math.min(width, height) > ROOMY ? "large" : "small";
 }
 
-/** Where a text's view goes. A view turns about its own centre, and a layer about its frame's. */
-export function textBox(layer: TextLayer, fitted: FittedText): Rect {
-  const { frame, rotation = 0, align, paragraph } = layer;
-  if (paragraph) return frame;
-
+/** Where a line's view goes. A view turns about its own centre, and a layer about its frame's. */
+export function textBox(layer: TextLayer, line: TextLine): Rect {
+  const { frame, rotation = 0, align } = layer;
+  const { top, height } = lineBox(line);
   // Twice the frame's width, so that a letter wider than we reckoned never wraps the line.
-  const [width, height] = [frame.width * 2, fitted.lineHeight];
+  const width = frame.width * 2;
   const across = frame.width * (0.5 - ALIGNED_AT[align]);
-  const down = frame.height / 2 - fitted.ascent + height / 2;
+  const down = top + (height - frame.height) / 2;
   const angle = (rotation * Math.PI) / 180;
   const [sin, cos] = [Math.sin(angle), Math.cos(angle)];
   return {

@@ -2,7 +2,7 @@ import type { Accent } from "../../accents";
 import { FONTS } from "../../widget/fonts";
 import { box, filled, inset } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
-import { sizeForDigits, widthInEms } from "../../widget/text/fitText";
+import { sizeForDigits, widthInEms } from "../../widget/text/measure";
 import { disc, heart, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
 import { column, signature, TITLE } from "../lettering";

@@ -5,7 +5,7 @@ import { box, centreOf, filled, turned } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
 import { pathOf, type Step } from "../../widget/path";
 import type { Layer, Path } from "../../widget/scene";
-import { widthInEms } from "../../widget/text/fitText";
+import { widthInEms } from "../../widget/text/measure";
 import { barcode, dots, repeated, shadow, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
 import { centredColumn, column, signature } from "../lettering";

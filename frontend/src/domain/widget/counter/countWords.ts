@@ -7,69 +7,93 @@ import {
   formatYearsMonthsDays,
   yearsMonthsDays,
 } from "../../calendar";
+import { offeredLabel } from "../../label";
+import type { NextOccasion } from "../../milestones/nextOccasion";
+import { isOwn, occasionTitle } from "../../milestones/occasions";
 import { readOwnDate } from "../../milestones/ownDates";
-import { oneLine } from "../../oneLine";
+import { SEPARATOR } from "../text/breakLines";
 
-/** What a widget counts on one day, in words. */
+/** Something that a widget counts on one day, in words. */
 export interface CountWords {
   /** "21,390", "58y 6m 23d" or "Today". */
   count: string;
-  /** Empty when the count holds its own. */
-  unit: string;
   spoken: string;
-  /** Reads on from the count: "days together", "days to Lisbon". */
+  /** The app's words that read on from the count: "days together", "days to go". */
   phrase: string;
+  /** The user's words, a label or a title. They stand apart, last, and exactly as typed. */
+  ownWords: string;
+  /** The count on two very short lines: "12" and "to go", or "58y" and "6m 23d". */
+  brief: [string, string];
   /** The day that is counted from, or to. */
   day: Day;
 }
 
-type Amount = Pick<CountWords, "count" | "unit" | "spoken">;
-
-/** Labels that carry on the sentence "100 days…". Any other stands apart, as it was written. */
-const READS_ON = /^(together|married|engaged|dating|since|in|of|with)\b/i;
-
-export function countWordsOn(look: Look, day: Day): CountWords {
-  const { counter, shownDate, locale } = look;
-  const own = shownDate && { ...readOwnDate(shownDate, day), title: oneLine(shownDate.title) };
-  switch (own?.phase) {
-    case "today":
-      return words({ count: "Today", unit: "", spoken: "Today:" }, own.title, own.day);
-    case "ahead":
-      return words(inDays(own.days, locale), `to ${own.title}`, own.day);
-    case "since":
-      return words(elapsed(look, own.day, day, own.days), `since ${own.title}`, own.day);
-    default: {
-      const amount = elapsed(look, counter.startDate, day, dayCount(counter, day));
-      return words(amount, labelAfter(amount, oneLine(counter.label)), counter.startDate);
-    }
-  }
+/** The couple's own count. */
+export function totalWords(look: Look, today: Day): CountWords {
+  const { startDate, label } = look.counter;
+  const offered = offeredLabel(label);
+  const elapsed = elapsedWords(look, startDate, today, dayCount(look.counter, today));
+  return offered
+    ? { ...elapsed, phrase: `${elapsed.phrase} ${offered}`.trim() }
+    : { ...elapsed, ownWords: label };
 }
 
-function words({ count, unit, spoken }: Amount, subject: string, day: Day): CountWords {
-  return { count, unit, spoken, phrase: `${unit} ${subject}`.trim(), day };
+/** The date that takes the couple's count's place, if one is chosen and isn't over. */
+export function shownDateWords(look: Look, today: Day): CountWords | null {
+  if (!look.shownDate) return null;
+  const ownWords = look.shownDate.title;
+  const { phase, day, days } = readOwnDate(look.shownDate, today);
+  if (phase === "over") return null;
+  if (phase !== "since") return { ...waitWords(days, day, look.locale), ownWords };
+  const elapsed = elapsedWords(look, day, today, days);
+  return { ...elapsed, phrase: `${elapsed.phrase} ago`.trim(), ownWords };
 }
 
-function labelAfter({ unit }: Amount, label: string): string {
-  if (READS_ON.test(label)) return label.replace(READS_ON, (word) => word.toLowerCase());
-  return unit === "" ? label : `· ${label}`;
+export function countdownWords({ locale }: Look, { occasion, daysLeft }: NextOccasion): CountWords {
+  const wait = waitWords(daysLeft, occasion.day, locale);
+  const title = occasionTitle(occasion, locale);
+  if (isOwn(occasion) || daysLeft === 0) return { ...wait, ownWords: title };
+  const milestone = unbreakable(title);
+  return { ...wait, phrase: daysLeft === 1 ? `day until ${milestone}` : `days until ${milestone}` };
 }
 
-function inDays(days: number, locale: string): Amount {
+/** Keeps "1,000 days" on one line. */
+export function unbreakable(amount: string): string {
+  return amount.replaceAll(" ", "\u00a0");
+}
+
+/** All that follows the count. */
+export function wholePhrase({ phrase, ownWords }: Pick<CountWords, "phrase" | "ownWords">): string {
+  return phrase && ownWords ? phrase + SEPARATOR + ownWords : phrase || ownWords;
+}
+
+/** `wholePhrase`, for the same line as the count. */
+export function afterCount(words: CountWords): string {
+  return (words.phrase ? " " : SEPARATOR) + wholePhrase(words);
+}
+
+function waitWords(days: number, day: Day, locale: string): CountWords {
+  if (days === 0)
+    return { count: "Today", spoken: "Today", phrase: "", ownWords: "", brief: ["Today", ""], day };
   const count = formatNumber(days, locale);
-  return { count, unit: days === 1 ? "day" : "days", spoken: count };
+  const phrase = days === 1 ? "day to go" : "days to go";
+  return { count, spoken: count, phrase, ownWords: "", brief: [count, "to go"], day };
 }
 
-function elapsed({ counter, locale }: Look, from: Day, to: Day, days: number): Amount {
-  if (counter.countFormat === "days") return inDays(days, locale);
-  const parts = yearsMonthsDays(from, to);
+function elapsedWords({ counter, locale }: Look, day: Day, today: Day, days: number): CountWords {
+  if (counter.countFormat === "days") {
+    const [count, phrase] = [formatNumber(days, locale), days === 1 ? "day" : "days"];
+    return { count, spoken: count, phrase, ownWords: "", brief: [count, phrase], day };
+  }
+  const parts = yearsMonthsDays(day, today);
+  const count = formatYearsMonthsDays(parts);
+  const [largest = "", ...smaller] = count.split(" ");
   const spoken = [
     parts.years > 0 && formatAmount(parts.years, "year", locale),
     parts.months > 0 && formatAmount(parts.months, "month", locale),
     formatAmount(parts.days, "day", locale),
-  ];
-  return {
-    count: formatYearsMonthsDays(parts),
-    unit: "",
-    spoken: spoken.filter(Boolean).join(", "),
-  };
+  ]
+    .filter(Boolean)
+    .join(", ");
+  return { count, spoken, phrase: "", ownWords: "", brief: [largest, smaller.join(" ")], day };
 }

@@ -1,27 +1,29 @@
-import { box } from "../layers";
 import type { Look } from "./look";
-import { type WidgetImage, imageNamed } from "../images/widgetImage";
-import {
-  LOCK_SIZES,
-  type LockSize,
-  PHOTO_SIZES,
-  type Scene,
-  WIDGET_SIZES,
-  type WidgetSize,
-} from "../scene";
+import { imageNamed, type WidgetImage } from "../images/widgetImage";
+import { WIDGET_ROUTES } from "../kinds";
+import { box } from "../layers";
+import { isLockSize, PHOTO_SIZES, type Scene, WIDGET_SIZES, type WidgetSize } from "../scene";
+import { celebration } from "../styles/celebration";
 import { LOCK_SCREEN } from "../styles/lockScreen";
+import { withFitSlots } from "../text/fitSlots";
 
-const SPOKEN = "{spokenCount} {phrase}. Next: {next}, {nextWhen}.";
+const SPOKEN = {
+  counter: "{spokenCount}{afterCount}. Next: {next}, {nextWhen}.{spokenCaption}",
+  countdown: "Countdown: {next}, {nextWhen}.",
+};
 
-export function counterScene({ style, choices }: Look, size: WidgetSize): Scene {
+export function counterScene({ kind, style, choices }: Look, size: WidgetSize): Scene {
   const { width, height } = WIDGET_SIZES[size];
-  const scene = { width, height, label: SPOKEN, route: "/" };
-  if (isLockSize(size)) return { ...scene, layers: LOCK_SCREEN[size](style, choices) };
+  const scene = { width, height, label: SPOKEN[kind], route: WIDGET_ROUTES[kind] };
+  if (isLockSize(size))
+    return { ...scene, layers: withFitSlots(size, LOCK_SCREEN[size](style, choices)) };
+
+  const canvas = { ...choices, size, whole: box(0, 0, width, height) };
+  const layers = withFitSlots(size, style[size](canvas));
   return {
     ...scene,
-    label: choices.hasCaption ? `${SPOKEN} {caption}` : SPOKEN,
     background: size === "standBy" ? undefined : style.background,
-    layers: style[size]({ ...choices, size, whole: box(0, 0, width, height) }),
+    layers: [...layers, ...celebration(canvas, layers)],
   };
 }
 
@@ -29,8 +31,4 @@ export function counterScene({ style, choices }: Look, size: WidgetSize): Scene 
 export function imagesFor(look: Look): WidgetImage[] {
   const layers = PHOTO_SIZES.flatMap((size) => counterScene(look, size).layers);
   return layers.filter((layer) => layer.kind === "photo").map(({ image }) => imageNamed(image));
-}
-
-function isLockSize(size: WidgetSize): size is LockSize {
-  return LOCK_SIZES.some((lockSize) => lockSize === size);
 }

@@ -1,27 +1,36 @@
 import { daysInWeek } from "date-fns/constants";
 
-import { type CountWords, countWordsOn } from "./countWords";
-import { type Look, photosOn } from "./look";
 import {
-  type Day,
-  type DayForm,
-  formatAmount,
-  formatDay,
-  formatNumber,
-  plusDays,
-} from "../../calendar";
-import { milestoneTitle } from "../../milestones/builtIn";
-import { type Stretch, stretchesBetween } from "../../milestones/stretch";
+  afterCount,
+  countdownWords,
+  type CountWords,
+  shownDateWords,
+  totalWords,
+  unbreakable,
+  wholePhrase,
+} from "./countWords";
+import { type Look, photosOn } from "./look";
+import { type Day, formatAmount, formatDay, plusDays } from "../../calendar";
+import { type NextOccasion, nextOccasionFinder } from "../../milestones/nextOccasion";
+import { isOwn, type Occasion, occasionsBetween, occasionTitle } from "../../milestones/occasions";
+import type { Slots } from "../scene";
+import { SEPARATOR } from "../text/breakLines";
 
 interface Facts {
   look: Look;
   today: Day;
-  words: CountWords;
-  stretch: Stretch;
+  /** What the widget counts. */
+  main: CountWords;
+  /** What counts up: the couple's days, or those since a chosen date. */
+  total: CountWords;
+  /** The wait for the next occasion. */
+  wait: CountWords;
+  next: NextOccasion;
+  /** The occasion that the widget marks today. */
+  marked: Occasion | undefined;
   /** Three days back to three days on, and the letters of their weekdays. */
   week: Day[];
   letters: string[];
-  written: (day: Day, form: DayForm) => string;
 }
 
 type SlotWriter = (facts: Facts) => string | undefined;
@@ -33,72 +42,121 @@ const WEEK_SLOTS = Array.from({ length: daysInWeek }, (_, index): [string, SlotW
   [`weekday${index}`, ({ letters }) => letters[index]],
 ]).flat();
 
-/** All that a style can show. Slots that change daily come first, which keeps snapshot rows short. */
+/** All that a style can show. A line's daily part has a slot of its own, which keeps snapshots small. */
 const SLOTS: Record<string, SlotWriter> = {
-  count: ({ words }) => words.count,
-  spokenCount: ({ words }) => words.spoken,
-  amount: ({ words }) => `${words.count} ${words.unit}`.trim(),
-  countHead: ({ words }) => (words.unit ? words.count : words.count.replace(/ .*/, "")),
-  nextWhen: ({ stretch: { daysLeft }, look }) =>
-    ["today", "tomorrow"][daysLeft] ?? `in ${formatAmount(daysLeft, "day", look.locale)}`,
-  nextCount: ({ stretch: { daysLeft }, look }) =>
-    daysLeft ? formatNumber(daysLeft, look.locale) : "Today",
-  ...Object.fromEntries(WEEK_SLOTS),
-  progress: ({ stretch }) => stretch.progress.toFixed(2),
+  count: ({ main }) => main.count,
+  spokenCount: ({ main }) => main.spoken,
+  afterCount: ({ main }) => afterCount(main),
+  countHead: ({ main }) => main.brief[0],
+  countTail: ({ main }) => main.brief[1],
+  phrase: ({ main }) => wholePhrase(main),
+  phraseCaps: ({ main: { phrase, ownWords } }) =>
+    wholePhrase({ phrase: phrase.toUpperCase(), ownWords }),
+  date: (facts) => dateOf(facts.main, facts),
+  caption: captionOf,
+  footnote: (facts) => captionOf(facts) || dateOf(facts.main, facts),
+  spokenCaption: (facts) => captionOf(facts) && ` ${captionOf(facts)}`,
+  celebrating: ({ marked }) => marked && "yes",
+
+  total: ({ total }) => total.count,
+  afterTotal: ({ total }) => afterCount(total),
+  totalFootnote: (facts) => captionOf(facts) || dateOf(facts.total, facts),
+  second: (facts) => secondLine(facts)[0],
+  afterSecond: (facts) => secondLine(facts)[1],
+
+  next: ({ next, look }) => occasionTitle(next.occasion, look.locale),
+  nextHeading: (facts) => captionOf(facts) || "NEXT UP",
+  nextWhen: whenNext,
+  nextCount: ({ wait }) => wait.count,
+  nextUnit: ({ next }) => ["is the day", "day to go"][next.daysLeft] ?? "days to go",
+  nextPhrase: ({ wait }) => wholePhrase(wait),
+  nextDate: (facts) => dateOf(facts.wait, facts),
+  progress: ({ next }) => next.progress.toFixed(2),
+
   photo: ({ look, today }) => photosOn(look, today)[0]?.key,
   secondPhoto: ({ look, today }) => photosOn(look, today)[1]?.key,
-  countTail: ({ words }) => words.unit || words.count.replace(/^\S+ ?/, ""),
-  monthCaps: ({ today, written }) =>
-    written(`${today.slice(0, -2)}01`, "monthAndYear").toUpperCase(),
-  nextUnit: ({ stretch }) => ["is the day", "day to go"][stretch.daysLeft] ?? "days to go",
-  nextLink: ({ stretch }) => ["makes", "day until"][stretch.daysLeft] ?? "days until",
-  next: ({ stretch, look }) => milestoneTitle(stretch.next, look.locale),
-  nextDate: ({ stretch, written }) => written(stretch.next.day, "short"),
-  phrase: ({ words }) => words.phrase,
-  phraseCaps: ({ words }) => words.phrase.toUpperCase(),
-  date: ({ words, written }) => written(words.day, "short"),
-  footnote: ({ look, words, written }) => look.caption || written(words.day, "short"),
-  caption: ({ look }) => look.caption,
+  monthCaps: ({ today, look }) =>
+    formatDay(`${today.slice(0, -2)}01`, look.locale, "monthAndYear").toUpperCase(),
+  ...Object.fromEntries(WEEK_SLOTS),
 };
 
-export const SLOT_NAMES = Object.keys(SLOTS);
-
-/** The named slots' values on each of `count` days in a row. */
-export function slotValues(
+/** The named slots' values on each of `count` days in a row. Each day is worked out when asked for. */
+export function* slotsByDay(
   look: Look,
   names: readonly string[],
   first: Day,
   count: number,
-): { day: Day; values: string[] }[] {
-  const writers = names.map((name) => SLOTS[name]);
+): Generator<[Day, Slots]> {
+  const last = plusDays(first, count - 1);
+  const source = { counting: look.counter, hasPlus: look.hasPlus, dates: look.dates };
+  const nextOn = nextOccasionFinder(source, first, last, look.leadingDateId);
+  // Reversed, so that the occasion that leads a day is the one kept.
+  const occasions = new Map(
+    occasionsBetween(source, first, last)
+      .reverse()
+      .map((each) => [each.day, each]),
+  );
   const around = Array.from({ length: count + 2 * HALF_WEEK }, (_, index) =>
     plusDays(first, index - HALF_WEEK),
   );
-  const stretchOn = stretchesBetween(look.counter, look.hasPlus, first, plusDays(first, count));
-  const written = dayWriter(look.locale);
   const letters = around.map((day, index) =>
-    written(around[index % daysInWeek] ?? day, "weekdayLetter"),
+    formatDay(around[index % daysInWeek] ?? day, look.locale, "weekdayLetter"),
   );
-  return around.slice(HALF_WEEK, -HALF_WEEK).map((today, index) => {
-    const facts = {
+
+  for (const [index, today] of around.slice(HALF_WEEK, -HALF_WEEK).entries()) {
+    const next = nextOn(today);
+    const [shown, wait] = [shownDateWords(look, today), countdownWords(look, next)];
+    const total = shown && shown.day < today ? shown : totalWords(look, today);
+    const isCountdown = look.kind === "countdown";
+    const arrived = next.daysLeft === 0 ? next.occasion : undefined;
+    const facts: Facts = {
       look,
       today,
-      words: countWordsOn(look, today),
-      stretch: stretchOn(today),
+      main: isCountdown ? wait : (shown ?? total),
+      total,
+      wait,
+      next,
+      marked: look.isQuiet ? undefined : isCountdown ? arrived : occasions.get(today),
       week: around.slice(index, index + daysInWeek),
       letters: letters.slice(index, index + daysInWeek),
-      written,
     };
-    return { day: today, values: writers.map((write) => write?.(facts) ?? "") };
-  });
+    const slots: Record<string, string> = {};
+    for (const name of names) slots[name] = SLOTS[name]?.(facts) ?? "";
+    yield [today, slots];
+  }
 }
 
-/** Rows repeat the same few dates, and formatting is the dearest part of a row. */
-function dayWriter(locale: string): Facts["written"] {
-  const known = new Map<string, string>();
-  return (day, form) => {
-    const text = known.get(day + form) ?? formatDay(day, locale, form);
-    known.set(day + form, text);
-    return text;
-  };
+function dateOf({ day }: CountWords, { look }: Facts): string {
+  return formatDay(day, look.locale, "short");
+}
+
+function whenNext({ next: { daysLeft }, look }: Facts): string {
+  return ["today", "tomorrow"][daysLeft] ?? `in ${formatAmount(daysLeft, "day", look.locale)}`;
+}
+
+/** On an occasion a greeting takes the caption's place, unless the count already says it. */
+function captionOf({ look, marked }: Facts): string {
+  if (!marked || isCounted(look, marked)) return look.caption;
+  const title = occasionTitle(marked, look.locale);
+  return isOwn(marked) ? `Today${SEPARATOR}${title}` : `Happy ${unbreakable(title)}!`;
+}
+
+/** The next occasion; or the couple's count, on a widget that already counts to that occasion. */
+function secondLine(facts: Facts): [start: string, rest: string] {
+  const {
+    look,
+    total,
+    next: { occasion, daysLeft },
+  } = facts;
+  if (isCounted(look, occasion)) return [total.count, afterCount(total)];
+  const title = occasionTitle(occasion, look.locale);
+  if (!isOwn(occasion)) return [title, SEPARATOR + whenNext(facts)];
+  // A long title may be cut short, so it comes last.
+  const when =
+    ["Today", "Tomorrow"][daysLeft] ?? `In ${formatAmount(daysLeft, "day", look.locale)}`;
+  return [when, SEPARATOR + title];
+}
+
+function isCounted({ kind, shownDate }: Look, occasion: Occasion): boolean {
+  return kind === "countdown" || occasion.key === shownDate?.id;
 }

@@ -6,6 +6,7 @@ import { allowanceFor } from "../../plus/allowance";
 import type { Counter, OwnDate, Photo, WidgetConfig } from "../../records/model";
 import { DEFAULT_WIDGET } from "../../records/read";
 import { type FilteredPhoto, filteredPhotoOf } from "../images/widgetImage";
+import type { CountingKind } from "../kinds";
 import { COLLAGES, NUMBER_FONTS } from "../options";
 import { styleNamed } from "../styles";
 import type { Choices, WidgetStyle } from "../styles/WidgetStyle";
@@ -18,30 +19,39 @@ export interface WidgetSubject {
   dates: readonly OwnDate[];
   accent: string;
   locale: string;
+  /** "Keep it quiet": no occasion is celebrated. */
+  isQuiet: boolean;
 }
 
 /** What the widget makes of that, with Plus or without. */
-export interface Look extends Pick<WidgetSubject, "counter" | "locale"> {
+export interface Look extends Pick<WidgetSubject, "counter" | "dates" | "locale" | "isQuiet"> {
+  kind: CountingKind;
   hasPlus: boolean;
   style: WidgetStyle;
   choices: Choices;
   caption: string;
   rotates: boolean;
   photos: readonly FilteredPhoto[];
+  /** The date that takes the place of the couple's count. */
   shownDate: OwnDate | undefined;
+  /** The date that is next for as long as it is still to come, however far off. */
+  leadingDateId: string | null;
 }
 
 export function lookOf(subject: WidgetSubject, hasPlus: boolean): Look {
-  const { counter, locale, dates } = subject;
+  const { counter, locale, isQuiet } = subject;
   const allowance = allowanceFor(hasPlus);
+  const dates = allowance.dateOnWidget ? subject.dates : [];
   const config = allowance.widgetStudio ? subject.config : DEFAULT_WIDGET;
   const style = styleNamed(config.style);
   const accent = accentNamed(allowance.accents ? subject.accent : DEFAULT_ACCENT);
-  const caption = oneLine(config.caption);
   const photos = photosInUse(subject, config).slice(0, allowance.photos);
   return {
+    kind: "counter",
     counter,
+    dates,
     locale,
+    isQuiet,
     hasPlus,
     style,
     choices: {
@@ -49,12 +59,27 @@ export function lookOf(subject: WidgetSubject, hasPlus: boolean): Look {
       accent: { shape: accent.shape, light: accent.text, deep: accent.gradient[0] },
       collage:
         photos.length > 1 && Object.hasOwn(COLLAGES, config.collage) ? config.collage : "none",
-      hasCaption: caption !== "",
     },
-    caption,
+    caption: oneLine(config.caption),
     rotates: config.rotation,
     photos: photos.map((photo) => filteredPhotoOf(photo, config.filter)),
-    shownDate: dates.find(({ id }) => allowance.dateOnWidget && id === config.displayedDateId),
+    shownDate: dates.find(({ id }) => id === config.displayedDateId),
+    leadingDateId: config.displayedDateId,
+  };
+}
+
+/** The Counter's look as another widget wears it. They share their images. */
+export function lookFor(kind: CountingKind, look: Look, config: WidgetConfig): Look {
+  if (kind === "counter") return look;
+  // Side by side, the two show different photos of a rotation.
+  const photos = startingAt(look.photos, look.rotates ? Math.floor(look.photos.length / 2) : 0);
+  return {
+    ...look,
+    kind,
+    photos,
+    caption: "",
+    shownDate: undefined,
+    leadingDateId: config.countdownDateId,
   };
 }
 

@@ -1,5 +1,5 @@
 import { counterScene } from "./counterScene";
-import { slotValues } from "./counterSlots";
+import { slotsByDay } from "./counterSlots";
 import type { FontName } from "../fonts";
 import { type Look, photosOn } from "./look";
 import type { Day } from "../../calendar";
@@ -10,7 +10,8 @@ import { box, line } from "../layers";
 import { effectsOf } from "../options";
 import type { Face, WidgetSize } from "../scene";
 import { imageNames, slotNames } from "../slots";
-import { sizeForDigits } from "../text/fitText";
+import { withFits } from "../text/fitSlots";
+import { sizeForDigits } from "../text/measure";
 
 /** The widget that saving this look would give. `uris` are those of the day's photos, in order. */
 export function previewOf(
@@ -20,12 +21,11 @@ export function previewOf(
   uris: readonly (string | null | undefined)[],
 ): { face: Face; pictures: Pictures } {
   const scene = counterScene(look, size);
-  const names = slotNames(scene);
-  const values = slotValues(look, names, day, 1).flatMap((row) => row.values);
-  const face = {
-    scene,
-    slots: Object.fromEntries(names.map((name, at) => [name, values[at] ?? ""])),
-  };
+  const [slots = {}] = Array.from(
+    slotsByDay(look, slotNames(scene), day, 1),
+    ([, values]) => values,
+  );
+  const face = { scene, slots: withFits([scene], slots) };
   const wantedImages = imageNames(face).map(imageNamed);
   const pictures = photosOn(look, day).flatMap((filtered, index) => {
     const uri = uris[index];

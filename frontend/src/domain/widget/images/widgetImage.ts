@@ -37,9 +37,17 @@ export function filteredPhotoOf(photo: Photo, filter: string): FilteredPhoto {
   return { photo, filter, key: hex.encode(hash.subarray(0, 5)) };
 }
 
-export function imageFor(frame: Size, size: PhotoSize, blurred: boolean): WidgetImage {
+/** `cover` is the area of all the widget's sharp photos at most, as a share of its own. */
+export function imageFor(
+  frame: Size,
+  size: PhotoSize,
+  cover: number,
+  blurred: boolean,
+): WidgetImage {
   const { width, height } = WIDGET_SIZES[size];
-  const sharpDensity = Math.sqrt(PIXEL_BUDGETS[size] / (width * height) - BLURRED_DENSITY ** 2);
+  const sharpDensity = Math.sqrt(
+    (PIXEL_BUDGETS[size] / (width * height) - BLURRED_DENSITY ** 2) / cover,
+  );
   const density = blurred ? BLURRED_DENSITY : sharpDensity;
   const pixels = {
     width: Math.floor(frame.width * density),

@@ -15,12 +15,13 @@ export interface Choices {
   font: FontName;
   accent: WidgetAccent;
   collage: string;
-  hasCaption: boolean;
 }
 
 export interface Canvas extends Choices {
   size: PhotoSize;
   whole: Rect;
+  /** Where one photo lies over another: their area together, as a share of the widget's. */
+  photoCover?: number;
 }
 
 export interface WidgetStyle extends Record<PhotoSize, (canvas: Canvas) => Layer[]> {

@@ -1,15 +1,16 @@
 import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, filled, gradient, inset, paragraph, stroked } from "../layers";
+import { box, filled, gradient, inset, stack, stroked } from "../layers";
 import { PALETTE } from "../palette";
 import { moved } from "../path";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
-import { capitals, CENTRED, FAINT_WHITE, figure, photo, strong } from "./parts";
+import { caption, CENTRED, count, FAINT_WHITE, footnote, photo, phraseInCapitals } from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
-const FOOTNOTE = { font: FONTS.sansBold, align: "left" } as const;
+const FOOTNOTE = { font: FONTS.sansBold };
+const TOP = { anchor: "top" } as const;
 
 /** The photo as a sun going off the poster's edge, with its rays as rings. */
 function poster(canvas: Canvas, sun: Rect): Layer[] {
@@ -32,27 +33,28 @@ export const bold: WidgetStyle = {
   background: PALETTE.plum,
   small: (canvas) => [
     ...poster(canvas, box(92, 97, 90, 90)),
-    capitals("{phraseCaps}", box(16, 16, 138, 11)),
-    figure(canvas, box(15, 35, 140, 50)),
-    paragraph("{footnote}", box(16, 112, 70, 46), { ...FOOTNOTE, size: 11 }),
+    ...stack(box(16, 20, 138, 76), TOP, phraseInCapitals(11), count(canvas, 52)),
+    ...stack(box(16, 104, 72, 54), FOOTNOTE, footnote(11)),
   ],
   medium: (canvas) => [
     ...poster(canvas, box(214, -15, 200, 200)),
-    capitals("{phraseCaps}", box(20, 19, 190, 13)),
-    figure(canvas, box(19, 44, 184, 80)),
-    strong("{footnote}", box(20, 140, 190, 12)),
+    ...stack(box(20, 22, 186, 108), TOP, phraseInCapitals(13), count(canvas, 82)),
+    ...stack(box(20, 134, 190, 26), FOOTNOTE, footnote(12)),
   ],
   large: (canvas) => [
     ...poster(canvas, box(140, 180, 256, 256)),
-    capitals("{phraseCaps}", box(24, 24, 316, 17)),
-    figure(canvas, box(22, 53, 320, 102)),
-    paragraph("{footnote}", box(24, 284, 106, 78), { ...FOOTNOTE, size: 16 }),
+    ...stack(box(24, 29, 316, 146), TOP, phraseInCapitals(17), count(canvas, 106)),
+    ...stack(box(24, 284, 106, 78), FOOTNOTE, footnote(16)),
   ],
   standBy: (canvas) => [
     ...photo(canvas, box(60, 2, 50, 50), circlePath(50)),
-    figure(canvas, box(4, 62, 162, 62), { ...CENTRED, color: canvas.accent.light }),
-    capitals("{phraseCaps}", box(8, 135, 154, 12), CENTRED),
-    strong("{caption}", box(12, 153, 146, 10), { ...CENTRED, color: PALETTE.mist }),
+    ...stack(
+      box(6, 58, 158, 106),
+      CENTRED,
+      count(canvas, 62, { color: canvas.accent.light }),
+      phraseInCapitals(12),
+      caption(10, { ...FOOTNOTE, color: PALETTE.mist }),
+    ),
   ],
   emblem: (frame) => {
     const disc = inset(frame, 1);

@@ -1,12 +1,23 @@
 import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, filled, inset, line, stroked } from "../layers";
+import { box, filled, inset, line, stack, stroked } from "../layers";
 import { PALETTE } from "../palette";
 import type { Color, Layer } from "../scene";
 import { rectanglePath } from "../shapes";
-import { capitals, CENTRED, figure, heart, photo, strong } from "./parts";
+import {
+  capitals,
+  caption,
+  CENTRED,
+  count,
+  heart,
+  photo,
+  photoWithCard,
+  phrase,
+  strong,
+} from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
+import { SMALLEST_TEXT } from "../text/fitText";
 
 const INK = { color: PALETTE.ink };
 const QUIET = { color: PALETTE.softInk };
@@ -19,8 +30,8 @@ const WEEK = [0, 1, 2, 3, 4, 5, 6];
 /** The page's coloured head, hung on two rings. */
 function monthBand({ accent }: Canvas, band: Rect, radius = 0): Layer[] {
   const { x, y, width, height } = band;
-  const size = height * 0.42;
-  const rings = [0.13, 0.87].map((share) =>
+  const size = Math.max(SMALLEST_TEXT, height * 0.42);
+  const rings = [0.1, 0.9].map((share) =>
     box(x + width * share - 2, y - height * 0.25, 4, height * 0.7),
   );
   return [
@@ -31,7 +42,7 @@ function monthBand({ accent }: Canvas, band: Rect, radius = 0): Layer[] {
     })),
     capitals(
       "{monthCaps}",
-      box(x + width * 0.18, y + height / 2 - size * 0.65, width * 0.64, size),
+      box(x + width * 0.13, y + height / 2 - size * 0.65, width * 0.74, size),
       CENTRED,
     ),
   ];
@@ -66,47 +77,55 @@ export const calendar: WidgetStyle = {
   font: FONTS.serif,
   background: PALETTE.paper,
   small: (canvas) => [
-    ...photo(canvas, box(0, 0, 170, 68)),
-    ...monthBand(canvas, box(0, 68, 170, 20)),
-    figure(
-      canvas,
-      box(14, 96, 142, 20),
-      { ...INK, ...CENTRED },
-      canvas.hasCaption ? "{amount}" : "{count}",
+    ...photoWithCard(canvas, box(0, 0, 170, 64), box(112, 8, 46, 48)),
+    ...monthBand(canvas, box(0, 64, 170, 19)),
+    ...stack(
+      box(12, 88, 146, 47),
+      { ...QUIET, ...CENTRED },
+      count(canvas, 22, INK),
+      phrase(11, { font: FONTS.sans }),
+      caption(10),
     ),
-    line(canvas.hasCaption ? "{caption}" : "{phrase}", box(14, 121, 142, 10), {
-      ...QUIET,
-      ...CENTRED,
-    }),
     ...days(canvas, box(18, 141, 134, 10), WEEK.slice(1, -1), PALETTE.softInk),
   ],
   medium: (canvas) => [
     ...photo(canvas, box(0, 0, 148, 170)),
     ...monthBand(canvas, box(148, 0, 216, 28)),
-    figure(canvas, box(164, canvas.hasCaption ? 39 : 46, 184, 30), { ...INK, ...CENTRED }),
-    strong("{phrase}", box(164, canvas.hasCaption ? 75 : 83, 184, 12), { ...INK, ...CENTRED }),
-    line("{caption}", box(164, 91, 184, 11), { ...QUIET, ...CENTRED }),
+    ...stack(
+      box(164, 35, 184, 71),
+      { ...INK, ...CENTRED },
+      count(canvas, 30),
+      phrase(12),
+      caption(11, QUIET),
+    ),
     filled(box(164, 111, 184, 0.6), HAIRLINE),
-    ...weekdays(box(160, 118, 192, 9)),
+    ...weekdays(box(160, 117, 192, 10)),
     ...days(canvas, box(160, 135, 192, 11), WEEK, PALETTE.ink),
   ],
   large: (canvas) => [
-    ...photo(canvas, box(0, 0, 364, 186)),
+    ...photoWithCard(canvas, box(0, 0, 364, 186), box(238, 26, 108, 128)),
     ...monthBand(canvas, box(0, 186, 364, 30)),
-    figure(canvas, box(24, 231, 316, 36), { ...INK, ...CENTRED }),
-    strong(canvas.hasCaption ? "{phrase} · {caption}" : "{phrase}", box(24, 278, 316, 14), {
-      ...QUIET,
-      ...CENTRED,
-    }),
+    ...stack(
+      box(24, 224, 316, 77),
+      { ...QUIET, ...CENTRED },
+      count(canvas, 36, INK),
+      phrase(14),
+      caption(12),
+    ),
     filled(box(24, 307, 316, 0.6), HAIRLINE),
     ...weekdays(box(16, 314, 332, 11)),
     ...days(canvas, box(16, 336, 332, 15), WEEK, PALETTE.ink),
   ],
   standBy: (canvas) => [
-    ...photo(canvas, box(0, 0, 170, 62)),
+    ...photoWithCard(canvas, box(0, 0, 170, 62), box(114, 7, 46, 48)),
     ...monthBand(canvas, box(0, 62, 170, 20)),
-    figure(canvas, box(4, 91, 162, 26), CENTRED, canvas.hasCaption ? "{amount}" : "{count}"),
-    line(canvas.hasCaption ? "{caption}" : "{phrase}", box(8, 123, 154, 11), CENTRED),
+    ...stack(
+      box(6, 87, 158, 52),
+      CENTRED,
+      count(canvas, 26),
+      phrase(11, { font: FONTS.sans }),
+      caption(10, { color: PALETTE.mist }),
+    ),
     ...days(canvas, box(10, 145, 150, 11), WEEK.slice(1, -1), PALETTE.mist),
   ],
   emblem: (frame) => {

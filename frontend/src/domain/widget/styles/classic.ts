@@ -1,31 +1,38 @@
 import { FONTS } from "../fonts";
-import { box, inset, line } from "../layers";
+import { box, inset, stack } from "../layers";
 import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
 import {
+  caption,
   CENTRED,
-  figure,
+  count,
+  footnote,
   OVER_PHOTO,
-  photo,
+  photoWithCard,
+  phrase,
   progress,
   scrim,
+  secondLine,
   SOFT_WHITE,
-  strong,
   thread,
 } from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const QUIET = { ...OVER_PHOTO, color: SOFT_WHITE };
+const RISING = { ...OVER_PHOTO, anchor: "bottom" } as const;
 
 function square(canvas: Canvas, placing?: typeof CENTRED): Layer[] {
-  const lift = canvas.hasCaption ? 14 : 0;
   return [
-    ...photo(canvas, canvas.whole),
-    scrim(canvas.whole, 54 - lift),
-    figure(canvas, box(16, 104 - lift, 138, 29), { ...OVER_PHOTO, ...placing }),
-    strong("{phrase}", box(16, 141 - lift, 138, 13), { ...OVER_PHOTO, ...placing }),
-    line("{caption}", box(16, 144, 138, 11), { ...QUIET, ...placing }),
+    ...photoWithCard(canvas, canvas.whole, box(104, 14, 54, 60)),
+    scrim(canvas.whole, 48),
+    ...stack(
+      box(16, 90, 138, 67),
+      { ...RISING, ...placing },
+      count(canvas, 29),
+      phrase(13),
+      caption(11, QUIET),
+    ),
   ];
 }
 
@@ -36,21 +43,19 @@ export const classic: WidgetStyle = {
   background: PALETTE.night,
   small: (canvas) => square(canvas),
   medium: (canvas) => [
-    ...photo(canvas, canvas.whole),
+    ...photoWithCard(canvas, canvas.whole, box(262, 14, 86, 78)),
     scrim(canvas.whole, 44),
-    figure(canvas, box(20, 92, 200, 36), OVER_PHOTO),
-    strong("{phrase}", box(20, 139, 160, 14), OVER_PHOTO),
-    { ...thread(box(264, 112, 80, 21), canvas.accent.light, 0.66), when: "photo" },
-    line("{footnote}", box(188, 141, 156, 12), { ...QUIET, align: "right" }),
+    ...stack(box(20, 84, 190, 72), RISING, count(canvas, 36), phrase(14)),
+    { ...thread(box(264, 106, 80, 21), canvas.accent.light, 0.66), when: "photo" },
+    ...stack(box(218, 131, 126, 25), { ...QUIET, ...RISING, align: "right" }, footnote(12)),
   ],
   large: (canvas) => [
-    ...photo(canvas, canvas.whole),
+    ...photoWithCard(canvas, canvas.whole, box(224, 24, 118, 136)),
     scrim(canvas.whole, 140),
-    figure(canvas, box(24, 233, 316, 54), OVER_PHOTO),
-    strong("{phrase}", box(24, 304, 244, 18), OVER_PHOTO),
+    ...stack(box(24, 220, 252, 106), RISING, count(canvas, 54), phrase(18)),
     { ...thread(box(24, 308, 316, 32), canvas.accent.light, 0.87), when: "photo" },
-    line("{footnote}", box(24, 349, 156, 12), QUIET),
-    line("{next} · {nextWhen}", box(190, 349, 150, 12), { ...QUIET, align: "right" }),
+    ...stack(box(24, 344, 150, 26), QUIET, footnote(12)),
+    ...stack(box(184, 344, 156, 26), { ...QUIET, align: "right" }, secondLine(12)),
   ],
   standBy: (canvas) => square(canvas, CENTRED),
   emblem: (frame) => {

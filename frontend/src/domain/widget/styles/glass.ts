@@ -1,12 +1,26 @@
 import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, filled, gradient, inset, line, stroked } from "../layers";
+import { box, filled, gradient, inset, stack, stroked } from "../layers";
 import { PALETTE } from "../palette";
 import { moved } from "../path";
 import type { Layer } from "../scene";
 import { rectanglePath, rulePath } from "../shapes";
-import { CENTRED, figure, heart, photo, photoPanes, progress, SOFT_WHITE, strong } from "./parts";
+import {
+  caption,
+  CENTRED,
+  count,
+  figure,
+  footnote,
+  heart,
+  photoPanes,
+  photoWithCard,
+  phrase,
+  progress,
+  secondLine,
+  SOFT_WHITE,
+  unstacked,
+} from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const QUIET = { color: SOFT_WHITE };
@@ -21,24 +35,20 @@ function sheen(pane: Rect, radius: number): Layer[] {
 }
 
 /** The tint is dark enough for white text over a white photo. */
-function frosted(canvas: Canvas, pane: Rect, radius: number): Layer[] {
+function frosted(canvas: Canvas, pane: Rect, radius: number, card: Rect): Layer[] {
   const outline = rectanglePath(pane, radius);
   return [
-    ...photo(canvas, canvas.whole),
-    ...photoPanes(canvas, canvas.whole, { clip: moved(outline, pane), blurred: true }),
+    ...photoWithCard(canvas, canvas.whole, card),
+    ...photoPanes(unstacked(canvas), canvas.whole, { clip: moved(outline, pane), blurred: true }),
     filled(pane, withAlpha(PALETTE.night, 0.6), outline),
     ...sheen(pane, radius),
   ];
 }
 
 function square(canvas: Canvas, digits: number): Layer[] {
-  const bottom = canvas.hasCaption ? 138 : 151;
-  const top = bottom - digits - 27;
   return [
-    ...frosted(canvas, box(9, top, 152, 161 - top), 16),
-    figure(canvas, box(19, top + 10, 132, digits), CENTRED),
-    strong("{phrase}", box(19, bottom - 11, 132, 11), CENTRED),
-    line("{caption}", box(17, 142, 136, 10), { ...CENTRED, ...QUIET }),
+    ...frosted(canvas, box(9, 98, 152, 63), 16, box(104, 14, 54, 60)),
+    ...stack(box(17, 105, 136, 51), CENTRED, count(canvas, digits), phrase(11), caption(10, QUIET)),
   ];
 }
 
@@ -47,23 +57,21 @@ export const glass: WidgetStyle = {
   name: "Glass",
   font: FONTS.sansBold,
   background: PALETTE.night,
-  small: (canvas) => square(canvas, 21),
+  small: (canvas) => square(canvas, 23),
   medium: (canvas) => [
-    ...frosted(canvas, box(11, 109, 342, 50), 16),
-    figure(canvas, box(25, 122, 144, 24), { align: "right" }),
-    filled(box(181.6, 120, 0.8, 28), withAlpha(PALETTE.white, 0.42)),
-    strong("{phrase}", box(194, 118, 148, 13)),
-    line("{footnote}", box(194, 136, 148, 11), QUIET),
+    ...frosted(canvas, box(11, 109, 342, 50), 16, box(262, 16, 86, 80)),
+    figure(canvas, box(25, 122, 130, 24), { align: "right" }),
+    filled(box(167.6, 120, 0.8, 28), withAlpha(PALETTE.white, 0.42)),
+    ...stack(box(180, 115, 164, 39), {}, phrase(13), footnote(11, QUIET)),
   ],
   large: (canvas) => [
-    ...frosted(canvas, box(14, 240, 336, 128), 18),
-    figure(canvas, box(32, 259, 260, 34)),
-    heart(310, 259, 22, canvas.accent.light),
-    strong("{phrase}", box(32, 303, 300, 15)),
-    ...progress(box(34, 332, 296, 0), rulePath(296), 4, PALETTE.white),
-    line("{footnote}", box(32, 343, 150, 11), QUIET),
-    line("{next} · {nextWhen}", box(190, 343, 142, 11), { ...QUIET, align: "right" }),
+    ...frosted(canvas, box(14, 240, 336, 128), 18, box(224, 24, 118, 136)),
+    ...stack(box(32, 252, 270, 68), {}, count(canvas, 34), phrase(15)),
+    heart(310, 257, 22, canvas.accent.light),
+    ...progress(box(34, 329, 296, 0), rulePath(296), 4, PALETTE.white),
+    ...stack(box(32, 336, 142, 26), QUIET, footnote(11)),
+    ...stack(box(182, 336, 150, 26), { ...QUIET, align: "right" }, secondLine(11)),
   ],
-  standBy: (canvas) => square(canvas, 28),
+  standBy: (canvas) => square(canvas, 25),
   emblem: (frame) => sheen(inset(frame, frame.width * 0.08), frame.width * 0.26),
 };

@@ -1,10 +1,19 @@
 import { mixed, withAlpha } from "../../color";
 import { FONTS } from "../fonts";
-import { box, gradient, line, stroked } from "../layers";
+import { box, gradient, stack, stroked } from "../layers";
 import { PALETTE } from "../palette";
 import type { Color, Layer } from "../scene";
 import { heartPath } from "../shapes";
-import { CENTRED, FAINT_WHITE, figure, heart as solidHeart, photo, strong } from "./parts";
+import {
+  caption,
+  CENTRED,
+  count,
+  FAINT_WHITE,
+  footnote,
+  heart as solidHeart,
+  photo,
+  phrase,
+} from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 type Confetto = [x: number, y: number, width: number, rotation: number];
@@ -45,22 +54,17 @@ export const heart: WidgetStyle = {
   name: "Heart",
   font: FONTS.round,
   background: PALETTE.paper,
-  small: (canvas) => {
-    const lift = canvas.hasCaption ? 12 : 0;
-    return [
-      blush(canvas),
-      ...confetti(canvas, [
-        [17, 76, 13, -18],
-        [11, 24, 10, -12],
-        [146, 20, 9, 20],
-        [139, 74, 15, 16],
-      ]),
-      ...locket(canvas, 31 + lift / 2, 14, 108 - lift),
-      figure(canvas, box(16, 119 - lift, 138, 22), rose(canvas)),
-      strong("{phrase}", box(16, 146 - lift, 138, 11), INK),
-      line("{caption}", box(18, 148, 134, 10), INK),
-    ];
-  },
+  small: (canvas) => [
+    blush(canvas),
+    ...confetti(canvas, [
+      [17, 76, 13, -18],
+      [11, 24, 10, -12],
+      [146, 20, 9, 20],
+      [139, 74, 15, 16],
+    ]),
+    ...locket(canvas, 34, 14, 102),
+    ...stack(box(14, 109, 142, 52), INK, count(canvas, 24, rose(canvas)), phrase(11), caption(10)),
+  ],
   medium: (canvas) => [
     blush(canvas),
     ...confetti(canvas, [
@@ -70,9 +74,13 @@ export const heart: WidgetStyle = {
       [146, 126, 20, 16],
     ]),
     ...locket(canvas, 22, 22, 148),
-    figure(canvas, box(188, 48, 156, 40), rose(canvas)),
-    strong("{phrase}", box(186, 99, 160, 15), INK),
-    line("{footnote}", box(186, 122, 160, 12), INK),
+    ...stack(
+      box(186, 36, 160, 104),
+      INK,
+      count(canvas, 40, rose(canvas)),
+      phrase(15),
+      footnote(12),
+    ),
   ],
   large: (canvas) => [
     blush(canvas),
@@ -85,15 +93,17 @@ export const heart: WidgetStyle = {
       [76, 228, 16, -8],
     ]),
     ...locket(canvas, 52, 28, 260),
-    figure(canvas, box(24, 272, 316, 40), rose(canvas)),
-    strong("{phrase}", box(24, 324, 316, 17), INK),
-    line("{footnote}", box(24, 348, 316, 13), INK),
+    ...stack(box(24, 268, 316, 98), INK, count(canvas, 42, rose(canvas)), phrase(17), footnote(13)),
   ],
   standBy: (canvas) => [
     ...locket(canvas, 33, 8, 104),
-    figure(canvas, box(4, 107, 162, 24), { ...CENTRED, color: canvas.accent.light }),
-    strong("{phrase}", box(8, 139, 154, 12), CENTRED),
-    line("{caption}", box(14, 155, 142, 10), { ...CENTRED, color: PALETTE.mist }),
+    ...stack(
+      box(6, 106, 158, 59),
+      CENTRED,
+      count(canvas, 26, { color: canvas.accent.light }),
+      phrase(12),
+      caption(10, { color: PALETTE.mist }),
+    ),
   ],
   emblem: ({ x, y, width, height }) => {
     const frame = box(x + width * 0.05, y + height * 0.15, width * 0.9, height * 0.82);

@@ -1,17 +1,17 @@
 import { withAlpha } from "../../color";
 import type { Rect, Size } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, filled, line, paragraph, stroked } from "../layers";
+import { box, filled, line, stack, stroked } from "../layers";
 import { PALETTE } from "../palette";
 import { pathOf } from "../path";
 import type { Layer, Path } from "../scene";
 import { QUARTER_CIRCLE } from "../shapes";
-import { CENTRED, figure, heart, photo } from "./parts";
+import { caption, CENTRED, count, figure, footnote, heart, photo, phraseInCapitals } from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const INK = { color: PALETTE.ink };
 const QUIET = { color: PALETTE.softInk };
-const SPACED = { ...INK, tracking: 1.5 };
+const SPACED = { font: FONTS.sans, tracking: 1.5 };
 const HAIRLINE = withAlpha(PALETTE.ink, 0.16);
 
 function archPath({ width: w, height: h }: Size): Path {
@@ -40,31 +40,43 @@ export const minimal: WidgetStyle = {
   small: (canvas) => [
     ...arch(canvas, box(100, 16, 54, 68)),
     heart(17, 19, 10, canvas.accent.deep),
-    paragraph("{caption}", box(16, 40, 76, 46), { ...QUIET, size: 10, align: "left" }),
-    figure(canvas, box(15, 100, 139, 34), INK),
-    line("{phraseCaps}", box(16, 145, 138, 9), SPACED),
+    ...stack(box(16, 35, 80, 52), QUIET, caption(10)),
+    ...stack(
+      box(16, 92, 138, 64),
+      { ...INK, anchor: "bottom" },
+      count(canvas, 36),
+      phraseInCapitals(10, SPACED),
+    ),
   ],
   medium: (canvas) => [
     ...arch(canvas, box(238, 18, 106, 134)),
     heart(22, 22, 10, canvas.accent.deep),
-    line("{phraseCaps}", box(40, 20, 184, 10), SPACED),
-    figure(canvas, box(20, 56, 202, 52), INK),
-    filled(box(22, 130, 198, 0.6), HAIRLINE),
-    line("{footnote}", box(22, 140, 198, 11), QUIET),
+    ...stack(box(40, 22, 184, 28), { ...INK, anchor: "top" }, phraseInCapitals(11, SPACED)),
+    figure(canvas, box(20, 58, 202, 50), INK),
+    filled(box(22, 128, 198, 0.6), HAIRLINE),
+    ...stack(box(22, 133, 198, 26), QUIET, footnote(11)),
   ],
   large: (canvas) => [
     ...arch(canvas, box(107, 28, 150, 186)),
-    figure(canvas, box(28, 238, 308, 52), { ...INK, ...CENTRED }),
-    line("{phraseCaps}", box(28, 305, 308, 11), { ...SPACED, ...CENTRED }),
+    ...stack(
+      box(28, 228, 308, 96),
+      { ...INK, ...CENTRED },
+      count(canvas, 52),
+      phraseInCapitals(12, SPACED),
+    ),
     ...[107, 195].map((x) => filled(box(x, 334, 62, 0.6), HAIRLINE)),
     heart(177, 330, 10, canvas.accent.deep),
     line("{footnote}", box(28, 347, 308, 12), { ...QUIET, ...CENTRED }),
   ],
   standBy: (canvas) => [
     ...arch(canvas, box(60, 6, 50, 62)),
-    figure(canvas, box(4, 84, 162, 40), CENTRED),
-    line("{phraseCaps}", box(8, 136, 154, 10), { ...SPACED, ...CENTRED, color: PALETTE.white }),
-    line("{caption}", box(12, 152, 146, 10), { ...CENTRED, color: PALETTE.mist }),
+    ...stack(
+      box(6, 76, 158, 88),
+      CENTRED,
+      count(canvas, 40),
+      phraseInCapitals(10, SPACED),
+      caption(10, { color: PALETTE.mist }),
+    ),
   ],
   emblem: ({ x, y, width, height }) => {
     const frame = box(x + width * 0.13, y + height * 0.04, width * 0.74, height * 0.78);

@@ -1,15 +1,16 @@
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, filled, gradient, inset, line } from "../layers";
+import { box, filled, gradient, inset, stack, type Stacked } from "../layers";
 import { PALETTE } from "../palette";
 import { pathOf, type Step } from "../path";
 import type { Layer, Path } from "../scene";
 import { circlePath } from "../shapes";
-import { capitals, FAINT_WHITE, figure, photo, progress, strong } from "./parts";
+import { count, FAINT_WHITE, footnote, photo, phraseInCapitals, progress } from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const QUIET = { color: PALETTE.mist };
 const RIGHT = { align: "right" } as const;
+const UNDER_TOTAL = { ...QUIET, text: "{totalFootnote}" };
 const GAUGE_STEPS = 30;
 
 function dusk({ whole }: Canvas): Layer {
@@ -24,18 +25,38 @@ function dial(canvas: Canvas, ring: Rect, width: number): Layer[] {
   ];
 }
 
+function daysLeft(canvas: Canvas, frame: Rect, digits: number, size: number): Layer[] {
+  return stack(frame, RIGHT, count(canvas, digits, { text: "{nextCount}" }), {
+    ...QUIET,
+    text: "{nextUnit}",
+    size,
+  });
+}
+
+function heading({ accent }: Canvas, size: number, options?: Partial<Stacked>): Stacked {
+  return phraseInCapitals(size, { text: "NEXT UP", color: accent.light, lesser: true, ...options });
+}
+
+function title(size: number, options?: Partial<Stacked>): Stacked {
+  return { text: "{next}", font: FONTS.serif, size, ...options };
+}
+
+function total(size: number, options?: Partial<Stacked>): Stacked {
+  return { text: "{total}{afterTotal}", size, lesser: true, ...options };
+}
+
 function square(canvas: Canvas, margin: number): Layer[] {
   const width = 170 - 2 * margin;
-  const beside = (y: number, height: number): Rect => box(92, y, 78 - margin, height);
   return [
     ...dial(canvas, box(margin + 2, margin + 2, 82 - margin, 82 - margin), 4),
-    figure(canvas, beside(25, 30), RIGHT, "{nextCount}"),
-    line("{nextUnit}", beside(61, 11), { ...QUIET, ...RIGHT }),
-    canvas.hasCaption
-      ? strong("{caption}", box(margin, 101, width, 10), { color: canvas.accent.light })
-      : capitals("NEXT UP", box(margin, 102, width, 9), { color: canvas.accent.light }),
-    line("{next}", box(margin, 113, width, 21), { font: FONTS.serif }),
-    line("{count} {phrase}", box(margin, 142, width, 11), QUIET),
+    ...daysLeft(canvas, box(92, 21, 78 - margin, 58), 30, 11),
+    ...stack(
+      box(margin, 93, width, 78 - margin),
+      { anchor: "bottom" },
+      heading(canvas, 10, { text: "{nextHeading}" }),
+      title(21),
+      total(11, QUIET),
+    ),
   ];
 }
 
@@ -50,7 +71,7 @@ function gaugePath(diameter: number): Path {
   );
 }
 
-/** A ring around the photo that closes as the next milestone comes near. */
+/** A ring around the photo that closes as the next occasion comes near. */
 export const nextUp: WidgetStyle = {
   name: "Next up",
   font: FONTS.serif,
@@ -59,27 +80,35 @@ export const nextUp: WidgetStyle = {
   medium: (canvas) => [
     dusk(canvas),
     ...dial(canvas, box(22, 21, 128, 128), 6),
-    capitals("NEXT UP", box(172, 19, 172, 10), { color: canvas.accent.light }),
-    figure(canvas, box(172, 39, 172, 38), {}, "{nextCount}"),
-    line("{nextLink} {next}", box(172, 85, 172, 18), {
-      font: FONTS.serif,
-      color: canvas.accent.light,
-    }),
+    ...stack(
+      box(172, 20, 172, 91),
+      {},
+      heading(canvas, 10),
+      count(canvas, 40, { text: "{nextCount}" }),
+      title(18, { text: "{nextPhrase}", color: canvas.accent.light }),
+    ),
     filled(box(172, 117, 172, 0.6), FAINT_WHITE),
-    strong("{count} {phrase}", box(172, 124, 172, 12)),
-    line("{footnote}", box(172, 141, 172, 11), QUIET),
+    ...stack(
+      box(172, 122, 172, 37),
+      {},
+      total(12, { font: FONTS.sansBold }),
+      footnote(11, UNDER_TOTAL),
+    ),
   ],
   large: (canvas) => [
     dusk(canvas),
     ...dial(canvas, box(74, 26, 216, 216), 8),
-    capitals("NEXT UP", box(24, 256, 180, 11), { color: canvas.accent.light }),
-    line("{next}", box(24, 270, 196, 29), { font: FONTS.serif }),
-    line("{nextDate}", box(24, 307, 196, 13), QUIET),
-    figure(canvas, box(230, 259, 110, 40), RIGHT, "{nextCount}"),
-    line("{nextUnit}", box(230, 307, 110, 13), { ...QUIET, ...RIGHT }),
+    ...stack(
+      box(24, 252, 196, 76),
+      {},
+      heading(canvas, 11),
+      title(29),
+      footnote(13, { ...QUIET, text: "{nextDate}" }),
+    ),
+    ...daysLeft(canvas, box(230, 252, 110, 76), 40, 13),
     filled(box(24, 336, 316, 0.6), FAINT_WHITE),
-    strong("{count} {phrase}", box(24, 347, 150, 12)),
-    line("{footnote}", box(184, 347, 156, 12), { ...QUIET, ...RIGHT }),
+    ...stack(box(24, 342, 156, 26), {}, total(12, { font: FONTS.sansBold })),
+    ...stack(box(190, 342, 150, 26), RIGHT, footnote(12, UNDER_TOTAL)),
   ],
   standBy: (canvas) => square(canvas, 6),
   emblem: (frame) => {

@@ -2,13 +2,24 @@ import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
 import { imageFor, imageName } from "../images/widgetImage";
-import { box, filled, gradient, inset, line, stroked, type TextOptions } from "../layers";
+import {
+  box,
+  centreOf,
+  filled,
+  gradient,
+  inset,
+  line,
+  type Stacked,
+  stroked,
+  type TextOptions,
+  turned,
+} from "../layers";
 import { PALETTE } from "../palette";
 import { moved, rounded } from "../path";
-import type { Color, Layer, Path, PathLayer, Template, TextLayer } from "../scene";
+import type { Color, Layer, Path, PathLayer, PhotoLayer, Template, TextLayer } from "../scene";
 import { heartPath, rectanglePath, threadPath } from "../shapes";
 import type { Canvas, Choices } from "./WidgetStyle";
-import { sizeForDigits } from "../text/fitText";
+import { sizeForDigits } from "../text/measure";
 
 export const OVER_PHOTO = { shadow: { color: withAlpha(PALETTE.night, 0.45), radius: 5 } };
 export const SOFT_WHITE = withAlpha(PALETTE.white, 0.88);
@@ -34,6 +45,39 @@ export function strong(text: Template, frame: Rect, options?: TextOptions): Text
 
 export function capitals(text: Template, frame: Rect, options?: TextOptions): TextLayer {
   return strong(text, frame, { tracking: rounded(frame.height / 10), ...options });
+}
+
+/** The count in a stack, with digits up to `height` points tall. */
+export function count({ font }: Choices, height: number, options?: Partial<Stacked>): Stacked {
+  return {
+    text: "{count}",
+    font,
+    size: rounded(sizeForDigits(font, height)),
+    oneLine: true,
+    ...options,
+  };
+}
+
+/** What the count counts. It is never dropped, so a countdown can't pass for days together. */
+export function phrase(size: number, options?: Partial<Stacked>): Stacked {
+  return { text: "{phrase}", font: FONTS.sansBold, size, ...options };
+}
+
+export function phraseInCapitals(size: number, options?: Partial<Stacked>): Stacked {
+  return phrase(size, { text: "{phraseCaps}", tracking: rounded(size / 10), ...options });
+}
+
+export function caption(size: number, options?: Partial<Stacked>): Stacked {
+  return { text: "{caption}", size, lesser: true, ...options };
+}
+
+/** The caption, or else the date. */
+export function footnote(size: number, options?: Partial<Stacked>): Stacked {
+  return caption(size, { text: "{footnote}", ...options });
+}
+
+export function secondLine(size: number, options?: Partial<Stacked>): Stacked {
+  return caption(size, { text: "{second}{afterSecond}", ...options });
 }
 
 export function heart(x: number, y: number, width: number, color: Color): PathLayer {
@@ -90,17 +134,47 @@ export function photo(canvas: Canvas, frame: Rect, clip?: Path): Layer[] {
   ];
 }
 
+/**
+ * For a frame too low to halve, or whose lower half lies under words. There, a stacked collage's
+ * second photo is a small card on top of the first.
+ */
+export function photoWithCard(canvas: Canvas, frame: Rect, card: Rect): Layer[] {
+  if (canvas.collage !== "stacked") return photo(canvas, frame);
+  const second = [
+    ...dropShadow(card),
+    filled(card, PALETTE.paper, rectanglePath(card, 3)),
+    photoLayer(unstacked(canvas), "{secondPhoto}", inset(card, 1.5 + card.width / 40), false),
+  ];
+  return [...photo(unstacked(canvas), frame), ...turned(second, 5, centreOf(card))];
+}
+
+/** The canvas for `photoWithCard`'s two photos, neither of which is halved. */
+export function unstacked(canvas: Canvas): Canvas {
+  return canvas.collage === "stacked" ? { ...canvas, collage: "none", photoCover: 1.15 } : canvas;
+}
+
 export function photoPanes(
-  { size, collage }: Canvas,
+  canvas: Canvas,
   frame: Rect,
   { clip, blurred }: { clip?: Path; blurred: boolean },
 ): Layer[] {
-  return panes(frame, collage).map((pane, index) => ({
-    kind: "photo",
-    frame: pane,
-    image: imageName(index === 0 ? "{photo}" : "{secondPhoto}", imageFor(pane, size, blurred)),
+  return panes(frame, canvas.collage).map((pane, index) => ({
+    ...photoLayer(canvas, index === 0 ? "{photo}" : "{secondPhoto}", pane, blurred),
     clip: clip && moved(clip, { x: frame.x - pane.x, y: frame.y - pane.y }),
   }));
+}
+
+function photoLayer(
+  { size, photoCover = 1 }: Canvas,
+  key: Template,
+  frame: Rect,
+  blurred: boolean,
+): PhotoLayer {
+  return {
+    kind: "photo",
+    frame,
+    image: imageName(key, imageFor(frame, size, photoCover, blurred)),
+  };
 }
 
 function panes(frame: Rect, collage: string): Rect[] {

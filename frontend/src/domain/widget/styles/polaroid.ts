@@ -1,15 +1,16 @@
 import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, centreOf, filled, gradient, inset, line, stroked, turned } from "../layers";
+import { box, centreOf, filled, gradient, inset, line, stack, stroked, turned } from "../layers";
 import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { rectanglePath } from "../shapes";
-import { CENTRED, dropShadow, figure, photo, thread } from "./parts";
+import { caption, CENTRED, count, dropShadow, footnote, photo, phrase, thread } from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const INK = { ...CENTRED, color: PALETTE.ink };
 const PEN = { ...INK, font: FONTS.hand };
+const FAINT_PEN = { ...PEN, color: PALETTE.softInk };
 
 function table({ whole, accent }: Canvas): Layer {
   return gradient(whole, [PALETTE.linen, mixed(PALETTE.linen, accent.shape, 0.26)], "diagonal");
@@ -47,19 +48,13 @@ function instantPhoto(
 }
 
 function photoWithCount(canvas: Canvas, card: Rect): Layer[] {
-  const [x, width, bottom] = [card.x + 7, card.width - 14, card.y + card.height];
-  return instantPhoto(canvas, card, 44, -3, [
-    figure(
-      canvas,
-      box(x, bottom - 39, width, canvas.hasCaption ? 15 : 18),
-      INK,
-      canvas.hasCaption ? "{amount}" : "{count}",
-    ),
-    line(canvas.hasCaption ? "{caption}" : "{phrase}", box(x, bottom - 22, width, 15), {
-      ...PEN,
-      color: canvas.accent.deep,
-    }),
-  ]);
+  const [x, width, bottom] = [card.x + 5, card.width - 10, card.y + card.height];
+  const words = [
+    count(canvas, 21),
+    phrase(16, { ...PEN, color: canvas.accent.deep }),
+    caption(14, FAINT_PEN),
+  ];
+  return instantPhoto(canvas, card, 56, -3, stack(box(x, bottom - 53, width, 50), INK, ...words));
 }
 
 /** Instant photos on a table, written on by hand. */
@@ -67,24 +62,36 @@ export const polaroid: WidgetStyle = {
   name: "Polaroid",
   font: FONTS.hand,
   background: PALETTE.linen,
-  small: (canvas) => [table(canvas), ...photoWithCount(canvas, box(22, 14, 126, 143))],
+  small: (canvas) => [table(canvas), ...photoWithCount(canvas, box(19, 12, 132, 147))],
   medium: (canvas) => [
     table(canvas),
     ...instantPhoto(canvas, box(24, 16, 126, 139), 25, -4, [
       line("{date}", box(31, 132, 112, 15), PEN),
     ]),
-    figure(canvas, box(176, 27, 162, 40), INK),
-    line("{phrase}", box(172, 74, 174, 24), PEN),
-    thread(box(196, canvas.hasCaption ? 106 : 114, 126, 22), canvas.accent.deep),
-    line("{caption}", box(172, 133, 174, 18), { ...PEN, color: PALETTE.softInk }),
+    ...stack(
+      box(172, 20, 174, 83),
+      { ...INK, anchor: "bottom" },
+      count(canvas, 40),
+      phrase(24, PEN),
+    ),
+    thread(box(196, 108, 126, 20), canvas.accent.deep),
+    ...stack(box(172, 132, 174, 28), FAINT_PEN, caption(18)),
   ],
   large: (canvas) => [
     table(canvas),
-    ...instantPhoto(canvas, box(38, 28, 288, 328), 96, -3, [
-      figure(canvas, box(54, 272, 256, 28), INK),
-      line("{phrase}", box(54, 305, 256, 22), { ...PEN, color: canvas.accent.deep }),
-      line("{footnote}", box(54, 329, 256, 17), { ...PEN, color: PALETTE.softInk }),
-    ]),
+    ...instantPhoto(
+      canvas,
+      box(38, 28, 288, 328),
+      96,
+      -3,
+      stack(
+        box(54, 266, 256, 84),
+        INK,
+        count(canvas, 28),
+        phrase(22, { ...PEN, color: canvas.accent.deep }),
+        footnote(17, FAINT_PEN),
+      ),
+    ),
   ],
   standBy: (canvas) => photoWithCount(canvas, box(16, 10, 138, 151)),
   emblem: (frame) => {

@@ -1,12 +1,22 @@
 import { mixed } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, centreOf, filled, gradient, line, stroked } from "../layers";
+import { box, centreOf, filled, gradient, stack, stroked } from "../layers";
 import { PALETTE } from "../palette";
 import { pathOf, type Step } from "../path";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
-import { capitals, CENTRED, FAINT_WHITE, figure, heart, photo } from "./parts";
+import {
+  caption,
+  CENTRED,
+  count,
+  FAINT_WHITE,
+  footnote,
+  heart,
+  photo,
+  phraseInCapitals,
+  secondLine,
+} from "./parts";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const STITCH_PITCH = 12;
@@ -15,9 +25,9 @@ const QUIET = { ...CENTRED, color: PALETTE.mist };
 
 /** Slanted stitches along a line, which has no width or no height, with a button halfway. */
 function seam({ accent }: Canvas, edge: Rect, button: number): Layer[] {
-  const count = Math.round((edge.width + edge.height) / STITCH_PITCH);
-  const stitches = Array.from({ length: count }, (_, index): Step[] => {
-    const [x, y] = [(edge.width * (index + 0.5)) / count, (edge.height * (index + 0.5)) / count];
+  const total = Math.round((edge.width + edge.height) / STITCH_PITCH);
+  const stitches = Array.from({ length: total }, (_, index): Step[] => {
+    const [x, y] = [(edge.width * (index + 0.5)) / total, (edge.height * (index + 0.5)) / total];
     return [
       ["M", x - 2.5, y + 2.5],
       ["L", x + 2.5, y - 2.5],
@@ -39,13 +49,16 @@ function cloth({ whole, accent }: Canvas): Layer {
 }
 
 function square(canvas: Canvas): Layer[] {
-  const lift = canvas.hasCaption ? 12 : 0;
   return [
-    ...photo(canvas, box(0, 0, 170, 96 - lift)),
-    ...seam(canvas, box(0, 96 - lift, 170, 0), 18),
-    figure(canvas, box(14, 114 - lift, 142, 25), CREAM),
-    capitals("{phraseCaps}", box(16, 147 - lift, 138, 9), CREAM),
-    line("{caption}", box(16, 148, 138, 10), QUIET),
+    ...photo(canvas, box(0, 0, 170, 92)),
+    ...seam(canvas, box(0, 92, 170, 0), 18),
+    ...stack(
+      box(14, 107, 142, 54),
+      CREAM,
+      count(canvas, 26),
+      phraseInCapitals(10),
+      caption(10, QUIET),
+    ),
   ];
 }
 
@@ -59,21 +72,24 @@ export const split: WidgetStyle = {
     cloth(canvas),
     ...photo(canvas, box(0, 0, 176, 170)),
     ...seam(canvas, box(176, 0, 0, 170), 22),
-    figure(canvas, box(198, 42, 150, 40), CREAM),
-    capitals("{phraseCaps}", box(198, 95, 150, 10), CREAM),
+    ...stack(
+      box(198, 20, 150, 88),
+      { ...CREAM, anchor: "bottom" },
+      count(canvas, 40),
+      phraseInCapitals(11),
+    ),
     filled(box(259, 117, 28, 1), FAINT_WHITE),
-    line("{footnote}", box(196, 126, 154, 11), QUIET),
+    ...stack(box(196, 128, 154, 28), { ...QUIET, anchor: "top" }, footnote(11)),
   ],
   large: (canvas) => [
     cloth(canvas),
     ...photo(canvas, box(0, 0, 364, 212)),
     ...seam(canvas, box(0, 212, 364, 0), 28),
-    figure(canvas, box(24, 241, 316, 44), CREAM),
-    capitals("{phraseCaps}", box(24, 302, 316, 12), CREAM),
+    ...stack(box(24, 234, 316, 90), CREAM, count(canvas, 44), phraseInCapitals(13)),
     filled(box(24, 331, 316, 0.6), FAINT_WHITE),
     filled(box(182, 341, 0.6, 24), FAINT_WHITE),
-    line("{footnote}", box(22, 345, 152, 12), QUIET),
-    line("{next} · {nextWhen}", box(190, 345, 152, 12), QUIET),
+    ...stack(box(22, 339, 152, 28), QUIET, footnote(12)),
+    ...stack(box(190, 339, 152, 28), QUIET, secondLine(12)),
   ],
   standBy: square,
   emblem: (frame) => {

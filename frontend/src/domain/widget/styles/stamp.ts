@@ -1,11 +1,22 @@
 import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
-import { box, centreOf, filled, gradient, inset, line, stroked, turned } from "../layers";
+import { box, centreOf, filled, gradient, inset, line, stack, stroked, turned } from "../layers";
 import { PALETTE } from "../palette";
 import type { Layer } from "../scene";
 import { circlePath } from "../shapes";
-import { capitals, CENTRED, FAINT_WHITE, figure, heart, photo } from "./parts";
+import {
+  capitals,
+  caption,
+  CENTRED,
+  count,
+  FAINT_WHITE,
+  footnote,
+  heart,
+  photo,
+  phrase,
+  phraseInCapitals,
+} from "./parts";
 import { perforatedPath, stripesPath, wavesPath } from "./postalShapes";
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
@@ -23,8 +34,8 @@ function envelope({ whole, accent }: Canvas, edge: number): Layer[] {
   return [gradient(whole, [PALETTE.kraft, "#D8C2A4"], "diagonal"), ...stripes];
 }
 
-/** `foot` is the height of the blank strip under the picture, where `printing` goes. */
-function postage(canvas: Canvas, paper: Rect, foot: number, printing: Layer[]): Layer[] {
+/** `foot` is the height of the blank strip under the picture, where `words` goes. */
+function postage(canvas: Canvas, paper: Rect, foot: number, words: Layer[]): Layer[] {
   const margin = 5 + paper.width * 0.04;
   const outline = perforatedPath(paper, margin * 1.15);
   const picture = inset({ ...paper, height: paper.height - foot }, margin);
@@ -32,7 +43,7 @@ function postage(canvas: Canvas, paper: Rect, foot: number, printing: Layer[]): 
     filled({ ...paper, y: paper.y + 1.5 }, withAlpha(PALETTE.ink, 0.22), outline),
     filled(paper, PALETTE.paper, outline),
     ...photo(canvas, picture),
-    ...printing,
+    ...words,
   ];
   return turned(layers, 2, centreOf(paper));
 }
@@ -52,19 +63,13 @@ function postmark(ring: Rect): Layer[] {
 }
 
 function valuedStamp(canvas: Canvas, paper: Rect): Layer[] {
-  const [x, width, bottom] = [paper.x + 10, paper.width - 20, paper.y + paper.height];
-  const small = { ...CENTRED, color: canvas.accent.deep };
-  return postage(canvas, paper, 41, [
-    figure(
-      canvas,
-      box(x, bottom - 45, width, 20),
-      { ...INK, ...CENTRED },
-      canvas.hasCaption ? "{amount}" : "{count}",
-    ),
-    canvas.hasCaption
-      ? line("{caption}", box(x, bottom - 22, width, 12), { ...PEN, ...CENTRED })
-      : capitals("{phraseCaps}", box(x, bottom - 19, width, 8), small),
-  ]);
+  const [x, width, bottom] = [paper.x + 8, paper.width - 16, paper.y + paper.height];
+  const words = [
+    count(canvas, 22, INK),
+    phraseInCapitals(10, { color: canvas.accent.deep }),
+    caption(13, PEN),
+  ];
+  return postage(canvas, paper, 48, stack(box(x, bottom - 55, width, 48), CENTRED, ...words));
 }
 
 /** Airmail: the photo is the stamp, and the count is its value. */
@@ -74,26 +79,37 @@ export const stamp: WidgetStyle = {
   background: PALETTE.kraft,
   small: (canvas) => [
     ...envelope(canvas, 6),
-    ...valuedStamp(canvas, box(23, 15, 128, 140)),
-    ...postmark(box(7, 76, 32, 32)),
+    ...valuedStamp(canvas, box(20, 13, 134, 144)),
+    ...postmark(box(5, 66, 32, 32)),
   ],
   medium: (canvas) => [
     ...envelope(canvas, 7),
     ...postage(canvas, box(230, 19, 114, 132), 0, []),
     ...postmark(box(200, 102, 48, 48)),
-    capitals("BY AIR MAIL", box(22, 24, 170, 9), { color: AIRMAIL_BLUE }),
-    figure(canvas, box(21, 44, 186, 43), INK),
-    line("{phrase}", box(22, 96, 168, 21), { ...PEN, ...INK }),
-    line("{footnote}", box(22, 125, 168, 18), PEN),
-    ...[122, 148].map((y) => filled(box(22, y, 168, 0.6), withAlpha(PALETTE.ink, 0.3))),
+    capitals("BY AIR MAIL", box(22, 21, 170, 10), { color: AIRMAIL_BLUE }),
+    ...stack(
+      box(22, 38, 174, 83),
+      { ...INK, anchor: "bottom" },
+      count(canvas, 43),
+      phrase(21, { font: FONTS.hand }),
+    ),
+    ...stack(box(22, 125, 168, 26), { ...PEN, anchor: "bottom" }, footnote(18)),
+    ...[123, 152].map((y) => filled(box(22, y, 168, 0.6), withAlpha(PALETTE.ink, 0.3))),
   ],
   large: (canvas) => [
     ...envelope(canvas, 10),
-    ...postage(canvas, box(44, 28, 280, 302), 64, [
-      figure(canvas, box(62, 259, 244, 33), { ...INK, ...CENTRED }),
-      capitals("{phraseCaps}", box(62, 305, 244, 11), { ...CENTRED, color: canvas.accent.deep }),
-    ]),
-    ...postmark(box(14, 186, 70, 70)),
+    ...postage(
+      canvas,
+      box(44, 28, 280, 302),
+      64,
+      stack(
+        box(62, 255, 244, 63),
+        CENTRED,
+        count(canvas, 33, INK),
+        phraseInCapitals(12, { color: canvas.accent.deep }),
+      ),
+    ),
+    ...postmark(box(14, 180, 70, 70)),
     line("{footnote}", box(24, 338, 316, 21), { ...PEN, ...CENTRED }),
   ],
   standBy: (canvas) => valuedStamp(canvas, box(13, 8, 144, 154)),

@@ -1,82 +1,192 @@
-import { characterCount } from "@sincewe/protocol/text";
-
-import FONT_METRICS from "./fontMetrics.json";
-import type { FontName } from "../fonts";
+import { breakLines, type Line, type Room, truncate } from "./breakLines";
+import { heightOf, measureInOneFont, widthInEms } from "./measure";
+import { ELLIPSIS, type TextFit } from "./TextFit";
+import { type DrawnFont, FONTS } from "../fonts";
+import { rounded } from "../path";
 import type { TextLayer } from "../scene";
 
-export interface FittedText {
+/** In a scene's points. Smaller phones draw a scene at nine tenths of its size, which leaves 9. */
+export const SMALLEST_TEXT = 10;
+
+/** A text that fits one line at this share of its size shrinks, and doesn't wrap. */
+const SQUEEZE = 0.8;
+/** The share of its size that a count shrinks to, to make room for the words around it. */
+const LEAST_COUNT = 0.55;
+const FINEST_STEP = 1 / 32;
+/** In x-heights, which track how large a font looks better than its size does. */
+const LEADING = 2.3;
+const GAP = { ofSmaller: 0.72, ofLarger: 0.08 };
+const ANCHORS = { top: 0, middle: 0.5, bottom: 1 };
+
+/** One layer's text, measured. */
+interface Part {
+  layer: TextLayer;
+  text: Line;
+  font: DrawnFont;
+  tracking: number;
+  largest: number;
+  smallest: number;
+  /** The size at which it all fits on one line. */
+  unbroken: number;
+}
+
+/** A part, broken into lines at one size. */
+interface Block {
+  part: Part;
   size: number;
-  lineHeight: number;
-  /** From the top of a line down to its baseline. */
-  ascent: number;
+  lines: Line[];
+  splitsWord: boolean;
+  isCut?: boolean;
 }
 
-const UNITS_PER_EM = 1000;
-/** Room for kerning and for rounding to pixels. */
-const SLACK = 1.02;
-const SHRINK_STEP = 0.95;
-
-/** The phone draws what our fonts lack. These are its widest, in ems. */
-const FOREIGN_LETTER = 0.7;
-const IDEOGRAPH = 1;
-const EMOJI = 1.35;
-const IDEOGRAPHS = /[\u2e80-\ud7af\uff00-\uffef]/g;
-const FOREIGN_LETTERS = /[\u0020-\u200a\u2010-\u206f]/g;
-const ACCENTS = /[\u0300-\u036f]/g;
-
-/** The largest size, up to the layer's own, at which the text stays inside the layer's frame. */
-export function fitText(layer: TextLayer, text: string): FittedText {
-  const { ascent, descent } = FONT_METRICS[layer.font];
-  const leading = (ascent + descent) / UNITS_PER_EM;
-  const size = layer.paragraph ? paragraphSize(layer, text, leading) : lineSize(layer, text);
-  return { size, lineHeight: size * leading, ascent: (size * ascent) / UNITS_PER_EM };
+/**
+ * The one rule for all text. The layers share a frame and stack in it. Their texts wrap and
+ * shrink together; at the smallest size a lesser text is dropped; and only then is the longest cut
+ * short with an ellipsis. An empty or dropped text has no fit.
+ */
+export function fitTexts(
+  layers: readonly TextLayer[],
+  texts: readonly string[],
+): (TextFit | null)[] {
+  const parts = layers.map((layer, index) => partOf(layer, texts[index] ?? ""));
+  const blocks = settle(parts.filter((_, index) => texts[index]?.trim()));
+  return parts.map((part) => {
+    const block = blocks.find((each) => each.part === part);
+    return block ? fitOf(block, blocks) : null;
+  });
 }
 
-/** The font size at which digits stand this many points tall. */
-export function sizeForDigits(font: FontName, height: number): number {
-  return (height * UNITS_PER_EM) / FONT_METRICS[font].digitHeight;
+/** `fitTexts` for a layer that has its frame to itself. An empty text has no lines. */
+export function fitText(layer: TextLayer, text: string): TextFit {
+  const { font, size } = layer;
+  const [fit] = fitTexts([layer], [text]);
+  return fit ?? { font, size, tracking: 0, baseline: 0, leading: 0, lines: [], isCut: false };
 }
 
-export function widthInEms(text: string, font: FontName): number {
-  const { characters, advances } = FONT_METRICS[font];
-  let measured = 0;
-  let rest = "";
-  for (const character of text.normalize("NFD").replace(ACCENTS, "").normalize("NFC")) {
-    const advance = advances[characters.indexOf(character)];
-    if (advance === undefined) rest += character;
-    else measured += advance / UNITS_PER_EM;
+function partOf(layer: TextLayer, words: string): Part {
+  const { font, text } = measureInOneFont(words, layer.font);
+  const isCapitals = font === layer.font && words === words.toUpperCase();
+  const tracking = isCapitals ? (layer.tracking ?? 0) : 0;
+  // A font with small letters needs a larger size to be as legible.
+  const sizeLike = (other: DrawnFont, size: number): number =>
+    (size * heightOf(other, "xHeight")) / heightOf(font, "xHeight");
+  const smallest = Math.max(SMALLEST_TEXT, Math.floor(sizeLike(FONTS.sans, SMALLEST_TEXT)));
+  const largest = Math.max(smallest, Math.min(layer.size, sizeLike(layer.font, layer.size)));
+  const ems = text.reduce((sum, { width }) => sum + width, 0);
+  const unbroken = (layer.frame.width - tracking * text.length) / ems;
+  return { layer, text, font, tracking, largest, smallest, unbroken };
+}
+
+function settle(parts: readonly Part[]): Block[] {
+  const at = (scale: number): Block[] => parts.map((part) => blockOf(part, scale));
+  const fitsWhole = (blocks: Block[]): boolean =>
+    hasRoom(blocks) && !blocks.some(({ splitsWord }) => splitsWord);
+  const largest = at(1);
+  if (fitsWhole(largest)) return largest;
+
+  let best = at(0);
+  if (!hasRoom(best)) {
+    const lesser = parts.length > 1 && parts.findLast(({ layer }) => layer.lesser);
+    return lesser ? settle(parts.filter((part) => part !== lesser)) : cutToFit(best);
   }
-  const letters = rest.match(FOREIGN_LETTERS)?.length ?? 0;
-  const ideographs = rest.match(IDEOGRAPHS)?.length ?? 0;
-  const emoji = characterCount(rest.replace(FOREIGN_LETTERS, "").replace(IDEOGRAPHS, ""));
-  return (measured + letters * FOREIGN_LETTER + ideographs * IDEOGRAPH + emoji * EMOJI) * SLACK;
-}
-
-function lineSize({ frame, font, size, tracking = 0 }: TextLayer, text: string): number {
-  return Math.min(size, (frame.width - tracking * characterCount(text)) / widthInEms(text, font));
-}
-
-function paragraphSize({ frame, font, size }: TextLayer, text: string, leading: number): number {
-  const space = widthInEms(" ", font);
-  const blocks = text.split("\n").map((block) => block.split(" ").map((w) => widthInEms(w, font)));
-  const heightAt = (tried: number): number =>
-    blocks.reduce((sum, words) => sum + lineCount(words, space, frame.width / tried), 0) *
-    (tried * leading);
-  // A long word shrinks the text rather than break, up to a point: Japanese is all one word.
-  let fitted = Math.min(size, Math.max(size * 0.6, frame.width / Math.max(...blocks.flat())));
-  while (heightAt(fitted) > frame.height) fitted *= SHRINK_STEP;
-  return fitted;
-}
-
-function lineCount(words: number[], space: number, room: number): number {
-  let lines = 0;
-  let used = room;
-  for (const word of words) {
-    used += space + word;
-    if (used <= room) continue;
-    const taken = Math.max(1, Math.ceil(word / room));
-    lines += taken;
-    used = word - (taken - 1) * room;
+  // A binary search for the largest scale that fits.
+  for (let scale = 0, step = 0.5; step >= FINEST_STEP; step /= 2) {
+    const tried = at(scale + step);
+    if (fitsWhole(tried)) [best, scale] = [tried, scale + step];
   }
-  return lines;
+  return best;
+}
+
+function blockOf(part: Part, scale: number): Block {
+  const { layer, largest, smallest, unbroken } = part;
+  const wraps = layer.paragraph && !layer.oneLine;
+  const scaled = largest * (wraps ? scale : Math.max(scale, LEAST_COUNT));
+  const wanted = wraps && unbroken < scaled * SQUEEZE ? scaled : Math.min(scaled, unbroken);
+  const size = Math.max(smallest, Math.floor(wanted * 10) / 10);
+  const block = { part, size, ...breakLines(part.text, roomAt(part, size)) };
+  return wraps || block.lines.length < 2 ? block : cutTo(1, block);
+}
+
+function roomAt({ layer, tracking }: Part, size: number): Room {
+  return { width: layer.frame.width / size, tracking: tracking / size };
+}
+
+function cutToFit(blocks: Block[]): Block[] {
+  const most = Math.max(...blocks.map(({ lines }) => lines.length));
+  if (most <= 1 || hasRoom(blocks)) return blocks;
+  const longest = blocks.findLast(({ lines }) => lines.length === most);
+  return cutToFit(blocks.map((block) => (block === longest ? cutTo(most - 1, block) : block)));
+}
+
+function cutTo(count: number, { part, size, lines }: Block): Block {
+  const { width, tracking } = roomAt(part, size);
+  const room = { width: width - widthInEms(ELLIPSIS, part.font) - tracking, tracking };
+  const start = lines[count - 1]?.[0]?.offset ?? 0;
+  const last = truncate(
+    part.text.filter(({ offset }) => offset >= start),
+    room,
+  );
+  return {
+    part,
+    size,
+    lines: [...lines.slice(0, count - 1), last],
+    splitsWord: false,
+    isCut: true,
+  };
+}
+
+function hasRoom(blocks: readonly Block[]): boolean {
+  const layer = blocks[0]?.part.layer;
+  return !layer?.paragraph || heightOfStack(blocks) <= layer.frame.height;
+}
+
+function heightOfStack(blocks: readonly Block[]): number {
+  return blocks.reduce((sum, block, index) => {
+    const previous = blocks[index - 1];
+    return sum + (previous ? gapBetween(previous, block) : 0) + inkOf(block).height;
+  }, 0);
+}
+
+function gapBetween(...pair: [Block, Block]): number {
+  const xHeights = pair.map(({ part, size }) => heightOf(part.font, "xHeight") * size);
+  return GAP.ofSmaller * Math.min(...xHeights) + GAP.ofLarger * Math.max(...xHeights);
+}
+
+/** In points. Blocks stack by their ink, since fonts differ widely in the room that they keep around it. */
+function inkOf({ part, size, lines }: Block): { above: number; leading: number; height: number } {
+  // A little room stays under digits, which have no tails.
+  let [above, below] = [heightOf(part.font, "digitHeight"), 0.1];
+  for (const character of part.text) {
+    above = Math.max(above, character.above);
+    below = Math.max(below, character.below);
+  }
+  const leading = rounded(size * Math.max(above + below, LEADING * heightOf(part.font, "xHeight")));
+  return {
+    above: above * size,
+    leading,
+    height: (above + below) * size + leading * (lines.length - 1),
+  };
+}
+
+function fitOf(block: Block, stack: readonly Block[]): TextFit {
+  const { layer, font, tracking, text } = block.part;
+  const { above, leading, height } = inkOf(block);
+  const spare = layer.frame.height - heightOfStack(stack);
+  const bottom =
+    spare * ANCHORS[layer.anchor ?? "middle"] +
+    heightOfStack(stack.slice(0, stack.indexOf(block) + 1));
+  const baseline = rounded(layer.paragraph ? bottom - height + above : layer.frame.height);
+  const lines = block.lines.map((line) => {
+    const next = text.find(({ offset }) => offset > (line.at(-1)?.offset ?? 0));
+    return { start: line[0]?.offset ?? 0, end: next?.offset };
+  });
+  return {
+    font,
+    size: block.size,
+    tracking,
+    baseline,
+    leading,
+    lines,
+    isCut: block.isCut ?? false,
+  };
 }
