@@ -47,10 +47,10 @@ export function attachmentsOf({
   ];
 }
 
-export function checkCounts(tables: readonly object[], notes: readonly unknown[]): void {
+export function checkCounts(tables: readonly object[], notes: number): void {
   const records = tables.reduce((sum: number, table) => sum + Object.keys(table).length, 0);
   if (records > LIMITS.records) throw new BadBackup("too_many_records");
-  if (notes.length > LIMITS.notes) throw new BadBackup("too_many_notes");
+  if (notes > LIMITS.notes) throw new BadBackup("too_many_notes");
 }
 
 /** The manifest's JSON in small pieces, each with the share of it that came before. */
@@ -58,7 +58,7 @@ export function* writeManifest({
   notes,
   ...rest
 }: Manifest): Generator<[text: string, done: number]> {
-  checkCounts(Object.values(rest.records), notes);
+  checkCounts(Object.values(rest.records), notes.length + rest.unsent.length);
   const inside = (value: object): string => JSON.stringify(value).slice(1, -1);
 
   yield [`{${inside({ ...SIGNATURE, ...rest })},"notes":[`, 0];

@@ -5,7 +5,7 @@ import { BadBackup } from "./BadBackup";
 import { checkCounts, type Manifest, SIGNATURE } from "./manifest";
 import { collectRecords, RECORD_RULES } from "./records";
 import type { ArchivedNote } from "../notes/delivery";
-import { tombstoneOf } from "../notes/note";
+import { type Note, tombstoneOf } from "../notes/note";
 import { isNote, knownFields } from "../notes/validate";
 import { ONLY, type TableName } from "../records/model";
 import { idRule, instantRule } from "../records/rules";
@@ -46,7 +46,7 @@ export async function readManifest(
   const { exportedAt, memberId, missingFiles, ...unchecked } = check(manifestRule, json);
   const rowsOf = (table: TableName): Record<string, unknown> =>
     check<Record<string, unknown> | undefined>(tableRule, unchecked.records[table], table) ?? {};
-  checkCounts(TABLES.map(rowsOf), [...unchecked.notes, ...(unchecked.unsent ?? [])]);
+  checkCounts(TABLES.map(rowsOf), unchecked.notes.length + (unchecked.unsent?.length ?? 0));
 
   for (const table of TABLES) {
     for (const [id, values] of Object.entries(rowsOf(table))) {
@@ -60,6 +60,12 @@ export async function readManifest(
   if (!startDate) throw new BadBackup("invalid", { where: "counter" });
   if (startDate > dayAt(now, EARLIEST_ZONE)) throw new BadBackup("future_start");
 
+  const unsent: Note[] = [];
+  for (const note of unchecked.unsent ?? []) {
+    if (!isNote(note)) throw new BadBackup("invalid", { where: `unsent[${unsent.length}]` });
+    unsent.push(tombstoneOf(note));
+    await onStep(0);
+  }
   const notes: ArchivedNote[] = [];
   for (const note of unchecked.notes) {
     if (!isNote(note)) throw new BadBackup("invalid", { where: `notes[${notes.length}]` });
@@ -67,10 +73,6 @@ export async function readManifest(
     notes.push({ ...knownFields(note), progress: isDelivered ? "delivered" : "sending" });
     await onStep(notes.length / unchecked.notes.length);
   }
-  const unsent = (unchecked.unsent ?? []).map((note, index) => {
-    if (!isNote(note)) throw new BadBackup("invalid", { where: `unsent[${index}]` });
-    return tombstoneOf(note);
-  });
   return { exportedAt, memberId, records, notes, unsent, missingFiles };
 }
 

@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils.js";
 import { Zip, ZipPassThrough } from "fflate";
 
 import { BadBackup } from "@/domain/backup/BadBackup";
@@ -17,7 +18,7 @@ export class ZipWriter {
   private readonly unwritten: Bytes[] = [];
   private readonly zip = new Zip((error, piece) => {
     if (error) throw error;
-    if (piece.length > 0) this.unwritten.push(piece);
+    this.unwritten.push(piece);
   });
   private readonly pause = timeSlice();
   private entries = 0;
@@ -42,9 +43,9 @@ export class ZipWriter {
       if (this.unpackedBytes > LIMITS.unpackedBytes) throw new BadBackup("too_large");
       for (const piece of piecesOf(bytes)) {
         entry.push(piece);
-        await this.flush();
         await this.pause();
       }
+      await this.flush();
     });
     entry.push(new Uint8Array(), true);
   }
@@ -54,7 +55,7 @@ export class ZipWriter {
     return this.flush();
   }
 
-  private async flush(): Promise<void> {
-    for (const piece of this.unwritten.splice(0)) await saving(this.file.append(piece));
+  private flush(): Promise<void> {
+    return saving(this.file.append(concatBytes(...this.unwritten.splice(0))));
   }
 }
