@@ -33,7 +33,7 @@ export class TrafficMeter {
 
   constructor(session: Session) {
     const { socket, websocket } = session.request as Session["request"] & { websocket: WebSocket };
-    const countFrame = (): void => this.countIncoming(1, 0);
+    const countFrame = this.countIncoming.bind(this, 1, 0);
     this.tcp = socket.on("data", (chunk) => this.countIncoming(0, chunk.length));
     websocket.on("message", countFrame).on("ping", countFrame).on("pong", countFrame);
 

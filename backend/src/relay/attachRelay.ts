@@ -2,7 +2,13 @@ import type { Server as HttpServer, IncomingMessage } from "node:http";
 
 import { Server, type Socket } from "socket.io";
 
-import { isRelayAuth, MAX_FRAME_BYTES, type RelayAuth } from "@sincewe/protocol/relay";
+import {
+  isRelayAuth,
+  MAX_FRAME_BYTES,
+  type RelayAuth,
+  type RelayMessage,
+  type SealedOnWire,
+} from "@sincewe/protocol/relay";
 
 import { RelayConnection, type RelayTransport, type Rooms } from "./RelayConnection";
 import { type Session, TrafficMeter } from "./TrafficMeter";
@@ -19,12 +25,24 @@ function refuseUpgrades(
   next(searchParams.has("sid") ? new Error("invalid") : undefined);
 }
 
-function transportOver(socket: Socket, meter: TrafficMeter): RelayTransport {
-  return {
-    send: ({ type, ...payload }) => void socket.emit(type, payload),
-    hasRoomFor: (bytes) => meter.hasRoomFor(bytes),
-    close: () => void socket.disconnect(true),
-  };
+/** A class, since closures would cost each of many thousand connections more memory. */
+class SocketTransport implements RelayTransport {
+  constructor(
+    private readonly socket: Socket,
+    private readonly meter: TrafficMeter,
+  ) {}
+
+  send({ type, ...payload }: RelayMessage<SealedOnWire>): void {
+    this.socket.emit(type, payload);
+  }
+
+  hasRoomFor(bytes: number): boolean {
+    return this.meter.hasRoomFor(bytes);
+  }
+
+  close(): void {
+    this.socket.disconnect(true);
+  }
 }
 
 export function attachRelay(httpServer: HttpServer): Server {
@@ -38,11 +56,7 @@ export function attachRelay(httpServer: HttpServer): Server {
   });
 
   io.engine.use(refuseUpgrades);
-  io.engine.on("connection", (session: Session) => {
-    meters.set(session, new TrafficMeter(session));
-    // As Socket.IO's tuning guide advises: the request is otherwise held as long as the session.
-    Object.assign(session, { request: null });
-  });
+  io.engine.on("connection", (session: Session) => meters.set(session, new TrafficMeter(session)));
 
   io.use((socket, next) => {
     meters.get(socket.conn)!.countHandshake();
@@ -54,7 +68,7 @@ export function attachRelay(httpServer: HttpServer): Server {
     const auth = { deviceId, sharedId };
     // Frees whatever else the client put in its handshake.
     socket.handshake.auth = auth;
-    const transport = transportOver(socket, meters.get(socket.conn)!);
+    const transport = new SocketTransport(socket, meters.get(socket.conn)!);
     const connection = new RelayConnection(rooms, auth, transport);
     socket.onAny((type: unknown, payload: unknown) =>
       connection.receive(type, payload, performance.now()),
