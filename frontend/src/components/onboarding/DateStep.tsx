@@ -11,8 +11,7 @@ import { StartDateField } from "../counter/StartDateField";
 import { useCounterForm } from "../counter/useCounterForm";
 import { CloudCounterOffer } from "../sync/CloudCounterOffer";
 import { CloudRestoreButton } from "../sync/CloudRestoreButton";
-import { Button, RiseIn, Screen } from "../ui";
-import { Headline } from "./Headline";
+import { Button, Headline, RiseIn, Screen } from "../ui";
 import { WelcomeThread } from "./WelcomeThread";
 
 interface Props {

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useAppDispatch } from "@/hooks/useStore";
 import { leaveStep } from "@/store/onboarding/thunks";
 
-import { Headline } from "./Headline";
+import { Headline } from "../ui";
 import { StepScreen } from "./StepScreen";
 import { WidgetPair } from "./WidgetPair";
 

@@ -13,9 +13,8 @@ import { selectCounter } from "@/store/records/selectors";
 import { selectPartner } from "@/store/sharing/selectors";
 import { space } from "@/theme";
 
-import { RiseIn } from "../ui";
+import { Headline, RiseIn } from "../ui";
 import { AlertPreview } from "./AlertPreview";
-import { Headline } from "./Headline";
 import { StepScreen } from "./StepScreen";
 
 export function NotificationsStep(): ReactNode {

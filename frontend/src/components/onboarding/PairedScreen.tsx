@@ -10,8 +10,7 @@ import { selectPreferences } from "@/store/records/selectors";
 import { selectPartner } from "@/store/sharing/selectors";
 
 import { Confetti } from "../dates/Confetti";
-import { Button, Screen } from "../ui";
-import { Headline } from "./Headline";
+import { Button, Headline, Screen } from "../ui";
 import { useAndroidBack } from "./useAndroidBack";
 import { WidgetPair } from "./WidgetPair";
 

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { space } from "@/theme";
 
 import { type Action, Button } from "./Button";
+import { Headline } from "./Headline";
 import { IconDisc } from "./IconDisc";
 import type { IconName } from "./iconPaths";
 import { Mark } from "./Mark";
-import { Text } from "./Text";
 
 interface Props {
   /** The mark shows when there is none. */
@@ -21,14 +21,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
   return (
     <View style={styles.empty}>
       {icon ? <IconDisc icon={icon} size={64} /> : <Mark size={120} />}
-      <View style={styles.words}>
-        <Text role="heading" variant="heading" center>
-          {title}
-        </Text>
-        <Text tone="secondary" center>
-          {message}
-        </Text>
-      </View>
+      <Headline small title={title} message={message} />
       {action && <Button {...action} />}
     </View>
   );
@@ -42,5 +35,4 @@ const styles = StyleSheet.create({
     gap: space.xl,
     padding: space.xl,
   },
-  words: { maxWidth: 300, gap: space.sm },
 });

@@ -12,6 +12,7 @@ export { ErrorScreen } from "./ErrorScreen";
 export { Field } from "./Field";
 export { goBack } from "./goBack";
 export { Group } from "./Group";
+export { Headline } from "./Headline";
 export { HeartLoop } from "./HeartLoop";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";
