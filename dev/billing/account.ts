@@ -34,9 +34,10 @@ export function afterSale(account: Account, plan: Plan, now: Instant): Account {
   const sold = { ...account, awaitingApproval: null };
   if (plan === "lifetime") return { ...sold, ownsLifetime: true };
 
-  // Within one group, resuming or changing a plan leaves the paid period as it is.
+  // Only an upgrade starts at once. Resuming or moving down leaves the paid period as it is.
   const running = subscriptionAt(account, now);
-  if (running) return { ...sold, subscription: { ...running, renewsAs: plan } };
+  const isUpgrade = running?.plan === "monthly" && plan === "yearly";
+  if (running && !isUpgrade) return { ...sold, subscription: { ...running, renewsAs: plan } };
 
   const isTrial = plan === "yearly" && !account.subscription;
   const expiresAt = now + (isTrial ? TRIAL_DAYS : PERIOD_DAYS[plan]) * millisecondsInDay;

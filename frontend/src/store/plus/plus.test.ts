@@ -205,7 +205,7 @@ test("a trial is one until its first payment", async () => {
   expect(phone.select(selectEntitlement)).not.toHaveProperty("isTrial");
 });
 
-test("a move from yearly to monthly waits for the renewal, and says so", async () => {
+test("a move from yearly to monthly waits for the renewal, and a move back doesn't", async () => {
   const { phone, world } = await withCounter({ plus: "yearly" });
   await phone.dispatch(buyPlus("monthly"));
   expect(phone.select(selectNotice).text).toMatch(/when it next renews/);
@@ -213,4 +213,7 @@ test("a move from yearly to monthly waits for the renewal, and says so", async (
   world.moveClock({ days: 7 });
   await world.settle();
   expect(planOf(phone)).toBe("monthly");
+
+  await phone.dispatch(buyPlus("yearly"));
+  expect(planOf(phone)).toBe("yearly");
 });
