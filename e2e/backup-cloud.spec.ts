@@ -13,6 +13,7 @@ test("a second phone is restored from the cloud, and the first one disconnects",
   await expect(fresh.page.getByText("Your counter is in iCloud")).toBeVisible();
   await fresh.expectAccessible();
   await fresh.page.getByRole("button", { name: "Restore your counter" }).click();
+  await fresh.page.getByRole("button", { name: "Turn on notifications" }).click();
   await expect(hint(fresh)).toHaveText("Synced");
 
   expect(Object.values(await fresh.files("files"))).toEqual(

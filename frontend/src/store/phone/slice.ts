@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Day, Instant, TimeZone } from "@/domain/calendar";
 import type { NotificationPermission } from "@/services/Notifications";
 
-/** What this phone remembers for itself, outside any counter, cloud or backup. */
+/** What this phone remembers for itself, outside any counter. None is synced or exported. */
 export const FLAGS = [
   "appLock",
   "counterStarted",
