@@ -7,6 +7,13 @@ const TESTS = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
 /** Each layer of the app may import only those after it. */
 const LAYERS = ["app", "components", "hooks", "store", "services", "domain"];
 
+/** So may each folder of the store. */
+const STORE_FOLDERS = [
+  ...["backup", "onboarding", "lifecycle", "sync", "migrations", "counters"],
+  ...["cards", "rating", "reminders", "notes", "widgets", "dates", "photos", "plus", "lock"],
+  ...["support", "sharing", "relay", "phone", "records", "replication", "storage", "notices"],
+];
+
 const noDev = { regex: "^@sincewe/dev|/dev/", message: "Only tests import dev/." };
 const noAdapters = { regex: "/adapters(/|$)", message: "Only entry points import adapters." };
 const noViews = {
@@ -18,13 +25,22 @@ function forbid(files, ...patterns) {
   return { files, ignores: TESTS, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
 
-function layerRule(layer, index) {
+function layerPatterns(layer) {
+  const index = LAYERS.indexOf(layer);
   const above = LAYERS.slice(0, index).map((name) => ({
     regex: `^(@/|(\\.\\./)+)${name}(/|$)`,
     message: `Imports run one way: ${LAYERS.join(" → ")}.`,
   }));
   const pure = layer === "store" || layer === "domain" ? [noViews] : [];
-  return forbid([`frontend/src/${layer}/**`], noDev, noAdapters, ...above, ...pure);
+  return [noDev, noAdapters, ...above, ...pure];
+}
+
+function storeFolderRule(folder, index) {
+  const above = STORE_FOLDERS.slice(0, index).map((name) => ({
+    regex: `^(@/store/|(\\.\\./)+)${name}/`,
+    message: "No two folders of the store import each other: see STORE_FOLDERS.",
+  }));
+  return forbid([`frontend/src/store/${folder}/**`], ...layerPatterns("store"), ...above);
 }
 
 export default defineConfig(
@@ -67,7 +83,8 @@ export default defineConfig(
   },
   forbid(["frontend/**", "backend/**", "protocol/**"], noDev),
   forbid(["frontend/src/*", "frontend/src/{theme,constants}/**"], noDev, noAdapters),
-  LAYERS.map(layerRule),
+  LAYERS.map((layer) => forbid([`frontend/src/${layer}/**`], ...layerPatterns(layer))),
+  STORE_FOLDERS.map(storeFolderRule),
   forbid(["backend/src/relay/**"], noDev, {
     regex: "/db(/|$)|^(pg|drizzle-orm)",
     message: "The relay stores nothing.",

@@ -47,9 +47,11 @@ export function describeCloudStore(title: string, start: () => Promise<CloudUnde
     test("lists an item once, with a version that changes on each write", async () => {
       const phone = (await start()).phone("one");
       const first = await phone.put("private", "item", bytesOf("1"));
-      const version = await phone.put("private", "item", bytesOf("2"));
-      expect(version).not.toBe(first);
-      expect(await phone.list("private")).toEqual([{ name: "item", version }]);
+      const second = await phone.put("private", "item", bytesOf("2"), first.id);
+      expect(second.version).not.toBe(first.version);
+      expect(await phone.stat("private", "item", first.id)).toEqual(second);
+      expect(await phone.stat("private", "missing")).toBeNull();
+      expect(await phone.list("private")).toEqual([second]);
       expect(await textAt(phone, "private", "item")).toBe("2");
     });
 
@@ -60,25 +62,25 @@ export function describeCloudStore(title: string, start: () => Promise<CloudUnde
         cloud.phone("one"),
         cloud.phone("two"),
       ];
-      await old.put("private", "seat", bytesOf("old"));
+      const { id } = await old.put("private", "item", bytesOf("old"));
       await old.list("private");
-      await replacement.put("private", "seat", bytesOf("new"));
-      expect(await textAt(old, "private", "seat")).toBe("new");
+      await replacement.put("private", "item", bytesOf("new"), id);
+      expect(await textAt(old, "private", "item")).toBe("new");
       expect(await stranger.list("private")).toEqual([]);
       expect(await stranger.status()).not.toEqual(await old.status());
 
-      await replacement.remove("private", "seat");
-      await replacement.remove("private", "seat");
-      expect(await old.get("private", "seat")).toBeNull();
+      await replacement.remove("private", "item");
+      await replacement.remove("private", "item");
+      expect(await old.get("private", "item")).toBeNull();
       expect(await old.list("private")).toEqual([]);
     });
 
     test("lets two members read what the other writes", async () => {
       const { inviter, joiner, first, second } = await share();
       await inviter.put(first, "one.note", bytesOf("hello"));
-      const version = await joiner.put(second, "two.note", bytesOf("hi"));
+      const item = await joiner.put(second, "two.note", bytesOf("hi"));
       expect(await textAt(joiner, first, "one.note")).toBe("hello");
-      expect(await inviter.list(second)).toContainEqual({ name: "two.note", version });
+      expect(await inviter.list(second)).toContainEqual(item);
       expect(await textAt(inviter, second, "two.note")).toBe("hi");
       expect(await inviter.list("private")).toEqual([]);
     });
@@ -89,6 +91,7 @@ export function describeCloudStore(title: string, start: () => Promise<CloudUnde
       await inviter.closeSpace(first.address);
       await inviter.closeSpace(first.address);
       await expect(joiner.list(first)).rejects.toMatchObject({ failure: "gone" });
+      await expect(joiner.stat(first, "one.note")).rejects.toMatchObject({ failure: "gone" });
       await expect(joiner.openSpace(first.address)).rejects.toMatchObject({ failure: "gone" });
       await joiner.closeSpace(second.address);
     });

@@ -1,3 +1,7 @@
+import type { PushedNote } from "@/services/PushGateway";
+
+import { receiveByPush } from "./notes/delivery/inbox";
+import { publishPushToken } from "./notes/delivery/push";
 import { refreshNotesWidget } from "./notes/widget/refresh";
 import { readClock, readNotificationPermission } from "./phone/thunks";
 import { checkStore } from "./plus/thunks";
@@ -22,8 +26,24 @@ export function catchUp(): Thunk {
     await run([readNotificationPermission()]);
     // The system may end the task early, so what needs no network goes first.
     await run([publishWidgets(), scheduleReminders()]);
-    await run([checkStore()]);
+    await run([checkStore(), publishPushToken()]);
     await run([syncNow()]);
     await run([publishWidgets(), scheduleReminders(), refreshNotesWidget()]);
+  };
+}
+
+/** Puts a pushed note on the widget before anything else. Null is a push that only says to look. */
+export function handlePush(note: PushedNote | null): Thunk {
+  return async (dispatch, getState, { device, log }) => {
+    if (!selectHasLaunched(getState())) return;
+    if (note) {
+      // Sync brings the note anyway.
+      await dispatch(receiveByPush(note)).catch((error) =>
+        log.error("A pushed note was passed over", error),
+      );
+      await dispatch(refreshNotesWidget());
+    }
+    // An iPhone runs the background task after each silent push by itself.
+    if (device.platform === "android") await dispatch(catchUp());
   };
 }

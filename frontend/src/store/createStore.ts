@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/t
 import type { Services } from "@/services/Services";
 import type { Unsubscribe } from "@/services/Unsubscribe";
 
+import { handlePush } from "./catchUp";
 import { FEATURES } from "./features";
 import { launch } from "./launch";
 import { createLocks } from "./locks";
@@ -60,9 +61,12 @@ function createStore(services: Services): AppStore {
   };
   for (const wire of FEATURES) wire(wiring);
 
+  const ready = store.dispatch(launch());
+  wiring.keep(services.push.onNote((note) => ready.then(() => store.dispatch(handlePush(note)))));
+
   return {
     ...store,
-    ready: store.dispatch(launch()),
+    ready,
     close: () => subscriptions.splice(0).forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 
 import { readCode } from "@/domain/sharing/code";
-import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectPartnerId } from "@/store/sharing/selectors";
 
@@ -10,7 +9,6 @@ import { Screen } from "../ui";
 import { JoinSteps } from "./JoinSteps";
 
 export function JoinScreen(): ReactNode {
-  const { haptics } = useServices();
   const params = useLocalSearchParams<{ code?: string; "#"?: string }>();
   const linkedCode = readCode(String(params.code ?? params["#"] ?? ""));
   const isPaired = useAppSelector(selectPartnerId) !== null;
@@ -18,12 +16,9 @@ export function JoinScreen(): ReactNode {
 
   // A join that was cut short can finish by itself, so the screen follows the store.
   useEffect(() => {
-    if (isPaired && !wasPaired.current) {
-      haptics.play("success");
-      router.dismissTo("/");
-    }
+    if (isPaired && !wasPaired.current) router.dismissTo("/");
     wasPaired.current = isPaired;
-  }, [haptics, isPaired]);
+  }, [isPaired]);
 
   return (
     <Screen title="Join your partner" exit="back">

@@ -17,6 +17,8 @@ export interface OutboxEntry extends NoteRef, UndeliveredNote {
   change: "note" | "unsend" | "heart";
   /** The push that is still owed. */
   push: "alert" | "silent" | null;
+  /** A push has been tried. Even one that failed may have arrived. */
+  wasPushed?: boolean;
   /** How often the relay has refused it, or given no answer. */
   failures: number;
   /** The relay or the push service has taken it. */

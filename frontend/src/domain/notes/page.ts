@@ -40,7 +40,7 @@ export interface PageSummary extends Omit<Page, "notes"> {
 }
 
 /** Rows take half the room of objects, and a phone's key-value store is small. */
-interface PackedNotes {
+export interface PackedNotes {
   people: MemberId[];
   rows: unknown[][];
 }

@@ -1,7 +1,7 @@
 import type { CardRecord } from "@/domain/records/model";
 
+import { goodMomentCame } from "../events";
 import { noticeRaised } from "../notices/slice";
-import { goodMomentCame } from "../rating/listeners";
 import { saveChanges } from "../records/thunks";
 import type { Thunk } from "../types";
 import { selectKeptCard } from "./selectors";

@@ -3,12 +3,12 @@ import { imageOfRecord } from "@/domain/records/chunks";
 import { deletedPhotosIn, PHOTO_FOLDER, photoFile } from "@/domain/records/photoFile";
 import type { ImageRef } from "@/domain/sync/image";
 
+import { syncRequested } from "../events";
 import { selectIsOnScreen } from "../phone/slice";
 import { selectLedger } from "../records/selectors";
 import { currentStorage } from "../records/thunks";
 import { storageOf } from "../storage/CounterStorage";
 import { ImageFiles } from "../storage/ImageFiles";
-import { syncRequested } from "../syncRequested";
 import type { Thunk } from "../types";
 
 /** Has sync fetch an image anew if its file no longer matches its digest. */

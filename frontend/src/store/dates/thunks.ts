@@ -4,8 +4,8 @@ import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import { ONLY } from "@/domain/records/model";
 
+import { goodMomentCame } from "../events";
 import { selectLocale, selectToday } from "../phone/slice";
-import { goodMomentCame } from "../rating/listeners";
 import {
   selectCounter,
   selectIdentity,

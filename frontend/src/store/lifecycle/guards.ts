@@ -55,7 +55,8 @@ export function requireSync(): Thunk {
     const { status } = selectSyncOutcome(getState());
     if (status === "other_counter") throw new SharingError(status, cloud.name);
     // Any other trouble may lie with a former partner's space, and the command finds out for itself.
-    if (status === "off" || status === "account_on_hold") throw new CloudError(status);
+    if (status === "off" || status === "full" || status === "account_on_hold")
+      throw new CloudError(status);
   };
 }
 

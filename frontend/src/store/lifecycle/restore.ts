@@ -15,35 +15,26 @@ import { changeKeyring } from "../sharing/keyring";
 import { newClaim } from "../sync/activeDevice";
 import { adoptCatalog, UNREADABLE_COPY } from "../sync/adoptCatalog";
 import { findCloudCopy, privateFolder } from "../sync/cloudCopy";
-import { selectSkippedItems, selectSyncOutcome, syncEnded } from "../sync/slice";
+import { selectSyncOutcome, syncEnded } from "../sync/slice";
 import { openRound, syncNow, withSyncPaused } from "../sync/syncNow";
 import type { Thunk } from "../types";
-
-const PARTLY_READ =
-  "Part of your cloud's copy couldn't be read. A backup from your other phone can bring it back.";
 
 /**
  * Makes this the person's active phone, with all that their cloud holds. It can be cancelled until
  * the counter shows. From then on each sync carries it further, whatever becomes of this call.
  */
 export function restoreFromCloud(onProgress?: OnProgress): Thunk {
-  return async (dispatch, getState) => {
-    await dispatch(
-      takeOver(
-        (round) => async () => {
-          const copy = await findCloudCopy(round).catch((error: unknown) => {
-            throw error instanceof DamagedData ? new Problem(UNREADABLE_COPY) : error;
-          });
-          if (copy)
-            await dispatch(adoptCatalog(round, copy, dispatch(newClaim("restore", copy.writer))));
-          else await dispatch(setDeviceRole(round.account, undefined));
-        },
-        onProgress,
-      ),
-    );
-    if (selectSkippedItems(getState()) > 0)
-      dispatch(noticeRaised({ tone: "error", text: PARTLY_READ }));
-  };
+  return takeOver(
+    (round) => async (dispatch) => {
+      const copy = await findCloudCopy(round).catch((error: unknown) => {
+        throw error instanceof DamagedData ? new Problem(UNREADABLE_COPY) : error;
+      });
+      if (copy)
+        await dispatch(adoptCatalog(round, copy, dispatch(newClaim("restore", copy.writer))));
+      else await dispatch(setDeviceRole(round.account, undefined));
+    },
+    onProgress,
+  );
 }
 
 /** Puts this phone's counters in the cloud. The one there stays until they are whole, and its partner is told. */

@@ -1,7 +1,6 @@
 import { type Format, objectFormat } from "@/domain/envelope";
 import type { ArchivedNote } from "@/domain/notes/delivery";
-import type { Note } from "@/domain/notes/note";
-import { PACKED_NOTES } from "@/domain/notes/page";
+import { PACKED_NOTES, type PackedNotes, unpackNotes } from "@/domain/notes/page";
 import type { CopyIds } from "@/domain/sync/catalog";
 import { digest } from "@/domain/sync/digest";
 
@@ -15,15 +14,14 @@ export function anyObject<Value>(): Format<Value> {
   return objectFormat(1, () => true);
 }
 
-/** Format 1 kept how far a note had got in the note itself. */
-export function archived(note: Note): ArchivedNote {
-  const isDelivered = (note as Partial<ArchivedNote>).progress === "delivered";
-  return { ...note, progress: isDelivered ? "delivered" : "sending" };
-}
-
-export function withoutProgress(old: Note): Note {
-  const { progress: _, ...note } = archived(old);
-  return note;
+/** A row held how far its note had got, before the note's other fields. */
+export function notesOnPage({ people, rows }: PackedNotes): ArchivedNote[] {
+  const delivered = new Set(rows.filter((row) => row[6] === "delivered").map(([id]) => id));
+  const notes = unpackNotes({ people, rows: rows.map((row) => [...row.slice(0, 6), row[7]]) });
+  return notes.map((note) => ({
+    ...note,
+    progress: delivered.has(note.id) ? "delivered" : "sending",
+  }));
 }
 
 /** Its copy id outlasted a join. This one is a counter's own, and a phone and its cloud work out the same. */

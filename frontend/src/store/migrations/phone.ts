@@ -1,9 +1,8 @@
 import { DamagedData, objectFormat, unlessDamaged, unwrap, wrap } from "@/domain/envelope";
-import { unpackNotes } from "@/domain/notes/page";
 import { EMPTY_KEYRING, KEYRING, type PendingTask } from "@/domain/sharing/pairingState";
 import { type CopyIds, hasCopyIds } from "@/domain/sync/catalog";
 
-import { anyObject, archived, copyIdOf, PAGE } from "./format1";
+import { anyObject, copyIdOf, notesOnPage, PAGE } from "./format1";
 import { migrateKeyring, OLD_KEYRING } from "./keyring";
 import { countMediaNotes } from "../notes/freeMedia";
 import { writeArchivedNotes } from "../notes/storage/archive";
@@ -116,7 +115,7 @@ function migrateNotes(storage: CounterStorage): Thunk {
   return async (dispatch) => {
     for (const key of (await storage.keys("notes/pages/")).sort()) {
       const page = await storage.read(key, PAGE);
-      const notes = page ? unpackNotes(page).map(archived) : [];
+      const notes = page ? notesOnPage(page) : [];
       const undelivered = notes.filter(({ progress }) => progress !== "delivered");
       // Before the notes, since a second try would find them there and take them for delivered.
       await dispatch(

@@ -1,6 +1,5 @@
 import { type Day, isDay } from "@/domain/calendar";
 import { type Format, objectFormat, pack, unlessDamaged, unpack, unwrap } from "@/domain/envelope";
-import { unpackNotes } from "@/domain/notes/page";
 import { type Ledger, ledgerOf } from "@/domain/records/ledger";
 import { isPlainObject } from "@/domain/records/shape";
 import { isStorableEntry } from "@/domain/records/validate";
@@ -9,7 +8,7 @@ import { type Catalog, type CopyIds, hasCopyIds, summarizeCounter } from "@/doma
 import type { ItemRef } from "@/domain/sync/cloudIndex";
 import { CloudError, type CloudItem } from "@/services/CloudStore";
 
-import { anyObject, archived, copyIdOf, LIST, PAGE } from "./format1";
+import { anyObject, copyIdOf, LIST, notesOnPage, PAGE } from "./format1";
 import { migrateKeyring, OLD_KEYRING } from "./keyring";
 import { replicaOf } from "../counters/CounterReplica";
 import { writeArchivedNotes } from "../notes/storage/archive";
@@ -110,10 +109,7 @@ export async function findFormat1Copy(
           const page = await read(item, PAGE);
           if (page)
             await dispatch(
-              writeArchivedNotes(
-                dispatch(replicaOf(storageId)).storage,
-                unpackNotes(page).map(archived),
-              ),
+              writeArchivedNotes(dispatch(replicaOf(storageId)).storage, notesOnPage(page)),
             );
         },
       ),

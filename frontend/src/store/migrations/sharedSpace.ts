@@ -2,11 +2,11 @@ import type { Bytes } from "@/domain/bytes";
 import { DamagedData, objectFormat, unlessDamaged, unpack } from "@/domain/envelope";
 import { messageFromBytes } from "@/domain/notes/message";
 import { type Heart, imageOfNote, type Note, type NoteRef } from "@/domain/notes/note";
-import { isHeart, isNote, isNoteRef } from "@/domain/notes/validate";
+import { isHeart, isNote, isNoteRef, knownFields } from "@/domain/notes/validate";
 import type { Membership } from "@/domain/sharing/pairingState";
 import { digest } from "@/domain/sync/digest";
 
-import { anyObject, LIST, withoutProgress } from "./format1";
+import { anyObject, LIST } from "./format1";
 import type { CounterReplica } from "../counters/CounterReplica";
 import { updateEntries } from "../notes/storage/outbox";
 import { findNote } from "../notes/storage/saveNotes";
@@ -98,7 +98,7 @@ function takeItem(name: string, bytes: Bytes, replica: CounterReplica, isOwn: bo
       if (!note) throw new DamagedData("A heart has no note");
       return replica.mergeNotes([{ ...note, hearts: [message.heart] }], isOwn);
     }
-    const [note, image] = [withoutProgress(message.note), imageOfNote(message.note)];
+    const [note, image] = [knownFields(message.note), imageOfNote(message.note)];
     if (image && file && !(await replica.storage.files.uri(image.file)))
       await replica.writeImage(image, file);
     await replica.mergeNotes([note], isOwn);

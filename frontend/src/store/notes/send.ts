@@ -1,7 +1,7 @@
 import type { Bytes } from "@/domain/bytes";
 import type { Day } from "@/domain/calendar";
 import { pack } from "@/domain/envelope";
-import { type OutboxEntry, quietEntry } from "@/domain/notes/delivery";
+import { hasLeft, type OutboxEntry, quietEntry } from "@/domain/notes/delivery";
 import { type Stroke, STROKES, trimmed } from "@/domain/notes/drawing";
 import {
   isInThread,
@@ -20,13 +20,13 @@ import { shrinkForNote } from "./photo";
 import { type Pair, selectMediaNotesLeft, selectPair, selectPairThreads } from "./selectors";
 import { selectOutbox } from "./slice";
 import { openNotes } from "./thread";
+import { syncRequested } from "../events";
 import { selectToday } from "../phone/slice";
 import type { PhotoDraft } from "../photos/intake";
 import { selectIsActiveDevice } from "../records/selectors";
 import { stampSeen } from "../records/slice";
 import { currentStorage, nextStamp } from "../records/thunks";
 import { digestOf } from "../sealing";
-import { syncRequested } from "../syncRequested";
 import type { Thunk } from "../types";
 import { changeOutbox, updateEntries } from "./storage/outbox";
 import { saveNotes } from "./storage/saveNotes";
@@ -70,7 +70,8 @@ export function unsendNote(note: Note): Thunk {
   return amend(note, ({ self }) => async (dispatch, getState) => {
     if (note.author !== self) throw new Problem("You can unsend only your own notes.");
     // Only an alert is sure to reach a closed phone, where it takes the place of the note's own.
-    const hadAlert = !note.opensOn && !selectOutbox(getState())[note.id]?.push;
+    const own = selectOutbox(getState())[note.id];
+    const hadAlert = !note.opensOn && (!own?.push || own.wasPushed === true || hasLeft(own));
     const entry = {
       ...dispatch(newRef()),
       change: "unsend",

@@ -1,9 +1,8 @@
-import { createAction } from "@reduxjs/toolkit";
-
 import { dayAt } from "@/domain/calendar";
 import { mayAskForRating } from "@/domain/rating";
 
 import { selectIsMilestoneDay } from "../dates/selectors";
+import { goodMomentCame } from "../events";
 import { selectIsOnScreen, selectTimeZone, selectToday } from "../phone/slice";
 import { readClock } from "../phone/thunks";
 import { selectIsPaywallOpen } from "../plus/slice";
@@ -11,9 +10,6 @@ import { selectCounter, selectPreferences } from "../records/selectors";
 import { editPreferences } from "../records/thunks";
 import { selectPairing } from "../sharing/selectors";
 import type { Thunk, Wiring } from "../types";
-
-/** Something has just gone well, such as a saved card. */
-export const goodMomentCame = createAction("rating/goodMomentCame");
 
 /** Lets a sheet close and a toast be read first. */
 export const RATING_PAUSE_MS = 1500;

@@ -19,16 +19,11 @@ import { deletedPhotosIn, photoFile } from "@/domain/records/photoFile";
 import { type Stamp, stampAfter } from "@/domain/records/stamp";
 import { markUnusable } from "@/domain/records/validate";
 
+import { syncRequested } from "../events";
 import { type CounterStorage, storageOf } from "../storage/CounterStorage";
 import { storedRecords, writeEntries } from "../storage/storedRecords";
-import { syncRequested } from "../syncRequested";
 import type { Thunk } from "../types";
-import {
-  selectCounter,
-  selectDeviceId,
-  selectMemberId,
-  selectStorageId,
-} from "./selectors";
+import { selectCounter, selectDeviceId, selectMemberId, selectStorageId } from "./selectors";
 import { recordsSaved, stampSeen } from "./slice";
 
 export function currentStorage(): Thunk<CounterStorage> {

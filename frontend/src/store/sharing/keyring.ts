@@ -12,10 +12,10 @@ import { type PairingEvent, transition } from "@/domain/sharing/transition";
 
 import { selectKeyring } from "./selectors";
 import { keyringChanged } from "./slice";
+import { syncRequested } from "../events";
 import { selectIdentity } from "../records/selectors";
 import { stampSeen } from "../records/slice";
 import { saving } from "../storage/CounterStorage";
-import { syncRequested } from "../syncRequested";
 import type { Thunk } from "../types";
 
 /** Its name in the keychain. */

@@ -1,12 +1,12 @@
-import { selectIsOnScreen, selectNotificationPermission, selectTimeZone } from "../phone/slice";
-import { selectCounter } from "../records/selectors";
-import { relayHeard } from "../relay/slice";
-import { syncRequested } from "../syncRequested";
+import { syncRequested } from "../events";
 import type { Wiring } from "../types";
 import { publishOwnStatus } from "./ownStatus";
 import { selectChannel, selectInvite, selectIsInviteOverdue } from "./selectors";
 import { presenceHeard } from "./slice";
 import { acknowledgeOwnStartDate } from "./startDate";
+import { selectIsOnScreen, selectNotificationPermission, selectTimeZone } from "../phone/slice";
+import { selectCounter } from "../records/selectors";
+import { relayHeard } from "../relay/slice";
 
 export function wireSharing({ watch, listen, dispatch, getState, services }: Wiring): void {
   const statusInputs = [

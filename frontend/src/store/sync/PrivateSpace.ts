@@ -15,6 +15,7 @@ import { type CounterReplica, replicaOf } from "../counters/CounterReplica";
 import { format1ImageId, retireFormat1 } from "../migrations/privateSpace";
 import { selectFreeMediaNotes } from "../notes/slice";
 import { readOutbox } from "../notes/storage/outbox";
+import { reportFailure } from "../notices/thunks";
 import { setDeviceRole } from "../records/root";
 import { selectRoot } from "../records/selectors";
 import { ImageQueue } from "../replication/ImageQueue";
@@ -28,6 +29,9 @@ import { selectHasLostKeys, selectKeyring } from "../sharing/selectors";
 import { storageOf } from "../storage/CounterStorage";
 import { copiesIn, type Identity } from "../storage/root";
 import type { Dispatch, Extra, State, Thunk } from "../types";
+
+const PARTLY_READ =
+  "Part of your cloud's copy couldn't be read. A backup from your other phone can bring it back.";
 
 export const privateStorageId = ({ writer }: Claim | ActiveDevice): string => `private-${writer}`;
 
@@ -47,7 +51,7 @@ export class PrivateSpace {
     const folder = privateFolder(round);
     this.images = new ImageQueue(state, folder);
     this.replicator = new Replicator(extra, {
-      round,
+      round: { ...round, onSkipped: (error) => dispatch(reportFailure(error, PARTLY_READ)) },
       state,
       folder,
       indexName: indexNameOf(device.writer),

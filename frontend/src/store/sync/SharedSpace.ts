@@ -155,6 +155,16 @@ export class SharedSpace {
     await this.settle(offered, { publishedIn: digest });
   }
 
+  async exchangeImages(source: Source): Promise<void> {
+    const { images } = this.state.now;
+    const isAwaitingAny = Object.keys(this.partnersHeader?.offers ?? {}).length > 0;
+    await eachDespiteFailure(
+      () => this.releaseImages(source),
+      () => this.transferImages(source),
+      () => (isAwaitingAny || images !== this.images.stored) && this.publish(source),
+    );
+  }
+
   /** Fetches what the partner offers and this phone lacks, and offers what they lack. */
   async transferImages(source: Source): Promise<void> {
     const {

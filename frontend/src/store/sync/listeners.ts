@@ -3,13 +3,13 @@ import { retryDelay } from "@/domain/sync/retry";
 import { selectIsSyncPending, syncEnded } from "./slice";
 import { syncNow } from "./syncNow";
 import { checkPhotos } from "../counters/photoFiles";
+import { syncRequested } from "../events";
 import { selectUnpushedEntries } from "../notes/selectors";
 import { selectIsOnline, selectIsOnScreen, selectNow } from "../phone/slice";
 import { selectHasLaunched, selectStorageId } from "../records/selectors";
 import { launched } from "../records/slice";
 import { relayHeard } from "../relay/slice";
 import { selectChannel, selectLeaveTasks } from "../sharing/selectors";
-import { syncRequested } from "../syncRequested";
 import type { State, Wiring } from "../types";
 import { whenIdle } from "../whenIdle";
 

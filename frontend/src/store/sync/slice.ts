@@ -3,8 +3,8 @@ import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolki
 import type { CounterSummary } from "@/domain/sync/catalog";
 import type { CloudFailure } from "@/services/CloudStore";
 
+import { syncRequested } from "../events";
 import { selectDeviceRole } from "../records/selectors";
-import { syncRequested } from "../syncRequested";
 import type { State } from "../types";
 
 export type SyncOutcome =

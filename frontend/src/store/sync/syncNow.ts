@@ -7,11 +7,11 @@ import { finishErasing } from "./erase";
 import { finishInterruptedCommand, tidyStorage } from "./recover";
 import { selectSyncRequests, syncAdvanced, syncEnded, type SyncOutcome } from "./slice";
 import { syncSpaces } from "./syncSpaces";
+import { syncRequested } from "../events";
 import { memoize } from "../memoize";
 import { changeRoot } from "../records/root";
 import { selectIsActiveDevice } from "../records/selectors";
 import { interruptible, type Round, SyncInterrupted } from "../replication/Round";
-import { syncRequested } from "../syncRequested";
 import type { Extra, Thunk } from "../types";
 
 const schedulerOf = memoize((_: Extra) => ({
@@ -21,8 +21,6 @@ const schedulerOf = memoize((_: Extra) => ({
   /** Stops the sync that is under way. */
   controller: new AbortController(),
   wasInterrupted: false,
-  /** The items that couldn't be read since the last sync ended. */
-  skipped: 0,
 }));
 
 /** Never rejects: how it went is in `selectSyncOutcome`. */
@@ -72,10 +70,7 @@ export function openRound(
       account: status.account,
       onProgress: options.onProgress ?? (() => undefined),
       isAwaited: options.isAwaited ?? (() => false),
-      onSkipped(error) {
-        schedulerOf(extra).skipped += 1;
-        extra.log.error("A cloud item was skipped", error);
-      },
+      onSkipped: (error) => extra.log.error("A cloud item was skipped", error),
     };
     await dispatch(finishErasing(round));
     return round;
@@ -99,10 +94,9 @@ function runRound(): Thunk {
           onProgress: (done, total) => void dispatch(syncAdvanced({ done, total })),
         }),
       );
-      await dispatch(syncSpaces(round));
+      const skipped = await dispatch(syncSpaces(round));
       const status = selectIsActiveDevice(getState()) ? "synced" : "unknown";
-      dispatch(syncEnded({ outcome: { status }, covered, skipped: scheduler.skipped }));
-      scheduler.skipped = 0;
+      dispatch(syncEnded({ outcome: { status }, covered, skipped }));
     } catch (error) {
       scheduler.wasInterrupted = error instanceof SyncInterrupted;
       if (scheduler.wasInterrupted) return;

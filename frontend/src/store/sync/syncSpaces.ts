@@ -8,7 +8,7 @@ import { endSharing } from "./pairing/leave";
 import { PrivateSpace } from "./PrivateSpace";
 import { SharedSpace } from "./SharedSpace";
 import { runTasks } from "./tasks";
-import { replicaOf } from "../counters/CounterReplica";
+import { type CounterReplica, replicaOf } from "../counters/CounterReplica";
 import { removeOwnFormat1Items, takeFormat1Items } from "../migrations/sharedSpace";
 import { selectPairThreads } from "../notes/selectors";
 import { reportFailure } from "../notices/thunks";
@@ -17,6 +17,11 @@ import type { Round } from "../replication/Round";
 import { applyPairingEvent } from "../sharing/keyring";
 import { selectJoining, selectKeyring, selectMembership } from "../sharing/selectors";
 import type { Thunk } from "../types";
+
+interface Shared {
+  space: SharedSpace;
+  replica: CounterReplica;
+}
 
 /** Null if this phone may not write there, or has nothing to keep and isn't about to. */
 export function openPrivateSpace(
@@ -32,8 +37,11 @@ export function openPrivateSpace(
   };
 }
 
-/** One whole sync. Records and notes go first, to the partner and then the private space, and images last. */
-export function syncSpaces(round: Round): Thunk {
+/**
+ * One whole sync. Records and notes go first, to the partner and then the private space, and images
+ * last. It gives how many of the partner's items can't be read.
+ */
+export function syncSpaces(round: Round): Thunk<Promise<number>> {
   return async (dispatch, getState) => {
     const runOwedTasks = (): Promise<void> =>
       dispatch(
@@ -48,25 +56,24 @@ export function syncSpaces(round: Round): Thunk {
         await eachDespiteFailure(() => Promise.reject(error), runOwedTasks);
       throw error;
     });
-    if (!selectIsActiveDevice(getState())) return;
+    if (!selectIsActiveDevice(getState())) return 0;
 
-    let transferSharedImages: Thunk | null = null;
+    let shared = null as Shared | null;
     await eachDespiteFailure(
       () => dispatch(collectReply()),
-      async () => (transferSharedImages = await dispatch(exchangeWithPartner(round, home))),
+      async () => (shared = await dispatch(pullFromPartner(round, home))),
+      () => shared && dispatch(publishToPartner(round, shared)),
       runOwedTasks,
       () => dispatch(saveAndGoOn(round, home)),
-      () => transferSharedImages && dispatch(transferSharedImages),
+      () => shared?.space.exchangeImages(shared.replica),
       () => home?.transferImages(),
     );
+    return Object.keys(shared?.space.state.now.unreadable ?? {}).length;
   };
 }
 
-/** Gives the images' part, for later. Null if there is no partner or invite to sync with. */
-function exchangeWithPartner(
-  round: Round,
-  home: PrivateSpace | null,
-): Thunk<Promise<Thunk | null>> {
+/** Null if there is no partner or invite to sync with. */
+function pullFromPartner(round: Round, home: PrivateSpace | null): Thunk<Promise<Shared | null>> {
   return async (dispatch, getState) => {
     const state = getState();
     const [membership, threads, identity] = [
@@ -92,7 +99,7 @@ function exchangeWithPartner(
       });
       if (hasLeft) return await dispatch(endSharing("partner")).then(() => null);
       await dispatch(applyPairingEvent({ type: "noted", facts: { isPaused: false } }));
-      await space.publish(replica);
+      return { space, replica };
     } catch (error) {
       if (!isCloudFailure(error, "gone")) throw error;
       if (membership.stage === "inviting") await dispatch(endSharing("self"));
@@ -100,17 +107,17 @@ function exchangeWithPartner(
         () => null,
       );
     }
+  };
+}
 
-    if (membership.hasFormat1 && space.partnersHeader) {
+function publishToPartner(round: Round, { space, replica }: Shared): Thunk {
+  return async (dispatch, getState) => {
+    await space.publish(replica);
+    const membership = selectMembership(getState());
+    if (membership?.hasFormat1 && space.partnersHeader) {
       await dispatch(removeOwnFormat1Items(round, membership));
       await dispatch(applyPairingEvent({ type: "noted", facts: { hasFormat1: false } }));
     }
-    return () =>
-      eachDespiteFailure(
-        () => space.releaseImages(replica),
-        () => space.transferImages(replica),
-        () => space.publish(replica),
-      );
   };
 }
 

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { selectToday } from "../phone/slice";
-import { selectSyncOutcome } from "../sync/slice";
+import { selectImagesArrived } from "../records/selectors";
 import type { State, Wiring } from "../types";
 import { whenIdle } from "../whenIdle";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
@@ -14,7 +14,7 @@ const selectReasonsToPublish = createSelector(
     selectToday,
     selectFirstFreeDay,
     (state: State) => selectImagesArePending(state) && selectRendererIsMounted(state),
-    (state: State) => selectImagesArePending(state) && selectSyncOutcome(state),
+    (state: State) => selectImagesArePending(state) && selectImagesArrived(state),
   ],
   (...reasons) => reasons,
 );

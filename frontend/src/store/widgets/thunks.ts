@@ -18,7 +18,7 @@ export function publishWidgets(): Thunk {
     coalesce("widgets", () => {
       const subject = selectWidgetSubject(getState());
       return dispatch(subject ? publish(subject) : clear()).catch((error: unknown) => {
-        // What is missing is tried again after each sync and each return to the app.
+        // What is missing is tried again as each image arrives, and on each return to the app.
         dispatch(publishingEnded({ imagesArePending: true }));
         throw error;
       });

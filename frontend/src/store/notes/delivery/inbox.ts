@@ -8,12 +8,12 @@ import { messageIn, type PushCard } from "@/domain/notes/pushCard";
 
 import { receiveNotes } from "./receive";
 import { sealFor } from "./seals";
+import { syncRequested } from "../../events";
 import { currentStorage } from "../../records/thunks";
 import { seal, unseal } from "../../sealing";
 import { selectPairing } from "../../sharing/selectors";
 import { sharedFolders } from "../../sharing/sharedFolders";
 import { ImageFiles } from "../../storage/ImageFiles";
-import { syncRequested } from "../../syncRequested";
 import type { Thunk } from "../../types";
 import { type Pair, selectPair, selectPairThreads } from "../selectors";
 import { updateEntries } from "../storage/outbox";

@@ -9,6 +9,7 @@ import type { ImageRef } from "@/domain/sync/image";
 import { MAX_PUSH_SEALED_LENGTH } from "@sincewe/protocol/push";
 
 import { sealFor } from "./seals";
+import { selectIsOnline } from "../../phone/slice";
 import { selectIsActiveDevice, selectSelf } from "../../records/selectors";
 import { editSelf } from "../../records/thunks";
 import { ImageQueue } from "../../replication/ImageQueue";
@@ -32,7 +33,8 @@ export const selectTakesPushes = (state: State): boolean =>
 export function publishPushToken(): Thunk {
   return (dispatch, getState, { push, coalesce }) =>
     coalesce("push token", async () => {
-      if (!selectTakesPushes(getState())) return;
+      if (!selectTakesPushes(getState())) return push.unregister();
+      if (!selectIsOnline(getState())) return;
       const pushToken = await push.register();
       if (!selectTakesPushes(getState()) || pushToken === selectSelf(getState()).pushToken) return;
       await dispatch(editSelf({ pushToken }));
@@ -54,6 +56,7 @@ export function pushEntry(storage: CounterStorage, entry: OutboxEntry): Thunk {
     // An iPhone's alert runs only the extension, which can't fetch a file, and not even that with alerts off.
     const isEnough = Boolean(card.widget ?? card.unsent) && !selectPartnerHearsNothing(getState());
     const wakesToo = entry.push === "alert" && device.platform === "ios" && !isEnough;
+    if (!entry.wasPushed) await dispatch(updateEntries(storage, [entry.id], { wasPushed: true }));
     for (const alert of wakesToo ? [false, true] : [entry.push === "alert"]) {
       if (pair !== selectPair(getState()) || !selectOutbox(getState())[entry.id]) return;
       const outcome = await push.notifyPartner({ token, alert, note: { noteId: note.id, sealed } });

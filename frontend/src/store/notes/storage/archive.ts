@@ -13,12 +13,12 @@ import { overlap, type Page, type PageSummary } from "@/domain/notes/page";
 
 import { markUndelivered, readOutbox } from "./outbox";
 import { saveNotes, withNoteStore } from "./saveNotes";
+import { syncRequested } from "../../events";
 import { type OnProgress, withPauses } from "../../progress";
 import { selectRoot } from "../../records/selectors";
 import { currentStorage } from "../../records/thunks";
 import { type CounterStorage, storageOf } from "../../storage/CounterStorage";
 import { copiesIn } from "../../storage/root";
-import { syncRequested } from "../../syncRequested";
 import { timeSlice } from "../../timeSlice";
 import type { Thunk } from "../../types";
 

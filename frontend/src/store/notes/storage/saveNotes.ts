@@ -1,12 +1,12 @@
 import { isUnsent, type Note, type NoteRef } from "@/domain/notes/note";
 
 import { NoteStore, type Saved } from "./NoteStore";
+import { syncRequested } from "../../events";
 import { noticeRaised } from "../../notices/slice";
 import { selectRoot, selectStorageId } from "../../records/selectors";
 import { stampSeen } from "../../records/slice";
 import { type CounterStorage, storageOf } from "../../storage/CounterStorage";
 import { copiesIn } from "../../storage/root";
-import { syncRequested } from "../../syncRequested";
 import type { Thunk } from "../../types";
 import { pagesWritten } from "../slice";
 

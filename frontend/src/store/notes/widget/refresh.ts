@@ -6,9 +6,9 @@ import { WIDGET_FOLDERS, type WidgetFile } from "@/domain/widget/container";
 import type { FileStore } from "@/services/FileStore";
 
 import { writeReceivedFiles } from "./receivedFiles";
+import { syncRequested } from "../../events";
 import { selectPreferences, selectStorageId } from "../../records/selectors";
 import { currentStorage } from "../../records/thunks";
-import { syncRequested } from "../../syncRequested";
 import type { Thunk } from "../../types";
 import { readWidgetFile, writeNewest } from "../../widgets/containerFiles";
 import { receiveNotes } from "../delivery/receive";

@@ -49,7 +49,6 @@ function follow({ ticket }: Invite, progress: InviteProgress): Thunk {
       const reply = await openPart(cipher, ticket, "reply", progress.reply ?? "");
       const startDate = selectCounter(getState())?.startDate ?? "";
       await dispatch(applyPairingEvent({ type: "reply_received", reply, startDate }));
-      dispatch(noticeRaised({ tone: "success", text: `${reply.nickname} joined your counter.` }));
     } catch (error) {
       if (!(error instanceof DamagedData)) throw error;
       await dispatch(endSharing("self"));

@@ -1,8 +1,8 @@
+import { selectChannel, selectLeaveTasks } from "./selectors";
 import { selectIsOnline, selectIsOnScreen, selectNotificationPermission } from "../phone/slice";
 import { selectDeviceId, selectIsActiveDevice } from "../records/selectors";
-import { selectChannel, selectLeaveTasks } from "../sharing/selectors";
+import { relayHeard, selectIsInRoom } from "../relay/slice";
 import type { State, Thunk, Wiring } from "../types";
-import { relayHeard, selectIsInRoom } from "./slice";
 
 export function wireRelay({ watch, listen, keep, dispatch, services }: Wiring): void {
   watch(selectWantedRoom, enterWantedRoom);
