@@ -44,8 +44,10 @@ export interface Item {
 
 export interface Couple {
   people: [Person, Person];
-  /** Who chose to end it, in order. */
-  leavers: Person[];
+  /** The first who was seen to end it. */
+  leaver: Person | null;
+  /** All who began a command that can end it. */
+  mayHaveLeft: Set<Person>;
   /** One of them lost both their phone and their cloud, and so can tell the other nothing. */
   isCutOff: boolean;
 }

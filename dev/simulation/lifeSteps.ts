@@ -48,7 +48,12 @@ async function pairUp(
     if (!invite) return;
     code = invite.code;
     const people: [Person, Person] = [inviter, joiner];
-    simulation.couples.set(invite.channel.sharedId, { people, leavers: [], isCutOff: false });
+    simulation.couples.set(invite.channel.sharedId, {
+      people,
+      leaver: null,
+      mayHaveLeft: new Set(),
+      isCutOff: false,
+    });
     for (const { owners, audience } of afresh ? [] : simulation.items.values()) {
       if (owners.has(inviter)) audience.add(joiner);
     }
@@ -62,10 +67,14 @@ async function pairUp(
 /** Runs a command that ends whatever sharing this person is in. */
 function ending(command: (person: Person, simulation: Simulation) => unknown): Step {
   return (simulation, person) =>
-    simulation.use(person.phone, () => {
-      const sharedId = person.phone.select(selectChannel)?.sharedId ?? "";
-      simulation.couples.get(sharedId)?.leavers.push(person);
-      return command(person, simulation);
+    simulation.use(person.phone, async () => {
+      const { phone } = person;
+      const couple = phone.select(selectJoining)
+        ? [...simulation.couples.values()].findLast(({ people }) => people[1] === person)
+        : simulation.couples.get(phone.select(selectChannel)?.sharedId ?? "");
+      couple?.mayHaveLeft.add(person);
+      await command(person, simulation);
+      if (couple && !phone.select(selectChannel)) couple.leaver ??= person;
     });
 }
 

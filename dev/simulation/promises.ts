@@ -81,8 +81,8 @@ async function expectNothingFellBetween(
 }
 
 function expectLeaveCameLast({ items }: Simulation, sharedId: string, couple: Couple): void {
-  const [leaver] = couple.leavers;
-  const other = couple.people.find((person) => !couple.leavers.includes(person));
+  const { leaver } = couple;
+  const other = couple.people.find((person) => !couple.mayHaveLeft.has(person));
   if (!leaver || !other || couple.isCutOff) return;
   const held = marksOn(other.phone);
   for (const item of items.values()) {

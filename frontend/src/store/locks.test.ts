@@ -4,17 +4,17 @@ import { createLocks } from "./locks";
 
 const pause = () => new Promise((resolve) => setImmediate(resolve));
 
-test("a lane keeps its order and outlives a failure", async () => {
+test("a lock keeps its order and outlives a failure", async () => {
   const { runExclusive } = createLocks();
   const order = [];
-  const slow = runExclusive("a", async () => {
+  const slow = runExclusive("storage", async () => {
     await pause();
     order.push("slow");
     throw new Error("no");
   });
   await Promise.all([
     expect(slow).rejects.toThrow("no"),
-    runExclusive("a", async () => order.push("quick")),
+    runExclusive("storage", async () => order.push("quick")),
   ]);
   expect(order).toEqual(["slow", "quick"]);
 });

@@ -2,14 +2,14 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { answerWait } from "./delivery";
-import { areStrokes, drawnSoFar, extended, inkLeft, pointCount, trimmed } from "./drawing";
-import { messageFromBytes, messageToBytes } from "./message";
-import { tombstoneOf } from "./note";
-import { arePackedNotes, packNotes, unpackNotes, withNotes } from "./page";
-import { noteArea } from "./scenes";
-import { isNote, isNoteFile } from "./validate";
-import { drawingLayers } from "./widgetFile";
+import { areStrokes, drawnSoFar, extended, inkLeft, pointCount, STROKES, trimmed } from "./drawing";
 import { DamagedData, pack } from "../envelope";
+import { MESSAGE, messageFromBytes, messageToBytes } from "./message";
+import { tombstoneOf } from "./note";
+import { packNotes, unpackNotes, withNotes } from "./page";
+import { noteArea } from "./scenes";
+import { isNoteFile, isStorableNote } from "./validate";
+import { drawingLayers } from "./widgetFile";
 import { stampAfter, ZERO_STAMP } from "../records/stamp";
 import { HOME_SIZES } from "../widget/scene";
 
@@ -23,15 +23,13 @@ const note = {
   sentAt: 1,
   kind: "text",
   text: "Hello",
-  progress: "sending",
 };
 const pen = { ink: "red", nib: "bold" };
 
 test("copies of a note end the same in any order and with any repeats", () => {
   const hearted = (by, time, on) => ({ ...note, hearts: [{ by, stamp: stampAt(time), on }] });
   const copies = [
-    { ...note, progress: "sent" },
-    { ...note, progress: "delivered" },
+    note,
     hearted("sam", 2, true),
     hearted("sam", 3, false),
     hearted("alex", 4, true),
@@ -57,18 +55,20 @@ test("whatever one field holds, a note is either refused or stored on a page tha
   fc.assert(
     fc.property(field, fc.jsonValue(), (name, value) => {
       const changed = { ...note, [name]: value };
-      return !isNote(changed) || arePackedNotes(packNotes(withNotes([], [changed])));
+      return (
+        !isStorableNote(changed) || unpackNotes(packNotes(withNotes([], [changed]))).length === 1
+      );
     }),
     { ...SEEDED, numRuns: 2000 },
   );
 });
 
 test("a message that is cut anywhere is damaged", () => {
-  const message = { id: note.id, stamp: note.stamp, type: "note", note };
+  const message = { note };
   const bytes = messageToBytes(message);
-  expect(messageFromBytes(bytes, "alex").message).toEqual(message);
+  expect(messageFromBytes(bytes, MESSAGE).message).toEqual(message);
   for (let length = 0; length < bytes.length; length += 1) {
-    expect(() => messageFromBytes(bytes.slice(0, length), "alex")).toThrow(DamagedData);
+    expect(() => messageFromBytes(bytes.slice(0, length), MESSAGE)).toThrow(DamagedData);
   }
 });
 
@@ -90,7 +90,7 @@ test("a stroke skips a tremble, and stays on the canvas", () => {
 test("the fullest drawing fits the relay", () => {
   const strokes = Array(400).fill({ ...pen, points: Array(20).fill([1000, 2000]) });
   expect(inkLeft(strokes)).toBe(0);
-  expect(isNoteFile({ kind: "drawing" }, pack(strokes))).toBe(true);
+  expect(isNoteFile({ kind: "drawing" }, pack(strokes, STROKES))).toBe(true);
   expect(pointCount(drawnSoFar(strokes, 0.25))).toBe(2000);
 });
 

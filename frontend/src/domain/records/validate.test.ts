@@ -1,8 +1,9 @@
 import { expect, test } from "vitest";
 
 import { rowOf } from "./ledger";
+import { exists } from "./read";
 import { startDateRule } from "./rules";
-import { isValidEntry } from "./validate";
+import { isStorableEntry, markUnusable } from "./validate";
 
 const STAMP = "0194410b2c00-0000-aaaaaaaa";
 const date = {
@@ -32,7 +33,8 @@ test.each([
   ["preferences never asked for a rating", entry("preferences", { ratingAskedOn: null })],
   ["a tombstone", ["dates", "a", { fields: {}, deleted: STAMP }]],
 ])("takes %s", (_, value) => {
-  expect(isValidEntry(value)).toBe(true);
+  expect(isStorableEntry(value)).toBe(true);
+  expect(markUnusable(value[0], value[2]).unusable).toBeUndefined();
 });
 
 test.each([
@@ -41,12 +43,21 @@ test.each([
   ["a number as text", entry("dates", { ...date, title: 7 })],
   ["half a date", entry("dates", { title: "Trip", createdAt: 1 })],
   ["a counter with no start", entry("counter", { createdAt: 1 })],
+  ["a date of a newer release's kind", entry("dates", { ...date, kind: "eclipse" })],
+])("keeps %s, and doesn't show it", (_, value) => {
+  expect(isStorableEntry(value)).toBe(true);
+  expect(exists(markUnusable(value[0], value[2]))).toBe(false);
+});
+
+test.each([
+  ["a counter that starts on 30 February", entry("counter", { startDate: "2023-02-30" })],
+  ["a record of 20 KB", entry("pets", { name: "a".repeat(20_000) })],
   ["an id that is a path", entry("dates", date, "../a")],
   ["an id that every object has", entry("dates", date, "__proto__")],
   ["a made-up stamp", ["dates", "a", { fields: { title: ["zzz", "Trip"] } }]],
   ["nothing", null],
 ])("refuses %s", (_, value) => {
-  expect(isValidEntry(value)).toBe(false);
+  expect(isStorableEntry(value)).toBe(false);
 });
 
 test.each([

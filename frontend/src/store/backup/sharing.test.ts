@@ -142,5 +142,6 @@ test("a note that was exported while sending shows as not sent after an import",
     await world.settle();
     expect(await statesOn(phone)).toEqual(["abandoned"]);
   }
-  expect(await wordsOn(sam)).toEqual([]);
+  // The copy that it was written in still owed it.
+  expect(await wordsOn(sam)).toEqual(["On its way"]);
 });

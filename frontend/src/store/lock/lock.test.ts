@@ -4,12 +4,13 @@ import { selectHasLock, selectIsLocked } from "./selectors";
 import { selectAuthentication } from "./slice";
 import { setAppLock, unlockApp } from "./thunks";
 import { createPhone } from "../../../../dev/testing";
+import { exportFile, importFile } from "../../../../dev/testing/backups";
 import { chooseBackup } from "../backup/chooseBackup";
-import { replaceCounter, switchToSetAside } from "../lifecycle/counters";
-import { selectNotice } from "../notices/slice";
-import { selectLedger, selectPreferences } from "../records/selectors";
-import { editPreferences } from "../records/thunks";
+import { bringBackCounter } from "../lifecycle/counters";
 import { deleteAllData } from "../lifecycle/leave";
+import { selectNotice } from "../notices/slice";
+import { selectEarlierCounters, selectPreferences } from "../records/selectors";
+import { editPreferences } from "../records/thunks";
 
 async function lockedPhone() {
   const { phone, world } = await createPhone({ counter: {} });
@@ -75,11 +76,10 @@ test("a face that is recognised as its owner leaves opens nothing for the next p
 });
 
 test("the lock stays on when a counter from before it comes back", async () => {
-  const { phone, world } = await createPhone({ counter: {} });
-  const ledger = phone.select(selectLedger);
-  await phone.dispatch(replaceCounter({ fill: async () => ledger, setOldAside: true }));
+  const { phone, world } = await createPhone({ counter: { notes: 1 } });
+  await importFile(phone, await exportFile(phone));
   await phone.dispatch(setAppLock(true));
-  await phone.dispatch(switchToSetAside());
+  await phone.dispatch(bringBackCounter(phone.select(selectEarlierCounters)[0]));
   await world.settle();
   expect(phone.select(selectHasLock)).toBe(true);
 });

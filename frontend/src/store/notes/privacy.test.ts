@@ -1,12 +1,11 @@
 import { expect, test } from "vitest";
 
 import { messageToBytes } from "@/domain/notes/message";
-import { tombstoneOf } from "@/domain/notes/note";
 
-import { selectPair } from "./selectors";
+import { sealFor } from "./delivery/seals";
+import { selectPair, selectThread } from "./selectors";
 import { sendPhoto, sendText, setHeart, unsendNote } from "./send";
 import { selectOutbox } from "./slice";
-import { relaySeal } from "./wire";
 import {
   createCouple,
   everythingOn,
@@ -17,7 +16,7 @@ import {
   wordsOn,
 } from "../../../../dev/testing/notes";
 import { pair } from "../../../../dev/testing/pair";
-import { leaveSharing, deleteAllData } from "../lifecycle/leave";
+import { deleteAllData, leaveSharing } from "../lifecycle/leave";
 import { editPreferences } from "../records/thunks";
 import { relayHeard } from "../relay/slice";
 import { seal } from "../sealing";
@@ -56,7 +55,7 @@ test("a note's text is in no relay frame, push, log, table or shared item", asyn
     logs: [...world.server.logLines, ...alex.inspect().errors, ...sam.inspect().errors],
     tables: [JSON.stringify(await world.server.database.dump())],
   };
-  expect(shared.some(({ name }) => name.includes(".note_"))).toBe(true);
+  expect(shared.some(({ name }) => name.includes("_chunk_"))).toBe(true);
   for (const [place, contents] of Object.entries(places)) {
     expect(contents.length, place).toBeGreaterThan(0);
     for (const spelling of SPELLINGS) expect(contents.join(), place).not.toContain(spelling);
@@ -84,7 +83,7 @@ test("an old partner's notes, waiting ones too, never reach a new partner", asyn
 
   expect(await wordsOn(kim)).toEqual(["Hello"]);
   expect(everythingOn(kim)).not.toContain(MARK);
-  expect(await statesOn(alex)).toEqual(["delivered", "abandoned", "delivered"]);
+  expect(await statesOn(alex)).toEqual(["delivered", "delivered", "delivered"]);
   expect([alex.select(selectOutbox), await notesWidget(alex)]).toEqual([{}, NO_NOTE]);
 });
 
@@ -118,6 +117,7 @@ test.each(["ios", "android"])(
 
 test("unsending takes a note off both phones, both clouds and the widget, which goes back one", async () => {
   const { world, alex, sam, wait } = await createCouple();
+  sam.set({ wakesForPush: true });
   sam.show("home");
   await alex.dispatch(sendText("Before"));
   await alex.dispatch(sendPhoto(await pickedPhoto(alex)));
@@ -127,6 +127,8 @@ test("unsending takes a note off both phones, both clouds and the widget, which 
   await expect(sam.dispatch(unsendNote(text))).rejects.toThrow("only your own");
   for (const note of [text, photo]) await alex.dispatch(unsendNote(note));
   await wait(5);
+  await sam.open();
+  await wait(0);
 
   expect(await notesWidget(sam)).toBe("Note from Alex: Before");
   for (const phone of [alex, sam]) {
@@ -139,7 +141,7 @@ test("unsending takes a note off both phones, both clouds and the widget, which 
 });
 
 test("an unsent note stays gone in every order of relay, sync and push", async () => {
-  const { world, alex, sam, wait } = await createCouple();
+  const { world, alex, sam, wait } = await createCouple({ cloudLatency: 0 }, { cloudLatency: 0 });
   alex.set({ pushOutcome: "unavailable" });
   const inEveryOrder = (steps) =>
     steps.length === 0
@@ -151,10 +153,12 @@ test("an unsent note stays gone in every order of relay, sync and push", async (
   for (const order of inEveryOrder(["frame", "push", "unsendFrame", "unsendPush", "sync"])) {
     sam.close();
     await alex.dispatch(sendText(MARK));
-    await wait(1);
+    await wait(0);
     await alex.dispatch(unsendNote((await storedNotes(alex))[0]));
-    await wait(1);
-    const [frame, unsendFrame] = world.relay.requests.filter(({ sealed }) => sealed).slice(-2);
+    await wait(0);
+    const [frame, unsendFrame] = world.relay.requests
+      .filter(({ type }) => type === "note:send")
+      .slice(-2);
     const [push, unsendPush] = alex.inspect().pushesSent.slice(-2);
 
     sam.set({ cloud: "unreachable" });
@@ -182,20 +186,16 @@ test("an unsent note stays gone in every order of relay, sync and push", async (
   }
 });
 
-test("a frame that is tampered with, reflected, malformed or in another's name is never saved", async () => {
+test("a frame that is tampered with, reflected, malformed or from outside the pairing is never saved", async () => {
   const { world, alex, sam, wait } = await createCouple();
   await sam.dispatch(sendText("Mine"));
   await wait(0);
-  const [sams] = await storedNotes(sam);
+  const [sams] = sam.select(selectThread);
   const link = alex.select(selectPair);
   const ref = { id: crypto.randomUUID(), stamp: sams.stamp };
   const sealed = (note, file) =>
-    seal(
-      alex.services.cipher,
-      relaySeal(link, link.self, ref.id),
-      messageToBytes({ ...ref, type: "note", note }, file),
-    );
-  const good = { ...sams, ...ref, author: link.self, text: "Good" };
+    seal(alex.services.cipher, sealFor("relay", ref.id, link), messageToBytes({ note }, file));
+  const good = { ...sams, ...ref, author: link.self, recipient: link.partner, text: "Good" };
   const picture = { ...good, text: undefined, size: { width: 9, height: 9 } };
   const hear = async (frame) => {
     sam.dispatch(relayHeard({ noteId: ref.id, ...frame, type: "note:new" }));
@@ -209,12 +209,12 @@ test("a frame that is tampered with, reflected, malformed or in another's name i
     await sealed({ ...good, id: "../../root" }),
     await sealed({ ...picture, kind: "photo" }, Buffer.from("<svg/>")),
     await sealed({ ...picture, kind: "drawing" }, Buffer.from('{"format":1,"value":[null]}')),
-    await sealed(tombstoneOf(sams)),
+    await sealed({ ...good, recipient: "kim" }),
   ];
   for (const bytes of bad) await hear({ sealed: bytes });
   await hear(world.relay.requests.find(({ type }) => type === "note:send"));
   expect(sam.inspect().errors).toHaveLength(bad.length + 1);
-  await hear({ sealed: await sealed({ ...tombstoneOf(sams), author: link.self }) });
+  await hear({ sealed: await sealed({ ...sams, text: "Words put in my mouth" }) });
   expect(await wordsOn(sam)).toEqual(["Mine"]);
 
   await hear({ sealed: await sealed(good) });

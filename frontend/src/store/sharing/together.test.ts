@@ -4,7 +4,7 @@ import { shareTimeZone } from "./ownStatus";
 import { selectPartner, selectPartnerNotifications, selectReplacedStartDate } from "./selectors";
 import { acknowledgeStartDate } from "./startDate";
 import { createWorld } from "../../../../dev/testing";
-import { pairedPhones } from "../../../../dev/testing/pair";
+import { pairedPhones, syncAll } from "../../../../dev/testing/pair";
 import { askForNotifications } from "../phone/thunks";
 import { editCounter } from "../records/thunks";
 import { selectIsInRoom } from "../relay/slice";
@@ -57,7 +57,7 @@ test.each(["relay", "cloud"])(
 
     world.moveClock({ minutes: 5 });
     await sam.dispatch(askForNotifications());
-    await world.settle();
+    await syncAll(world, sam, alex);
     expect(alex.select(selectPartnerNotifications)).toEqual({
       enabled: true,
       knownAt: world.now(),

@@ -7,7 +7,7 @@ import { pairedPhones } from "@sincewe/dev/testing/pair";
 import { World } from "@sincewe/dev/testing/World";
 
 import { selectSyncOutcome } from "./slice";
-import { syncNow } from "./syncNow";
+import { syncAll } from "../../../../dev/testing/pair";
 import { selectLedger, selectOwnDates } from "../records/selectors";
 import { saveChanges } from "../records/thunks";
 
@@ -82,7 +82,8 @@ const STEPS = {
   restart: (_, phone) => phone.restart(),
   repeatOldUpload({ world, uploads }, _, choice) {
     const item = pick(uploads, choice);
-    if (item)
+    // Anyone with an iCloud share's link can write there.
+    if (item?.folder.startsWith("shared"))
       world.cloud.folders
         .get(item.folder)
         .items.set(item.name, { ...item, version: `${item.version}+${choice}` });
@@ -106,7 +107,7 @@ async function copyOf(original) {
     world.cloud.folders.set(address, folder);
   const phones = [];
   for (const source of original.phones) {
-    const phone = await world.phone({ online: false });
+    const phone = await world.phone({ online: false, cloudLatency: 0 });
     phone.close();
     for (const [key, value] of source.hardware.values) phone.hardware.values.set(key, value);
     phone.set({ keychain: source.inspect().keychain, online: true });
@@ -118,8 +119,8 @@ async function copyOf(original) {
 
 async function mendEverything({ world, phones }) {
   for (const phone of phones) phone.set({ online: true, cloud: "on" });
-  for (const phone of [...phones, ...phones]) await phone.dispatch(syncNow());
-  await world.settle();
+  for (const phone of phones) await phone.restart();
+  await syncAll(world, ...phones);
 }
 
 function expectNothingLost({ phones, edits, deleted, stamps }) {

@@ -2,7 +2,14 @@ import { describe, expect, test } from "vitest";
 
 import { PHOTO_FOLDER } from "@/domain/records/photoFile";
 
-import { leaveSharing, partWays } from "./leave";
+import { deleteAllData, leaveSharing, partWays } from "./leave";
+import { restoreFromCloud } from "./restore";
+import { createWorld } from "../../../../dev/testing";
+import { pair, pairedPhones, syncAll } from "../../../../dev/testing/pair";
+import { selectHasPlus } from "../plus/selectors";
+import { selectCounter, selectPreferences } from "../records/selectors";
+import { currentStorage, editCounter } from "../records/thunks";
+import { selectIsInRoom } from "../relay/slice";
 import {
   selectChannel,
   selectHasLostKeys,
@@ -10,15 +17,7 @@ import {
   selectKeyring,
   selectParting,
   selectPartner,
-} from "./selectors";
-import { createWorld } from "../../../../dev/testing";
-import { pair, pairedPhones } from "../../../../dev/testing/pair";
-import { deleteAllData } from "../lifecycle/leave";
-import { restoreFromCloud } from "../lifecycle/restore";
-import { selectHasPlus } from "../plus/selectors";
-import { selectCounter, selectPreferences } from "../records/selectors";
-import { currentStorage, editCounter } from "../records/thunks";
-import { selectIsInRoom } from "../relay/slice";
+} from "../sharing/selectors";
 import { syncNow } from "../sync/syncNow";
 
 describe.each([
@@ -91,13 +90,14 @@ describe.each([
     other.close();
     leaver.set({ online: true });
     await world.settle();
-    expect(leaver.inspect().keychain).not.toHaveProperty("sharing");
 
     await other.open();
     await world.settle();
     expect(other.select(selectParting)).toEqual({ nickname });
     expect(await other.dispatch(currentStorage()).files.list(PHOTO_FOLDER)).toHaveLength(1);
+    await syncAll(world, leaver, other);
     expect(world.cloud.items("shared")).toEqual([]);
+    expect(leaver.inspect().keychain).not.toHaveProperty("sharing");
   });
 
   test("the keys wait 30 days for a partner who never answers", async () => {
@@ -106,11 +106,11 @@ describe.each([
     await leaver.dispatch(leaveSharing());
     world.moveClock({ days: 29 });
     await leaver.dispatch(syncNow());
-    expect(leaver.select(selectKeyring).errands).toHaveLength(1);
+    expect(leaver.select(selectKeyring).tasks).toMatchObject([{ kind: "leave" }]);
 
     world.moveClock({ days: 1 });
     await leaver.dispatch(syncNow());
-    expect(leaver.select(selectKeyring).errands).toEqual([]);
+    expect(leaver.select(selectKeyring).tasks).toMatchObject([{ kind: "close" }]);
     await other.open();
     await world.settle();
     expect(other.select(selectParting)).toEqual({ nickname });

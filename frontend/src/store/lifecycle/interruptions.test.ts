@@ -3,31 +3,23 @@ import { describe, expect, test } from "vitest";
 import { PHOTO_FOLDER } from "@/domain/records/photoFile";
 
 import { acceptInvite, lookUpInvite, stopJoining } from "./join";
+import { createWorld } from "../../../../dev/testing";
+import { allBelongingsOf, syncAll } from "../../../../dev/testing/pair";
+import { tapRemoteCalls } from "../../../../dev/testing/remoteCalls";
+import type { TestPhone } from "../../../../dev/testing/TestPhone";
+import type { World } from "../../../../dev/testing/World";
+import { selectCounter, selectIdentity, selectOwnDates, selectRoot } from "../records/selectors";
+import { currentStorage } from "../records/thunks";
 import {
   selectInvite,
   selectJoining,
   selectKeyring,
   selectPairing,
   selectParting,
-} from "./selectors";
-import { createWorld } from "../../../../dev/testing";
-import { tapRemoteCalls } from "../../../../dev/testing/remoteCalls";
-import type { TestPhone } from "../../../../dev/testing/TestPhone";
-import type { World } from "../../../../dev/testing/World";
-import { selectCounter, selectIdentity, selectOwnDates, selectRoot } from "../records/selectors";
-import { currentStorage } from "../records/thunks";
-import { syncNow } from "../sync/syncNow";
+} from "../sharing/selectors";
 
 const ALEXS = { startDate: "2025-02-14", dates: [{ title: "Paris", date: "2025-05-01" }] };
 const SAMS = { startDate: "2025-03-01", dates: [{ title: "Rome", date: "2025-08-01" }] };
-const EVERYTHING = { startDate: null, photos: true, dates: true };
-
-async function syncAll(world: World, ...phones: TestPhone[]) {
-  for (const phone of [...phones, ...phones]) {
-    await phone.dispatch(syncNow());
-    await world.settle();
-  }
-}
 
 function expectSharing(alex: TestPhone, sam: TestPhone) {
   expect(alex.select(selectPairing)?.safetyNumber).toMatch(/^\d+$/);
@@ -40,14 +32,14 @@ function expectSharing(alex: TestPhone, sam: TestPhone) {
         .map(({ title }) => title)
         .sort(),
     ).toEqual(["Paris", "Rome"]);
-    expect(phone.select(selectKeyring)).toMatchObject({ joining: null, errands: [] });
+    expect(phone.select(selectKeyring)).toMatchObject({ tasks: [] });
   }
 }
 
 /** Each person taps again only if their screen shows that nothing came of the first tap. */
 async function pairPatiently(world: World, alex: TestPhone, sam: TestPhone) {
   const code = await alex.invite("Alex").catch(() => alex.invite("Alex"));
-  const join = () => sam.join(code, "Sam", EVERYTHING);
+  const join = () => sam.join(code, "Sam", allBelongingsOf(sam));
   await join().catch(() => sam.select(selectJoining) ?? join());
   await syncAll(world, sam, alex);
 }
@@ -91,13 +83,13 @@ describe("with the app killed before each write in turn", { timeout: 180_000 }, 
       const sam = await world.phone({ counter: { ...SAMS, photos: 1 } });
       const found = await sam.dispatch(lookUpInvite(await alex.invite("Alex")));
       const accept = () =>
-        sam.dispatch(acceptInvite(found, { nickname: "Sam", belongings: EVERYTHING }));
+        sam.dispatch(acceptInvite(found, { nickname: "Sam", belongings: allBelongingsOf(sam) }));
       const before = sam.select(selectIdentity);
       await world.settle();
 
       const crash = sam.crashAtWrite(crashes + 1);
       crashed = await Promise.race([crash.then(() => true), accept().then(() => false)]);
-      await crash;
+      sam.cancelCrashes();
       await sam.open();
       if (!sam.select(selectJoining) && !sam.select(selectPairing)) {
         expect(sam.select(selectIdentity)).toEqual(before);
@@ -106,7 +98,7 @@ describe("with the app killed before each write in turn", { timeout: 180_000 }, 
       await syncAll(world, sam, alex);
 
       expectSharing(alex, sam);
-      expect(sam.select(selectRoot).setAside).toEqual(before);
+      expect(sam.select(selectRoot).earlier).toEqual([before]);
       expect(await alex.dispatch(currentStorage()).files.list(PHOTO_FOLDER)).toHaveLength(1);
       for (const phone of [alex, sam]) phone.switchOff();
     }
@@ -115,18 +107,19 @@ describe("with the app killed before each write in turn", { timeout: 180_000 }, 
 
   test("an invite works or is withdrawn", async () => {
     const world = await createWorld({ server: true });
-    for (let nth = 1; nth <= 6; nth++) {
+    for (let nth = 1; nth <= 14; nth++) {
       const alex = await world.phone({ counter: ALEXS });
       const sam = await world.phone({ counter: SAMS });
       await world.settle();
-      await Promise.all([alex.crashAtWrite(nth), void alex.invite("Alex")]);
+      await Promise.race([alex.crashAtWrite(nth), alex.invite("Alex")]);
+      alex.cancelCrashes();
       await alex.open();
       await world.settle();
 
       await sam.join(
         alex.select(selectInvite)?.code ?? (await alex.invite("Alex")),
         "Sam",
-        EVERYTHING,
+        allBelongingsOf(sam),
       );
       await syncAll(world, sam, alex);
       expectSharing(alex, sam);

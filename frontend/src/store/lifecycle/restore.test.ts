@@ -5,14 +5,17 @@ import { createWorld } from "@sincewe/dev/testing";
 import { wordsOn } from "@sincewe/dev/testing/notes";
 import { pairedPhones } from "@sincewe/dev/testing/pair";
 
-import { deleteAllData } from "./erase";
-import { replaceCloudCounter, restoreFromCloud, restoreIfNothingIsLost } from "./restore";
-import { selectSyncOutcome } from "./slice";
-import { syncNow } from "./syncNow";
-import { replaceCounter } from "../lifecycle/counters";
+import { previewCounter } from "./counters";
+import { deleteAllData } from "./leave";
+import { replaceCloudCounter, restoreFromCloud } from "./restore";
+import { exportFile, importFile } from "../../../../dev/testing/backups";
+import { replacePhone, syncAll } from "../../../../dev/testing/pair";
 import { sendText } from "../notes/send";
-import { selectCounter, selectLedger, selectPhotos, selectRoot } from "../records/selectors";
+import { selectCounter, selectEarlierCounters, selectPhotos } from "../records/selectors";
 import { selectParting, selectPartner } from "../sharing/selectors";
+import { MARKER_NAME } from "../sync/cloudCopy";
+import { selectSyncOutcome } from "../sync/slice";
+import { syncNow } from "../sync/syncNow";
 
 /** Sam shares a counter with a photo and a note, and is about to get a new phone. */
 async function beforeTheMove() {
@@ -31,13 +34,13 @@ async function beforeTheMove() {
   return { world, alex, sam, newPhone, cloud: world.cloud.storeFor("sam") };
 }
 
-describe("a damaged seat", () => {
-  const spoilSeat = (cloud) => cloud.put("private", "seat", Uint8Array.of(1, 2, 3));
+describe("a damaged marker", () => {
+  const spoilMarker = (cloud) => cloud.put("private", MARKER_NAME, Uint8Array.of(1, 2, 3));
 
   test("hides nothing from a new phone, even one that has begun a counter", async () => {
     const { sam, newPhone, cloud } = await beforeTheMove();
     sam.switchOff();
-    await spoilSeat(cloud);
+    await spoilMarker(cloud);
     const before = await cloud.list("private");
     const fresh = await newPhone({ counter: { startDate: "2020-01-01" } });
     expect(fresh.select(selectSyncOutcome).counter?.startDate).toBe("2024-02-29");
@@ -50,13 +53,13 @@ describe("a damaged seat", () => {
 
   test("is mended by its phone, and survives no delete", async () => {
     const { world, sam, cloud } = await beforeTheMove();
-    const whole = await cloud.get("private", "seat");
-    await spoilSeat(cloud);
+    const whole = await cloud.get("private", MARKER_NAME);
+    await spoilMarker(cloud);
     await sam.dispatch(syncNow());
-    expect(await cloud.get("private", "seat")).toEqual(whole);
+    expect(await cloud.get("private", MARKER_NAME)).toEqual(whole);
 
     sam.set({ online: false });
-    await spoilSeat(cloud);
+    await spoilMarker(cloud);
     await sam.dispatch(deleteAllData());
     sam.set({ online: true });
     await world.settle();
@@ -75,17 +78,18 @@ test("replacing a shared counter in the cloud tells its partner, who keeps their
 });
 
 describe("a full cloud gives a new phone its notes", () => {
-  test("with no room for the seat", async () => {
+  test("with no room for the marker", async () => {
     const fresh = await (await beforeTheMove()).newPhone({ cloud: "full" });
-    await expect(fresh.dispatch(restoreFromCloud())).rejects.toThrow("Free some space");
+    await fresh.dispatch(restoreFromCloud());
+    expect(fresh.select(selectSyncOutcome).status).toBe("full");
     expect(await wordsOn(fresh)).toEqual(["Good morning"]);
   });
 
-  test("with room for the seat alone", async () => {
+  test("with room for the marker alone", async () => {
     const { world, newPhone } = await beforeTheMove();
     const fresh = await newPhone();
     world.cloud.onPut = ({ folder, name }) => {
-      if (folder === "private/sam" && name !== "seat") throw new CloudError("full");
+      if (folder === "private/sam" && name !== MARKER_NAME) throw new CloudError("full");
     };
     await fresh.dispatch(restoreFromCloud());
     expect(fresh.select(selectSyncOutcome).status).toBe("full");
@@ -93,16 +97,32 @@ describe("a full cloud gives a new phone its notes", () => {
   });
 });
 
-test.each([
-  [false, "2024-02-29"],
-  [true, "2020-01-01"],
-])("a restore stops to ask only if a counter is already set aside (%s)", async (aside, date) => {
-  const fresh = await (await beforeTheMove()).newPhone({ counter: { startDate: "2020-01-01" } });
-  const ledger = fresh.select(selectLedger);
-  await fresh.dispatch(replaceCounter({ fill: async () => ledger, setOldAside: aside }));
-  const { identity, setAside } = fresh.select(selectRoot);
+test("a restore keeps every counter that the phone had, on the next phone too", async () => {
+  const { world, newPhone } = await beforeTheMove();
+  const fresh = await newPhone({ counter: { startDate: "2020-01-01", photos: 1 } });
+  await importFile(fresh, await exportFile(fresh));
+  await fresh.dispatch(restoreFromCloud());
 
-  expect(await fresh.dispatch(restoreIfNothingIsLost())).toBe(!aside);
-  expect(fresh.select(selectCounter).startDate).toBe(date);
-  expect(fresh.select(selectRoot).setAside).toEqual(setAside ?? identity);
+  const next = await replacePhone(world, fresh);
+  const previews = next
+    .select(selectEarlierCounters)
+    .map((copy) => next.dispatch(previewCounter(copy)));
+  const kept = {
+    summary: { startDate: "2020-01-01", counts: { photos: 1 } },
+    photoUri: expect.any(String),
+  };
+  expect(await Promise.all(previews)).toMatchObject([kept, kept]);
+  expect(next.select(selectCounter).startDate).toBe("2024-02-29");
+});
+
+test("a restore that is cancelled changes nothing, on either phone", async () => {
+  const { world, sam } = await beforeTheMove();
+  const fresh = await world.phone({ cloudAccount: "sam" });
+  const stop = () => Promise.reject(new Error("Stopped"));
+  await expect(fresh.dispatch(restoreFromCloud(stop))).rejects.toThrow("Stopped");
+  await syncAll(world, fresh, sam);
+  expect([fresh, sam].map((phone) => phone.select(selectSyncOutcome).status)).toEqual([
+    "other_counter",
+    "synced",
+  ]);
 });

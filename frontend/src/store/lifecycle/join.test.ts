@@ -2,21 +2,20 @@ import { describe, expect, test } from "vitest";
 
 import { PHOTO_FOLDER } from "@/domain/records/photoFile";
 
+import { bringBackCounter } from "./counters";
 import { createInvite } from "./invite";
 import { leaveSharing, partWays } from "./leave";
-import { selectInvite, selectPartnerId, selectReplacedStartDate } from "./selectors";
-import { returnToSetAside } from "./setAside";
 import { seedCounter } from "../../../../dev/samples/seedCounter";
 import { createWorld } from "../../../../dev/testing";
+import { exportFile, importFile } from "../../../../dev/testing/backups";
 import { everythingOn, wordsOn } from "../../../../dev/testing/notes";
-import { pair } from "../../../../dev/testing/pair";
+import { allBelongingsOf, pair } from "../../../../dev/testing/pair";
 import type { TestPhone } from "../../../../dev/testing/TestPhone";
-import { replaceCounter } from "../lifecycle/counters";
 import { sendText } from "../notes/send";
 import { selectActiveDates, selectActivePhoto, selectEntitlement } from "../plus/selectors";
 import {
   selectCounter,
-  selectIdentity,
+  selectEarlierCounters,
   selectLedger,
   selectMemberId,
   selectOwnDates,
@@ -24,6 +23,7 @@ import {
   selectPreferences,
 } from "../records/selectors";
 import { currentStorage, editCounter, editPreferences, editWidgetConfig } from "../records/thunks";
+import { selectInvite, selectPartnerId, selectReplacedStartDate } from "../sharing/selectors";
 
 const titles = (phone: TestPhone) =>
   phone
@@ -81,7 +81,7 @@ describe("a joiner with a counter", () => {
   test("brings their start date, photos and dates, and the inviter's stay active", async () => {
     const { world, alex, sam, code } = await twoCounters();
     const alexsPhoto = alex.select(selectActivePhoto);
-    await sam.join(code, "Sam", { startDate: "2025-03-01", photos: true, dates: true });
+    await sam.join(code, "Sam", allBelongingsOf(sam, "2025-03-01"));
     await world.settle();
 
     for (const phone of [alex, sam]) {
@@ -102,7 +102,7 @@ describe("a joiner with a counter", () => {
     alex.setClock("2027-06-15 12:00");
     await alex.dispatch(editCounter({ startDate: "2025-02-15" }));
     await world.settle();
-    await sam.join(code, "Sam", { startDate: "2025-03-01", photos: false, dates: false });
+    await sam.join(code, "Sam", { startDate: "2025-03-01", photos: [], dates: [] });
     await world.settle();
     expect(alex.select(selectCounter)?.startDate).toBe("2025-03-01");
   });
@@ -111,12 +111,14 @@ describe("a joiner with a counter", () => {
     const { world, sam, code } = await twoCounters();
     const photos = sam.select(selectPhotos);
     await sam.join(code, "Sam");
-    await expect(sam.dispatch(returnToSetAside())).rejects.toMatchObject({
+    await expect(
+      sam.dispatch(bringBackCounter(sam.select(selectEarlierCounters)[0])),
+    ).rejects.toMatchObject({
       reason: "already_sharing",
     });
 
     await sam.dispatch(leaveSharing());
-    await sam.dispatch(returnToSetAside());
+    await sam.dispatch(bringBackCounter(sam.select(selectEarlierCounters)[0]));
     await world.settle();
     expect(sam.select(selectCounter)).toMatchObject({ startDate: "2025-03-01", label: "Mine" });
     expect(titles(sam)).toEqual(["Rome"]);
@@ -129,12 +131,10 @@ test("a joiner who imported the inviter's backup takes a new member id", async (
   const world = await createWorld({ server: true });
   const alex = await world.phone({ counter: { dates: [{ title: "Paris", date: "2025-05-01" }] } });
   const sam = await world.phone();
-  const { counterId, memberId } = alex.select(selectIdentity)!;
-  await sam.dispatch(
-    replaceCounter({ ids: { counterId, memberId }, fill: async () => alex.select(selectLedger) }),
-  );
+  const memberId = alex.select(selectMemberId);
+  await importFile(sam, await exportFile(alex));
 
-  await sam.join(await alex.invite("Alex"), "Sam", { startDate: null, photos: true, dates: true });
+  await sam.join(await alex.invite("Alex"), "Sam", allBelongingsOf(sam));
   await world.settle();
   expect(sam.select(selectMemberId)).not.toBe(memberId);
   expect(alex.select(selectPartnerId)).toBe(sam.select(selectMemberId));
@@ -145,13 +145,13 @@ test("a joiner who imported the inviter's backup takes a new member id", async (
 describe("after a parting", () => {
   async function parted() {
     const { world, alex, sam, code } = await twoCounters();
-    await sam.join(code, "Samantha", { startDate: null, photos: true, dates: true });
+    await sam.join(code, "Samantha", allBelongingsOf(sam));
     await sam.dispatch(editCounter({ label: "Alex and Samantha", startDate: "2025-02-13" }));
     await sam.dispatch(editWidgetConfig({ caption: "Samantha forever" }));
     await sam.dispatch(sendText("Love, Samantha"));
     await world.settle();
     alex.set({ online: false });
-    await alex.dispatch(sendText("Never sent to Samantha"));
+    await alex.dispatch(sendText("Goodbye, Samantha"));
     await alex.dispatch(partWays("keep_quietly"));
     alex.set({ online: true });
     await world.settle();
@@ -167,7 +167,10 @@ describe("after a parting", () => {
     "a new partner whom this phone %s gets old photos and dates only if chosen (%s)",
     async (role, bring) => {
       const { world, alex, sam } = await parted();
-      const belongings = { startDate: "2026-06-01", photos: bring, dates: bring };
+      const belongings = {
+        ...allBelongingsOf(alex, "2026-06-01"),
+        ...(!bring && { photos: [], dates: [] }),
+      };
       const robin = await world.phone(role === "joins" ? { counter: {} } : {});
       if (role === "joins") {
         await alex.join(await robin.invite("Robin"), "Alex", belongings);
@@ -194,7 +197,7 @@ describe("after a parting", () => {
     await pair(world, alex, sam);
     expect(titles(sam)).toEqual(["Paris", "Rome"]);
     expect(await images(sam)).toHaveLength(2);
-    expect(await wordsOn(sam)).toEqual(["Love, Samantha"]);
+    expect(await wordsOn(sam)).toEqual(["Love, Samantha", "Goodbye, Samantha"]);
     expect(alex.select(selectEntitlement)?.source).toBe("partner");
   });
 
@@ -209,7 +212,7 @@ describe("after a parting", () => {
     await alex.dispatch(editCounter({ label: "Once more" }));
     await world.settle();
     await sam.dispatch(leaveSharing());
-    await sam.dispatch(returnToSetAside());
+    await sam.dispatch(bringBackCounter(sam.select(selectEarlierCounters)[0]));
     await world.settle();
     expect(titles(sam)).toEqual(["Paris", "Rome", "Solo"]);
     expect(sam.select(selectCounter)?.label).toBe("Alex and Samantha");

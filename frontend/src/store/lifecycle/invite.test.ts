@@ -4,13 +4,6 @@ import { photoFile } from "@/domain/records/photoFile";
 
 import { cancelInvite } from "./invite";
 import { acceptInvite, lookUpInvite } from "./join";
-import {
-  selectChannel,
-  selectInvite,
-  selectKeyring,
-  selectPairing,
-  selectPartner,
-} from "./selectors";
 import { startTestServer } from "../../../../dev/server/testServer";
 import { createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
@@ -18,6 +11,13 @@ import { World } from "../../../../dev/testing/World";
 import { selectNotice } from "../notices/slice";
 import { selectCounter, selectPhotos } from "../records/selectors";
 import { currentStorage } from "../records/thunks";
+import {
+  selectChannel,
+  selectInvite,
+  selectKeyring,
+  selectPairing,
+  selectPartner,
+} from "../sharing/selectors";
 
 async function invited() {
   const world = await createWorld({ server: true });
@@ -109,7 +109,7 @@ describe("an invite", () => {
 
     await expect(sam.join(code, "Sam")).rejects.toMatchObject(refusal("expired"));
     expect(world.cloud.items("shared")).toEqual([]);
-    expect(alex.select(selectKeyring).errands).toEqual([]);
+    expect(alex.select(selectKeyring).tasks).toEqual([]);
   });
 
   test("stays accepted if the cancel comes too late", async () => {
@@ -189,7 +189,7 @@ describe("each refusal has its own reason", () => {
   });
 
   test("too many tries", async ({ onTestFinished }) => {
-    const world = new World({}, await startTestServer({ WRONG_CODES_PER_10_MINUTES: "1" }));
+    const world = new World({}, await startTestServer({ WRONG_CODES_BURST: "1" }));
     onTestFinished(() => world.close());
     const sam = await world.phone();
     await expect(sam.join("AAAAAA", "Sam")).rejects.toMatchObject(refusal("unknown"));
