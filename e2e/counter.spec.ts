@@ -204,3 +204,10 @@ test("every screen passes axe on a small phone", async ({ world }) => {
     });
   }
 });
+
+test("a label of the couple's own shows as typed", async ({ world }) => {
+  const { page } = await world.phone({ counter: { label: "In-Soo & Mia" } });
+  await expect(page.getByText("In-Soo & Mia").first()).toHaveText("In-Soo & Mia", {
+    useInnerText: true,
+  });
+});

@@ -28,7 +28,6 @@ test("on a milestone day a 9:16 card is saved, and no rating is asked for", asyn
   await expect(page.getByText("Next: 100 days, in 1 day")).toBeVisible();
   await world.moveClock({ days: 1 });
   await expect(page.getByRole("heading", { name: "100 days together" })).toBeVisible();
-  await expect(page.getByText("Next:")).toBeHidden();
   await phone.expectAccessible();
 
   await page.getByRole("button", { name: "Open your card" }).click();
@@ -63,6 +62,7 @@ test("a Plus style is bought, saved, and found again under Past", async ({ world
   await phone.restart("/dates");
   await firstYear.click();
   await expect(page.getByRole("radio", { name: "Poster" })).toBeChecked();
+  await expect(page.getByRole("radio", { name: "Jade" })).toBeChecked();
 });
 
 test("with photo access denied, the card can still be shared", async ({ world }) => {
@@ -107,4 +107,11 @@ test("Our Year is offered to a 29 February couple on 28 February", async ({ worl
 
   await page.getByRole("button", { name: "Show the year after" }).click();
   await expect(page.getByRole("img", { name: /^Year 2, so far/ })).toBeVisible();
+});
+
+test("Our Year, left open overnight, counts the new day", async ({ world }) => {
+  const { page } = await world.phone({ counter: { days: 99 }, route: "/our-year" });
+  await expect(page.getByRole("img", { name: /^Year 1, so far: 99 days/ })).toBeVisible();
+  await world.moveClock({ days: 1 });
+  await expect(page.getByRole("img", { name: /^Year 1, so far: 100 days/ })).toBeVisible();
 });

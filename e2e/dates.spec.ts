@@ -1,4 +1,5 @@
 import { button, expect, test } from "./support";
+import { pairedPhones } from "./support/pair";
 
 const LISBON = { title: "Lisbon", date: "2026-06-20", kind: "countdown" } as const;
 
@@ -36,6 +37,33 @@ test("an own date is added, edited and deleted", async ({ world }) => {
   await phone.expectAccessible();
 });
 
+test("Delete is in view as soon as a date is opened", async ({ world }) => {
+  const phone = await world.phone({ counter: { dates: [LISBON] }, route: "/dates" });
+  await button(phone, "Edit Lisbon").click();
+  await expect(button(phone, "Delete date")).toBeInViewport({ ratio: 1 });
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await expect(button(phone, "Delete date")).toBeInViewport({ ratio: 1 });
+});
+
+test("a date that the partner deletes mid-edit says so, and can be added again", async ({
+  world,
+}) => {
+  const counter = { dates: [LISBON, { ...LISBON, title: "Porto" }] };
+  const route = "/dates";
+  const { alex, sam } = await pairedPhones(world, { counter, plus: "lifetime", route }, { route });
+  await button(alex, "Edit Lisbon").click();
+  await alex.page.getByLabel("Title").fill("Lisbon at last");
+  await button(sam, "Edit Lisbon").click();
+  await button(sam, "Delete date").click();
+  await button(sam, "Delete").click();
+
+  await expect(alex.page.getByText("This date was deleted")).toBeVisible();
+  await expect(alex.page.getByText("This date is paused")).toBeHidden();
+  await alex.expectAccessible();
+  await button(alex, "Add it again").click();
+  await expect(button(sam, "Edit Lisbon at last")).toBeVisible();
+});
+
 test("a free couple's second date opens the paywall", async ({ world }) => {
   const phone = await world.phone({ counter: { dates: [LISBON] }, route: "/dates" });
   const { page } = phone;
@@ -61,7 +89,7 @@ test("an early reminder opens the paywall, and the sheet waits as typed", async 
   await expect(await phone.widget("small")).toHaveAccessibleName(/35 days.*Lisbon/);
 });
 
-test("a milestone that is switched off is greyed and doesn't ring", async ({ world }) => {
+test("a milestone that is switched off is greyed and doesn't ring, but keeps its card", async ({ world }) => {
   const phone = await world.phone({ counter: {}, notifications: "granted", route: "/dates" });
   const { page } = phone;
   await page.getByRole("switch", { name: "Remind me of 100 days" }).click();
@@ -69,7 +97,11 @@ test("a milestone that is switched off is greyed and doesn't ring", async ({ wor
   await expect(row.getByText("100 days")).toHaveCSS("color", "rgb(154, 142, 147)");
   await phone.expectAccessible();
 
-  await world.moveClock({ days: 30 });
+  await world.moveClock({ days: 1 });
+  await page.getByRole("tab", { name: "Home" }).click();
+  await expect(button(phone, "Open your card")).toBeVisible();
+
+  await world.moveClock({ days: 29 });
   expect((await phone.inspect()).firedReminders).toMatchObject([{ title: "4 months together" }]);
 });
 

@@ -7,19 +7,18 @@ import { Button } from "@/components/ui";
 import { CARD_SIZE } from "@/domain/cards/card";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
-import { saveCard, shareCard } from "@/store/cards/thunks";
+import { type CardChoices, saveCard, shareCard } from "@/store/cards/thunks";
 import { space } from "@/theme";
 
 import { type CardFace, CardView } from "./CardView";
 
 interface Props {
   face: CardFace;
-  milestoneKey: string;
-  styleId: string;
+  choices: CardChoices;
 }
 
 /** Save and Share, which capture a copy of the card that is drawn pixel for pixel out of sight. */
-export function CardActions({ face, milestoneKey, styleId }: Props): ReactNode {
+export function CardActions({ face, choices }: Props): ReactNode {
   const { viewCapture } = useServices();
   const [saving, sharing] = [useCommand(), useCommand()];
   const original = useRef<View>(null);
@@ -33,14 +32,14 @@ export function CardActions({ face, milestoneKey, styleId }: Props): ReactNode {
   }
 
   function save(): void {
-    const card = saveCard({ milestoneKey, style: styleId, capture });
+    const card = saveCard(choices, capture);
     saving.run(card, "Your card wasn't saved. Try again.", (outcome) =>
       setDenied(outcome === "denied"),
     );
   }
 
   function share(): void {
-    const card = shareCard({ milestoneKey, style: styleId, capture });
+    const card = shareCard(choices, capture);
     sharing.run(card, "Your card wasn't shared. Try again.", () => setDenied(false));
   }
 

@@ -31,13 +31,15 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
   const allowance = useAppSelector(selectAllowance);
   const photo = useAppSelector(selectActivePhoto);
   const kept = useAppSelector((state) => selectKeptCard(state, milestoneKey));
+  const appAccent = useAppSelector(selectAccentName);
   // A locked choice is remembered too, so that it is there on coming back with Plus.
-  const [wantedStyle, setWantedStyle] = useState(kept?.style);
-  const [wantedAccent, setWantedAccent] = useState(useAppSelector(selectAccentName));
+  const [wantedStyle = kept?.style, setWantedStyle] = useState<string>();
+  const [wantedAccent = kept?.accent ?? appAccent, setWantedAccent] = useState<string>();
 
   const [free] = cardStyles;
   const style = cardStyles.find(({ id }) => allowance[feature] && id === wantedStyle) ?? free;
-  const accent = accentNamed(allowance.accents ? wantedAccent : DEFAULT_ACCENT);
+  const accentName = allowance.accents ? wantedAccent : DEFAULT_ACCENT;
+  const accent = accentNamed(accentName);
   const face = { design: style.design(accent, content), words, accent, photo };
 
   return (
@@ -46,7 +48,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
       exit="back"
       action={action}
       contentStyle={styles.content}
-      footer={<CardActions face={face} milestoneKey={milestoneKey} styleId={style.id} />}
+      footer={<CardActions face={face} choices={{ milestoneKey, style: style.id, accent: accentName }} />}
     >
       <CardPreview face={face} />
       <View style={styles.options}>

@@ -2,8 +2,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 
 import { Button, EmptyState, Screen } from "@/components/ui";
-import { MILESTONE_STYLES } from "@/domain/cards/styles";
+import { BIRTHDAY_STYLES, MILESTONE_STYLES } from "@/domain/cards/styles";
 import { occasionWords } from "@/domain/cards/words";
+import { isBirthday } from "@/domain/milestones/birthday";
 import { type CardParams, occasionAt } from "@/domain/milestones/cardRoute";
 import { anniversaryYear } from "@/domain/milestones/occasions";
 import { useAppSelector } from "@/hooks/useStore";
@@ -52,7 +53,7 @@ export function MilestoneCardScreen(): ReactNode {
       title="Your card"
       action={ourYear}
       milestoneKey={occasion.key}
-      cardStyles={MILESTONE_STYLES}
+      cardStyles={isBirthday(occasion) ? BIRTHDAY_STYLES : MILESTONE_STYLES}
       feature="cardStyles"
       content={words}
       words={words}

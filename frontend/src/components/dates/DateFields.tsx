@@ -1,33 +1,30 @@
 import type { FormikProps } from "formik";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { openPaywall } from "@/components/paywall/openPaywall";
 import { Chip, DayField, Field, Group, Options, SwitchRow, TextField } from "@/components/ui";
-import type { DateForm } from "@/domain/milestones/dateForm";
+import { type DateForm, withDate } from "@/domain/milestones/dateForm";
 import { TEXT_LIMITS } from "@/domain/records/limits";
-import type { DateKind } from "@/domain/records/model";
+import { DATE_KINDS, type DateKind } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectToday } from "@/store/phone/slice";
 import { selectAllowance } from "@/store/plus/selectors";
 
 interface Props {
   form: FormikProps<DateForm>;
 }
 
-const KINDS = [
-  { value: "anniversary", label: "Anniversary" },
-  { value: "countdown", label: "Countdown" },
-  { value: "milestone", label: "Milestone" },
-] as const;
-
-const KIND_WORDS: Record<DateKind, { hint: string; example: string }> = {
-  anniversary: { hint: "Comes round every year.", example: "Our first kiss" },
-  birthday: { hint: "Comes round every year.", example: "Mia's birthday" },
-  countdown: { hint: "Happens once, then moves to Past.", example: "Trip to Lisbon" },
-  milestone: { hint: "Happens once, then counts the days since.", example: "Moved in together" },
+const KINDS: Record<DateKind, { label: string; hint: string; example: string }> = {
+  anniversary: { label: "Anniversary", hint: "Comes round every year.", example: "Our first kiss" },
+  countdown: { label: "Countdown", hint: "Happens once, then moves to Past.", example: "Trip to Lisbon" },
+  milestone: { label: "Milestone", hint: "Happens once, then counts the days since.", example: "Moved in together" },
+  birthday: { label: "Birthday", hint: "The year of birth is optional.", example: "Mia's birthday" },
 };
 
 export function DateFields({ form }: Props): ReactNode {
   const allowance = useAppSelector(selectAllowance);
+  const today = useAppSelector(selectToday);
   const { values } = form;
   const errors = form.submitCount > 0 ? form.errors : {};
   const set = (name: keyof DateForm) => (value: unknown) => void form.setFieldValue(name, value);
@@ -52,26 +49,42 @@ export function DateFields({ form }: Props): ReactNode {
     <>
       <TextField
         label="Title"
-        placeholder={KIND_WORDS[values.kind].example}
+        placeholder={KINDS[values.kind].example}
         returnKeyType="done"
         limit={TEXT_LIMITS.title}
         value={values.title}
         error={errors.title}
         onChangeText={set("title")}
       />
-      <DayField label="Date" value={values.date} error={errors.date} onChange={set("date")} />
-      <Field label="Type" hint={KIND_WORDS[values.kind].hint}>
+      <Field label="Type" hint={KINDS[values.kind].hint}>
         <Options label="Type">
-          {KINDS.map(({ value, label }) => (
+          {DATE_KINDS.map((kind) => (
             <Chip
-              key={value}
-              label={label}
-              selected={value === values.kind}
-              onPress={() => set("kind")(value)}
+              key={kind}
+              label={KINDS[kind].label}
+              selected={kind === values.kind}
+              onPress={() => set("kind")(kind)}
+              style={styles.half}
             />
           ))}
         </Options>
       </Field>
+      <DayField
+        label="Date"
+        value={values.date}
+        error={errors.date}
+        onChange={(date) => void form.setValues((now) => withDate(now, date, today))}
+      />
+      {values.kind === "birthday" && (
+        <Group>
+          <SwitchRow
+            label="Show the age"
+            detail={values.showAge ? "It counts from the year above." : "Only the day and month are saved."}
+            value={values.showAge}
+            onChange={set("showAge")}
+          />
+        </Group>
+      )}
       <Group title="Reminders">
         <SwitchRow label="On the day" value={values.remindOnDay} onChange={set("remindOnDay")} />
         {plusSwitch("remind3", "earlyReminders", "3 days before")}
@@ -81,3 +94,5 @@ export function DateFields({ form }: Props): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "47%" } });

@@ -1,23 +1,27 @@
 import type { ReactNode } from "react";
 
 import { Banner } from "@/components/ui";
+import { nextOccurrence } from "@/domain/milestones/ownDates";
+import type { OwnDate } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectToday } from "@/store/phone/slice";
 import { selectActiveDates } from "@/store/plus/selectors";
 import { editCounter } from "@/store/records/thunks";
 
 interface Props {
-  id: string;
+  own: OwnDate;
 }
 
 /** Offers to make a date that is over the free limit the active one. */
-export function PausedDateBanner({ id }: Props): ReactNode {
+export function PausedDateBanner({ own }: Props): ReactNode {
   const { busy, run } = useCommand();
   const active = useAppSelector(selectActiveDates);
-  if (!active[0] || active.some((date) => date.id === id)) return null;
+  const canRing = nextOccurrence(own, useAppSelector(selectToday)) !== null;
+  if (!canRing || !active[0] || active.some(({ id }) => id === own.id)) return null;
 
   const activate = (): void =>
-    run(editCounter({ activeDateId: id }), "That date wasn't made active. Try again.");
+    run(editCounter({ activeDateId: own.id }), "That date wasn't made active. Try again.");
 
   return (
     <Banner

@@ -11,6 +11,7 @@ import { circlePath, heartPath, rectanglePath } from "../widget/shapes";
 
 export const WHOLE_CARD = box(0, 0, CARD_SIZE.width, CARD_SIZE.height);
 export const MIDDLE = CARD_SIZE.width / 2;
+export const BUTTER = "#FFD98A";
 
 export function repeated<Item>(count: number, make: (index: number) => Item): Item[] {
   return Array.from({ length: count }, (_, index) => make(index));

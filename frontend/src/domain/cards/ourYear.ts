@@ -11,6 +11,7 @@ import {
   instantAt,
   plusMonths,
   type TimeZone,
+  yearsMonthsDays,
 } from "../calendar";
 import type { CardWords } from "./card";
 import { amountWords, cardWords, togetherWords } from "./words";
@@ -48,6 +49,11 @@ export function yearSpan(startDate: Day, year: number, timeZone: TimeZone): Year
   const anniversary = plusMonths(startDate, year * monthsInYear);
   const [begins, ends] = [instantAt(firstDay, 0, timeZone), instantAt(anniversary, 0, timeZone)];
   return { year, firstDay, anniversary, begins, ends, timeZone };
+}
+
+/** The start date or anniversary that began the couple's year in which a day falls. */
+export function firstDayOfYearOn(startDate: Day, day: Day): Day {
+  return plusMonths(startDate, yearsMonthsDays(startDate, day).years * monthsInYear);
 }
 
 /** A year that is still going counts up to now. */

@@ -1,6 +1,7 @@
 import type { CardStyles, CardWords } from "./card";
 import { echoCard } from "./milestone/echo";
 import { keepsakeCard } from "./milestone/keepsake";
+import { midnightCard, partyCard } from "./milestone/party";
 import { posterCard } from "./milestone/poster";
 import { threadCard } from "./milestone/thread";
 import { ticketCard } from "./milestone/ticket";
@@ -16,6 +17,12 @@ export const MILESTONE_STYLES: CardStyles<CardWords> = [
   { id: "echo", name: "Echo", design: echoCard },
   { id: "ticket", name: "Ticket", design: ticketCard },
   { id: "poster", name: "Poster", design: posterCard },
+];
+
+export const BIRTHDAY_STYLES: CardStyles<CardWords> = [
+  { id: "party", name: "Party", design: partyCard },
+  { id: "midnight", name: "Midnight", design: midnightCard },
+  { id: "keepsake", name: "Keepsake", design: keepsakeCard },
 ];
 
 export const YEAR_STYLES: CardStyles<YearContent> = [

@@ -1,6 +1,7 @@
 import { type Day, daysBetween, formatDay, formatNumber } from "../calendar";
 import { offeredLabel } from "../label";
 import type { CardWords } from "./card";
+import { ageOn, isBirthday } from "../milestones/birthday";
 import { isOwn, type Occasion } from "../milestones/occasions";
 import { readOwnDate } from "../milestones/ownDates";
 import { type CountWords, distanceWords, occasionHeadline } from "../milestones/words";
@@ -10,6 +11,8 @@ interface Subject extends CountWords {
   title: string;
   days: [Day, Day];
 }
+
+const HAPPY_BIRTHDAY: CountWords = { count: "Happy", unit: "birthday" };
 
 export function occasionWords(
   occasion: Occasion,
@@ -21,7 +24,8 @@ export function occasionWords(
   if (occasion.day > today) {
     const toGo = distanceWords("ahead", daysBetween(today, occasion.day), locale);
     const title = occasionHeadline(occasion, label, locale);
-    return cardWords({ ...toGo, title, days: [today, occasion.day] }, locale);
+    const from = isBirthday(occasion) ? occasion.day : today;
+    return cardWords({ ...toGo, title, days: [from, occasion.day] }, locale);
   }
   if (!isOwn(occasion)) {
     const together = togetherWords(occasion.amount, occasion.unit, label, locale);
@@ -31,6 +35,12 @@ export function occasionWords(
   }
 
   const { title, date } = occasion.own;
+  if (isBirthday(occasion)) {
+    const age = ageOn(occasion);
+    const wish = age ? amountWords(age, "trip", "round the sun", locale) : HAPPY_BIRTHDAY;
+    // One day alone: under a name, "1994 – 2026" is how a life that has ended is written.
+    return cardWords({ ...wish, title, days: [occasion.day, occasion.day] }, locale);
+  }
   if (occasion.years > 0) {
     const years = amountWords(occasion.years, "year", "and counting", locale);
     return cardWords({ ...years, title, days: [date, occasion.day] }, locale);

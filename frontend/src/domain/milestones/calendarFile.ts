@@ -3,8 +3,10 @@ import { createEvents, type DateArray, type EventAttributes } from "ics";
 
 import { type Day, type Instant, plusDays, plusMonths } from "../calendar";
 import { oneLine } from "../oneLine";
+import { calendarDate } from "./birthday";
 import { milestonesBetween } from "./builtIn";
 import type { OccasionSource } from "./occasions";
+import { isYearly } from "./ownDates";
 import { occasionHeadline } from "./words";
 
 export interface CalendarExport extends OccasionSource {
@@ -40,7 +42,7 @@ export function calendarFile(source: CalendarExport): string {
       ...milestonesBetween(counting, hasPlus, today, horizon)
         .filter(({ unit, key }) => unit !== "year" && !muted.has(key))
         .map((each) => event(each.key, occasionHeadline(each, label, locale), each.day, false)),
-      ...dates.map(({ id, title, date, kind }) => event(id, title, date, kind === "anniversary")),
+      ...dates.map((own) => event(own.id, own.title, calendarDate(own, today), isYearly(own))),
     ],
     { productId: "-//SinceWe//Dates//EN", calName: "SinceWe" },
   );

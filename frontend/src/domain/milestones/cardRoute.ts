@@ -1,7 +1,7 @@
 import { LATEST_DAY } from "../calendar";
 import { type Counting, milestonesBetween } from "./builtIn";
 import { isOwn, type Occasion, ownOccasion } from "./occasions";
-import { occurrenceAfterYears } from "./ownDates";
+import { isYearly, occurrenceAfterYears } from "./ownDates";
 import type { OwnDate } from "../records/model";
 
 export type CardParams = { key?: string; years?: string };
@@ -19,7 +19,7 @@ export function occasionAt(
 ): Occasion | null {
   const own = dates.find(({ id }) => id === key);
   if (own) {
-    const repeats = own.kind === "anniversary" && /^\d{1,3}$/.test(years);
+    const repeats = isYearly(own) && /^\d{1,3}$/.test(years);
     return ownOccasion(own, occurrenceAfterYears(own, repeats ? Number(years) : 0));
   }
   // A reminder that rang with Plus still opens its card once Plus has ended.

@@ -1,6 +1,6 @@
 import type { Day } from "../calendar";
 import { byDay, type Counting, type Milestone, milestonesBetween, milestoneTitle } from "./builtIn";
-import { nextOccurrence, type Occurrence, occurrenceAfterYears } from "./ownDates";
+import { isYearly, nextOccurrence, type Occurrence, occurrenceAfterYears } from "./ownDates";
 import type { OwnDate } from "../records/model";
 
 export interface OwnOccasion extends Occurrence {
@@ -33,7 +33,7 @@ export function occasionsBetween(source: OccasionSource, from: Day, to: Day): Oc
     let next = nextOccurrence(own, from);
     while (next && next.day <= to) {
       occasions.push(ownOccasion(own, next));
-      next = own.kind === "anniversary" ? occurrenceAfterYears(own, next.years + 1) : null;
+      next = isYearly(own) ? occurrenceAfterYears(own, next.years + 1) : null;
     }
   }
   return occasions.sort(byDay);
@@ -41,6 +41,12 @@ export function occasionsBetween(source: OccasionSource, from: Day, to: Day): Oc
 
 export function occasionTitle(occasion: Occasion, locale: string): string {
   return isOwn(occasion) ? occasion.own.title : milestoneTitle(occasion, locale);
+}
+
+/** Anniversaries and the roundest numbers, as against the months and the hundreds between them. */
+export function isBigOccasion(occasion: Occasion): boolean {
+  if (isOwn(occasion) || occasion.unit === "month") return false;
+  return occasion.unit !== "day" || occasion.amount === 100 || occasion.amount % 500 === 0;
 }
 
 /** Which of the couple's own anniversaries this is, if it is one. */

@@ -7,7 +7,7 @@ type Dated = Pick<OwnDate, "date" | "kind">;
 
 export interface Occurrence {
   day: Day;
-  /** How many years after the date itself; only an anniversary goes above 0. */
+  /** How many years after the date itself; only a yearly date goes above 0. */
   years: number;
 }
 
@@ -18,6 +18,10 @@ export interface DateReading extends Occurrence {
   days: number;
 }
 
+export function isYearly({ kind }: Dated): boolean {
+  return kind === "anniversary" || kind === "birthday";
+}
+
 export function occurrenceAfterYears({ date }: Dated, years: number): Occurrence {
   return { day: plusMonths(date, years * monthsInYear), years };
 }
@@ -25,7 +29,7 @@ export function occurrenceAfterYears({ date }: Dated, years: number): Occurrence
 /** Today counts. Null once a date that doesn't repeat has gone. */
 export function nextOccurrence(own: Dated, today: Day): Occurrence | null {
   if (own.date >= today) return { day: own.date, years: 0 };
-  if (own.kind !== "anniversary") return null;
+  if (!isYearly(own)) return null;
   const thisYears = occurrenceAfterYears(own, parseInt(today, 10) - parseInt(own.date, 10));
   return thisYears.day >= today ? thisYears : occurrenceAfterYears(own, thisYears.years + 1);
 }

@@ -1,5 +1,6 @@
 import { formatAmount, formatDay, formatNumber } from "../calendar";
 import { offeredLabel } from "../label";
+import { ageOn, isBirthday } from "./birthday";
 import { isOwn, type Occasion, occasionTitle } from "./occasions";
 import type { Phase, TimelineEntry } from "./timeline";
 
@@ -31,12 +32,20 @@ export function distanceWords(phase: Phase, days: number, locale: string): Count
   return { count: formatNumber(days, locale), unit };
 }
 
+/** "3 years" for an own anniversary, and "Turns 30" for a birthday. Null with no years to tell. */
+export function yearsWords(occasion: Occasion, locale: string): string | null {
+  if (!isOwn(occasion)) return null;
+  if (isBirthday(occasion)) {
+    const age = ageOn(occasion);
+    return age ? `Turns ${formatNumber(age, locale)}` : null;
+  }
+  return occasion.years > 0 ? formatAmount(occasion.years, "year", locale) : null;
+}
+
 export function entryWords(entry: TimelineEntry, locale: string): EntryWords {
   const { occasion, phase, days, status } = entry;
   const title = occasionTitle(occasion, locale);
-  const years =
-    isOwn(occasion) && occasion.years > 0 && formatAmount(occasion.years, "year", locale);
-  const aside = STATUSES[status] || years;
+  const aside = STATUSES[status] || yearsWords(occasion, locale);
   const detail = aside
     ? `${formatDay(occasion.day, locale, "short")} · ${aside.replace(" ", NO_BREAK_SPACE)}`
     : formatDay(occasion.day, locale, "withWeekday");

@@ -1,6 +1,7 @@
 import { formatAmount, formatDay } from "../calendar";
-import { anniversaryYear, isOwn, type Occasion, occasionTitle } from "../milestones/occasions";
-import { occasionHeadline } from "../milestones/words";
+import { isBirthday } from "../milestones/birthday";
+import { anniversaryYear, type Occasion, occasionTitle } from "../milestones/occasions";
+import { occasionHeadline, yearsWords } from "../milestones/words";
 
 export function reminderWords(
   occasion: Occasion,
@@ -20,8 +21,7 @@ export function reminderWords(
 
 function greeting(occasion: Occasion, locale: string): string {
   if (anniversaryYear(occasion)) return "Happy anniversary. Your card is ready.";
-  if (isOwn(occasion) && occasion.years > 0) {
-    return `${formatAmount(occasion.years, "year", locale)} today. Your card is ready.`;
-  }
-  return "Today's the day. Your card is ready.";
+  const years = yearsWords(occasion, locale);
+  const today = years ? `${years} today.` : "Today's the day.";
+  return `${today} ${isBirthday(occasion) ? "The birthday card is ready." : "Your card is ready."}`;
 }

@@ -3,8 +3,9 @@ import { type YearContent, yearContent, yearSpan } from "@/domain/cards/ourYear"
 import { countNotesSent } from "../notes/storage/archive";
 import { reportFailure } from "../notices/thunks";
 import { selectLocale } from "../phone/slice";
-import { selectCounter, selectPhotos } from "../records/selectors";
+import { selectCounter } from "../records/selectors";
 import type { Thunk } from "../types";
+import { selectPhotosAdded } from "./selectors";
 
 /** Null with no counter. If the notes can't be read, it says so and leaves their figure out. */
 export function gatherYear(year: number): Thunk<Promise<YearContent | null>> {
@@ -14,9 +15,7 @@ export function gatherYear(year: number): Thunk<Promise<YearContent | null>> {
     if (!counter) return null;
 
     const span = yearSpan(counter.startDate, year, clock.timeZone());
-    const photosAdded = selectPhotos(state).filter(
-      ({ createdAt }) => span.begins <= createdAt && createdAt < span.ends,
-    ).length;
+    const photosAdded = selectPhotosAdded(state, span.firstDay);
     const notesSent = await dispatch(countNotesSent(span.begins, span.ends)).catch(
       (error: unknown) => {
         dispatch(reportFailure(error, "Your notes couldn't be counted, so they are left out."));

@@ -6,16 +6,16 @@ import { saveChanges } from "../records/thunks";
 import type { Thunk } from "../types";
 import { selectKeptCard } from "./selectors";
 
-interface MadeCard extends Pick<CardRecord, "milestoneKey" | "style"> {
-  /** Draws the card, and gives the image's address. */
-  capture: () => Promise<string>;
-}
+export type CardChoices = Pick<CardRecord, "milestoneKey" | "style" | "accent">;
 
-export function saveCard(card: MadeCard): Thunk<Promise<"saved" | "denied">> {
+/** Draws the card, and gives the image's address. */
+type Capture = () => Promise<string>;
+
+export function saveCard(choices: CardChoices, capture: Capture): Thunk<Promise<"saved" | "denied">> {
   return async (dispatch, _, { photoLibrary, haptics }) => {
-    const outcome = await photoLibrary.save(await card.capture());
+    const outcome = await photoLibrary.save(await capture());
     if (outcome === "denied") return outcome;
-    await dispatch(keepRecord(card));
+    await dispatch(keepRecord(choices));
     haptics.play("success");
     dispatch(noticeRaised({ tone: "success", text: "Saved to Photos" }));
     dispatch(goodMomentCame());
@@ -23,19 +23,19 @@ export function saveCard(card: MadeCard): Thunk<Promise<"saved" | "denied">> {
   };
 }
 
-export function shareCard(card: MadeCard): Thunk {
+export function shareCard(choices: CardChoices, capture: Capture): Thunk {
   return async (dispatch, _, { shareSheet }) => {
-    await shareSheet.shareImage(await card.capture());
-    await dispatch(keepRecord(card));
+    await shareSheet.shareImage(await capture());
+    await dispatch(keepRecord(choices));
   };
 }
 
-function keepRecord({ milestoneKey, style }: MadeCard): Thunk {
+function keepRecord(choices: CardChoices): Thunk {
   return (dispatch, getState, { clock, random }) => {
-    const kept = selectKeptCard(getState(), milestoneKey);
+    const kept = selectKeptCard(getState(), choices.milestoneKey);
     const cards = kept
-      ? { [kept.id]: { style } }
-      : { [random.uuid()]: { milestoneKey, style, createdAt: clock.now() } };
+      ? { [kept.id]: choices }
+      : { [random.uuid()]: { ...choices, createdAt: clock.now() } };
     return dispatch(saveChanges({ cards }));
   };
 }

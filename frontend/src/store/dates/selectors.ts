@@ -29,11 +29,6 @@ export const selectStretch = createSelector(
   (counter, hasPlus, today) => counter && stretchOn(counter, hasPlus, today),
 );
 
-const selectTodaysOccasions = createSelector(
-  [selectOccasionSource, selectToday],
-  (source, today) => (source ? occasionsBetween(source, today, today) : []),
-);
-
 /** With Plus or without: a couple's 1,000th day is theirs either way. */
 export const selectIsMilestoneDay = createSelector(
   [selectCounter, selectOwnDates, selectToday],
@@ -44,11 +39,14 @@ export const selectIsMilestoneDay = createSelector(
 
 export const selectIsQuiet = (state: State): boolean => selectPreferences(state).quiet;
 
-/** Today's occasions, without those that this person would rather not hear of. */
+/** Today's occasions, unless this person keeps it quiet. */
 export const selectCelebrations = createSelector(
-  [selectTodaysOccasions, selectMutedMilestones, selectIsQuiet],
-  (occasions, muted, quiet) => occasions.filter(({ key }) => !quiet && !muted.has(key)),
+  [selectOccasionSource, selectToday, selectIsQuiet],
+  (source, today, quiet) => (source && !quiet ? occasionsBetween(source, today, today) : []),
 );
+
+export const selectHasDate = (state: State, id: string): boolean =>
+  selectOwnDates(state).some((date) => date.id === id);
 
 export const selectCanAddDate = (state: State): boolean =>
   selectOwnDates(state).length < selectAllowance(state).ownDates;

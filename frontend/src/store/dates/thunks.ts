@@ -1,5 +1,5 @@
 import { calendarFile } from "@/domain/milestones/calendarFile";
-import { type DateForm, dateFormSchema } from "@/domain/milestones/dateForm";
+import { type DateForm, dateFormSchema, type DateValues, dateValuesOf } from "@/domain/milestones/dateForm";
 import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import { ONLY } from "@/domain/records/model";
@@ -16,14 +16,14 @@ import {
 } from "../records/selectors";
 import { saveChanges } from "../records/thunks";
 import type { State, Thunk } from "../types";
-import { selectOccasionSource, selectCanAddDate } from "./selectors";
+import { selectOccasionSource, selectCanAddDate, selectHasDate } from "./selectors";
 
 /** Gives the new date's id. */
 export function addDate(form: DateForm): Thunk<Promise<string>> {
   return async (dispatch, getState, { clock, random }) => {
     if (!selectCanAddDate(getState())) throw new Problem("A second date of your own needs Plus.");
     const id = random.uuid();
-    const { showOnWidget, ...fields } = dateFormSchema.validateSync(form);
+    const { showOnWidget, ...fields } = dateValuesOf(dateFormSchema.validateSync(form));
     const dates = {
       [id]: { ...fields, addedBy: selectMemberId(getState()), createdAt: clock.now() },
     };
@@ -36,13 +36,14 @@ export function addDate(form: DateForm): Thunk<Promise<string>> {
 /** Saves only what differs from the form as it opened, so a partner's edit meanwhile survives. */
 export function editDate(id: string, opened: DateForm, form: DateForm): Thunk<Promise<string>> {
   return async (dispatch, getState) => {
-    if (!selectOwnDates(getState()).some((date) => date.id === id)) {
+    if (!selectHasDate(getState(), id)) {
       throw new Problem("This date has just been deleted on the other phone.");
     }
-    const changed = Object.entries(dateFormSchema.validateSync(form)).filter(
-      ([name, value]) => value !== opened[name as keyof DateForm],
+    const before = dateValuesOf(opened);
+    const changed = Object.entries(dateValuesOf(dateFormSchema.validateSync(form))).filter(
+      ([name, value]) => value !== before[name as keyof DateValues],
     );
-    const { showOnWidget, ...fields }: Partial<DateForm> = Object.fromEntries(changed);
+    const { showOnWidget, ...fields }: Partial<DateValues> = Object.fromEntries(changed);
     const widget = showOnWidget === undefined ? {} : widgetChange(getState(), id, showOnWidget);
     await dispatch(saveChanges({ dates: { [id]: fields }, ...widget }));
     return id;

@@ -4,7 +4,7 @@ import { FONTS } from "../../widget/fonts";
 import { box, filled } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
 import type { Layer } from "../../widget/scene";
-import { heart, panel, repeated, WHOLE_CARD } from "../art";
+import { BUTTER, heart, panel, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
 import { column, signature } from "../lettering";
 import type { YearContent } from "../ourYear";
@@ -13,7 +13,6 @@ const [LEFT, WIDTH] = [70, 940];
 const [PHOTO_TOP, FOOT] = [450, 1580];
 const TILE = { width: 460, height: 230 };
 const [GAP, CORNER] = [20, 48];
-const BUTTER = "#FFD98A";
 
 /** Each figure on a bright tile of its own. The photo takes whatever room they leave. */
 export function mosaicCard(
