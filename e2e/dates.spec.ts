@@ -89,7 +89,9 @@ test("an early reminder opens the paywall, and the sheet waits as typed", async 
   await expect(await phone.widget("small")).toHaveAccessibleName(/35 days.*Lisbon/);
 });
 
-test("a milestone that is switched off is greyed and doesn't ring, but keeps its card", async ({ world }) => {
+test("a milestone that is switched off is greyed and doesn't ring, but keeps its card", async ({
+  world,
+}) => {
   const phone = await world.phone({ counter: {}, notifications: "granted", route: "/dates" });
   const { page } = phone;
   await page.getByRole("switch", { name: "Remind me of 100 days" }).click();

@@ -48,7 +48,9 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
       exit="back"
       action={action}
       contentStyle={styles.content}
-      footer={<CardActions face={face} choices={{ milestoneKey, style: style.id, accent: accentName }} />}
+      footer={
+        <CardActions face={face} choices={{ milestoneKey, style: style.id, accent: accentName }} />
+      }
     >
       <CardPreview face={face} />
       <View style={styles.options}>

@@ -13,13 +13,16 @@ import { sinceLine } from "./sinceLine";
 
 interface Props {
   counter: Counting & { label: string };
-  minHeight: number;
+  /** With none, it fills the height that it is given. */
+  minHeight?: number;
   /** Its thread rises into the mark. */
   marked?: boolean;
   /** Fills the card. */
   picture: ReactNode;
   /** Sits beside the start date. */
   aside?: ReactNode;
+  /** Runs along the card's foot, under the picture. */
+  footer?: ReactNode;
   /** Controls along the card's top. */
   children: ReactNode;
 }
@@ -45,28 +48,35 @@ export function CounterCard({
   marked,
   picture,
   aside,
+  footer,
   children,
 }: Props): ReactNode {
   const locale = useAppSelector(selectLocale);
   const { width } = useWindowDimensions();
   const start = formatDay(counter.startDate, locale, "short").replaceAll(" ", NO_BREAK_SPACE);
   return (
-    <ThreadFrame marked={marked} style={[styles.frame, !marked && styles.roomForEnds]}>
+    <ThreadFrame
+      marked={marked}
+      style={[styles.frame, !minHeight && styles.fill, !marked && styles.roomForEnds]}
+    >
       <View style={[styles.card, { minHeight }]}>
-        {picture}
-        <View style={styles.top}>{children}</View>
-        <LinearGradient {...SHADE} style={styles.words}>
-          <Text variant="eyebrow" tone="white" style={styles.label}>
-            {counter.label}
-          </Text>
-          <CountText counter={counter} width={width - (space.gutter + space.xl) * 2} />
-          <View style={styles.foot}>
-            <Text variant="label" style={styles.start}>
-              {sinceLine(counter.label, start)}
+        <View style={styles.face}>
+          {picture}
+          <View style={styles.top}>{children}</View>
+          <LinearGradient {...SHADE} style={styles.words}>
+            <Text variant="strong" tone="white">
+              {counter.label}
             </Text>
-            {aside}
-          </View>
-        </LinearGradient>
+            <CountText counter={counter} width={width - (space.gutter + space.xl) * 2} />
+            <View style={styles.foot}>
+              <Text variant="label" style={styles.start}>
+                {sinceLine(counter.label, start)}
+              </Text>
+              {aside}
+            </View>
+          </LinearGradient>
+        </View>
+        {footer}
       </View>
     </ThreadFrame>
   );
@@ -75,13 +85,18 @@ export function CounterCard({
 const styles = StyleSheet.create({
   frame: { marginVertical: space.xs },
   roomForEnds: { marginTop: space.md },
+  fill: { flexGrow: 1 },
   card: {
-    justifyContent: "space-between",
+    flexGrow: 1,
     borderRadius: radii.card,
     backgroundColor: colors.plum,
     overflow: "hidden",
   },
+  face: { flexGrow: 1, justifyContent: "space-between" },
+  // The shade begins unseen, so on a short card it can slide up behind these controls.
   top: {
+    zIndex: 1,
+    marginBottom: -40,
     flexDirection: "row",
     alignItems: "flex-start",
     gap: space.sm,
@@ -89,7 +104,6 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
   },
   words: { paddingHorizontal: space.xl, paddingTop: 64, paddingBottom: space.lg },
-  label: { fontSize: 13, lineHeight: 18, letterSpacing: 2 },
   start: { flexGrow: 1, flexBasis: 88 },
   foot: {
     flexDirection: "row",

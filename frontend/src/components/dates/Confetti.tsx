@@ -4,6 +4,11 @@ import { Animated, StyleSheet, View } from "react-native";
 import { useEased } from "@/components/ui";
 import { colors, radii, useAccent } from "@/theme";
 
+interface Props {
+  /** How many times further down than usual it spreads. */
+  depth?: number;
+}
+
 /** Where each piece settles: percent across, points down, and degrees turned. */
 const PIECES = [
   [4, 16, 30],
@@ -20,19 +25,26 @@ const PIECES = [
   [96, 48, 40],
   [5, 88, 20],
   [94, 84, -45],
+  [47, 5, 10],
+  [55, 28, 80],
+  [12, 62, 55],
+  [88, 60, -25],
+  [22, 42, -40],
+  [78, 44, 15],
 ] as const;
 
 const FALL_MS = 1400;
 
 /** Falls once over the top of its parent, and stays where it lands. */
-export function Confetti(): ReactNode {
+export function Confetti({ depth = 1 }: Props): ReactNode {
   const accent = useAccent();
   const fallen = useEased(1, { from: 0, duration: FALL_MS });
   const inks = [colors.gold, accent.text, colors.text];
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
-      {PIECES.map(([across, top, degrees], index) => {
+    <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {PIECES.map(([across, down, degrees], index) => {
+        const top = down * depth;
         const inputRange = [0, 1];
         const translateY = fallen.interpolate({ inputRange, outputRange: [-20 - top * 2, 0] });
         const rotate = fallen.interpolate({
@@ -42,7 +54,7 @@ export function Confetti(): ReactNode {
         const piece = {
           top,
           left: `${across}%` as const,
-          height: index % 4 === 2 ? 4 : 10,
+          height: index % 4 === 2 ? 5 : 13,
           backgroundColor: inks[index % inks.length],
           transform: [{ translateY }, { rotate }],
         };
@@ -53,6 +65,6 @@ export function Confetti(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sky: { pointerEvents: "none" },
-  piece: { position: "absolute", width: 4, borderRadius: radii.pill, opacity: 0.85 },
+  overlay: { pointerEvents: "none" },
+  piece: { position: "absolute", width: 5, borderRadius: radii.pill },
 });

@@ -17,9 +17,21 @@ interface Props {
 
 const KINDS: Record<DateKind, { label: string; hint: string; example: string }> = {
   anniversary: { label: "Anniversary", hint: "Comes round every year.", example: "Our first kiss" },
-  countdown: { label: "Countdown", hint: "Happens once, then moves to Past.", example: "Trip to Lisbon" },
-  milestone: { label: "Milestone", hint: "Happens once, then counts the days since.", example: "Moved in together" },
-  birthday: { label: "Birthday", hint: "The year of birth is optional.", example: "Mia's birthday" },
+  countdown: {
+    label: "Countdown",
+    hint: "Happens once, then moves to Past.",
+    example: "Trip to Lisbon",
+  },
+  milestone: {
+    label: "Milestone",
+    hint: "Happens once, then counts the days since.",
+    example: "Moved in together",
+  },
+  birthday: {
+    label: "Birthday",
+    hint: "The year of birth is optional.",
+    example: "Mia's birthday",
+  },
 };
 
 export function DateFields({ form }: Props): ReactNode {
@@ -79,7 +91,11 @@ export function DateFields({ form }: Props): ReactNode {
         <Group>
           <SwitchRow
             label="Show the age"
-            detail={values.showAge ? "It counts from the year above." : "Only the day and month are saved."}
+            detail={
+              values.showAge
+                ? "It counts from the year above."
+                : "Only the day and month are saved."
+            }
             value={values.showAge}
             onChange={set("showAge")}
           />

@@ -59,14 +59,19 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
         </Text>
         {/* "Keep it" takes the place of "Delete date", so that a double tap deletes nothing. */}
         <View style={styles.buttons}>
-        <Button label="Keep it" variant="quiet" onPress={() => setDeleting(false)} style={styles.button} />
-        <Button
-          label="Delete"
-          variant="destructive"
-          busy={busy}
-          onPress={() => run(deleteDate(own.id), "Your date wasn't deleted. Try again.", close)}
-          style={styles.button}
-        />
+          <Button
+            label="Keep it"
+            variant="quiet"
+            onPress={() => setDeleting(false)}
+            style={styles.button}
+          />
+          <Button
+            label="Delete"
+            variant="destructive"
+            busy={busy}
+            onPress={() => run(deleteDate(own.id), "Your date wasn't deleted. Try again.", close)}
+            style={styles.button}
+          />
         </View>
       </>
     ) : (

@@ -2,17 +2,19 @@ import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, IconButton, Knot, Text, ThreadLine, Touchable, useIsCramped } from "@/components/ui";
+import { Icon, IconButton, Text, ThreadLine, Touchable, useIsCramped } from "@/components/ui";
 import { cardRoute } from "@/domain/milestones/cardRoute";
-import { isOwn } from "@/domain/milestones/occasions";
+import { isBigOccasion, isOwn } from "@/domain/milestones/occasions";
 import type { TimelineEntry } from "@/domain/milestones/timeline";
 import { entryWords } from "@/domain/milestones/words";
 import type { OwnDate } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectIsQuiet } from "@/store/dates/selectors";
 import { selectLocale } from "@/store/phone/slice";
-import { colors, sizes, space } from "@/theme";
+import { fonts, sizes, space } from "@/theme";
 
 import { MilestoneBell } from "./MilestoneBell";
+import { OccasionKnot } from "./OccasionKnot";
 
 interface Props {
   entry: TimelineEntry;
@@ -26,6 +28,7 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
   const stacked = useIsCramped();
   const greyed = status !== "on";
   const lit = !greyed && (isNext || phase === "today");
+  const big = !useAppSelector(selectIsQuiet) && !greyed && isBigOccasion(occasion);
   const countTone = greyed || phase === "over" ? "muted" : "text";
 
   function open(): void {
@@ -36,13 +39,19 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
   return (
     <View style={styles.row}>
       <ThreadLine>
-        <Knot glowing={lit} color={greyed ? colors.track : undefined} />
+        <OccasionKnot occasion={occasion} big={big} glowing={lit} greyed={greyed} />
       </ThreadLine>
       <Touchable aria-label={spoken} onPress={open} style={[styles.body, !stacked && styles.row]}>
         <View style={!stacked && styles.words}>
-          <Text variant="strong" tone={greyed ? "muted" : "text"}>
-            {title}
-          </Text>
+          {big ? (
+            <Text variant="heading" tone="gold" style={styles.bigTitle}>
+              {title}
+            </Text>
+          ) : (
+            <Text variant="strong" tone={greyed ? "muted" : "text"}>
+              {title}
+            </Text>
+          )}
           <Text variant="detail" tone={greyed ? "muted" : "secondary"}>
             {detail}
           </Text>
@@ -85,6 +94,7 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
   },
   words: { flex: 1 },
+  bigTitle: { fontFamily: fonts.number, fontSize: 24, lineHeight: 30 },
   count: { alignItems: "flex-end" },
   number: { fontSize: 22, lineHeight: 28 },
   end: { width: sizes.target, alignItems: "center", marginRight: -space.sm },

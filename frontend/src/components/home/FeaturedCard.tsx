@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import type { Occasion } from "@/domain/milestones/occasions";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectActivePhoto } from "@/store/plus/selectors";
@@ -11,23 +12,26 @@ import { colors, space, withAlpha } from "@/theme";
 
 import { CounterCard } from "../counter/CounterCard";
 import { EditCounterSheet } from "../counter/EditCounterSheet";
+import { Confetti } from "../dates/Confetti";
 import { TugButton } from "../notes/TugButton";
 import { CouplePhoto } from "../photos/CouplePhoto";
 import { TheirTime } from "../sharing/TheirTime";
 import { Button, IconButton, Segments } from "../ui";
+import { Celebration } from "./Celebration";
+
+interface Props {
+  /** What it celebrates today. */
+  occasion: Occasion | undefined;
+}
 
 const FORMATS = [
   { value: "days", label: "Days" },
   { value: "ymd", label: "Y/M/D", spoken: "Y/M/D: years, months and days" },
 ] as const;
 
-/** Leaves the next milestone in view beneath it. */
-const SHARE_OF_SCREEN = 0.6;
-
-export function FeaturedCard(): ReactNode {
+export function FeaturedCard({ occasion }: Props): ReactNode {
   const counter = useAppSelector(selectCounter);
   const photo = useAppSelector(selectActivePhoto);
-  const { height } = useWindowDimensions();
   const { run } = useCommand();
   const [editing, setEditing] = useState(false);
   if (!counter) return null;
@@ -49,11 +53,17 @@ export function FeaturedCard(): ReactNode {
       <CounterCard
         marked
         counter={counter}
-        minHeight={height * SHARE_OF_SCREEN}
-        picture={<CouplePhoto photo={photo} />}
+        picture={
+          <>
+            <CouplePhoto photo={photo} />
+            {occasion && <Confetti key={occasion.key} depth={2.6} />}
+          </>
+        }
         aside={toggle}
+        footer={occasion && <Celebration occasion={occasion} label={counter.label} />}
       >
         <View style={styles.corner}>
+          <TugButton />
           <TheirTime />
           {!photo && (
             <Button
@@ -65,7 +75,6 @@ export function FeaturedCard(): ReactNode {
             />
           )}
         </View>
-        <TugButton />
         <IconButton
           icon="pencil"
           label="Edit your counter"
@@ -79,6 +88,12 @@ export function FeaturedCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  corner: { flex: 1, alignItems: "flex-start", gap: space.sm },
+  corner: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-start",
+    gap: space.sm,
+  },
   toggle: { minWidth: 128, backgroundColor: withAlpha(colors.input, 0.85) },
 });

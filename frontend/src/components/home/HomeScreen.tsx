@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { fonts, space } from "@/theme";
 
-import { NextMilestoneCard } from "../dates/NextMilestoneCard";
 import { LatestNoteTile } from "../notes/LatestNoteTile";
 import { PartnerBanner } from "../sharing/PartnerBanner";
 import { ShareTile } from "../sharing/ShareTile";
@@ -11,7 +10,7 @@ import { GuideGroup } from "../studio/GuideGroup";
 import { SyncBanner } from "../sync/SyncBanner";
 import { SyncHint } from "../sync/SyncHint";
 import { Afterwards, RiseIn, Screen, Text } from "../ui";
-import { FeaturedCard } from "./FeaturedCard";
+import { FirstScreen } from "./FirstScreen";
 import { PhotosTile } from "./PhotosTile";
 import { StudioTile } from "./StudioTile";
 import { TileRow } from "./TileRow";
@@ -19,20 +18,16 @@ import { TileRow } from "./TileRow";
 export function HomeScreen(): ReactNode {
   return (
     <Screen contentStyle={styles.content}>
-      <SyncBanner />
-      <PartnerBanner />
-      <View style={styles.header}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.2} style={styles.name}>
-          SinceWe
-        </Text>
-        <SyncHint />
-      </View>
-      <RiseIn>
-        <FeaturedCard />
-      </RiseIn>
-      <RiseIn order={1}>
-        <NextMilestoneCard />
-      </RiseIn>
+      <FirstScreen>
+        <SyncBanner />
+        <PartnerBanner />
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.2} style={styles.name}>
+            SinceWe
+          </Text>
+          <SyncHint />
+        </View>
+      </FirstScreen>
       <Afterwards>
         <TileRow order={2} wide={<LatestNoteTile />} narrow={<PhotosTile />} />
         <TileRow order={3} wide={<StudioTile />} narrow={<ShareTile />} />
@@ -45,7 +40,7 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.md, paddingTop: space.md },
+  content: { gap: space.md, paddingTop: 0 },
   // The featured card's thread rises into the mark, just before the name.
   header: {
     flexDirection: "row",

@@ -6,6 +6,7 @@ import { previewOf } from "@/domain/notes/words";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { selectFeaturedNote } from "@/store/notes/slice";
+import { selectUnreadNote } from "@/store/unread/selectors";
 import { radii } from "@/theme";
 
 import { Tile } from "../ui";
@@ -18,8 +19,10 @@ export function LatestNoteTile(): ReactNode {
   const note = useAppSelector(selectFeaturedNote);
   const sharing = useAppSelector(selectPair) !== null;
   const partner = useAppSelector(selectPartnerName);
+  const isUnread = useAppSelector(selectUnreadNote) !== null;
 
-  if (!note) {
+  // An unread note has a card of its own, further up.
+  if (!note || isUnread) {
     const detail = sharing ? "It lands on their widget" : "Once you share";
     return (
       <Tile eyebrow="Notes" icon="note" title="Leave a note" detail={detail} onPress={openThread} />
@@ -29,8 +32,9 @@ export function LatestNoteTile(): ReactNode {
   return (
     <Tile
       aria-label={`Latest note from ${partner}: ${previewOf(note)}`}
-      eyebrow={`From ${partner}`}
+      eyebrow="Notes"
       icon="note"
+      detail={`From ${partner}`}
       onPress={openThread}
     >
       {note.text ? (

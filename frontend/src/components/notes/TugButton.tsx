@@ -6,24 +6,25 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { sendTug } from "@/store/notes/send";
 import { noticeRaised } from "@/store/notices/slice";
-import { colors, radii, sizes } from "@/theme";
+import { colors, sizes, space } from "@/theme";
 
-import { Icon, Mark, Touchable } from "../ui";
+import { Icon, Mark, Text, Touchable } from "../ui";
 import { useMoment } from "./useMoment";
 
-/** Keeps a drumming thumb from sending a dozen alerts. */
-const REST_MS = 4000;
+/** Keeps repeated taps from sending a dozen alerts. */
+const COOLDOWN_MS = 4000;
+const ICON_SIZE = 26;
 
 export function TugButton(): ReactNode {
   const dispatch = useAppDispatch();
   const sharing = useAppSelector(selectPair) !== null;
   const partner = useAppSelector(selectPartnerName);
   const { run, busy } = useCommand();
-  const [resting, rest] = useMoment(REST_MS);
+  const [justSent, markSent] = useMoment(COOLDOWN_MS);
   if (!sharing) return null;
 
   function confirm(): void {
-    rest();
+    markSent();
     dispatch(
       noticeRaised({ tone: "success", text: `${partner} will know you're thinking of them.` }),
     );
@@ -31,28 +32,34 @@ export function TugButton(): ReactNode {
 
   return (
     <Touchable
-      aria-label="Tug the thread"
       accessibilityHint="Tells your partner that you're thinking of them"
-      disabled={busy || resting}
+      disabled={busy || justSent}
       onPress={() => run(sendTug(), "Your tug couldn't be sent. Try again.", confirm)}
       style={styles.button}
     >
-      {resting ? (
-        <Icon name="check" size={22} tone="white" />
+      {justSent ? (
+        <Icon name="check" size={ICON_SIZE} tone="white" />
       ) : (
-        <Mark size={32} color={colors.white} />
+        <Mark size={ICON_SIZE} color={colors.white} />
       )}
+      <Text variant="label" tone="white" style={styles.label}>
+        Tug the thread
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    width: sizes.target,
-    height: sizes.target,
+    maxWidth: "100%",
+    minHeight: sizes.target,
+    flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    borderRadius: sizes.target / 2,
     backgroundColor: colors.overPhoto,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { Animated, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg from "react-native-svg";
 
 import { MARK } from "@/constants/mark";
@@ -23,9 +24,10 @@ const DRAWS_MS = 1000;
 /** A little more than the length of the mark's stroke. */
 const THREAD_LENGTH = 380;
 
-/** The thread draws itself into a heart. Taps go through to the screen beneath. */
+/** The thread draws itself into a heart, at the top and clear of the count. Taps go through to the screen beneath. */
 export function TugCard({ onDone }: Props): ReactNode {
   const { haptics } = useServices();
+  const { top } = useSafeAreaInsets();
   const { shape } = useAccent();
   const words = `${useAppSelector(selectPartnerName)} is thinking of you`;
   const [showing] = useMoment(SHOWS_MS, true);
@@ -37,7 +39,7 @@ export function TugCard({ onDone }: Props): ReactNode {
   useEffect(() => haptics.play("tug"), [haptics]);
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.stage]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: top + space.sm }]}>
       <Animated.View
         role="status"
         style={[
@@ -45,27 +47,32 @@ export function TugCard({ onDone }: Props): ReactNode {
           { opacity, transform: [{ scale }], boxShadow: `0 0 64px ${withAlpha(shape, 0.45)}` },
         ]}
       >
-        <Svg aria-hidden width={150} height={125} viewBox={`0 0 ${MARK.width} ${MARK.height}`}>
+        <Svg aria-hidden width={84} height={70} viewBox={`0 0 ${MARK.width} ${MARK.height}`}>
           <Strand
             d={MARK.path}
-            strokeWidth={3.6}
+            strokeWidth={4.4}
             strokeDasharray={[THREAD_LENGTH, THREAD_LENGTH]}
             strokeDashoffset={THREAD_LENGTH * undrawn}
           />
         </Svg>
-        <Handwriting center>{words}</Handwriting>
+        <Handwriting numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.words}>
+          {words}
+        </Handwriting>
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: "center", justifyContent: "center", pointerEvents: "none" },
+  overlay: { paddingHorizontal: space.md, pointerEvents: "none" },
+  words: { flexShrink: 1 },
   card: {
-    width: 260,
+    minHeight: 116,
+    flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
-    padding: space.xxl,
+    justifyContent: "center",
+    gap: space.md,
+    padding: space.lg,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.outline,

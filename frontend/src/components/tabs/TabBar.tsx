@@ -3,7 +3,9 @@ import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { colors, sizes, withAlpha } from "@/theme";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectUnreadNote } from "@/store/unread/selectors";
+import { colors, radii, sizes, useAccent, withAlpha } from "@/theme";
 
 import { Icon, type IconName, Text, Touchable } from "../ui";
 
@@ -17,22 +19,29 @@ export const TABS: readonly { name: string; label: string; icon: IconName }[] = 
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const current = state.routes[state.index]?.name;
+  const { shape } = useAccent();
+  const hasUnread = useAppSelector((app) => selectUnreadNote(app) !== null);
   return (
     <BlurView tint="dark" intensity={70} style={styles.bar}>
       <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ name, label, icon }) => {
           const selected = name === current;
+          const marked = name === "notes" && hasUnread && !selected;
           return (
             <Touchable
               key={name}
               role="tab"
+              aria-label={marked ? "Notes, new note" : label}
               aria-selected={selected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <Icon name={icon} tone={selected ? "accent" : "secondary"} />
+              <View>
+                <Icon name={icon} tone={selected ? "accent" : "secondary"} />
+                {marked && <View style={[styles.mark, { backgroundColor: shape }]} />}
+              </View>
               <Text
                 variant="caption"
                 tone={selected ? "text" : "secondary"}
@@ -62,5 +71,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
+  },
+  mark: {
+    position: "absolute",
+    top: -2,
+    right: -4,
+    width: 13,
+    height: 13,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.ground,
   },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { colors } from "@/theme";
 
 import { UnderTabBarContext } from "../ui";
+import { NoteWatcher } from "./NoteWatcher";
 import { TabBar, TABS } from "./TabBar";
 
 export function TabsLayout(): ReactNode {
@@ -18,6 +19,7 @@ export function TabsLayout(): ReactNode {
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
+      <NoteWatcher />
     </UnderTabBarContext>
   );
 }

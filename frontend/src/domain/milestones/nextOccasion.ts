@@ -32,6 +32,12 @@ export function nextOccasion(
   return nextOccasionFinder(source, day, day, chosenId)(day);
 }
 
+/** What comes next on a day whose own occasions are already being shown. */
+export function occasionAfter(source: OccasionSource, day: Day): NextOccasion {
+  const next = nextOccasion(source, plusDays(day, 1));
+  return { ...next, daysLeft: next.daysLeft + 1, progress: 0 };
+}
+
 /** `nextOccasion` for any day from `from` to `to`, with the occasions listed only once. */
 export function nextOccasionFinder(
   source: OccasionSource,

@@ -39,6 +39,12 @@ export function occasionsBetween(source: OccasionSource, from: Day, to: Day): Oc
   return occasions.sort(byDay);
 }
 
+/** A day's occasions, weightiest first: a big milestone, the couple's own dates, then the rest. */
+export function occasionsOn(source: OccasionSource, day: Day): Occasion[] {
+  const weight = (each: Occasion): number => (isBigOccasion(each) ? 2 : Number(isOwn(each)));
+  return occasionsBetween(source, day, day).sort((a, b) => weight(b) - weight(a));
+}
+
 export function occasionTitle(occasion: Occasion, locale: string): string {
   return isOwn(occasion) ? occasion.own.title : milestoneTitle(occasion, locale);
 }

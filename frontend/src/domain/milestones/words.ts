@@ -1,7 +1,7 @@
 import { formatAmount, formatDay, formatNumber } from "../calendar";
 import { offeredLabel } from "../label";
 import { ageOn, isBirthday } from "./birthday";
-import { isOwn, type Occasion, occasionTitle } from "./occasions";
+import { anniversaryYear, isOwn, type Occasion, occasionTitle } from "./occasions";
 import type { Phase, TimelineEntry } from "./timeline";
 
 export interface CountWords {
@@ -23,6 +23,11 @@ const STATUSES = { on: "", off: "Off", paused: "Paused" };
 export function occasionHeadline(occasion: Occasion, label: string, locale: string): string {
   const title = occasionTitle(occasion, locale);
   return isOwn(occasion) ? title : `${title} ${offeredLabel(label) ?? `· ${label}`}`;
+}
+
+export function occasionGreeting(occasion: Occasion): string {
+  if (anniversaryYear(occasion)) return "Happy anniversary";
+  return isBirthday(occasion) ? "Happy birthday" : "Today's the day";
 }
 
 /** "12" and "days to go". */

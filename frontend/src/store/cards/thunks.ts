@@ -11,7 +11,10 @@ export type CardChoices = Pick<CardRecord, "milestoneKey" | "style" | "accent">;
 /** Draws the card, and gives the image's address. */
 type Capture = () => Promise<string>;
 
-export function saveCard(choices: CardChoices, capture: Capture): Thunk<Promise<"saved" | "denied">> {
+export function saveCard(
+  choices: CardChoices,
+  capture: Capture,
+): Thunk<Promise<"saved" | "denied">> {
   return async (dispatch, _, { photoLibrary, haptics }) => {
     const outcome = await photoLibrary.save(await capture());
     if (outcome === "denied") return outcome;

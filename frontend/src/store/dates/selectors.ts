@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { nextOccasion, occasionAfter } from "@/domain/milestones/nextOccasion";
 import { type OccasionSource, occasionsBetween } from "@/domain/milestones/occasions";
-import { stretchOn } from "@/domain/milestones/stretch";
 import { timelineOn } from "@/domain/milestones/timeline";
 
 import { selectToday } from "../phone/slice";
@@ -24,11 +24,6 @@ export const selectTimeline = createSelector(
   (today, source, saved, muted) => (source ? timelineOn(today, source, saved, muted) : []),
 );
 
-export const selectStretch = createSelector(
-  [selectCounter, selectHasPlus, selectToday],
-  (counter, hasPlus, today) => counter && stretchOn(counter, hasPlus, today),
-);
-
 /** With Plus or without: a couple's 1,000th day is theirs either way. */
 export const selectIsMilestoneDay = createSelector(
   [selectCounter, selectOwnDates, selectToday],
@@ -42,7 +37,13 @@ export const selectIsQuiet = (state: State): boolean => selectPreferences(state)
 /** Today's occasions, unless this person keeps it quiet. */
 export const selectCelebrations = createSelector(
   [selectOccasionSource, selectToday, selectIsQuiet],
-  (source, today, quiet) => (source && !quiet ? occasionsBetween(source, today, today) : []),
+  (source, today, quiet) => (source && !quiet ? occasionsOn(source, today) : []),
+);
+
+export const selectNextOccasion = createSelector(
+  [selectOccasionSource, selectToday, selectCelebrations],
+  (source, today, celebrations) =>
+    source && (celebrations.length > 0 ? occasionAfter : nextOccasion)(source, today),
 );
 
 export const selectHasDate = (state: State, id: string): boolean =>

@@ -1,5 +1,10 @@
 import { calendarFile } from "@/domain/milestones/calendarFile";
-import { type DateForm, dateFormSchema, type DateValues, dateValuesOf } from "@/domain/milestones/dateForm";
+import {
+  type DateForm,
+  dateFormSchema,
+  type DateValues,
+  dateValuesOf,
+} from "@/domain/milestones/dateForm";
 import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import { ONLY } from "@/domain/records/model";

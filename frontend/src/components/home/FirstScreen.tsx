@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAppSelector } from "@/hooks/useStore";
+import { selectCelebrations } from "@/store/dates/selectors";
+import { selectUnreadNote } from "@/store/unread/selectors";
+import { space } from "@/theme";
+
+import { RiseIn, useBottomInset } from "../ui";
+import { FeaturedCard } from "./FeaturedCard";
+import { NextOccasionCard } from "./NextOccasionCard";
+import { OccasionCard } from "./OccasionCard";
+import { UnreadNoteCard } from "./UnreadNoteCard";
+
+interface Props {
+  /** Home's banners and header. */
+  children: ReactNode;
+}
+
+/** Any more are under Today in Dates. */
+const MOST_CELEBRATIONS = 3;
+
+/** What Home shows without scrolling. The photo takes whatever room today's news leaves. */
+export function FirstScreen({ children }: Props): ReactNode {
+  const [featured, ...others] = useAppSelector(selectCelebrations).slice(0, MOST_CELEBRATIONS);
+  const unread = useAppSelector(selectUnreadNote);
+  const minHeight = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
+
+  return (
+    <View style={[styles.screen, { minHeight }]}>
+      {children}
+      <RiseIn style={styles.featured}>
+        <FeaturedCard occasion={featured} />
+      </RiseIn>
+      {unread && (
+        <RiseIn key={unread.id} order={1}>
+          <UnreadNoteCard note={unread} />
+        </RiseIn>
+      )}
+      <RiseIn order={1} style={styles.occasions}>
+        {others.map((occasion) => (
+          <OccasionCard key={occasion.key} occasion={occasion} />
+        ))}
+        <NextOccasionCard />
+      </RiseIn>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { gap: space.md, paddingVertical: space.md, marginBottom: -space.md },
+  featured: { flexGrow: 1 },
+  occasions: { gap: space.md },
+});

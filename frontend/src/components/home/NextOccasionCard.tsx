@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatAmount, formatDay } from "@/domain/calendar";
+import { occasionTitle } from "@/domain/milestones/occasions";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectNextOccasion } from "@/store/dates/selectors";
+import { selectLocale } from "@/store/phone/slice";
+import { space } from "@/theme";
+
+import { Card, Text, ThreadProgress } from "../ui";
+
+export function NextOccasionCard(): ReactNode {
+  const locale = useAppSelector(selectLocale);
+  const next = useAppSelector(selectNextOccasion);
+  if (!next) return null;
+
+  const { previous, occasion, daysLeft, progress } = next;
+  const when = daysLeft === 0 ? "today" : `in ${formatAmount(daysLeft, "day", locale)}`;
+
+  return (
+    <Card onPress={() => router.navigate("/dates")} style={styles.card}>
+      <Text variant="strong">{`Next: ${occasionTitle(occasion, locale)}, ${when}`}</Text>
+      <ThreadProgress progress={progress} />
+      <View style={styles.ends}>
+        <Text variant="caption" tone="muted" numberOfLines={1} style={styles.previous}>
+          {previous ? occasionTitle(previous, locale) : "The start"}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {formatDay(occasion.day, locale, "withWeekday")}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.md },
+  ends: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md },
+  previous: { flexGrow: 1, flexBasis: 64 },
+});

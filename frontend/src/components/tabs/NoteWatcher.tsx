@@ -1,0 +1,36 @@
+import { usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectIsLocked } from "@/store/lock/selectors";
+import { selectPartnerName } from "@/store/notes/selectors";
+import { noticeRaised } from "@/store/notices/slice";
+import { selectIsOnScreen } from "@/store/phone/slice";
+import { selectUnreadNote } from "@/store/unread/selectors";
+import { markNotesRead } from "@/store/unread/thunks";
+
+/** These show a new note themselves. */
+const [HOME, NOTES] = ["/", "/notes"];
+
+/** Marks a new note as read once the thread is in view, and mentions it on any other screen. */
+export function NoteWatcher(): null {
+  const dispatch = useAppDispatch();
+  const path = usePathname();
+  const unreadId = useAppSelector((state) => selectUnreadNote(state)?.id);
+  const isInView = useAppSelector((state) => selectIsOnScreen(state) && !selectIsLocked(state));
+  const partner = useAppSelector(selectPartnerName);
+
+  useEffect(() => {
+    if (unreadId && isInView && path === NOTES) void dispatch(markNotesRead());
+  }, [dispatch, unreadId, isInView, path]);
+
+  const mention = useEffectEvent(() => {
+    if (!isInView || path === HOME || path === NOTES) return;
+    dispatch(noticeRaised({ tone: "info", text: `New note from ${partner}` }));
+  });
+  useEffect(() => {
+    if (unreadId) mention();
+  }, [unreadId]);
+
+  return null;
+}
