@@ -12,10 +12,12 @@ import { useStrokes } from "./useStrokes";
 interface Props {
   note: Note;
   replay?: boolean;
+  /** Too small to say in words that the file is missing. */
+  compact?: boolean;
 }
 
 /** Fills its parent with a note's drawing or photo. */
-export function NotePicture({ note, replay = false }: Props): ReactNode {
+export function NotePicture({ note, replay = false, compact }: Props): ReactNode {
   const isPhoto = note.kind === "photo";
   const uri = useFileUri(isPhoto ? noteFile(note) : null);
   const strokes = useStrokes(isPhoto ? null : noteFile(note));
@@ -27,9 +29,9 @@ export function NotePicture({ note, replay = false }: Props): ReactNode {
   return (
     <View style={styles.missing}>
       <Icon name={isPhoto ? "photo" : "brush"} tone="secondary" />
-      <Text variant="caption" tone="secondary" center>
+      {!compact && <Text variant="caption" tone="secondary" center>
         Not on this phone
-      </Text>
+      </Text>}
     </View>
   );
 }

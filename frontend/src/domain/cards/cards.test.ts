@@ -4,7 +4,7 @@ import { ownDate } from "../../../../dev/samples/dates";
 import { ACCENTS } from "../accents";
 import type { CardDesign, CardWords } from "./card";
 import { yearContent, yearSpan } from "./ourYear";
-import { MILESTONE_STYLES, YEAR_STYLES } from "./styles";
+import { BIRTHDAY_STYLES, MILESTONE_STYLES, YEAR_STYLES } from "./styles";
 import { occasionWords, spokenCard } from "./words";
 import { type CardParams, occasionAt } from "../milestones/cardRoute";
 import type { Counter } from "../records/model";
@@ -15,6 +15,8 @@ const counter = { startDate: "2024-02-29", label: "Together", firstDayIsOne: fal
 const dates = [
   ownDate({ id: "kiss", title: "First kiss", date: "2024-03-02" }),
   ownDate({ id: "trip", title: "Lisbon", date: "2026-06-20", kind: "countdown" }),
+  ownDate({ id: "mia", title: "Mia", date: "1996-02-29", kind: "birthday" }),
+  ownDate({ id: "jo", title: "Jo", date: "1904-03-03", kind: "birthday" }),
   ownDate({ id: "long", title: "The weekend we got lost in the Dolomites", date: "2026-06-15" }),
 ];
 
@@ -66,6 +68,16 @@ describe("a milestone card", () => {
     const on = (today: string) => spokenCard(wordsFor({ key: "trip" }, today));
     expect(on("2026-06-20")).toBe("Lisbon: Today is the day, June 20, 2026");
     expect(on("2026-06-21")).toContain("1 day ago");
+  });
+});
+
+describe("a birthday card", () => {
+  it.each([
+    [{ key: "mia", years: "30" }, "Mia: 30 trips round the sun, February 28, 2026"],
+    [{ key: "mia", years: "31" }, "Mia: 258 days to go, February 28, 2027"],
+    [{ key: "jo", years: "122" }, "Jo: Happy birthday, March 3, 2026"],
+  ])("for %j reads %s, with no span of years", (params, spoken) => {
+    expect(spokenCard(wordsFor(params))).toBe(spoken);
   });
 });
 
@@ -136,6 +148,13 @@ describe("every design", () => {
   it.each(MILESTONE_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
     for (const key of ["year_1", "month_11", "d100", "d1000", "h10000", "d21000", "long"]) {
       expectFitForAStory(design(ACCENTS.red, wordsFor({ key })), wordsFor({ key }));
+    }
+  });
+
+  it.each(BIRTHDAY_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
+    for (const key of ["mia", "jo"]) {
+      const words = wordsFor({ key, years: "30" });
+      expectFitForAStory(design(ACCENTS.red, words), words);
     }
   });
 

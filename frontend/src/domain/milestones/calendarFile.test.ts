@@ -47,6 +47,11 @@ describe("the calendar file, read by ical.js", () => {
     expect(exported({ label: "Married" })[1]?.title).toBe("9 months married");
   });
 
+  it("repeats a birthday, from this year if it has no year of its own", () => {
+    const dates = [ownDate({ id: "jo", title: "Jo", date: "1904-12-03", kind: "birthday" })];
+    expect(exported({ dates }).at(-1)?.days.slice(0, 2)).toEqual(["2024-12-03", "2025-12-03"]);
+  });
+
   it("repeats only an own anniversary", () => {
     const dates = [
       ownDate({ id: "wed", title: "Wedding", date: "2023-02-28" }),

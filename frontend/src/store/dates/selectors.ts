@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { nextOccasion, occasionAfter } from "@/domain/milestones/nextOccasion";
-import { type OccasionSource, occasionsBetween } from "@/domain/milestones/occasions";
+import { type OccasionSource, occasionsBetween, occasionsOn } from "@/domain/milestones/occasions";
 import { timelineOn } from "@/domain/milestones/timeline";
 
 import { selectToday } from "../phone/slice";
