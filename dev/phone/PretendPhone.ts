@@ -65,6 +65,13 @@ export class PretendPhone {
     this.widgetFiles = filesOn(hardware.volumes.widgets);
     runReminders(system, this.clock);
     reportFullCloud(system, hardware);
+    // Android starts the app for a new time zone. An iPhone moves its reminders by itself.
+    system.watch(
+      ({ timeZone }) => timeZone,
+      () => {
+        if (system.get().platform === "android") void this.runBackgroundTask();
+      },
+    );
     system.subscribe(() => {
       const { online, waitingPushes } = system.get();
       if (!online || waitingPushes.length === 0) return;

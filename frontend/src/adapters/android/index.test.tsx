@@ -1,6 +1,9 @@
+import { readFileSync } from "node:fs";
+
 import { act, render, screen } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { File } from "expo-file-system";
+import { AppRegistry } from "react-native";
 
 import { createPlatform } from ".";
 import { findQrCode } from "./images";
@@ -36,6 +39,21 @@ test.each([
   expect(shown).toBe(alias);
   expect(hidden).toContain(another);
   expect(hidden).not.toContain(alias);
+});
+
+test("the task that a new time zone starts catches up", async () => {
+  const receiver = require.resolve(
+    "../../../modules/home-screen/android/src/main/java/app/sincewe/homescreen/DayChangeReceiver.kt",
+  );
+  const name = /TIME_ZONE_TASK = "(.+)"/.exec(readFileSync(receiver, "utf8"))?.[1];
+  const register = jest.spyOn(AppRegistry, "registerHeadlessTask").mockReturnValue();
+  const app = { start: jest.fn(), catchUp: jest.fn(async () => {}) };
+  Object.assign(process.env, { EXPO_PUBLIC_DRIVE_API_KEY: "key" });
+  await createPlatform().registerTasks(app);
+
+  const tasks = Object.fromEntries(register.mock.calls);
+  await tasks[name]?.()({ payload: "" });
+  expect(app.catchUp).toHaveBeenCalledTimes(1);
 });
 
 test("the viewfinder reads stills until it closes, and keeps none", async () => {

@@ -18,11 +18,15 @@ import { createScreenLock } from "../screenLock";
 import { noStore } from "./absent";
 import { BackgroundTime } from "./BackgroundTime";
 import { createChannelledNotifications } from "./channelledNotifications";
+import { registerHeadlessTask } from "./headlessTask";
 import { images } from "./images";
 import { pickers } from "./pickers";
 import { stillsQr } from "./stillsQr";
 import { createWebPush } from "./webPush";
 import { createHomeWidgets } from "./widgets/homeWidgets";
+
+/** As `DayChangeReceiver.kt` starts it. */
+const TIME_ZONE_TASK = "time-zone-changed";
 
 export function createPlatform(serverUrl: string): PlatformParts {
   const widgetFolder = new Directory(Paths.document, "widgets");
@@ -56,6 +60,7 @@ export function createPlatform(serverUrl: string): PlatformParts {
     },
     registerTasks(app) {
       registerWidgetTaskHandler(widgets.task(app.catchUp));
+      registerHeadlessTask(TIME_ZONE_TASK, app.catchUp);
       backgroundTime.registerTask(app);
       return push.registerTask(app);
     },

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import { blankDateForm, dateFormOf, withDate } from "@/domain/milestones/dateForm";
 
 import { addDate, deleteDate, editDate } from "./thunks";
-import { createPhone } from "../../../../dev/testing";
+import { createPhone, createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
 import { syncNow } from "../sync/syncNow";
 import { selectCelebrations, selectNextOccasion } from "./selectors";
@@ -106,7 +106,7 @@ describe("a birthday", () => {
 
 describe("a kind of date from a later release", () => {
   it("is only hidden on the partner's phone, which keeps it whole", async () => {
-    const { alex, sam } = await pairedPhones();
+    const { alex, sam } = await pairedPhones(await createWorld({ server: true }));
     const id = await alex.dispatch(addDate(form));
     const samSeesAs = async (kind: string) => {
       await alex.dispatch(saveChanges({ dates: { [id]: { kind } } }));

@@ -180,6 +180,15 @@ describe.each(["ios", "android"] as const)("a travelling %s phone", (platform) =
     expect(rung()).toEqual(["2026-04-11T16:00 100 days together"]);
   });
 
+  it("rings at 09:00 there with the app closed, no widget and no network", async () => {
+    const { phone, goTo, rung, scheduled } = await onDay99({ platform });
+    await phone.close();
+    phone.set({ online: false, timeZone: LOS_ANGELES });
+    await scheduled();
+    await goTo("2026-04-13T00:00");
+    expect(rung()).toEqual(["2026-04-11T16:00 100 days together"]);
+  });
+
   it("rings once on a day that has two mornings", async () => {
     const { phone, goTo, rung, scheduled } = await onDay99({
       platform,
