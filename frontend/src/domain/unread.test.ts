@@ -12,7 +12,11 @@ describe("a note", () => {
 
   it("is unread until it, or a later one, has been read", () => {
     expect(isUnread(first, null)).toBe(true);
-    expect([first, second, third].map((note) => isUnread(note, read))).toEqual([false, false, true]);
+    expect([first, second, third].map((note) => isUnread(note, read))).toEqual([
+      false,
+      false,
+      true,
+    ]);
   });
 
   it("for a later day is unread on that day, and reading it leaves later notes read", () => {

@@ -42,9 +42,8 @@ test.each([
 });
 
 test("the task that a new time zone starts catches up", async () => {
-  const receiver = require.resolve(
-    "../../../modules/home-screen/android/src/main/java/app/sincewe/homescreen/DayChangeReceiver.kt",
-  );
+  const receiver =
+    require.resolve("../../../modules/home-screen/android/src/main/java/app/sincewe/homescreen/DayChangeReceiver.kt");
   const name = /TIME_ZONE_TASK = "(.+)"/.exec(readFileSync(receiver, "utf8"))?.[1];
   const register = jest.spyOn(AppRegistry, "registerHeadlessTask").mockReturnValue();
   const app = { start: jest.fn(), catchUp: jest.fn(async () => {}) };

@@ -29,7 +29,7 @@ const KINDS: Record<DateKind, { label: string; hint: string; example: string }> 
   },
   birthday: {
     label: "Birthday",
-    hint: "The year of birth is optional.",
+    hint: "Comes round every year. The year is optional.",
     example: "Mia's birthday",
   },
 };

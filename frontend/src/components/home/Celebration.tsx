@@ -22,6 +22,7 @@ export function Celebration({ occasion, label }: Props): ReactNode {
   const { gradient } = useAccent();
   const locale = useAppSelector(selectLocale);
   const year = anniversaryYear(occasion);
+  const buttonStyle = [styles.button, year !== null && styles.oneOfTwo];
 
   return (
     <LinearGradient role="group" aria-label="Today" colors={gradient} style={styles.band}>
@@ -39,7 +40,7 @@ export function Celebration({ occasion, label }: Props): ReactNode {
           variant="overPhoto"
           compact
           onPress={() => router.navigate(cardRoute(occasion))}
-          style={styles.button}
+          style={buttonStyle}
         />
         {year !== null && (
           <Button
@@ -47,7 +48,7 @@ export function Celebration({ occasion, label }: Props): ReactNode {
             variant="overPhoto"
             compact
             onPress={() => router.navigate(`/our-year?year=${year}`)}
-            style={styles.button}
+            style={buttonStyle}
           />
         )}
       </View>
@@ -69,4 +70,5 @@ const styles = StyleSheet.create({
   headline: { fontFamily: fonts.number },
   buttons: { flexGrow: 1, flexShrink: 1, flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.md },
+  oneOfTwo: { paddingHorizontal: space.xs },
 });

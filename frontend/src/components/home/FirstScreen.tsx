@@ -21,14 +21,17 @@ interface Props {
 /** Any more are under Today in Dates. */
 const MOST_CELEBRATIONS = 3;
 
+/** Where there is room, this much of the tiles shows, as a sign that Home scrolls. */
+const TILES_PEEK = 48;
+
 /** What Home shows without scrolling. The photo takes whatever room today's news leaves. */
 export function FirstScreen({ children }: Props): ReactNode {
   const [featured, ...others] = useAppSelector(selectCelebrations).slice(0, MOST_CELEBRATIONS);
   const unread = useAppSelector(selectUnreadNote);
-  const minHeight = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
+  const room = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
 
   return (
-    <View style={[styles.screen, { minHeight }]}>
+    <View style={[styles.screen, { minHeight: room - TILES_PEEK }]}>
       {children}
       <RiseIn style={styles.featured}>
         <FeaturedCard occasion={featured} />

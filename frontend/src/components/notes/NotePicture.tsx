@@ -29,9 +29,11 @@ export function NotePicture({ note, replay = false, compact }: Props): ReactNode
   return (
     <View style={styles.missing}>
       <Icon name={isPhoto ? "photo" : "brush"} tone="secondary" />
-      {!compact && <Text variant="caption" tone="secondary" center>
-        Not on this phone
-      </Text>}
+      {!compact && (
+        <Text variant="caption" tone="secondary" center>
+          Not on this phone
+        </Text>
+      )}
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { describe, expect, it } from "vitest";
 
 import { blankDateForm, dateFormOf, withDate } from "@/domain/milestones/dateForm";
 
+import { selectCelebrations, selectNextOccasion } from "./selectors";
 import { addDate, deleteDate, editDate } from "./thunks";
 import { createPhone, createWorld } from "../../../../dev/testing";
 import { pairedPhones } from "../../../../dev/testing/pair";
-import { syncNow } from "../sync/syncNow";
-import { selectCelebrations, selectNextOccasion } from "./selectors";
 import { selectOwnDates, selectWidgetConfig } from "../records/selectors";
 import { saveChanges } from "../records/thunks";
+import { syncNow } from "../sync/syncNow";
 
 const form = { ...blankDateForm("2026-08-01"), title: "Lisbon" };
 const COUPLE = "👩‍❤️‍👨";
@@ -93,12 +93,23 @@ describe("a birthday", () => {
   });
 
   it("leads a day that it shares with a month, but not with day 100", async () => {
-    const dates = ["1990-04-01", "1990-04-11"].map((date) => ({ title: "Mia", kind: "birthday", date }));
+    const dates = ["1990-04-01", "1990-04-11"].map((date) => ({
+      title: "Mia",
+      kind: "birthday",
+      date,
+    }));
     const counter = { startDate: "2026-01-01", dates };
-    const { phone, world } = await createPhone({ now: "2026-04-01 12:00", counter, plus: "lifetime" });
+    const { phone, world } = await createPhone({
+      now: "2026-04-01 12:00",
+      counter,
+      plus: "lifetime",
+    });
     const today = () => phone.select(selectCelebrations).map(({ own, key }) => own?.title ?? key);
     expect(today()).toEqual(["Mia", "month_3"]);
-    expect(phone.select(selectNextOccasion)).toMatchObject({ occasion: { key: "d100" }, daysLeft: 10 });
+    expect(phone.select(selectNextOccasion)).toMatchObject({
+      occasion: { key: "d100" },
+      daysLeft: 10,
+    });
     world.moveClock({ days: 10 });
     expect(today()).toEqual(["d100", "Mia"]);
   });

@@ -19,7 +19,8 @@ interface Inks {
 const PHOTO = box(220, 430, 640, 640);
 const CENTRE = centreOf(PHOTO);
 const FLAGS = 8;
-const CONFETTI = 34;
+const CONFETTI = 36;
+const WORDS_END = 1740;
 
 /** In a box of 100 by 300, with the string hanging from the knot. */
 const BALLOON = {
@@ -67,10 +68,10 @@ function decorated({ shape }: Accent, inks: Inks): CardDesign {
     ],
     photo: { frame: PHOTO, corners: { top: PHOTO.width / 2, bottom: PHOTO.width / 2 } },
     inFront: [
-      ...balloon(176, 890, 140, -10, BUTTER, inks.quiet),
-      ...balloon(892, 830, 190, 10, shape, inks.quiet),
-      write("{title}", 1196, 52, TITLE),
-      write("{number}", 1400, 190, { font: FONTS.serif }),
+      ...balloon(170, 850, 140, -10, BUTTER, inks.quiet),
+      ...balloon(900, 790, 180, 4, shape, inks.quiet),
+      write("{title}", 1186, 52, TITLE),
+      write("{number}", 1372, 176, { font: FONTS.serif }),
       write("{phrase}", 1518, 104, { font: FONTS.hand, color: inks.accent }),
       write("{span}", 1590, 30, { color: inks.quiet }),
       ...signature(1664, inks.quiet, shape),
@@ -100,11 +101,12 @@ function flag(index: number, color: Color): Layer {
   return filled(WHOLE_CARD, color, triangle);
 }
 
-/** Scattered down both edges, clear of the words. */
+/** Scattered down both edges and along the foot, clear of the words. */
 function confetti(index: number, color: Color): Layer {
-  const fromEdge = 26 + ((index * 37) % 84);
+  const y = 1900 - (index / CONFETTI) ** 2.4 * 760;
+  const fromEdge = 20 + ((index * index * 0.618) % 1) * (y > WORDS_END ? 480 : 90);
   const x = index % 2 === 0 ? fromEdge : WHOLE_CARD.width - fromEdge - 14;
-  const piece = box(x, 1080 + index * 24, 14, index % 4 === 0 ? 14 : 36);
+  const piece = box(x, y - 50, 14, index % 4 === 0 ? 14 : 36);
   return { ...panel(piece, color, 7), rotation: (index * 67) % 180 };
 }
 
