@@ -1,3 +1,4 @@
+import { wireCards } from "./cards/listeners";
 import { wireLock } from "./lock/listeners";
 import { wireNotes } from "./notes/listeners";
 import { wireOnboarding } from "./onboarding/listeners";
@@ -18,6 +19,7 @@ export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
   wirePlus,
   wireWidgets,
   wireReminders,
+  wireCards,
   wireRating,
   wireSharing,
   wireRelay,

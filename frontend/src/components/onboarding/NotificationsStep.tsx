@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatDay, plusDays } from "@/domain/calendar";
-import { milestoneTitle } from "@/domain/milestones/builtIn";
-import { stretchOn } from "@/domain/milestones/stretch";
+import { formatDay } from "@/domain/calendar";
+import { occasionAfter } from "@/domain/milestones/nextOccasion";
+import { occasionTitle } from "@/domain/milestones/occasions";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectOccasionSource } from "@/store/dates/selectors";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { askForNotifications } from "@/store/phone/thunks";
-import { selectHasPlus } from "@/store/plus/selectors";
-import { selectCounter } from "@/store/records/selectors";
 import { selectPartner } from "@/store/sharing/selectors";
 import { space } from "@/theme";
 
@@ -18,15 +17,14 @@ import { AlertPreview } from "./AlertPreview";
 import { StepScreen } from "./StepScreen";
 
 export function NotificationsStep(): ReactNode {
-  const counter = useAppSelector(selectCounter);
-  const hasPlus = useAppSelector(selectHasPlus);
+  const source = useAppSelector(selectOccasionSource);
   const isShared = useAppSelector(selectPartner) !== null;
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
   const { busy, run } = useCommand();
-  if (!counter) return null;
+  if (!source) return null;
 
-  const { next } = stretchOn(counter, hasPlus, plusDays(today, 1));
+  const next = occasionAfter(source, today).occasion;
   const onPress = (): void =>
     run(askForNotifications(), "Notifications weren't turned on. Try again.");
 
@@ -39,7 +37,7 @@ export function NotificationsStep(): ReactNode {
       <View style={styles.alerts}>
         <RiseIn order={1}>
           <AlertPreview
-            title={milestoneTitle(next, locale)}
+            title={occasionTitle(next, locale)}
             message={`Your next one, on ${formatDay(next.day, locale, "dayAndMonth")}`}
           />
         </RiseIn>

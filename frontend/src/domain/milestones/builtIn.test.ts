@@ -3,7 +3,6 @@ import { describe, expect, it } from "vitest";
 
 import { dayAt, dayCount, instantAt, plusDays, yearsMonthsDays } from "../calendar";
 import { milestonesBetween } from "./builtIn";
-import { stretchesBetween, stretchOn } from "./stretch";
 
 const counting = (startDate: string, rest = {}) => ({
   startDate,
@@ -96,23 +95,5 @@ describe("built-in milestones", () => {
       expect(listed).toEqual(read);
     });
     fc.assert(property, { seed: 4, numRuns: 60 });
-  });
-});
-
-describe("the stretch to the next milestone", () => {
-  const counter = counting("2026-01-01");
-
-  it.each([
-    ["2025-12-31", undefined, "month_1", 32, 0],
-    ["2026-01-01", undefined, "month_1", 31, 0],
-    ["2026-04-10", "month_3", "d100", 1, 0.9],
-    ["2026-04-11", "month_3", "d100", 0, 1],
-    ["2026-04-12", "d100", "month_4", 19, 0.05],
-    ["2029-01-01", "year_2", "year_3", 0, 1],
-  ])("on %s runs from %s to %s", (day, previous, next, daysLeft, progress) => {
-    const stretch = stretchOn(counter, false, day);
-    expect(stretch).toMatchObject({ next: { key: next }, daysLeft, progress });
-    expect(stretch.previous?.key).toBe(previous);
-    expect(stretchesBetween(counter, false, "2025-12-31", "2029-01-01")(day)).toEqual(stretch);
   });
 });
