@@ -9,7 +9,7 @@ function exported(source: Partial<CalendarExport> = {}) {
     counting: { startDate: "2024-02-29", firstDayIsOne: false, everyHundredDays: false },
     hasPlus: false,
     dates: [],
-    counterId: "ours",
+    createdAt: 1,
     label: "Together",
     muted: new Set(),
     today: "2024-11-01",

@@ -10,8 +10,11 @@ import { isYearly } from "./ownDates";
 import { occasionHeadline } from "./words";
 
 export interface CalendarExport extends OccasionSource {
-  /** Part of each event's id, so that a second import updates the first and doubles nothing. */
-  counterId: string;
+  /**
+   * When the counter was made. It is part of each event's id, so that a second import updates the
+   * first and doubles nothing. Unlike the counter's own id, it stays the same through a backup.
+   */
+  createdAt: Instant;
   label: string;
   muted: ReadonlySet<string>;
   today: Day;
@@ -24,9 +27,9 @@ const LINE_OCTETS = 75;
 
 /** An iCalendar file of all-day events: the anniversary, coming milestones and every own date. */
 export function calendarFile(source: CalendarExport): string {
-  const { counting, hasPlus, dates, counterId, label, muted, today, now, locale } = source;
+  const { counting, hasPlus, dates, createdAt, label, muted, today, now, locale } = source;
   const event = (key: string, title: string, day: Day, yearly: boolean): EventAttributes => ({
-    uid: `${key}.${counterId}@sincewe`,
+    uid: `${key}.${createdAt}@sincewe`,
     title: oneLine(title),
     start: dateArray(day),
     end: dateArray(plusDays(day, 1)),

@@ -13,7 +13,6 @@ import { goodMomentCame } from "../events";
 import { selectLocale, selectToday } from "../phone/slice";
 import {
   selectCounter,
-  selectIdentity,
   selectMemberId,
   selectMutedMilestones,
   selectOwnDates,
@@ -68,12 +67,12 @@ export function exportCalendar(): Thunk {
   return async (_, getState, { clock, documents }) => {
     const state = getState();
     const source = selectOccasionSource(state);
-    const [counter, identity] = [selectCounter(state), selectIdentity(state)];
-    if (!source || !counter || !identity) throw new Error("There is no counter on this phone");
+    const counter = selectCounter(state);
+    if (!source || !counter) throw new Error("There is no counter on this phone");
     const text = calendarFile({
       ...source,
       dates: selectOwnDates(state),
-      counterId: identity.counterId,
+      createdAt: counter.createdAt,
       label: counter.label,
       muted: selectMutedMilestones(state),
       today: selectToday(state),
