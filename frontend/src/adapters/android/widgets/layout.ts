@@ -19,9 +19,9 @@ export function sizeFor({ width, height }: Size): HomeSize {
 /** Where a line's view goes. A view turns about its own centre, and a layer about its frame's. */
 export function textBox(layer: TextLayer, line: TextLine): Rect {
   const { frame, rotation = 0, align } = layer;
-  const { top, height } = lineBox(line);
-  // Twice the frame's width, so that a letter wider than we reckoned never wraps the line.
-  const width = frame.width * 2;
+  const { top, height: lineHeight } = lineBox(line);
+  // With room to spare, so that a letter larger than we reckoned is neither wrapped nor cut off.
+  const [width, height] = [frame.width * 2, lineHeight * 1.5];
   const across = frame.width * (0.5 - ALIGNED_AT[align]);
   const down = top + (height - frame.height) / 2;
   const angle = (rotation * Math.PI) / 180;

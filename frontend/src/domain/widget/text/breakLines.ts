@@ -14,6 +14,9 @@ export const SEPARATOR = " · ";
 const NEWLINE = /[\n\r\u2028\u2029]/;
 /** Not the no-break spaces, such as the one in "1 000". */
 const SPACE = /[ \t\u3000\u200b]/;
+/** Thai, Lao, Burmese and Khmer. Only a dictionary could tell where their words end. */
+const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]/;
+const BREAKS_ON_BOTH_SIDES = new RegExp([IDEOGRAPH, EMOJI, UNSPACED].map(({ source }) => source).join("|"));
 const DASH = /[-–—]/;
 /** Closing marks, and Japanese small kana and sound marks. */
 const NEVER_STARTS_LINE =
@@ -59,8 +62,7 @@ function canBreakBefore(run: Line, at: number): boolean {
   if (!before || !after) return false;
   if (SPACE.test(after)) return canBreakBefore(run, at + 1);
   if (NEVER_STARTS_LINE.test(after) || NEVER_ENDS_LINE.test(before)) return false;
-  const pair = before + after;
-  return SPACE.test(before) || DASH.test(before) || IDEOGRAPH.test(pair) || EMOJI.test(pair);
+  return SPACE.test(before) || DASH.test(before) || BREAKS_ON_BOTH_SIDES.test(before + after);
 }
 
 function isNewline({ text }: Character): boolean {

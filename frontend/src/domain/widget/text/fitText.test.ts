@@ -65,3 +65,11 @@ it.each([
 ])("sets all of %s in %s", (text, font) => {
   expect(fitText(line("", box(0, 0, 138, 20), { font: FONTS.hand }), text).font).toBe(font);
 });
+
+it.each([
+  ["a word longer than any line", "a".repeat(140)],
+  ["Thai, which has no spaces", "คิดถึงเธอมากที่สุดในโลกเลยนะที่รักของฉัน"],
+])("fills a large frame with %s", (_, text) => {
+  const [layer] = stack(box(0, 0, 300, 300), {}, { text: "", size: 40 });
+  expect(fitText(layer, text).size).toBeGreaterThan(25);
+});

@@ -79,20 +79,19 @@ function partOf(layer: TextLayer, words: string): Part {
 
 function settle(parts: readonly Part[]): Block[] {
   const at = (scale: number): Block[] => parts.map((part) => blockOf(part, scale));
-  const fitsWhole = (blocks: Block[]): boolean =>
-    hasRoom(blocks) && !blocks.some(({ splitsWord }) => splitsWord);
   const largest = at(1);
-  if (fitsWhole(largest)) return largest;
+  if (hasRoom(largest) && !splitsWord(largest)) return largest;
 
   let best = at(0);
   if (!hasRoom(best)) {
     const lesser = parts.length > 1 && parts.findLast(({ layer }) => layer.lesser);
     return lesser ? settle(parts.filter((part) => part !== lesser)) : cutToFit(best);
   }
-  // A binary search for the largest scale that fits.
+  // A binary search for the largest scale that fits. A word is split only if no size keeps it whole.
+  const mustSplit = splitsWord(best);
   for (let scale = 0, step = 0.5; step >= FINEST_STEP; step /= 2) {
     const tried = at(scale + step);
-    if (fitsWhole(tried)) [best, scale] = [tried, scale + step];
+    if (hasRoom(tried) && (mustSplit || !splitsWord(tried))) [best, scale] = [tried, scale + step];
   }
   return best;
 }
@@ -133,6 +132,10 @@ function cutTo(count: number, { part, size, lines }: Block): Block {
     splitsWord: false,
     isCut: true,
   };
+}
+
+function splitsWord(blocks: readonly Block[]): boolean {
+  return blocks.some((block) => block.splitsWord);
 }
 
 function hasRoom(blocks: readonly Block[]): boolean {
