@@ -89,18 +89,17 @@ export function noteTemplates(partner: string | null, hideText: boolean): NoteTe
     drawing: design("A drawing from {partner}", ANNOUNCEMENTS.drawing, night),
     photo: design("A photo from {partner}", ANNOUNCEMENTS.photo, photo),
   };
+  const names = { partner: partner ?? "", signature: partner ?? "" };
   const scenes = Object.values(designs).flatMap((each) => Object.values(each));
   return {
     format: WIDGET_FORMAT,
     hideText,
     designs,
-    slots: withFits(scenes, { partner: partner ?? "", signature: partner ?? "" }),
+    // Every age is shorter than the last, so that one's fit serves them all.
+    slots: { ...withFits(scenes, { ...names, age: NOTE_AGES.at(-1)?.words ?? "" }), age: "" },
     ages: NOTE_AGES.map(({ days, words }) => ({
       days,
-      slots: withFits(Object.values(designs.text), {
-        age: words,
-        spokenAge: days > 0 ? ` (${words})` : "",
-      }),
+      slots: { age: words, spokenAge: days > 0 ? ` (${words})` : "" },
     })),
   };
 }
@@ -147,9 +146,9 @@ function onLockScreen(words: string): Layer[] {
   } as const;
   return [
     filled(heart, PALETTE.white, heartPath(heart)),
-    line("{signature}", box(18, 2, 74, 13), bold),
+    line("{signature}", box(18, 2, 72, 13), bold),
     line("{tug}", box(18, 2, 154, 13), { ...bold, when: "tug" }),
-    line("{age}", box(94, 4, 78, 11), faint),
+    line("{age}", box(92, 4, 80, 11), faint),
     paragraph(words, box(1, 24, 171, 50), { size: 16, align: "left", anchor: "top" }),
   ];
 }

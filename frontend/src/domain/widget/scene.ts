@@ -86,7 +86,7 @@ export interface TextLayer extends Placed {
   size: number;
   color: Color;
   align: "left" | "center" | "right";
-  /** Points added after each character of a text that is all capitals. */
+  /** Points added after each character. Only a text that is all capitals is spaced out. */
   tracking?: number;
   /**
    * A paragraph wraps inside its frame, and paragraphs with the same frame stack in it. Other text

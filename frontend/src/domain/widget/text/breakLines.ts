@@ -16,7 +16,9 @@ const NEWLINE = /[\n\r\u2028\u2029]/;
 const SPACE = /[ \t\u3000\u200b]/;
 /** Thai, Lao, Burmese and Khmer. Only a dictionary could tell where their words end. */
 const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]/;
-const BREAKS_ON_BOTH_SIDES = new RegExp([IDEOGRAPH, EMOJI, UNSPACED].map(({ source }) => source).join("|"));
+const BREAKS_ON_BOTH_SIDES = new RegExp(
+  [IDEOGRAPH, EMOJI, UNSPACED].map(({ source }) => source).join("|"),
+);
 const DASH = /[-–—]/;
 /** Closing marks, and Japanese small kana and sound marks. */
 const NEVER_STARTS_LINE =

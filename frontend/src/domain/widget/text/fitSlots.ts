@@ -9,8 +9,9 @@ import { fillSlots, slotsIn } from "../slots";
 
 /** Text layers that share a frame, and so are fitted together. */
 interface Stack {
+  layers: TextLayer[];
+  /** The slots in their texts. */
   reads: string[];
-  fit: (slots: Slots) => Slots;
 }
 
 const DIGIT = /\d/g;
@@ -25,58 +26,61 @@ export function withFitSlots(size: WidgetSize, layers: readonly Layer[]): Layer[
 /** The slots, and the fit of each text in the scenes that they are enough to write. */
 export function withFits(scenes: readonly Scene[], slots: Slots): Slots {
   const written = stacksIn(scenes).filter(({ reads }) => reads.every((name) => name in slots));
-  return written.reduce((all, { fit }) => ({ ...all, ...fit(slots) }), slots);
+  return Object.assign({}, slots, ...written.map((stack) => fitsOf(stack, slots))) as Slots;
 }
 
-/** For one day after another: gives every text's fit at first, and then those that `changed` bears on. */
+/**
+ * For one day after another: gives every text's fit at first, and then only those that may differ.
+ * On most days only digits change, and that changes no fit.
+ */
 export function refitter(scenes: readonly Scene[]): (slots: Slots, changed: Slots) => Slots {
-  const stacks = stacksIn(scenes);
-  const last = new Map<Stack, Slots>();
+  const stacks = stacksIn(scenes).map((stack) => ({ ...stack, known: new Map<string, Slots>() }));
+  const inTexts = new Set(stacks.flatMap(({ reads }) => reads));
+  const withoutDigits: Record<string, string> = {};
+  let isFirstDay = true;
+
   return (slots, changed) => {
+    const differing = Object.keys(isFirstDay ? slots : changed).filter((name) => {
+      if (!inTexts.has(name)) return false;
+      const before = withoutDigits[name];
+      withoutDigits[name] = slots[name]?.replace(DIGIT, "0") ?? "";
+      return withoutDigits[name] !== before;
+    });
     const fits = {};
-    for (const stack of stacks) {
-      if (last.has(stack) && !stack.reads.some((name) => name in changed)) continue;
-      const fit = stack.fit(slots);
-      if (fit !== last.get(stack)) Object.assign(fits, fit);
-      last.set(stack, fit);
+    for (const stack of differing.length > 0 ? stacks : []) {
+      if (!isFirstDay && !stack.reads.some((name) => differing.includes(name))) continue;
+      const key = stack.reads.map((name) => withoutDigits[name]).join("\n");
+      if (!stack.known.has(key)) stack.known.set(key, fitsOf(stack, withoutDigits));
+      Object.assign(fits, stack.known.get(key));
     }
+    isFirstDay = false;
     return fits;
   };
 }
 
+/** Each only once, though several scenes may hold it. */
 function stacksIn(scenes: readonly Scene[]): Stack[] {
-  return scenes.flatMap(({ layers }) => {
-    const groups: TextLayer[][] = [];
+  const byFirstFit = new Map<string | undefined, TextLayer[]>();
+  for (const { layers } of scenes) {
+    let stack: TextLayer[] = [];
     for (const layer of layers.filter((each) => each.kind === "text")) {
-      const group = groups.at(-1);
-      if (group && isEqual(group[0]?.frame, layer.frame)) group.push(layer);
-      else if (layer.fit) groups.push([layer]);
+      if (layer.paragraph && isEqual(stack[0]?.frame, layer.frame)) stack.push(layer);
+      else byFirstFit.set(layer.fit, (stack = [layer]));
     }
-    return groups.map(stackOf);
-  });
+  }
+  return [...byFirstFit.values()].map((layers) => ({
+    layers,
+    reads: slotsIn(layers.map(({ text }) => text).join()),
+  }));
 }
 
 /** Every digit is fitted as the widest one, so a count keeps its size from day to day. */
-function stackOf(layers: TextLayer[]): Stack {
-  const reads = slotsIn(layers.map(({ text }) => text).join());
-  const known = new Map<string, Slots>();
-  const fitAnew = (slots: Slots): Slots => {
-    const texts = layers.map(({ text, font }) =>
-      fillSlots(text, slots).replace(DIGIT, () => widestDigit(font)),
-    );
-    const fits = fitTexts(layers, texts).map(encodeFit);
-    return Object.fromEntries(layers.map(({ fit = "" }, index) => [fit, fits[index] ?? ""]));
-  };
-  const fit = (slots: Slots): Slots => {
-    const key = reads
-      .map((name) => slots[name])
-      .join("\n")
-      .replace(DIGIT, "0");
-    const fits = known.get(key) ?? fitAnew(slots);
-    known.set(key, fits);
-    return fits;
-  };
-  return { reads, fit };
+function fitsOf({ layers }: Stack, slots: Slots): Slots {
+  const texts = layers.map(({ text, font }) =>
+    fillSlots(text, slots).replace(DIGIT, () => widestDigit(font)),
+  );
+  const fits = fitTexts(layers, texts).map(encodeFit);
+  return Object.fromEntries(layers.map(({ fit = "" }, index) => [fit, fits[index] ?? ""]));
 }
 
 const widestDigits: Partial<Record<FontName, string>> = {};

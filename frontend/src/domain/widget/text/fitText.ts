@@ -65,8 +65,9 @@ export function fitText(layer: TextLayer, text: string): TextFit {
 
 function partOf(layer: TextLayer, words: string): Part {
   const { font, text } = measureInOneFont(words, layer.font);
-  const isCapitals = font === layer.font && words === words.toUpperCase();
-  const tracking = isCapitals ? (layer.tracking ?? 0) : 0;
+  // Only capitals are spaced out, and a script that we don't know is left as the phone sets it.
+  const wanted = font === layer.font ? (layer.tracking ?? 0) : 0;
+  const tracking = words === words.toUpperCase() ? wanted : Math.min(wanted, 0);
   // A font with small letters needs a larger size to be as legible.
   const sizeLike = (other: DrawnFont, size: number): number =>
     (size * heightOf(other, "xHeight")) / heightOf(font, "xHeight");

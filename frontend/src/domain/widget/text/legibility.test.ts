@@ -71,7 +71,7 @@ function faultsIn(face) {
       "is clipped": line.top < y - ROUNDING || line.bottom > y + height + ROUNDING,
       overlaps: lines.some((other) => other !== line && overlap(line, other)),
       "is a count cut short":
-        /^\{(count|countHead|countTail|nextCount)\}$/.test(line.layer.text) &&
+        /^\{(count|countHead|countTail|nextCount|age)\}$/.test(line.layer.text) &&
         line.text.endsWith("…"),
     };
     return Object.keys(faults).flatMap((fault) =>
