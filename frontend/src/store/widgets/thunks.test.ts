@@ -20,7 +20,7 @@ import {
   FIRST_RELEASE_DAY,
   putFirstReleaseWidgets,
 } from "../../../../dev/testing/firstReleaseWidgets";
-import { eraseCounters } from "../lifecycle/counters";
+import { deleteAllData } from "../lifecycle/leave";
 import { selectPhotos } from "../records/selectors";
 import { currentStorage, editCounter, saveChanges } from "../records/thunks";
 
@@ -235,7 +235,7 @@ describe("publishing", () => {
 
   it("leaves nothing behind when the counter is erased", async () => {
     const { phone, world } = await createPhone({ counter: { photos: 1 } });
-    await phone.dispatch(eraseCounters());
+    await phone.dispatch(deleteAllData());
     await world.settle();
     expect(await phone.widgetFiles.list(WIDGET_FOLDERS.counter)).toEqual([]);
     expect(spoken(await faceOf(phone))).toBe("Open SinceWe");
