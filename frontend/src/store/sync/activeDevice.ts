@@ -6,7 +6,7 @@ import type { CloudItem } from "@/services/CloudStore";
 
 import {
   findCloudCopy,
-  isIndex,
+  holdsWholeCopy,
   MARKER_NAME,
   privateFolder,
   writeMarker,
@@ -92,7 +92,7 @@ export function checkTerm(
 
     const writer = await writerIn(round, marker);
     if (device.role === "claiming") return writer && writer > device.writer ? "replaced" : "stands";
-    if (!marker) return (await folder.list()).some(isIndex) ? "replaced" : "copy_gone";
+    if (!marker) return (await holdsWholeCopy(round)) ? "replaced" : "copy_gone";
     if (writer && writer !== device.writer) return "replaced";
     await dispatch(
       setDeviceRole(round.account, {

@@ -7,7 +7,7 @@ import type { CloudItem } from "@/services/CloudStore";
 import { findFormat1Copy, type Format1Copy } from "../migrations/privateSpace";
 import { CloudFolder } from "../replication/CloudFolder";
 import { readIndex } from "../replication/pull";
-import { type KnownIndex, NO_INDEX } from "../replication/ReplicationState";
+import { entriesOf, type KnownIndex, NO_INDEX } from "../replication/ReplicationState";
 import type { Round } from "../replication/Round";
 
 /** What a private space holds, as the last active device left it. */
@@ -54,6 +54,18 @@ export async function findCloudCopy(round: Round): Promise<CloudCopy | null> {
   const index = writer && (await folder.stat({ name: indexNameOf(writer) }));
   const copy = await cloudCopyAmong(round, index ? [index] : await folder.list());
   return copy && { ...copy, writer: writer && writer > copy.writer ? writer : copy.writer };
+}
+
+/** An index whose write was under way when its owner emptied the space names chunks that have gone. */
+export async function holdsWholeCopy(round: Round): Promise<boolean> {
+  const items = await privateFolder(round).list();
+  if (!items.some(isIndex)) return false;
+  const names = new Set(items.map(({ name }) => name));
+  const copy = await unlessDamaged(() => cloudCopyAmong(round, items), round.onSkipped);
+  return (
+    copy !== null &&
+    Object.values(entriesOf(copy.index)).every(({ item }) => !item || names.has(item.name))
+  );
 }
 
 export async function cloudCopyAmong(round: Round, items: CloudItem[]): Promise<CloudCopy | null> {

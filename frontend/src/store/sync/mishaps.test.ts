@@ -4,8 +4,7 @@ import { PHOTO_FOLDER } from "@/domain/records/photoFile";
 import { CloudError } from "@/services/CloudStore";
 import { createWorld } from "@sincewe/dev/testing";
 import { wordsOn } from "@sincewe/dev/testing/notes";
-import { pair, pairedPhones } from "@sincewe/dev/testing/pair";
-import { tapRemoteCalls } from "@sincewe/dev/testing/remoteCalls";
+import { pairedPhones } from "@sincewe/dev/testing/pair";
 
 import { selectSyncOutcome } from "./slice";
 import { syncNow } from "./syncNow";
