@@ -36,7 +36,7 @@ export function throughICloud(apple: FakeCloudKit): WorldCloud {
 }
 
 /** The real Drive adapter, over its stand-in. */
-export function throughDrive({ drive, phone }: TestDrive): WorldCloud {
+export function throughDrive({ drive, phone }: Pick<TestDrive, "drive" | "phone">): WorldCloud {
   return {
     storeFor: (account) => phone(account),
     fullAccounts: drive.fullAccounts,

@@ -1,13 +1,12 @@
 import { afterEach, describe, expect, it, vi } from "vitest";
 
-import { createPhone, createWorld } from "../../../../dev/testing";
-import { editPreferences } from "../records/thunks";
-import { goodMomentCame } from "../events";
-import { pair } from "../../../../dev/testing/pair";
-import { paywallOpened } from "../plus/slice";
 import { RATING_PAUSE_MS } from "./listeners";
+import { createPhone, createWorld } from "../../../../dev/testing";
+import { pair } from "../../../../dev/testing/pair";
 import { switchMilestone } from "../dates/thunks";
-
+import { goodMomentCame } from "../events";
+import { paywallOpened } from "../plus/slice";
+import { editPreferences } from "../records/thunks";
 
 afterEach(() => vi.useRealTimers());
 
