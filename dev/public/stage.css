@@ -1,6 +1,6 @@
 /* The two-phone page's layout. */
 .stage {
-  --phone-width: min(414px, (100vh - 206px) * 0.477);
+  --phone-width: min(414px, (100vh - 236px) * 0.477);
 
   display: grid;
   flex: 1;
@@ -16,7 +16,15 @@
 
   header {
     display: flex;
+    flex-wrap: wrap;
     justify-content: space-between;
+  }
+
+  header .tip {
+    width: 100%;
+    margin: 8px 0 0;
+    font: 16px/22px DMSans-Medium;
+    text-align: center;
   }
 
   h1,
@@ -54,8 +62,10 @@
     }
   }
 
-  h3 {
-    margin: 16px 12px 6px;
+  summary {
+    margin-top: 8px;
+    padding: 8px 12px;
+    cursor: pointer;
   }
 
   main {

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ChoiceRow } from "./ChoiceRow";
 import { CHOICES } from "./choices";
@@ -8,8 +8,10 @@ import { useSystemState } from "./useSystemState";
 
 export function PhonePanel({ link }: { link: PhoneLink }): ReactElement {
   const { phone, letter } = link;
-  const { appOpen, screen } = useSystemState(link);
+  const { appOpen, screen, platform, locale, timeZone, clockSkew, cloud, cloudAccount } =
+    useSystemState(link);
   const whileOpen = screen === "app" ? "App on screen" : "App in background";
+  const sameOwner = { platform, locale, timeZone, clockSkew, cloud, cloudAccount };
 
   return (
     <aside aria-label={`Controls for phone ${letter}`}>
@@ -23,16 +25,19 @@ export function PhonePanel({ link }: { link: PhoneLink }): ReactElement {
         </button>
         <button onClick={() => void phone.runBackgroundTask()}>Run background task</button>
       </div>
+      <div className="actions">
+        <button onClick={() => void phone.replace(sameOwner)}>Replace this phone</button>
+      </div>
       <Happenings link={link} />
       {Object.entries(CHOICES).map(([heading, choices]) => (
-        <Fragment key={heading}>
-          <h3 className="eyebrow">{heading}</h3>
+        <details key={heading}>
+          <summary className="eyebrow">{heading}</summary>
           <div className="group">
             {choices.map((choice) => (
               <ChoiceRow key={choice.setting} link={link} choice={choice} />
             ))}
           </div>
-        </Fragment>
+        </details>
       ))}
     </aside>
   );

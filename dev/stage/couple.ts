@@ -43,3 +43,18 @@ export async function loadCouple(name: CoupleName): Promise<void> {
   await skewClocks(0);
   await LINKS[0].phone.loadCouple(name);
 }
+
+/** Pairs two unused phones, and shows Notes on the first and the widgets on the second. */
+export async function loadPairedSample(): Promise<void> {
+  const [{ phone: writer }, { phone: reader }] = LINKS;
+  const states = await Promise.all([writer.storeState(), reader.storeState()]);
+  if (states.some((state) => !state || selectCounter(state))) return;
+
+  await loadCouple("apart");
+  await pairPhones();
+  await Promise.all([writer.skipFirstMinutes(), reader.skipFirstMinutes()]);
+  // The writer must have the reader's push token before the reader's app is frozen.
+  await reader.runBackgroundTask();
+  await writer.runBackgroundTask();
+  await Promise.all([writer.open("/notes"), reader.show("home")]);
+}
