@@ -20,8 +20,12 @@ export function privacyPage(): string {
         Drive, which we can’t open. A photo loses its location and camera details as you add it.
       </p>
       <p>
-        What you share is encrypted on your phone first. Your own cloud also keeps your keys, so
-        that a new phone can carry on. Look after that account: whoever can open it can read your
+        What you share is encrypted on your phone first. Our server, the push services and anyone
+        with the link to your shared folder can’t read your notes.
+      </p>
+      <p>
+        Your own cloud keeps a readable copy and your keys, so that a new phone can carry on, and so
+        does your partner’s. Apple or Google, and whoever can open either account, could read your
         things.
       </p>
       <p>

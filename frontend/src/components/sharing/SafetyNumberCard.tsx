@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useServices } from "@/hooks/useServices";
 import { fonts, space } from "@/theme";
 
 import { Card, Text } from "../ui";
@@ -11,6 +12,7 @@ interface Props {
 }
 
 export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
+  const { cloud } = useServices();
   const groups = safetyNumber.match(/\d{5}/g) ?? [];
   const spoken = groups.map((group) => [...group].join(" ")).join(", ");
   return (
@@ -23,7 +25,7 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
         ))}
       </View>
       <Text variant="detail" tone="muted">
-        If {nickname} sees the same number, only the two of you can read what you share.
+        {`If ${nickname} sees the same number, our server, the push services and anyone with your shared folder's link can't read your notes. Your keys are kept in each of your ${cloud.name} accounts, so its provider could.`}
       </Text>
     </Card>
   );
