@@ -60,3 +60,14 @@ test("a tapped reminder opens above a sheet, which comes back with what was type
   await button(phone, "Back").click();
   await expect(startDate).toHaveValue("2020-02-29");
 });
+
+test("the camera's banner goes once access is allowed", async ({ world }) => {
+  const phone = await world.phone({ route: "/join", cameraAccess: "denied" });
+  await button(phone, "Scan QR code").click();
+  await button(phone, "Open settings").click();
+  await phone.show("home");
+  await phone.set({ cameraAccess: "granted" });
+  await phone.open();
+  await expect(button(phone, "Scan QR code")).toBeVisible();
+  await expect(button(phone, "Open settings")).toBeHidden();
+});

@@ -1,4 +1,5 @@
 import { button, expect, photo, test } from "./support";
+import { phonesOnNotes, sendPhotoNote } from "./support/notes";
 
 const counter = { days: 99, photos: 1 };
 const radio = ({ page }, name) => page.getByRole("radio", { name, exact: true });
@@ -51,6 +52,14 @@ test("buying from a second photo opens the library, and the photos rotate", asyn
   await expect(phone.page.getByText(/^3 of 20/)).toBeVisible();
   await phone.open("/studio");
   await expect(toggle(phone, "Rotate photos")).toBeChecked();
+});
+
+test("buying from a fourth photo note goes on to pick the photo", async ({ world }) => {
+  const { alex } = await phonesOnNotes(world);
+  for (let sent = 0; sent < 3; sent += 1) await sendPhotoNote(alex);
+  await button(alex, "Pick a photo").click();
+  await alex.pick(button(alex, "Start free trial"), await photo("teal"));
+  await expect(button(alex, "Send photo")).toBeVisible();
 });
 
 test("a choice that was given up is not made by a later purchase", async ({ world }) => {

@@ -35,6 +35,7 @@ test("onboarding ends with adding a widget and inviting the partner", async ({ w
   await expectPage(phone, /One count,\s+two phones/);
   await button(phone, "Invite your partner").click();
   await expect(button(phone, "Create invite")).toBeVisible();
+  await expect(phone.page.getByText("Your partner needs an iPhone too")).toBeInViewport();
   await button(phone, "Back").click();
   await expect(homeTab(phone)).toBeVisible();
 });

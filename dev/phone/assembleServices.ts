@@ -23,7 +23,7 @@ export interface Hardware {
   keyValues: Services["keyValues"];
   volumes: Record<"files" | "widgets" | Album, Volume>;
   fileExchange: FileExchange;
-  qr: Omit<QrReader, "requestCamera">;
+  qr: Omit<QrReader, "requestCamera" | "hasAccess">;
   pickImages: (limit: number) => Promise<PickedImage[]>;
   copyText: (text: string) => Promise<void>;
   whenIdle: () => Promise<void>;
@@ -76,7 +76,11 @@ export function assembleServices(
       hasAccess: async () => !photosDenied(),
     },
     push: pretendPush(system, hardware.sendPush, noteListeners.add),
-    qr: { ...hardware.qr, requestCamera: async () => system.get().cameraAccess },
+    qr: {
+      ...hardware.qr,
+      requestCamera: async () => system.get().cameraAccess,
+      hasAccess: async () => system.get().cameraAccess === "granted",
+    },
     relay: relayOver(network, remote.relay, () => system.get().dropAcks),
     secrets: disk.guard(pretendKeychain(system)),
     shareSheet: {

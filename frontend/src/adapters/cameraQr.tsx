@@ -17,6 +17,7 @@ function Viewfinder({ onRead }: ViewfinderProps): ReactElement {
 export const cameraQr: QrReader = {
   requestCamera: async () =>
     (await Camera.requestCameraPermissionsAsync()).granted ? "granted" : "denied",
+  hasAccess: async () => (await Camera.getCameraPermissionsAsync()).granted,
   Viewfinder,
   readImage: async (uri) => (await scanFromURLAsync(uri, ["qr"]))[0]?.data ?? null,
 };

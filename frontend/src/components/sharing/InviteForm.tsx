@@ -5,19 +5,27 @@ import { object } from "yup";
 import { startDateRule } from "@/domain/records/rules";
 import { nicknameRule } from "@/domain/sharing/inviteParts";
 import { useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import type { PhonePlatform } from "@/services/Device";
 import { createInvite, prepareInviteCode } from "@/store/lifecycle/invite";
 import { selectToday } from "@/store/phone/slice";
 import { selectSelf } from "@/store/records/selectors";
 import { selectFormerPartner, selectHasLostKeys, selectOwnPicks } from "@/store/sharing/selectors";
 
-import { Button, Card, DayField, Segments } from "../ui";
+import { Button, Card, DayField, Segments, Text } from "../ui";
 import { BelongingsGroup } from "./BelongingsGroup";
 import { NicknameField } from "./NicknameField";
 import { SharingErrorBanner } from "./SharingErrorBanner";
 import type { Attempt } from "./useAttempt";
 
+const NEEDS: Record<PhonePlatform, string> = {
+  ios: "Your partner needs an iPhone too, with iCloud on.",
+  android: "Your partner needs an Android phone too, with Google Drive.",
+};
+
 export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
+  const { platform } = useServices().device;
   const today = useAppSelector(selectToday);
   const former = useAppSelector(selectFormerPartner);
   const form = useFormik({
@@ -44,6 +52,9 @@ export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
   return (
     <FormikProvider value={form}>
       <Card title="Invite your partner">
+        <Text variant="detail" tone="secondary">
+          {NEEDS[platform]}
+        </Text>
         {former && (
           <Segments
             label="Who the invite is for"

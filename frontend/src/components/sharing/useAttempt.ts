@@ -1,7 +1,9 @@
 import { useCallback, useState } from "react";
 
 import { SharingError } from "@/domain/sharing/SharingError";
+import { useAccessGranted } from "@/hooks/useAccessGranted";
 import { type Command, useCommand } from "@/hooks/useCommand";
+import { useServices } from "@/hooks/useServices";
 
 export interface Attempt extends Command {
   refusal: SharingError | null;
@@ -11,6 +13,8 @@ export interface Attempt extends Command {
 export function useAttempt(): Attempt {
   const { busy, run: runCommand } = useCommand();
   const [refusal, setRefusal] = useState<SharingError | null>(null);
+  const { qr } = useServices();
+  useAccessGranted(refusal?.reason === "camera_denied" ? qr : null, () => setRefusal(null));
 
   const run = useCallback<Command["run"]>(
     (thunk, failure, onDone) => {
