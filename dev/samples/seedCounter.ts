@@ -4,8 +4,11 @@ import { dayAt, plusDays } from "@/domain/calendar";
 import { type Counter, type Fields, ONLY, type WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
 import { startCounter } from "@/store/lifecycle/counters";
+import { selectSubjectFinder } from "@/store/memories/selectors";
+import { saveMemory } from "@/store/memories/thunks";
 import { addMissingNotes } from "@/store/notes/storage/archive";
 import { leaveStep } from "@/store/onboarding/thunks";
+import type { PhotoDraft } from "@/store/photos/intake";
 import { selectMemberId } from "@/store/records/selectors";
 import { currentStorage, saveChanges } from "@/store/records/thunks";
 import type { Thunk } from "@/store/types";
@@ -16,6 +19,13 @@ import { sampleNotes } from "./sampleNotes";
 
 type SeedDate = Pick<Fields<"dates">, "title" | "date"> & Partial<Fields<"dates">>;
 
+interface SeedMemory {
+  occasionKey: string;
+  text: string;
+  /** Which sample picture. */
+  picture?: number;
+}
+
 /** A ready-made counter, on a phone that is past onboarding. */
 export interface Seed extends Partial<Counter> {
   /** Days together, for a seed with no `startDate`; 99 if left out. */
@@ -23,13 +33,14 @@ export interface Seed extends Partial<Counter> {
   /** How many sample pictures, or which. */
   photos?: number | number[];
   dates?: SeedDate[];
+  memories?: SeedMemory[];
   widget?: Partial<WidgetConfig>;
   /** How many notes were traded with a partner of before. */
   notes?: number;
 }
 
 export function seedCounter(seed: Seed): Thunk {
-  const { days = 99, photos = 0, dates = [], notes, widget, ...rest } = seed;
+  const { days = 99, photos = 0, dates = [], memories, notes, widget, ...rest } = seed;
   return async (dispatch, getState, { clock, random }) => {
     const createdAt = clock.now();
     const startDate = plusDays(dayAt(createdAt, clock.timeZone()), -days);
@@ -46,9 +57,26 @@ export function seedCounter(seed: Seed): Thunk {
         widget: widget ? { [ONLY]: widget } : {},
       }),
     );
+    if (memories) await dispatch(seedMemories(memories));
     if (!notes) return;
     const traded = sampleNotes(notes, [selectMemberId(getState()), random.uuid()], createdAt);
     await dispatch(addMissingNotes(traded));
+  };
+}
+
+function seedMemories(seeds: SeedMemory[]): Thunk {
+  return async (dispatch, getState, { images }) => {
+    const drafts = new Map<number | undefined, PhotoDraft>();
+    for (const { occasionKey, text, picture } of seeds) {
+      const subject = selectSubjectFinder(getState())(occasionKey);
+      if (!subject) throw new Error(`This couple has no occasion ${occasionKey}`);
+      if (picture !== undefined && !drafts.has(picture)) {
+        const { uri, focus } = samplePicture(picture);
+        const jpeg = await images.render(uri, { size: PICTURE_SIZE, quality: 0.9 });
+        drafts.set(picture, { ...PICTURE_SIZE, uri, focus, jpeg });
+      }
+      await dispatch(saveMemory(subject, { text, photo: drafts.get(picture) ?? null }, null));
+    }
   };
 }
 

@@ -19,7 +19,7 @@ const KINDS: Record<DateKind, { label: string; hint: string; example: string }> 
   anniversary: { label: "Anniversary", hint: "Comes round every year.", example: "Our first kiss" },
   countdown: {
     label: "Countdown",
-    hint: "Happens once, then moves to Past.",
+    hint: "Happens once, then joins Our story.",
     example: "Trip to Lisbon",
   },
   milestone: {

@@ -1,8 +1,7 @@
 import { useFormik } from "formik";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { Banner, Button, Sheet, Text } from "@/components/ui";
+import { Banner, SaveOrDelete, Sheet } from "@/components/ui";
 import { blankDateForm, dateFormOf, dateFormSchema } from "@/domain/milestones/dateForm";
 import type { OwnDate } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
@@ -12,10 +11,10 @@ import { addDate, deleteDate, editDate } from "@/store/dates/thunks";
 import { selectToday } from "@/store/phone/slice";
 import { selectWidgetConfig } from "@/store/records/selectors";
 import { selectPartner } from "@/store/sharing/selectors";
-import { space } from "@/theme";
 
 import { DateFields } from "./DateFields";
 import { PausedDateBanner } from "./PausedDateBanner";
+import { MemoryLinks } from "../memories/MemoryLinks";
 
 interface Props {
   /** Null for a new date. */
@@ -30,13 +29,14 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
   const today = useAppSelector(selectToday);
   const { displayedDateId } = useAppSelector(selectWidgetConfig);
   const isShared = useAppSelector((state) => selectPartner(state) !== null);
-  const isDeleted = useAppSelector((state) => own !== null && !selectHasDate(state, own.id));
+  const isGone = useAppSelector((state) => own !== null && !selectHasDate(state, own.id));
   const [opened] = useState(() =>
     own ? dateFormOf(own, displayedDateId, today) : blankDateForm(today),
   );
   const [open, setOpen] = useState(true);
-  const [deleting, setDeleting] = useState(false);
-  const saved = isDeleted ? null : own;
+  const deleting = useCommand();
+  const isDeletedElsewhere = isGone && open && !deleting.busy;
+  const saved = isDeletedElsewhere ? null : own;
   const close = (): void => setOpen(false);
 
   const form = useFormik({
@@ -51,53 +51,27 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
     },
   });
 
-  const footer =
-    own && deleting ? (
-      <>
-        <Text role="alert" variant="strong" center>
-          {isShared ? "Delete this date for both of you?" : "Delete this date?"}
-        </Text>
-        {/* "Keep it" takes the place of "Delete date", so that a double tap deletes nothing. */}
-        <View style={styles.buttons}>
-          <Button
-            label="Keep it"
-            variant="quiet"
-            onPress={() => setDeleting(false)}
-            style={styles.button}
-          />
-          <Button
-            label="Delete"
-            variant="destructive"
-            busy={busy}
-            onPress={() => run(deleteDate(own.id), "Your date wasn't deleted. Try again.", close)}
-            style={styles.button}
-          />
-        </View>
-      </>
-    ) : (
-      <>
-        {isDeleted && (
-          <Banner kind="warning" icon="trash" title="This date was deleted on the other phone" />
-        )}
-        <View style={styles.buttons}>
-          {saved && (
-            <Button
-              label="Delete date"
-              variant="destructive"
-              onPress={() => setDeleting(true)}
-              style={styles.button}
-            />
-          )}
-          <Button
-            label={isDeleted ? "Add it again" : "Save date"}
-            busy={busy}
-            disabled={!open}
-            onPress={form.handleSubmit}
-            style={styles.button}
-          />
-        </View>
-      </>
-    );
+  const deletion = saved && {
+    label: "Delete date",
+    question: isShared ? "Delete this date for both of you?" : "Delete this date?",
+    onConfirm: () =>
+      deleting.run(deleteDate(saved.id), "Your date wasn't deleted. Try again.", close),
+  };
+
+  const footer = (
+    <>
+      {isDeletedElsewhere && (
+        <Banner kind="warning" icon="trash" title="This date was deleted on the other phone" />
+      )}
+      <SaveOrDelete
+        label={isDeletedElsewhere ? "Add it again" : "Save date"}
+        busy={busy || deleting.busy}
+        disabled={!open}
+        onSave={form.handleSubmit}
+        deletion={deletion}
+      />
+    </>
+  );
 
   return (
     <Sheet
@@ -109,12 +83,8 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
       onHidden={onGone}
     >
       {saved && <PausedDateBanner own={saved} />}
+      {saved && <MemoryLinks own={saved} />}
       <DateFields form={form} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  button: { flexGrow: 1, paddingHorizontal: space.md },
-});

@@ -3,16 +3,17 @@ import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef } from "
 import { StyleSheet } from "react-native";
 
 import { useBottomInset, useReducedMotion } from "@/components/ui";
-import type { TimelineItem } from "@/domain/milestones/timeline";
+import type { StoryItem } from "@/domain/memories/story";
 import type { OwnDate } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectTimeline } from "@/store/dates/selectors";
+import { selectStory } from "@/store/memories/selectors";
 import { space } from "@/theme";
 
-import { PhaseHeading } from "./PhaseHeading";
 import { StartRow } from "./StartRow";
 import { TimelineHeader } from "./TimelineHeader";
+import { TimelineHeading } from "./TimelineHeading";
 import { TimelineRow } from "./TimelineRow";
+import { MemoriesRow } from "../memories/MemoriesRow";
 
 interface Props {
   /** The entry to scroll to, such as a date that has just been saved. */
@@ -20,12 +21,18 @@ interface Props {
   onEdit: (own: OwnDate) => void;
 }
 
-const keyOf = (item: TimelineItem): string => (typeof item === "string" ? item : item.occasion.key);
-const kindOf = (item: TimelineItem): string => typeof item;
+function keyOf(item: StoryItem): string {
+  if (typeof item !== "object") return `heading ${item}`;
+  return "memories" in item ? `memories ${item.occasionKey}` : item.occasion.key;
+}
+
+function kindOf(item: StoryItem): string {
+  return typeof item === "object" && "memories" in item ? "memories" : typeof item;
+}
 
 export function Timeline({ revealKey, onEdit }: Props): ReactNode {
-  const items = useAppSelector(selectTimeline);
-  const list = useRef<FlashListRef<TimelineItem>>(null);
+  const items = useAppSelector(selectStory);
+  const list = useRef<FlashListRef<StoryItem>>(null);
   const paddingBottom = useBottomInset() + space.xxl;
   const animated = !useReducedMotion();
 
@@ -35,13 +42,12 @@ export function Timeline({ revealKey, onEdit }: Props): ReactNode {
   });
   useEffect(() => reveal(revealKey), [revealKey]);
 
-  const renderItem = useCallback<ListRenderItem<TimelineItem>>(
-    ({ item, index }) =>
-      typeof item === "string" ? (
-        <PhaseHeading phase={item} />
-      ) : (
-        <TimelineRow entry={item} isNext={index === 1} onEdit={onEdit} />
-      ),
+  const renderItem = useCallback<ListRenderItem<StoryItem>>(
+    ({ item, index }) => {
+      if (typeof item !== "object") return <TimelineHeading of={item} />;
+      if ("memories" in item) return <MemoriesRow item={item} />;
+      return <TimelineRow entry={item} isNext={index === 1} onEdit={onEdit} />;
+    },
     [onEdit],
   );
 

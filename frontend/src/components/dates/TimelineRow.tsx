@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, IconButton, Text, ThreadLine, Touchable, useIsCramped } from "@/components/ui";
+import { IconButton, Text, ThreadLine, Touchable, useIsCramped } from "@/components/ui";
+import { memoryRoute } from "@/domain/memories/memoryDays";
 import { cardRoute } from "@/domain/milestones/cardRoute";
 import { isBigOccasion, isOwn } from "@/domain/milestones/occasions";
 import type { TimelineEntry } from "@/domain/milestones/timeline";
@@ -74,8 +75,14 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
             tone="secondary"
             onPress={() => onEdit(occasion.own)}
           />
-        ) : phase === "over" ? (
-          <Icon name="chevron-right" size={18} tone="muted" />
+        ) : phase !== "ahead" ? (
+          <IconButton
+            icon="book"
+            label={`Memories of ${title}`}
+            variant="plain"
+            tone="secondary"
+            onPress={() => router.navigate(memoryRoute(occasion.key))}
+          />
         ) : (
           <MilestoneBell milestoneKey={occasion.key} title={title} on={!greyed} />
         )}

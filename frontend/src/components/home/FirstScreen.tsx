@@ -3,15 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppSelector } from "@/hooks/useStore";
-import { selectCelebrations } from "@/store/dates/selectors";
+import { selectCelebrations, selectIsQuiet } from "@/store/dates/selectors";
+import { selectPartnerName } from "@/store/notes/selectors";
 import { selectUnreadNote } from "@/store/unread/selectors";
 import { space } from "@/theme";
 
 import { RiseIn, useBottomInset } from "../ui";
 import { FeaturedCard } from "./FeaturedCard";
 import { NextOccasionCard } from "./NextOccasionCard";
+import { NoteCard } from "./NoteCard";
 import { OccasionCard } from "./OccasionCard";
-import { UnreadNoteCard } from "./UnreadNoteCard";
+import { OnThisDayCard } from "./OnThisDayCard";
 
 interface Props {
   /** Home's banners and header. */
@@ -28,6 +30,8 @@ const TILES_PEEK = 48;
 export function FirstScreen({ children }: Props): ReactNode {
   const [featured, ...others] = useAppSelector(selectCelebrations).slice(0, MOST_CELEBRATIONS);
   const unread = useAppSelector(selectUnreadNote);
+  const partner = useAppSelector(selectPartnerName);
+  const quiet = useAppSelector(selectIsQuiet);
   const room = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
 
   return (
@@ -38,7 +42,7 @@ export function FirstScreen({ children }: Props): ReactNode {
       </RiseIn>
       {unread && (
         <RiseIn key={unread.id} order={1}>
-          <UnreadNoteCard note={unread} />
+          <NoteCard note={unread} caption={`New note from ${partner}`} icon="note" />
         </RiseIn>
       )}
       <RiseIn order={1} style={styles.occasions}>
@@ -46,6 +50,7 @@ export function FirstScreen({ children }: Props): ReactNode {
           <OccasionCard key={occasion.key} occasion={occasion} />
         ))}
         <NextOccasionCard />
+        {!quiet && <OnThisDayCard />}
       </RiseIn>
     </View>
   );

@@ -6,9 +6,8 @@ import { cardRoute } from "@/domain/milestones/cardRoute";
 import { type Occasion, occasionTitle } from "@/domain/milestones/occasions";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale } from "@/store/phone/slice";
-import { sizes } from "@/theme";
 
-import { IconDisc, Text } from "../ui";
+import { Text } from "../ui";
 import { TodayCard } from "./TodayCard";
 
 interface Props {
@@ -18,11 +17,10 @@ interface Props {
 /** An occasion that shares its day with the one on the featured card. */
 export function OccasionCard({ occasion }: Props): ReactNode {
   const title = occasionTitle(occasion, useAppSelector(selectLocale));
-  const icon = isBirthday(occasion) ? "cake" : "sparkle";
   return (
     <TodayCard
       spoken={`Also today: ${title}`}
-      picture={<IconDisc icon={icon} tone="gold" size={sizes.target} />}
+      icon={isBirthday(occasion) ? "cake" : "sparkle"}
       caption="Also today"
       onPress={() => router.navigate(cardRoute(occasion))}
     >

@@ -39,6 +39,10 @@ const PITCHES: Record<PlusFeature, Pitch> = {
     title: "More to celebrate",
     sentence: "Mark every 100 days, 1,000 days and 10,000 hours.",
   },
+  memoryPhotos: {
+    title: "Picture your story",
+    sentence: "Give every memory a photo of its own.",
+  },
   cardStyles: {
     title: "Cards worth keeping",
     sentence: "Give each milestone card a look of its own.",

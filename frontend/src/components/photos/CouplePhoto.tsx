@@ -8,7 +8,7 @@ import { CoverImage } from "./CoverImage";
 import { PhotoWash } from "./PhotoWash";
 
 interface Props {
-  photo: Photo | null;
+  photo: Omit<Photo, "order"> | null;
   /** Shows when there is no photo, or its file is missing or damaged. */
   fallback?: ReactNode;
   /** The image is drawn, or it is known that there will be none. */

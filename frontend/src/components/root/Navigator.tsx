@@ -9,7 +9,17 @@ import { colors } from "@/theme";
 
 import { useReducedMotion } from "../ui";
 
-const PAGES = ["(tabs)", "add-widget", "photos", "share", "card", "our-year", "support", "earlier"];
+const PAGES = [
+  "(tabs)",
+  "add-widget",
+  "photos",
+  "share",
+  "card",
+  "our-year",
+  "memory",
+  "support",
+  "earlier",
+];
 const OVERLAYS = ["draw", "paywall"];
 
 export function Navigator(): ReactNode {

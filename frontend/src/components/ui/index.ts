@@ -27,6 +27,7 @@ export { type OptionProps, spokenOption, Options } from "./Options";
 export { ProgressBar } from "./ProgressBar";
 export { RiseIn } from "./RiseIn";
 export { Row } from "./Row";
+export { SaveOrDelete } from "./SaveOrDelete";
 export { Screen } from "./Screen";
 export { Segments } from "./Segments";
 export { Sheet } from "./Sheet";

@@ -7,7 +7,7 @@ import type { ArchivedNote } from "../notes/delivery";
 import { type Note, noteFile } from "../notes/note";
 import { isNoteFile } from "../notes/validate";
 import { isJpeg } from "../photos/isJpeg";
-import type { MemberId } from "../records/model";
+import { type MemberId, PHOTO_TABLES } from "../records/model";
 import { photoFile } from "../records/photoFile";
 
 export const MANIFEST_NAME = "manifest.json";
@@ -39,7 +39,10 @@ export function attachmentsOf({
   notes,
 }: Pick<Manifest, "records" | "notes">): Attachment[] {
   return [
-    ...Object.keys(records.photos).map((id) => ({ name: photoFile(id), isValid: isJpeg })),
+    ...PHOTO_TABLES.flatMap((table) => Object.keys(records[table])).map((id) => ({
+      name: photoFile(id),
+      isValid: isJpeg,
+    })),
     ...notes.flatMap((note) => {
       const name = noteFile(note);
       return name ? { name, isValid: (bytes: Bytes) => isNoteFile(note, bytes) } : [];

@@ -9,15 +9,17 @@ import { FIELD_RULES } from "../records/rules";
 export type Records = { [Name in TableName]: Record<string, Partial<Fields<Name>>> };
 
 const { counter, widget, photos, members, preferences } = FIELD_RULES;
+const photoRule = photos
+  .omit(["key"])
+  .shape({ focus: (reach(photos, "focus") as AnyObjectSchema).exact() });
 
 /** What a backup may hold. Keys, push tokens, purchases and the app lock stay with a phone. */
 export const RECORD_RULES: Record<TableName, AnyObjectSchema> = {
   ...FIELD_RULES,
   counter: counter.partial().shape(counter.pick(["startDate", "createdAt"]).fields),
   widget: widget.partial(),
-  photos: photos
-    .omit(["key"])
-    .shape({ focus: (reach(photos, "focus") as AnyObjectSchema).exact() }),
+  photos: photoRule,
+  memoryPhotos: photoRule.omit(["order"]),
   members: members.pick(["nickname"]).partial(),
   preferences: preferences.omit(["appLock", "celebratedPartnerId"]).partial(),
 };

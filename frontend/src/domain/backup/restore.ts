@@ -4,7 +4,14 @@ import { involves, type Note, noteFile } from "../notes/note";
 import { withinLimit } from "../plus/allowance";
 import { type Changes, stampChanges } from "../records/changes";
 import { type Ledger, valuesOf } from "../records/ledger";
-import { type MemberId, ONLY, type OwnDate, type Photo, type TableName } from "../records/model";
+import {
+  type MemberId,
+  type Memory,
+  ONLY,
+  type OwnDate,
+  type Photo,
+  type TableName,
+} from "../records/model";
 import { photoFile } from "../records/photoFile";
 import { exists, readAll, readCounter, readPreferences } from "../records/read";
 import type { Stamp } from "../records/stamp";
@@ -37,9 +44,7 @@ export function restoredLedger(
   const { appLock } = readPreferences(ledger.preferences?.[ONLY]);
   const changes: Changes = {
     ...records,
-    photos: Object.fromEntries(
-      Object.entries(records.photos).map(([id, photo]) => [id, { ...photo, key: newKey() }]),
-    ),
+    ...mapPhotos(records, (photo) => ({ ...photo, key: newKey() })),
     members: {
       ...records.members,
       [ownId]: { ...valuesOf(ledger.members?.[selfId]), ...records.members[ownId] },
@@ -50,10 +55,7 @@ export function restoredLedger(
 }
 
 /** Only adds: the photo and the date in use stay in use, and no field of the partner's changes. */
-export function missingRecords(
-  manifest: Manifest,
-  destination: Destination,
-): Required<Pick<Changes, "photos" | "dates" | "cards" | "counter">> {
+export function missingRecords(manifest: Manifest, destination: Destination): Changes {
   const [{ records }, { ledger, selfId, partnerId, newKey }] = [manifest, destination];
   const lacking = <Name extends TableName>(table: Name): [string, Records[Name][string]][] =>
     (Object.entries(records[table]) as [string, Records[Name][string]][]).filter(
@@ -81,8 +83,47 @@ export function missingRecords(
   return {
     photos: Object.fromEntries(photos),
     dates: Object.fromEntries(dates),
+    memoryPhotos: Object.fromEntries(
+      lacking("memoryPhotos").map(([id, photo]) => [id, { ...photo, key: newKey() }]),
+    ),
+    memories: Object.fromEntries(lacking("memories")),
     cards: Object.fromEntries(lacking("cards")),
     counter: dates.length > 0 ? { [ONLY]: { activeDateId: activeDate?.id } } : {},
+  };
+}
+
+/** An edit gives a memory a new id, so two are the same one if their author and occasion are. */
+function placeOf({ addedBy, occasionKey }: Partial<Memory>): string {
+  return `${addedBy} ${occasionKey}`;
+}
+
+/**
+ * The backup with only the memories that this person may bring back, under the id that they have
+ * now: their own, and not those that they have since rewritten.
+ */
+export function withOwnMemories(manifest: Manifest, destination: Destination): Manifest {
+  const [{ records }, { ledger, selfId, partnerId }] = [manifest, destination];
+  const ownId = ownIdIn(manifest, selfId);
+  const asOwn = <Item extends { addedBy?: MemberId }>(
+    table: Record<string, Item>,
+  ): [string, Item][] =>
+    Object.entries(table)
+      .filter(([, { addedBy }]) => addedBy === ownId && ownId !== partnerId)
+      .map(([id, item]) => [id, { ...item, addedBy: selfId }]);
+
+  const heldIds = new Map(readAll<Memory>(ledger.memories).map((each) => [placeOf(each), each.id]));
+  const memories = asOwn(records.memories).filter(
+    ([id, memory]) => (heldIds.get(placeOf(memory)) ?? id) === id,
+  );
+  const photoIds = new Set(memories.map(([, { photoId }]) => photoId));
+  const photos = asOwn(records.memoryPhotos).filter(([id]) => photoIds.has(id));
+  return {
+    ...manifest,
+    records: {
+      ...records,
+      memories: Object.fromEntries(memories),
+      memoryPhotos: Object.fromEntries(photos),
+    },
   };
 }
 
@@ -107,12 +148,17 @@ export function notesAsOwn(
 
 /** This person's own photos and dates, if the backup is from their time with someone else. Otherwise null. */
 export function ownPicksIn(manifest: Manifest, { selfId, partnerId }: Members): Picks | null {
-  const [{ photos, dates, members }, ownId] = [manifest.records, ownIdIn(manifest, selfId)];
+  const [{ photos, dates, memories, members }, ownId] = [
+    manifest.records,
+    ownIdIn(manifest, selfId),
+  ];
   const itemsOf = (table: Records["photos" | "dates"]): { id: string; addedBy?: MemberId }[] =>
     Object.entries<{ addedBy?: MemberId }>(table).map(([id, { addedBy }]) => ({ id, addedBy }));
   const named = [
     ...Object.keys(members),
-    ...[...itemsOf(photos), ...itemsOf(dates)].flatMap(({ addedBy }) => addedBy ?? []),
+    ...[...itemsOf(photos), ...itemsOf(dates), ...Object.values(memories)].flatMap(
+      ({ addedBy }) => addedBy ?? [],
+    ),
   ];
   if (named.every((id) => id === ownId || id === partnerId)) return null;
   return {
@@ -132,6 +178,8 @@ export function withOnly(manifest: Manifest, picks: Picks | null): Manifest {
       ...records,
       photos: only(records.photos, picks.photos),
       dates: only(records.dates, picks.dates),
+      memories: {},
+      memoryPhotos: {},
     },
   };
 }
@@ -140,12 +188,19 @@ export function withOnly(manifest: Manifest, picks: Picks | null): Manifest {
 export function withDigests(manifest: Manifest, digests: ReadonlyMap<string, string>): Manifest {
   const renewed = <Item extends { digest?: string }>(item: Item, file: string | null): Item =>
     item.digest ? { ...item, digest: digests.get(file ?? "") ?? item.digest } : item;
-  const photos = Object.entries(manifest.records.photos).map(
-    ([id, photo]) => [id, renewed(photo, photoFile(id))] as const,
-  );
+  const photos = mapPhotos(manifest.records, (photo, id) => renewed(photo, photoFile(id)));
   return {
     ...manifest,
-    records: { ...manifest.records, photos: Object.fromEntries(photos) },
+    records: { ...manifest.records, ...photos },
     notes: manifest.notes.map((note) => renewed(note, noteFile(note))),
   };
+}
+
+function mapPhotos(
+  records: Records,
+  change: (photo: Partial<Photo>, id: string) => Partial<Photo>,
+): Pick<Records, "photos" | "memoryPhotos"> {
+  const changed = (table: Records["photos"]): Records["photos"] =>
+    Object.fromEntries(Object.entries(table).map(([id, photo]) => [id, change(photo, id)]));
+  return { photos: changed(records.photos), memoryPhotos: changed(records.memoryPhotos) };
 }

@@ -1,4 +1,4 @@
-import { LATEST_DAY } from "../calendar";
+import { type Day, LATEST_DAY } from "../calendar";
 import { type Counting, milestonesBetween } from "./builtIn";
 import { isOwn, type Occasion, ownOccasion } from "./occasions";
 import { isYearly, occurrenceAfterYears } from "./ownDates";
@@ -13,17 +13,27 @@ export function cardRoute(occasion: Occasion): string {
 
 /** Null for a link to no milestone, or to a date that has since been deleted. */
 export function occasionAt(
-  { key, years = "" }: CardParams,
+  params: CardParams,
   counting: Counting,
   dates: readonly OwnDate[],
 ): Occasion | null {
-  const own = dates.find(({ id }) => id === key);
-  if (own) {
+  return occasionFinder(counting, dates, LATEST_DAY)(params);
+}
+
+/** `occasionAt` for many links, among the own dates and the milestones up to a day. */
+export function occasionFinder(
+  counting: Counting,
+  dates: readonly OwnDate[],
+  until: Day,
+): (params: CardParams) => Occasion | null {
+  const datesById = new Map(dates.map((own) => [own.id, own]));
+  // A milestone that was marked with Plus is still found once Plus has ended.
+  const widest = { ...counting, everyHundredDays: true };
+  const milestones = milestonesBetween(widest, true, counting.startDate, until);
+  return ({ key = "", years = "" }) => {
+    const own = datesById.get(key);
+    if (!own) return milestones.find((milestone) => milestone.key === key) ?? null;
     const repeats = isYearly(own) && /^\d{1,3}$/.test(years);
     return ownOccasion(own, occurrenceAfterYears(own, repeats ? Number(years) : 0));
-  }
-  // A reminder that rang with Plus still opens its card once Plus has ended.
-  const widest = { ...counting, everyHundredDays: true };
-  const milestones = milestonesBetween(widest, true, counting.startDate, LATEST_DAY);
-  return milestones.find((milestone) => milestone.key === key) ?? null;
+  };
 }

@@ -1,6 +1,6 @@
 import type { Format } from "../envelope";
 import type { Entry, Row } from "./ledger";
-import { type MemberId, PERSONAL_TABLES, type Photo } from "./model";
+import { AUTHORED_TABLES, type MemberId, PERSONAL_TABLES, type Photo, PHOTO_TABLES } from "./model";
 import { photoFile } from "./photoFile";
 import { exists } from "./read";
 import type { Stamp } from "./stamp";
@@ -38,13 +38,13 @@ export function canonical([table, id, { fields, deleted }]: Entry): Entry {
 }
 
 export function imageOfRecord([table, id, row]: Entry): ImageRef | null {
-  if (table !== "photos" || !exists(row)) return null;
+  if (!PHOTO_TABLES.some((name) => name === table) || !exists(row)) return null;
   const [stamp = ""] = row.fields.createdAt ?? [];
   const valueOf = (field: keyof Photo): string | undefined => row.fields[field]?.[1] as string;
   return {
     id,
     stamp,
-    isUrgent: true,
+    isUrgent: table === "photos",
     file: photoFile(id),
     key: valueOf("key"),
     digest: valueOf("digest"),
@@ -54,8 +54,10 @@ export function imageOfRecord([table, id, row]: Entry): ImageRef | null {
 /** Whether a record may pass between these members. An earlier partner's never does. */
 export function isSharedBetween(
   members: readonly (MemberId | null)[],
-  [table, id]: Entry,
+  [table, id, { fields }]: Entry,
 ): boolean {
+  const author = AUTHORED_TABLES.includes(table) && fields.addedBy?.[1];
+  if (author) return members.some((member) => member === author);
   return table === "members" ? members.includes(id) : !PERSONAL_TABLES.includes(table);
 }
 

@@ -3,6 +3,7 @@ import isEqual from "fast-deep-equal";
 import { isSharedBetween } from "./chunks";
 import { type Entry, type Ledger, ledgerOf, rowOf, valuesOf } from "./ledger";
 import { merge } from "./merge";
+import { AUTHORED_TABLES, type MemberId } from "./model";
 import { readMember } from "./read";
 import type { Stamp } from "./stamp";
 import type { Thread } from "../notes/note";
@@ -25,7 +26,11 @@ export function fromPartner(
   { self, partner }: Members,
   stamp: Stamp,
 ): Ledger {
-  const theirs = ledgerOf(entries.filter((entry) => isSharedBetween([partner], entry)));
+  const theirs = ledgerOf(
+    entries.filter(
+      (entry) => isSharedBetween([self, partner], entry) && !rewritesOwn(ledger, self, entry),
+    ),
+  );
   const ours = ledger.members?.[self];
   const values: Record<string, unknown> = { ...readMember(self, ours), ...valuesOf(ours) };
   const later = Object.entries(ledgerOf(entries).members?.[self]?.fields ?? {})
@@ -33,6 +38,16 @@ export function fromPartner(
     .map(([field]) => [field, values[field] ?? null]);
   if (later.length === 0) return theirs;
   return merge(theirs, { members: { [self]: rowOf(Object.fromEntries(later) as object, stamp) } });
+}
+
+/** As with notes, a partner may bring back a memory of this person's or its tombstone, but not change it. */
+function rewritesOwn(ledger: Ledger, self: MemberId, [table, id, { fields }]: Entry): boolean {
+  if (!AUTHORED_TABLES.includes(table)) return table === "members" && id === self;
+  const held = valuesOf(ledger[table]?.[id]);
+  return (
+    held.addedBy === self &&
+    Object.entries(fields).some(([field, [, value]]) => !isEqual(held[field], value))
+  );
 }
 
 /**

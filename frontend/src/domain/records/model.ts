@@ -54,6 +54,23 @@ export interface Photo {
   createdAt: Instant;
 }
 
+/** What one partner remembers of an occasion. It is never edited, only replaced. */
+export interface Memory {
+  id: string;
+  addedBy: MemberId;
+  /** A milestone's key or an own date's id. For a yearly date, the years follow a full stop. */
+  occasionKey: string;
+  /** The occasion's title and day, for when its date has been deleted. */
+  title: string;
+  day: Day;
+  text: string;
+  photoId: string | null;
+  createdAt: Instant;
+}
+
+/** Apart from the couple's photos, and on no widget. */
+export type MemoryPhoto = Omit<Photo, "order">;
+
 export interface OwnDate {
   id: string;
   title: string;
@@ -133,6 +150,8 @@ export interface Tables {
   widget: WidgetConfig;
   photos: Photo;
   dates: OwnDate;
+  memories: Memory;
+  memoryPhotos: MemoryPhoto;
   members: Member;
   preferences: Preferences;
   milestones: MilestoneSetting;
@@ -145,6 +164,12 @@ export type Fields<Name extends TableName> = Omit<Tables[Name], "id">;
 
 /** The id of the single record in `counter`, `widget` and `preferences`. */
 export const ONLY = "only";
+
+/** Each of these records has an image file. */
+export const PHOTO_TABLES = ["photos", "memoryPhotos"] as const;
+
+/** A record in these belongs to the member who added it. */
+export const AUTHORED_TABLES: readonly string[] = ["memories", "memoryPhotos"];
 
 /** These never reach the partner. */
 export const PERSONAL_TABLES: readonly string[] = ["preferences", "milestones", "cards", "years"];

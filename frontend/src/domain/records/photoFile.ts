@@ -1,4 +1,5 @@
 import type { Ledger } from "./ledger";
+import { PHOTO_TABLES } from "./model";
 
 export const PHOTO_FOLDER = "photos";
 
@@ -7,6 +8,17 @@ export function photoFile(photoId: string): string {
   return `${PHOTO_FOLDER}/${photoId}.jpg`;
 }
 
-export function deletedPhotosIn({ photos = {} }: Ledger): string[] {
-  return Object.keys(photos).filter((id) => photos[id]?.deleted && !photos[id].fields.createdAt);
+/** A small copy for lists. Each phone makes its own, so it is in no cloud or backup. */
+export function thumbnailFile(photoId: string): string {
+  return `${PHOTO_FOLDER}/${photoId}.small.jpg`;
+}
+
+export function filesOfPhoto(photoId: string): string[] {
+  return [thumbnailFile(photoId), photoFile(photoId)];
+}
+
+export function deletedPhotosIn(ledger: Ledger): string[] {
+  return PHOTO_TABLES.flatMap((table) => Object.entries(ledger[table] ?? {}))
+    .filter(([, { deleted, fields }]) => deleted && !fields.createdAt)
+    .map(([id]) => id);
 }

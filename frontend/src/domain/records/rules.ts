@@ -38,6 +38,19 @@ const choice = string().required().max(64);
 const fraction = number().required().min(0).max(1);
 const pixels = number().required().integer().min(1).max(16_384);
 
+const photoRule = object({
+  addedBy: idRule,
+  order: number().required().moreThan(-Infinity).lessThan(Infinity),
+  width: pixels,
+  height: pixels,
+  focus: object({ x: fraction, y: fraction }).required(),
+  key: string()
+    .required()
+    .matches(/^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/),
+  digest: idRule.optional(),
+  createdAt: instantRule,
+});
+
 /** What each field may hold, whether it comes from a form, the cloud or a backup. */
 export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = {
   counter: object({
@@ -61,16 +74,15 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     displayedDateId: idRule.nullable(),
     countdownDateId: idRule.nullable(),
   }),
-  photos: object({
+  photos: photoRule,
+  memoryPhotos: photoRule.omit(["order"]),
+  memories: object({
     addedBy: idRule,
-    order: number().required().moreThan(-Infinity).lessThan(Infinity),
-    width: pixels,
-    height: pixels,
-    focus: object({ x: fraction, y: fraction }).required(),
-    key: string()
-      .required()
-      .matches(/^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/),
-    digest: idRule.optional(),
+    occasionKey: string().required().max(80),
+    title: textRule(TEXT_LIMITS.title).required(),
+    day: dayRule,
+    text: textRule(TEXT_LIMITS.memory),
+    photoId: idRule.nullable(),
     createdAt: instantRule,
   }),
   dates: object({

@@ -12,6 +12,8 @@ import { isName, isRow } from "./shape";
 const NEEDED: Partial<Record<string, readonly string[]>> = {
   counter: ["startDate"],
   photos: ["addedBy", "order", "width", "height", "focus", "key"],
+  memoryPhotos: ["addedBy", "width", "height", "focus", "key"],
+  memories: ["addedBy", "occasionKey", "title", "day", "text", "photoId"],
   dates: ["title", "date", "kind", "remindOnDay", "remind7", "remind3"],
   cards: ["milestoneKey", "style"],
 } satisfies { [Name in TableName]?: (keyof Fields<Name>)[] };

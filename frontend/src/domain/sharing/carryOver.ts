@@ -37,7 +37,9 @@ export interface Move {
 /** The member that this counter was last shared with, if there was one. */
 export function formerPartnerIn(ledger: Ledger, selfId: MemberId): Member | null {
   // A counter from a backup may name the partner only as the one who added something.
-  const added = [...Object.values(ledger.photos ?? {}), ...Object.values(ledger.dates ?? {})];
+  const added = [ledger.photos, ledger.dates, ledger.memories].flatMap((table = {}) =>
+    Object.values(table),
+  );
   const ids = [
     ...Object.entries(ledger.members ?? {}).flatMap(([id, row]) => (isBlank(row) ? [] : id)),
     ...added.map((row) => row.fields.addedBy?.[1]),

@@ -8,6 +8,7 @@ import {
   restoredLedger,
   withDigests,
   withOnly,
+  withOwnMemories,
 } from "@/domain/backup/restore";
 import type { Bytes } from "@/domain/bytes";
 import { hasFile } from "@/domain/notes/note";
@@ -80,7 +81,7 @@ export function addFromBackup(backup: Backup, onProgress?: OnProgress, picks?: P
   return async (dispatch) => {
     const { files } = dispatch(currentStorage());
     const chosen = withOnly(
-      backup.manifest,
+      withOwnMemories(backup.manifest, dispatch(thisPhone())),
       picks ?? ownPicksIn(backup.manifest, dispatch(thisPhone())),
     );
     const wanted = { ...chosen, ...notesAsOwn(chosen, dispatch(thisPhone())) };

@@ -12,7 +12,13 @@ import type { Randomness } from "@/services/Randomness";
 import { memoize } from "../memoize";
 import { withNoteStore } from "../notes/storage/saveNotes";
 import { changeRoot } from "../records/root";
-import { selectCounter, selectIdentity, selectLedger, selectMemberId } from "../records/selectors";
+import {
+  selectCounter,
+  selectIdentity,
+  selectLedger,
+  selectMemberId,
+  selectMemories,
+} from "../records/selectors";
 import { stampSeen } from "../records/slice";
 import { currentStorage, mergeRecords, nextStamp } from "../records/thunks";
 import { selectLeaveTasks, selectMembership } from "../sharing/selectors";
@@ -90,6 +96,7 @@ function isEmptyBeside(next: Identity): Thunk<Promise<boolean>> {
       selectLeaveTasks(getState()).some(({ membership }) => membership.copyId === old?.copyId);
     if (!counter || !summary || isShared || Object.values(summary.counts).some(Boolean))
       return false;
+    if (selectMemories(getState()).length > 0) return false;
     const madeOn = dayAt(counter.createdAt, clock.timeZone());
     return [madeOn, (await dispatch(summarizeCopy(next)))?.startDate].includes(counter.startDate);
   };

@@ -1,6 +1,6 @@
 import type { Bytes } from "@/domain/bytes";
 import { imageOfRecord } from "@/domain/records/chunks";
-import { deletedPhotosIn, PHOTO_FOLDER, photoFile } from "@/domain/records/photoFile";
+import { deletedPhotosIn, filesOfPhoto, PHOTO_FOLDER, photoFile } from "@/domain/records/photoFile";
 import type { ImageRef } from "@/domain/sync/image";
 
 import { syncRequested } from "../events";
@@ -25,14 +25,14 @@ export function checkImage(image: ImageRef): Thunk {
 export function checkPhotos(): Thunk {
   return async (dispatch, getState) => {
     const ledger = selectLedger(getState());
-    if (!ledger.photos || !selectIsOnScreen(getState())) return;
+    if (!ledger.counter || !selectIsOnScreen(getState())) return;
     const { files } = dispatch(currentStorage());
-    const deleted = deletedPhotosIn(ledger).map(photoFile);
+    const deleted = deletedPhotosIn(ledger).flatMap(filesOfPhoto);
     const stored = deleted.length > 0 ? await files.list(PHOTO_FOLDER) : [];
     for (const name of stored.map((bare) => `${PHOTO_FOLDER}/${bare}`)) {
       if (deleted.includes(name)) await files.remove(name);
     }
-    for (const [id, row] of Object.entries(ledger.photos)) {
+    for (const [id, row] of Object.entries(ledger.photos ?? {})) {
       const image = imageOfRecord(["photos", id, row]);
       if (image && selectLedger(getState()).photos?.[id] === row) await dispatch(checkImage(image));
     }

@@ -42,28 +42,29 @@ export function preparePhoto({ uri }: PickedImage): Thunk<Promise<PhotoDraft>> {
   };
 }
 
-/** Adds a photo at the end, or in the place of one that it replaces, and gives its id. */
-export function keepPhoto(
+/** Writes a photo's file, and gives the record to save for it. */
+export function writePhoto(
+  id: string,
   { jpeg, width, height, focus }: PhotoDraft,
-  replaced?: Photo,
-): Thunk<Promise<string>> {
+): Thunk<Promise<Omit<Fields<"photos">, "order">>> {
   return async (dispatch, getState, { cipher, clock, random }) => {
-    const id = random.uuid();
     const { files } = dispatch(currentStorage());
     const digest = await digestOf(cipher, jpeg);
     await files.write(photoFile(id), jpeg);
+    const addedBy = selectMemberId(getState());
+    return { width, height, focus, addedBy, key: newKey(random), digest, createdAt: clock.now() };
+  };
+}
+
+/** Adds a photo at the end, or in the place of one that it replaces, and gives its id. */
+export function keepPhoto(draft: PhotoDraft, replaced?: Photo): Thunk<Promise<string>> {
+  return async (dispatch, getState, { random }) => {
+    const id = random.uuid();
+    const written = await dispatch(writePhoto(id, draft));
 
     const state = getState();
-    const fields: Fields<"photos"> = {
-      width,
-      height,
-      focus,
-      addedBy: selectMemberId(state),
-      order: replaced?.order ?? (selectPhotos(state).at(-1)?.order ?? -1) + 1,
-      key: newKey(random),
-      digest,
-      createdAt: clock.now(),
-    };
+    const order = replaced?.order ?? (selectPhotos(state).at(-1)?.order ?? -1) + 1;
+    const fields = { ...written, order };
     const takesOver = replaced && replaced.id === selectActivePhoto(state)?.id;
     await dispatch(
       saveChanges({

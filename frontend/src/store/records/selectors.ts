@@ -4,6 +4,8 @@ import { type Ledger, type Row, type Table, valuesOf } from "@/domain/records/le
 import {
   type CardRecord,
   type MemberId,
+  type Memory,
+  type MemoryPhoto,
   ONLY,
   type OwnDate,
   type Photo,
@@ -77,6 +79,8 @@ export const selectPhotos = createSelector([table("photos")], (photos) =>
 );
 
 export const selectOwnDates = createSelector([table("dates")], (dates) => readAll<OwnDate>(dates));
+export const selectMemories = createSelector([table("memories")], readAll<Memory>);
+export const selectMemoryPhotos = createSelector([table("memoryPhotos")], readAll<MemoryPhoto>);
 export const selectCards = createSelector([table("cards")], (cards) => readAll<CardRecord>(cards));
 
 /** The keys of the built-in milestones whose reminders are switched off. */

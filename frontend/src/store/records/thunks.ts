@@ -15,7 +15,7 @@ import {
   type Preferences,
   type WidgetConfig,
 } from "@/domain/records/model";
-import { deletedPhotosIn, photoFile } from "@/domain/records/photoFile";
+import { deletedPhotosIn, filesOfPhoto } from "@/domain/records/photoFile";
 import { type Stamp, stampAfter } from "@/domain/records/stamp";
 import { markUnusable } from "@/domain/records/validate";
 
@@ -76,8 +76,8 @@ export function mergeRecords(
       stored.ledger = withEntries(before, changed);
       dispatch(stampSeen(latestStampIn(ledgerOf(changed))));
       if (storage.id === selectStorageId(getState())) dispatch(recordsSaved(stored.ledger));
-      for (const id of deletedPhotosIn(ledgerOf(changed)))
-        await storage.files.remove(photoFile(id));
+      for (const file of deletedPhotosIn(ledgerOf(changed)).flatMap(filesOfPhoto))
+        await storage.files.remove(file);
       return true;
     });
 }

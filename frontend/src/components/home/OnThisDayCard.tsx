@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { memoryRoute } from "@/domain/memories/memoryDays";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectMemoryPhoto } from "@/store/memories/selectors";
+
+import { MemoryThumbnail } from "../memories/MemoryThumbnail";
+import { useOnThisDay } from "../memories/useOnThisDay";
+import { Text } from "../ui";
+import { NoteCard } from "./NoteCard";
+import { TodayCard } from "./TodayCard";
+
+export function OnThisDayCard(): ReactNode {
+  const recalled = useOnThisDay();
+  const photo = useAppSelector((state) =>
+    selectMemoryPhoto(state, recalled && "memory" in recalled ? recalled.memory : null),
+  );
+  if (!recalled) return null;
+  if ("note" in recalled)
+    return <NoteCard note={recalled.note} caption={recalled.when} icon="heart" />;
+
+  const { when, title, occasionKey, memory } = recalled;
+  return (
+    <TodayCard
+      spoken={`${when}: ${title}. ${memory.text}`}
+      icon="clock"
+      picture={photo && <MemoryThumbnail photo={photo} />}
+      caption={`${when} · ${title}`}
+      onPress={() => router.navigate(memoryRoute(occasionKey))}
+    >
+      <Text variant="detail" numberOfLines={2}>
+        {memory.text || "A photo from that day"}
+      </Text>
+    </TodayCard>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Command } from "@/hooks/useCommand";
+import { useAppSelector } from "@/hooks/useStore";
+import type { MemoryForm } from "@/store/memories/thunks";
+import { preparePhoto } from "@/store/photos/intake";
+import { selectAllowance } from "@/store/plus/selectors";
+import { radii, space } from "@/theme";
+
+import { openPaywall } from "../paywall/openPaywall";
+import { CoverImage } from "../photos/CoverImage";
+import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
+import { usePhotoPicker } from "../photos/usePhotoPicker";
+import { Button, IconButton } from "../ui";
+import { MemoryThumbnail } from "./MemoryThumbnail";
+
+interface Props {
+  photo: MemoryForm["photo"];
+  /** The sheet's own, so that it can wait for a picked photo before saving. */
+  preparing: Command;
+  onChange: (photo: MemoryForm["photo"]) => void;
+}
+
+export function MemoryPhotoField({ photo, preparing, onChange }: Props): ReactNode {
+  const allowed = useAppSelector(selectAllowance).memoryPhotos;
+  const picker = usePhotoPicker();
+  const pick = (): void =>
+    picker.pick(1, ([image]) =>
+      preparing.run(preparePhoto(image), "That photo couldn't be added. Try another.", onChange),
+    );
+
+  if (photo) {
+    return (
+      <View style={styles.photo}>
+        {"id" in photo ? (
+          <MemoryThumbnail photo={photo} />
+        ) : (
+          <CoverImage uri={photo.uri} photo={photo} />
+        )}
+        <IconButton
+          icon="trash"
+          label="Remove the photo"
+          variant="overPhoto"
+          onPress={() => onChange(null)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {picker.denied && (
+        <PhotoAccessBanner message="Allow it in your phone's settings to add a photo." />
+      )}
+      <Button
+        label={allowed ? "Add a photo" : "Add a photo with Plus"}
+        icon={allowed ? "photo" : "lock"}
+        variant="quiet"
+        busy={preparing.busy}
+        onPress={allowed ? pick : () => openPaywall("memoryPhotos")}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    aspectRatio: 3 / 2,
+    alignItems: "flex-end",
+    padding: space.sm,
+    borderRadius: radii.group,
+    overflow: "hidden",
+  },
+});

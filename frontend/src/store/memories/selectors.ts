@@ -1,0 +1,43 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { memoryDays, subjectFinder, type SubjectFinder } from "@/domain/memories/memoryDays";
+import { withStory } from "@/domain/memories/story";
+import { nameOrPartner } from "@/domain/notes/words";
+import type { Memory, MemoryPhoto } from "@/domain/records/model";
+import { readMember } from "@/domain/records/read";
+
+import { selectTimeline } from "../dates/selectors";
+import { selectLocale, selectToday } from "../phone/slice";
+import {
+  selectCounter,
+  selectLedger,
+  selectMemberId,
+  selectMemories,
+  selectMemoryPhotos,
+  selectOwnDates,
+} from "../records/selectors";
+import type { State } from "../types";
+
+export const selectSubjectFinder = createSelector(
+  [selectCounter, selectOwnDates, selectToday, selectLocale],
+  (counter, dates, today, locale): SubjectFinder =>
+    counter ? subjectFinder(counter, dates, today, locale) : () => null,
+);
+
+export const selectMemoryDays = createSelector([selectMemories, selectSubjectFinder], memoryDays);
+
+export const selectStory = createSelector([selectTimeline, selectMemoryDays], withStory);
+
+export function selectAuthorName(state: State, { addedBy }: Memory): string {
+  if (addedBy === selectMemberId(state)) return "You";
+  return nameOrPartner(readMember(addedBy, selectLedger(state).members?.[addedBy]).nickname);
+}
+
+const selectPhotosById = createSelector(
+  [selectMemoryPhotos],
+  (photos) => new Map(photos.map((photo) => [photo.id, photo])),
+);
+
+export function selectMemoryPhoto(state: State, memory: Memory | null): MemoryPhoto | null {
+  return memory?.photoId ? (selectPhotosById(state).get(memory.photoId) ?? null) : null;
+}

@@ -1,0 +1,85 @@
+import { scaledDown, scaleForArea } from "@/domain/geometry";
+import type { MemorySubject } from "@/domain/memories/memoryDays";
+import { memoryTextRule } from "@/domain/memories/memoryForm";
+import { PHOTO_QUALITY } from "@/domain/photos/intake";
+import { Problem } from "@/domain/Problem";
+import type { Changes } from "@/domain/records/changes";
+import type { Memory, MemoryPhoto } from "@/domain/records/model";
+import { photoFile, thumbnailFile } from "@/domain/records/photoFile";
+import { exists } from "@/domain/records/read";
+
+import { type PhotoDraft, writePhoto } from "../photos/intake";
+import { selectLedger, selectMemberId, selectMemories } from "../records/selectors";
+import { currentStorage, saveChanges } from "../records/thunks";
+import type { State, Thunk } from "../types";
+
+export interface MemoryForm {
+  text: string;
+  /** The photo that the memory has, or a newly picked one. */
+  photo: MemoryPhoto | PhotoDraft | null;
+}
+
+/** Sharp across a phone's width at twice its points, and an eighth of a stored photo. */
+const THUMBNAIL_PIXELS = 720 * 540;
+
+/** An edit saves a new memory in the place of `old`, since a memory's record never changes. */
+export function saveMemory(subject: MemorySubject, form: MemoryForm, old: Memory | null): Thunk {
+  return async (dispatch, getState, { clock, random }) => {
+    const { photo } = form;
+    const { text } = memoryTextRule(photo !== null).validateSync({ text: form.text });
+    const draft = photo && "jpeg" in photo ? photo : null;
+    const photoId = photo && ("id" in photo ? photo.id : random.uuid());
+    if (old?.text === text && old.photoId === photoId) return;
+    const added = draft && photoId && { [photoId]: await dispatch(writePhoto(photoId, draft)) };
+    const { occasionKey, title, day } = subject;
+    const addedBy = selectMemberId(getState());
+    const memory = { occasionKey, title, day, text, photoId, addedBy, createdAt: clock.now() };
+    const removed = old ? removalOf(getState(), old, photoId) : {};
+    await dispatch(
+      saveChanges({
+        memoryPhotos: { ...added, ...removed.memoryPhotos },
+        memories: { [random.uuid()]: memory, ...removed.memories },
+      }),
+    );
+  };
+}
+
+export function deleteMemory(memory: Memory): Thunk {
+  return async (dispatch, getState) => dispatch(saveChanges(removalOf(getState(), memory, null)));
+}
+
+function removalOf(state: State, memory: Memory, keptPhotoId: string | null): Changes {
+  const { id, photoId, addedBy } = memory;
+  if (addedBy !== selectMemberId(state)) throw new Problem("Only its writer can change a memory.");
+  // Edits on an old phone and a new one can leave two memories with one photo.
+  const isStillUsed =
+    photoId === keptPhotoId ||
+    selectMemories(state).some((other) => other.id !== id && other.photoId === photoId);
+  const memoryPhotos = photoId && !isStillUsed ? { [photoId]: null } : {};
+  return { memories: { [id]: null }, memoryPhotos };
+}
+
+/** The address of a small copy, which is made on first use. Null until the photo has arrived. */
+export function thumbnailUri(
+  photo: MemoryPhoto,
+  signal: AbortSignal,
+): Thunk<Promise<string | null>> {
+  return async (dispatch, getState, { images, runExclusive }) => {
+    const { files } = dispatch(currentStorage());
+    const name = thumbnailFile(photo.id);
+    const render = async (): Promise<string | null> => {
+      const original = signal.aborted ? null : await files.uri(photoFile(photo.id));
+      if (!original) return null;
+      const size = scaledDown(photo, scaleForArea(photo, THUMBNAIL_PIXELS));
+      const jpeg = await images.render(original, { size, quality: PHOTO_QUALITY });
+      await runExclusive("storage", async () => {
+        // A photo that was deleted meanwhile must leave no copy behind.
+        if (exists(selectLedger(getState()).memoryPhotos?.[photo.id]))
+          await files.write(name, jpeg);
+      });
+      return files.uri(name);
+    };
+    // One at a time, since a decoded photo takes tens of megabytes.
+    return (await files.uri(name)) ?? runExclusive("photos", render);
+  };
+}
