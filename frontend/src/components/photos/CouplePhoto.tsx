@@ -1,14 +1,14 @@
 import { type ReactNode, useCallback, useEffect, useEffectEvent, useState } from "react";
 
-import type { Photo } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
 import { useFileUri } from "@/hooks/useFileUri";
 
-import { CoverImage } from "./CoverImage";
+import { CoverImage, type Framing } from "./CoverImage";
 import { PhotoWash } from "./PhotoWash";
 
 interface Props {
-  photo: Omit<Photo, "order"> | null;
+  /** One with a `uri` is drawn from there, and not from the stored files. */
+  photo: (Framing & { id: string; uri?: string }) | null;
   /** Shows when there is no photo, or its file is missing or damaged. */
   fallback?: ReactNode;
   /** The image is drawn, or it is known that there will be none. */
@@ -17,7 +17,8 @@ interface Props {
 
 /** Covers its parent with a stored photo, keeping the focus point in view. */
 export function CouplePhoto({ photo, fallback = <PhotoWash />, onSettled }: Props): ReactNode {
-  const uri = useFileUri(photo && photoFile(photo.id));
+  const stored = useFileUri(photo && !photo.uri ? photoFile(photo.id) : null);
+  const uri = photo?.uri ?? stored;
   const [loadedUri, setLoadedUri] = useState<typeof uri>(null);
   const [brokenUri, setBrokenUri] = useState<typeof uri>(null);
   const onLoad = useCallback(() => setLoadedUri(uri), [uri]);

@@ -4,6 +4,7 @@ export const TEXT_LIMITS = {
   title: 40,
   caption: 30,
   nickname: 24,
+  cardLine: 60,
   note: 140,
   memory: 500,
 } as const;

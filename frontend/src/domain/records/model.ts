@@ -135,6 +135,10 @@ export interface CardRecord {
   milestoneKey: string;
   style: string;
   accent?: string;
+  /** What the user put on it: a stored photo, a line of their own and a hearted note. */
+  photoId?: string | null;
+  line?: string;
+  noteId?: string | null;
   createdAt: Instant;
 }
 
