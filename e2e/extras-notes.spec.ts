@@ -54,7 +54,7 @@ test("a note for a chosen day is on the widget that morning, with both apps clos
   await button(alex, "Open later").click();
   await alex.page.getByLabel("Opens on").fill("2026-06-15");
   await button(alex, "Choose this day").click();
-  await expect(alex.page.getByText("Pick tomorrow or a later day.")).toBeVisible();
+  await expect(alex.page.getByText("Pick a day that is still ahead for you both.")).toBeVisible();
   await alex.expectAccessible();
   await alex.page.getByLabel("Opens on").fill("2026-06-20");
   await button(alex, "Choose this day").click();

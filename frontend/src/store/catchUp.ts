@@ -28,7 +28,8 @@ export function catchUp(): Thunk {
     await run([publishWidgets(), scheduleReminders()]);
     await run([checkStore(), publishPushToken()]);
     await run([syncNow()]);
-    await run([publishWidgets(), scheduleReminders(), refreshNotesWidget()]);
+    await run([publishWidgets(), refreshNotesWidget()]);
+    await run([scheduleReminders()]);
   };
 }
 

@@ -8,6 +8,7 @@ import {
   selectMediaNotesLeft,
   selectOpeningDay,
   selectPartnerHearsNothing,
+  selectPartnerToken,
 } from "@/store/notes/selectors";
 import { selectLocale } from "@/store/phone/slice";
 import { colors, radii, space, withAlpha } from "@/theme";
@@ -18,23 +19,34 @@ import { Icon, Text } from "../ui";
 /** The hints don't scroll, so any larger they would leave the thread no room. */
 const GROWTH = 1.2;
 
+const UNHEARD = {
+  title: "Partner's notifications are off",
+  detail: "Your note still reaches their widget.",
+};
+const LATE = {
+  title: "Your notes may be late",
+  detail: "Their phone looks for them only now and then.",
+};
+
 /** What is worth knowing before sending. It is small, since it stays in view with the keyboard. */
 export function ComposerHints(): ReactNode {
   const unheard = useAppSelector(selectPartnerHearsNothing);
+  const takesPush = useAppSelector(selectPartnerToken) !== null;
+  const warning = unheard ? UNHEARD : !takesPush && LATE;
   const left = useAppSelector(selectMediaNotesLeft);
   const opensOn = useAppSelector(selectOpeningDay);
   const locale = useAppSelector(selectLocale);
   return (
     <>
-      {unheard && (
+      {warning && (
         <View role="status" style={styles.banner}>
           <Icon name="bell" size={18} tone="gold" />
           <View style={styles.words}>
             <Text variant="label" maxFontSizeMultiplier={GROWTH}>
-              Partner&apos;s notifications are off
+              {warning.title}
             </Text>
             <Text variant="caption" tone="secondary" maxFontSizeMultiplier={GROWTH}>
-              Your note still reaches their widget.
+              {warning.detail}
             </Text>
           </View>
         </View>

@@ -5,16 +5,17 @@ import { object } from "yup";
 import { type Day, plusDays } from "@/domain/calendar";
 import { openingDayRule } from "@/domain/notes/rules";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { selectOpeningDay } from "@/store/notes/selectors";
+import { selectLaterToday, selectOpeningDay } from "@/store/notes/selectors";
 import { draftEdited } from "@/store/notes/slice";
-import { selectToday } from "@/store/phone/slice";
+import { selectPartner } from "@/store/sharing/selectors";
 
 import { Button, DayField, IconButton, Sheet, Text } from "../ui";
 
 export function OpenLaterButton(): ReactNode {
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(selectOpeningDay);
-  const today = useAppSelector(selectToday);
+  const today = useAppSelector(selectLaterToday);
+  const knowsTheirDay = useAppSelector((state) => Boolean(selectPartner(state)?.timeZone));
   const tomorrow = plusDays(today, 1);
   const [visible, setVisible] = useState(false);
 
@@ -60,6 +61,11 @@ export function OpenLaterButton(): ReactNode {
           error={form.errors.day}
           onChange={(day) => void form.setFieldValue("day", day)}
         />
+        {!knowsTheirDay && (
+          <Text variant="caption" tone="muted">
+            If that day has already begun where they are, your note opens at once.
+          </Text>
+        )}
       </Sheet>
     </>
   );

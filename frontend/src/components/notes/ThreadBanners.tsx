@@ -1,14 +1,24 @@
-import type { ReactNode } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
 import type { Note } from "@/domain/notes/note";
-import { useAppSelector } from "@/hooks/useStore";
-import { selectBuriedNote, selectHasDamagedNotes } from "@/store/notes/selectors";
-import { selectLocale } from "@/store/phone/slice";
+import { useServices } from "@/hooks/useServices";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import {
+  selectBuriedNote,
+  selectHasDamagedNotes,
+  selectIsDeliveryStuck,
+  selectIsUnsending,
+} from "@/store/notes/selectors";
+import { notesChanged } from "@/store/notes/slice";
+import { dismissNoteAlerts } from "@/store/notes/widget/alerts";
+import { selectIsOnScreen, selectLocale } from "@/store/phone/slice";
 import { space } from "@/theme";
 
 import { Banner, Button } from "../ui";
+import { DeliveryBanner } from "./DeliveryBanner";
 
 interface Props {
   onOpen: (note: Note) => void;
@@ -18,9 +28,35 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
   const damaged = useAppSelector(selectHasDamagedNotes);
   const buried = useAppSelector(selectBuriedNote);
   const locale = useAppSelector(selectLocale);
-  if (!damaged && !buried) return null;
+  const stuck = useAppSelector(selectIsDeliveryStuck);
+  const unsending = useAppSelector(selectIsUnsending);
+  const isOnScreen = useAppSelector(selectIsOnScreen);
+  const dispatch = useAppDispatch();
+  const { log } = useServices();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isOnScreen)
+        dispatch(dismissNoteAlerts()).catch((error) => log.error("Clearing alerts failed", error));
+    }, [isOnScreen, dispatch, log]),
+  );
+
+  function open(note: Note): void {
+    onOpen(note);
+    dispatch(notesChanged({ openedId: note.id }));
+  }
+
+  if (!damaged && !buried && !stuck && !unsending) return null;
   return (
     <View style={styles.banners}>
+      {stuck && <DeliveryBanner />}
+      {unsending && (
+        <Banner
+          kind="warning"
+          title="Unsending your note…"
+          message="It may still be on their widget."
+        />
+      )}
       {damaged && (
         <Banner
           kind="warning"
@@ -34,7 +70,7 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
           variant="quiet"
           icon="mail"
           label={`Open your note for ${formatDay(buried.opensOn, locale, "dayAndMonth")}`}
-          onPress={() => onOpen(buried)}
+          onPress={() => open(buried)}
         />
       )}
     </View>

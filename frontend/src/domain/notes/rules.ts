@@ -12,7 +12,7 @@ export const noteTextRule = textRule(TEXT_LIMITS.note).trim().required("Write a 
 export function openingDayRule(today: Day): StringSchema<string> {
   return dayRule.test(
     "ahead",
-    "Pick tomorrow or a later day.",
+    "Pick a day that is still ahead for you both.",
     (day) => !isDay(day) || day > today,
   );
 }

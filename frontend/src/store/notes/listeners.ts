@@ -7,6 +7,7 @@ import { CloudError } from "@/services/CloudStore";
 import { attemptDelivery, waitForRetry } from "./delivery/attempt";
 import { receiptByRelay, receiveByRelay } from "./delivery/inbox";
 import { publishPushToken, selectTakesPushes } from "./delivery/push";
+import { wireWakeUps } from "./delivery/wakePartner";
 import { lookForEarlierThread } from "./earlierThread";
 import { selectNextEntryId, selectPair, selectPartnerName } from "./selectors";
 import {
@@ -16,6 +17,7 @@ import {
   selectNotesRevision,
   selectOutbox,
 } from "./slice";
+import { wireReadMarks } from "./storage/readMarks";
 import { keepDraft, openNotes } from "./thread";
 import { refreshNotesWidget } from "./widget/refresh";
 import { selectIsOnline, selectIsOnScreen, selectToday } from "../phone/slice";
@@ -60,6 +62,8 @@ export function wireNotes(wiring: Wiring): void {
     },
   });
   wireDelivery(wiring);
+  wireWakeUps(wiring);
+  wireReadMarks(wiring);
 }
 
 function wireDelivery({ services, dispatch, getState, listen, watch }: Wiring): void {

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import type { Day } from "@/domain/calendar";
-import { hasFailed, isEntryOf, noteState, type NoteState } from "@/domain/notes/delivery";
+import { type Day, dayAt } from "@/domain/calendar";
+import { hasFailed, hasLeft, isEntryOf, noteState, type NoteState } from "@/domain/notes/delivery";
 import { byStamp, isShown, type Note, type Thread } from "@/domain/notes/note";
 import { TUG_LASTS_MS } from "@/domain/notes/widgetFile";
 import { nameOrPartner } from "@/domain/notes/words";
@@ -34,6 +34,7 @@ import {
   selectFeaturedNote,
   selectFreeMediaNotes,
   selectHasOlderNotes,
+  selectOpenedId,
   selectOutbox,
   selectPages,
   selectWaitingTug,
@@ -123,6 +124,22 @@ export const selectPendingEntries = createSelector(
       .sort(byStamp),
 );
 
+/** Something has had its first try, and has still not left this phone. */
+export const selectIsDeliveryStuck = createSelector(
+  [selectPendingEntries, selectAttempts],
+  (entries, attempts) =>
+    entries.some((entry) => !hasLeft(entry) && attempts[entry.id] !== "asking"),
+);
+
+/** An unsent note may still be on the partner's widget. */
+export const selectIsUnsending = createSelector(
+  [selectPendingEntries, selectPartnerToken],
+  (entries, token) =>
+    entries.some(
+      (entry) => entry.change === "unsend" && (!hasLeft(entry) || Boolean(token && entry.push)),
+    ),
+);
+
 /** Those that owe a push which could go now. */
 export const selectUnpushedEntries = createSelector(
   [selectPendingEntries, selectPartnerToken, selectIsOnline, selectIsActiveDevice],
@@ -165,6 +182,13 @@ export function selectNoteState(state: State, { id }: Note): NoteState {
 export const selectMediaNotesLeft = (state: State): number =>
   Math.max(0, selectAllowance(state).mediaNotes - selectFreeMediaNotes(state).length);
 
+/** Today, for whichever of the two is further ahead, as far as the partner shares their time zone. */
+export function selectLaterToday(state: State): Day {
+  const [today, zone] = [selectToday(state), selectPartner(state)?.timeZone];
+  const theirs = zone ? dayAt(selectNow(state), zone) : today;
+  return theirs > today ? theirs : today;
+}
+
 /** The day chosen for the next note, unless it has come. */
 export function selectOpeningDay(state: State): Day | null {
   const { opensOn } = selectDraft(state);
@@ -177,6 +201,7 @@ export const selectHasNotes = (state: State): boolean =>
 /** A note for a chosen day that is on the widget now, while later notes lie on top of it in the thread. */
 export function selectBuriedNote(state: State): Note | null {
   const featured = selectFeaturedNote(state);
+  if (featured?.id === selectOpenedId(state)) return null;
   return featured?.opensOn && featured.id !== selectThread(state).at(-1)?.id ? featured : null;
 }
 

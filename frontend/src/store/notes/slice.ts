@@ -27,6 +27,10 @@ interface NotesState {
   hasEarlierThread: boolean;
   /** The partner's note that the widget shows today. */
   featured: Note | null;
+  /** The partner's notes for a chosen day that the widget shows, or will. */
+  dated: Note[];
+  /** The last such note that was opened from the top of the thread. */
+  openedId: string | null;
   /** A tug that has yet to be felt. */
   tug: Note | null;
 }
@@ -43,6 +47,8 @@ const initialState: NotesState = {
   freeMediaNotes: [],
   hasEarlierThread: false,
   featured: null,
+  dated: [],
+  openedId: null,
   tug: null,
 };
 
@@ -104,6 +110,8 @@ export const notesSlice = createSlice({
     selectFreeMediaNotes: (state) => state.freeMediaNotes,
     selectHasEarlierThread: (state) => state.hasEarlierThread,
     selectFeaturedNote: (state) => state.featured,
+    selectDatedNotes: (state) => state.dated,
+    selectOpenedId: (state) => state.openedId,
     selectWaitingTug: (state) => state.tug,
   },
 });
@@ -128,5 +136,7 @@ export const {
   selectFreeMediaNotes,
   selectHasEarlierThread,
   selectFeaturedNote,
+  selectDatedNotes,
+  selectOpenedId,
   selectWaitingTug,
 } = notesSlice.selectors;

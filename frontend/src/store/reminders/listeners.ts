@@ -1,3 +1,4 @@
+import { selectOpeningAlerts } from "../notes/widget/alerts";
 import type { Wiring } from "../types";
 import { whenIdle } from "../whenIdle";
 import { selectNextReminderDay, selectReminderSettings } from "./selectors";
@@ -5,5 +6,6 @@ import { scheduleReminders } from "./thunks";
 
 export function wireReminders({ watch }: Wiring): void {
   watch(selectReminderSettings, whenIdle(scheduleReminders));
+  watch(selectOpeningAlerts, whenIdle(scheduleReminders));
   watch(selectNextReminderDay, whenIdle(scheduleReminders));
 }

@@ -3,6 +3,7 @@ import isEqual from "fast-deep-equal";
 import { REMINDER_LOG, type ReminderLog, reviewLog } from "@/domain/reminders/log";
 import { planReminders } from "@/domain/reminders/plan";
 
+import { selectOpeningAlerts } from "../notes/widget/alerts";
 import { selectIsOnScreen } from "../phone/slice";
 import { selectStorageId } from "../records/selectors";
 import { currentStorage } from "../records/thunks";
@@ -26,7 +27,7 @@ export function scheduleReminders(): Thunk {
       const planned = settings ? planReminders(settings, now) : [];
       const scheduled = planned.filter((reminder) => !rung.some(({ id }) => id === reminder.id));
 
-      await notifications.schedule(scheduled);
+      await notifications.schedule([...scheduled, ...selectOpeningAlerts(getState())]);
       // Someone who has the app open sees the day on Home, and may yet pick a later time today.
       const shown = settings && !selectIsOnScreen(getState()) ? missed : [];
       for (const reminder of shown) await notifications.show(reminder);

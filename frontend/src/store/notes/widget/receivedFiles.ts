@@ -18,7 +18,7 @@ import { selectNow, selectTimeZone, selectToday } from "../../phone/slice";
 import { currentStorage } from "../../records/thunks";
 import type { Thunk } from "../../types";
 import { readWidgetFile } from "../../widgets/containerFiles";
-import { notesChanged } from "../slice";
+import { notesChanged, selectDatedNotes } from "../slice";
 import type { NoteStore } from "../storage/NoteStore";
 import { withNoteStore } from "../storage/saveNotes";
 import { readStrokes } from "../thread";
@@ -38,7 +38,9 @@ export function writeReceivedFiles(partner: MemberId): Thunk<Promise<boolean>> {
       ),
     );
     const { showing, wanted } = widgetNotes(recent, selectToday(state), selectTimeZone(state));
-    dispatch(notesChanged({ featured: showing }));
+    const forDays = wanted.filter(({ opensOn }) => opensOn);
+    const isSame = isEqual(forDays, selectDatedNotes(getState()));
+    dispatch(notesChanged({ featured: showing, ...(!isSame && { dated: forDays }) }));
 
     let changed = false;
     for (const note of wanted) {

@@ -16,6 +16,7 @@ import { selectPair, selectPairThreads, selectPartnerName, selectThread } from "
 import { notesChanged } from "../slice";
 
 const { receivedNotes, unsentNotes, noteImages, notes } = WIDGET_FOLDERS;
+const NO_NOTES: Note[] = [];
 
 /** Makes the container and the extension's key match the stored notes, with one reload at most. */
 export function refreshNotesWidget(): Thunk {
@@ -26,7 +27,7 @@ export function refreshNotesWidget(): Thunk {
       try {
         await dispatch(takePushedNotes());
         if (pair) changes.push(await dispatch(writeReceivedFiles(pair.partner)));
-        else dispatch(notesChanged({ featured: null, tug: null }));
+        else dispatch(notesChanged({ featured: null, dated: NO_NOTES, tug: null }));
       } finally {
         if (changes.includes(true)) await widgets.reload();
       }
