@@ -17,7 +17,7 @@ const OCCASIONS = [
   "Long walk",
 ];
 
-export type CoupleName = "day99" | "anniversary" | "apart" | "heavy";
+export type CoupleName = "day99" | "anniversary" | "apart" | "heavy" | "story";
 
 export const COUPLES: Record<CoupleName, Couple> = {
   day99: { title: "Day 99", on: () => ({ counter: { days: 99, photos: 1 } }) },
@@ -65,6 +65,22 @@ export const COUPLES: Record<CoupleName, Couple> = {
           kind: DATE_KINDS[index % DATE_KINDS.length],
           remind7: true,
           remind3: true,
+        })),
+      },
+    }),
+  },
+  story: {
+    title: "500 memories",
+    on: (today) => ({
+      plus: "lifetime",
+      counter: {
+        startDate: plusDays(today, -25_040),
+        photos: 1,
+        notes: 15_000,
+        memories: Array.from({ length: 500 }, (_, index) => ({
+          occasionKey: `d${(Math.floor(index / 2) + 1) * 100}`,
+          text: `${OCCASIONS[index % OCCASIONS.length]}. `.repeat(1 + (index % 20)),
+          picture: index % 8,
         })),
       },
     }),

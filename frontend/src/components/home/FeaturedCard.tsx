@@ -8,7 +8,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectActivePhoto } from "@/store/plus/selectors";
 import { selectCounter } from "@/store/records/selectors";
 import { editCounter } from "@/store/records/thunks";
-import { colors, space, withAlpha } from "@/theme";
+import { colors, sizes, space, withAlpha } from "@/theme";
 
 import { CounterCard } from "../counter/CounterCard";
 import { EditCounterSheet } from "../counter/EditCounterSheet";
@@ -56,7 +56,11 @@ export function FeaturedCard({ occasion }: Props): ReactNode {
         picture={
           <>
             <CouplePhoto photo={photo} />
-            {occasion && <Confetti key={occasion.key} depth={2.6} />}
+            {occasion && (
+              <View style={styles.belowControls}>
+                <Confetti key={occasion.key} depth={2} />
+              </View>
+            )}
           </>
         }
         aside={toggle}
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
     alignItems: "flex-start",
     gap: space.sm,
   },
+  belowControls: { position: "absolute", top: sizes.target + space.md, right: 0, left: 0 },
   toggle: { minWidth: 128, backgroundColor: withAlpha(colors.input, 0.85) },
 });
