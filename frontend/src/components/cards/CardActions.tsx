@@ -23,8 +23,8 @@ export function CardActions({ face, choices }: Props): ReactNode {
   const [saving, sharing] = [useCommand(), useCommand()];
   const original = useRef<View>(null);
   const [denied, setDenied] = usePhotoDenial();
-  const [settledId, setSettledId] = useState<string>();
-  const waiting = face.photo !== null && face.photo.id !== settledId;
+  const [settledIds, setSettledIds] = useState<Record<number, string | undefined>>({});
+  const waiting = face.photos.some(({ id }, window) => id !== settledIds[window]);
 
   function capture(): Promise<string> {
     if (!original.current) throw new Error("The card has left the screen");
@@ -71,7 +71,7 @@ export function CardActions({ face, choices }: Props): ReactNode {
           ref={original}
           face={face}
           width={CARD_SIZE.width / PixelRatio.get()}
-          onPhotoSettled={() => setSettledId(face.photo?.id)}
+          onPhotoSettled={(window, id) => setSettledIds((ids) => ({ ...ids, [window]: id }))}
         />
       </View>
     </>

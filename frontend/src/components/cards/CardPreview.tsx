@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useSize } from "@/components/ui";
+import { Button, useSize } from "@/components/ui";
 import { CARD_SIZE } from "@/domain/cards/card";
 import { spokenCard } from "@/domain/cards/words";
 import { colors, radii } from "@/theme";
@@ -10,12 +10,17 @@ import { type CardFace, CardView } from "./CardView";
 
 interface Props {
   face: CardFace;
+  onPersonalise: () => void;
 }
 
+/** The button lies over the empty foot of the card, and hangs this far below it. */
+const OVERHANG = 20;
+
 /** The card, as large as the room that the controls leave. */
-export function CardPreview({ face }: Props): ReactNode {
+export function CardPreview({ face, onPersonalise }: Props): ReactNode {
   const [room, measure] = useSize();
-  const width = room && Math.min(room.width, (room.height * CARD_SIZE.width) / CARD_SIZE.height);
+  const width =
+    room && Math.min(room.width, ((room.height - OVERHANG) * CARD_SIZE.width) / CARD_SIZE.height);
 
   return (
     <View onLayout={measure} style={styles.room}>
@@ -23,7 +28,7 @@ export function CardPreview({ face }: Props): ReactNode {
         <View
           accessible
           role="img"
-          aria-label={spokenCard(face.words, face.design.figures)}
+          aria-label={spokenCard(face.words, face.design)}
           style={styles.card}
         >
           <View aria-hidden>
@@ -31,14 +36,24 @@ export function CardPreview({ face }: Props): ReactNode {
           </View>
         </View>
       )}
+      <Button
+        compact
+        variant="quiet"
+        icon="pencil"
+        label="Personalise"
+        onPress={onPersonalise}
+        style={styles.button}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 240, alignItems: "center", justifyContent: "center" },
+  room: { flexGrow: 1, minHeight: 260, alignItems: "center", justifyContent: "flex-end" },
+  button: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.raised },
   card: {
     position: "absolute",
+    bottom: OVERHANG,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.outline,

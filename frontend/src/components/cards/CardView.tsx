@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { CouplePhoto } from "@/components/photos/CouplePhoto";
 import type { Accent } from "@/domain/accents";
-import { CARD_SIZE, type CardDesign, type CardWords } from "@/domain/cards/card";
+import { CARD_SIZE, type CardDesign, type CardPhoto, type CardWords } from "@/domain/cards/card";
 import { dusk } from "@/domain/cards/dusk";
-import type { Photo } from "@/domain/records/model";
 
 import { CardLayers } from "./CardLayers";
 import { CardWindow } from "./CardWindow";
@@ -14,20 +13,20 @@ export interface CardFace {
   design: CardDesign;
   words: CardWords;
   accent: Accent;
-  photo: Photo | null;
+  /** One for each of the design's windows, in order. A window with none gets a drawing. */
+  photos: CardPhoto[];
 }
 
 interface Props {
   face: CardFace;
   /** In points. The height follows. */
   width: number;
-  onPhotoSettled?: () => void;
+  onPhotoSettled?: (window: number, photoId: string | undefined) => void;
   ref?: Ref<View>;
 }
 
 export function CardView({ face, width, onPhotoSettled, ref }: Props): ReactNode {
-  const { design, words, accent, photo } = face;
-  const { frame } = design.photo;
+  const { design, words, accent, photos } = face;
   const scale = width / CARD_SIZE.width;
 
   return (
@@ -37,14 +36,22 @@ export function CardView({ face, width, onPhotoSettled, ref }: Props): ReactNode
       style={[styles.card, { width, height: CARD_SIZE.height * scale }]}
     >
       <CardLayers layers={design.behind} size={CARD_SIZE} scale={scale} />
-      <CardWindow {...design.photo} scale={scale}>
-        <CouplePhoto
-          photo={photo}
-          fallback={<CardLayers layers={dusk(frame, accent)} size={frame} scale={scale} />}
-          onSettled={onPhotoSettled}
-        />
-      </CardWindow>
-      <CardLayers layers={design.inFront} size={CARD_SIZE} scale={scale} slots={words} />
+      {[design.photo, ...(design.morePhotos ?? [])].map(({ frame, ...window }, index) => (
+        <CardWindow key={index} frame={frame} {...window} scale={scale}>
+          <CouplePhoto
+            key={photos[index]?.id}
+            photo={photos[index] ?? null}
+            fallback={<CardLayers layers={dusk(frame, accent)} size={frame} scale={scale} />}
+            onSettled={() => onPhotoSettled?.(index, photos[index]?.id)}
+          />
+        </CardWindow>
+      ))}
+      <CardLayers
+        layers={design.inFront}
+        size={CARD_SIZE}
+        scale={scale}
+        slots={{ ...words, ...design.slots }}
+      />
     </View>
   );
 }

@@ -1,13 +1,16 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo } from "react";
+import { shallowEqual } from "react-redux";
 
 import { Button, EmptyState, Screen } from "@/components/ui";
 import { BIRTHDAY_STYLES, MILESTONE_STYLES } from "@/domain/cards/styles";
 import { occasionWords } from "@/domain/cards/words";
+import { occasionKeyOf } from "@/domain/memories/memoryDays";
 import { isBirthday } from "@/domain/milestones/birthday";
 import { type CardParams, occasionAt } from "@/domain/milestones/cardRoute";
 import { anniversaryYear } from "@/domain/milestones/occasions";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectPhotosOfOccasion } from "@/store/cards/selectors";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { selectCounter, selectOwnDates } from "@/store/records/selectors";
 
@@ -22,6 +25,10 @@ export function MilestoneCardScreen(): ReactNode {
   const occasion = useMemo(
     () => counter && occasionAt({ key, years }, counter, dates),
     [key, years, counter, dates],
+  );
+  const memoryPhotos = useAppSelector(
+    (state) => selectPhotosOfOccasion(state, occasion && occasionKeyOf(occasion)),
+    shallowEqual,
   );
 
   if (!counter || !occasion) {
@@ -52,11 +59,12 @@ export function MilestoneCardScreen(): ReactNode {
       key={occasion.key}
       title="Your card"
       action={ourYear}
-      milestoneKey={occasion.key}
+      milestoneKey={occasionKeyOf(occasion)}
       cardStyles={isBirthday(occasion) ? BIRTHDAY_STYLES : MILESTONE_STYLES}
       feature="cardStyles"
       content={words}
       words={words}
+      ownPhotos={memoryPhotos}
     />
   );
 }

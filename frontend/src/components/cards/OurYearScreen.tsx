@@ -7,12 +7,14 @@ import { YEAR_STYLES } from "@/domain/cards/styles";
 import { clamp } from "@/domain/clamp";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectYearsTogether } from "@/store/cards/selectors";
+import { selectAllowance } from "@/store/plus/selectors";
 
 import { CardMaker } from "./CardMaker";
 import { useYearContent } from "./useYearContent";
 
 export function OurYearScreen(): ReactNode {
   const wholeYears = useAppSelector(selectYearsTogether);
+  const { yearStats } = useAppSelector(selectAllowance);
   const asked = parseInt(useLocalSearchParams<{ year?: string }>().year ?? "", 10);
   const year = clamp(asked || wholeYears, 1, wholeYears + 1);
   const content = useYearContent(year);
@@ -54,8 +56,11 @@ export function OurYearScreen(): ReactNode {
       milestoneKey={`our_year_${year}`}
       cardStyles={YEAR_STYLES}
       feature="yearStats"
+      plusStyle="story"
       content={content}
       words={content.words}
+      ownPhotos={yearStats ? content.photos : []}
+      notes={content.heartedNotes}
     />
   );
 }

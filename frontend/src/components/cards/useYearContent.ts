@@ -3,6 +3,8 @@ import { useEffect, useState } from "react";
 import type { YearContent } from "@/domain/cards/ourYear";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { gatherYear } from "@/store/cards/gatherYear";
+import { selectMemoryDays } from "@/store/memories/selectors";
+import { selectThread } from "@/store/notes/selectors";
 import { selectIsOnScreen, selectToday } from "@/store/phone/slice";
 import { selectCounter, selectPhotos } from "@/store/records/selectors";
 
@@ -15,6 +17,8 @@ export function useYearContent(year: number): YearContent | null {
   const isOnScreen = useAppSelector(selectIsOnScreen);
   const counter = useAppSelector(selectCounter);
   const photos = useAppSelector(selectPhotos);
+  const memoryDays = useAppSelector(selectMemoryDays);
+  const thread = useAppSelector(selectThread);
 
   useEffect(() => {
     if (!isOnScreen) return;
@@ -23,7 +27,7 @@ export function useYearContent(year: number): YearContent | null {
     return () => {
       wanted = false;
     };
-  }, [dispatch, year, today, isOnScreen, counter, photos]);
+  }, [dispatch, year, today, isOnScreen, counter, photos, memoryDays, thread]);
 
   return content;
 }

@@ -49,7 +49,7 @@ const PITCHES: Record<PlusFeature, Pitch> = {
   },
   yearStats: {
     title: "Your whole year",
-    sentence: "See your days, hours, notes and photos in three looks.",
+    sentence: "Tell your year with its own photos, days and figures, in four looks.",
   },
   accents: {
     title: "Pick your thread",

@@ -1,10 +1,23 @@
 import type { Accent } from "../accents";
-import type { Rect } from "../geometry";
+import type { Point, Rect } from "../geometry";
 import type { CountWords } from "../milestones/words";
-import type { Layer } from "../widget/scene";
+import type { Photo } from "../records/model";
+import type { Layer, Slots } from "../widget/scene";
 
 /** In pixels, which are also the units that cards are designed in. */
 export const CARD_SIZE = { width: 1080, height: 1920 } as const;
+
+export interface CardPhoto extends Pick<Photo, "id" | "width" | "height" | "focus"> {
+  /** For one from the phone's library, which the app doesn't store. */
+  uri?: string;
+}
+
+export interface CardNote {
+  id: string;
+  text: string;
+  /** A nickname. */
+  author: string;
+}
 
 export interface PhotoWindow {
   frame: Rect;
@@ -16,7 +29,12 @@ export interface PhotoWindow {
 export interface CardDesign {
   behind: Layer[];
   photo: PhotoWindow;
+  morePhotos?: PhotoWindow[];
   inFront: Layer[];
+  /** The centre of the user's own line, where the foot of the photo won't do. */
+  ownLineAt?: Point;
+  /** Any more of the couple's words that it shows. A screen reader says them too. */
+  slots?: Slots;
   /** Any figures that it shows, for a screen reader to say. */
   figures?: CountWords[];
 }
@@ -38,8 +56,13 @@ export type CardWords = {
 export interface CardStyle<Content> {
   id: string;
   name: string;
-  design: (accent: Accent, content: Content) => CardDesign;
+  hasPlaceForNote?: boolean;
+  design: (accent: Accent, content: Content, note?: CardNote) => CardDesign;
 }
 
 /** The first is free. */
 export type CardStyles<Content> = readonly [CardStyle<Content>, ...CardStyle<Content>[]];
+
+export function distinctPhotos(photos: readonly CardPhoto[]): CardPhoto[] {
+  return [...new Map(photos.map((photo) => [photo.id, photo])).values()];
+}

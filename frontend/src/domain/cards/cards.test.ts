@@ -3,10 +3,14 @@ import { describe, expect, it } from "vitest";
 import { ownDate } from "../../../../dev/samples/dates";
 import { ACCENTS } from "../accents";
 import type { CardDesign, CardWords } from "./card";
-import { yearContent, yearSpan } from "./ourYear";
+import { yearFigures, yearSpan } from "./ourYear";
+import { withOwnLine } from "./ownLine";
 import { BIRTHDAY_STYLES, MILESTONE_STYLES, YEAR_STYLES } from "./styles";
 import { occasionWords, spokenCard } from "./words";
+import { storyCard } from "./year/story";
+import { yearMoments } from "./yearStory";
 import { type CardParams, occasionAt } from "../milestones/cardRoute";
+import { occasionsBetween } from "../milestones/occasions";
 import type { Counter } from "../records/model";
 import { fillSlots } from "../widget/slots";
 import { fitText } from "../widget/text/fitText";
@@ -25,7 +29,8 @@ const wordsFor = (params: CardParams, today = "2026-06-15", label = "Together") 
 
 function year(number: number, now: string, notesSent = 0, photosAdded = 0, counting = counter) {
   const span = yearSpan(counting.startDate, number, "Europe/Berlin");
-  return yearContent(counting, span, { notesSent, photosAdded }, Date.parse(now), "en-US");
+  const figures = yearFigures(counting, span, { notesSent, photosAdded }, Date.parse(now), "en-US");
+  return { ...figures, photos: [], moments: [] };
 }
 
 describe("a milestone card", () => {
@@ -132,7 +137,8 @@ describe("Our Year", () => {
 describe("every design", () => {
   const STORY_BAR = 250;
 
-  function expectFitForAStory({ photo, inFront }: CardDesign, words: CardWords) {
+  function expectFitForAStory({ photo, inFront, slots }: CardDesign, cardWords: CardWords) {
+    const words = { ...cardWords, ...slots };
     const texts = inFront.filter((layer) => layer.kind === "text");
     for (const { frame } of [photo, ...texts]) {
       expect(frame.y).toBeGreaterThanOrEqual(STORY_BAR);
@@ -158,6 +164,16 @@ describe("every design", () => {
     }
   });
 
+  it("Story has room for three photos, four long titles, the longest note and a line", () => {
+    const moments = Array(4).fill({ date: "30 Sept", title: "会".repeat(40) });
+    const content = { ...year(58, "2090", 15_000, 20), moments, photos: [{}, {}, {}] };
+    const note = { text: "ЖДУ ТЕБЯ, ".repeat(14), author: "Alex" };
+    expectFitForAStory(
+      withOwnLine(storyCard(ACCENTS.red, content, note), "会".repeat(60)),
+      content.words,
+    );
+  });
+
   it.each(YEAR_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
     const years = [
       year(1, "2024-02-28"),
@@ -166,4 +182,16 @@ describe("every design", () => {
     ];
     for (const content of years) expectFitForAStory(design(ACCENTS.red, content), content.words);
   });
+});
+
+it("tells a year by its memories, then its own dates, then milestones spread across it", () => {
+  const source = { counting: counter, hasPlus: true, dates: dates.slice(0, 1) };
+  const occasions = occasionsBetween(source, "2024-02-29", "2025-02-28");
+  const remembered = [{ occasionKey: "d100", title: "100 days", day: "2024-06-08" }];
+  expect(yearMoments(remembered, occasions, "en-US").map(({ title }) => title)).toEqual([
+    "First kiss",
+    "100 days",
+    "6 months",
+    "1 year",
+  ]);
 });

@@ -13,7 +13,7 @@ import {
   type TimeZone,
   yearsMonthsDays,
 } from "../calendar";
-import type { CardWords } from "./card";
+import type { CardNote, CardPhoto, CardWords } from "./card";
 import { amountWords, cardWords, togetherWords } from "./words";
 import type { CountWords } from "../milestones/words";
 import type { Counter } from "../records/model";
@@ -21,7 +21,7 @@ import type { Counter } from "../records/model";
 type Counting = Pick<Counter, "startDate" | "firstDayIsOne" | "label">;
 
 /** One of a couple's years, from the midnight that begins it to the midnight of its anniversary. */
-interface YearSpan {
+export interface YearSpan {
   /** From 1. */
   year: number;
   firstDay: Day;
@@ -31,17 +31,25 @@ interface YearSpan {
   timeZone: TimeZone;
 }
 
-interface YearTally {
+interface YearTotals {
   notesSent: number;
   photosAdded: number;
 }
 
-export interface YearContent {
+interface YearFigures {
   words: CardWords;
   /** None is zero. */
   figures: CountWords[];
   /** From 0 to 1. */
   progress: number;
+}
+
+export interface YearContent extends YearFigures {
+  /** Those of the year's memories, then those that were added in it. */
+  photos: CardPhoto[];
+  moments: { date: string; title: string }[];
+  /** What the user can choose from. None goes on a card by itself. */
+  heartedNotes: CardNote[];
 }
 
 export function yearSpan(startDate: Day, year: number, timeZone: TimeZone): YearSpan {
@@ -57,13 +65,13 @@ export function firstDayOfYearOn(startDate: Day, day: Day): Day {
 }
 
 /** A year that is still going counts up to now. */
-export function yearContent(
+export function yearFigures(
   counter: Counting,
   span: YearSpan,
-  { notesSent, photosAdded }: YearTally,
+  { notesSent, photosAdded }: YearTotals,
   now: Instant,
   locale: string,
-): YearContent {
+): YearFigures {
   const { year, firstDay, anniversary, begins, ends } = span;
   const isOver = now >= ends;
   const today = dayAt(now, span.timeZone);

@@ -10,6 +10,7 @@ import { circleCard } from "./year/circle";
 import { coverCard } from "./year/cover";
 import { mosaicCard } from "./year/mosaic";
 import { receiptCard } from "./year/receipt";
+import { storyCard } from "./year/story";
 
 export const MILESTONE_STYLES: CardStyles<CardWords> = [
   { id: "thread", name: "Thread", design: threadCard },
@@ -27,6 +28,7 @@ export const BIRTHDAY_STYLES: CardStyles<CardWords> = [
 
 export const YEAR_STYLES: CardStyles<YearContent> = [
   { id: "circle", name: "Circle", design: circleCard },
+  { id: "story", name: "Story", design: storyCard, hasPlaceForNote: true },
   { id: "cover", name: "Cover", design: coverCard },
   { id: "mosaic", name: "Mosaic", design: mosaicCard },
   { id: "receipt", name: "Receipt", design: receiptCard },

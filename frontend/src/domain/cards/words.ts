@@ -1,6 +1,6 @@
 import { type Day, daysBetween, formatDay, formatNumber } from "../calendar";
 import { offeredLabel } from "../label";
-import type { CardWords } from "./card";
+import type { CardDesign, CardWords } from "./card";
 import { ageOn, isBirthday } from "../milestones/birthday";
 import { isOwn, type Occasion } from "../milestones/occasions";
 import { readOwnDate } from "../milestones/ownDates";
@@ -76,8 +76,16 @@ export function cardWords({ count, unit, title, days }: Subject, locale: string)
   return { number: count, phrase: unit, title, from, to, span };
 }
 
-export function spokenCard(words: CardWords, figures: CountWords[] = []): string {
+export function spokenCard(
+  words: CardWords,
+  { figures = [], slots = {} }: Partial<CardDesign> = {},
+): string {
   const { title, number, phrase, span } = words;
   const said = figures.map(({ count, unit }) => `${count} ${unit}`);
-  return [`${title}: ${number} ${phrase}`, span, ...said].join(", ");
+  return [
+    `${title}: ${number} ${phrase}`,
+    span,
+    ...said,
+    ...Object.values(slots).filter(Boolean),
+  ].join(", ");
 }

@@ -6,7 +6,7 @@ import { saveChanges } from "../records/thunks";
 import type { Thunk } from "../types";
 import { selectKeptCard } from "./selectors";
 
-export type CardChoices = Pick<CardRecord, "milestoneKey" | "style" | "accent">;
+export type CardChoices = Omit<CardRecord, "id" | "createdAt">;
 
 /** Draws the card, and gives the image's address. */
 type Capture = () => Promise<string>;
@@ -18,7 +18,7 @@ export function saveCard(
   return async (dispatch, _, { photoLibrary, haptics }) => {
     const outcome = await photoLibrary.save(await capture());
     if (outcome === "denied") return outcome;
-    await dispatch(keepRecord(choices));
+    await dispatch(keepCard(choices));
     haptics.play("success");
     dispatch(noticeRaised({ tone: "success", text: "Saved to Photos" }));
     dispatch(goodMomentCame());
@@ -29,11 +29,11 @@ export function saveCard(
 export function shareCard(choices: CardChoices, capture: Capture): Thunk {
   return async (dispatch, _, { shareSheet }) => {
     await shareSheet.shareImage(await capture());
-    await dispatch(keepRecord(choices));
+    await dispatch(keepCard(choices));
   };
 }
 
-function keepRecord(choices: CardChoices): Thunk {
+export function keepCard(choices: CardChoices): Thunk {
   return (dispatch, getState, { clock, random }) => {
     const kept = selectKeptCard(getState(), choices.milestoneKey);
     const cards = kept

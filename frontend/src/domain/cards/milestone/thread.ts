@@ -37,6 +37,7 @@ export function threadCard({ shape, text, gradient: [, deep] }: Accent): CardDes
       panel(inset(BELOW_CURVE, -RIM), PALETTE.linen, FOOT_CORNER + RIM),
     ],
     photo: { frame: ARCH, corners: { top: ARCH.width / 2, bottom: FOOT_CORNER } },
+    ownLineAt: { x: 410, y: 1060 },
     inFront: [
       ...thread(shape, tiedAcross()),
       write("{title}", 296, 42, { ...TITLE, color: PALETTE.linen }),

@@ -43,7 +43,7 @@ export function ticketCard({ gradient: [ink, deep] }: Accent, { number }: CardWo
     photo: { frame: box(170, 380, 740, 560), corners: { top: 20, bottom: 20 } },
     inFront: [
       write("ADMIT TWO", 333, 34, { ...CAPITALS, tracking: 9, color: ink }),
-      write("{number}", 1146, 220, { font: FONTS.serif, color: ink }),
+      write("{number}", 1132, 210, { font: FONTS.serif, color: ink }),
       write("{phrase}", 1224, 58, { font: FONTS.serif }),
       write("{title}", 1284, 34, { ...TITLE, color: PALETTE.softInk }),
       from("FROM", 1392, 22, small),

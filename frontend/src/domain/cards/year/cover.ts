@@ -34,6 +34,7 @@ export function coverCard(
         .map((_, index) => filled(box(LEFT + share * (index + 1), 1396, 2, 150), PALETTE.kraft)),
     ],
     photo: { frame: box(LEFT, 580, WIDTH, 740) },
+    ownLineAt: { x: 400, y: 1226 },
     inFront: [
       centredColumn(WIDTH + 20, ink)("Our Year", 466, 216, { font: FONTS.serif }),
       write(words.title.toUpperCase(), 551, 26, CAPITALS),

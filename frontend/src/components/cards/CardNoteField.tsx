@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Field, Text } from "@/components/ui";
+import type { CardNote } from "@/domain/cards/card";
+import { space } from "@/theme";
+
+import { ChoiceStrip } from "./ChoiceStrip";
+
+interface Props {
+  notes: readonly CardNote[];
+  /** A note's id. */
+  value: string | null;
+  onChange: (noteId: string | null) => void;
+}
+
+const NO_NOTE: CardNote = { id: "", text: "No note", author: "" };
+
+export function CardNoteField({ notes, value, onChange }: Props): ReactNode {
+  const chosen = notes.find(({ id }) => id === value) ?? NO_NOTE;
+  const hint =
+    notes.length > 0
+      ? "Anyone who sees the card can read it."
+      : "Put a heart on one of this year's notes, and you can add it here.";
+
+  return (
+    <Field label="A hearted note" hint={hint}>
+      {notes.length > 0 && (
+        <ChoiceStrip
+          label="A hearted note"
+          items={[NO_NOTE, ...notes]}
+          chosenId={chosen.id}
+          spoken={({ text }) => text}
+          onChoose={({ id }) => onChange(id || null)}
+        >
+          {(note) => (
+            <View style={[styles.note, note === NO_NOTE && styles.none]}>
+              <Text variant="detail" numberOfLines={3}>
+                {note.text}
+              </Text>
+            </View>
+          )}
+        </ChoiceStrip>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { width: 168, minHeight: 88, justifyContent: "center", padding: space.md },
+  none: { width: "auto" },
+});
