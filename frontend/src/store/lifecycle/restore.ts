@@ -14,7 +14,7 @@ import type { Round } from "../replication/Round";
 import { changeKeyring } from "../sharing/keyring";
 import { newClaim } from "../sync/activeDevice";
 import { adoptCatalog, UNREADABLE_COPY } from "../sync/adoptCatalog";
-import { findCloudCopy, privateFolder } from "../sync/cloudCopy";
+import { findCloudCopy, holdsWholeCopy, privateFolder } from "../sync/cloudCopy";
 import { selectSyncOutcome, syncEnded } from "../sync/slice";
 import { openRound, syncNow, withSyncPaused } from "../sync/syncNow";
 import type { Thunk } from "../types";
@@ -50,7 +50,13 @@ export function replaceCloudCounter(): Thunk {
 
 /** For a phone whose copy has gone from the cloud, once its owner has said that they still want it there. */
 export function uploadAgain(): Thunk {
-  return takeOver((round) => setDeviceRole(round.account, undefined));
+  return takeOver((round) => async (dispatch) => {
+    // Another phone may have saved a counter there since, which the next sync then finds.
+    if (await holdsWholeCopy(round)) return dispatch(setDeviceRole(round.account, undefined));
+    const remains = await unlessDamaged(() => findCloudCopy(round), round.onSkipped);
+    const claim = remains && !remains.format1 ? dispatch(newClaim("replace", remains.writer)) : undefined;
+    await dispatch(setDeviceRole(round.account, claim));
+  });
 }
 
 export function turnOnCloud(): Thunk {

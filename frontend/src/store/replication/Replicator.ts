@@ -175,7 +175,8 @@ export class Replicator<Header> {
     });
 
     const digest = await this.digestOf(chunks);
-    const merged = state.now.merged === digest ? null : state.now.merged;
+    // Equal digests already say that all is merged, and a write to say so would cost the peer a read.
+    const merged = state.now.merged === digest ? own.merged : state.now.merged;
     const unreadable = Object.keys(state.now.unreadable).sort();
     const indexOf = ({ rollUp, rolledUp }: KnownIndex): Bytes =>
       pack(
@@ -199,7 +200,7 @@ export class Replicator<Header> {
           recentSince(next.rolledUp, entries),
           await digestOf(services.cipher, bytes),
         ];
-        state.set({ own: { ...next, item, digest, recent, published } });
+        state.set({ own: { ...next, item, digest, merged, recent, published } });
         return true;
       })
       .finally(() => state.save());

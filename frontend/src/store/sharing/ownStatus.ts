@@ -1,4 +1,4 @@
-import { millisecondsInHour } from "date-fns/constants";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { selectIsOnScreen, selectNotificationPermission, selectTimeZone } from "../phone/slice";
 import { selectIsActiveDevice, selectSelf } from "../records/selectors";
@@ -7,7 +7,7 @@ import type { Thunk } from "../types";
 import { selectChannel } from "./selectors";
 
 /** Each change costs both phones a sync, so an unchanged status is renewed only this often. */
-const RENEW_AFTER_MS = 6 * millisecondsInHour;
+const RENEW_AFTER_MS = millisecondsInDay;
 
 /** Keeps what the partner sees of this phone up to date. */
 export function publishOwnStatus(): Thunk {
