@@ -81,7 +81,6 @@ export class MemoryCloud {
       },
       remove: async (space, name) => void enter(space, "write").items.delete(name),
       // Neither real cloud tells a running app of a change.
-      onChange: () => () => undefined,
       createSpace: async () => this.newAddress(account),
       reserveAddress: async () => (this.layout === "one_address" ? null : this.newAddress(account)),
       openSpace: async (inviter) => {

@@ -41,7 +41,6 @@ export function withConditions(cloud: CloudStore, conditions: Conditions): Cloud
     stat: (...item) => call(() => cloud.stat(...item)),
     list: (space) => call(() => cloud.list(space)),
     remove: (...item) => call(() => cloud.remove(...item)),
-    onChange: (listener) => cloud.onChange(listener),
     createSpace: () => call(() => cloud.createSpace()),
     reserveAddress: () => call(() => cloud.reserveAddress()),
     openSpace: (inviter) => call(() => cloud.openSpace(inviter)),

@@ -39,7 +39,7 @@ export function reportFullCloud(system: System, { setCloudFull }: Hardware): voi
 export function relayOver(network: Network, relay: Relay, dropsAcks: () => boolean): Relay {
   let stopFollowing: Unsubscribe | undefined;
   return {
-    connect(seat, onEvent) {
+    connect(member, onEvent) {
       let joined = false;
       const hear: typeof onEvent = (event) => {
         if (event.type === "joined") joined = true;
@@ -47,7 +47,7 @@ export function relayOver(network: Network, relay: Relay, dropsAcks: () => boole
         if (event.type !== "ack" || !dropsAcks()) onEvent(event);
       };
       const follow = (online: boolean): void => {
-        if (online) return relay.connect(seat, hear);
+        if (online) return relay.connect(member, hear);
         relay.disconnect();
         if (joined) hear({ type: "disconnected" });
       };

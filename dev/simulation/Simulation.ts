@@ -29,7 +29,7 @@ export interface Person {
 /** Something that a person wrote. Its mark is its text, or lies in its image's bytes. */
 export interface Item {
   mark: string;
-  kind: "note" | "date" | "photo";
+  kind: "note" | "date" | "photo" | "memory";
   author: Person;
   step: number;
   /** The pairing that it was written in. */
@@ -52,9 +52,9 @@ export interface Couple {
   isCutOff: boolean;
 }
 
-/** A heart or an unsend. */
+/** A change to something that was written before. */
 export interface Amendment {
-  kind: "heart" | "unsend";
+  kind: "heart" | "unsend" | "delete";
   mark: string;
   by: Person;
   step: number;
@@ -68,7 +68,7 @@ export class Simulation {
   readonly items = new Map<string, Item>();
   /** By the id of their shared space. */
   readonly couples = new Map<string, Couple>();
-  readonly amendments: Amendment[] = [];
+  amendments: Amendment[] = [];
   step = 0;
 
   constructor(

@@ -1,3 +1,4 @@
+import { deleteMemory, saveMemory } from "@/store/memories/thunks";
 import { sendPhoto, sendText, setHeart, unsendNote } from "@/store/notes/send";
 import { keepPhoto } from "@/store/photos/intake";
 import { selectCounter, selectMemberId } from "@/store/records/selectors";
@@ -6,7 +7,7 @@ import { selectChannel } from "@/store/sharing/selectors";
 import type { Thunk } from "@/store/types";
 
 import { markedPhoto, markOf, shownOn } from "./marks";
-import type { Amendment, Item, Person, Simulation } from "./Simulation";
+import type { Item, Person, Simulation } from "./Simulation";
 import { ownDate } from "../samples/dates";
 import type { TestPhone } from "../testing/TestPhone";
 
@@ -46,28 +47,41 @@ function write(
   };
 }
 
-function amend(kind: Amendment["kind"]): Step {
+/** An app that dies midway may or may not have removed the item, but one that refuses has not. */
+async function removing(item: Item, command: Promise<unknown>): Promise<void> {
+  const { mayBeGone } = item;
+  item.mayBeGone = true;
+  await command.catch((error: unknown) => {
+    item.mayBeGone = mayBeGone;
+    throw error;
+  });
+}
+
+function amend(kind: "heart" | "unsend"): Step {
   return (simulation, by, choice) =>
     simulation.use(by.phone, async () => {
       const note = pick((await shownOn(by.phone)).notes, choice);
       const item = simulation.items.get(note?.mark ?? "");
       if (!note || !item) return;
-      if (kind === "unsend" && item.author === by) item.mayBeGone = true;
+      if (kind === "unsend" && item.author !== by) return;
       const isCurrent = item.sharedId === simulation.sharedIdOf(by.phone);
-      await by.phone.dispatch(kind === "heart" ? setHeart(note, true) : unsendNote(note));
+      if (kind === "heart") await by.phone.dispatch(setHeart(note, true));
+      else await removing(item, by.phone.dispatch(unsendNote(note)));
       if (isCurrent)
         simulation.amendments.push({ kind, by, mark: item.mark, step: simulation.step });
     });
 }
 
 function remove(table: "dates" | "photos"): Step {
-  return (simulation, { phone }, choice) =>
-    simulation.use(phone, async () => {
-      const shown = pick((await shownOn(phone))[table], choice);
+  return (simulation, by, choice) =>
+    simulation.use(by.phone, async () => {
+      const shown = pick((await shownOn(by.phone))[table], choice);
       const item = simulation.items.get(shown?.mark ?? "");
       if (!shown || !item) return;
-      item.mayBeGone = true;
-      await phone.dispatch(saveChanges({ [table]: { [shown.id]: null } }));
+      const isCurrent = item.sharedId === simulation.sharedIdOf(by.phone);
+      await removing(item, by.phone.dispatch(saveChanges({ [table]: { [shown.id]: null } })));
+      if (isCurrent)
+        simulation.amendments.push({ kind: "delete", by, mark: item.mark, step: simulation.step });
     });
 }
 
@@ -81,6 +95,20 @@ function addDate(title: string): Thunk {
   };
 }
 
+function addMemory(mark: string): Thunk {
+  const subject = { occasionKey: mark, title: "A day", day: "2020-05-01" };
+  return saveMemory(subject, { text: mark, photo: markedPhoto(mark) }, null);
+}
+
+const forgetMemory: Step = (simulation, person, choice) =>
+  simulation.use(person.phone, async () => {
+    const memory = pick((await shownOn(person.phone)).memories, choice);
+    const item = simulation.items.get(memory?.text ?? "");
+    if (!item || memory?.addedBy !== person.phone.select(selectMemberId)) return;
+    item.mayBeGone = true;
+    await person.phone.dispatch(deleteMemory(memory));
+  });
+
 export const EVERYDAY_STEPS = {
   sendText: write("note", sendText),
   sendPhoto: write("note", (mark) => sendPhoto(markedPhoto(mark))),
@@ -89,6 +117,8 @@ export const EVERYDAY_STEPS = {
   unsend: amend("unsend"),
   addDate: write("date", addDate),
   addPhoto: write("photo", (mark) => keepPhoto(markedPhoto(mark))),
+  addMemory: write("memory", addMemory),
+  deleteMemory: forgetMemory,
   deleteDate: remove("dates"),
   deletePhoto: remove("photos"),
   editLabel: (simulation, { phone }) =>

@@ -4,7 +4,8 @@ import { bringBackCounter, startCounter } from "@/store/lifecycle/counters";
 import { cancelInvite, createInvite } from "@/store/lifecycle/invite";
 import { stopJoining } from "@/store/lifecycle/join";
 import { leaveSharing, deleteAllData } from "@/store/lifecycle/leave";
-import { restoreFromCloud, uploadAgain } from "@/store/lifecycle/restore";
+import { replaceCloudCounter, restoreFromCloud, uploadAgain } from "@/store/lifecycle/restore";
+import { confirmSamePartner, selectAsksAboutEarlierThread } from "@/store/notes/earlierThread";
 import { selectCounter, selectRoot } from "@/store/records/selectors";
 import {
   selectChannel,
@@ -12,6 +13,7 @@ import {
   selectInvite,
   selectJoining,
 } from "@/store/sharing/selectors";
+import { UNREADABLE_COPY } from "@/store/sync/adoptCatalog";
 import { selectSyncOutcome } from "@/store/sync/slice";
 import { syncNow } from "@/store/sync/syncNow";
 
@@ -92,20 +94,39 @@ function writeOffLosses({ items, people, couples, step }: Simulation, loser: Per
   loser.kept = new Set([...loser.kept].filter((mark) => held.has(mark) || loser.synced.has(mark)));
 }
 
+/** A cloud that was emptied in the middle of a sync can be left with an index and nothing else. */
+async function restoreOrReplace({ phone, unhealed }: Person): Promise<void> {
+  try {
+    await phone.dispatch(restoreFromCloud());
+  } catch (error) {
+    const isUnreadable = error instanceof Error && error.message === UNREADABLE_COPY;
+    if (!isUnreadable || !unhealed.has("cloud")) throw error;
+    if (!phone.select(selectCounter))
+      await phone.dispatch(startCounter({ startDate: "2020-01-01" }));
+    await phone.dispatch(replaceCloudCounter());
+  }
+}
+
 /** Answers what a phone asks about its cloud, as someone who wants their counter would. */
 export function answerCloudQuestions(simulation: Simulation, person: Person): Promise<boolean> {
   const { phone } = person;
   return simulation.use(phone, async () => {
     await phone.dispatch(syncNow());
     const { status } = phone.select(selectSyncOutcome);
-    if (status === "other_counter" || status === "replaced")
-      await phone.dispatch(restoreFromCloud());
+    if (status === "other_counter" || status === "replaced") await restoreOrReplace(person);
     if (status === "copy_gone") await phone.dispatch(uploadAgain());
     if (status === "synced" && !phone.select(selectCounter) && !phone.select(selectJoining)) {
       await phone.dispatch(startCounter({ startDate: "2020-01-01" }));
     }
     if (phone.select(selectSyncOutcome).status === "synced") person.unhealed.clear();
   });
+}
+
+function startOver(simulation: Simulation, person: Person): Promise<boolean> {
+  person.movedAt = simulation.step;
+  person.unhealed.add("phone");
+  writeOffLosses(simulation, person);
+  return answerCloudQuestions(simulation, person);
 }
 
 export const LIFE_STEPS = {
@@ -137,7 +158,15 @@ export const LIFE_STEPS = {
   importBackup: ending(({ phone, backup }) => backup && importFile(phone, backup)),
   addFromBackup: (simulation, { phone, backup }) =>
     backup &&
-    simulation.use(phone, async () => phone.dispatch(addFromBackup(await openFile(phone, backup)))),
+    simulation.use(phone, async () => {
+      // It brings back what has been deleted since.
+      simulation.amendments = simulation.amendments.filter(({ kind }) => kind !== "delete");
+      await phone.dispatch(addFromBackup(await openFile(phone, backup)));
+    }),
+  confirmSamePartner: (simulation, { phone }) =>
+    simulation.use(phone, async () => {
+      if (phone.select(selectAsksAboutEarlierThread)) await phone.dispatch(confirmSamePartner());
+    }),
 
   async changePhone(simulation, person, choice) {
     const { phone: old, name } = person;
@@ -150,10 +179,14 @@ export const LIFE_STEPS = {
     if (staysOn) person.oldPhone = old;
     else old.switchOff();
     person.phone = await simulation.newPhone({ cloudAccount: name, cloud: old.inspect().cloud });
-    person.movedAt = simulation.step;
-    person.unhealed.add("phone");
-    writeOffLosses(simulation, person);
-    await answerCloudQuestions(simulation, person);
+    await startOver(simulation, person);
+  },
+  /** The keychain outlives the app. */
+  async reinstall(simulation, person) {
+    person.phone.close();
+    person.phone.hardware.values.clear();
+    person.phone.hardware.files.clear();
+    await startOver(simulation, person);
   },
 
   answerCloudQuestions,

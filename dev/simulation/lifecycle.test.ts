@@ -5,7 +5,7 @@ import { afterEach, expect, test, vi } from "vitest";
 
 import { EVERYDAY_STEPS } from "./everydaySteps";
 import { answerCloudQuestions, LIFE_STEPS } from "./lifeSteps";
-import { expectPromisesKept, observe } from "./promises";
+import { expectCloudHoldsAll, expectPromisesKept, observe } from "./promises";
 import { Simulation } from "./Simulation";
 import { FakeCloudKit } from "../cloud/FakeCloudKit";
 import { startDrive } from "../drive/startDrive";
@@ -26,6 +26,12 @@ vi.mock("../testing/images", async (real) => ({
     measure: async () => ({ width: 4, height: 3 }),
     render: async () => new Uint8Array(),
   },
+}));
+// So that a short life splits chunks and rolls up indexes, as years of use would.
+vi.mock("@/domain/sync/limits", () => ({
+  MOST_NOTES_A_CHUNK: 2,
+  MOST_RECORDS_A_CHUNK: 4,
+  MOST_RECENT_ENTRIES: 3,
 }));
 // A pause depends on the real clock, and a run must replay exactly.
 vi.mock("@/store/timeSlice", () => ({ timeSlice: () => async () => {} }));
@@ -61,7 +67,10 @@ async function heal(simulation) {
 async function live(world, steps, phoneOptions) {
   const simulation = new Simulation(world, { cloudLatency: 100, ...phoneOptions });
   for (const name of ["A", "B", "C"]) await simulation.addPerson(name);
-  for (const [name, who, choice] of [["pair", 0, 0], ...steps]) {
+  await STEPS.pair(simulation, simulation.people[0], 0);
+  expect(simulation.sharedIdOf(simulation.people[1].phone)).not.toBeNull();
+
+  for (const [name, who, choice] of steps) {
     simulation.step += 1;
     world.setClock(world.now() + 1000);
     await STEPS[name](simulation, simulation.people[who], choice);
@@ -69,6 +78,7 @@ async function live(world, steps, phoneOptions) {
   }
   await heal(simulation);
   await simulation.until(expectPromisesKept(simulation));
+  await expectCloudHoldsAll(simulation, simulation.people[steps.length % 2]);
 }
 
 /** A failure prints its shortest script with a seed and a path: give them as SEED=… STEPS=…. */

@@ -1,18 +1,25 @@
 import type { Bytes } from "@/domain/bytes";
 import { type Note, noteFile } from "@/domain/notes/note";
+import type { Memory } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
 import type { PhotoDraft } from "@/store/photos/intake";
-import { selectCounter, selectOwnDates, selectPhotos } from "@/store/records/selectors";
+import {
+  selectCounter,
+  selectMemories,
+  selectOwnDates,
+  selectPhotos,
+} from "@/store/records/selectors";
 import { currentStorage } from "@/store/records/thunks";
 
 import { toDataUri } from "../testing/images";
 import { everythingOn, storedNotes } from "../testing/notes";
 import type { TestPhone } from "../testing/TestPhone";
 
-const MARK = /<\d+>/g;
+/** Long enough never to turn up by chance in sealed bytes. */
+const MARK = /<mark \d+>/g;
 
 export function markOf(serial: number): string {
-  return `<${serial}>`;
+  return `<mark ${serial}>`;
 }
 
 export function marksIn(text: string): Set<string> {
@@ -34,11 +41,12 @@ interface Shown {
   notes: (Note & { mark: string })[];
   photos: { id: string; mark: string }[];
   dates: { id: string; mark: string }[];
+  memories: (Memory & { mark: string })[];
 }
 
 /** What the screens of an open phone show. An image that is missing has the mark "missing". */
 export async function shownOn(phone: TestPhone): Promise<Shown> {
-  if (!phone.select(selectCounter)) return { notes: [], photos: [], dates: [] };
+  if (!phone.select(selectCounter)) return { notes: [], photos: [], dates: [], memories: [] };
   const { files } = phone.dispatch(currentStorage());
   const markIn = (bytes: Bytes | null): string =>
     Buffer.from(bytes ?? [])
@@ -52,5 +60,14 @@ export async function shownOn(phone: TestPhone): Promise<Shown> {
     ...note,
     mark: note.text ?? markIn(await files.read(noteFile(note) ?? "")),
   }));
-  return { dates, photos: await Promise.all(photos), notes: await Promise.all(notes) };
+  const memories = phone.select(selectMemories).map(async (memory) => ({
+    ...memory,
+    mark: markIn(await files.read(photoFile(memory.photoId ?? ""))),
+  }));
+  return {
+    dates,
+    memories: await Promise.all(memories),
+    photos: await Promise.all(photos),
+    notes: await Promise.all(notes),
+  };
 }

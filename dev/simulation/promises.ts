@@ -1,12 +1,14 @@
 import { expect } from "vitest";
 
 import { heartedBy } from "@/domain/notes/note";
+import { restoreFromCloud } from "@/store/lifecycle/restore";
 import { selectNoteState } from "@/store/notes/selectors";
 import { selectCounter, selectMemberId } from "@/store/records/selectors";
 import { selectIsSyncPending, selectSyncOutcome } from "@/store/sync/slice";
 
 import { marksOn, shownOn } from "./marks";
 import type { Couple, Person, Simulation } from "./Simulation";
+import type { TestPhone } from "../testing/TestPhone";
 
 /** Notes what each phone holds now, and whether it says that its cloud holds it too. */
 export function observe({ people }: Simulation): void {
@@ -48,6 +50,22 @@ export async function expectPromisesKept(simulation: Simulation): Promise<void> 
   }
 }
 
+/** Puts a phone's last "Synced" to the test, by restoring its cloud on a new one. */
+export async function expectCloudHoldsAll(simulation: Simulation, person: Person): Promise<void> {
+  const { phone: old, name } = person;
+  const viewOf = async (phone: TestPhone): Promise<unknown> => ({
+    ...(await simulation.until(shownOn(phone))),
+    sharedId: simulation.sharedIdOf(phone),
+    marks: [...marksOn(phone)].filter((mark) => !simulation.items.get(mark)?.mayBeGone).sort(),
+  });
+  const before = await viewOf(old);
+  simulation.world.switchOff();
+
+  const next = await simulation.newPhone({ cloudAccount: name });
+  await simulation.use(next, () => next.dispatch(restoreFromCloud()));
+  expect(await viewOf(next), `"Synced" told ${name} the truth`).toEqual(before);
+}
+
 async function expectNothingFellBetween(
   { items, amendments }: Simulation,
   sharedId: string,
@@ -55,11 +73,12 @@ async function expectNothingFellBetween(
 ): Promise<void> {
   const promise = "Nothing falls between two phones";
   const views = people.map(async ({ phone }) => {
-    const { notes, photos, dates } = await shownOn(phone);
+    const { notes, photos, dates, memories } = await shownOn(phone);
     const ours = notes.filter(({ mark }) => items.get(mark)?.sharedId === sharedId);
+    const remembered = memories.filter(({ text }) => items.get(text)?.sharedId === sharedId);
     return {
       counter: phone.select(selectCounter),
-      marks: [...ours, ...photos, ...dates].map(({ mark }) => mark),
+      marks: [...ours, ...photos, ...dates, ...remembered].map(({ mark }) => mark),
       hearts: Object.fromEntries(ours.map((note) => [note.mark, heartedBy(note)])),
     };
   });
@@ -74,6 +93,8 @@ async function expectNothingFellBetween(
     if (kind === "unsend") {
       for (const { phone } of people)
         expect(marksOn(phone), "Unsent stays unsent").not.toContain(mark);
+    } else if (kind === "delete") {
+      expect(ours?.marks, "Deleted stays deleted").not.toContain(mark);
     } else if (ours?.marks.includes(mark)) {
       expect(ours.hearts[mark], promise).toContain(by.phone.select(selectMemberId));
     }
@@ -93,7 +114,8 @@ function expectLeaveCameLast({ items }: Simulation, sharedId: string, couple: Co
   }
 }
 
-async function expectTruthOnScreen({ items, couples }: Simulation, person: Person): Promise<void> {
+async function expectTruthOnScreen(simulation: Simulation, person: Person): Promise<void> {
+  const { items, couples } = simulation;
   const promise = `The screen tells ${person.name} the truth`;
   const { phone } = person;
   expect(phone.select(selectSyncOutcome).status, promise).toBe("synced");
@@ -103,7 +125,8 @@ async function expectTruthOnScreen({ items, couples }: Simulation, person: Perso
     const reader = couple?.people.find((each) => each !== person);
     if (item?.author !== person || !reader || couple?.isCutOff) continue;
     const state = selectNoteState(phone.store.getState(), note);
-    expect(["delivered", "abandoned"], promise).toContain(state);
+    const hasParted = item.sharedId !== simulation.sharedIdOf(phone);
+    expect(hasParted ? ["delivered", "abandoned"] : ["delivered"], promise).toContain(state);
     if (state === "delivered" && !item.mayBeGone && reader.lostAt < item.step) {
       expect(marksOn(reader.phone), promise).toContain(item.mark);
     }

@@ -74,8 +74,8 @@ test("going offline cuts the relay, the cloud and the server", async () => {
   const phone = await world.phone();
   const { relay, cloud, invites } = phone.services;
   const events = [];
-  const seat = { deviceId: phone.select(selectDeviceId), sharedId: "a".repeat(32) };
-  relay.connect(seat, ({ type }) => events.push(type));
+  const member = { deviceId: phone.select(selectDeviceId), sharedId: "a".repeat(32) };
+  relay.connect(member, ({ type }) => events.push(type));
   await expect(invites.lookUp("0".repeat(64))).rejects.toMatchObject({ failure: "unknown" });
 
   phone.set({ online: false });

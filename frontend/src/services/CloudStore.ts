@@ -1,8 +1,6 @@
 import type { Bytes } from "@/domain/bytes";
 import type { ItemRef } from "@/domain/sync/cloudIndex";
 
-import type { Unsubscribe } from "./Unsubscribe";
-
 /** Where one member writes in a shared space. Opaque, and at most 512 characters. */
 export type SpaceAddress = string;
 
@@ -59,8 +57,6 @@ export interface CloudStore {
   /** A missing item is no error. */
   remove(space: Space, name: string, id?: string): Promise<void>;
   list(space: Space): Promise<CloudItem[]>;
-  /** A hint that another phone wrote something. It may come late, or never. */
-  onChange(listener: () => void): Unsubscribe;
   /** Makes a shared space, and gives this member's address in it. */
   createSpace(): Promise<SpaceAddress>;
   /** Where a joiner will write: a new folder on Drive; null on iCloud, where it is the inviter's address. */

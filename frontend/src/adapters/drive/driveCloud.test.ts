@@ -207,7 +207,7 @@ describe("a shared folder", () => {
     expect(namesIn(drive)).toEqual([]);
   });
 
-  test.each(["", "1/../about", "1/x' or name = 'seat", "1/x/key\r\nHost: y"])(
+  test.each(["", "1/../about", "1/x' or name = 'index", "1/x/key\r\nHost: y"])(
     "is never asked for at the address %j",
     async (address) => {
       const { drive, phone } = await driveForTest();

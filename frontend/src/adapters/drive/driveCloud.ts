@@ -43,7 +43,6 @@ export function createDriveCloud(settings: DriveSettings): CloudStore {
     list: async (space) => folderOf(space).list(),
     remove: async (space, ...item) => folderOf(space).remove(...item),
     // Drive tells only servers of a change.
-    onChange: () => () => undefined,
     createSpace: () => createSharedFolder(client),
     reserveAddress: () => createSharedFolder(client),
     openSpace: async (address) => folderOf({ address }).assertExists(),

@@ -140,7 +140,6 @@ export function createICloud(
       );
     },
     // A subscription speaks by silent push, and every silent push already runs a sync.
-    onChange: () => () => undefined,
     createSpace: () => share().catch(throwCloudError),
     reserveAddress: async () => null,
     openSpace: (inviter) => enter(inviter).catch(throwCloudError),

@@ -31,7 +31,7 @@ export function EraseGroup(): ReactNode {
     isOutOfReach && !phoneOnly && `${cloud} can't be reached now, and is cleared once it can.`,
     isSharing &&
       !phoneOnly &&
-      "You'll stop sharing, and your partner keeps their copy. Anything you sent that they haven't received stays sealed until they have it, for 30 days at most.",
+      "You'll stop sharing, and your partner keeps their copy. What you shared waits for them, sealed, for 30 days at most.",
     (isOutOfReach || isSharing) && !phoneOnly && "Uninstalling SinceWe first stops all of that.",
     purchase?.willRenew && "Your subscription goes on until you cancel it in the store.",
   ];

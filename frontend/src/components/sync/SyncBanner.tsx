@@ -44,8 +44,8 @@ export function SyncBanner(): ReactNode {
       return (
         <Banner
           {...look}
-          title={`Your counter is no longer in ${cloud}`}
-          action={{ label: "Save it there again", busy, onPress: () => run(uploadAgain, FAILURE) }}
+          title={`Your counter isn't in this ${cloud}`}
+          action={{ label: "Save it there", busy, onPress: () => run(uploadAgain, FAILURE) }}
         />
       );
     default:

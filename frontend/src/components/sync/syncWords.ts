@@ -58,7 +58,7 @@ export function syncWords({ status }: SyncOutcome, pending: boolean, cloud: stri
         icon: "cloud-off",
         brief: "Only on this phone",
         detail:
-          "It may have been deleted from another phone. Nothing syncs until you save it again, or delete it here too.",
+          "This may be another account, or the counter was deleted from another phone. Nothing syncs or is sent until you choose to save it there.",
       };
     case "failed":
       return {

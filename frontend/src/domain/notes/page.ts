@@ -17,6 +17,7 @@ import { isPlainObject } from "../records/shape";
 import { type Stamp, ZERO_STAMP } from "../records/stamp";
 import { bitsOf, cutIntoChunks, type Prefix } from "../sync/chunking";
 import type { ImageRef } from "../sync/image";
+import { MOST_NOTES_A_CHUNK } from "../sync/limits";
 
 /** The notes of one span of time, oldest first. A page is stored as one value, and synced as one chunk. */
 export interface Page {
@@ -45,9 +46,6 @@ export interface PackedNotes {
   rows: unknown[][];
 }
 
-/** About 8 KB of ordinary notes. The largest note takes 8 KB itself, so a page stays under 500 KB. */
-const MOST_NOTES = 48;
-
 export const PACKED_NOTES = objectFormat<PackedNotes>(
   2,
   ({ people, rows }) => Array.isArray(people) && Array.isArray(rows) && rows.every(Array.isArray),
@@ -74,8 +72,8 @@ export function withNotes(held: readonly Note[], arriving: readonly Note[]): Not
 }
 
 export function splitIfFull(page: Page): Page[] {
-  if (page.notes.length <= MOST_NOTES) return [page];
-  const parts = cutIntoChunks(page.notes, pageKeyOf, MOST_NOTES, page.prefix);
+  if (page.notes.length <= MOST_NOTES_A_CHUNK) return [page];
+  const parts = cutIntoChunks(page.notes, pageKeyOf, MOST_NOTES_A_CHUNK, page.prefix);
   return parts.map(([prefix, notes]) => ({ ...page, prefix, notes }));
 }
 

@@ -6,12 +6,11 @@ import { exists } from "./read";
 import type { Stamp } from "./stamp";
 import { bitsOf, cutIntoChunks } from "../sync/chunking";
 import type { ImageRef } from "../sync/image";
+import { MOST_RECORDS_A_CHUNK } from "../sync/limits";
 
 /** Each entry is checked by itself, so that a bad one costs no other. */
 export const RECORD_CHUNK: Format<unknown[]> = { version: 2, isValid: Array.isArray };
 
-/** About 8 KB of dates or photos. */
-const MOST_ROWS = 20;
 /** These hold a row or two, and share a chunk. */
 const SMALL_TABLES = ["counter", "widget", "members", "preferences"];
 
@@ -24,7 +23,7 @@ export function recordChunks(entries: readonly Entry[]): [name: string, entries:
   }
   const keyOf = ([, id]: Entry): string => bitsOf(id.slice(0, 8)).padEnd(32, "0");
   return [...groups].flatMap(([group, rows]) =>
-    cutIntoChunks(rows, keyOf, MOST_ROWS).map(([prefix, chunk]): [string, Entry[]] => [
+    cutIntoChunks(rows, keyOf, MOST_RECORDS_A_CHUNK).map(([prefix, chunk]): [string, Entry[]] => [
       `${group}.${prefix}`,
       chunk,
     ]),

@@ -64,8 +64,8 @@ const wordsWith = (cloud: string) =>
       "Restore it or choose which one to keep, then try again.",
     ],
     copy_gone: [
-      `Your counter is no longer in ${cloud}`,
-      "Choose on Home whether to save it there again, then try again.",
+      `Your counter isn't in this ${cloud}`,
+      "Choose on Home whether to save it there, then try again.",
     ],
     replaced: [
       "This phone is disconnected",

@@ -37,9 +37,6 @@ export interface CloudIndex<Header> {
   header: Header;
 }
 
-/** Past this many recent entries, all are rolled up anew. */
-export const MOST_RECENT_ENTRIES = 16;
-
 export const ROLL_UP = objectFormat<ChunkEntries>(2, (all) => Object.values(all).every(isEntry));
 
 export function indexFormat<Header>(
@@ -74,9 +71,12 @@ export function recentSince(rolledUp: ChunkEntries, entries: ChunkEntries): Rece
   return Object.fromEntries(changed.sort().map((name) => [name, entries[name] ?? null]));
 }
 
-/** Names one upload in `unreadable`. A chunk's item is overwritten, so its digest is part of it. */
-export function uploadName({ name }: ItemRef, digest = ""): string {
-  return `${name}@${digest}`;
+/**
+ * Names one upload in `unreadable`. A chunk goes by its digest, so that one which is refused again
+ * changes nothing in the reader's index, and the two phones don't answer each other for ever.
+ */
+export function uploadName({ name }: ItemRef, digest?: string): string {
+  return digest ?? name;
 }
 
 export function refOf({ name, id }: ItemRef): ItemRef {

@@ -1,4 +1,5 @@
 import { hex } from "@scure/base";
+import { millisecondsInWeek } from "date-fns/constants";
 
 import { dayAt } from "@/domain/calendar";
 import { latestStampIn } from "@/domain/records/ledger";
@@ -97,7 +98,8 @@ function isEmptyBeside(next: Identity): Thunk<Promise<boolean>> {
     if (!counter || !summary || isShared || Object.values(summary.counts).some(Boolean))
       return false;
     if (selectMemories(getState()).length > 0) return false;
-    const madeOn = dayAt(counter.createdAt, clock.timeZone());
+    const isRecent = clock.now() - counter.createdAt < millisecondsInWeek;
+    const madeOn = isRecent ? dayAt(counter.createdAt, clock.timeZone()) : null;
     return [madeOn, (await dispatch(summarizeCopy(next)))?.startDate].includes(counter.startDate);
   };
 }

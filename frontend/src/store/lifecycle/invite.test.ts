@@ -189,7 +189,10 @@ describe("each refusal has its own reason", () => {
   });
 
   test("too many tries", async ({ onTestFinished }) => {
-    const world = new World({}, await startTestServer({ WRONG_CODES_BURST: "1" }));
+    const world = new World(
+      {},
+      await startTestServer({ WRONG_CODES_BURST: "1", WRONG_CODES_PER_10_MINUTES: "1" }),
+    );
     onTestFinished(() => world.close());
     const sam = await world.phone();
     await expect(sam.join("AAAAAA", "Sam")).rejects.toMatchObject(refusal("unknown"));

@@ -1,6 +1,7 @@
 import { hex } from "@scure/base";
 import { millisecondsInHour } from "date-fns/constants";
 
+import { Problem } from "@/domain/Problem";
 import { type Belongings, blankCounterLike } from "@/domain/sharing/carryOver";
 import { CODE_RANDOM_BYTES, codeFrom, stretchCode } from "@/domain/sharing/code";
 import { publicKeyOf } from "@/domain/sharing/keyAgreement";
@@ -25,6 +26,7 @@ import type { Round } from "../replication/Round";
 import { newKey } from "../sealing";
 import { applyPairingEvent } from "../sharing/keyring";
 import { newTicket, sealPart } from "../sharing/sealedParts";
+import { selectFormerPartner } from "../sharing/selectors";
 import { storageOf } from "../storage/CounterStorage";
 import type { Identity } from "../storage/root";
 import { closeInvite } from "../sync/pairing/inviteReply";
@@ -52,9 +54,10 @@ export function prepareInviteCode(): Thunk {
 
 /** Resolves once the invite works with this phone off. If it fails, nothing is left open or has changed. */
 export function createInvite(request: InviteRequest): Thunk {
-  return translateErrors(async (dispatch) => {
+  return translateErrors(async (dispatch, getState) => {
+    const knewOfFormerPartner = selectFormerPartner(getState()) !== null;
     await Promise.all([dispatch(prepareInviteCode()), dispatch(requireSync())]);
-    await dispatch(withSyncPaused(openInvite(request)));
+    await dispatch(withSyncPaused(openInvite(request, knewOfFormerPartner)));
     await dispatch(syncNow());
   });
 }
@@ -74,13 +77,18 @@ export function cancelInvite(): Thunk {
   });
 }
 
-function openInvite({ nickname, afresh }: InviteRequest): Thunk {
+function openInvite({ nickname, afresh }: InviteRequest, knewOfFormerPartner: boolean): Thunk {
   return async (dispatch, getState, extra) => {
     const { clock, random } = extra;
     const round = await dispatch(openRound());
-    const home = await dispatch(requirePrivateSpace(round));
+    const privateSpace = await dispatch(requirePrivateSpace(round));
     await dispatch(closeInvite());
     dispatch(requireUnattached());
+    if (!knewOfFormerPartner && selectFormerPartner(getState())) {
+      throw new Problem(
+        "What your former partner added has just arrived. Say who this invite is for, then try again.",
+      );
+    }
 
     const copy = afresh
       ? await dispatch(fillFreshCopy(nickname, afresh))
@@ -107,7 +115,7 @@ function openInvite({ nickname, afresh }: InviteRequest): Thunk {
     try {
       await dispatch(applyPairingEvent({ type: "invite_drafted", invite: draft }));
       await dispatch(publishCounter(round, draft, copy));
-      await dispatch(listInvite(draft, copy, nickname, home));
+      await dispatch(listInvite(draft, copy, nickname, privateSpace));
       if (afresh) await dispatch(switchTo(copy));
     } catch (error) {
       await dispatch(endSharing("self"));
@@ -145,7 +153,12 @@ function publishCounter(round: Round, invite: Invite, { storageId }: Identity): 
 }
 
 /** The private space gets the invite first, so that whoever accepts it is known to this person's next phone. */
-function listInvite(invite: Invite, copy: Identity, nickname: string, home: PrivateSpace): Thunk {
+function listInvite(
+  invite: Invite,
+  copy: Identity,
+  nickname: string,
+  privateSpace: PrivateSpace,
+): Thunk {
   return async (dispatch, _, extra) => {
     const { cipher, device, invites } = extra;
     const {
@@ -169,7 +182,7 @@ function listInvite(invite: Invite, copy: Identity, nickname: string, home: Priv
       memberId: copy.memberId,
     };
 
-    await home.publishAsActive();
+    await privateSpace.publishAsActive();
     try {
       await invites.create(ticket, {
         preview: await sealPart(cipher, ticket, "preview", preview),
@@ -179,7 +192,7 @@ function listInvite(invite: Invite, copy: Identity, nickname: string, home: Priv
       if (!(error instanceof ServerError && error.failure === "taken")) throw error;
       const redraft = { ...invite, ...(await takeCode(extra)) };
       await dispatch(applyPairingEvent({ type: "invite_drafted", invite: redraft }));
-      await dispatch(listInvite(redraft, copy, nickname, home));
+      await dispatch(listInvite(redraft, copy, nickname, privateSpace));
     }
   };
 }

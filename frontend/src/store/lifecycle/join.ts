@@ -52,7 +52,7 @@ export function acceptInvite(
 ): Thunk {
   const accept: Thunk = async (dispatch, getState, { random }) => {
     const round = await dispatch(openRound());
-    const home = await dispatch(requirePrivateSpace(round));
+    const privateSpace = await dispatch(requirePrivateSpace(round));
     // Often both partners make an invite before one of them joins.
     await dispatch(closeInvite());
     dispatch(requireUnattached());
@@ -77,7 +77,7 @@ export function acceptInvite(
       rest: null,
     };
     await dispatch(applyPairingEvent({ type: "join_started", joining }));
-    await home.publishAsActive().catch(async (error: unknown) => {
+    await privateSpace.publishAsActive().catch(async (error: unknown) => {
       // Nobody has heard of it yet, so the invite is still good for another try.
       await dispatch(endSharing("self"));
       throw error;

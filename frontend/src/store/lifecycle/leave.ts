@@ -1,4 +1,4 @@
-import { type Task } from "@/domain/sharing/pairingState";
+import { type PendingTask, type Task, TASK_LIFETIME_MS } from "@/domain/sharing/pairingState";
 import { transition } from "@/domain/sharing/transition";
 import { mayWrite } from "@/domain/sync/activeDevice";
 
@@ -42,19 +42,29 @@ export function partWays(keeping: Keeping): Thunk {
 
 /** Clears the phone now, and the cloud as soon as it can. A phone that was replaced clears only itself. */
 export function deleteAllData(): Thunk {
-  return withSyncPaused(async (dispatch, getState) => {
+  return withSyncPaused(async (dispatch, getState, { clock }) => {
     const state = getState();
     const ending = {
       type: "ended",
       at: dispatch(nextStamp()),
       since: selectPairThreads(state)?.outgoing.since,
     } as const;
+    const root = selectRoot(state);
+    const isThisPhones = ({ account }: Task): boolean =>
+      root.devices[account ?? root.account ?? ""]?.role !== "replaced";
+    const latest = clock.now() + TASK_LIFETIME_MS;
+    const hurried = (task: PendingTask): PendingTask =>
+      task.kind === "close" && task.notBefore
+        ? { ...task, notBefore: Math.min(task.notBefore, latest) }
+        : task;
+
     await dispatch(
-      changeKeyring(({ pairing }) => ({
+      changeKeyring(({ pairing, tasks }) => ({
         pairing: { stage: "none" },
-        ...(selectOwnsCloudCopy(state)
-          ? { queue: [...transition(pairing, ending).tasks, ...eraseTasks(selectRoot(state))] }
-          : { tasks: [] }),
+        tasks: tasks.filter(isThisPhones).map(hurried),
+        queue: selectOwnsCloudCopy(state)
+          ? [...transition(pairing, ending).tasks, ...eraseTasks(root)].filter(isThisPhones)
+          : [],
       })),
     );
     await dispatch(erasePhone());

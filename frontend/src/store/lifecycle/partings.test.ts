@@ -2,11 +2,12 @@ import { describe, expect, test } from "vitest";
 
 import { rowOf } from "@/domain/records/ledger";
 
+import { startCounter } from "./counters";
 import { createInvite } from "./invite";
 import { deleteAllData, leaveSharing } from "./leave";
-import { ownDate } from "../../../../dev/samples/dates";
 import { createWorld } from "../../../../dev/testing";
 import { contentsOf, exportFile, importFile, openFile } from "../../../../dev/testing/backups";
+import { addOwnDate, dateTitlesOn } from "../../../../dev/testing/dates";
 import {
   everythingOn,
   SQUIGGLE,
@@ -24,28 +25,16 @@ import { selectAdderName } from "../photos/selectors";
 import { selectHasPlus } from "../plus/selectors";
 import {
   selectCounter,
+  selectEarlierCounters,
   selectMemberId,
   selectOwnDates,
   selectPhotos,
   selectStorageId,
 } from "../records/selectors";
-import { nextStamp, saveChanges } from "../records/thunks";
+import { nextStamp } from "../records/thunks";
 import { selectOwnPicks, selectParting, selectPartner } from "../sharing/selectors";
 
-const titles = (phone) => phone.select(selectOwnDates).map(({ title }) => title);
 const partnerOf = (phone) => phone.select(selectPartner)?.nickname ?? null;
-
-function addOwnDate(phone, title) {
-  const { id, ...fields } = ownDate({
-    id: crypto.randomUUID(),
-    title,
-    date: "2030-01-01",
-    createdAt: phone.now(),
-  });
-  return phone.dispatch(
-    saveChanges({ dates: { [id]: { ...fields, addedBy: phone.select(selectMemberId) } } }),
-  );
-}
 
 describe.each(["one_address", "two_addresses"])("with %s", (layout) => {
   async function couple(counter = { photos: 1 }) {
@@ -67,7 +56,7 @@ describe.each(["one_address", "two_addresses"])("with %s", (layout) => {
 
       sam.set({ online: true });
       await syncAll(world, sam, alex);
-      expect([await wordsOn(sam), titles(sam), partnerOf(sam)]).toEqual([
+      expect([await wordsOn(sam), dateTitlesOn(sam), partnerOf(sam)]).toEqual([
         ["drawing"],
         ["Our last trip"],
         null,
@@ -218,7 +207,7 @@ test("only one's own photos and dates are ticked for someone new, or added from 
   await pair(world, kim, sam);
   await sam.dispatch(addFromBackup(await openFile(sam, file)));
   await syncAll(world, sam, kim);
-  expect([titles(kim), kim.select(selectPhotos)]).toEqual([["Sam's"], []]);
+  expect([dateTitlesOn(kim), kim.select(selectPhotos)]).toEqual([["Sam's"], []]);
 });
 
 test("an imported photo of the partner's is credited to them by name", async () => {
@@ -261,4 +250,14 @@ test("a note that was unsent stays so in an earlier counter, and after an older 
   const fresh = await world.phone();
   for (const file of [older, await exportFile(sam), older]) await importFile(fresh, file);
   expect(everythingOn(fresh)).not.toContain("Regretted");
+});
+
+test("a counter that began on the day it was made is kept when another replaces it", async () => {
+  const world = await createWorld({ memoryInvites: true });
+  const file = await exportFile(await world.phone({ counter: {} }));
+  const phone = await world.phone();
+  await phone.dispatch(startCounter({ startDate: phone.today(), label: "Married" }));
+  world.moveClock({ days: 700 });
+  await importFile(phone, file);
+  expect(phone.select(selectEarlierCounters)).toHaveLength(1);
 });

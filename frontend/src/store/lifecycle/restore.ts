@@ -1,6 +1,7 @@
 import { DamagedData, unlessDamaged } from "@/domain/envelope";
 import { Problem } from "@/domain/Problem";
 import { adoptKeyring } from "@/domain/sharing/adoptKeyring";
+import { isEmptyCatalog } from "@/domain/sync/catalog";
 
 import { translateErrors } from "./guards";
 import { previewImage } from "../counters/photoFiles";
@@ -14,7 +15,7 @@ import type { Round } from "../replication/Round";
 import { changeKeyring } from "../sharing/keyring";
 import { newClaim } from "../sync/activeDevice";
 import { adoptCatalog, UNREADABLE_COPY } from "../sync/adoptCatalog";
-import { findCloudCopy, holdsWholeCopy, privateFolder } from "../sync/cloudCopy";
+import { findCloudCopy, holdsWholeCopy, lastWriterOf, privateFolder } from "../sync/cloudCopy";
 import { selectSyncOutcome, syncEnded } from "../sync/slice";
 import { openRound, syncNow, withSyncPaused } from "../sync/syncNow";
 import type { Thunk } from "../types";
@@ -48,14 +49,15 @@ export function replaceCloudCounter(): Thunk {
   });
 }
 
-/** For a phone whose copy has gone from the cloud, once its owner has said that they still want it there. */
+/** For a phone whose counter isn't in this cloud, once its owner has said that they want it there. */
 export function uploadAgain(): Thunk {
   return takeOver((round) => async (dispatch) => {
-    // Another phone may have saved a counter there since, which the next sync then finds.
-    if (await holdsWholeCopy(round)) return dispatch(setDeviceRole(round.account, undefined));
-    const remains = await unlessDamaged(() => findCloudCopy(round), round.onSkipped);
-    const claim = remains && !remains.format1 ? dispatch(newClaim("replace", remains.writer)) : undefined;
-    await dispatch(setDeviceRole(round.account, claim));
+    const copy = await unlessDamaged(() => findCloudCopy(round), round.onSkipped);
+    // Another phone may have saved a counter there since, which the next sync then offers.
+    const isTaken =
+      copy && !isEmptyCatalog(copy.catalog) && (copy.format1 ?? (await holdsWholeCopy(round)));
+    const claim = dispatch(newClaim(copy ? "replace" : "first", await lastWriterOf(round, copy)));
+    await dispatch(setDeviceRole(round.account, isTaken ? undefined : claim));
   });
 }
 

@@ -24,7 +24,10 @@ export function notesOnPage({ people, rows }: PackedNotes): ArchivedNote[] {
   }));
 }
 
-/** Its copy id outlasted a join. This one is a counter's own, and a phone and its cloud work out the same. */
+/**
+ * Format 1 gave one copy id to all of a person's counters in turn. Each now needs its own, and the
+ * phone and its cloud must arrive at the same one apart, so it is derived.
+ */
 export function copyIdOf({ copyId, counterId, memberId }: CopyIds): string {
   return digest([copyId, counterId, memberId]);
 }

@@ -44,7 +44,8 @@ export function selectDeviceRole(state: State): DeviceRole | undefined {
 /** False once another phone has taken over, or the cloud's copy has gone, until the user decides. */
 export function selectIsActiveDevice(state: State): boolean {
   const device = selectDeviceRole(state);
-  return device === undefined || mayWrite(device);
+  if (device) return mayWrite(device);
+  return !Object.values(selectRoot(state).devices).some((each) => each?.role === "replaced");
 }
 
 /** Empty while there is no counter. */

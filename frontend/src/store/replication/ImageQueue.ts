@@ -51,9 +51,11 @@ export class ImageQueue {
     return upload;
   }
 
-  uploadAll(round: Round, images: readonly ImageRef[], source: Source): Promise<void> {
+  /** One goes first, so that a cloud with no room costs a single refused upload. */
+  async uploadAll(round: Round, images: readonly ImageRef[], source: Source): Promise<void> {
     const lacking = images.filter(({ id }) => !this.stored[id]).sort(newestFirst);
-    return this.each(round, lacking, (image) => this.upload(image, () => source.readImage(image)));
+    for (const part of [lacking.slice(0, 1), lacking.slice(1)])
+      await this.each(round, part, (image) => this.upload(image, () => source.readImage(image)));
   }
 
   removeAll(round: Round, ids: readonly string[]): Promise<void> {

@@ -8,7 +8,7 @@ import {
   type ItemRef,
   withRecent,
 } from "@/domain/sync/cloudIndex";
-import type { CloudItem } from "@/services/CloudStore";
+import { CloudError, type CloudItem } from "@/services/CloudStore";
 
 import { memoize } from "../memoize";
 import type { CounterStorage } from "../storage/CounterStorage";
@@ -118,7 +118,9 @@ export class ReplicationState {
       if (!this.stored.isWriting || !this.now.isWriting) await this.save({ isWriting: true });
       return await write();
     } catch (error) {
-      this.needsSweep = true;
+      const isRefused =
+        error instanceof CloudError && ["full", "partner_full"].includes(error.failure);
+      this.needsSweep ||= !isRefused;
       throw error;
     } finally {
       this.writesUnderWay -= 1;

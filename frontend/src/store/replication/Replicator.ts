@@ -6,12 +6,12 @@ import {
   type ChunkEntry,
   type CloudIndex,
   type ItemRef,
-  MOST_RECENT_ENTRIES,
   recentSince,
   refOf,
   ROLL_UP,
   uploadName,
 } from "@/domain/sync/cloudIndex";
+import { MOST_RECENT_ENTRIES } from "@/domain/sync/limits";
 import type { CloudItem } from "@/services/CloudStore";
 import type { Services } from "@/services/Services";
 
@@ -202,6 +202,11 @@ export class Replicator<Header> {
         ];
         state.set({ own: { ...next, item, digest, merged, recent, published } });
         return true;
+      })
+      .catch((error: unknown) => {
+        // Even a plain refusal can follow uploads that no index names.
+        state.needsSweep = true;
+        throw error;
       })
       .finally(() => state.save());
 

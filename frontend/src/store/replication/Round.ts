@@ -8,6 +8,8 @@ import { timeSlice } from "../timeSlice";
 export interface Round {
   cloud: CloudStore;
   account: string;
+  /** The copies that the account holds, while they are on offer to this phone. */
+  restorableIds?: string[];
   onSkipped: (error: DamagedData) => void;
   /** Called before each batch of a transfer. */
   onProgress(done: number, total: number): Promise<void> | void;

@@ -1,4 +1,4 @@
-import { DamagedData, type Format, unlessDamaged, unpack } from "@/domain/envelope";
+import { DamagedData, type Format, NewerFormat, unlessDamaged, unpack } from "@/domain/envelope";
 import {
   type ChunkEntries,
   type CloudIndex,
@@ -96,8 +96,13 @@ export async function pullChunks(
       const bytes = await folder.get(item);
       // A partner may be rewriting it just now, but nobody else writes one's own.
       if (!bytes && isOwn) throw new DamagedData("A chunk is missing");
-      if (bytes) await receiver.merge(name, bytes, isOwn);
-      return bytes !== null && (await digestOf(cipher, bytes)) === digest;
+      if (!bytes) return false;
+      const isIntact = (await digestOf(cipher, bytes)) === digest;
+      await receiver.merge(name, bytes, isOwn).catch((error: unknown) => {
+        // Going on would overwrite, for good, rows that this person's last phone could read.
+        throw isOwn && isIntact && error instanceof DamagedData ? new NewerFormat() : error;
+      });
+      return isIntact;
     }, round.onSkipped);
     onResult?.(name, agrees ? undefined : uploadName(item, digest));
   });

@@ -30,8 +30,8 @@ function enterWantedRoom(): Thunk<void> {
 
     const sharedId = selectWantedRoom(getState());
     if (!sharedId) return;
-    const seat = { sharedId, deviceId: selectDeviceId(getState()) };
-    relay.connect(seat, (event) => dispatch(relayHeard(event)));
+    const member = { sharedId, deviceId: selectDeviceId(getState()) };
+    relay.connect(member, (event) => dispatch(relayHeard(event)));
   };
 }
 

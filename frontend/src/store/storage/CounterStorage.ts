@@ -21,7 +21,7 @@ export interface Found<Value> {
  */
 export class CounterStorage {
   readonly files: FileStore;
-  /** Once it is, a job that was still under way must not put anything back. */
+  /** A job that was under way when the counter was deleted must not put anything back. */
   isRemoved = false;
   private readonly home: string;
 
@@ -116,7 +116,9 @@ export function storageIdsWithFiles(files: FileStore): Promise<string[]> {
 export async function removeStoragesExcept(extra: Extra, kept: ReadonlySet<string>): Promise<void> {
   const { keyValues, files } = extra;
   for (const [id, storage] of openedBy(extra)) {
-    if (!kept.has(id)) storage.isRemoved = openedBy(extra).delete(id);
+    if (kept.has(id)) continue;
+    storage.isRemoved = true;
+    openedBy(extra).delete(id);
   }
   const staleKeys = (await keyValues.keys()).filter((key) => {
     const [folder, id = ""] = key.split("/", 2);

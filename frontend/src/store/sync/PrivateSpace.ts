@@ -84,7 +84,10 @@ export class PrivateSpace {
     if (device.role === "claiming") throw new CloudError("full");
     if (device.replaces && !state.now.own.item) await this.uploadImages();
 
-    const chunks = await dispatch(privateReplica(this.copies)).chunks();
+    const replica = dispatch(privateReplica(this.copies));
+    const chunks = await replica.chunks();
+    // A page can have been found damaged since the round began, and must not replace the good one.
+    await this.replicator.pullOwn(replica);
     const { identity, earlier } = selectRoot(this.getState());
     const catalog: Catalog = {
       current: identity && (await this.entryOf(identity)),

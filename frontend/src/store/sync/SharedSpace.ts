@@ -81,31 +81,25 @@ export class SharedSpace {
 
   /** Reads the partner's index if it has changed, and merges their chunks unless told not to. */
   async pullPartner(merges = true): Promise<void> {
-    const {
-      replicator,
-      images,
-      folders: { partner },
-      options: { replica },
-    } = this;
+    const { replicator, images } = this;
+    const { partner } = this.folders;
+    const { replica } = this.options;
     if (!partner) return;
     const unreadable = await replicator.refreshPeer(partner, partner.prefix + INDEX_NAME);
-    const spoilt = Object.entries(images.stored).filter(([, item]) =>
+    const damaged = Object.entries(images.stored).filter(([, item]) =>
       unreadable.includes(uploadName(item)),
     );
     await images.removeAll(
       this.round,
-      spoilt.map(([id]) => id),
+      damaged.map(([id]) => id),
     );
     if (replica && merges) await replicator.pullPeer(partner, replica);
   }
 
   /** A replaced phone that was mid-sync may have overwritten the index, so it is checked while the partner is behind. */
   async pullOwn(merges = true): Promise<void> {
-    const {
-      replicator,
-      state,
-      options: { replica },
-    } = this;
+    const { replicator, state } = this;
+    const { replica } = this.options;
     const { own, peer } = state.now;
     const isInDoubt = !state.isVerified || (peer !== null && !replicator.peerHas(own.digest));
     if (!own.item || (isInDoubt && this.extra.lifecycle.isOnScreen()))
@@ -115,12 +109,9 @@ export class SharedSpace {
 
   /** `leave` gives the notice to publish, once it is told whether the partner has everything. */
   async publish(source: Source, leave?: (partnerHasAll: boolean) => LeaveNotice): Promise<void> {
-    const {
-      dispatch,
-      replicator,
-      folders: { partner },
-      options: { replica, thread, isBackedUp = () => false },
-    } = this;
+    const { dispatch, replicator } = this;
+    const { partner } = this.folders;
+    const { replica, thread, isBackedUp = () => false } = this.options;
     // Read first, so that the chunks are sure to hold each entry's change.
     const entries = replica
       ? (await dispatch(readOutbox(replica.storage))).filter((entry) => isEntryOf(thread, entry))
@@ -167,13 +158,9 @@ export class SharedSpace {
 
   /** Fetches what the partner offers and this phone lacks, and offers what they lack. */
   async transferImages(source: Source): Promise<void> {
-    const {
-      round,
-      replicator,
-      images,
-      folders: { partner },
-      options: { replica },
-    } = this;
+    const { round, replicator, images } = this;
+    const { partner } = this.folders;
+    const { replica } = this.options;
     const offers = Object.entries(this.partnersHeader?.offers ?? {}).filter(([, item]) =>
       replicator.isWorthTrying(item),
     );

@@ -1,12 +1,13 @@
 import { DamagedData } from "@/domain/envelope";
 import { ZERO_STAMP } from "@/domain/records/stamp";
 import { type ActiveDevice, type Claim, mayWrite } from "@/domain/sync/activeDevice";
-import { counterOnOffer, type CounterSummary, isEmptyCatalog } from "@/domain/sync/catalog";
+import { type Catalog, isEmptyCatalog } from "@/domain/sync/catalog";
 import type { CloudItem } from "@/services/CloudStore";
 
 import {
   findCloudCopy,
   holdsWholeCopy,
+  lastWriterOf,
   MARKER_NAME,
   privateFolder,
   writeMarker,
@@ -24,7 +25,8 @@ import type { Thunk } from "../types";
 export class OtherCounter extends Error {
   override name = "OtherCounter";
 
-  constructor(readonly counter: CounterSummary | null) {
+  /** `catalog` is null if it can't be read. */
+  constructor(readonly catalog: Catalog | null) {
     super("The cloud holds another counter");
   }
 }
@@ -43,20 +45,22 @@ export function assignRole(round: Round, hasSomethingToKeep: boolean): Thunk {
     const copy = await findCloudCopy(round).catch((error: unknown) => {
       throw error instanceof DamagedData ? new OtherCounter(null) : error;
     });
-    const { format1, identity } = selectRoot(getState());
+    const { format1, identity, devices } = selectRoot(getState());
     const isOwn = copy?.format1?.wasWrittenBy(selectDeviceId(getState()), format1?.copyId) === true;
     const isOthers = copy !== null && !isOwn && !isEmptyCatalog(copy.catalog);
 
     if (isOthers && (!identity || copy.catalog.current?.copyId !== identity.copyId)) {
-      throw new OtherCounter(counterOnOffer(copy.catalog));
+      throw new OtherCounter(copy.catalog);
     }
     if (!hasSomethingToKeep) return;
-    const lastWriter = copy?.writer ?? (await writerIn(round, { name: MARKER_NAME })) ?? ZERO_STAMP;
-    const claim = dispatch(newClaim(isOwn ? "upgrade" : "first", lastWriter));
+    const claim = dispatch(newClaim(isOwn ? "upgrade" : "first", await lastWriterOf(round, copy)));
     const hasGone = !copy && format1?.account === round.account;
+    // The account may be someone else's, who could read all that is saved there.
+    const isKeptElsewhere =
+      identity !== null && Object.values(devices).some((each) => each && each.role !== "claiming");
     const role = isOthers
       ? ({ role: "replaced" } as const)
-      : hasGone
+      : hasGone || (isKeptElsewhere && !isOwn)
         ? ({ role: "copy_gone" } as const)
         : claim;
     await dispatch(

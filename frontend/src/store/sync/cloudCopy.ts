@@ -43,6 +43,11 @@ export function writerIn(round: Round, marker: ItemRef | null): Promise<Stamp | 
   }, round.onSkipped);
 }
 
+/** A phone can have taken over, and never have written an index. */
+export async function lastWriterOf(round: Round, copy: CloudCopy | null): Promise<Stamp> {
+  return copy?.writer ?? (await writerIn(round, { name: MARKER_NAME })) ?? ZERO_STAMP;
+}
+
 export function writeMarker(round: Round, writer: Stamp, old: ItemRef | null): Promise<CloudItem> {
   return privateFolder(round).put(old ?? { name: MARKER_NAME }, pack({ writer }, MARKER));
 }

@@ -51,8 +51,8 @@ export function finishErasing(round: Round): Thunk {
       }
     }
 
-    // A phone that had been replaced speaks for nobody, so its leave notice must not go out.
-    const speaks = isOwn || erases.some(({ isAllowed }) => isAllowed);
+    // A phone that had been replaced was no longer sharing, so its leave notice must not go out.
+    const wasActive = isOwn || erases.some(({ isAllowed }) => isAllowed);
     await dispatch(
       changeRoot(({ devices }) => ({
         devices: { ...devices, [round.account]: undefined },
@@ -61,7 +61,7 @@ export function finishErasing(round: Round): Thunk {
     );
     await dispatch(
       changeKeyring(({ tasks }) => ({
-        tasks: tasks.filter((task) => !(speaks ? isErase(task) : isHere(task))),
+        tasks: tasks.filter((task) => !(wasActive ? isErase(task) : isHere(task))),
       })),
     );
   };

@@ -17,15 +17,7 @@ const WORTH_RETRYING = ["unreachable", "full", "partner_full", "account_on_hold"
 /** A little under what an iPhone grants. */
 const BACKGROUND_TIME_MS = 25_000;
 
-export function wireSync({
-  services,
-  dispatch,
-  getState,
-  listen,
-  watch,
-  start,
-  keep,
-}: Wiring): void {
+export function wireSync({ services, dispatch, getState, listen, watch, start }: Wiring): void {
   let failures = 0;
   /** The cloud has asked to be left alone, and the retry that follows covers all that happens meanwhile. */
   let isHeld = false;
@@ -35,7 +27,6 @@ export function wireSync({
 
   listen({ actionCreator: launched, effect: () => void dispatch(syncRequested()) });
   listen({ actionCreator: syncRequested, effect: sync });
-  keep(services.cloud.onChange(sync));
   listen({
     predicate: (action) =>
       relayHeard.match(action) && ["changed", "joined"].includes(action.payload.type),

@@ -6,7 +6,7 @@ import { endSharing, freezeAllOwed } from "./pairing/leave";
 import { privateStorageId } from "./PrivateSpace";
 import { memoize } from "../memoize";
 import { changeRoot } from "../records/root";
-import { selectRoot } from "../records/selectors";
+import { selectDeviceRole, selectRoot } from "../records/selectors";
 import { applyPairingEvent, changeKeyring } from "../sharing/keyring";
 import { selectKeyring, selectLeaveTasks, selectPairingState } from "../sharing/selectors";
 import { sharedStorageId } from "../sharing/sharedFolders";
@@ -26,6 +26,14 @@ export function finishInterruptedCommand(): Thunk {
 
     const { pairing } = keyring;
     if (!("copyId" in pairing)) return;
+    const dropKeys = changeKeyring(() => ({ pairing: { stage: "none" } }));
+    // The pairing moved with the counter, so it doesn't come back to life under another account.
+    if (
+      root.devices[pairing.account]?.role === "replaced" &&
+      mayWrite(selectDeviceRole(getState()))
+    )
+      return dispatch(dropKeys);
+
     const isInUse = pairing.copyId === root.identity?.copyId;
     if (pairing.stage === "joining") {
       if (isInUse) await dispatch(applyPairingEvent({ type: "join_finished", at: clock.now() }));
@@ -33,7 +41,7 @@ export function finishInterruptedCommand(): Thunk {
       const isDraft = pairing.stage === "inviting" && pairing.expiresAt === null;
       if (isDraft || copyIds.includes(pairing.copyId)) await dispatch(endSharing("self"));
       // A keychain can outlive an uninstall. The cloud still has these keys, beside their counter.
-      else await dispatch(changeKeyring(() => ({ pairing: { stage: "none" } })));
+      else await dispatch(dropKeys);
     }
   };
 }

@@ -1,4 +1,5 @@
 import { NewerFormat } from "@/domain/envelope";
+import { counterOnOffer } from "@/domain/sync/catalog";
 import { CloudError } from "@/services/CloudStore";
 import { ServerError } from "@/services/ServerError";
 
@@ -115,7 +116,8 @@ function tidyQuietly(options?: { always: boolean }): Thunk {
 }
 
 function outcomeOf(error: unknown): SyncOutcome {
-  if (error instanceof OtherCounter) return { status: "other_counter", counter: error.counter };
+  if (error instanceof OtherCounter)
+    return { status: "other_counter", counter: error.catalog && counterOnOffer(error.catalog) };
   if (error instanceof NewerFormat) return { status: "outdated" };
   if (error instanceof CloudError && error.failure !== "gone")
     return { status: error.failure, retryAfterMs: error.retryAfterMs };

@@ -43,37 +43,42 @@ export function openPrivateSpace(
  */
 export function syncSpaces(round: Round): Thunk<Promise<number>> {
   return async (dispatch, getState) => {
-    const runOwedTasks = (): Promise<void> =>
-      dispatch(
-        runTasks(
-          round,
-          selectKeyring(getState()).tasks.filter(({ kind }) => kind !== "confirm"),
-        ),
-      );
+    const runOwedTasks = (restorableIds?: string[]): Promise<void> => {
+      const owed = selectKeyring(getState()).tasks.filter(({ kind }) => kind !== "confirm");
+      return dispatch(runTasks({ ...round, restorableIds }, owed));
+    };
 
-    const home = await dispatch(openPrivateSpace(round)).catch(async (error: unknown) => {
-      if (error instanceof OtherCounter)
-        await eachDespiteFailure(() => Promise.reject(error), runOwedTasks);
-      throw error;
+    const privateSpace = await dispatch(openPrivateSpace(round)).catch(async (error: unknown) => {
+      if (!(error instanceof OtherCounter)) throw error;
+      const { current, earlier = [] } = error.catalog ?? {};
+      const copyIds = [current, ...earlier].flatMap((entry) => entry?.copyId ?? []);
+      await eachDespiteFailure(
+        () => Promise.reject(error),
+        () => runOwedTasks(copyIds),
+      );
+      return null;
     });
     if (!selectIsActiveDevice(getState())) return 0;
 
     let shared = null as Shared | null;
     await eachDespiteFailure(
       () => dispatch(collectReply()),
-      async () => (shared = await dispatch(pullFromPartner(round, home))),
+      async () => (shared = await dispatch(pullFromPartner(round, privateSpace))),
       () => shared && dispatch(publishToPartner(round, shared)),
       runOwedTasks,
-      () => dispatch(saveAndGoOn(round, home)),
+      () => dispatch(publishThenConfirm(round, privateSpace)),
       () => shared?.space.exchangeImages(shared.replica),
-      () => home?.transferImages(),
+      () => privateSpace?.transferImages(),
     );
     return Object.keys(shared?.space.state.now.unreadable ?? {}).length;
   };
 }
 
 /** Null if there is no partner or invite to sync with. */
-function pullFromPartner(round: Round, home: PrivateSpace | null): Thunk<Promise<Shared | null>> {
+function pullFromPartner(
+  round: Round,
+  privateSpace: PrivateSpace | null,
+): Thunk<Promise<Shared | null>> {
   return async (dispatch, getState) => {
     const state = getState();
     const [membership, threads, identity] = [
@@ -86,7 +91,12 @@ function pullFromPartner(round: Round, home: PrivateSpace | null): Thunk<Promise
 
     const replica = dispatch(replicaOf(identity.storageId, threads));
     const onOwnLeave = (): Promise<void> => dispatch(endSharing("self"));
-    const options = { replica, thread: threads.outgoing, isBackedUp: home?.hasImage, onOwnLeave };
+    const options = {
+      replica,
+      thread: threads.outgoing,
+      isBackedUp: privateSpace?.hasImage,
+      onOwnLeave,
+    };
     const space = await dispatch(SharedSpace.open(round, membership, options));
     try {
       await space.pullPartner();
@@ -112,7 +122,11 @@ function pullFromPartner(round: Round, home: PrivateSpace | null): Thunk<Promise
 
 function publishToPartner(round: Round, { space, replica }: Shared): Thunk {
   return async (dispatch, getState) => {
-    await space.publish(replica);
+    await space.publish(replica).catch((error: unknown) => {
+      // The next sync then looks for this phone's own index, and finds that sharing is paused.
+      if (isCloudFailure(error, "gone")) space.state.isVerified = false;
+      throw error;
+    });
     const membership = selectMembership(getState());
     if (membership?.hasFormat1 && space.partnersHeader) {
       await dispatch(removeOwnFormat1Items(round, membership));
@@ -122,13 +136,13 @@ function publishToPartner(round: Round, { space, replica }: Shared): Thunk {
 }
 
 /** What can't be undone at the server waits until the private space holds the keys that follow from it. */
-function saveAndGoOn(round: Round, home: PrivateSpace | null): Thunk {
+function publishThenConfirm(round: Round, privateSpace: PrivateSpace | null): Thunk {
   return async (dispatch, getState) => {
     const { pairing, tasks } = selectKeyring(getState());
     const confirms = tasks.filter(({ kind }) => kind === "confirm");
     await (pairing.stage === "joining" || confirms.length > 0
-      ? home?.publishAsActive()
-      : home?.publish());
+      ? privateSpace?.publishAsActive()
+      : privateSpace?.publish());
     await eachDespiteFailure(
       () =>
         pairing.stage === "joining" &&

@@ -33,7 +33,7 @@ export function runTasks(round: Round, tasks: readonly PendingTask[]): Thunk {
 }
 
 /** Gives the tasks that take its place, or null if it must wait. */
-function run(round: Round, task: Task, isOverdue: boolean): Thunk<Promise<Task[] | null>> {
+function run(round: Round, task: PendingTask, isOverdue: boolean): Thunk<Promise<Task[] | null>> {
   return async (dispatch, _, { invites }) => {
     switch (task.kind) {
       case "leave":

@@ -92,6 +92,8 @@ function adoptCounter(round: Round, joining: Joining, rest: Rest): Thunk {
       SharedSpace.open(round, pairing, { replica, thread, trustsInviteKey: true }),
     );
     await space.pullPartner();
+    // If this person's last phone had got further, the inviter counts on what it uploaded.
+    await space.pullOwn();
     if (space.state.now.peer?.unmerged.length !== 0 || !(await dispatch(summarizeCopy(copy)))) {
       throw space.partnersHeader?.left ? new CloudError("gone") : new SharingError("not_published");
     }

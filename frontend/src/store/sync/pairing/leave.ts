@@ -1,7 +1,13 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import { NewerFormat } from "@/domain/envelope";
 import { ZERO_STAMP } from "@/domain/records/stamp";
-import { type LeaveTask, type Task, threadOf } from "@/domain/sharing/pairingState";
+import {
+  type LeaveTask,
+  type PendingTask,
+  type Task,
+  threadOf,
+} from "@/domain/sharing/pairingState";
 import type { LeaveNotice } from "@/domain/sync/sharedHeader";
 
 import { freezeOwed } from "./owed";
@@ -19,11 +25,13 @@ import type { Thunk } from "../../types";
 import { eachDespiteFailure, isCloudFailure } from "../eachDespiteFailure";
 import { SharedSpace } from "../SharedSpace";
 
+/** How long a leave waits for a partner who looks in much later. */
+const NOTICE_LIFETIME_MS = 365 * millisecondsInDay;
 const NOTHING: Source = { chunks: async () => [], readImage: async () => null };
 
 /** Ends a pairing, an invite or a join on this phone at once. The cloud's and the server's part is queued. */
 export function endSharing(leaver: "self" | "partner"): Thunk {
-  return async (dispatch, getState, { log }) => {
+  return async (dispatch, getState) => {
     const ending = {
       at: dispatch(nextStamp()),
       since: selectPairThreads(getState())?.outgoing.since,
@@ -36,26 +44,28 @@ export function endSharing(leaver: "self" | "partner"): Thunk {
         type: leaver === "self" ? "ended" : "partner_left",
       }),
     );
-    // The leave's task tries again, so this failure is not the leave's.
-    await dispatch(freezeAllOwed()).catch((error) =>
-      log.error("Setting aside what is owed failed", error),
-    );
+    await dispatch(freezeAllOwed());
   };
 }
 
+/** A full disk must stop neither a leave nor a delete. Each turn of a leave tries again. */
 export function freezeAllOwed(): Thunk {
-  return async (dispatch, getState) => {
-    for (const task of selectLeaveTasks(getState())) await dispatch(freezeOwed(task));
+  return async (dispatch, getState, { log }) => {
+    for (const task of selectLeaveTasks(getState())) {
+      await dispatch(freezeOwed(task)).catch((error) =>
+        log.error("Saving what a former partner is owed failed", error),
+      );
+    }
   };
 }
 
 /** One turn of a leave. Gives the tasks that follow it, or null while it waits for the former partner. */
 export function advanceLeave(
   round: Round,
-  task: LeaveTask,
+  task: LeaveTask & PendingTask,
   isOverdue: boolean,
 ): Thunk<Promise<Task[] | null>> {
-  return async (dispatch, getState, { clock }) => {
+  return async (dispatch, getState, { clock, log }) => {
     const { membership, leftAt } = task;
     const { account, channel, copyId, hasFormat1 = false } = membership;
     const close: Task = { kind: "close", account, address: channel.ownAddress };
@@ -75,6 +85,9 @@ export function advanceLeave(
 
     let [areImagesOffered, isSettled] = [false, false];
     function notice(partnerHasAll: boolean): LeaveNotice {
+      // The former partner's last notes must still be there once the copy is back.
+      if (!copy && !isOverdue && round.restorableIds?.includes(copyId))
+        return { stillReceives: true, isSettled: false };
       const { left, wants = [] } = space.partnersHeader ?? {};
       const isImageOwed = !areImagesOffered || wants.some((id) => id in space.state.now.images);
       isSettled = isOverdue || (!isImageOwed && (partnerHasAll || left?.stillReceives === false));
@@ -89,19 +102,23 @@ export function advanceLeave(
       if (hasLeftInFormat1 && !space.partnersHeader) return [close];
       await space.pullOwn(stillReceives);
 
-      const owed = isOverdue ? NOTHING : await dispatch(freezeOwed(task));
+      const owed = isOverdue && !copy ? NOTHING : await dispatch(freezeOwed(task));
       await eachDespiteFailure(
-        () => isOverdue && space.releaseImages(NOTHING),
+        () => owed === NOTHING && space.releaseImages(NOTHING),
         () => space.transferImages(owed).then(() => (areImagesOffered = true)),
         () => space.publish(owed, notice),
       );
     } catch (error) {
       if (isCloudFailure(error, "gone")) return [close];
-      throw error;
+      const isFormerPartners =
+        isCloudFailure(error, "partner_full") || error instanceof NewerFormat;
+      // Shown for long, or beside a new partner, it would read as a fault of today's sync.
+      if (!isFormerPartners || !(isOverdue || selectMembership(getState()))) throw error;
+      log.error("A leave is waiting for the former partner", error);
+      return clock.now() >= task.queuedAt + NOTICE_LIFETIME_MS ? [close] : null;
     }
 
     if (isSettled && space.partnersHeader?.left?.isSettled) return [close];
-    // The notice outlasts what was owed, for a partner who looks in much later.
-    return isOverdue ? [{ ...close, notBefore: clock.now() + 365 * millisecondsInDay }] : null;
+    return isOverdue ? [{ ...close, notBefore: clock.now() + NOTICE_LIFETIME_MS }] : null;
   };
 }
