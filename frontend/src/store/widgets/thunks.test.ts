@@ -129,6 +129,18 @@ describe("publishing", () => {
     expect(buildSnapshot).toHaveBeenCalledTimes(2);
   });
 
+  it("finishes though the user leaves for the Home Screen at once", async () => {
+    const { phone } = await createPhone({ counter: { days: 99, photos: 1 }, cloud: "off" });
+    await phone.widgetFiles.remove(WIDGET_FOLDERS.counter);
+    void phone.dispatch(publishWidgets());
+    await new Promise(setImmediate);
+    vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
+    phone.show("home");
+    vi.advanceTimersByTime(5000);
+    vi.useRealTimers();
+    await expect.poll(() => countOn(phone), { timeout: 10_000 }).toBe("99");
+  });
+
   it("tries again after a write fails, so that no old count stays", async () => {
     const { phone, world } = await createPhone({ counter: { days: 99 }, cloud: "off" });
     await world.settle();

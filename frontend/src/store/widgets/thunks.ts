@@ -10,7 +10,7 @@ import type { Thunk } from "../types";
 import { selectFirstFreeDay, selectWidgetSubject } from "./selectors";
 import { publishingEnded, selectImagesArePending } from "./slice";
 import { listImages, writeImages, imageNamesFor } from "./writeImages";
-import { writeSnapshots } from "./writeSnapshots";
+import { areBuiltFrom, writeSnapshots } from "./writeSnapshots";
 
 /** Makes the Counter's and the Countdown's files match the records, and reloads if that changed any. */
 export function publishWidgets(): Thunk {
@@ -37,26 +37,35 @@ export function saveWidget(choices: Partial<WidgetConfig>): Thunk {
 }
 
 function publish(subject: WidgetSubject): Thunk {
-  return async (dispatch, getState, { widgets }) => {
+  return async (dispatch, getState, { widgets, lifecycle }) => {
     const planned = periodsAhead(subject, selectToday(getState()), selectFirstFreeDay(getState()));
-    const run = {
-      originals: dispatch(currentStorage()).files,
-      written: await listImages(widgets.files),
-    };
-    const imagesBefore = run.written.size;
+    const wanted = planned.flatMap(({ look }) => imageNamesFor(look));
+    const written = await listImages(widgets.files);
+    const lacksImages = (): boolean => wanted.some((name) => !written.has(name));
+    if (lacksImages() || !(await dispatch(areBuiltFrom(planned, subject.config)))) {
+      // People leave straight after a change to look at the widget, which suspends the app.
+      await lifecycle.finishInBackground(() => dispatch(write(planned, subject.config, written)));
+    }
+    dispatch(publishingEnded({ imagesArePending: lacksImages() }));
+  };
+}
+
+/** Adds each image that it writes to `written`. */
+function write(planned: readonly Period[], config: WidgetConfig, written: Set<string>): Thunk {
+  return async (dispatch, _, { widgets }) => {
+    const run = { originals: dispatch(currentStorage()).files, written };
+    const imagesBefore = written.size;
     const periods: Period[] = [];
     for (const period of planned) {
       periods.push({ ...period, look: await dispatch(writeImages(period.look, run)) });
     }
 
-    const changed = await dispatch(writeSnapshots(periods, subject.config));
-    if (changed || run.written.size > imagesBefore) await widgets.reload();
+    const changed = await dispatch(writeSnapshots(periods, config));
+    if (changed || written.size > imagesBefore) await widgets.reload();
 
     const inUse = new Set(periods.flatMap(({ look }) => imageNamesFor(look)));
-    const unused = [...run.written].filter((name) => !inUse.has(name));
+    const unused = [...written].filter((name) => !inUse.has(name));
     await Promise.all(unused.map((name) => widgets.files.remove(name)));
-    const wanted = planned.flatMap(({ look }) => imageNamesFor(look));
-    dispatch(publishingEnded({ imagesArePending: wanted.some((name) => !run.written.has(name)) }));
   };
 }
 

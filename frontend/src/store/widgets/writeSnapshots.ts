@@ -22,10 +22,8 @@ export function writeSnapshots(
   periods: readonly Period[],
   config: WidgetConfig,
 ): Thunk<Promise<boolean>> {
-  return async (_, __, { widgets: { files }, device }) => {
-    const inputs = inputsOf(periods, config, device.appVersion);
-    if (JSON.stringify(await readWidgetFile(files, INPUTS_FILE)) === JSON.stringify(inputs))
-      return false;
+  return async (dispatch, _, { widgets: { files }, device }) => {
+    if (await dispatch(areBuiltFrom(periods, config))) return false;
 
     // Removed first and written last, so that it never vouches for a snapshot that was cut short.
     await files.remove(INPUTS_FILE);
@@ -39,8 +37,19 @@ export function writeSnapshots(
       if (await writeNewest(files, SNAPSHOT_FOLDERS[kind], await buildSnapshot(worn, pause)))
         changed = true;
     }
-    await files.write(INPUTS_FILE, jsonToBytes(inputs));
+    await files.write(INPUTS_FILE, jsonToBytes(inputsOf(periods, config, device.appVersion)));
     return changed;
+  };
+}
+
+/** Whether the newest snapshots were built from just these. */
+export function areBuiltFrom(
+  periods: readonly Period[],
+  config: WidgetConfig,
+): Thunk<Promise<boolean>> {
+  return async (_, __, { widgets, device }) => {
+    const stored = await readWidgetFile(widgets.files, INPUTS_FILE);
+    return JSON.stringify(stored) === JSON.stringify(inputsOf(periods, config, device.appVersion));
   };
 }
 
