@@ -1,3 +1,5 @@
+import { basename } from "node:path";
+
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
 import { jsonToBytes } from "@/domain/bytes";
@@ -68,6 +70,14 @@ test("every Swift file parses, and names no style", async () => {
     await swiftBuild.parse(file);
     if (code.includes("import SwiftUI")) expect(code).not.toMatch(styles);
   }
+});
+
+// Thrown from anywhere else, a record's refusal loses its code, and "missing" reads as "offline".
+test("CloudKit's result for a record is opened only where its error gets a code", () => {
+  const opening = [...swiftBuild.sources]
+    .filter(([, code]) => code.includes("import CloudKit") && code.includes(".get()"))
+    .map(([file]) => basename(file));
+  expect(opening).toEqual(["Errors.swift"]);
 });
 
 test.each([
