@@ -115,6 +115,11 @@ test("a push reaches a private service, which starts the task that the app regis
   expect([started, registered]).toEqual([expect.any(String), started]);
 });
 
+test("a job is run again if React Native shuts down under it", () => {
+  const worker = inLibraries("src/main/java/app/sincewe/work/HeadlessTaskWorker.kt").map(text);
+  expect(worker.join()).toMatch(/Result\.retry\(\).*addBeforeDestroyListener/s);
+});
+
 test("Firebase can't start, and ML Kit is left out", () => {
   expect(text(inApp(MANIFEST))).toContain('FirebaseInitProvider" tools:node="remove"');
   expect(text(inApp("build.gradle"))).not.toContain("google-services");
