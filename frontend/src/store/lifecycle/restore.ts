@@ -15,7 +15,13 @@ import type { Round } from "../replication/Round";
 import { changeKeyring } from "../sharing/keyring";
 import { newClaim } from "../sync/activeDevice";
 import { adoptCatalog, UNREADABLE_COPY } from "../sync/adoptCatalog";
-import { findCloudCopy, holdsWholeCopy, lastWriterOf, privateFolder } from "../sync/cloudCopy";
+import {
+  findCloudCopy,
+  holdsWholeCopy,
+  isIndex,
+  lastWriterOf,
+  privateFolder,
+} from "../sync/cloudCopy";
 import { selectSyncOutcome, syncEnded } from "../sync/slice";
 import { openRound, syncNow, withSyncPaused } from "../sync/syncNow";
 import type { Thunk } from "../types";
@@ -56,7 +62,10 @@ export function uploadAgain(): Thunk {
     // Another phone may have saved a counter there since, which the next sync then offers.
     const isTaken =
       copy && !isEmptyCatalog(copy.catalog) && (copy.format1 ?? (await holdsWholeCopy(round)));
-    const claim = dispatch(newClaim(copy ? "replace" : "first", await lastWriterOf(round, copy)));
+    const hasRemains = (await privateFolder(round).list()).some(isIndex);
+    const claim = dispatch(
+      newClaim(hasRemains ? "replace" : "first", await lastWriterOf(round, copy)),
+    );
     await dispatch(setDeviceRole(round.account, isTaken ? undefined : claim));
   });
 }

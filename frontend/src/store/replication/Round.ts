@@ -8,8 +8,8 @@ import { timeSlice } from "../timeSlice";
 export interface Round {
   cloud: CloudStore;
   account: string;
-  /** The copies that the account holds, while they are on offer to this phone. */
-  restorableIds?: string[];
+  /** Whether the private space holds a copy that, once restored, would need its shared space. */
+  mayBeRestored?: (copyId: string) => boolean;
   onSkipped: (error: DamagedData) => void;
   /** Called before each batch of a transfer. */
   onProgress(done: number, total: number): Promise<void> | void;

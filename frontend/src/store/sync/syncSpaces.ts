@@ -15,7 +15,12 @@ import { reportFailure } from "../notices/thunks";
 import { selectDeviceRole, selectIdentity, selectIsActiveDevice } from "../records/selectors";
 import type { Round } from "../replication/Round";
 import { applyPairingEvent } from "../sharing/keyring";
-import { selectJoining, selectKeyring, selectMembership } from "../sharing/selectors";
+import {
+  selectJoining,
+  selectKeyring,
+  selectLeaveTasks,
+  selectMembership,
+} from "../sharing/selectors";
 import type { Thunk } from "../types";
 
 interface Shared {
@@ -43,9 +48,9 @@ export function openPrivateSpace(
  */
 export function syncSpaces(round: Round): Thunk<Promise<number>> {
   return async (dispatch, getState) => {
-    const runOwedTasks = (restorableIds?: string[]): Promise<void> => {
+    const runOwedTasks = (mayBeRestored: Round["mayBeRestored"]): Promise<void> => {
       const owed = selectKeyring(getState()).tasks.filter(({ kind }) => kind !== "confirm");
-      return dispatch(runTasks({ ...round, restorableIds }, owed));
+      return dispatch(runTasks({ ...round, mayBeRestored }, owed));
     };
 
     const privateSpace = await dispatch(openPrivateSpace(round)).catch(async (error: unknown) => {
@@ -54,18 +59,23 @@ export function syncSpaces(round: Round): Thunk<Promise<number>> {
       const copyIds = [current, ...earlier].flatMap((entry) => entry?.copyId ?? []);
       await eachDespiteFailure(
         () => Promise.reject(error),
-        () => runOwedTasks(copyIds),
+        () => runOwedTasks((copyId) => copyIds.includes(copyId)),
       );
       return null;
     });
     if (!selectIsActiveDevice(getState())) return 0;
 
     let shared = null as Shared | null;
+    let areLeavesSaved = false;
     await eachDespiteFailure(
       () => dispatch(collectReply()),
       async () => (shared = await dispatch(pullFromPartner(round, privateSpace))),
       () => shared && dispatch(publishToPartner(round, shared)),
-      runOwedTasks,
+      async () => {
+        if (selectLeaveTasks(getState()).length > 0) await privateSpace?.publish();
+        areLeavesSaved = true;
+      },
+      () => runOwedTasks(() => !areLeavesSaved),
       () => dispatch(publishThenConfirm(round, privateSpace)),
       () => shared?.space.exchangeImages(shared.replica),
       () => privateSpace?.transferImages(),

@@ -85,8 +85,8 @@ export function advanceLeave(
 
     let [areImagesOffered, isSettled] = [false, false];
     function notice(partnerHasAll: boolean): LeaveNotice {
-      // The former partner's last notes must still be there once the copy is back.
-      if (!copy && !isOverdue && round.restorableIds?.includes(copyId))
+      // A restored copy must still find the notice, and the former partner's last notes.
+      if (!isOverdue && round.mayBeRestored?.(copyId))
         return { stillReceives: true, isSettled: false };
       const { left, wants = [] } = space.partnersHeader ?? {};
       const isImageOwed = !areImagesOffered || wants.some((id) => id in space.state.now.images);
