@@ -151,6 +151,8 @@ test("an unsent note stays gone in every order of relay, sync and push", async (
         );
 
   for (const order of inEveryOrder(["frame", "push", "unsendFrame", "unsendPush", "sync"])) {
+    // Keeps all these rounds under the relay's rate limit.
+    await wait(1);
     sam.close();
     await alex.dispatch(sendText(MARK));
     await wait(0);
