@@ -181,11 +181,8 @@ export const LIFE_STEPS = {
     person.phone = await simulation.newPhone({ cloudAccount: name, cloud: old.inspect().cloud });
     await startOver(simulation, person);
   },
-  /** The keychain outlives the app. */
   async reinstall(simulation, person) {
-    person.phone.close();
-    person.phone.hardware.values.clear();
-    person.phone.hardware.files.clear();
+    person.phone.uninstall();
     await startOver(simulation, person);
   },
 

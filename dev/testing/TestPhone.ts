@@ -62,6 +62,13 @@ export class TestPhone extends PretendPhone {
     this.onCloudCall = undefined;
   }
 
+  /** The keychain outlives the app. `open` then starts a fresh install. */
+  uninstall(): void {
+    this.close();
+    const { values, files, widgetFiles } = this.hardware;
+    for (const storage of [values, files, widgetFiles]) storage.clear();
+  }
+
   whenClosed(): Promise<void> {
     return this.process?.death ?? Promise.resolve();
   }

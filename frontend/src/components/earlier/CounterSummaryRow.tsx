@@ -16,7 +16,7 @@ interface Props extends CounterPreview {
   heading?: string;
 }
 
-const PHOTO = { width: 76, height: 96 };
+const PHOTO = { width: 64, height: 84 };
 
 /** Enough of a counter to tell it from another: its photo, its date, what it holds and when it was saved. */
 export function CounterSummaryRow({ summary, photoUri, heading }: Props): ReactNode {
@@ -69,7 +69,7 @@ function contentsOf({ counts, partnerName }: CounterSummary, locale: string): st
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: space.lg },
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
   photo: { ...PHOTO, borderRadius: radii.input, overflow: "hidden" },
   words: { flex: 1, gap: 2 },
 });

@@ -108,9 +108,7 @@ test("a reinstalled app takes what a former partner sent last, once it is restor
   await alex.dispatch(leaveSharing());
   await syncAll(world, alex);
 
-  alex.close();
-  alex.hardware.values.clear();
-  alex.hardware.files.clear();
+  alex.uninstall();
   await alex.open();
   await syncAll(world, alex);
   sam.set({ online: true });
