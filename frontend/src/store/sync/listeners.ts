@@ -51,17 +51,27 @@ export function wireSync({ services, dispatch, getState, listen, watch, start }:
 
   // Both systems suspend an app within seconds of its leaving the screen, unless it asks for time.
   listen({
-    predicate: (_, now, before) => isLeavingWorkUnsent(now) && !isLeavingWorkUnsent(before),
+    predicate: (_, now, before) => needsBackgroundTime(now, before),
     effect: (_, listener) =>
       services.lifecycle.finishInBackground(async () => {
-        const isDone = (): boolean => !isLeavingWorkUnsent(getState());
+        const isDone = (): boolean => !isSendingOffScreen(getState());
         if (!isDone()) await listener.condition(isDone, BACKGROUND_TIME_MS);
       }),
   });
 }
 
+function needsBackgroundTime(now: State, before: State): boolean {
+  // Asked for offline, the time ends at once, but Android keeps a job that waits for a network.
+  if (selectIsOnScreen(before)) return isLeavingWorkUnsent(now);
+  return isSendingOffScreen(now) && !isSendingOffScreen(before);
+}
+
+function isSendingOffScreen(state: State): boolean {
+  return selectIsOnline(state) && isLeavingWorkUnsent(state);
+}
+
 function isLeavingWorkUnsent(state: State): boolean {
-  if (selectIsOnScreen(state) || !selectIsOnline(state)) return false;
+  if (selectIsOnScreen(state)) return false;
   const canSync = ["synced", "unknown", "unreachable"].includes(state.sync.outcome.status);
   return selectUnpushedEntries(state).length > 0 || (canSync && selectIsSyncPending(state));
 }
