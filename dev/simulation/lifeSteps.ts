@@ -42,6 +42,7 @@ async function pairUp(
   let code = "";
   const { phone } = inviter;
   await simulation.use(phone, async () => {
+    if (!phone.select(selectCounter)) return;
     const former = phone.select(selectFormerPartner);
     const isNew = former !== null && former.nickname !== joiner.name;
     const afresh = isNew ? await pickFor(inviter, joiner) : undefined;

@@ -22,7 +22,10 @@ export function finishInterruptedCommand(): Thunk {
     const [root, keyring] = [selectRoot(getState()), selectKeyring(getState())];
     const copyIds = copiesIn(root).map(({ copyId }) => copyId);
     const erased = tasksOfKind(keyring, "erase").flatMap((task) => task.copyIds);
-    if (copyIds.some((id) => erased.includes(id))) return dispatch(erasePhone());
+    if (copyIds.some((id) => erased.includes(id))) {
+      await dispatch(erasePhone());
+      return dispatch(tidyStorage());
+    }
 
     const { pairing } = keyring;
     if (!("copyId" in pairing)) return;

@@ -149,7 +149,9 @@ function publishToPartner(round: Round, { space, replica }: Shared): Thunk {
 function publishThenConfirm(round: Round, privateSpace: PrivateSpace | null): Thunk {
   return async (dispatch, getState) => {
     const { pairing, tasks } = selectKeyring(getState());
-    const confirms = tasks.filter(({ kind }) => kind === "confirm");
+    // A restore can take the pairing back to before it read the part that a queued task would erase.
+    const unread = "ticket" in pairing ? pairing.ticket.id : null;
+    const confirms = tasks.filter((task) => task.kind === "confirm" && task.claim.id !== unread);
     await (pairing.stage === "joining" || confirms.length > 0
       ? privateSpace?.publishAsActive()
       : privateSpace?.publish());
