@@ -140,3 +140,12 @@ test("one sender gets 120 pushes a minute to a phone, and uses up nobody else's"
   expect(await post("push", push, addressOf(1))).toBe(200);
   expect(await post("push", { ...push, token: hex() })).toBe(200);
 });
+
+test("an Android phone counts as one, however its token is spelt", async () => {
+  const { post } = await start({ PUSHES_TO_ONE_PHONE_PER_MINUTE: "3" });
+  // The last character of the secret has four bits to spare.
+  const token = (index) =>
+    `https://push.test/phone?try=${index}#${"B".repeat(87)}.${"A".repeat(21)}${"ABCDE"[index]}`;
+  const push = (index) => post("push", { token: token(index), alert: true });
+  expect(await tally(5, push)).toEqual({ 200: 3, 429: 2 });
+});
