@@ -39,10 +39,9 @@ export function handlePush(note: PushedNote | null): Thunk {
     if (!selectHasLaunched(getState())) return;
     if (note) {
       // Sync brings the note anyway.
-      await dispatch(receiveByPush(note)).catch((error) =>
-        log.error("A pushed note was passed over", error),
-      );
-      await dispatch(refreshNotesWidget());
+      await dispatch(receiveByPush(note))
+        .then(() => dispatch(refreshNotesWidget()))
+        .catch((error) => log.error("A pushed note was passed over", error));
     }
     // An iPhone runs the background task after each silent push by itself.
     if (device.platform === "android") await dispatch(catchUp());

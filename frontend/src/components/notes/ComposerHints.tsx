@@ -8,7 +8,7 @@ import {
   selectMediaNotesLeft,
   selectOpeningDay,
   selectPartnerHearsNothing,
-  selectPartnerToken,
+  selectPartnerTakesPushes,
 } from "@/store/notes/selectors";
 import { selectLocale } from "@/store/phone/slice";
 import { colors, radii, space, withAlpha } from "@/theme";
@@ -31,7 +31,7 @@ const LATE = {
 /** What is worth knowing before sending. It is small, since it stays in view with the keyboard. */
 export function ComposerHints(): ReactNode {
   const unheard = useAppSelector(selectPartnerHearsNothing);
-  const takesPush = useAppSelector(selectPartnerToken) !== null;
+  const takesPush = useAppSelector(selectPartnerTakesPushes);
   const warning = unheard ? UNHEARD : !takesPush && LATE;
   const left = useAppSelector(selectMediaNotesLeft);
   const opensOn = useAppSelector(selectOpeningDay);

@@ -1,26 +1,43 @@
 import type { ReactNode } from "react";
 
 import { useAppSelector } from "@/hooks/useStore";
-import { selectIsOnline } from "@/store/phone/slice";
-import { selectSyncOutcome } from "@/store/sync/slice";
+import type { DeliveryTrouble } from "@/store/notes/delivery/trouble";
+import { selectPartnerName } from "@/store/notes/selectors";
 
 import { PausedBanner } from "../sharing/PausedBanner";
 import { useSyncWords } from "../sync/useSyncWords";
 import { Banner } from "../ui";
 
-/** Says why a note that neither the relay nor a push has taken isn't in the cloud either. */
-export function DeliveryBanner(): ReactNode {
-  const isOnline = useAppSelector(selectIsOnline);
-  const { status } = useAppSelector(selectSyncOutcome);
+interface Props {
+  trouble: DeliveryTrouble;
+}
+
+/** Says why a note isn't reaching the partner. */
+export function DeliveryBanner({ trouble }: Props): ReactNode {
+  const name = useAppSelector(selectPartnerName);
   const { icon, brief, detail } = useSyncWords();
-  if (!isOnline)
-    return (
-      <Banner
-        kind="warning"
-        title="You're offline"
-        message="Your note goes once you're back online."
-      />
-    );
-  if (status === "synced" || status === "unknown") return <PausedBanner />;
-  return <Banner kind="warning" icon={icon} title={brief} message={detail} />;
+  switch (trouble) {
+    case "offline":
+      return (
+        <Banner
+          kind="warning"
+          title="You're offline"
+          message="Your note goes once you're back online."
+        />
+      );
+    case "cloud":
+      return <Banner kind="warning" icon={icon} title={brief} message={detail} />;
+    case "paused":
+    case "partner_outdated":
+      return <PausedBanner />;
+    case "push":
+      return (
+        <Banner
+          kind="warning"
+          icon="bell"
+          title={`Can't notify ${name} just now`}
+          message="SinceWe keeps trying. They may not see your note until they open the app."
+        />
+      );
+  }
 }

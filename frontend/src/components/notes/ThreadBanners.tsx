@@ -6,10 +6,10 @@ import { formatDay } from "@/domain/calendar";
 import type { Note } from "@/domain/notes/note";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectDeliveryTrouble } from "@/store/notes/delivery/trouble";
 import {
   selectBuriedNote,
   selectHasDamagedNotes,
-  selectIsDeliveryStuck,
   selectIsUnsending,
 } from "@/store/notes/selectors";
 import { notesChanged } from "@/store/notes/slice";
@@ -28,7 +28,7 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
   const damaged = useAppSelector(selectHasDamagedNotes);
   const buried = useAppSelector(selectBuriedNote);
   const locale = useAppSelector(selectLocale);
-  const stuck = useAppSelector(selectIsDeliveryStuck);
+  const trouble = useAppSelector(selectDeliveryTrouble);
   const unsending = useAppSelector(selectIsUnsending);
   const isOnScreen = useAppSelector(selectIsOnScreen);
   const dispatch = useAppDispatch();
@@ -46,10 +46,10 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
     dispatch(notesChanged({ openedId: note.id }));
   }
 
-  if (!damaged && !buried && !stuck && !unsending) return null;
+  if (!damaged && !buried && !trouble && !unsending) return null;
   return (
     <View style={styles.banners}>
-      {stuck && <DeliveryBanner />}
+      {trouble && <DeliveryBanner trouble={trouble} />}
       {unsending && (
         <Banner
           kind="warning"

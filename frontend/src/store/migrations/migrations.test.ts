@@ -12,6 +12,7 @@ import { statesOn, storedNotes, wordsOn } from "../../../../dev/testing/notes";
 import { replacePhone, syncAll } from "../../../../dev/testing/pair";
 import { previewCounter } from "../lifecycle/counters";
 import { restoreFromCloud } from "../lifecycle/restore";
+import { selectDeliveryTrouble } from "../notes/delivery/trouble";
 import { selectMediaNotesLeft } from "../notes/selectors";
 import { sendText } from "../notes/send";
 import {
@@ -158,10 +159,12 @@ describe.each(["icloud", "drive"])("a couple from format 1, on %s", (name) => {
     ]);
     expect([titles(alex), (await photoFiles(alex)).length]).toEqual([["Lisbon", "Added later"], 2]);
     expect([alex.select(selectPairing).hasFormat1, oldItems()]).toEqual([true, before]);
+    expect(alex.select(selectDeliveryTrouble)).toBe("partner_outdated");
 
     const sam = await opened("sam");
     await syncAll(world, alex, sam);
     for (const phone of [alex, sam]) await expectWhole(phone, all);
+    expect(alex.select(selectDeliveryTrouble)).toBeNull();
   });
 
   test("takes the leave of a partner who never updated, after their last notes", async () => {

@@ -1,6 +1,5 @@
 import { TaskAbortError } from "@reduxjs/toolkit";
 
-import { hasFailed } from "@/domain/notes/delivery";
 import { retryDelay } from "@/domain/sync/retry";
 import { CloudError } from "@/services/CloudStore";
 
@@ -12,10 +11,12 @@ import { lookForEarlierThread } from "./earlierThread";
 import { selectNextEntryId, selectPair, selectPartnerName } from "./selectors";
 import {
   attemptEnded,
+  attemptMade,
   attemptStarted,
   draftEdited,
   selectNotesRevision,
   selectOutbox,
+  selectTries,
 } from "./slice";
 import { wireReadMarks } from "./storage/readMarks";
 import { keepDraft, openNotes } from "./thread";
@@ -67,12 +68,10 @@ export function wireNotes(wiring: Wiring): void {
 }
 
 function wireDelivery({ services, dispatch, getState, listen, watch }: Wiring): void {
-  const attemptsMade = new Map<string, number>();
   listen({
     actionCreator: attemptStarted,
     effect: async ({ payload: id }, listener) => {
-      const [entry, count] = [selectOutbox(getState())[id], (attemptsMade.get(id) ?? 0) + 1];
-      attemptsMade.set(id, count);
+      const entry = selectOutbox(getState())[id];
       let retryAfterMs = 0;
       try {
         if (entry) await attemptDelivery(entry, listener);
@@ -82,9 +81,8 @@ function wireDelivery({ services, dispatch, getState, listen, watch }: Wiring): 
         if (error instanceof CloudError) retryAfterMs = error.retryAfterMs;
         else services.log.error("Sending a note failed", error);
       }
-      await waitForRetry(id, retryDelay(count, retryAfterMs), listener);
-      const after = selectOutbox(getState())[id];
-      if (!after || hasFailed(after)) attemptsMade.delete(id);
+      dispatch(attemptMade(id));
+      await waitForRetry(id, retryDelay(selectTries(getState())[id] ?? 1, retryAfterMs), listener);
       dispatch(attemptEnded(id));
     },
   });

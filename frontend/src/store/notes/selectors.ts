@@ -30,6 +30,7 @@ import {
 import type { State } from "../types";
 import {
   selectAttempts,
+  selectDeadToken,
   selectDraft,
   selectFeaturedNote,
   selectFreeMediaNotes,
@@ -98,6 +99,9 @@ export const selectPartnerName = (state: State): string =>
 export const selectPartnerToken = (state: State): string | null =>
   selectPartner(state)?.pushToken ?? null;
 
+export const selectPartnerTakesPushes = (state: State): boolean =>
+  ![null, selectDeadToken(state)].includes(selectPartnerToken(state));
+
 export const selectPartnerHearsNothing = (state: State): boolean =>
   selectPartnerNotifications(state)?.enabled === false;
 
@@ -122,13 +126,6 @@ export const selectPendingEntries = createSelector(
     Object.values(outbox)
       .filter((entry) => threads && isEntryOf(threads.outgoing, entry))
       .sort(byStamp),
-);
-
-/** Something has had its first try, and has still not left this phone. */
-export const selectIsDeliveryStuck = createSelector(
-  [selectPendingEntries, selectAttempts],
-  (entries, attempts) =>
-    entries.some((entry) => !hasLeft(entry) && attempts[entry.id] !== "asking"),
 );
 
 /** An unsent note may still be on the partner's widget. */

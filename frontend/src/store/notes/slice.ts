@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { Outbox } from "@/domain/notes/delivery";
+import { hasFailed, type Outbox } from "@/domain/notes/delivery";
 import { type Draft, EMPTY_DRAFT } from "@/domain/notes/draft";
 import { isUnsent, type Note } from "@/domain/notes/note";
 import type { Page } from "@/domain/notes/page";
@@ -20,6 +20,10 @@ interface NotesState {
   outbox: Outbox;
   /** The outbox entries with an attempt under way. `asking` holds one of the few places on the relay. */
   attempts: Record<string, "asking" | "waiting">;
+  /** How often each outbox entry has been tried in this run of the app. */
+  tries: Record<string, number>;
+  /** The partner's push token, if the last push found it dead. */
+  deadToken: string | null;
   draft: Draft;
   /** The ids of the first drawings and photos that this phone sent. */
   freeMediaNotes: string[];
@@ -43,6 +47,8 @@ const initialState: NotesState = {
   revision: 0,
   outbox: {},
   attempts: {},
+  tries: {},
+  deadToken: null,
   draft: EMPTY_DRAFT,
   freeMediaNotes: [],
   hasEarlierThread: false,
@@ -86,8 +92,13 @@ export const notesSlice = createSlice({
     attemptAnswered(state, { payload }: PayloadAction<string>) {
       state.attempts[payload] = "waiting";
     },
+    attemptMade(state, { payload }: PayloadAction<string>) {
+      state.tries[payload] = (state.tries[payload] ?? 0) + 1;
+    },
     attemptEnded(state, { payload }: PayloadAction<string>) {
       delete state.attempts[payload];
+      const entry = state.outbox[payload];
+      if (!entry || hasFailed(entry)) delete state.tries[payload];
     },
     draftEdited(state, { payload }: PayloadAction<Partial<Draft>>) {
       Object.assign(state.draft, payload);
@@ -106,6 +117,8 @@ export const notesSlice = createSlice({
     selectNotesRevision: (state) => state.revision,
     selectOutbox: (state) => state.outbox,
     selectAttempts: (state) => state.attempts,
+    selectTries: (state) => state.tries,
+    selectDeadToken: (state) => state.deadToken,
     selectDraft: (state) => state.draft,
     selectFreeMediaNotes: (state) => state.freeMediaNotes,
     selectHasEarlierThread: (state) => state.hasEarlierThread,
@@ -121,6 +134,7 @@ export const {
   pagesWritten,
   attemptStarted,
   attemptAnswered,
+  attemptMade,
   attemptEnded,
   draftEdited,
 } = notesSlice.actions;
@@ -132,6 +146,8 @@ export const {
   selectNotesRevision,
   selectOutbox,
   selectAttempts,
+  selectTries,
+  selectDeadToken,
   selectDraft,
   selectFreeMediaNotes,
   selectHasEarlierThread,

@@ -15,8 +15,7 @@ import type { CounterStorage } from "../../storage/CounterStorage";
 import type { Dispatch, Extra, State } from "../../types";
 import { selectPair } from "../selectors";
 import { attemptAnswered, selectOutbox } from "../slice";
-import { updateEntries } from "../storage/outbox";
-import { findNote } from "../storage/saveNotes";
+import { noteOfEntry, updateEntries } from "../storage/outbox";
 
 export interface Listener extends ListenerEffectAPI<State, Dispatch, Extra> {
   getState: () => State;
@@ -80,7 +79,7 @@ async function askRelay(
 
   // Sealing a photo takes longer than sealing a line, which must not overtake it.
   const sent = await extra.runExclusive("send", async () => {
-    const note = await dispatch(findNote(storage, entry.note));
+    const note = await dispatch(noteOfEntry(storage, entry));
     if (!note || isUnsent(note) !== (entry.change === "unsend")) {
       // Its change was never stored, or has been overtaken. A restore may yet bring a quiet entry's note.
       if (note ?? entry.push) await dispatch(updateEntries(storage, [noteId], null));

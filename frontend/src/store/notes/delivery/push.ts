@@ -21,9 +21,8 @@ import { type CounterStorage, storageOf } from "../../storage/CounterStorage";
 import { ImageFiles } from "../../storage/ImageFiles";
 import type { State, Thunk } from "../../types";
 import { type Pair, selectPair, selectPartnerHearsNothing, selectPartnerToken } from "../selectors";
-import { selectOutbox } from "../slice";
-import { updateEntries } from "../storage/outbox";
-import { findNote } from "../storage/saveNotes";
+import { notesChanged, selectOutbox } from "../slice";
+import { noteOfEntry, updateEntries } from "../storage/outbox";
 
 /** From the invite on, so that a joiner's first note reaches an inviter whose app is closed. */
 export const selectTakesPushes = (state: State): boolean =>
@@ -45,30 +44,42 @@ export function publishPushToken(): Thunk {
 export function pushEntry(storage: CounterStorage, entry: OutboxEntry): Thunk {
   return async (dispatch, getState, { device, push }) => {
     const [pair, token] = [selectPair(getState()), selectPartnerToken(getState())];
-    const note = await dispatch(findNote(storage, entry.note));
-    if (!entry.push || !pair || !token || !note) return;
+    if (!entry.push || !pair || !token) return;
+    const note = await dispatch(noteOfEntry(storage, entry));
+    if (!note) return;
+    const update = (change: Partial<OutboxEntry>): Promise<void> =>
+      dispatch(updateEntries(storage, [entry.id], change));
 
     const file = entry.change === "note" && imageOfNote(note);
     const image = file ? await dispatch(offerImage(storage, file)) : null;
     const cards = cardsFor({ note, ...(image && { image }) }, selectSelf(getState()).nickname);
-    const { card, sealed } = await dispatch(sealLargest(cards, note.id, pair));
+    // An iPhone's alert runs only the extension. Any other push runs the app, which needs no widget file.
+    const alert = entry.push === "alert";
+    const runsExtension = alert && device.platform === "ios";
+    const appCards = cards.filter(({ widget }) => !widget);
+    const { card, sealed } = await dispatch(
+      sealLargest(runsExtension ? cards : appCards, note.id, pair),
+    );
 
-    // An iPhone's alert runs only the extension, which can't fetch a file, and not even that with alerts off.
-    const isEnough = Boolean(card.widget ?? card.unsent) && !selectPartnerHearsNothing(getState());
-    const wakesToo = entry.push === "alert" && device.platform === "ios" && !isEnough;
-    if (!entry.wasPushed) await dispatch(updateEntries(storage, [entry.id], { wasPushed: true }));
-    for (const alert of wakesToo ? [false, true] : [entry.push === "alert"]) {
+    // The extension can't fetch a file, and doesn't run with alerts off.
+    const isEnough = runsExtension
+      ? Boolean(card.widget ?? card.unsent) && !selectPartnerHearsNothing(getState())
+      : Boolean(card.message) && !file;
+    const pushes = [{ alert, sealed }];
+    if (runsExtension && !isEnough)
+      pushes.unshift({ alert: false, ...(await dispatch(sealLargest(appCards, note.id, pair))) });
+
+    if (!entry.wasPushed) await update({ wasPushed: true });
+    for (const { alert, sealed } of pushes) {
       if (pair !== selectPair(getState()) || !selectOutbox(getState())[entry.id]) return;
       const outcome = await push.notifyPartner({ token, alert, note: { noteId: note.id, sealed } });
-      if (outcome === "dead_token")
-        return dispatch(updateEntries(storage, [entry.id], { push: null }));
-      if (outcome !== "sent") return;
+      if (outcome === "unavailable") return;
+      dispatch(notesChanged({ deadToken: outcome === "dead_token" ? token : null }));
+      if (outcome === "dead_token") return update({ push: null });
     }
     // A silent push may never come, so only an alert that carries the whole change counts as sending it.
-    const isForwarded = entry.push === "alert" && (isEnough || image !== null);
-    await dispatch(
-      updateEntries(storage, [entry.id], { push: null, ...(isForwarded && { isForwarded }) }),
-    );
+    const isForwarded = alert && (isEnough || image !== null);
+    await update({ push: null, ...(isForwarded && { isForwarded }) });
   };
 }
 

@@ -1,10 +1,11 @@
 import { millisecondsInWeek } from "date-fns/constants";
 
-import { isInThread, isOpen, isShown, type Note, type Thread } from "@/domain/notes/note";
+import { instantAt } from "@/domain/calendar";
+import { isInThread, isShown, type Note, type Thread } from "@/domain/notes/note";
 import { ANNOUNCEMENTS, previewOf } from "@/domain/notes/words";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
 
-import { selectIsOnScreen, selectToday } from "../../phone/slice";
+import { selectIsOnScreen, selectTimeZone } from "../../phone/slice";
 import { selectPreferences, selectStorageId } from "../../records/selectors";
 import { selectPairing } from "../../sharing/selectors";
 import type { CounterStorage } from "../../storage/CounterStorage";
@@ -12,6 +13,7 @@ import type { Thunk } from "../../types";
 import { selectPartnerName } from "../selectors";
 import { notesChanged } from "../slice";
 import { saveNotes } from "../storage/saveNotes";
+import { OPENING_MINUTE } from "../widget/alerts";
 
 /** Merges notes from the partner, by whichever way they came. Any outside the thread are passed over. */
 export function receiveNotes(
@@ -45,12 +47,15 @@ export function receiveNotes(
 }
 
 function announce(note: Note): Thunk {
-  return async (dispatch, getState, { notifications, push }) => {
+  return async (dispatch, getState, { clock, notifications, push }) => {
     if (note.kind === "tug") dispatch(notesChanged({ tug: note }));
     const state = getState();
-    if (selectIsOnScreen(state) || !isOpen(note, selectToday(state))) return;
-    // Where a push shows an alert by itself, the sender's has done so.
-    if ((await push.status()) !== "unsupported") return;
+    if (selectIsOnScreen(state)) return;
+    // A dated note's alert is scheduled, unless it comes too late. An iPhone shows any other from its push.
+    const hasOtherAlert = note.opensOn
+      ? clock.now() < instantAt(note.opensOn, OPENING_MINUTE, selectTimeZone(state))
+      : (await push.status()) !== "unsupported";
+    if (hasOtherAlert) return;
 
     const body = selectPreferences(state).hideNoteText ? ANNOUNCEMENTS[note.kind] : previewOf(note);
     await notifications.show({

@@ -7,12 +7,12 @@ import {
 } from "@/domain/notes/delivery";
 import { byStamp, type Note } from "@/domain/notes/note";
 
-import { withNoteStore } from "./saveNotes";
+import { findNote, withNoteStore } from "./saveNotes";
 import { memoize } from "../../memoize";
 import { selectStorageId } from "../../records/selectors";
 import type { CounterStorage } from "../../storage/CounterStorage";
 import type { Thunk } from "../../types";
-import { notesChanged } from "../slice";
+import { notesChanged, selectPages } from "../slice";
 
 // One value an entry, so that the outbox has no limit and a damaged value costs one.
 const OUTBOX = "thread/outbox/";
@@ -29,6 +29,18 @@ export function readOutbox(storage: CounterStorage): Thunk<Promise<OutboxEntry[]
   return withNoteStore(storage, async () =>
     Object.values((await storedOutbox(storage)).entries).sort(byStamp),
   );
+}
+
+/** A new note is on a page in view, so sending it needn't queue for storage behind a sync. */
+export function noteOfEntry(
+  storage: CounterStorage,
+  { note }: OutboxEntry,
+): Thunk<Promise<Note | undefined>> {
+  return async (dispatch, getState) => {
+    const pages = storage.id === selectStorageId(getState()) ? selectPages(getState()) : [];
+    const inView = pages.at(-1)?.notes.findLast(({ id }) => id === note.id);
+    return inView ?? dispatch(findNote(storage, note));
+  };
 }
 
 /** `change` gives entries by id, with null for those that are to go. */

@@ -7,7 +7,7 @@ import type { Thunk } from "../../types";
 import { selectPartnerName, selectThread } from "../selectors";
 import { SCREENFUL_OF_NOTES, selectDatedNotes } from "../slice";
 
-const OPENING_MINUTE = 9 * 60;
+export const OPENING_MINUTE = 9 * 60;
 
 /** One alert on the morning that each of the partner's notes opens. */
 export const selectOpeningAlerts = createSelector(
