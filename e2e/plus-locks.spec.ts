@@ -62,6 +62,30 @@ test("buying from a fourth photo note goes on to pick the photo", async ({ world
   await expect(button(alex, "Send photo")).toBeVisible();
 });
 
+test("buying from a memory's photo goes on to pick it, and keeps the words", async ({ world }) => {
+  const phone = await world.phone({ counter, route: "/dates" });
+  const words = phone.page.getByLabel("What happened");
+  await button(phone, "Memories of 3 months").click();
+  await button(phone, "Add your memory").click();
+  await words.fill("The picnic");
+  await button(phone, "Add a photo with Plus").click();
+  await phone.pick(button(phone, "Start free trial"), await photo("teal"));
+  await expect(button(phone, "Remove the photo")).toBeVisible();
+  await expect(words).toHaveValue("The picnic");
+});
+
+test("buying from a card's accent applies it, and not a style that was given up", async ({
+  world,
+}) => {
+  const phone = await world.phone({ counter, route: "/card?key=d100" });
+  await radio(phone, "Keepsake, needs Plus").click();
+  await button(phone, "Close").click();
+  await radio(phone, "Amber, needs Plus").click();
+  await buy(phone);
+  await expect(radio(phone, "Amber")).toBeChecked();
+  await expect(radio(phone, "Thread")).toBeChecked();
+});
+
 test("a choice that was given up is not made by a later purchase", async ({ world }) => {
   const phone = await world.phone({ counter, route: "/settings" });
   await radio(phone, "Jade, needs Plus").click();

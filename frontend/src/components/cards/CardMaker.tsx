@@ -57,7 +57,6 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
   const allowance = useAppSelector(selectAllowance);
   const kept = useAppSelector((state) => selectKeptLook(state, milestoneKey));
   const appAccent = useAppSelector(selectAccentName);
-  // A locked choice is remembered too, so that it is there on coming back with Plus.
   const [wantedStyle = kept?.style ?? plusStyle, setWantedStyle] = useState<string>();
   const [wantedAccent = kept?.accent ?? appAccent, setWantedAccent] = useState<string>();
 
@@ -89,17 +88,14 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
         <Options label="Style" scroll>
           {cardStyles.map(({ id, name }) => {
             const locked = !allowance[feature] && id !== free.id;
-            const choose = (): void => {
-              setWantedStyle(id);
-              if (locked) openPaywall(feature);
-            };
+            const choose = (): void => setWantedStyle(id);
             return (
               <Chip
                 key={id}
                 label={name}
                 selected={id === style.id}
                 locked={locked}
-                onPress={choose}
+                onPress={locked ? () => openPaywall(feature, choose) : choose}
               />
             );
           })}
@@ -107,10 +103,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
         <Options label="Accent" scroll>
           {ACCENT_NAMES.map((name) => {
             const locked = !allowance.accents && name !== DEFAULT_ACCENT;
-            const choose = (): void => {
-              setWantedAccent(name);
-              if (locked) openPaywall("accents");
-            };
+            const choose = (): void => setWantedAccent(name);
             return (
               <Swatch
                 key={name}
@@ -118,7 +111,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
                 color={ACCENTS[name].shape}
                 selected={ACCENTS[name] === accent}
                 locked={locked}
-                onPress={choose}
+                onPress={locked ? () => openPaywall("accents", choose, { accent: name }) : choose}
               />
             );
           })}

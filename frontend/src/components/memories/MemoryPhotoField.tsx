@@ -12,7 +12,7 @@ import { openPaywall } from "../paywall/openPaywall";
 import { CoverImage } from "../photos/CoverImage";
 import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
 import { usePhotoPicker } from "../photos/usePhotoPicker";
-import { Button, IconButton } from "../ui";
+import { Button, IconButton, useSheetReturn } from "../ui";
 import { MemoryThumbnail } from "./MemoryThumbnail";
 
 interface Props {
@@ -25,10 +25,16 @@ interface Props {
 export function MemoryPhotoField({ photo, preparing, onChange }: Props): ReactNode {
   const allowed = useAppSelector(selectAllowance).memoryPhotos;
   const picker = usePhotoPicker();
+  const sheetReturn = useSheetReturn();
   const pick = (): void =>
     picker.pick(1, ([image]) =>
       preparing.run(preparePhoto(image), "That photo couldn't be added. Try another.", onChange),
     );
+
+  function offerPlus(): void {
+    const returned = sheetReturn();
+    openPaywall("memoryPhotos", () => void returned.then(pick));
+  }
 
   if (photo) {
     return (
@@ -58,7 +64,7 @@ export function MemoryPhotoField({ photo, preparing, onChange }: Props): ReactNo
         icon={allowed ? "photo" : "lock"}
         variant="quiet"
         busy={preparing.busy}
-        onPress={allowed ? pick : () => openPaywall("memoryPhotos")}
+        onPress={allowed ? pick : offerPlus}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useContext, useEffect, useEffectEvent, useState } from "react";
+import { createContext, type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 
 import { space } from "@/theme";
@@ -24,6 +24,8 @@ interface Props {
 
 type Phase = "unopened" | "shown" | "leaving" | "hidden";
 
+const NextShowingContext = createContext(() => Promise.resolve());
+
 /** It steps aside while another screen is in front of its own, and then comes back. */
 export function Sheet({
   visible,
@@ -47,6 +49,9 @@ export function Sheet({
   useEffect(() => {
     if (isClosed) reportHidden();
   }, [isClosed]);
+
+  const onShown = useRef<() => void>(undefined);
+  const nextShowing = (): Promise<void> => new Promise((resolve) => (onShown.current = resolve));
 
   const dismiss = unsaved ? () => setAsking(true) : onClose;
 
@@ -74,6 +79,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={dismiss}
+      onShow={() => onShown.current?.()}
       onDismiss={() => setPhase("hidden")}
     >
       <Covered by={lockCover}>
@@ -83,7 +89,7 @@ export function Sheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {children}
+            <NextShowingContext value={nextShowing}>{children}</NextShowingContext>
           </ScrollView>
           {asking || footer ? (
             <View style={styles.footer}>{asking ? question : footer}</View>
@@ -92,6 +98,14 @@ export function Sheet({
       </Covered>
     </Modal>
   );
+}
+
+/**
+ * For content that leads to another screen: waits until its sheet is back. iOS can't present a
+ * picker while it is still presenting the sheet.
+ */
+export function useSheetReturn(): () => Promise<void> {
+  return useContext(NextShowingContext);
 }
 
 const styles = StyleSheet.create({

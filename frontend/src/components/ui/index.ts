@@ -30,7 +30,7 @@ export { Row } from "./Row";
 export { SaveOrDelete } from "./SaveOrDelete";
 export { Screen } from "./Screen";
 export { Segments } from "./Segments";
-export { Sheet } from "./Sheet";
+export { Sheet, useSheetReturn } from "./Sheet";
 export { SheetStack, useHasOpenSheet } from "./SheetStack";
 export { Spinner } from "./Spinner";
 export { Strand } from "./Strand";
