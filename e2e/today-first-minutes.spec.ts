@@ -81,13 +81,22 @@ test("a joiner gets the steps, and both phones celebrate and offer a first note"
   await button(sam, "Turn on notifications").click();
   await button(sam, "I've added it").click();
   await expectPage(sam, "You and Alex are connected");
-  await button(sam, "Write one later").click();
-  await expect(homeTab(sam)).toBeVisible();
   expect((await sam.inspect()).notifications).toBe("granted");
 
   await expect(heading(alex, "You and Sam are connected")).toBeVisible();
-  await button(alex, "Send a first note").click();
-  await expect(alex.page.getByRole("textbox", { name: "Write a note" })).toBeVisible();
+  // Under the celebration, Alex has Share open and Sam has Home.
+  for (const phone of [alex, sam]) {
+    await button(phone, "Send a first note").click();
+    await expect(phone.page.getByRole("textbox", { name: "Write a note" })).toBeVisible();
+  }
+});
+
+test("the first note can be left for later", async ({ world }) => {
+  const alex = await world.phone({ counter: {} });
+  const sam = await world.phone();
+  await sam.join(await alex.invite("Alex"), "Sam");
+  await button(alex, "Write one later").click();
+  await expect(homeTab(alex)).toBeVisible();
 });
 
 test("a new photo shows its widget crop, ready to adjust", async ({ world }) => {

@@ -27,7 +27,9 @@ export function PairedScreen(): ReactNode {
   }, [haptics, quiet]);
 
   function writeNote(): void {
-    router.dismissTo("/notes");
+    // `dismissTo` does nothing while a tab is in front.
+    if (router.canDismiss()) router.dismissTo("/notes");
+    else router.navigate("/notes");
     close();
   }
 
