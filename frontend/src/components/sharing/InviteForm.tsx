@@ -20,7 +20,7 @@ import { SharingErrorBanner } from "./SharingErrorBanner";
 import type { Attempt } from "./useAttempt";
 
 const NEEDS: Record<PhonePlatform, string> = {
-  ios: "Your partner needs an iPhone too, with iCloud on.",
+  ios: "Your partner needs an iPhone too, with iCloud.",
   android: "Your partner needs an Android phone too, with Google Drive.",
 };
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "@/hooks/useServices";
 import { fonts, space } from "@/theme";
 
-import { Card, Text } from "../ui";
+import { Group, Row, Text } from "../ui";
 
 interface Props {
   safetyNumber: string;
@@ -16,7 +16,8 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
   const groups = safetyNumber.match(/\d{5}/g) ?? [];
   const spoken = groups.map((group) => [...group].join(" ")).join(", ");
   return (
-    <Card eyebrow="Safety number">
+    <Group title="Safety number">
+      <View style={styles.number}>
       <View accessible role="img" aria-label={`Safety number: ${spoken}`} style={styles.groups}>
         {groups.map((group, place) => (
           <Text key={place} center style={styles.group}>
@@ -24,14 +25,26 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
           </Text>
         ))}
       </View>
-      <Text variant="detail" tone="muted">
-        {`If ${nickname} sees the same number, our server, the push services and anyone with your shared folder's link can't read your notes. Your keys are kept in each of your ${cloud.name} accounts, so its provider could.`}
+      <Text variant="detail" tone="secondary" center>
+        {`If ${nickname} sees the same number, nobody came between your phones.`}
       </Text>
-    </Card>
+      </View>
+      <Row
+        icon="shield"
+        label="Who can't read your notes"
+        detail="Our server, the push services, and anyone with your shared folder's link."
+      />
+      <Row
+        icon="cloud"
+        label="Who could"
+        detail={`Your two ${cloud.name} accounts keep the keys, so their provider could, as could anyone signed in to one.`}
+      />
+    </Group>
   );
 }
 
 const styles = StyleSheet.create({
+  number: { gap: space.md, padding: space.lg },
   groups: { flexDirection: "row", flexWrap: "wrap", rowGap: space.sm },
   group: { minWidth: "25%", flexGrow: 1, paddingHorizontal: space.xs, fontFamily: fonts.mono },
 });

@@ -53,7 +53,7 @@ export function deleteAllData(): Thunk {
     const isThisPhones = ({ account }: Task): boolean =>
       root.devices[account ?? root.account ?? ""]?.role !== "replaced";
     const latest = clock.now() + TASK_LIFETIME_MS;
-    const hurried = (task: PendingTask): PendingTask =>
+    const capDelay = (task: PendingTask): PendingTask =>
       task.kind === "close" && task.notBefore
         ? { ...task, notBefore: Math.min(task.notBefore, latest) }
         : task;
@@ -61,7 +61,7 @@ export function deleteAllData(): Thunk {
     await dispatch(
       changeKeyring(({ pairing, tasks }) => ({
         pairing: { stage: "none" },
-        tasks: tasks.filter(isThisPhones).map(hurried),
+        tasks: tasks.filter(isThisPhones).map(capDelay),
         queue: selectOwnsCloudCopy(state)
           ? [...transition(pairing, ending).tasks, ...eraseTasks(root)].filter(isThisPhones)
           : [],
