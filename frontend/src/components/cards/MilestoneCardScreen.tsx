@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { shallowEqual } from "react-redux";
 
-import { Button, EmptyState, Screen } from "@/components/ui";
+import { Button } from "@/components/ui";
 import { BIRTHDAY_STYLES, MILESTONE_STYLES } from "@/domain/cards/styles";
 import { occasionWords } from "@/domain/cards/words";
 import { occasionKeyOf } from "@/domain/memories/memoryDays";
@@ -15,6 +15,7 @@ import { selectLocale, selectToday } from "@/store/phone/slice";
 import { selectCounter, selectOwnDates } from "@/store/records/selectors";
 
 import { CardMaker } from "./CardMaker";
+import { MissingDateScreen } from "../dates/MissingDateScreen";
 
 export function MilestoneCardScreen(): ReactNode {
   const { key, years } = useLocalSearchParams<CardParams>();
@@ -31,17 +32,7 @@ export function MilestoneCardScreen(): ReactNode {
     shallowEqual,
   );
 
-  if (!counter || !occasion) {
-    return (
-      <Screen exit="back">
-        <EmptyState
-          title="There's no card here"
-          message="Its date may have been deleted. Every other day of yours has a card in Dates."
-          action={{ label: "See your dates", onPress: () => router.dismissTo("/dates") }}
-        />
-      </Screen>
-    );
-  }
+  if (!counter || !occasion) return <MissingDateScreen title="There's no card here" />;
 
   const words = occasionWords(occasion, counter, today, locale);
   const year = occasion.day <= today ? anniversaryYear(occasion) : null;

@@ -4,11 +4,6 @@ import { Animated, StyleSheet, View } from "react-native";
 import { useEased } from "@/components/ui";
 import { colors, radii, useAccent } from "@/theme";
 
-interface Props {
-  /** How many times further down than usual it spreads. */
-  depth?: number;
-}
-
 /** Where each piece settles: percent across, points down, and degrees turned. */
 const PIECES = [
   [4, 16, 30],
@@ -36,15 +31,14 @@ const PIECES = [
 const FALL_MS = 1400;
 
 /** Falls once over the top of its parent, and stays where it lands. */
-export function Confetti({ depth = 1 }: Props): ReactNode {
+export function Confetti(): ReactNode {
   const accent = useAccent();
   const fallen = useEased(1, { from: 0, duration: FALL_MS });
   const inks = [colors.gold, accent.text, colors.text];
 
   return (
     <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      {PIECES.map(([across, down, degrees], index) => {
-        const top = down * depth;
+      {PIECES.map(([across, top, degrees], index) => {
         const inputRange = [0, 1];
         const translateY = fallen.interpolate({ inputRange, outputRange: [-20 - top * 2, 0] });
         const rotate = fallen.interpolate({

@@ -58,7 +58,7 @@ export function FeaturedCard({ occasion }: Props): ReactNode {
             <CouplePhoto photo={photo} />
             {occasion && (
               <View style={styles.belowControls}>
-                <Confetti key={occasion.key} depth={2} />
+                <Confetti key={occasion.key} />
               </View>
             )}
           </>

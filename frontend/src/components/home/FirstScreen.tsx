@@ -23,7 +23,7 @@ interface Props {
 /** Any more are under Today in Dates. */
 const MOST_CELEBRATIONS = 3;
 
-/** Where there is room, this much of the tiles shows, as a sign that Home scrolls. */
+/** This much of the tiles shows as a sign that Home scrolls, unless a celebration needs the room. */
 const TILES_PEEK = 48;
 
 /** What Home shows without scrolling. The photo takes whatever room today's news leaves. */
@@ -35,7 +35,7 @@ export function FirstScreen({ children }: Props): ReactNode {
   const room = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
 
   return (
-    <View style={[styles.screen, { minHeight: room - TILES_PEEK }]}>
+    <View style={[styles.screen, { minHeight: featured ? room : room - TILES_PEEK }]}>
       {children}
       <RiseIn style={styles.featured}>
         <FeaturedCard occasion={featured} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, space, useAccent, withAlpha } from "@/theme";
+import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
 
 import { Card, Icon, IconDisc, type IconName, Text } from "../ui";
 
@@ -38,6 +38,12 @@ export function TodayCard({ spoken, icon, picture, caption, onPress, children }:
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", paddingVertical: space.md },
-  picture: { width: 56, height: 56, borderRadius: radii.input, overflow: "hidden" },
+  picture: {
+    width: 56,
+    height: 56,
+    borderRadius: radii.input,
+    backgroundColor: colors.raised,
+    overflow: "hidden",
+  },
   words: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -8,6 +8,7 @@ import { selectMemoryDays, selectSubjectFinder } from "@/store/memories/selector
 import { selectLocale } from "@/store/phone/slice";
 import { selectMemberId } from "@/store/records/selectors";
 
+import { MissingDateScreen } from "../dates/MissingDateScreen";
 import { Button, EmptyState, Screen, Text } from "../ui";
 import { MemoryCard } from "./MemoryCard";
 import { MemorySheet } from "./MemorySheet";
@@ -21,17 +22,7 @@ export function MemoryScreen(): ReactNode {
   const [editing, setEditing] = useState(false);
 
   const subject = remembered ?? findSubject(key);
-  if (!subject) {
-    return (
-      <Screen exit="back">
-        <EmptyState
-          title="There's no memory here"
-          message="Its date may have been deleted. Your story goes on in Dates."
-          action={{ label: "See your dates", onPress: () => router.dismissTo("/dates") }}
-        />
-      </Screen>
-    );
-  }
+  if (!subject) return <MissingDateScreen title="There's no memory here" />;
 
   const own = remembered?.memories.findLast(({ addedBy }) => addedBy === self) ?? null;
   const footer = (
