@@ -49,6 +49,7 @@ export function assembleServices(
   const basics = systemServices(system, clock, hardware.whenIdle);
   const { network } = basics;
   const remote = hardware.connect();
+  const cameraDenied = (): boolean => system.get().cameraAccess === "denied";
   const photosDenied = (): boolean => system.get().photoAccess === "denied";
 
   async function keep(album: Album, uri: string): Promise<void> {
@@ -70,6 +71,11 @@ export function assembleServices(
     keyValues: disk.guard(hardware.keyValues),
     log: pretendLog(system),
     notifications: pretendNotifications(system, clock),
+    camera: {
+      takePhoto: async () =>
+        cameraDenied() ? "denied" : ((await hardware.pickImages(1))[0] ?? null),
+      hasAccess: async () => !cameraDenied(),
+    },
     photoLibrary: {
       pick: async (limit) => (photosDenied() ? "denied" : hardware.pickImages(limit)),
       save: async (uri) => (photosDenied() ? "denied" : keep("saved", uri).then(() => "saved")),

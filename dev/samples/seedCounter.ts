@@ -1,14 +1,16 @@
 import { base64 } from "@scure/base";
 
 import { dayAt, plusDays } from "@/domain/calendar";
+import { type Note, noteFile } from "@/domain/notes/note";
 import { type Counter, type Fields, ONLY, type WidgetConfig } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
 import { startCounter } from "@/store/lifecycle/counters";
 import { selectSubjectFinder } from "@/store/memories/selectors";
 import { saveMemory } from "@/store/memories/thunks";
+import { shrinkForNote } from "@/store/notes/photo";
 import { addMissingNotes } from "@/store/notes/storage/archive";
 import { leaveStep } from "@/store/onboarding/thunks";
-import type { PhotoDraft } from "@/store/photos/intake";
+import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 import { selectMemberId } from "@/store/records/selectors";
 import { currentStorage, saveChanges } from "@/store/records/thunks";
 import type { Thunk } from "@/store/types";
@@ -37,10 +39,21 @@ export interface Seed extends Partial<Counter> {
   widget?: Partial<WidgetConfig>;
   /** How many notes were traded with a partner of before. */
   notes?: number;
+  /** How many of those, the newest, are photos. */
+  photoNotes?: number;
 }
 
 export function seedCounter(seed: Seed): Thunk {
-  const { days = 99, photos = 0, dates = [], memories, notes, widget, ...rest } = seed;
+  const {
+    days = 99,
+    photos = 0,
+    dates = [],
+    memories,
+    notes,
+    photoNotes = 0,
+    widget,
+    ...rest
+  } = seed;
   return async (dispatch, getState, { clock, random }) => {
     const createdAt = clock.now();
     const startDate = plusDays(dayAt(createdAt, clock.timeZone()), -days);
@@ -60,7 +73,19 @@ export function seedCounter(seed: Seed): Thunk {
     if (memories) await dispatch(seedMemories(memories));
     if (!notes) return;
     const traded = sampleNotes(notes, [selectMemberId(getState()), random.uuid()], createdAt);
-    await dispatch(addMissingNotes(traded));
+    const pictured = photoNotes > 0 ? await dispatch(asPhotoNotes(traded.splice(-photoNotes))) : [];
+    await dispatch(addMissingNotes([...traded, ...pictured]));
+  };
+}
+
+function asPhotoNotes(notes: Note[]): Thunk<Promise<Note[]>> {
+  return async (dispatch, _, { images }) => {
+    const draft = await dispatch(preparePhoto({ uri: samplePicture(0).uri, fileName: null }));
+    const { size, jpeg } = await shrinkForNote(images, draft);
+    const photos = notes.map(({ text: _, ...note }): Note => ({ ...note, kind: "photo", size }));
+    for (const note of photos)
+      await dispatch(currentStorage()).files.write(noteFile(note) ?? "", jpeg);
+    return photos;
   };
 }
 

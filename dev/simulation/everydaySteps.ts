@@ -6,7 +6,7 @@ import { editCounter, saveChanges } from "@/store/records/thunks";
 import { selectChannel } from "@/store/sharing/selectors";
 import type { Thunk } from "@/store/types";
 
-import { markedPhoto, markOf, shownOn } from "./marks";
+import { CAPTIONED, markedPhoto, markOf, shownOn } from "./marks";
 import type { Item, Person, Simulation } from "./Simulation";
 import { ownDate } from "../samples/dates";
 import type { TestPhone } from "../testing/TestPhone";
@@ -112,6 +112,7 @@ const forgetMemory: Step = (simulation, person, choice) =>
 export const EVERYDAY_STEPS = {
   sendText: write("note", sendText),
   sendPhoto: write("note", (mark) => sendPhoto(markedPhoto(mark))),
+  sendCaptionedPhoto: write("note", (mark) => sendPhoto(markedPhoto(mark + CAPTIONED), null, mark)),
   sendFromOldPhone: write("note", sendText, ({ oldPhone }) => oldPhone),
   heart: amend("heart"),
   unsend: amend("unsend"),

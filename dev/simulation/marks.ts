@@ -18,6 +18,9 @@ import type { TestPhone } from "../testing/TestPhone";
 /** Long enough never to turn up by chance in sealed bytes. */
 const MARK = /<mark \d+>/g;
 
+/** In a photo's bytes, it says that the photo was sent with its mark as a caption. */
+export const CAPTIONED = "captioned";
+
 export function markOf(serial: number): string {
   return `<mark ${serial}>`;
 }
@@ -44,7 +47,7 @@ interface Shown {
   memories: (Memory & { mark: string })[];
 }
 
-/** What the screens of an open phone show. An image that is missing has the mark "missing". */
+/** What the screens of an open phone show. An item without its image or caption has the mark "missing". */
 export async function shownOn(phone: TestPhone): Promise<Shown> {
   if (!phone.select(selectCounter)) return { notes: [], photos: [], dates: [], memories: [] };
   const { files } = phone.dispatch(currentStorage());
@@ -56,10 +59,12 @@ export async function shownOn(phone: TestPhone): Promise<Shown> {
   const photos = phone
     .select(selectPhotos)
     .map(async ({ id }) => ({ id, mark: markIn(await files.read(photoFile(id))) }));
-  const notes = (await storedNotes(phone)).map(async (note) => ({
-    ...note,
-    mark: note.text ?? markIn(await files.read(noteFile(note) ?? "")),
-  }));
+  const notes = (await storedNotes(phone)).map(async (note) => {
+    if (note.text) return { ...note, mark: note.text };
+    const bytes = await files.read(noteFile(note) ?? "");
+    const caption = Buffer.from(bytes ?? []).includes(CAPTIONED) ? markIn(bytes) : undefined;
+    return { ...note, mark: note.caption === caption ? markIn(bytes) : "missing" };
+  });
   const memories = phone.select(selectMemories).map(async (memory) => ({
     ...memory,
     mark: markIn(await files.read(photoFile(memory.photoId ?? ""))),

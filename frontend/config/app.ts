@@ -11,9 +11,10 @@ import { colors } from "../src/theme/colors";
 
 /** Several plugins write each of these, and `false` keeps them from asking. */
 const PERMISSIONS = {
-  cameraPermission: "SinceWe uses the camera only to scan your partner's invite code.",
+  cameraPermission:
+    "SinceWe uses the camera to take a photo note, and to scan your partner's invite code.",
   photosPermission: "SinceWe puts the photos you choose on your counter, widgets and notes.",
-  savePhotosPermission: "SinceWe saves your milestone cards to Photos.",
+  savePhotosPermission: "SinceWe saves the cards and notes that you choose to Photos.",
   faceIDPermission: "SinceWe uses Face ID to keep your counter and notes private.",
   microphonePermission: false,
 };

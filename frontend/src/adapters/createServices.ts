@@ -3,6 +3,7 @@ import { Paths } from "expo-file-system";
 import type { Services } from "@/services/Services";
 
 import { asyncStorage } from "./asyncStorage";
+import { camera } from "./camera";
 import { cipher } from "./cipher";
 import { clock } from "./clock";
 import { device } from "./device";
@@ -26,6 +27,7 @@ export function createServices(serverUrl: string, platform: PlatformParts): Serv
   return {
     ...platform.services,
     serverUrl,
+    camera,
     cipher,
     clock,
     device,

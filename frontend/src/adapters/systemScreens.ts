@@ -4,8 +4,9 @@ import type { Services } from "@/services/Services";
 const SHARE_SHEET_MS = 1000;
 
 /**
- * On Android a picker, a share sheet, a permission dialog and Google's consent screen each pause
- * the app, just as leaving it does. This counts the calls that open one, to tell the two apart.
+ * On Android a picker, the camera, a share sheet, a permission dialog and Google's consent screen
+ * each pause the app, just as leaving it does. This counts the calls that open one, to tell the
+ * two apart.
  */
 export function withSystemScreens(services: Services): Services {
   if (services.device.platform !== "android") return services;
@@ -33,6 +34,7 @@ export function withSystemScreens(services: Services): Services {
   return {
     ...services,
     lifecycle: { ...lifecycle, hasSystemScreenOpen: () => open > 0 },
+    camera: { ...services.camera, takePhoto: () => counted(() => services.camera.takePhoto()) },
     cloud: { ...cloud, turnOn: () => counted(() => cloud.turnOn()) },
     documents: {
       ...documents,

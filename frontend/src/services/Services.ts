@@ -1,5 +1,6 @@
 import type { AppIcons } from "./AppIcons";
 import type { Billing } from "./Billing";
+import type { Camera } from "./Camera";
 import type { Cipher } from "./Cipher";
 import type { Clock } from "./Clock";
 import type { CloudStore } from "./CloudStore";
@@ -34,6 +35,7 @@ export interface Services {
   serverUrl: string;
   appIcons: AppIcons;
   billing: Billing;
+  camera: Camera;
   cipher: Cipher;
   clock: Clock;
   cloud: CloudStore;

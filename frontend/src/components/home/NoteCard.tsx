@@ -14,16 +14,17 @@ interface Props {
   note: Note;
   caption: string;
   icon: IconName;
+  route?: string;
 }
 
-export function NoteCard({ note, caption, icon }: Props): ReactNode {
+export function NoteCard({ note, caption, icon, route = "/notes" }: Props): ReactNode {
   return (
     <TodayCard
       spoken={`${caption}: ${previewOf(note)}`}
       icon={icon}
       picture={hasFile(note.kind) && <NotePicture note={note} compact />}
       caption={caption}
-      onPress={() => router.navigate("/notes")}
+      onPress={() => router.navigate(route)}
     >
       <Handwriting numberOfLines={2} style={styles.text}>
         {previewOf(note)}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { memoryRoute } from "@/domain/memories/memoryDays";
+import { threadRoute } from "@/domain/notes/routes";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectMemoryPhoto } from "@/store/memories/selectors";
 
@@ -18,7 +19,14 @@ export function OnThisDayCard(): ReactNode {
   );
   if (!recalled) return null;
   if ("note" in recalled)
-    return <NoteCard note={recalled.note} caption={recalled.when} icon="heart" />;
+    return (
+      <NoteCard
+        note={recalled.note}
+        caption={recalled.when}
+        icon="heart"
+        route={threadRoute(recalled.note)}
+      />
+    );
 
   const { when, title, occasionKey, memory } = recalled;
   return (

@@ -1,13 +1,11 @@
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 
 import type { MemoryPhoto } from "@/domain/records/model";
-import { useServices } from "@/hooks/useServices";
-import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { thumbnailUri } from "@/store/memories/thunks";
-import { selectImagesArrived } from "@/store/records/selectors";
+import { photoFile } from "@/domain/records/photoFile";
 
 import { CoverImage } from "../photos/CoverImage";
 import { PhotoWash } from "../photos/PhotoWash";
+import { useThumbnail } from "../photos/useThumbnail";
 
 interface Props {
   photo: MemoryPhoto;
@@ -15,23 +13,7 @@ interface Props {
 
 /** Covers its parent with a small copy of a memory's photo. */
 export function MemoryThumbnail({ photo }: Props): ReactNode {
-  const dispatch = useAppDispatch();
-  const { log } = useServices();
-  const [found, setFound] = useState<{ id: string; uri: string | null }>();
-  const uri = found?.id === photo.id ? found.uri : undefined;
-  const arrivals = useAppSelector((state) => (uri === null ? selectImagesArrived(state) : null));
-
-  useEffect(() => {
-    const request = new AbortController();
-    void dispatch(thumbnailUri(photo, request.signal))
-      .catch((error: unknown) => {
-        log.error("A thumbnail couldn't be made", error);
-        return null;
-      })
-      .then((address) => request.signal.aborted || setFound({ id: photo.id, uri: address }));
-    return () => request.abort();
-  }, [dispatch, log, photo, arrivals]);
-
+  const uri = useThumbnail(photoFile(photo.id), photo);
   if (uri === null) return <PhotoWash />;
   return uri && <CoverImage uri={uri} photo={photo} />;
 }

@@ -14,7 +14,7 @@ import { characterCount } from "@sincewe/protocol/text";
 import { IconButton, Text } from "../ui";
 import { ComposerHints } from "./ComposerHints";
 import { OpenLaterButton } from "./OpenLaterButton";
-import { PhotoNoteButton } from "./PhotoNoteButton";
+import { PhotoNoteButtons } from "./PhotoNoteButtons";
 import { useMediaGate } from "./useMediaGate";
 
 /** Past this text size, the hints would push the field under a small phone's keyboard. */
@@ -64,9 +64,15 @@ export function Composer(): ReactNode {
             tone="secondary"
             onPress={() => ifAllowed(() => router.navigate("/draw"))}
           />
-          <PhotoNoteButton />
+          <PhotoNoteButtons />
           <OpenLaterButton />
-          <Text variant="caption" tone={tooLong ? "danger" : "muted"} style={styles.count}>
+          <Text
+            variant="caption"
+            tone={tooLong ? "danger" : "muted"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.count}
+          >
             {used > 0 ? `${used}/${TEXT_LIMITS.note}` : ""}
           </Text>
           <IconButton
@@ -107,6 +113,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   error: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  tools: { flexDirection: "row", alignItems: "center", padding: 6, paddingTop: 0 },
-  count: { flex: 1, paddingRight: space.md, textAlign: "right" },
+  tools: { flexDirection: "row", alignItems: "center", paddingRight: 6, paddingBottom: 6 },
+  count: { flex: 1, paddingRight: space.xs, textAlign: "right" },
 });

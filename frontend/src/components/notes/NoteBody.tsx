@@ -3,27 +3,35 @@ import { StyleSheet, View } from "react-native";
 
 import { clamp } from "@/domain/clamp";
 import type { Note } from "@/domain/notes/note";
-import { radii } from "@/theme";
+import { radii, space } from "@/theme";
 
 import { Handwriting } from "./Handwriting";
 import { NotePicture } from "./NotePicture";
 
 interface Props {
   note: Note;
-  /** The longer side of a drawing or a photo. */
-  side: number;
   replay: boolean;
 }
 
-export function NoteBody({ note, side, replay }: Props): ReactNode {
+/** The longer side of a drawing or a photo. */
+const SIDE = 220;
+
+export function NoteBody({ note, replay }: Props): ReactNode {
   if (!note.size) return <Handwriting>{note.text}</Handwriting>;
-  const shape = clamp(note.size.width / note.size.height, 1 / 2, 2);
-  const frame = { width: side * Math.min(1, shape), height: side / Math.max(1, shape) };
+  const narrowest = note.caption ? 3 / 4 : 1 / 2;
+  const shape = clamp(note.size.width / note.size.height, narrowest, 2);
+  const frame = { width: SIDE * Math.min(1, shape), height: SIDE / Math.max(1, shape) };
   return (
-    <View style={[styles.picture, frame]}>
-      <NotePicture key={note.id} note={note} replay={replay} />
+    <View style={[styles.card, { width: frame.width }]}>
+      <View style={frame}>
+        <NotePicture key={note.id} note={note} replay={replay} />
+      </View>
+      {note.caption ? <Handwriting style={styles.caption}>{note.caption}</Handwriting> : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ picture: { borderRadius: radii.card, overflow: "hidden" } });
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, overflow: "hidden" },
+  caption: { marginHorizontal: space.md, marginVertical: space.sm, fontSize: 22, lineHeight: 26 },
+});

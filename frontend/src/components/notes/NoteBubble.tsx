@@ -2,14 +2,15 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
-import { heartedBy, isOpen, type Note } from "@/domain/notes/note";
-import { TUG_WORDS } from "@/domain/notes/words";
+import { isOpen, type Note } from "@/domain/notes/note";
+import { spokenNote, TUG_WORDS } from "@/domain/notes/words";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectFeaturedNote } from "@/store/notes/slice";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
 
 import { Icon, Mark, Text, Touchable } from "../ui";
+import { Hearts } from "./Hearts";
 import { NoteBody } from "./NoteBody";
 import { useAuthorName } from "./useAuthorName";
 
@@ -18,9 +19,6 @@ interface Props {
   own: boolean;
   onPress: () => void;
 }
-
-const SPOKEN_HEARTS = ["", ", with a heart", ", with two hearts"];
-const PICTURE_SIDE = 220;
 
 export function NoteBubble({ note, own, onPress }: Props): ReactNode {
   const accent = useAccent();
@@ -46,11 +44,10 @@ export function NoteBubble({ note, own, onPress }: Props): ReactNode {
     );
   }
 
-  const hearts = heartedBy(note);
   const backgroundColor = own && note.kind === "text" ? accent.gradient[1] : colors.raised;
   return (
     <Touchable
-      aria-label={`${author}: ${note.text ?? `a ${note.kind}`}${SPOKEN_HEARTS[hearts.length]}`}
+      aria-label={spokenNote(note, author)}
       onPress={onPress}
       style={[
         styles.bubble,
@@ -58,14 +55,8 @@ export function NoteBubble({ note, own, onPress }: Props): ReactNode {
         { backgroundColor },
       ]}
     >
-      <NoteBody note={note} side={PICTURE_SIDE} replay={featured} />
-      {hearts.length > 0 && (
-        <View style={[styles.hearts, own ? styles.ownHearts : styles.theirHearts]}>
-          {hearts.map((member) => (
-            <Icon key={member} name="heart" size={14} tone="accent" filled />
-          ))}
-        </View>
-      )}
+      <NoteBody note={note} replay={featured} />
+      <Hearts note={note} style={[styles.hearts, own ? styles.ownHearts : styles.theirHearts]} />
     </Touchable>
   );
 }
@@ -93,7 +84,6 @@ const styles = StyleSheet.create({
   hearts: {
     position: "absolute",
     top: -10,
-    flexDirection: "row",
     padding: 5,
     borderRadius: radii.pill,
     borderWidth: 1,

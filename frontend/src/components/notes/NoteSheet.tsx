@@ -2,17 +2,20 @@ import { router } from "expo-router";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { heartedBy, involves, type Note } from "@/domain/notes/note";
+import { heartedBy, involves, type Note, wordsOf } from "@/domain/notes/note";
+import { reportRoute } from "@/domain/notes/routes";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectNoteNow, selectPair } from "@/store/notes/selectors";
+import { copyWords } from "@/store/notes/keep";
+import { selectPair } from "@/store/notes/selectors";
 import { setHeart, unsendNote } from "@/store/notes/send";
 import { selectMemberId } from "@/store/records/selectors";
 import { colors, radii, space } from "@/theme";
 
-import { ChoiceSheet, useSize } from "../ui";
-import { NoteBody } from "./NoteBody";
+import { ChoiceSheet } from "../ui";
+import { Handwriting } from "./Handwriting";
 import { useAuthorName } from "./useAuthorName";
+import { useNote } from "./useNote";
 
 interface Props {
   note: Note;
@@ -22,17 +25,17 @@ interface Props {
 
 type Choice = ComponentProps<typeof ChoiceSheet>["choices"][number];
 
-/** A note at its largest, with what can be done to it. */
+/** A note's words, with what can be done to it. */
 export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode {
-  const standing = useAppSelector((state) => selectNoteNow(state, opened.id));
+  const standing = useNote(opened);
   const note = standing ?? opened;
   const self = useAppSelector(selectMemberId);
   const pair = useAppSelector(selectPair);
   const author = useAuthorName(note);
   const { run } = useCommand();
-  const [size, onLayout] = useSize();
   const [confirming, setConfirming] = useState(false);
 
+  const words = wordsOf(note);
   const own = note.author === self;
   const hearted = heartedBy(note).includes(self);
   const heart: Choice = {
@@ -40,15 +43,21 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
     icon: "heart",
     onPress: () => run(setHeart(note, !hearted), "Your heart couldn't be saved. Try again."),
   };
+  const copy: Choice = {
+    label: note.caption ? "Copy the caption" : "Copy the text",
+    icon: "copy",
+    onPress: () => run(copyWords(words ?? ""), "That couldn't be copied. Try again."),
+  };
   const unsend = { label: "Unsend", icon: "undo", variant: "destructive" } as const;
   const report: Choice = {
     label: "Report",
     icon: "shield",
-    onPress: () => router.push({ pathname: "/support", params: { note: note.id } }),
+    onPress: () => router.push(reportRoute(note)),
   };
   const isShared = pair !== null && involves(note, pair.partner);
   const choices = [
     ...(isShared ? [heart] : []),
+    ...(words ? [copy] : []),
     ...(isShared && own ? [{ ...unsend, onPress: () => setConfirming(true) }] : []),
     ...(own ? [] : [report]),
   ];
@@ -62,9 +71,11 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
         cancelLabel="Done"
         onClose={onClose}
       >
-        <View onLayout={onLayout} style={[styles.stage, note.kind === "text" && styles.padded]}>
-          <NoteBody note={note} side={size?.width ?? 280} replay />
-        </View>
+        {words ? (
+          <View style={styles.stage}>
+            <Handwriting>{words}</Handwriting>
+          </View>
+        ) : null}
       </ChoiceSheet>
       <ChoiceSheet
         visible={confirming}
@@ -84,6 +95,10 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: "center", borderRadius: radii.card, backgroundColor: colors.ground },
-  padded: { padding: space.xxl },
+  stage: {
+    alignItems: "center",
+    padding: space.xxl,
+    borderRadius: radii.card,
+    backgroundColor: colors.ground,
+  },
 });

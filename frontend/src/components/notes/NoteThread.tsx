@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import type { Note } from "@/domain/notes/note";
@@ -10,8 +10,8 @@ import { readOlderNotes } from "@/store/notes/thread";
 import { space } from "@/theme";
 
 import { NoteRow } from "./NoteRow";
-import { NoteSheet } from "./NoteSheet";
 import { ThreadBanners } from "./ThreadBanners";
+import { useNoteOpener } from "./useNoteOpener";
 
 /** A note that arrives shows at once, unless the user is reading further back. */
 const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 160 };
@@ -23,8 +23,7 @@ export function NoteThread(): ReactNode {
   const justSentId = useAppSelector(selectJustSentId);
   const { run } = useCommand();
   const list = useRef<FlatList<Note>>(null);
-  const [sheet, setSheet] = useState<{ note: Note; visible: boolean } | null>(null);
-  const open = useCallback((note: Note) => setSheet({ note, visible: true }), []);
+  const { open, sheet } = useNoteOpener();
 
   useEffect(() => {
     if (justSentId) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -54,7 +53,7 @@ export function NoteThread(): ReactNode {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
-      {sheet && <NoteSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
+      {sheet}
     </View>
   );
 }

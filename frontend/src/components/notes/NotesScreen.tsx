@@ -8,7 +8,7 @@ import { selectHasNotes, selectPair, selectPartnerName } from "@/store/notes/sel
 import { selectNotesStatus } from "@/store/notes/slice";
 import { openNotes } from "@/store/notes/thread";
 
-import { Afterwards, Button, EmptyState, Screen, Spinner } from "../ui";
+import { Afterwards, Button, EmptyState, IconButton, Screen, Spinner } from "../ui";
 import { Composer } from "./Composer";
 import { NoteThread } from "./NoteThread";
 
@@ -46,8 +46,11 @@ export function NotesScreen(): ReactNode {
 
   if (hasNotes) {
     const footer = sharing ? <Composer /> : <Button {...SHARE} />;
+    const search = (
+      <IconButton icon="search" label="Find a note" onPress={() => router.navigate("/search")} />
+    );
     return (
-      <Screen title="Notes" scroll={false} footer={footer}>
+      <Screen title="Notes" action={search} scroll={false} footer={footer}>
         <Afterwards>
           <NoteThread />
         </Afterwards>

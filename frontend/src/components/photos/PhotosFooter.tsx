@@ -1,16 +1,14 @@
 import type { ReactNode } from "react";
 
 import { allowanceFor } from "@/domain/plus/allowance";
-import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectRoomForPhotos } from "@/store/photos/selectors";
 import { selectHasPlus } from "@/store/plus/selectors";
 import { selectPhotos } from "@/store/records/selectors";
-import { editWidgetConfig } from "@/store/records/thunks";
 
-import { openPaywall } from "../paywall/openPaywall";
 import { Button, ProgressBar, Text } from "../ui";
 import type { PhotoIntake } from "./usePhotoIntake";
+import { usePhotosPaywall } from "./usePhotosPaywall";
 
 type Props = Pick<PhotoIntake, "progress" | "add">;
 
@@ -18,16 +16,7 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
   const room = useAppSelector(selectRoomForPhotos);
   const hasPlus = useAppSelector(selectHasPlus);
   const roomWithPlus = allowanceFor(true).photos - useAppSelector(selectPhotos).length;
-  const { run } = useCommand();
-
-  // The paywall promises a new photo each day, so more photos alone would not be enough.
-  function addAndRotate(): void {
-    run(
-      editWidgetConfig({ rotation: true }),
-      "Your photos don't rotate yet. Turn that on in Studio.",
-    );
-    if (roomWithPlus > 0) add(roomWithPlus);
-  }
+  const openPaywall = usePhotosPaywall();
 
   if (progress) {
     const { done, total } = progress;
@@ -60,7 +49,7 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
     <Button
       label="Add more with Plus"
       icon="lock"
-      onPress={() => openPaywall("photos", addAndRotate)}
+      onPress={() => openPaywall(() => roomWithPlus > 0 && add(roomWithPlus))}
     />
   );
 }

@@ -3,10 +3,12 @@ import { useState } from "react";
 import { useAccessGranted } from "@/hooks/useAccessGranted";
 import { useServices } from "@/hooks/useServices";
 
-/** Remembers that photo access was refused, until the user comes back having allowed it. */
-export function usePhotoDenial(): [denied: boolean, setDenied: (denied: boolean) => void] {
-  const { photoLibrary } = useServices();
+/** Remembers that access was refused, until the user comes back having allowed it. */
+export function usePhotoDenial(
+  source: "photoLibrary" | "camera" = "photoLibrary",
+): [denied: boolean, setDenied: (denied: boolean) => void] {
+  const service = useServices()[source];
   const [denied, setDenied] = useState(false);
-  useAccessGranted(denied ? photoLibrary : null, () => setDenied(false));
+  useAccessGranted(denied ? service : null, () => setDenied(false));
   return [denied, setDenied];
 }

@@ -13,6 +13,8 @@ const PAGES = [
   "(tabs)",
   "add-widget",
   "photos",
+  "search",
+  "thread",
   "share",
   "card",
   "our-year",
@@ -20,7 +22,7 @@ const PAGES = [
   "support",
   "earlier",
 ];
-const OVERLAYS = ["draw", "paywall"];
+const OVERLAYS = ["draw", "picture", "paywall"];
 
 export function Navigator(): ReactNode {
   const { notifications } = useServices();

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { Note } from "@/domain/notes/note";
+import { type Note, wordsOf } from "@/domain/notes/note";
 
 import { Banner } from "../ui";
 
@@ -11,7 +11,8 @@ interface Props {
 }
 
 /** A note reaches support only as part of the message, where its reader can see and delete it. */
-export function ReportBanner({ note: { text }, message, onChange }: Props): ReactNode {
+export function ReportBanner({ note, message, onChange }: Props): ReactNode {
+  const text = wordsOf(note);
   if (text === undefined) {
     return (
       <Banner
@@ -26,15 +27,22 @@ export function ReportBanner({ note: { text }, message, onChange }: Props): Reac
   return message.includes(quote) ? (
     <Banner
       icon="note"
-      title="The note is in your message"
+      title={note.caption ? "The caption is in your message" : "The note is in your message"}
       message="Delete it there if you'd rather not send it."
     />
   ) : (
     <Banner
       icon="lock"
       title="We can't see this note"
-      message="It reaches us only if you add it to your message."
-      action={{ label: "Add the note", onPress: () => onChange(`${message}\n\n${quote}`.trim()) }}
+      message={
+        note.caption
+          ? "A photo isn't sent with a report. Tell us what it shows, and add its caption if you like."
+          : "It reaches us only if you add it to your message."
+      }
+      action={{
+        label: note.caption ? "Add the caption" : "Add the note",
+        onPress: () => onChange(`${message}\n\n${quote}`.trim()),
+      }}
     />
   );
 }

@@ -1,19 +1,18 @@
-import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
-import { useAppSelector } from "@/hooks/useStore";
-import { selectNoteNow } from "@/store/notes/selectors";
 import type { SupportDraft } from "@/store/support/thunks";
 
+import { useNote, useNoteParam } from "../notes/useNote";
 import { EmptyState, goBack, Screen } from "../ui";
 import { SupportForm } from "./SupportForm";
 
 export function SupportScreen(): ReactNode {
-  const { note: noteId } = useLocalSearchParams<{ note?: string }>();
-  const note = useAppSelector((state) => (noteId ? selectNoteNow(state, noteId) : null));
+  const note = useNote(useNoteParam());
   // Kept as it was, so that its author can't take it out of the report by unsending it.
-  const [reported] = useState(note);
+  const [reported, setReported] = useState(note);
+  if (reported === undefined && note !== undefined) setReported(note);
   const [sent, setSent] = useState<SupportDraft | null>(null);
+  if (reported === undefined) return <Screen exit="back">{null}</Screen>;
   if (!sent) return <SupportForm reported={reported} onSent={setSent} />;
 
   const replyTo = sent.replyTo.trim();

@@ -25,6 +25,8 @@ export interface NoteContent {
   /** A stored note may be of a kind that only a newer release knows. */
   kind: NoteKind;
   text?: string;
+  /** Of a photo. It is not `text`, which an earlier release refuses on a photo. */
+  caption?: string;
   /** Of a drawing or a photo. */
   size?: Size;
   /** Of a drawing's or a photo's file. */
@@ -62,6 +64,11 @@ export function noteFile({ id, kind }: Pick<Note, "id" | "kind">): string | null
 export function imageOfNote(note: Note): ImageRef | null {
   const file = noteFile(note);
   return file === null ? null : { id: note.id, stamp: note.stamp, digest: note.digest, file };
+}
+
+/** What its author wrote: a text, or a photo's caption. */
+export function wordsOf({ text, caption }: NoteContent): string | undefined {
+  return text ?? caption;
 }
 
 export function hasFile(kind: NoteKind): boolean {

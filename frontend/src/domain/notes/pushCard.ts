@@ -40,12 +40,14 @@ export function cardsFor(message: Message, nickname: string): PushCard[] {
   const { note } = message;
   const body = ANNOUNCEMENTS[note.kind];
   const bare = { title: nameOrPartner(nickname), body, hiddenBody: body, unsent: isUnsent(note) };
-  if (hasFile(note.kind) || bare.unsent || note.opensOn) return [{ ...bare, message }, bare];
+  if (bare.unsent || note.opensOn) return [{ ...bare, message }, bare];
+
+  const worded = { ...bare, body: previewOf(note) };
+  if (hasFile(note.kind)) return [{ ...worded, message }, { ...bare, message }, bare];
 
   const { file, days } = undatedFile(note);
   const cardWith = (pushed: PushedFile): PushCard => ({
-    ...bare,
-    body: previewOf(note),
+    ...worded,
     widget: { stamp: note.stamp, days, file: { ...file, ...pushed } },
   });
   return [cardWith({ note }), cardWith({}), { ...bare, message }, bare];

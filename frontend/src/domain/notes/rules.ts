@@ -1,6 +1,7 @@
 import type { StringSchema } from "yup";
 
 import { type Day, isDay } from "../calendar";
+import { oneLine } from "../oneLine";
 import { allowanceFor } from "../plus/allowance";
 import { TEXT_LIMITS } from "../records/limits";
 import { dayRule, textRule } from "../records/rules";
@@ -8,6 +9,8 @@ import { dayRule, textRule } from "../records/rules";
 export const FREE_MEDIA_NOTES = allowanceFor(false).mediaNotes;
 
 export const noteTextRule = textRule(TEXT_LIMITS.note).trim().required("Write a note first.");
+
+export const photoCaptionRule = textRule(TEXT_LIMITS.photoCaption).transform(oneLine);
 
 export function openingDayRule(today: Day): StringSchema<string> {
   return dayRule.test(

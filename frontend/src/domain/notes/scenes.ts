@@ -87,7 +87,7 @@ export function noteTemplates(partner: string | null, hideText: boolean): NoteTe
     ]),
     text: textDesign(),
     drawing: design("A drawing from {partner}", ANNOUNCEMENTS.drawing, night),
-    photo: design("A photo from {partner}", ANNOUNCEMENTS.photo, photo),
+    photo: photoDesign(),
   };
   const names = { partner: partner ?? "", signature: partner ?? "" };
   const scenes = Object.values(designs).flatMap((each) => Object.values(each));
@@ -106,7 +106,11 @@ export function noteTemplates(partner: string | null, hideText: boolean): NoteTe
 
 /** A note's or a tug's slots, with the fits of the texts that they write. */
 export function fitted(slots: Slots): Slots {
-  return withFits(Object.values(textDesign()), slots);
+  return withFits([...Object.values(textDesign()), ...Object.values(photoDesign())], slots);
+}
+
+function photoDesign(): Record<NoteSize, Scene> {
+  return design("A photo from {partner}{spokenCaption}", "{preview}", photo);
 }
 
 function textDesign(): Record<NoteSize, Scene> {
@@ -160,15 +164,33 @@ function night(size: HomeSize): Layer[] {
 function photo(size: HomeSize): Layer[] {
   const frame = photoArea(size);
   const beside = { ...noteArea(size), width: frame.x - 2 * MEASURES[size].margin };
-  const greeting = { ...handwriting("For you", size, "faint"), frame: beside };
+  const greeting = { ...handwriting("{greeting}", size, "faint"), frame: beside };
   const shade = [CLEAR, withAlpha(PALETTE.black, 0.4), withAlpha(PALETTE.black, 0.72)];
   return [
     gradient(whole(size), [PALETTE.plum, PALETTE.night]),
-    ...(size === "medium" ? [greeting] : []),
     { kind: "photo", frame, image: noteImage("{image}", size) },
     gradient(bottom(size, MEASURES[size].foot * 1.7), shade),
+    ...(size === "medium" ? [greeting] : captionOverPhoto(size)),
     ...signed(size, PALETTE.white, PALETTE.white),
   ];
+}
+
+function captionOverPhoto(size: HomeSize): Layer[] {
+  const { foot, handwriting: largest } = MEASURES[size];
+  const { x, y, width, height } = noteArea(size);
+  const room = foot * 1.1;
+  const shade = [0, 0.5, 0.6, 0.3].map((alpha) => withAlpha(PALETTE.black, alpha));
+  const caption = paragraph("{caption}", box(x, y + height - room, width, room), {
+    font: FONTS.hand,
+    size: largest * 0.65,
+    color: PALETTE.white,
+    align: "left",
+    anchor: "bottom",
+  });
+  return [gradient(bottom(size, (foot + room) * 1.35), shade), caption].map((layer) => ({
+    ...layer,
+    when: "caption",
+  }));
 }
 
 function handwriting(text: string, size: HomeSize, look: "ink" | "faint"): Layer {

@@ -29,7 +29,7 @@ const MAX_SIDE = 16_384;
 const MAX_NOTE_BYTES = 8192;
 const KNOWN_FIELDS = new Set<string>([
   ...(["id", "stamp", "author", "recipient", "sentAt", "hearts"] satisfies (keyof Note)[]),
-  ...(["kind", "text", "size", "digest", "opensOn"] satisfies (keyof NoteContent)[]),
+  ...(["kind", "text", "caption", "size", "digest", "opensOn"] satisfies (keyof NoteContent)[]),
 ]);
 const LAST_INSTANT = Date.parse(LATEST_DAY);
 
@@ -79,16 +79,18 @@ export function knownFields(note: Note): Note {
   return Object.fromEntries(known) as unknown as Note;
 }
 
-function hasContentOf(kind: NoteKind, { text, size, digest }: Record<string, unknown>): boolean {
+function hasContentOf(kind: NoteKind, fields: Record<string, unknown>): boolean {
+  const { text, caption, size, digest } = fields;
   return (
-    (kind === "text" ? isNoteText(text) : text === undefined) &&
+    (kind === "text" ? isText(text, TEXT_LIMITS.note) : text === undefined) &&
+    (caption === undefined || (kind === "photo" && isText(caption, TEXT_LIMITS.photoCaption))) &&
     (hasFile(kind) ? isSize(size) : size === undefined) &&
     (digest === undefined || isName(digest))
   );
 }
 
-function isNoteText(text: unknown): boolean {
-  return typeof text === "string" && text !== "" && fitsCharacters(text, TEXT_LIMITS.note);
+function isText(text: unknown, limit: number): boolean {
+  return typeof text === "string" && text !== "" && fitsCharacters(text, limit);
 }
 
 function isSize(size: unknown): boolean {

@@ -5,12 +5,12 @@ import { type Drawing, INKS, NIBS } from "./drawing";
 import { hasContent, isOpen, type Note } from "./note";
 import { fitted, forEachSize, noteArea } from "./scenes";
 import { strokePath } from "./strokePath";
-import { TUG_WORDS } from "./words";
+import { previewOf, TUG_WORDS } from "./words";
 import { WIDGET_FORMAT } from "../widget/container";
 import { box, centreOf, stroked } from "../widget/layers";
 import { type NoteFile, noteShowing, type ReceivedFile } from "../widget/noteFiles";
 import { rounded, stretched } from "../widget/path";
-import type { HomeSize, Layer } from "../widget/scene";
+import type { HomeSize, Layer, Slots } from "../widget/scene";
 
 /** A tug sent late at night is still there in the morning. */
 export const TUG_LASTS_MS = 8 * millisecondsInHour;
@@ -31,11 +31,25 @@ export function undatedFile(note: Note): UndatedFile {
   return { file: { ...file, slots: fitted(file.slots) }, days };
 }
 
-function unfittedFile({ id, kind, text, sentAt, opensOn }: Note): UndatedFile {
-  const slots = kind === "tug" ? TUG_SLOTS : { text: text ?? "", image: id };
+function unfittedFile(note: Note): UndatedFile {
+  const { id, kind, sentAt, opensOn } = note;
+  const slots = slotsOf(note);
   return {
     file: { format: WIDGET_FORMAT, id, kind, slots, ...(opensOn && { notBefore: opensOn }) },
     days: { sentOn: sentAt, ...(kind === "tug" && { lastDay: sentAt + TUG_LASTS_MS }) },
+  };
+}
+
+function slotsOf(note: Note): Slots {
+  const { id, kind, text = "", caption = "" } = note;
+  if (kind === "tug") return TUG_SLOTS;
+  if (kind !== "photo") return { text, image: id };
+  return {
+    image: id,
+    caption,
+    greeting: caption || "For you",
+    preview: previewOf(note),
+    spokenCaption: caption && `: ${caption}`,
   };
 }
 

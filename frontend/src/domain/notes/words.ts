@@ -1,4 +1,4 @@
-import type { NoteContent, NoteKind } from "./note";
+import { heartedBy, type Note, type NoteContent, type NoteKind } from "./note";
 
 export const TUG_WORDS = "Thinking of you";
 
@@ -11,8 +11,16 @@ export const ANNOUNCEMENTS: Record<NoteKind, string> = {
   unsent: "Unsent a note",
 };
 
-export function previewOf({ kind, text }: NoteContent): string {
-  return text ?? ANNOUNCEMENTS[kind];
+const SPOKEN_HEARTS = ["", ", with a heart", ", with two hearts"];
+
+export function previewOf({ kind, text, caption }: NoteContent): string {
+  return caption ? `Photo: ${caption}` : (text ?? ANNOUNCEMENTS[kind]);
+}
+
+/** What a screen reader says of a text, a drawing or a photo. */
+export function spokenNote(note: Note, author: string): string {
+  const content = note.caption ? `a photo, ${note.caption}` : (note.text ?? `a ${note.kind}`);
+  return `${author}: ${content}${SPOKEN_HEARTS[heartedBy(note).length]}`;
 }
 
 export function nameOrPartner(nickname: string | undefined): string {

@@ -5,6 +5,7 @@ export const TEXT_LIMITS = {
   caption: 30,
   nickname: 24,
   cardLine: 60,
+  photoCaption: 60,
   note: 140,
   memory: 500,
 } as const;

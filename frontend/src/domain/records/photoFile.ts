@@ -8,13 +8,13 @@ export function photoFile(photoId: string): string {
   return `${PHOTO_FOLDER}/${photoId}.jpg`;
 }
 
-/** A small copy for lists. Each phone makes its own, so it is in no cloud or backup. */
-export function thumbnailFile(photoId: string): string {
-  return `${PHOTO_FOLDER}/${photoId}.small.jpg`;
+/** A JPEG's small copy, for lists. Each phone makes its own, so it is in no cloud or backup. */
+export function thumbnailFile(file: string): string {
+  return file.replace(/\.jpg$/, ".small.jpg");
 }
 
 export function filesOfPhoto(photoId: string): string[] {
-  return [thumbnailFile(photoId), photoFile(photoId)];
+  return [thumbnailFile(photoFile(photoId)), photoFile(photoId)];
 }
 
 export function deletedPhotosIn(ledger: Ledger): string[] {

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { findRecalledNotes, selectRecalledMemories } from "./onThisDay";
 import { selectMemoryPhoto, selectSubjectFinder } from "./selectors";
-import { deleteMemory, saveMemory, thumbnailUri } from "./thunks";
+import { deleteMemory, saveMemory } from "./thunks";
 import { createPhone, createWorld } from "../../../../dev/testing";
 import { exportFile, importFile, openFile } from "../../../../dev/testing/backups";
 import { everythingOn } from "../../../../dev/testing/notes";
@@ -11,6 +11,7 @@ import { addFromBackup } from "../backup/importBackup";
 import { leaveSharing } from "../lifecycle/leave";
 import { selectThread } from "../notes/selectors";
 import { sendText, setHeart } from "../notes/send";
+import { thumbnailUri } from "../photos/thumbnails";
 import {
   selectEarlierCounters,
   selectMemories,
@@ -60,7 +61,9 @@ describe("a memory", () => {
   it("keeps its photo through an edit, apart from the widget's, and leaves no file behind", async () => {
     const { phone } = await createPhone({ counter });
     const [photo] = phone.select(selectMemoryPhotos);
-    await phone.dispatch(thumbnailUri(photo, new AbortController().signal));
+    await phone.dispatch(
+      thumbnailUri(`photos/${photo.id}.jpg`, photo, new AbortController().signal),
+    );
     await write(phone, "The wet picnic", first(phone));
     expect(phone.select(selectMemories)).toMatchObject([{ photoId: photo.id }]);
     expect([phone.select(selectPhotos).length, (await files(phone)).length]).toEqual([0, 2]);

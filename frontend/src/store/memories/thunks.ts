@@ -1,16 +1,12 @@
-import { scaledDown, scaleForArea } from "@/domain/geometry";
 import type { MemorySubject } from "@/domain/memories/memoryDays";
 import { memoryTextRule } from "@/domain/memories/memoryForm";
-import { PHOTO_QUALITY } from "@/domain/photos/intake";
 import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import type { Memory, MemoryPhoto } from "@/domain/records/model";
-import { photoFile, thumbnailFile } from "@/domain/records/photoFile";
-import { exists } from "@/domain/records/read";
 
 import { type PhotoDraft, writePhoto } from "../photos/intake";
-import { selectLedger, selectMemberId, selectMemories } from "../records/selectors";
-import { currentStorage, saveChanges } from "../records/thunks";
+import { selectMemberId, selectMemories } from "../records/selectors";
+import { saveChanges } from "../records/thunks";
 import type { State, Thunk } from "../types";
 
 export interface MemoryForm {
@@ -18,9 +14,6 @@ export interface MemoryForm {
   /** The photo that the memory has, or a newly picked one. */
   photo: MemoryPhoto | PhotoDraft | null;
 }
-
-/** Sharp across a phone's width at twice its points, and an eighth of a stored photo. */
-const THUMBNAIL_PIXELS = 720 * 540;
 
 /** An edit saves a new memory in the place of `old`, since a memory's record never changes. */
 export function saveMemory(subject: MemorySubject, form: MemoryForm, old: Memory | null): Thunk {
@@ -57,29 +50,4 @@ function removalOf(state: State, memory: Memory, keptPhotoId: string | null): Ch
     selectMemories(state).some((other) => other.id !== id && other.photoId === photoId);
   const memoryPhotos = photoId && !isStillUsed ? { [photoId]: null } : {};
   return { memories: { [id]: null }, memoryPhotos };
-}
-
-/** The address of a small copy, which is made on first use. Null until the photo has arrived. */
-export function thumbnailUri(
-  photo: MemoryPhoto,
-  signal: AbortSignal,
-): Thunk<Promise<string | null>> {
-  return async (dispatch, getState, { images, runExclusive }) => {
-    const { files } = dispatch(currentStorage());
-    const name = thumbnailFile(photo.id);
-    const render = async (): Promise<string | null> => {
-      const original = signal.aborted ? null : await files.uri(photoFile(photo.id));
-      if (!original) return null;
-      const size = scaledDown(photo, scaleForArea(photo, THUMBNAIL_PIXELS));
-      const jpeg = await images.render(original, { size, quality: PHOTO_QUALITY });
-      await runExclusive("storage", async () => {
-        // A photo that was deleted meanwhile must leave no copy behind.
-        if (exists(selectLedger(getState()).memoryPhotos?.[photo.id]))
-          await files.write(name, jpeg);
-      });
-      return files.uri(name);
-    };
-    // One at a time, since a decoded photo takes tens of megabytes.
-    return (await files.uri(name)) ?? runExclusive("photos", render);
-  };
 }

@@ -1,3 +1,5 @@
+import type { StringSchema } from "yup";
+
 import type { Bytes } from "@/domain/bytes";
 import type { Day } from "@/domain/calendar";
 import { pack } from "@/domain/envelope";
@@ -11,7 +13,7 @@ import {
   type NoteRef,
   tombstoneOf,
 } from "@/domain/notes/note";
-import { noteTextRule } from "@/domain/notes/rules";
+import { noteTextRule, photoCaptionRule } from "@/domain/notes/rules";
 import { isNote, isNoteFile } from "@/domain/notes/validate";
 import { Problem } from "@/domain/Problem";
 
@@ -33,10 +35,7 @@ import { saveNotes } from "./storage/saveNotes";
 
 export function sendText(written: string, opensOn: Day | null = null): Thunk {
   return asSender((pair) => async (dispatch) => {
-    const text = await noteTextRule.validate(written).catch(({ message }: Error) => {
-      // Yup's own error holds the text, which must stay out of logs.
-      throw new Problem(message);
-    });
+    const text = await checked(noteTextRule, written);
     await dispatch(send(pair, { kind: "text", text }, opensOn));
   });
 }
@@ -46,10 +45,11 @@ export function sendDrawing(drawn: readonly Stroke[], opensOn: Day | null = null
   return asSender((pair) => send(pair, { kind: "drawing", size }, opensOn, pack(strokes, STROKES)));
 }
 
-export function sendPhoto(photo: PhotoDraft, opensOn: Day | null = null): Thunk {
+export function sendPhoto(photo: PhotoDraft, opensOn: Day | null = null, written = ""): Thunk {
   return asSender((pair) => async (dispatch, _, { images }) => {
+    const caption = await checked(photoCaptionRule, written);
     const { size, jpeg } = await shrinkForNote(images, photo);
-    await dispatch(send(pair, { kind: "photo", size }, opensOn, jpeg));
+    await dispatch(send(pair, { kind: "photo", size, ...(caption && { caption }) }, opensOn, jpeg));
   });
 }
 
@@ -87,6 +87,13 @@ export function retryNote(id: string): Thunk {
     await dispatch(updateEntries(dispatch(currentStorage()), [id], { failures: 0 }));
     dispatch(syncRequested());
   };
+}
+
+function checked(rule: StringSchema<string>, written: string): Promise<string> {
+  return rule.validate(written).catch(({ message }: Error) => {
+    // Yup's own error holds the text, which must stay out of logs.
+    throw new Problem(message);
+  });
 }
 
 /** One at a time, so that notes keep the order of their taps and a free one is never spent twice. */

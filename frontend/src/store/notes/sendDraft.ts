@@ -23,9 +23,9 @@ export function sendDraftDrawing(): Thunk {
   };
 }
 
-export function sendPickedPhoto(photo: PhotoDraft): Thunk {
+export function sendPickedPhoto(photo: PhotoDraft, caption: string): Thunk {
   return async (dispatch, getState) => {
-    await dispatch(sendPhoto(photo, selectDraft(getState()).opensOn));
+    await dispatch(sendPhoto(photo, selectDraft(getState()).opensOn, caption));
     dispatch(draftEdited({ opensOn: null }));
   };
 }

@@ -12,6 +12,7 @@ import {
   unpackNotes,
   withNotes,
 } from "@/domain/notes/page";
+import { thumbnailFile } from "@/domain/records/photoFile";
 import { type Prefix, prefixFor } from "@/domain/sync/chunking";
 import type { Cipher } from "@/services/Cipher";
 
@@ -111,6 +112,7 @@ export class NoteStore {
       const gone = idsOf(merged.filter(isUnsent));
       for (const note of [...page.notes, ...arriving]) {
         const file = gone.has(note.id) && noteFile(note);
+        if (file && note.kind === "photo") await this.storage.files.remove(thumbnailFile(file));
         if (file) await this.storage.files.remove(file);
       }
       // Last, so that a launch after a crash still finds which files are to go.

@@ -1,0 +1,1 @@
+export { ExcerptScreen as default } from "@/components/notes/search/ExcerptScreen";

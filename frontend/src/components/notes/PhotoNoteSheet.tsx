@@ -1,0 +1,130 @@
+import type { ReactNode } from "react";
+import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { formatDay } from "@/domain/calendar";
+import { photoCaptionRule } from "@/domain/notes/rules";
+import { TEXT_LIMITS } from "@/domain/records/limits";
+import { useCommand } from "@/hooks/useCommand";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectOpeningDay } from "@/store/notes/selectors";
+import { sendPickedPhoto } from "@/store/notes/sendDraft";
+import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
+import { selectLocale } from "@/store/phone/slice";
+import { colors, radii, space } from "@/theme";
+
+import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
+import { Banner, Button, IconButton, Sheet, Text, TextField } from "../ui";
+import type { PhotoNote } from "./usePhotoNote";
+
+interface Props {
+  note: PhotoNote;
+  /** It shows once there is a photo, or a refusal to explain. */
+  wanted: boolean;
+  caption: string;
+  onChangeCaption: (caption: string) => void;
+  onClose: () => void;
+}
+
+/** Of the window's height, which leaves the caption in view on the smallest phone. */
+const PREVIEW_SHARE = 0.36;
+
+export function PhotoNoteSheet({
+  note,
+  wanted,
+  caption,
+  onChangeCaption,
+  onClose,
+}: Props): ReactNode {
+  const { photo, refusedBy, choose } = note;
+  const dispatch = useAppDispatch();
+  const opensOn = useAppSelector(selectOpeningDay);
+  const locale = useAppSelector(selectLocale);
+  const height = useWindowDimensions().height * PREVIEW_SHARE;
+  const { run, busy } = useCommand();
+  const fits = photoCaptionRule.isValidSync(caption);
+
+  // The caption is in the footer, where the keyboard can't push it out of view.
+  const footer = photo && (
+    <>
+      <TextField
+        label="Caption"
+        placeholder="Add a few words, if you like"
+        value={caption}
+        onChangeText={onChangeCaption}
+        limit={TEXT_LIMITS.photoCaption}
+        error={fits ? undefined : `Keep it to ${TEXT_LIMITS.photoCaption} characters.`}
+        returnKeyType="done"
+      />
+      <Button
+        label={opensOn ? "Send for later" : "Send photo"}
+        icon="send"
+        busy={busy || note.busy || !wanted}
+        disabled={!fits}
+        onPress={() =>
+          run(sendPickedPhoto(photo, caption), "That photo couldn't be sent. Try again.", onClose)
+        }
+      />
+    </>
+  );
+  const retake = { variant: "overPhoto", tone: "white", disabled: busy || note.busy } as const;
+
+  return (
+    <Sheet
+      visible={wanted && (refusedBy !== null || photo !== null)}
+      title="A photo note"
+      unsaved={caption.trim() !== ""}
+      onClose={onClose}
+      footer={footer}
+    >
+      {refusedBy === "photoLibrary" && <PhotoAccessBanner />}
+      {refusedBy === "camera" && (
+        <Banner
+          kind="warning"
+          icon="camera"
+          title="Camera access is off"
+          message="Allow it in your phone's settings, or pick a photo that you already have."
+          action={{ label: "Open settings", onPress: () => dispatch(openPhoneSettings()) }}
+        />
+      )}
+      {photo && (
+        <>
+          <View>
+            <Image
+              aria-label="The photo you picked"
+              source={{ uri: photo.uri }}
+              resizeMode="contain"
+              style={[styles.preview, { height }]}
+            />
+            <View style={styles.retake}>
+              <IconButton
+                {...retake}
+                icon="camera"
+                label="Take another photo"
+                onPress={() => choose("camera")}
+              />
+              <IconButton
+                {...retake}
+                icon="photo"
+                label="Pick another photo"
+                onPress={() => choose("photoLibrary")}
+              />
+            </View>
+          </View>
+          {opensOn && (
+            <Text tone="accent" center>{`It opens on ${formatDay(opensOn, locale)}.`}</Text>
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: "100%", borderRadius: radii.card, backgroundColor: colors.ground },
+  retake: {
+    position: "absolute",
+    top: space.sm,
+    right: space.sm,
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,26 @@
+import { Redirect, router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ExcerptList } from "./ExcerptList";
+import { Button, Screen } from "../../ui";
+import { useNoteParam } from "../useNote";
+
+/** The thread at one note. It is a screen of its own, so that going back finds the search as it was. */
+export function ExcerptScreen(): ReactNode {
+  const target = useNoteParam();
+  if (!target) return <Redirect href="/notes" />;
+
+  const latest = (
+    <Button
+      compact
+      variant="quiet"
+      label="Go to latest"
+      onPress={() => router.dismissTo("/notes")}
+    />
+  );
+  return (
+    <Screen title="Notes" exit="back" action={latest} scroll={false}>
+      <ExcerptList key={target.id} target={target} />
+    </Screen>
+  );
+}

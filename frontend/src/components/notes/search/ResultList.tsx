@@ -1,0 +1,53 @@
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from "react";
+
+import { formatAmount } from "@/domain/calendar";
+import type { Note } from "@/domain/notes/note";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectLocale } from "@/store/phone/slice";
+
+import { Result } from "./Result";
+import { SearchList } from "./SearchList";
+
+interface Props {
+  notes: readonly Note[];
+  terms: readonly string[];
+  isGrid: boolean;
+  isComplete: boolean;
+}
+
+/** The list lays out every item that it is given, and one letter can match thousands of notes. */
+const RESULTS_AT_A_TIME = 150;
+
+const idOf = ({ id }: Note): string => id;
+const kindOf = ({ kind }: Note): string => kind;
+
+export function ResultList({ notes, terms, isGrid, isComplete }: Props): ReactNode {
+  const locale = useAppSelector(selectLocale);
+  const list = useRef<FlashListRef<Note>>(null);
+  const [reached, setReached] = useState({ terms, count: RESULTS_AT_A_TIME });
+  const count = reached.terms === terms ? reached.count : RESULTS_AT_A_TIME;
+  const listed = useMemo(() => notes.slice(0, count), [notes, count]);
+
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [terms]);
+
+  const renderItem = useCallback<ListRenderItem<Note>>(
+    ({ item }) => <Result note={item} terms={terms} isTile={isGrid} />,
+    [terms, isGrid],
+  );
+
+  return (
+    <SearchList
+      ref={list}
+      testID="results"
+      heading={isComplete ? formatAmount(notes.length, "note", locale) : "Searching…"}
+      data={listed}
+      numColumns={isGrid ? 3 : 1}
+      keyExtractor={idOf}
+      getItemType={kindOf}
+      renderItem={renderItem}
+      onEndReached={() => setReached({ terms, count: listed.length + RESULTS_AT_A_TIME })}
+      onEndReachedThreshold={2}
+    />
+  );
+}
