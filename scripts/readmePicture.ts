@@ -49,7 +49,11 @@ const screens = await withBrowserWorld(async (world) => {
   for (const route of ROUTES) {
     await alex.open(route);
     await alex.page.waitForTimeout(ENTRANCE_MS);
-    taken.push(await sharp(await alex.page.screenshot()).resize(SCREEN.width).toBuffer());
+    taken.push(
+      await sharp(await alex.page.screenshot())
+        .resize(SCREEN.width)
+        .toBuffer(),
+    );
   }
   return taken;
 });

@@ -10,7 +10,8 @@ import { deleteFile, FILES } from "./files";
 
 const SHARED_FOLDER = {
   name: "SinceWe (shared with your partner)",
-  description: "These files are encrypted, so this folder's link doesn't open them. Deleting this folder stops sharing.",
+  description:
+    "These files are encrypted, so this folder's link doesn't open them. Deleting this folder stops sharing.",
   mimeType: "application/vnd.google-apps.folder",
 };
 const ANYONE_WITH_THE_LINK = { type: "anyone", role: "reader", allowFileDiscovery: false };

@@ -18,16 +18,16 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
   return (
     <Group title="Safety number">
       <View style={styles.number}>
-      <View accessible role="img" aria-label={`Safety number: ${spoken}`} style={styles.groups}>
-        {groups.map((group, place) => (
-          <Text key={place} center style={styles.group}>
-            {group}
-          </Text>
-        ))}
-      </View>
-      <Text variant="detail" tone="secondary" center>
-        {`If ${nickname} sees the same number, nobody came between your phones.`}
-      </Text>
+        <View accessible role="img" aria-label={`Safety number: ${spoken}`} style={styles.groups}>
+          {groups.map((group, place) => (
+            <Text key={place} center style={styles.group}>
+              {group}
+            </Text>
+          ))}
+        </View>
+        <Text variant="detail" tone="secondary" center>
+          {`If ${nickname} sees the same number, nobody came between your phones.`}
+        </Text>
       </View>
       <Row
         icon="shield"

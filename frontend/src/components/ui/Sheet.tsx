@@ -1,5 +1,13 @@
 import { useIsFocused } from "expo-router";
-import { createContext, type ReactNode, useContext, useEffect, useEffectEvent, useRef, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 
 import { space } from "@/theme";

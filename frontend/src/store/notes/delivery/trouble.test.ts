@@ -27,7 +27,10 @@ test("a stuck note names each cause for as long as it lasts", async () => {
     alex.set(settings);
     await alex.dispatch(sendText("Hello"));
     await wait(3);
-    expect([(await statesOn(alex)).at(-1), alex.select(selectDeliveryTrouble)]).toEqual([state, trouble]);
+    expect([(await statesOn(alex)).at(-1), alex.select(selectDeliveryTrouble)]).toEqual([
+      state,
+      trouble,
+    ]);
     alex.set(WELL);
     await wait(10);
     expect(alex.select(selectDeliveryTrouble)).toBeNull();
