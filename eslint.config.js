@@ -1,5 +1,6 @@
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
+import lingui from "eslint-plugin-lingui";
 import typescript from "typescript-eslint";
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/*.spec.ts"];
@@ -13,6 +14,20 @@ const STORE_FOLDERS = [
   ...["cards", "rating", "reminders", "notes", "widgets", "dates", "photos", "plus", "lock"],
   ...["support", "sharing", "relay", "phone", "records", "replication", "storage", "notices"],
 ];
+
+/** Strings that need no translation. Every other one goes through `t` or `msg`. */
+const NOT_FOR_PEOPLE = {
+  ignore: [
+    // A key, a path or a colour: no space, and no capital to begin with.
+    "^[^A-Z\\s]\\S*$",
+    "^[A-Z0-9_-]+$",
+    "^(SinceWe|Plus|SinceWe Plus|iCloud|Google Drive)$",
+    // SVG paths and transforms, and CSS values.
+    "^[MLHVCSQTAZmlhvcsqtaz\\d\\s.,-]+$",
+    "^(rgba?|translate|rotate|scale)\\(|\\dpx\\b",
+  ],
+  ignoreFunctions: ["*Error", "DamagedData", "log.*", "*.log.*"],
+};
 
 const noDev = { regex: "^@sincewe/dev|/dev/", message: "Only tests import dev/." };
 const noAdapters = { regex: "/adapters(/|$)", message: "Only entry points import adapters." };
@@ -98,5 +113,11 @@ export default defineConfig(
         { property: "toSorted", message: "Hermes may lack toSorted: copy, then sort." },
       ],
     },
+  },
+  {
+    files: ["frontend/src/**"],
+    ignores: TESTS,
+    plugins: { lingui },
+    rules: { "lingui/no-unlocalized-strings": ["error", NOT_FOR_PEOPLE] },
   },
 );

@@ -1,4 +1,6 @@
 import "@/adapters/globalRandom";
+// Lingui picks plurals with Intl.PluralRules, which Hermes lacks.
+import "intl-pluralrules";
 
 import { registerRootComponent } from "expo";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";

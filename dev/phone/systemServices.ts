@@ -2,6 +2,7 @@ import type { Clock } from "@/services/Clock";
 import type { Log } from "@/services/Log";
 import type { SecretStore } from "@/services/SecretStore";
 import type { Services } from "@/services/Services";
+import { chooseLocale } from "@sincewe/protocol/language";
 
 import { type SystemState, remember, type System } from "./state";
 import { version } from "../../frontend/package.json";
@@ -24,7 +25,7 @@ export function systemServices(
     device: {
       platform: system.get().platform,
       appVersion: version,
-      locale: () => system.get().locale,
+      locale: () => chooseLocale([system.get().locale]),
       openSettings: async () => remember(system, "openedLinks", "app-settings:"),
       openLink: async (url) => remember(system, "openedLinks", url),
     },

@@ -1,3 +1,4 @@
+import { Problem } from "@/domain/Problem";
 import type { Belongings } from "@/domain/sharing/carryOver";
 import { addFromBackup } from "@/store/backup/importBackup";
 import { bringBackCounter, startCounter } from "@/store/lifecycle/counters";
@@ -100,7 +101,7 @@ async function restoreOrReplace({ phone, unhealed }: Person): Promise<void> {
   try {
     await phone.dispatch(restoreFromCloud());
   } catch (error) {
-    const isUnreadable = error instanceof Error && error.message === UNREADABLE_COPY;
+    const isUnreadable = error instanceof Problem && error.words === UNREADABLE_COPY;
     if (!isUnreadable || !unhealed.has("cloud")) throw error;
     if (!phone.select(selectCounter))
       await phone.dispatch(startCounter({ startDate: "2020-01-01" }));

@@ -1,5 +1,7 @@
 import { object, type ObjectSchema } from "yup";
 
+import { msg } from "@/locales";
+
 import type { Day } from "./calendar";
 import { oneLine } from "./oneLine";
 import { TEXT_LIMITS } from "./records/limits";
@@ -15,6 +17,6 @@ export function counterFormRule(today: Day): ObjectSchema<CounterForm> {
     startDate: startDateRule(today),
     label: textRule(TEXT_LIMITS.label)
       .transform(oneLine)
-      .required("Write a label, or pick one above."),
+      .required(msg("Write a label, or pick one above.")),
   });
 }

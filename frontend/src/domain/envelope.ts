@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import type { Bytes } from "./bytes";
 import { Problem } from "./Problem";
 import { isPlainObject } from "./records/shape";
@@ -14,7 +16,7 @@ export class DamagedData extends Error {
 
 export class NewerFormat extends Problem {
   constructor() {
-    super("This was saved by a newer SinceWe. Update the app to open it.");
+    super(msg("This was saved by a newer SinceWe. Update the app to open it."));
   }
 }
 

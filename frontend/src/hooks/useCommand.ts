@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 
+import type { Message } from "@/locales";
 import { type Notice, noticeDismissed } from "@/store/notices/slice";
 import { reportFailure } from "@/store/notices/thunks";
 import type { Thunk } from "@/store/types";
@@ -11,7 +12,7 @@ export interface Command {
   /** Starts a thunk. If it fails, `failure` shows as a toast; if not, `onDone` gets its result. */
   run: <Result>(
     thunk: Thunk<Promise<Result>>,
-    failure: string,
+    failure: Message,
     onDone?: (result: Result) => void,
   ) => void;
 }

@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { useCommand } from "./useCommand";
 
 /** Opens an address in the phone's browser. A bare path is a page on our server. */
@@ -7,6 +9,6 @@ export function useOpenLink(): (link: string) => void {
     run(
       (_, __, { device, serverUrl }) =>
         device.openLink(link.startsWith("/") ? serverUrl + link : link),
-      "Couldn't open that page. Try again.",
+      msg("Couldn't open that page. Try again."),
     );
 }

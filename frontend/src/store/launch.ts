@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { migratePhone } from "./migrations/phone";
 import { loadFreeMediaNotes } from "./notes/freeMedia";
 import { messageFor } from "./notices/thunks";
@@ -32,7 +34,9 @@ export function launch(): Thunk {
       dispatch(launched());
     } catch (error) {
       services.log.error("Launch failed", error);
-      dispatch(launchFailed(messageFor(error, "SinceWe couldn't read your counter just now.")));
+      dispatch(
+        launchFailed(messageFor(error, msg("SinceWe couldn't read your counter just now."))),
+      );
     }
   };
 }

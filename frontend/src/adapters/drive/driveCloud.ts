@@ -1,4 +1,5 @@
 import { Problem } from "@/domain/Problem";
+import { msg } from "@/locales";
 import { CloudError, type CloudStore, type Space, type SpaceAddress } from "@/services/CloudStore";
 
 import { addressOf, folderAt, type Linked } from "./address";
@@ -65,7 +66,7 @@ async function createSharedFolder(client: DriveClient): Promise<SpaceAddress> {
       throw error;
     }
     throw new Problem(
-      "This Google account isn't allowed to share by link. Sharing needs a personal account.",
+      msg("This Google account isn't allowed to share by link. Sharing needs a personal account."),
     );
   }
 }

@@ -2,6 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { formatAmount } from "@/domain/calendar";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { exportBackup, type Gaps } from "@/store/backup/exportBackup";
 import { selectLocale } from "@/store/phone/slice";
 
@@ -12,6 +14,7 @@ import { useImport } from "./useImport";
 import { useLongCommand } from "./useLongCommand";
 
 export function BackupGroup(): ReactNode {
+  const t = useTranslate();
   const locale = useAppSelector(selectLocale);
   const [gaps, setGaps] = useState<Gaps>({ files: 0, someNotes: false });
   const exporting = useLongCommand();
@@ -21,20 +24,22 @@ export function BackupGroup(): ReactNode {
   return (
     <>
       <Group
-        title="Backup"
-        footnote="One file holds your counter, photos, dates and notes. Anyone who has it can read it."
+        title={t("Backup")}
+        footnote={t(
+          "One file holds your counter, photos, dates and notes. Anyone who has it can read it.",
+        )}
       >
         <ProgressRow
           icon="upload"
-          label="Export a backup"
+          label={t("Export a backup")}
           command={exporting}
           onPress={() =>
-            exporting.run(exportBackup, "Couldn't export your backup. Try again.", setGaps)
+            exporting.run(exportBackup, msg("Couldn't export your backup. Try again."), setGaps)
           }
         />
         <ProgressRow
           icon="download"
-          label="Import a backup"
+          label={t("Import a backup")}
           command={flow.checking}
           onPress={flow.choose}
         />
@@ -43,7 +48,9 @@ export function BackupGroup(): ReactNode {
         <Banner
           kind="warning"
           title={warning}
-          message="It holds all that this phone could read. Let your cloud sync, then export again."
+          message={t(
+            "It holds all that this phone could read. Let your cloud sync, then export again.",
+          )}
         />
       )}
       <ImportSheets {...flow} />

@@ -5,6 +5,8 @@ import { photoFile } from "@/domain/records/photoFile";
 import type { Picks } from "@/domain/sharing/carryOver";
 import { creditFor } from "@/domain/sharing/credit";
 import { useCommand } from "@/hooks/useCommand";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import type { Backup } from "@/store/backup/chooseBackup";
 import { previewImage } from "@/store/counters/photoFiles";
 
@@ -19,11 +21,12 @@ interface Props {
 
 /** For a backup from the time with an earlier partner, whose things must not reach this one unasked. */
 export function BackupPicker({ backup, ...choice }: Props): ReactNode {
+  const t = useTranslate();
   const { records, memberId } = backup.manifest;
   return (
     <ItemPicker
       {...choice}
-      title="Share with your partner"
+      title={t("Share with your partner")}
       photos={Object.entries(records.photos).map(([id, photo]) => ({ ...photo, id }) as Photo)}
       dates={Object.entries(records.dates).map(([id, date]) => ({ ...date, id }) as OwnDate)}
       creditOf={({ addedBy }) =>
@@ -40,7 +43,7 @@ function BackupPhoto({ backup, photo }: { backup: Backup; photo: Photo }): React
   useEffect(() => {
     run(
       previewImage(photo.id, () => backup.read(photoFile(photo.id))),
-      "A photo couldn't be shown.",
+      msg("A photo couldn't be shown."),
       setUri,
     );
   }, [run, backup, photo.id]);

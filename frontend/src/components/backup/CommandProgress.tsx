@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
+
 import { Button, ProgressBar } from "../ui";
 import type { LongCommand } from "./useLongCommand";
 
@@ -12,13 +14,14 @@ interface Props {
 
 /** Shows nothing unless the command is under way. */
 export function CommandProgress({ label, command: { progress, stop } }: Props): ReactNode {
+  const t = useTranslate();
   if (progress === null) return null;
   return (
     <View style={styles.row}>
       <View style={styles.bar}>
         <ProgressBar label={label} progress={progress} />
       </View>
-      <Button label="Stop" variant="plain" compact disabled={progress === 1} onPress={stop} />
+      <Button label={t("Stop")} variant="plain" compact disabled={progress === 1} onPress={stop} />
     </View>
   );
 }

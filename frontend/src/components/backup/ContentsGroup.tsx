@@ -5,6 +5,7 @@ import { dayAt, formatAmount, formatDay, formatNumber } from "@/domain/calendar"
 import { hasContent } from "@/domain/notes/note";
 import { ONLY } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale, selectTimeZone } from "@/store/phone/slice";
 
 import { Group, Row } from "../ui";
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function ContentsGroup({ manifest }: Props): ReactNode {
+  const t = useTranslate();
   const { exportedAt, records, notes, missingFiles } = manifest;
   const locale = useAppSelector(selectLocale);
   const savedOn = dayAt(exportedAt, useAppSelector(selectTimeZone));
@@ -26,10 +28,10 @@ export function ContentsGroup({ manifest }: Props): ReactNode {
       title={`Saved on ${formatDay(savedOn, locale)}`}
       footnote={missingFiles.length > 0 ? gap : undefined}
     >
-      <Row icon="heart" label="Since" value={startDate && formatDay(startDate, locale)} />
-      <Row icon="photo" label="Photos" value={count(records.photos)} />
-      <Row icon="calendar" label="Dates" value={count(records.dates)} />
-      <Row icon="note" label="Notes" value={count(notes.filter(hasContent))} />
+      <Row icon="heart" label={t("Since")} value={startDate && formatDay(startDate, locale)} />
+      <Row icon="photo" label={t("Photos")} value={count(records.photos)} />
+      <Row icon="calendar" label={t("Dates")} value={count(records.dates)} />
+      <Row icon="note" label={t("Notes")} value={count(notes.filter(hasContent))} />
     </Group>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { ownPicksIn } from "@/domain/backup/restore";
 import type { Picks } from "@/domain/sharing/carryOver";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import type { Backup } from "@/store/backup/chooseBackup";
 import { addFromBackup, replaceFromBackup } from "@/store/backup/importBackup";
 import { selectIdentity, selectMemberId } from "@/store/records/selectors";
@@ -47,6 +48,7 @@ function selectSituation(state: State): keyof typeof QUESTIONS {
 }
 
 export function ImportSheets({ backup, isAsking, applying, apply, dismiss }: Import): ReactNode {
+  const t = useTranslate();
   const { message, answers } = QUESTIONS[useAppSelector(selectSituation)];
   const selfId = useAppSelector(selectMemberId);
   const partnerId = useAppSelector(selectPartnerId);
@@ -59,7 +61,7 @@ export function ImportSheets({ backup, isAsking, applying, apply, dismiss }: Imp
     <>
       <ChoiceSheet
         visible={isAsking}
-        title="Import this backup?"
+        title={t("Import this backup?")}
         choices={answers.map(({ how, ...choice }) => ({
           ...choice,
           onPress: () => apply((file, onProgress) => how(file, onProgress, picks)),
@@ -76,9 +78,9 @@ export function ImportSheets({ backup, isAsking, applying, apply, dismiss }: Imp
         )}
         {message ? <Text tone="secondary">{message}</Text> : null}
       </ChoiceSheet>
-      <Sheet visible={applying.busy} title="Importing…" onClose={applying.stop}>
-        <Text tone="secondary">Keep SinceWe open until this is done.</Text>
-        <CommandProgress label="Importing your backup" command={applying} />
+      <Sheet visible={applying.busy} title={t("Importing…")} onClose={applying.stop}>
+        <Text tone="secondary">{t("Keep SinceWe open until this is done.")}</Text>
+        <CommandProgress label={t("Importing your backup")} command={applying} />
       </Sheet>
     </>
   );

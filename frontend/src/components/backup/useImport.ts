@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
+import { msg } from "@/locales";
 import { type Backup, chooseBackup } from "@/store/backup/chooseBackup";
 import type { OnProgress } from "@/store/progress";
 import type { Thunk } from "@/store/types";
@@ -27,7 +28,7 @@ export function useImport(): Import {
 
   const inUse = isAsking || applying.busy ? backup : null;
   useEffect(() => {
-    if (inUse) return () => run(() => inUse.close(), "Couldn't close the backup file.");
+    if (inUse) return () => run(() => inUse.close(), msg("Couldn't close the backup file."));
   }, [inUse, run]);
 
   return {
@@ -36,7 +37,7 @@ export function useImport(): Import {
     checking,
     applying,
     choose: () =>
-      checking.run(chooseBackup, "Couldn't read that file. Try again.", (chosen) => {
+      checking.run(chooseBackup, msg("Couldn't read that file. Try again."), (chosen) => {
         setBackup(chosen);
         setAsking(chosen !== null);
       }),
@@ -44,7 +45,7 @@ export function useImport(): Import {
       if (!backup) return;
       applying.run(
         (onProgress) => how(backup, onProgress),
-        "Couldn't import your backup. Try again.",
+        msg("Couldn't import your backup. Try again."),
       );
     },
     dismiss: () => setAsking(false),

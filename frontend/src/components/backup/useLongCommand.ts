@@ -1,7 +1,8 @@
 import { useRef, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
-import { noticeRaised } from "@/store/notices/slice";
+import { type Message, msg } from "@/locales";
+import { showNotice } from "@/store/notices/thunks";
 import type { OnProgress } from "@/store/progress";
 import type { Thunk } from "@/store/types";
 
@@ -11,7 +12,7 @@ export interface LongCommand {
   progress: number | null;
   run: <Result>(
     work: (onProgress: OnProgress) => Thunk<Promise<Result>>,
-    failure: string,
+    failure: Message,
     onDone?: (result: Result) => void,
   ) => void;
   /** Stops the work at its next step, if one is left. */
@@ -47,7 +48,7 @@ export function useLongCommand(): LongCommand {
           onDone?.(result);
         } catch (error) {
           if (!(error instanceof Stopped)) throw error;
-          dispatch(noticeRaised({ tone: "info", text: "Stopped. Nothing has been changed." }));
+          dispatch(showNotice("info", msg("Stopped. Nothing has been changed.")));
         }
       }, failure);
     },

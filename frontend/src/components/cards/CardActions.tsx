@@ -7,6 +7,8 @@ import { Button } from "@/components/ui";
 import { CARD_SIZE } from "@/domain/cards/card";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { type CardChoices, saveCard, shareCard } from "@/store/cards/thunks";
 import { space } from "@/theme";
 
@@ -19,6 +21,7 @@ interface Props {
 
 /** Save and Share, which capture a copy of the card that is drawn pixel for pixel out of sight. */
 export function CardActions({ face, choices }: Props): ReactNode {
+  const t = useTranslate();
   const { viewCapture } = useServices();
   const [saving, sharing] = [useCommand(), useCommand()];
   const original = useRef<View>(null);
@@ -33,24 +36,26 @@ export function CardActions({ face, choices }: Props): ReactNode {
 
   function save(): void {
     const card = saveCard(choices, capture);
-    saving.run(card, "Your card wasn't saved. Try again.", (outcome) =>
+    saving.run(card, msg("Your card wasn't saved. Try again."), (outcome) =>
       setDenied(outcome === "denied"),
     );
   }
 
   function share(): void {
     const card = shareCard(choices, capture);
-    sharing.run(card, "Your card wasn't shared. Try again.", () => setDenied(false));
+    sharing.run(card, msg("Your card wasn't shared. Try again."), () => setDenied(false));
   }
 
   return (
     <>
       {denied && (
-        <PhotoAccessBanner message="Allow it in your phone's settings to save this card. Sharing still works." />
+        <PhotoAccessBanner
+          message={t("Allow it in your phone's settings to save this card. Sharing still works.")}
+        />
       )}
       <View style={styles.buttons}>
         <Button
-          label="Save to Photos"
+          label={t("Save to Photos")}
           variant="quiet"
           busy={saving.busy}
           disabled={waiting}
@@ -58,7 +63,7 @@ export function CardActions({ face, choices }: Props): ReactNode {
           style={styles.button}
         />
         <Button
-          label="Share"
+          label={t("Share")}
           icon="share"
           busy={sharing.busy}
           disabled={waiting}

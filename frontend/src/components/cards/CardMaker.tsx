@@ -13,6 +13,7 @@ import {
 } from "@/domain/cards/card";
 import { withOwnLine } from "@/domain/cards/ownLine";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectKeptLook } from "@/store/cards/selectors";
 import { selectAccentName, selectAllowance } from "@/store/plus/selectors";
 import { space } from "@/theme";
@@ -42,6 +43,7 @@ interface Props<Content> {
 
 /** The screen on which a card is styled, then saved or shared. */
 export function CardMaker<Content>(props: Props<Content>): ReactNode {
+  const t = useTranslate();
   const {
     title,
     action,
@@ -85,7 +87,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
     >
       <CardPreview face={face} onPersonalise={() => setPersonalising(true)} />
       <View style={styles.options}>
-        <Options label="Style" scroll>
+        <Options label={t("Style")} scroll>
           {cardStyles.map(({ id, name }) => {
             const locked = !allowance[feature] && id !== free.id;
             const choose = (): void => setWantedStyle(id);
@@ -100,7 +102,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
             );
           })}
         </Options>
-        <Options label="Accent" scroll>
+        <Options label={t("Accent")} scroll>
           {ACCENT_NAMES.map((name) => {
             const locked = !allowance.accents && name !== DEFAULT_ACCENT;
             const choose = (): void => setWantedAccent(name);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Field, Text } from "@/components/ui";
 import type { CardNote } from "@/domain/cards/card";
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { ChoiceStrip } from "./ChoiceStrip";
@@ -17,17 +18,18 @@ interface Props {
 const NO_NOTE: CardNote = { id: "", text: "No note", author: "" };
 
 export function CardNoteField({ notes, value, onChange }: Props): ReactNode {
+  const t = useTranslate();
   const chosen = notes.find(({ id }) => id === value) ?? NO_NOTE;
   const hint =
     notes.length > 0
-      ? "Anyone who sees the card can read it."
-      : "Put a heart on one of this year's notes, and you can add it here.";
+      ? t("Anyone who sees the card can read it.")
+      : t("Put a heart on one of this year's notes, and you can add it here.");
 
   return (
-    <Field label="A hearted note" hint={hint}>
+    <Field label={t("A hearted note")} hint={hint}>
       {notes.length > 0 && (
         <ChoiceStrip
-          label="A hearted note"
+          label={t("A hearted note")}
           items={[NO_NOTE, ...notes]}
           chosenId={chosen.id}
           spoken={({ text }) => text}

@@ -7,6 +7,8 @@ import { usePhotoPicker } from "@/components/photos/usePhotoPicker";
 import { Button, Field } from "@/components/ui";
 import type { CardPhoto } from "@/domain/cards/card";
 import { useCommand } from "@/hooks/useCommand";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { preparePhoto } from "@/store/photos/intake";
 
 import { ChoiceStrip } from "./ChoiceStrip";
@@ -18,6 +20,7 @@ interface Props {
 }
 
 export function CardPhotoField({ photos, value, onChange }: Props): ReactNode {
+  const t = useTranslate();
   const { denied, pick } = usePhotoPicker();
   const { busy, run } = useCommand();
   const shown = value?.uri ? [value, ...photos] : photos;
@@ -26,7 +29,7 @@ export function CardPhotoField({ photos, value, onChange }: Props): ReactNode {
     pick(1, ([image]) =>
       run(
         preparePhoto(image),
-        "Couldn't use that photo. Try another.",
+        msg("Couldn't use that photo. Try another."),
         ({ uri, width, height, focus }) => onChange({ id: uri, uri, width, height, focus }),
       ),
     );
@@ -34,12 +37,12 @@ export function CardPhotoField({ photos, value, onChange }: Props): ReactNode {
 
   return (
     <Field
-      label="Photo"
-      hint={value?.uri ? "This one stays only until you leave the card." : undefined}
+      label={t("Photo")}
+      hint={value?.uri ? t("This one stays only until you leave the card.") : undefined}
     >
       {shown.length > 0 && (
         <ChoiceStrip
-          label="Photo"
+          label={t("Photo")}
           items={shown}
           chosenId={value?.id}
           spoken={(_, index) => `Photo ${index + 1}`}
@@ -53,13 +56,15 @@ export function CardPhotoField({ photos, value, onChange }: Props): ReactNode {
         </ChoiceStrip>
       )}
       {denied && (
-        <PhotoAccessBanner message="Allow it in your phone's settings to pick another photo." />
+        <PhotoAccessBanner
+          message={t("Allow it in your phone's settings to pick another photo.")}
+        />
       )}
       <Button
         compact
         variant="quiet"
         icon="photo"
-        label="Pick from your library"
+        label={t("Pick from your library")}
         busy={busy}
         onPress={pickFromLibrary}
       />

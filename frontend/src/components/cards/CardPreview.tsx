@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, useSize } from "@/components/ui";
 import { CARD_SIZE } from "@/domain/cards/card";
 import { spokenCard } from "@/domain/cards/words";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, radii } from "@/theme";
 
 import { type CardFace, CardView } from "./CardView";
@@ -18,6 +19,7 @@ const OVERHANG = 20;
 
 /** The card, as large as the room that the controls leave. */
 export function CardPreview({ face, onPersonalise }: Props): ReactNode {
+  const t = useTranslate();
   const [room, measure] = useSize();
   const width =
     room && Math.min(room.width, ((room.height - OVERHANG) * CARD_SIZE.width) / CARD_SIZE.height);
@@ -40,7 +42,7 @@ export function CardPreview({ face, onPersonalise }: Props): ReactNode {
         compact
         variant="quiet"
         icon="pencil"
-        label="Personalise"
+        label={t("Personalise")}
         onPress={onPersonalise}
         style={styles.button}
       />

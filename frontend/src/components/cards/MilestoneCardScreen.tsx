@@ -10,6 +10,7 @@ import { isBirthday } from "@/domain/milestones/birthday";
 import { type CardParams, occasionAt } from "@/domain/milestones/cardRoute";
 import { anniversaryYear } from "@/domain/milestones/occasions";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectPhotosOfOccasion } from "@/store/cards/selectors";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { selectCounter, selectOwnDates } from "@/store/records/selectors";
@@ -18,6 +19,7 @@ import { CardMaker } from "./CardMaker";
 import { MissingDateScreen } from "../dates/MissingDateScreen";
 
 export function MilestoneCardScreen(): ReactNode {
+  const t = useTranslate();
   const { key, years } = useLocalSearchParams<CardParams>();
   const counter = useAppSelector(selectCounter);
   const dates = useAppSelector(selectOwnDates);
@@ -32,13 +34,13 @@ export function MilestoneCardScreen(): ReactNode {
     shallowEqual,
   );
 
-  if (!counter || !occasion) return <MissingDateScreen title="There's no card here" />;
+  if (!counter || !occasion) return <MissingDateScreen title={t("There's no card here")} />;
 
   const words = occasionWords(occasion, counter, today, locale);
   const year = occasion.day <= today ? anniversaryYear(occasion) : null;
   const ourYear = year !== null && (
     <Button
-      label="See Our Year"
+      label={t("See Our Year")}
       variant="plain"
       compact
       onPress={() => router.navigate(`/our-year?year=${year}`)}
@@ -48,7 +50,7 @@ export function MilestoneCardScreen(): ReactNode {
   return (
     <CardMaker
       key={occasion.key}
-      title="Your card"
+      title={t("Your card")}
       action={ourYear}
       milestoneKey={occasionKeyOf(occasion)}
       cardStyles={isBirthday(occasion) ? BIRTHDAY_STYLES : MILESTONE_STYLES}

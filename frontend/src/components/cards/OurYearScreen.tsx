@@ -6,6 +6,7 @@ import { IconButton, Screen, Spinner, Text } from "@/components/ui";
 import { YEAR_STYLES } from "@/domain/cards/styles";
 import { clamp } from "@/domain/clamp";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectYearsTogether } from "@/store/cards/selectors";
 import { selectAllowance } from "@/store/plus/selectors";
 
@@ -13,6 +14,7 @@ import { CardMaker } from "./CardMaker";
 import { useYearContent } from "./useYearContent";
 
 export function OurYearScreen(): ReactNode {
+  const t = useTranslate();
   const wholeYears = useAppSelector(selectYearsTogether);
   const { yearStats } = useAppSelector(selectAllowance);
   const asked = parseInt(useLocalSearchParams<{ year?: string }>().year ?? "", 10);
@@ -21,8 +23,8 @@ export function OurYearScreen(): ReactNode {
 
   if (!content) {
     return (
-      <Screen title="Our Year" exit="back">
-        <Spinner label="Gathering your year" />
+      <Screen title={t("Our Year")} exit="back">
+        <Spinner label={t("Gathering your year")} />
       </Screen>
     );
   }
@@ -31,7 +33,7 @@ export function OurYearScreen(): ReactNode {
     <View style={styles.stepper}>
       <IconButton
         icon="chevron-left"
-        label="Show the year before"
+        label={t("Show the year before")}
         variant="plain"
         disabled={year === 1}
         onPress={() => router.setParams({ year: year - 1 })}
@@ -41,7 +43,7 @@ export function OurYearScreen(): ReactNode {
       </Text>
       <IconButton
         icon="chevron-right"
-        label="Show the year after"
+        label={t("Show the year after")}
         variant="plain"
         disabled={year > wholeYears}
         onPress={() => router.setParams({ year: year + 1 })}
@@ -51,7 +53,7 @@ export function OurYearScreen(): ReactNode {
 
   return (
     <CardMaker
-      title="Our Year"
+      title={t("Our Year")}
       action={stepper}
       milestoneKey={`our_year_${year}`}
       cardStyles={YEAR_STYLES}

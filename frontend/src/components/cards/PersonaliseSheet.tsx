@@ -1,4 +1,3 @@
-import { useFormik } from "formik";
 import type { ReactNode } from "react";
 
 import { Button, Sheet, TextField } from "@/components/ui";
@@ -6,6 +5,8 @@ import type { CardNote, CardPhoto } from "@/domain/cards/card";
 import { oneLine } from "@/domain/oneLine";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import { FIELD_RULES } from "@/domain/records/rules";
+import { useForm } from "@/hooks/useForm";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { CardNoteField } from "./CardNoteField";
 import { CardPhotoField } from "./CardPhotoField";
@@ -39,7 +40,8 @@ export function PersonaliseSheet({
   onApply,
   onClose,
 }: Props): ReactNode {
-  const form = useFormik({
+  const t = useTranslate();
+  const form = useForm({
     initialValues: touches,
     enableReinitialize: true,
     validationSchema: RULES,
@@ -49,11 +51,13 @@ export function PersonaliseSheet({
   return (
     <Sheet
       visible={visible}
-      title="Make it yours"
+      title={t("Make it yours")}
       unsaved={form.dirty}
       onClose={onClose}
       onHidden={() => form.resetForm()}
-      footer={<Button label="Update the card" busy={busy} onPress={() => form.handleSubmit()} />}
+      footer={
+        <Button label={t("Update the card")} busy={busy} onPress={() => form.handleSubmit()} />
+      }
     >
       <CardPhotoField
         photos={photos}
@@ -61,8 +65,8 @@ export function PersonaliseSheet({
         onChange={(photo) => void form.setFieldValue("photo", photo)}
       />
       <TextField
-        label="A line of your own"
-        placeholder="Still my favourite person"
+        label={t("A line of your own")}
+        placeholder={t("Still my favourite person")}
         returnKeyType="done"
         limit={TEXT_LIMITS.cardLine}
         value={form.values.line}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { type CardPhoto, distinctPhotos } from "@/domain/cards/card";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { selectCardPhotos, selectKeptCard } from "@/store/cards/selectors";
 import { type CardChoices, keepCard } from "@/store/cards/thunks";
 
@@ -30,10 +31,14 @@ export function useTouches(card: CardChoices, ownPhotos: readonly CardPhoto[]): 
 
   function apply({ photo: chosen, ...words }: Touches, onDone: () => void): void {
     const photoId = chosen && !chosen.uri ? chosen.id : null;
-    run(keepCard({ ...card, ...words, photoId }), "Your card wasn't updated. Try again.", () => {
-      setFromLibrary(chosen?.uri ? { [card.milestoneKey]: chosen } : {});
-      onDone();
-    });
+    run(
+      keepCard({ ...card, ...words, photoId }),
+      msg("Your card wasn't updated. Try again."),
+      () => {
+        setFromLibrary(chosen?.uri ? { [card.milestoneKey]: chosen } : {});
+        onDone();
+      },
+    );
   }
 
   return {

@@ -3,6 +3,8 @@ import { type ReactNode, useState } from "react";
 import type { Counter } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { editCounter } from "@/store/records/thunks";
 import { selectPartnerId } from "@/store/sharing/selectors";
 
@@ -18,6 +20,7 @@ interface Props {
 
 /** Mount it to open it, so that each edit starts from the counter as it stands. */
 export function EditCounterSheet({ counter, onClosed }: Props): ReactNode {
+  const t = useTranslate();
   const isShared = useAppSelector(selectPartnerId) !== null;
   const { busy, run } = useCommand();
   const [visible, setVisible] = useState(true);
@@ -30,21 +33,21 @@ export function EditCounterSheet({ counter, onClosed }: Props): ReactNode {
       ...(startDate !== before.startDate && { startDate }),
       ...(label !== before.label && { label }),
     };
-    run(editCounter(changed), "Couldn't save your counter. Try again.", close);
+    run(editCounter(changed), msg("Couldn't save your counter. Try again."), close);
   });
 
   return (
     <Sheet
       visible={visible}
-      title="Your counter"
+      title={t("Your counter")}
       unsaved={form.dirty}
       onClose={close}
       onHidden={onClosed}
-      footer={<Button label="Save" busy={busy} onPress={form.handleSubmit} />}
+      footer={<Button label={t("Save")} busy={busy} onPress={form.handleSubmit} />}
     >
       <StartDateField
         form={form}
-        hint={isShared ? "Changes show on both your phones." : undefined}
+        hint={isShared ? t("Changes show on both your phones.") : undefined}
       />
       <LabelField form={form} />
     </Sheet>

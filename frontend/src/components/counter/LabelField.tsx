@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { SUGGESTED_LABELS } from "@/domain/counterForm";
 import { TEXT_LIMITS } from "@/domain/records/limits";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { Chip, Field, Options, TextField } from "../ui";
 import type { CounterFormik } from "./useCounterForm";
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function LabelField({ form }: Props): ReactNode {
+  const t = useTranslate();
   const { label } = form.values;
   const [isOwn, setIsOwn] = useState(!SUGGESTED_LABELS.some((suggested) => suggested === label));
   // Kept apart, so that trying a suggestion doesn't lose what was typed.
@@ -25,8 +27,8 @@ export function LabelField({ form }: Props): ReactNode {
 
   return (
     <>
-      <Field label="Label">
-        <Options label="Label">
+      <Field label={t("Label")}>
+        <Options label={t("Label")}>
           {SUGGESTED_LABELS.map((suggested) => (
             <Chip
               style={styles.half}
@@ -38,7 +40,7 @@ export function LabelField({ form }: Props): ReactNode {
           ))}
           <Chip
             style={styles.half}
-            label="Your own"
+            label={t("Your own")}
             selected={isOwn}
             onPress={() => choose(typed, true)}
           />
@@ -46,8 +48,8 @@ export function LabelField({ form }: Props): ReactNode {
       </Field>
       {isOwn && (
         <TextField
-          label="Your words"
-          placeholder="Since that night"
+          label={t("Your words")}
+          placeholder={t("Since that night")}
           value={typed}
           limit={TEXT_LIMITS.label}
           autoFocus={!typed}

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useTranslate } from "@/hooks/useTranslate";
+
 import { DayField } from "../ui";
 import type { CounterFormik } from "./useCounterForm";
 
@@ -9,9 +11,10 @@ interface Props {
 }
 
 export function StartDateField({ form, hint }: Props): ReactNode {
+  const t = useTranslate();
   return (
     <DayField
-      label="Start date"
+      label={t("Start date")}
       hint={hint}
       value={form.values.startDate}
       latest={form.latestStart}

@@ -1,7 +1,8 @@
-import { type FormikProps, useFormik } from "formik";
+import { type FormikProps } from "formik";
 
 import type { Day } from "@/domain/calendar";
 import { type CounterForm, counterFormRule } from "@/domain/counterForm";
+import { useForm } from "@/hooks/useForm";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectToday } from "@/store/phone/slice";
 
@@ -15,7 +16,7 @@ export function useCounterForm(
   // A partner further east may have set a date that is still tomorrow here.
   const latestStart = initialValues.startDate > today ? initialValues.startDate : today;
   const rule = counterFormRule(latestStart);
-  const form = useFormik({
+  const form = useForm({
     initialValues,
     validationSchema: rule,
     onSubmit: (values) => onSubmit(rule.cast(values)),

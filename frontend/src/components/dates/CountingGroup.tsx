@@ -6,6 +6,8 @@ import { Group, Segments, SwitchRow } from "@/components/ui";
 import type { Counter } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectAllowance } from "@/store/plus/selectors";
 import { selectCounter } from "@/store/records/selectors";
 import { editCounter } from "@/store/records/thunks";
@@ -18,6 +20,7 @@ const FORMATS = [
 ] as const;
 
 export function CountingGroup(): ReactNode {
+  const t = useTranslate();
   const { run } = useCommand();
   const counter = useAppSelector(selectCounter);
   const isShared = useAppSelector((state) => selectPartner(state) !== null);
@@ -25,7 +28,7 @@ export function CountingGroup(): ReactNode {
   if (!counter) return null;
 
   function save(fields: Partial<Counter>): void {
-    run(editCounter(fields), "Your way of counting wasn't saved. Try again.");
+    run(editCounter(fields), msg("Your way of counting wasn't saved. Try again."));
   }
 
   function markHundreds(everyHundredDays: boolean): void {
@@ -34,22 +37,27 @@ export function CountingGroup(): ReactNode {
   }
 
   return (
-    <Group title="Counting" footnote={isShared ? "These apply on both your phones." : undefined}>
+    <Group
+      title={t("Counting")}
+      footnote={isShared ? t("These apply on both your phones.") : undefined}
+    >
       <Segments
-        label="Count format"
+        label={t("Count format")}
         options={FORMATS}
         value={counter.countFormat}
         onChange={(countFormat) => save({ countFormat })}
         style={styles.formats}
       />
       <SwitchRow
-        label="First day is day 1"
-        detail="Adds one to your count in days, so day milestones come a day sooner. Y/M/D and anniversaries don't change."
+        label={t("First day is day 1")}
+        detail={t(
+          "Adds one to your count in days, so day milestones come a day sooner. Y/M/D and anniversaries don't change.",
+        )}
         value={counter.firstDayIsOne}
         onChange={(firstDayIsOne) => save({ firstDayIsOne })}
       />
       <SwitchRow
-        label="Mark every 100 days"
+        label={t("Mark every 100 days")}
         locked={!funMilestones}
         value={funMilestones && counter.everyHundredDays}
         onChange={markHundreds}

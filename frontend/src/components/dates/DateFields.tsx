@@ -8,6 +8,7 @@ import { type DateForm, withDate } from "@/domain/milestones/dateForm";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import { DATE_KINDS, type DateKind } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectToday } from "@/store/phone/slice";
 import { selectAllowance } from "@/store/plus/selectors";
 
@@ -35,6 +36,7 @@ const KINDS: Record<DateKind, { label: string; hint: string; example: string }> 
 };
 
 export function DateFields({ form }: Props): ReactNode {
+  const t = useTranslate();
   const allowance = useAppSelector(selectAllowance);
   const today = useAppSelector(selectToday);
   const { values } = form;
@@ -60,7 +62,7 @@ export function DateFields({ form }: Props): ReactNode {
   return (
     <>
       <TextField
-        label="Title"
+        label={t("Title")}
         placeholder={KINDS[values.kind].example}
         returnKeyType="done"
         limit={TEXT_LIMITS.title}
@@ -68,8 +70,8 @@ export function DateFields({ form }: Props): ReactNode {
         error={errors.title}
         onChangeText={set("title")}
       />
-      <Field label="Type" hint={KINDS[values.kind].hint}>
-        <Options label="Type">
+      <Field label={t("Type")} hint={KINDS[values.kind].hint}>
+        <Options label={t("Type")}>
           {DATE_KINDS.map((kind) => (
             <Chip
               key={kind}
@@ -82,7 +84,7 @@ export function DateFields({ form }: Props): ReactNode {
         </Options>
       </Field>
       <DayField
-        label="Date"
+        label={t("Date")}
         value={values.date}
         error={errors.date}
         onChange={(date) => void form.setValues((now) => withDate(now, date, today))}
@@ -90,23 +92,27 @@ export function DateFields({ form }: Props): ReactNode {
       {values.kind === "birthday" && (
         <Group>
           <SwitchRow
-            label="Show the age"
+            label={t("Show the age")}
             detail={
               values.showAge
-                ? "It counts from the year above."
-                : "Only the day and month are saved."
+                ? t("It counts from the year above.")
+                : t("Only the day and month are saved.")
             }
             value={values.showAge}
             onChange={set("showAge")}
           />
         </Group>
       )}
-      <Group title="Reminders">
-        <SwitchRow label="On the day" value={values.remindOnDay} onChange={set("remindOnDay")} />
+      <Group title={t("Reminders")}>
+        <SwitchRow
+          label={t("On the day")}
+          value={values.remindOnDay}
+          onChange={set("remindOnDay")}
+        />
         {plusSwitch("remind3", "earlyReminders", "3 days before")}
         {plusSwitch("remind7", "earlyReminders", "7 days before")}
       </Group>
-      <Group>{plusSwitch("showOnWidget", "dateOnWidget", "Show on the widget")}</Group>
+      <Group>{plusSwitch("showOnWidget", "dateOnWidget", t("Show on the widget"))}</Group>
     </>
   );
 }

@@ -1,11 +1,13 @@
-import { useFormik } from "formik";
 import { type ReactNode, useState } from "react";
 
 import { Banner, SaveOrDelete, Sheet } from "@/components/ui";
 import { blankDateForm, dateFormOf, dateFormSchema } from "@/domain/milestones/dateForm";
 import type { OwnDate } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
+import { useForm } from "@/hooks/useForm";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectHasDate } from "@/store/dates/selectors";
 import { addDate, deleteDate, editDate } from "@/store/dates/thunks";
 import { selectToday } from "@/store/phone/slice";
@@ -25,6 +27,7 @@ interface Props {
 }
 
 export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
+  const t = useTranslate();
   const { busy, run } = useCommand();
   const today = useAppSelector(selectToday);
   const { displayedDateId } = useAppSelector(selectWidgetConfig);
@@ -39,12 +42,12 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
   const saved = isDeletedElsewhere ? null : own;
   const close = (): void => setOpen(false);
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: opened,
     validationSchema: dateFormSchema,
     onSubmit: (values) => {
       const save = saved ? editDate(saved.id, opened, values) : addDate(values);
-      run(save, "Your date wasn't saved. Try again.", (id) => {
+      run(save, msg("Your date wasn't saved. Try again."), (id) => {
         close();
         onSaved(id);
       });
@@ -52,19 +55,19 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
   });
 
   const deletion = saved && {
-    label: "Delete date",
-    question: isShared ? "Delete this date for both of you?" : "Delete this date?",
+    label: t("Delete date"),
+    question: isShared ? t("Delete this date for both of you?") : t("Delete this date?"),
     onConfirm: () =>
-      deleting.run(deleteDate(saved.id), "Your date wasn't deleted. Try again.", close),
+      deleting.run(deleteDate(saved.id), msg("Your date wasn't deleted. Try again."), close),
   };
 
   const footer = (
     <>
       {isDeletedElsewhere && (
-        <Banner kind="warning" icon="trash" title="This date was deleted on the other phone" />
+        <Banner kind="warning" icon="trash" title={t("This date was deleted on the other phone")} />
       )}
       <SaveOrDelete
-        label={isDeletedElsewhere ? "Add it again" : "Save date"}
+        label={isDeletedElsewhere ? t("Add it again") : t("Save date")}
         busy={busy || deleting.busy}
         disabled={!open}
         onSave={form.handleSubmit}
@@ -76,7 +79,7 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
   return (
     <Sheet
       visible={open}
-      title={own ? "Edit date" : "New date"}
+      title={own ? t("Edit date") : t("New date")}
       unsaved={form.dirty}
       footer={footer}
       onClose={close}

@@ -4,12 +4,14 @@ import { openPaywall } from "@/components/paywall/openPaywall";
 import { Afterwards, Button, Screen } from "@/components/ui";
 import type { OwnDate } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectCanAddDate } from "@/store/dates/selectors";
 
 import { DateSheet } from "./DateSheet";
 import { Timeline } from "./Timeline";
 
 export function DatesScreen(): ReactNode {
+  const t = useTranslate();
   const canAdd = useAppSelector(selectCanAddDate);
   const [editing, setEditing] = useState<OwnDate | "new" | null>(null);
   const [savedId, setSavedId] = useState<string | null>(null);
@@ -22,9 +24,9 @@ export function DatesScreen(): ReactNode {
 
   return (
     <Screen
-      title="Dates"
+      title={t("Dates")}
       scroll={false}
-      action={<Button label="Add" icon="plus" compact onPress={add} />}
+      action={<Button label={t("Add")} icon="plus" compact onPress={add} />}
     >
       <Afterwards>
         <Timeline revealKey={savedId} onEdit={edit} />

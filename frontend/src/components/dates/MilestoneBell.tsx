@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { IconButton } from "@/components/ui";
 import { useCommand } from "@/hooks/useCommand";
+import { msg } from "@/locales";
 import { switchMilestone } from "@/store/dates/thunks";
 
 interface Props {
@@ -22,7 +23,7 @@ export function MilestoneBell({ milestoneKey, title, on }: Props): ReactNode {
       variant="plain"
       tone={on ? "secondary" : "muted"}
       onPress={() =>
-        run(switchMilestone(milestoneKey, !on), "That reminder wasn't changed. Try again.")
+        run(switchMilestone(milestoneKey, !on), msg("That reminder wasn't changed. Try again."))
       }
     />
   );

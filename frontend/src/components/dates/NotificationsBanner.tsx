@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { Banner } from "@/components/ui";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectIsQuiet } from "@/store/dates/selectors";
 import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
 import { selectNotificationPermission } from "@/store/phone/slice";
@@ -10,6 +12,7 @@ import { askForNotifications } from "@/store/phone/thunks";
 
 /** Says why no reminder can ring, when the phone is the reason. */
 export function NotificationsBanner(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const { busy, run } = useCommand();
   const permission = useAppSelector(selectNotificationPermission);
@@ -20,19 +23,19 @@ export function NotificationsBanner(): ReactNode {
     <Banner
       kind="warning"
       icon="bell-off"
-      title="Notifications are off"
-      message="Allow them in your phone's settings to be reminded of your days."
-      action={{ label: "Open settings", onPress: () => dispatch(openPhoneSettings()) }}
+      title={t("Notifications are off")}
+      message={t("Allow them in your phone's settings to be reminded of your days.")}
+      action={{ label: t("Open settings"), onPress: () => dispatch(openPhoneSettings()) }}
     />
   ) : (
     <Banner
       icon="bell"
-      title="Never miss a day"
-      message="SinceWe can remind you when a milestone comes."
+      title={t("Never miss a day")}
+      message={t("SinceWe can remind you when a milestone comes.")}
       action={{
-        label: "Turn on reminders",
+        label: t("Turn on reminders"),
         busy,
-        onPress: () => run(askForNotifications(), "Reminders weren't turned on. Try again."),
+        onPress: () => run(askForNotifications(), msg("Reminders weren't turned on. Try again.")),
       }}
     />
   );

@@ -4,19 +4,21 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, Icon, IconDisc, Text } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectYearsTogether } from "@/store/cards/selectors";
 import { space } from "@/theme";
 
 export function OurYearCard(): ReactNode {
+  const t = useTranslate();
   const years = useAppSelector(selectYearsTogether);
 
   return (
     <Card onPress={() => router.navigate("/our-year")} style={styles.card}>
       <IconDisc icon="sparkle" size={44} />
       <View style={styles.words}>
-        <Text variant="strong">Our Year</Text>
+        <Text variant="strong">{t("Our Year")}</Text>
         <Text variant="detail" tone="secondary">
-          {years === 0 ? "Your first year, so far" : `Look back on year ${years}`}
+          {years === 0 ? t("Your first year, so far") : `Look back on year ${years}`}
         </Text>
       </View>
       <Icon name="chevron-right" size={18} tone="muted" />

@@ -6,6 +6,8 @@ import type { Preferences } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { exportCalendar } from "@/store/dates/thunks";
 import { selectPreferences } from "@/store/records/selectors";
 import { editPreferences } from "@/store/records/thunks";
@@ -14,6 +16,7 @@ import { space } from "@/theme";
 import { NotificationsBanner } from "./NotificationsBanner";
 
 export function RemindersGroup(): ReactNode {
+  const t = useTranslate();
   const { TimePicker } = useServices().pickers;
   const { reminderMinute, quiet } = useAppSelector(selectPreferences);
   const [saving, exporting] = [useCommand(), useCommand()];
@@ -22,17 +25,17 @@ export function RemindersGroup(): ReactNode {
 
   function save(fields: Partial<Preferences>): void {
     setPicked(fields.reminderMinute ?? null);
-    saving.run(editPreferences(fields), "That setting wasn't saved. Try again.");
+    saving.run(editPreferences(fields), msg("That setting wasn't saved. Try again."));
   }
 
   return (
     <>
-      <Group title="Reminders">
+      <Group title={t("Reminders")}>
         {/* An iPhone's wheels unfold beneath the field, and need the group's whole width. */}
         <View style={styles.time}>
-          <Field label="Time">
+          <Field label={t("Time")}>
             <TimePicker
-              label="Reminder time"
+              label={t("Reminder time")}
               minuteOfDay={(saving.busy ? picked : null) ?? reminderMinute}
               onChange={(minute) => save({ reminderMinute: minute })}
             />
@@ -40,16 +43,18 @@ export function RemindersGroup(): ReactNode {
         </View>
         <SwitchRow
           icon="bell-off"
-          label="Keep it quiet"
-          detail="No reminders or celebrations, just for you. Notes still arrive."
+          label={t("Keep it quiet")}
+          detail={t("No reminders or celebrations, just for you. Notes still arrive.")}
           value={quiet}
           onChange={(on) => save({ quiet: on })}
         />
         <LinkRow
           icon="calendar"
-          label="Export to a calendar"
+          label={t("Export to a calendar")}
           busy={exporting.busy}
-          onPress={() => exporting.run(exportCalendar(), "Your dates weren't exported. Try again.")}
+          onPress={() =>
+            exporting.run(exportCalendar(), msg("Your dates weren't exported. Try again."))
+          }
         />
       </Group>
       <NotificationsBanner />

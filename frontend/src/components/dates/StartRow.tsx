@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text, ThreadLine } from "@/components/ui";
 import { formatDay } from "@/domain/calendar";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 import { selectCounter } from "@/store/records/selectors";
 import { space, useAccent } from "@/theme";
 
 /** The thread ends in a heart, on the day that it all began. */
 export function StartRow(): ReactNode {
+  const t = useTranslate();
   const { shape } = useAccent();
   const locale = useAppSelector(selectLocale);
   const counter = useAppSelector(selectCounter);
@@ -24,7 +26,7 @@ export function StartRow(): ReactNode {
         <Icon name="heart" size={26} color={shape} filled />
       </View>
       <View style={styles.words}>
-        <Text variant="strong">Where it began</Text>
+        <Text variant="strong">{t("Where it began")}</Text>
         <Text variant="detail" tone="secondary">
           {formatDay(counter.startDate, locale, "withWeekday")}
         </Text>

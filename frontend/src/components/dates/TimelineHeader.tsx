@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectIsQuiet } from "@/store/dates/selectors";
 import { selectActiveDates } from "@/store/plus/selectors";
 import { selectOwnDates } from "@/store/records/selectors";
@@ -14,13 +16,14 @@ import { NotificationsBanner } from "./NotificationsBanner";
 import { OurYearCard } from "./OurYearCard";
 
 export function TimelineHeader(): ReactNode {
+  const t = useTranslate();
   const { run } = useCommand();
   const quiet = useAppSelector(selectIsQuiet);
   const somePaused = useAppSelector(
     (state) => selectOwnDates(state).length > selectActiveDates(state).length,
   );
   const resume = (): void =>
-    run(editPreferences({ quiet: false }), "Reminders weren't resumed. Try again.");
+    run(editPreferences({ quiet: false }), msg("Reminders weren't resumed. Try again."));
 
   return (
     <View style={styles.header}>
@@ -28,15 +31,15 @@ export function TimelineHeader(): ReactNode {
       {quiet && (
         <Banner
           icon="bell-off"
-          title="Reminders are quiet"
-          action={{ label: "Resume reminders", onPress: resume }}
+          title={t("Reminders are quiet")}
+          action={{ label: t("Resume reminders"), onPress: resume }}
         />
       )}
       {somePaused && (
         <Banner
           icon="lock"
-          title="One date stays active without Plus"
-          message="The others are saved. Tap a paused date to make it the active one."
+          title={t("One date stays active without Plus")}
+          message={t("The others are saved. Tap a paused date to make it the active one.")}
         />
       )}
       <OurYearCard />

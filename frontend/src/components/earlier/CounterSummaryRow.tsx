@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from "react-native";
 import { dayAt, formatAmount, formatDay, formatTime } from "@/domain/calendar";
 import type { CounterSummary } from "@/domain/sync/catalog";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import type { CounterPreview } from "@/store/lifecycle/counters";
 import { selectLocale, selectTimeZone } from "@/store/phone/slice";
 import { radii, space } from "@/theme";
@@ -20,6 +21,7 @@ const PHOTO = { width: 64, height: 84 };
 
 /** Enough of a counter to tell it from another: its photo, its date, what it holds and when it was saved. */
 export function CounterSummaryRow({ summary, photoUri, heading }: Props): ReactNode {
+  const t = useTranslate();
   const locale = useAppSelector(selectLocale);
   const timeZone = useAppSelector(selectTimeZone);
   const savedLine = (at: number): string =>
@@ -39,7 +41,9 @@ export function CounterSummaryRow({ summary, photoUri, heading }: Props): ReactN
           {heading ?? summary?.label}
         </Text>
         <Text variant="strong">
-          {summary ? `Since ${formatDay(summary.startDate, locale, "short")}` : "Not readable yet"}
+          {summary
+            ? `Since ${formatDay(summary.startDate, locale, "short")}`
+            : t("Not readable yet")}
         </Text>
         {summary && (
           <Text variant="detail" tone="secondary">

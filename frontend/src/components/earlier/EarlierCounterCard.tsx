@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { exportBackup } from "@/store/backup/exportBackup";
 import { bringBackCounter, deleteEarlierCounter } from "@/store/lifecycle/counters";
 import { selectInvite, selectPartner } from "@/store/sharing/selectors";
@@ -22,6 +24,7 @@ interface Props {
 }
 
 export function EarlierCounterCard({ copy }: Props): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const partner = useAppSelector(selectPartner);
   const isInviting = useAppSelector(selectInvite) !== null;
@@ -32,26 +35,26 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
 
   const close = (): void => setAsking(null);
   const bringBack = (): void =>
-    run(bringBackCounter(copy), "That counter couldn't be brought back. Try again.", () =>
+    run(bringBackCounter(copy), msg("That counter couldn't be brought back. Try again."), () =>
       router.dismissTo("/"),
     );
   const exportCopy = (): void =>
     exporting.run(
       (onProgress) => exportBackup(onProgress, copy),
-      "Couldn't export that counter. Try again.",
+      msg("Couldn't export that counter. Try again."),
     );
   const remove = (): void =>
-    run(deleteEarlierCounter(copy), "That counter couldn't be deleted. Try again.");
+    run(deleteEarlierCounter(copy), msg("That counter couldn't be deleted. Try again."));
 
   return (
     <Card testID="earlier-counter">
-      {preview ? <CounterSummaryRow {...preview} /> : <Spinner label="Reading this counter" />}
+      {preview ? <CounterSummaryRow {...preview} /> : <Spinner label={t("Reading this counter")} />}
       <View style={styles.actions}>
         <Button
           compact
           variant="quiet"
           icon="undo"
-          label="Bring back"
+          label={t("Bring back")}
           busy={busy}
           disabled={!preview?.summary}
           style={styles.main}
@@ -59,36 +62,42 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
         />
         <IconButton
           icon="upload"
-          label="Export this counter"
+          label={t("Export this counter")}
           disabled={exporting.busy || !preview?.summary}
           onPress={exportCopy}
         />
-        <IconButton icon="trash" label="Delete this counter" onPress={() => setAsking("delete")} />
+        <IconButton
+          icon="trash"
+          label={t("Delete this counter")}
+          onPress={() => setAsking("delete")}
+        />
       </View>
-      <CommandProgress label="Exporting this counter" command={exporting} />
+      <CommandProgress label={t("Exporting this counter")} command={exporting} />
 
       {partner ? (
         <ChoiceSheet
           visible={asking === "switch"}
           title={`You're sharing with ${partner.nickname}`}
-          message="Leave sharing first to use another counter. This one is safe here meanwhile."
-          choices={[{ label: "Open sharing", onPress: () => router.push("/share") }]}
+          message={t(
+            "Leave sharing first to use another counter. This one is safe here meanwhile.",
+          )}
+          choices={[{ label: t("Open sharing"), onPress: () => router.push("/share") }]}
           onClose={close}
         />
       ) : (
         <ChoiceSheet
           visible={asking === "switch"}
-          title="Switch counters?"
+          title={t("Switch counters?")}
           message={`The one you have now moves to this list, so you can switch again at any time.${isInviting ? " Your open invite ends." : ""}`}
-          choices={[{ label: "Switch counters", variant: "filled", onPress: bringBack }]}
+          choices={[{ label: t("Switch counters"), variant: "filled", onPress: bringBack }]}
           onClose={close}
         />
       )}
       <ChoiceSheet
         visible={asking === "delete"}
-        title="Delete this counter?"
+        title={t("Delete this counter?")}
         message={`Its photos, dates and notes go from this phone and your ${cloud}. This can't be undone.`}
-        choices={[{ label: "Delete counter", variant: "destructive", onPress: remove }]}
+        choices={[{ label: t("Delete counter"), variant: "destructive", onPress: remove }]}
         onClose={close}
       />
     </Card>

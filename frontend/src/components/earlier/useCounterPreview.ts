@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { type CounterPreview, previewCounter } from "@/store/lifecycle/counters";
 import type { Identity } from "@/store/storage/root";
 import { selectSyncOutcome } from "@/store/sync/slice";
@@ -14,7 +15,7 @@ export function useCounterPreview(copy: Identity | null): CounterPreview | null 
   const { run } = useCommand();
 
   useEffect(() => {
-    if (copy) run(previewCounter(copy), "A counter couldn't be read.", setPreview);
+    if (copy) run(previewCounter(copy), msg("A counter couldn't be read."), setPreview);
   }, [run, copy, lastSync]);
   return preview;
 }

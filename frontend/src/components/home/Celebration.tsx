@@ -7,6 +7,7 @@ import { cardRoute } from "@/domain/milestones/cardRoute";
 import { anniversaryYear, type Occasion } from "@/domain/milestones/occasions";
 import { occasionGreeting, occasionHeadline } from "@/domain/milestones/words";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 import { fonts, space, useAccent } from "@/theme";
 
@@ -19,13 +20,14 @@ interface Props {
 
 /** The foot of Home's featured card, on a day worth marking. */
 export function Celebration({ occasion, label }: Props): ReactNode {
+  const t = useTranslate();
   const { gradient } = useAccent();
   const locale = useAppSelector(selectLocale);
   const year = anniversaryYear(occasion);
   const buttonStyle = [styles.button, year !== null && styles.oneOfTwo];
 
   return (
-    <LinearGradient role="group" aria-label="Today" colors={gradient} style={styles.band}>
+    <LinearGradient role="group" aria-label={t("Today")} colors={gradient} style={styles.band}>
       <View style={styles.words}>
         <Text variant="eyebrow" tone="white">
           {occasionGreeting(occasion)}
@@ -36,7 +38,7 @@ export function Celebration({ occasion, label }: Props): ReactNode {
       </View>
       <View style={styles.buttons}>
         <Button
-          label="Open your card"
+          label={t("Open your card")}
           variant="overPhoto"
           compact
           onPress={() => router.navigate(cardRoute(occasion))}
@@ -44,7 +46,7 @@ export function Celebration({ occasion, label }: Props): ReactNode {
         />
         {year !== null && (
           <Button
-            label="Open Our Year"
+            label={t("Open Our Year")}
             variant="overPhoto"
             compact
             onPress={() => router.navigate(`/our-year?year=${year}`)}

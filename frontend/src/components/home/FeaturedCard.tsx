@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import type { Occasion } from "@/domain/milestones/occasions";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectActivePhoto } from "@/store/plus/selectors";
 import { selectCounter } from "@/store/records/selectors";
 import { editCounter } from "@/store/records/thunks";
@@ -30,6 +32,7 @@ const FORMATS = [
 ] as const;
 
 export function FeaturedCard({ occasion }: Props): ReactNode {
+  const t = useTranslate();
   const counter = useAppSelector(selectCounter);
   const photo = useAppSelector(selectActivePhoto);
   const { run } = useCommand();
@@ -38,11 +41,11 @@ export function FeaturedCard({ occasion }: Props): ReactNode {
 
   const toggle = (
     <Segments
-      label="Count in"
+      label={t("Count in")}
       options={FORMATS}
       value={counter.countFormat}
       onChange={(countFormat) =>
-        run(editCounter({ countFormat }), "Couldn't change the format. Try again.")
+        run(editCounter({ countFormat }), msg("Couldn't change the format. Try again."))
       }
       style={styles.toggle}
     />
@@ -71,7 +74,7 @@ export function FeaturedCard({ occasion }: Props): ReactNode {
           <TheirTime />
           {!photo && (
             <Button
-              label="Add a photo"
+              label={t("Add a photo")}
               icon="photo"
               variant="overPhoto"
               compact
@@ -81,7 +84,7 @@ export function FeaturedCard({ occasion }: Props): ReactNode {
         </View>
         <IconButton
           icon="pencil"
-          label="Edit your counter"
+          label={t("Edit your counter")}
           variant="overPhoto"
           onPress={() => setEditing(true)}
         />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { formatAmount, formatDay } from "@/domain/calendar";
 import { occasionTitle } from "@/domain/milestones/occasions";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectNextOccasion } from "@/store/dates/selectors";
 import { selectLocale } from "@/store/phone/slice";
 import { space } from "@/theme";
@@ -12,6 +13,7 @@ import { space } from "@/theme";
 import { Card, Text, ThreadProgress } from "../ui";
 
 export function NextOccasionCard(): ReactNode {
+  const t = useTranslate();
   const locale = useAppSelector(selectLocale);
   const next = useAppSelector(selectNextOccasion);
   if (!next) return null;
@@ -25,7 +27,7 @@ export function NextOccasionCard(): ReactNode {
       <ThreadProgress progress={progress} />
       <View style={styles.ends}>
         <Text variant="caption" tone="muted" numberOfLines={1} style={styles.previous}>
-          {previous ? occasionTitle(previous, locale) : "The start"}
+          {previous ? occasionTitle(previous, locale) : t("The start")}
         </Text>
         <Text variant="caption" tone="secondary">
           {formatDay(occasion.day, locale, "withWeekday")}

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { memoryRoute } from "@/domain/memories/memoryDays";
 import { threadRoute } from "@/domain/notes/routes";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectMemoryPhoto } from "@/store/memories/selectors";
 
 import { MemoryThumbnail } from "../memories/MemoryThumbnail";
@@ -13,6 +14,7 @@ import { NoteCard } from "./NoteCard";
 import { TodayCard } from "./TodayCard";
 
 export function OnThisDayCard(): ReactNode {
+  const t = useTranslate();
   const recalled = useOnThisDay();
   const photo = useAppSelector((state) =>
     selectMemoryPhoto(state, recalled && "memory" in recalled ? recalled.memory : null),
@@ -38,7 +40,7 @@ export function OnThisDayCard(): ReactNode {
       onPress={() => router.navigate(memoryRoute(occasionKey))}
     >
       <Text variant="detail" numberOfLines={2}>
-        {memory.text || "A photo from that day"}
+        {memory.text || t("A photo from that day")}
       </Text>
     </TodayCard>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "@/domain/calendar";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 import { selectPhotos } from "@/store/records/selectors";
 import { colors, space } from "@/theme";
@@ -14,11 +15,13 @@ import { Tile } from "../ui";
 const TILTS = ["-7deg", "4deg", "-3deg"];
 
 export function PhotosTile(): ReactNode {
+  const t = useTranslate();
   const photos = useAppSelector(selectPhotos);
   const locale = useAppSelector(selectLocale);
-  const title = photos.length > 0 ? formatAmount(photos.length, "photo", locale) : "Add your first";
+  const title =
+    photos.length > 0 ? formatAmount(photos.length, "photo", locale) : t("Add your first");
   return (
-    <Tile eyebrow="Photos" icon="photo" title={title} onPress={() => router.push("/photos")}>
+    <Tile eyebrow={t("Photos")} icon="photo" title={title} onPress={() => router.push("/photos")}>
       <View style={styles.prints}>
         {TILTS.map((rotate, place) => {
           const photo = photos[place];

@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectAuthentication } from "@/store/lock/slice";
 import { unlockApp } from "@/store/lock/thunks";
 
@@ -11,13 +13,14 @@ import { Button, EmptyState, Screen } from "../ui";
 const TITLE = "SinceWe is locked";
 
 export function LockedScreen(): ReactNode {
+  const t = useTranslate();
   const isAsking = useAppSelector(selectAuthentication) === "asking";
   const { run } = useCommand();
-  const unlock = (): void => run(unlockApp(), "Couldn't unlock SinceWe. Try again.");
+  const unlock = (): void => run(unlockApp(), msg("Couldn't unlock SinceWe. Try again."));
   return (
     <View role="dialog" aria-modal aria-label={TITLE} style={styles.fill}>
-      <Screen footer={<Button label="Unlock" icon="lock" busy={isAsking} onPress={unlock} />}>
-        <EmptyState title={TITLE} message="Open it the way you open your phone." />
+      <Screen footer={<Button label={t("Unlock")} icon="lock" busy={isAsking} onPress={unlock} />}>
+        <EmptyState title={TITLE} message={t("Open it the way you open your phone.")} />
       </Screen>
     </View>
   );

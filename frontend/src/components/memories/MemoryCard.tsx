@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { clamp } from "@/domain/clamp";
 import type { Memory } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectAuthorName, selectMemoryPhoto } from "@/store/memories/selectors";
 import { space } from "@/theme";
 
@@ -16,6 +17,7 @@ interface Props {
 
 /** One partner's memory in full. */
 export function MemoryCard({ memory }: Props): ReactNode {
+  const t = useTranslate();
   const author = useAppSelector((state) => selectAuthorName(state, memory));
   const photo = useAppSelector((state) => selectMemoryPhoto(state, memory));
   return (
@@ -24,7 +26,7 @@ export function MemoryCard({ memory }: Props): ReactNode {
         <View
           accessible
           role="img"
-          aria-label="This memory's photo"
+          aria-label={t("This memory's photo")}
           style={{ aspectRatio: clamp(photo.width / photo.height, 3 / 4, 2) }}
         >
           <CouplePhoto photo={photo} />

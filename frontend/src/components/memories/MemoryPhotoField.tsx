@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { Command } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import type { MemoryForm } from "@/store/memories/thunks";
 import { preparePhoto } from "@/store/photos/intake";
 import { selectAllowance } from "@/store/plus/selectors";
@@ -23,12 +25,17 @@ interface Props {
 }
 
 export function MemoryPhotoField({ photo, preparing, onChange }: Props): ReactNode {
+  const t = useTranslate();
   const allowed = useAppSelector(selectAllowance).memoryPhotos;
   const picker = usePhotoPicker();
   const sheetReturn = useSheetReturn();
   const pick = (): void =>
     picker.pick(1, ([image]) =>
-      preparing.run(preparePhoto(image), "That photo couldn't be added. Try another.", onChange),
+      preparing.run(
+        preparePhoto(image),
+        msg("That photo couldn't be added. Try another."),
+        onChange,
+      ),
     );
 
   function offerPlus(): void {
@@ -46,7 +53,7 @@ export function MemoryPhotoField({ photo, preparing, onChange }: Props): ReactNo
         )}
         <IconButton
           icon="trash"
-          label="Remove the photo"
+          label={t("Remove the photo")}
           variant="overPhoto"
           onPress={() => onChange(null)}
         />
@@ -57,10 +64,10 @@ export function MemoryPhotoField({ photo, preparing, onChange }: Props): ReactNo
   return (
     <>
       {picker.denied && (
-        <PhotoAccessBanner message="Allow it in your phone's settings to add a photo." />
+        <PhotoAccessBanner message={t("Allow it in your phone's settings to add a photo.")} />
       )}
       <Button
-        label={allowed ? "Add a photo" : "Add a photo with Plus"}
+        label={allowed ? t("Add a photo") : t("Add a photo with Plus")}
         icon={allowed ? "photo" : "lock"}
         variant="quiet"
         busy={preparing.busy}

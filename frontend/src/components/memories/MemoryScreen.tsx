@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectMemoryDays, selectSubjectFinder } from "@/store/memories/selectors";
 import { selectLocale } from "@/store/phone/slice";
 import { selectMemberId } from "@/store/records/selectors";
@@ -14,6 +15,7 @@ import { MemoryCard } from "./MemoryCard";
 import { MemorySheet } from "./MemorySheet";
 
 export function MemoryScreen(): ReactNode {
+  const t = useTranslate();
   const key = String(useLocalSearchParams().of);
   const remembered = useAppSelector(selectMemoryDays).find((each) => each.occasionKey === key);
   const findSubject = useAppSelector(selectSubjectFinder);
@@ -22,12 +24,12 @@ export function MemoryScreen(): ReactNode {
   const [editing, setEditing] = useState(false);
 
   const subject = remembered ?? findSubject(key);
-  if (!subject) return <MissingDateScreen title="There's no memory here" />;
+  if (!subject) return <MissingDateScreen title={t("There's no memory here")} />;
 
   const own = remembered?.memories.findLast(({ addedBy }) => addedBy === self) ?? null;
   const footer = (
     <Button
-      label={own ? "Edit your memory" : "Add your memory"}
+      label={own ? t("Edit your memory") : t("Add your memory")}
       icon="pencil"
       variant={own ? "quiet" : "filled"}
       onPress={() => setEditing(true)}
@@ -35,7 +37,7 @@ export function MemoryScreen(): ReactNode {
   );
 
   return (
-    <Screen title="Our story" exit="back" footer={footer}>
+    <Screen title={t("Our story")} exit="back" footer={footer}>
       <View>
         <Text role="heading" variant="display">
           {subject.title}
@@ -44,8 +46,8 @@ export function MemoryScreen(): ReactNode {
       </View>
       {remembered?.memories.map((memory) => <MemoryCard key={memory.id} memory={memory} />) ?? (
         <EmptyState
-          title="What do you remember?"
-          message="A few lines are enough. They stay on your thread, and come back on the day."
+          title={t("What do you remember?")}
+          message={t("A few lines are enough. They stay on your thread, and come back on the day.")}
         />
       )}
       {editing && <MemorySheet subject={subject} memory={own} onClosed={() => setEditing(false)} />}

@@ -1,4 +1,3 @@
-import { useFormik } from "formik";
 import { type ReactNode, useState } from "react";
 
 import type { MemorySubject } from "@/domain/memories/memoryDays";
@@ -6,7 +5,10 @@ import { memoryTextRule } from "@/domain/memories/memoryForm";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import type { Memory } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
+import { useForm } from "@/hooks/useForm";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectMemoryPhoto } from "@/store/memories/selectors";
 import { deleteMemory, type MemoryForm, saveMemory } from "@/store/memories/thunks";
 
@@ -22,6 +24,7 @@ interface Props {
 
 /** Mount it to open it, so that each edit starts from the memory as it stands. */
 export function MemorySheet({ subject, memory, onClosed }: Props): ReactNode {
+  const t = useTranslate();
   const { busy, run } = useCommand();
   const [open, setOpen] = useState(true);
   const [old] = useState(memory);
@@ -32,29 +35,33 @@ export function MemorySheet({ subject, memory, onClosed }: Props): ReactNode {
   const isPhotoChanged = photo ? !("id" in photo) : oldPhoto !== null;
   const close = (): void => setOpen(false);
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: { text: old?.text ?? "" },
     validationSchema: memoryTextRule(photo !== null),
     onSubmit: ({ text }) =>
-      run(saveMemory(subject, { text, photo }, old), "Your memory wasn't saved. Try again.", close),
+      run(
+        saveMemory(subject, { text, photo }, old),
+        msg("Your memory wasn't saved. Try again."),
+        close,
+      ),
   });
 
   const deletion = old && {
-    label: "Delete memory",
-    question: "Delete your memory for good?",
-    onConfirm: () => run(deleteMemory(old), "Your memory wasn't deleted. Try again.", close),
+    label: t("Delete memory"),
+    question: t("Delete your memory for good?"),
+    onConfirm: () => run(deleteMemory(old), msg("Your memory wasn't deleted. Try again."), close),
   };
 
   return (
     <Sheet
       visible={open}
-      title="Your memory"
+      title={t("Your memory")}
       unsaved={form.dirty || isPhotoChanged}
       onClose={close}
       onHidden={onClosed}
       footer={
         <SaveOrDelete
-          label="Save memory"
+          label={t("Save memory")}
           busy={busy}
           disabled={!open || preparing.busy}
           onSave={form.handleSubmit}
@@ -63,8 +70,8 @@ export function MemorySheet({ subject, memory, onClosed }: Props): ReactNode {
       }
     >
       <TextField
-        label="What happened"
-        placeholder="Where you were, what was said, what made you laugh"
+        label={t("What happened")}
+        placeholder={t("Where you were, what was said, what made you laugh")}
         multiline
         numberOfLines={5}
         limit={TEXT_LIMITS.memory}

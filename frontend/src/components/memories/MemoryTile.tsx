@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { memoryRoute } from "@/domain/memories/memoryDays";
 import type { Memory } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectAuthorName, selectMemoryPhoto } from "@/store/memories/selectors";
 import { colors, radii, space } from "@/theme";
 
@@ -16,11 +17,12 @@ interface Props {
 }
 
 export function MemoryTile({ memory }: Props): ReactNode {
+  const t = useTranslate();
   const author = useAppSelector((state) => selectAuthorName(state, memory));
   const photo = useAppSelector((state) => selectMemoryPhoto(state, memory));
   return (
     <Card
-      aria-label={`${author}: ${memory.text || "A photo"}`}
+      aria-label={`${author}: ${memory.text || t("A photo")}`}
       onPress={() => router.navigate(memoryRoute(memory.occasionKey))}
       style={styles.tile}
     >

@@ -6,6 +6,8 @@ import { noteTextRule } from "@/domain/notes/rules";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { sendDraftText } from "@/store/notes/sendDraft";
 import { draftEdited, selectDraft } from "@/store/notes/slice";
 import { colors, MAX_TEXT_GROWTH, radii, sizes, space, typography, useAccent } from "@/theme";
@@ -21,6 +23,7 @@ import { useMediaGate } from "./useMediaGate";
 const LARGE_TEXT = 1.3;
 
 export function Composer(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const text = useAppSelector((state) => selectDraft(state).text);
   const ifAllowed = useMediaGate();
@@ -38,8 +41,8 @@ export function Composer(): ReactNode {
       {!cramped && <ComposerHints />}
       <View style={[styles.box, focused && styles.focused, tooLong && styles.invalid]}>
         <TextInput
-          aria-label="Write a note"
-          placeholder="Write a note…"
+          aria-label={t("Write a note")}
+          placeholder={t("Write a note…")}
           multiline
           value={text}
           onChangeText={(typed) => dispatch(draftEdited({ text: typed }))}
@@ -59,7 +62,7 @@ export function Composer(): ReactNode {
         <View style={styles.tools}>
           <IconButton
             icon="brush"
-            label="Draw a note"
+            label={t("Draw a note")}
             variant="plain"
             tone="secondary"
             onPress={() => ifAllowed(() => router.navigate("/draw"))}
@@ -77,11 +80,11 @@ export function Composer(): ReactNode {
           </Text>
           <IconButton
             icon="send"
-            label="Send"
+            label={t("Send")}
             variant="filled"
             tone="white"
             disabled={busy || !sendable}
-            onPress={() => run(sendDraftText(), "Your note couldn't be saved. Try again.")}
+            onPress={() => run(sendDraftText(), msg("Your note couldn't be saved. Try again."))}
           />
         </View>
       </View>

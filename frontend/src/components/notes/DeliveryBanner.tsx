@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import type { DeliveryTrouble } from "@/store/notes/delivery/trouble";
 import { selectPartnerName } from "@/store/notes/selectors";
 
@@ -14,6 +15,7 @@ interface Props {
 
 /** Says why a note isn't reaching the partner. */
 export function DeliveryBanner({ trouble }: Props): ReactNode {
+  const t = useTranslate();
   const name = useAppSelector(selectPartnerName);
   const { icon, brief, detail } = useSyncWords();
   switch (trouble) {
@@ -21,8 +23,8 @@ export function DeliveryBanner({ trouble }: Props): ReactNode {
       return (
         <Banner
           kind="warning"
-          title="You're offline"
-          message="Your note goes once you're back online."
+          title={t("You're offline")}
+          message={t("Your note goes once you're back online.")}
         />
       );
     case "cloud":
@@ -36,7 +38,7 @@ export function DeliveryBanner({ trouble }: Props): ReactNode {
           kind="warning"
           icon="bell"
           title={`Can't notify ${name} just now`}
-          message="SinceWe keeps trying. They may not see your note until they open the app."
+          message={t("SinceWe keeps trying. They may not see your note until they open the app.")}
         />
       );
   }

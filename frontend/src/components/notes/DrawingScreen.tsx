@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { inkLeft, type Pen, type Stroke } from "@/domain/notes/drawing";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectOpeningDay, selectPair } from "@/store/notes/selectors";
 import { sendDraftDrawing } from "@/store/notes/sendDraft";
 import { draftEdited, selectDraft } from "@/store/notes/slice";
@@ -17,6 +19,7 @@ import { Sketchpad } from "./Sketchpad";
 import { useMediaGate } from "./useMediaGate";
 
 export function DrawingScreen(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const strokes = useAppSelector((state) => selectDraft(state).strokes);
   const sharing = useAppSelector(selectPair) !== null;
@@ -36,18 +39,23 @@ export function DrawingScreen(): ReactNode {
   }
 
   function send(): void {
-    run(sendDraftDrawing(), "Your drawing couldn't be saved. Try again.", goBack);
+    run(sendDraftDrawing(), msg("Your drawing couldn't be saved. Try again."), goBack);
   }
 
   const edits = (
     <View style={styles.row}>
       <IconButton
         icon="undo"
-        label="Undo"
+        label={t("Undo")}
         disabled={blank && cleared.length === 0}
         onPress={() => show(blank ? cleared : strokes.slice(0, -1))}
       />
-      <IconButton icon="trash" label="Clear" disabled={blank} onPress={() => show([], strokes)} />
+      <IconButton
+        icon="trash"
+        label={t("Clear")}
+        disabled={blank}
+        onPress={() => show([], strokes)}
+      />
     </View>
   );
 
@@ -55,14 +63,14 @@ export function DrawingScreen(): ReactNode {
     <>
       {inkLeft(strokes) <= 0 && (
         <Text role="alert" variant="detail" tone="gold" center>
-          This drawing is full. Send it, or undo a stroke.
+          {t("This drawing is full. Send it, or undo a stroke.")}
         </Text>
       )}
       <InkPicker value={pen.ink} onChange={(ink) => setPen({ ...pen, ink })} />
       <View style={styles.row}>
         <NibPicker pen={pen} onChange={(nib) => setPen({ ...pen, nib })} />
         <Button
-          label={later ? "Send for later" : "Send"}
+          label={later ? t("Send for later") : t("Send")}
           icon={later ? undefined : "send"}
           busy={busy}
           disabled={blank}
@@ -74,7 +82,7 @@ export function DrawingScreen(): ReactNode {
   );
 
   return (
-    <Screen title="Draw" exit="back" action={edits} scroll={false} footer={tools}>
+    <Screen title={t("Draw")} exit="back" action={edits} scroll={false} footer={tools}>
       {/* A stroke that starts near the edge must not swipe the screen away. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <Sketchpad pen={pen} strokes={strokes} onStroke={(stroke) => show([...strokes, stroke])} />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { type Ink, INKS } from "@/domain/notes/drawing";
+import { useTranslate } from "@/hooks/useTranslate";
 import { sizes, space } from "@/theme";
 
 import { Swatch } from "../ui";
@@ -14,9 +15,14 @@ interface Props {
 const NAMES = Object.keys(INKS) as Ink[];
 
 export function InkPicker({ value, onChange }: Props): ReactNode {
+  const t = useTranslate();
   const fitsOneRow = useWindowDimensions().width - 2 * space.xs >= NAMES.length * sizes.target;
   return (
-    <View role="radiogroup" aria-label="Colour" style={[styles.inks, fitsOneRow && styles.wide]}>
+    <View
+      role="radiogroup"
+      aria-label={t("Colour")}
+      style={[styles.inks, fitsOneRow && styles.wide]}
+    >
       {NAMES.map((ink) => (
         <View key={ink} style={[styles.place, !fitsOneRow && styles.quarter]}>
           <Swatch

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { previewOf } from "@/domain/notes/words";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { selectFeaturedNote } from "@/store/notes/slice";
 import { selectUnreadNote } from "@/store/unread/selectors";
@@ -16,6 +17,7 @@ import { NotePicture } from "./NotePicture";
 const openThread = (): void => router.navigate("/notes");
 
 export function LatestNoteTile(): ReactNode {
+  const t = useTranslate();
   const note = useAppSelector(selectFeaturedNote);
   const sharing = useAppSelector(selectPair) !== null;
   const partner = useAppSelector(selectPartnerName);
@@ -23,16 +25,22 @@ export function LatestNoteTile(): ReactNode {
 
   // An unread note has a card of its own, further up.
   if (!note || isUnread) {
-    const detail = sharing ? "It lands on their widget" : "Once you share";
+    const detail = sharing ? t("It lands on their widget") : t("Once you share");
     return (
-      <Tile eyebrow="Notes" icon="note" title="Leave a note" detail={detail} onPress={openThread} />
+      <Tile
+        eyebrow={t("Notes")}
+        icon="note"
+        title={t("Leave a note")}
+        detail={detail}
+        onPress={openThread}
+      />
     );
   }
 
   return (
     <Tile
       aria-label={`Latest note from ${partner}: ${previewOf(note)}`}
-      eyebrow="Notes"
+      eyebrow={t("Notes")}
       icon="note"
       detail={`From ${partner}`}
       onPress={openThread}

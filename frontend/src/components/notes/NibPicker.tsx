@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { INKS, type Nib, NIBS, type Pen } from "@/domain/notes/drawing";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, radii, sizes, space } from "@/theme";
 
 import { Touchable } from "../ui";
@@ -14,8 +15,9 @@ interface Props {
 const NAMES = Object.keys(NIBS) as Nib[];
 
 export function NibPicker({ pen, onChange }: Props): ReactNode {
+  const t = useTranslate();
   return (
-    <View role="radiogroup" aria-label="Width" style={styles.track}>
+    <View role="radiogroup" aria-label={t("Width")} style={styles.track}>
       {NAMES.map((nib) => (
         <Touchable
           key={nib}

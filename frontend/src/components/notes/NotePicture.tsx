@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from "react-native";
 
 import { type Note, noteFile } from "@/domain/notes/note";
 import { useFileUri } from "@/hooks/useFileUri";
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { Icon, Text } from "../ui";
@@ -18,6 +19,7 @@ interface Props {
 
 /** Fills its parent with a note's drawing or photo. */
 export function NotePicture({ note, replay = false, compact }: Props): ReactNode {
+  const t = useTranslate();
   const isPhoto = note.kind === "photo";
   const uri = useFileUri(isPhoto ? noteFile(note) : null);
   const strokes = useStrokes(isPhoto ? null : noteFile(note));
@@ -31,7 +33,7 @@ export function NotePicture({ note, replay = false, compact }: Props): ReactNode
       <Icon name={isPhoto ? "photo" : "brush"} tone="secondary" />
       {!compact && (
         <Text variant="caption" tone="secondary" center>
-          Not on this phone
+          {t("Not on this phone")}
         </Text>
       )}
     </View>

@@ -6,6 +6,8 @@ import { heartedBy, involves, type Note, wordsOf } from "@/domain/notes/note";
 import { reportRoute } from "@/domain/notes/routes";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { copyWords } from "@/store/notes/keep";
 import { selectPair } from "@/store/notes/selectors";
 import { setHeart, unsendNote } from "@/store/notes/send";
@@ -27,6 +29,7 @@ type Choice = ComponentProps<typeof ChoiceSheet>["choices"][number];
 
 /** A note's words, with what can be done to it. */
 export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode {
+  const t = useTranslate();
   const standing = useNote(opened);
   const note = standing ?? opened;
   const self = useAppSelector(selectMemberId);
@@ -39,18 +42,18 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
   const own = note.author === self;
   const hearted = heartedBy(note).includes(self);
   const heart: Choice = {
-    label: hearted ? "Take back your heart" : "Put a heart on it",
+    label: hearted ? t("Take back your heart") : t("Put a heart on it"),
     icon: "heart",
-    onPress: () => run(setHeart(note, !hearted), "Your heart couldn't be saved. Try again."),
+    onPress: () => run(setHeart(note, !hearted), msg("Your heart couldn't be saved. Try again.")),
   };
   const copy: Choice = {
-    label: note.caption ? "Copy the caption" : "Copy the text",
+    label: note.caption ? t("Copy the caption") : t("Copy the text"),
     icon: "copy",
-    onPress: () => run(copyWords(words ?? ""), "That couldn't be copied. Try again."),
+    onPress: () => run(copyWords(words ?? ""), msg("That couldn't be copied. Try again.")),
   };
-  const unsend = { label: "Unsend", icon: "undo", variant: "destructive" } as const;
+  const unsend = { label: t("Unsend"), icon: "undo", variant: "destructive" } as const;
   const report: Choice = {
-    label: "Report",
+    label: t("Report"),
     icon: "shield",
     onPress: () => router.push(reportRoute(note)),
   };
@@ -66,9 +69,9 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
     <>
       <ChoiceSheet
         visible={visible && standing !== null}
-        title={own ? "Your note" : author}
+        title={own ? t("Your note") : author}
         choices={choices}
-        cancelLabel="Done"
+        cancelLabel={t("Done")}
         onClose={onClose}
       >
         {words ? (
@@ -79,15 +82,17 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
       </ChoiceSheet>
       <ChoiceSheet
         visible={confirming}
-        title="Unsend this note?"
-        message="It goes from both phones and from the widget, though it may have been seen already."
+        title={t("Unsend this note?")}
+        message={t(
+          "It goes from both phones and from the widget, though it may have been seen already.",
+        )}
         choices={[
           {
             ...unsend,
-            onPress: () => run(unsendNote(note), "That couldn't be unsent. Try again."),
+            onPress: () => run(unsendNote(note), msg("That couldn't be unsent. Try again.")),
           },
         ]}
-        cancelLabel="Keep it"
+        cancelLabel={t("Keep it")}
         onClose={() => setConfirming(false)}
       />
     </>

@@ -6,6 +6,8 @@ import type { NoteState } from "@/domain/notes/delivery";
 import { isOpen, type Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectNoteState } from "@/store/notes/selectors";
 import { retryNote } from "@/store/notes/send";
 import { selectLocale, selectTimeZone, selectToday } from "@/store/phone/slice";
@@ -27,6 +29,7 @@ const STATE_WORDS: Record<NoteState, string> = {
 };
 
 export function NoteStatus({ note, own }: Props): ReactNode {
+  const t = useTranslate();
   const state = useAppSelector((all) => selectNoteState(all, note));
   const open = useAppSelector((all) => isOpen(note, selectToday(all)));
   const locale = useAppSelector(selectLocale);
@@ -36,7 +39,7 @@ export function NoteStatus({ note, own }: Props): ReactNode {
   const day = (own || open) && note.opensOn && formatDay(note.opensOn, locale, "short");
   const facts = [
     formatTime(note.sentAt, locale, timeZone),
-    day && `${open ? "For" : "Opens"} ${day}`,
+    day && `${open ? t("For") : t("Opens")} ${day}`,
     own && STATE_WORDS[state],
   ];
   return (
@@ -49,9 +52,9 @@ export function NoteStatus({ note, own }: Props): ReactNode {
           compact
           variant="quiet"
           icon="refresh"
-          label="Retry"
+          label={t("Retry")}
           busy={busy}
-          onPress={() => run(retryNote(note.id), "That note couldn't be sent. Try again.")}
+          onPress={() => run(retryNote(note.id), msg("That note couldn't be sent. Try again."))}
         />
       )}
     </View>

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import type { Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { selectJustSentId, selectThread } from "@/store/notes/selectors";
 import { selectHasOlderNotes } from "@/store/notes/slice";
 import { readOlderNotes } from "@/store/notes/thread";
@@ -30,7 +31,8 @@ export function NoteThread(): ReactNode {
   }, [justSentId]);
 
   function readOlder(): void {
-    if (hasOlder) run(readOlderNotes(), "Older notes couldn't be read. Scroll up to try again.");
+    if (hasOlder)
+      run(readOlderNotes(), msg("Older notes couldn't be read. Scroll up to try again."));
   }
 
   return (

@@ -4,6 +4,8 @@ import { StyleSheet } from "react-native";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectHasNotes, selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { selectNotesStatus } from "@/store/notes/slice";
 import { openNotes } from "@/store/notes/thread";
@@ -16,6 +18,7 @@ const SHARE = { label: "Share with your partner", onPress: () => router.navigate
 const UNREADABLE = "Your notes couldn't be read just now";
 
 export function NotesScreen(): ReactNode {
+  const t = useTranslate();
   const status = useAppSelector(selectNotesStatus);
   const sharing = useAppSelector(selectPair) !== null;
   const partner = useAppSelector(selectPartnerName);
@@ -24,20 +27,24 @@ export function NotesScreen(): ReactNode {
 
   if (status === "loading") {
     return (
-      <Screen title="Notes" contentStyle={styles.centred}>
-        <Spinner label="Reading your notes" size="large" />
+      <Screen title={t("Notes")} contentStyle={styles.centred}>
+        <Spinner label={t("Reading your notes")} size="large" />
       </Screen>
     );
   }
 
   if (status === "failed") {
-    const retry = { label: "Try again", busy, onPress: () => run(openNotes(), `${UNREADABLE}.`) };
+    const retry = {
+      label: t("Try again"),
+      busy,
+      onPress: () => run(openNotes(), msg("{UNREADABLE}.", { UNREADABLE })),
+    };
     return (
-      <Screen title="Notes">
+      <Screen title={t("Notes")}>
         <EmptyState
           icon="warning"
           title={UNREADABLE}
-          message="Nothing has been lost."
+          message={t("Nothing has been lost.")}
           action={retry}
         />
       </Screen>
@@ -47,10 +54,14 @@ export function NotesScreen(): ReactNode {
   if (hasNotes) {
     const footer = sharing ? <Composer /> : <Button {...SHARE} />;
     const search = (
-      <IconButton icon="search" label="Find a note" onPress={() => router.navigate("/search")} />
+      <IconButton
+        icon="search"
+        label={t("Find a note")}
+        onPress={() => router.navigate("/search")}
+      />
     );
     return (
-      <Screen title="Notes" action={search} scroll={false} footer={footer}>
+      <Screen title={t("Notes")} action={search} scroll={false} footer={footer}>
         <Afterwards>
           <NoteThread />
         </Afterwards>
@@ -59,16 +70,18 @@ export function NotesScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Notes" footer={sharing && <Composer />}>
+    <Screen title={t("Notes")} footer={sharing && <Composer />}>
       {sharing ? (
         <EmptyState
-          title="Leave the first note"
+          title={t("Leave the first note")}
           message={`${partner} will find it on the Notes widget.`}
         />
       ) : (
         <EmptyState
-          title="A note on their Home Screen"
-          message="Share your counter, and a few words, a drawing or a photo land on each other's widget."
+          title={t("A note on their Home Screen")}
+          message={t(
+            "Share your counter, and a few words, a drawing or a photo land on each other's widget.",
+          )}
           action={SHARE}
         />
       )}

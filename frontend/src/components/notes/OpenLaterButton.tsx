@@ -1,10 +1,11 @@
-import { useFormik } from "formik";
 import { type ReactNode, useState } from "react";
 import { object } from "yup";
 
 import { type Day, plusDays } from "@/domain/calendar";
 import { openingDayRule } from "@/domain/notes/rules";
+import { useForm } from "@/hooks/useForm";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLaterToday, selectOpeningDay } from "@/store/notes/selectors";
 import { draftEdited } from "@/store/notes/slice";
 import { selectPartner } from "@/store/sharing/selectors";
@@ -12,6 +13,7 @@ import { selectPartner } from "@/store/sharing/selectors";
 import { Button, DayField, IconButton, Sheet, Text } from "../ui";
 
 export function OpenLaterButton(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(selectOpeningDay);
   const today = useAppSelector(selectLaterToday);
@@ -24,7 +26,7 @@ export function OpenLaterButton(): ReactNode {
     setVisible(false);
   }
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: { day: chosen ?? tomorrow },
     enableReinitialize: true,
     validationSchema: () => object({ day: openingDayRule(today) }),
@@ -35,27 +37,29 @@ export function OpenLaterButton(): ReactNode {
     <>
       <IconButton
         icon="clock"
-        label="Open later"
+        label={t("Open later")}
         variant={chosen ? "quiet" : "plain"}
         tone={chosen ? "accent" : "secondary"}
         onPress={() => setVisible(true)}
       />
       <Sheet
         visible={visible}
-        title="Open later"
+        title={t("Open later")}
         onClose={() => setVisible(false)}
         footer={
           <>
-            <Button label="Choose this day" onPress={() => form.handleSubmit()} />
-            {chosen && <Button label="Open at once" variant="plain" onPress={() => choose(null)} />}
+            <Button label={t("Choose this day")} onPress={() => form.handleSubmit()} />
+            {chosen && (
+              <Button label={t("Open at once")} variant="plain" onPress={() => choose(null)} />
+            )}
           </>
         }
       >
         <Text tone="secondary">
-          Your next note stays sealed until this day, and is on their widget when they wake.
+          {t("Your next note stays sealed until this day, and is on their widget when they wake.")}
         </Text>
         <DayField
-          label="Opens on"
+          label={t("Opens on")}
           value={form.values.day}
           earliest={tomorrow}
           error={form.errors.day}
@@ -63,7 +67,7 @@ export function OpenLaterButton(): ReactNode {
         />
         {!knowsTheirDay && (
           <Text variant="caption" tone="muted">
-            If that day has already begun where they are, your note opens at once.
+            {t("If that day has already begun where they are, your note opens at once.")}
           </Text>
         )}
       </Sheet>

@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from "react";
 
+import { useTranslate } from "@/hooks/useTranslate";
+
 import { IconButton } from "../ui";
 import { PhotoNoteSheet } from "./PhotoNoteSheet";
 import { useMediaGate } from "./useMediaGate";
 import { type PhotoSource, usePhotoNote } from "./usePhotoNote";
 
 export function PhotoNoteButtons(): ReactNode {
+  const t = useTranslate();
   const ifAllowed = useMediaGate();
   const note = usePhotoNote();
   const [caption, setCaption] = useState("");
@@ -23,11 +26,16 @@ export function PhotoNoteButtons(): ReactNode {
   const look = { variant: "plain", tone: "secondary", disabled: note.busy } as const;
   return (
     <>
-      <IconButton {...look} icon="camera" label="Take a photo" onPress={() => start("camera")} />
+      <IconButton
+        {...look}
+        icon="camera"
+        label={t("Take a photo")}
+        onPress={() => start("camera")}
+      />
       <IconButton
         {...look}
         icon="photo"
-        label="Pick a photo"
+        label={t("Pick a photo")}
         onPress={() => start("photoLibrary")}
       />
       <PhotoNoteSheet

@@ -6,6 +6,8 @@ import { photoCaptionRule } from "@/domain/notes/rules";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectOpeningDay } from "@/store/notes/selectors";
 import { sendPickedPhoto } from "@/store/notes/sendDraft";
 import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
@@ -35,6 +37,7 @@ export function PhotoNoteSheet({
   onChangeCaption,
   onClose,
 }: Props): ReactNode {
+  const t = useTranslate();
   const { photo, refusedBy, choose } = note;
   const dispatch = useAppDispatch();
   const opensOn = useAppSelector(selectOpeningDay);
@@ -47,8 +50,8 @@ export function PhotoNoteSheet({
   const footer = photo && (
     <>
       <TextField
-        label="Caption"
-        placeholder="Add a few words, if you like"
+        label={t("Caption")}
+        placeholder={t("Add a few words, if you like")}
         value={caption}
         onChangeText={onChangeCaption}
         limit={TEXT_LIMITS.photoCaption}
@@ -56,12 +59,16 @@ export function PhotoNoteSheet({
         returnKeyType="done"
       />
       <Button
-        label={opensOn ? "Send for later" : "Send photo"}
+        label={opensOn ? t("Send for later") : t("Send photo")}
         icon="send"
         busy={busy || note.busy || !wanted}
         disabled={!fits}
         onPress={() =>
-          run(sendPickedPhoto(photo, caption), "That photo couldn't be sent. Try again.", onClose)
+          run(
+            sendPickedPhoto(photo, caption),
+            msg("That photo couldn't be sent. Try again."),
+            onClose,
+          )
         }
       />
     </>
@@ -71,7 +78,7 @@ export function PhotoNoteSheet({
   return (
     <Sheet
       visible={wanted && (refusedBy !== null || photo !== null)}
-      title="A photo note"
+      title={t("A photo note")}
       unsaved={caption.trim() !== ""}
       onClose={onClose}
       footer={footer}
@@ -81,16 +88,16 @@ export function PhotoNoteSheet({
         <Banner
           kind="warning"
           icon="camera"
-          title="Camera access is off"
-          message="Allow it in your phone's settings, or pick a photo that you already have."
-          action={{ label: "Open settings", onPress: () => dispatch(openPhoneSettings()) }}
+          title={t("Camera access is off")}
+          message={t("Allow it in your phone's settings, or pick a photo that you already have.")}
+          action={{ label: t("Open settings"), onPress: () => dispatch(openPhoneSettings()) }}
         />
       )}
       {photo && (
         <>
           <View>
             <Image
-              aria-label="The photo you picked"
+              aria-label={t("The photo you picked")}
               source={{ uri: photo.uri }}
               resizeMode="contain"
               style={[styles.preview, { height }]}
@@ -99,13 +106,13 @@ export function PhotoNoteSheet({
               <IconButton
                 {...retake}
                 icon="camera"
-                label="Take another photo"
+                label={t("Take another photo")}
                 onPress={() => choose("camera")}
               />
               <IconButton
                 {...retake}
                 icon="photo"
-                label="Pick another photo"
+                label={t("Pick another photo")}
                 onPress={() => choose("photoLibrary")}
               />
             </View>

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useRef, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 
 import { CANVAS_WIDTH, extended, inkLeft, type Pen, type Stroke } from "@/domain/notes/drawing";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, radii, space } from "@/theme";
 
 import { useSize } from "../ui";
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function Sketchpad({ pen, strokes, onStroke }: Props): ReactNode {
+  const t = useTranslate();
   const [measured, onLayout] = useSize();
   const { width, height } = measured ?? { width: 1, height: 1 };
   const scale = CANVAS_WIDTH / width;
@@ -45,7 +47,7 @@ export function Sketchpad({ pen, strokes, onStroke }: Props): ReactNode {
     <View
       accessible
       role="img"
-      aria-label="Drawing canvas"
+      aria-label={t("Drawing canvas")}
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
@@ -57,7 +59,7 @@ export function Sketchpad({ pen, strokes, onStroke }: Props): ReactNode {
     >
       {strokes.length + wet.length === 0 && (
         <Handwriting tone="muted" center selectable={false}>
-          Draw with a finger
+          {t("Draw with a finger")}
         </Handwriting>
       )}
       {/* Two layers, so that a move draws one stroke again and not all of them. */}

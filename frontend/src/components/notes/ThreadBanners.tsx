@@ -6,6 +6,7 @@ import { formatDay } from "@/domain/calendar";
 import type { Note } from "@/domain/notes/note";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectDeliveryTrouble } from "@/store/notes/delivery/trouble";
 import {
   selectBuriedNote,
@@ -25,6 +26,7 @@ interface Props {
 }
 
 export function ThreadBanners({ onOpen }: Props): ReactNode {
+  const t = useTranslate();
   const damaged = useAppSelector(selectHasDamagedNotes);
   const buried = useAppSelector(selectBuriedNote);
   const locale = useAppSelector(selectLocale);
@@ -53,15 +55,15 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
       {unsending && (
         <Banner
           kind="warning"
-          title="Unsending your note…"
-          message="It may still be on their widget."
+          title={t("Unsending your note…")}
+          message={t("It may still be on their widget.")}
         />
       )}
       {damaged && (
         <Banner
           kind="warning"
-          title="A few notes couldn't be read"
-          message="The rest are safe. Importing a backup can bring them back."
+          title={t("A few notes couldn't be read")}
+          message={t("The rest are safe. Importing a backup can bring them back.")}
         />
       )}
       {buried?.opensOn && (

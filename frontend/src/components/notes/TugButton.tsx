@@ -3,9 +3,11 @@ import { StyleSheet } from "react-native";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { sendTug } from "@/store/notes/send";
-import { noticeRaised } from "@/store/notices/slice";
+import { showNotice } from "@/store/notices/thunks";
 import { colors, sizes, space } from "@/theme";
 
 import { Icon, Mark, Text, Touchable } from "../ui";
@@ -16,6 +18,7 @@ const COOLDOWN_MS = 4000;
 const ICON_SIZE = 26;
 
 export function TugButton(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const sharing = useAppSelector(selectPair) !== null;
   const partner = useAppSelector(selectPartnerName);
@@ -26,15 +29,15 @@ export function TugButton(): ReactNode {
   function confirm(): void {
     markSent();
     dispatch(
-      noticeRaised({ tone: "success", text: `${partner} will know you're thinking of them.` }),
+      showNotice("success", msg("{partner} will know you're thinking of them.", { partner })),
     );
   }
 
   return (
     <Touchable
-      accessibilityHint="Tells your partner that you're thinking of them"
+      accessibilityHint={t("Tells your partner that you're thinking of them")}
       disabled={busy || justSent}
-      onPress={() => run(sendTug(), "Your tug couldn't be sent. Try again.", confirm)}
+      onPress={() => run(sendTug(), msg("Your tug couldn't be sent. Try again."), confirm)}
       style={styles.button}
     >
       {justSent ? (
@@ -43,7 +46,7 @@ export function TugButton(): ReactNode {
         <Mark size={ICON_SIZE} color={colors.white} />
       )}
       <Text variant="label" tone="white" style={styles.label}>
-        Tug the thread
+        {t("Tug the thread")}
       </Text>
     </Touchable>
   );

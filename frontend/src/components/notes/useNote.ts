@@ -5,6 +5,7 @@ import { isOpen, isShown, type Note, type NoteRef } from "@/domain/notes/note";
 import { isNoteRef } from "@/domain/notes/validate";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { selectNoteNow } from "@/store/notes/selectors";
 import { selectNotesRevision } from "@/store/notes/slice";
 import { findNote } from "@/store/notes/storage/saveNotes";
@@ -35,7 +36,7 @@ export function useNote(ref: NoteRef | null): Note | null | undefined {
   useEffect(() => {
     if (!ref || !storageId) return;
     const finding = findNote(dispatch(currentStorage()), ref);
-    run(finding, "That note couldn't be read. Try again.", (note) =>
+    run(finding, msg("That note couldn't be read. Try again."), (note) =>
       setStored({ id: ref.id, note }),
     );
   }, [dispatch, run, ref, revision, storageId]);

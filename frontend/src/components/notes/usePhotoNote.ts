@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
+import { msg } from "@/locales";
 import type { PickedImage } from "@/services/PhotoLibrary";
 import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 
@@ -27,7 +28,7 @@ export function usePhotoNote(): PhotoNote {
   const [photo, setPhoto] = useState<PhotoDraft | null>(null);
 
   function prepare(image: PickedImage): void {
-    run(preparePhoto(image), "That photo couldn't be read. Try another.", setPhoto);
+    run(preparePhoto(image), msg("That photo couldn't be read. Try another."), setPhoto);
   }
 
   function choose(source: PhotoSource): void {
@@ -35,7 +36,7 @@ export function usePhotoNote(): PhotoNote {
     if (source === "photoLibrary") return library.pick(1, ([image]) => prepare(image));
     run(
       (_, __, { camera }) => camera.takePhoto(),
-      "The camera couldn't be opened. Try again, or pick a photo.",
+      msg("The camera couldn't be opened. Try again, or pick a photo."),
       (taken) => {
         setCameraDenied(taken === "denied");
         if (taken && taken !== "denied") prepare(taken);

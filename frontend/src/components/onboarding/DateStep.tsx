@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/domain/calendar";
 import { SUGGESTED_LABELS } from "@/domain/counterForm";
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { ImportBackupButton } from "../backup/ImportBackupButton";
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export function DateStep({ startDate, onNext }: Props): ReactNode {
+  const t = useTranslate();
   const form = useCounterForm({ startDate, label: SUGGESTED_LABELS[0] }, (values) =>
     onNext({ startDate: values.startDate }),
   );
@@ -28,17 +30,17 @@ export function DateStep({ startDate, onNext }: Props): ReactNode {
       <RiseIn style={styles.hero}>
         <WelcomeThread />
         <Headline
-          title={"When did\nit all begin?"}
-          message={"SinceWe counts every day since.\nNo account, no ads, just you two."}
+          title={t("When did\nit all begin?")}
+          message={t("SinceWe counts every day since.\nNo account, no ads, just you two.")}
         />
       </RiseIn>
       <CloudCounterOffer />
       <RiseIn order={1} style={styles.form}>
         <StartDateField form={form} />
         <View style={styles.ways}>
-          <Button label="Continue" onPress={form.handleSubmit} />
+          <Button label={t("Continue")} onPress={form.handleSubmit} />
           <Button
-            label="Join your partner"
+            label={t("Join your partner")}
             variant="quiet"
             icon="pair"
             onPress={() => router.push("/join")}

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectDueStep, selectIsPairingNew } from "@/store/onboarding/selectors";
 
 import { Covered, useHasOpenSheet } from "../ui";
@@ -20,6 +21,7 @@ interface Props {
  * in can miss a step, and the screen that a link opened is still there afterwards.
  */
 export function FirstMinutes({ children }: Props): ReactNode {
+  const t = useTranslate();
   const step = useAppSelector(selectDueStep);
   const isPairingNew = useAppSelector(selectIsPairingNew);
   // The celebration comes last, since it leads on to a note.
@@ -31,7 +33,7 @@ export function FirstMinutes({ children }: Props): ReactNode {
   }, [page]);
 
   const cover = page && (
-    <View role="dialog" aria-modal aria-label="Getting started" style={styles.fill}>
+    <View role="dialog" aria-modal aria-label={t("Getting started")} style={styles.fill}>
       {page === "notifications" && <NotificationsStep />}
       {page === "widget" && <WidgetStep />}
       {page === "invite" && <InviteStep />}

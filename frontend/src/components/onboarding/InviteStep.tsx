@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useAppDispatch } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { leaveStep } from "@/store/onboarding/thunks";
 
 import { Headline } from "../ui";
@@ -9,6 +10,7 @@ import { StepScreen } from "./StepScreen";
 import { WidgetPair } from "./WidgetPair";
 
 export function InviteStep(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
 
   function onPress(): void {
@@ -17,11 +19,11 @@ export function InviteStep(): ReactNode {
   }
 
   return (
-    <StepScreen step="invite" action={{ label: "Invite your partner", icon: "pair", onPress }}>
+    <StepScreen step="invite" action={{ label: t("Invite your partner"), icon: "pair", onPress }}>
       <WidgetPair />
       <Headline
-        title={"One count,\ntwo phones"}
-        message="See the same photo and days, and leave notes on each other's widget."
+        title={t("One count,\ntwo phones")}
+        message={t("See the same photo and days, and leave notes on each other's widget.")}
       />
     </StepScreen>
   );

@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { CounterForm } from "@/domain/counterForm";
 import { useCommand } from "@/hooks/useCommand";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { startOwnCounter } from "@/store/onboarding/thunks";
 import { type PhotoDraft, preparePhoto } from "@/store/photos/intake";
 import { space } from "@/theme";
@@ -32,10 +34,11 @@ interface Props {
 const FORM_HEIGHT = 410;
 
 export function LookStep({ counter, photo, onPhoto, onBack }: Props): ReactNode {
+  const t = useTranslate();
   const { height } = useWindowDimensions();
   const starting = useCommand();
   const form = useCounterForm(counter, (answers) =>
-    starting.run(startOwnCounter(answers, photo), "Couldn't start your counter. Try again."),
+    starting.run(startOwnCounter(answers, photo), msg("Couldn't start your counter. Try again.")),
   );
   const { denied, pick } = usePhotoPicker();
   const { busy, run } = useCommand();
@@ -49,16 +52,23 @@ export function LookStep({ counter, photo, onPhoto, onBack }: Props): ReactNode 
   }
 
   const choosePhoto = (): void =>
-    pick(1, ([image]) => run(preparePhoto(image), "Couldn't add that photo. Try again.", showCrop));
+    pick(1, ([image]) =>
+      run(preparePhoto(image), msg("Couldn't add that photo. Try again."), showCrop),
+    );
 
   return (
     <Screen
-      title="Make it yours"
+      title={t("Make it yours")}
       exit="back"
       onExit={goBack}
       action={<StepCount step="look" />}
       footer={
-        <Button label="Continue" busy={starting.busy} disabled={busy} onPress={form.handleSubmit} />
+        <Button
+          label={t("Continue")}
+          busy={starting.busy}
+          disabled={busy}
+          onPress={form.handleSubmit}
+        />
       }
     >
       <CloudCounterOffer />
@@ -71,7 +81,7 @@ export function LookStep({ counter, photo, onPhoto, onBack }: Props): ReactNode 
         >
           <View style={styles.controls}>
             <Button
-              label={photo ? "Change photo" : "Add a photo"}
+              label={photo ? t("Change photo") : t("Add a photo")}
               icon={photo ? undefined : "photo"}
               variant="overPhoto"
               compact
@@ -80,7 +90,7 @@ export function LookStep({ counter, photo, onPhoto, onBack }: Props): ReactNode 
             />
             {photo && (
               <Button
-                label="Adjust crop"
+                label={t("Adjust crop")}
                 variant="overPhoto"
                 compact
                 onPress={() => setCropping(true)}

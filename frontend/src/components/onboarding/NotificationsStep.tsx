@@ -6,6 +6,8 @@ import { occasionAfter } from "@/domain/milestones/nextOccasion";
 import { occasionTitle } from "@/domain/milestones/occasions";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectOccasionSource } from "@/store/dates/selectors";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { askForNotifications } from "@/store/phone/thunks";
@@ -17,6 +19,7 @@ import { AlertPreview } from "./AlertPreview";
 import { StepScreen } from "./StepScreen";
 
 export function NotificationsStep(): ReactNode {
+  const t = useTranslate();
   const source = useAppSelector(selectOccasionSource);
   const isShared = useAppSelector(selectPartner) !== null;
   const today = useAppSelector(selectToday);
@@ -26,13 +29,13 @@ export function NotificationsStep(): ReactNode {
 
   const next = occasionAfter(source, today).occasion;
   const onPress = (): void =>
-    run(askForNotifications(), "Notifications weren't turned on. Try again.");
+    run(askForNotifications(), msg("Notifications weren't turned on. Try again."));
 
   return (
-    <StepScreen step="notifications" action={{ label: "Turn on notifications", busy, onPress }}>
+    <StepScreen step="notifications" action={{ label: t("Turn on notifications"), busy, onPress }}>
       <Headline
-        title={"Never miss a day\nthat matters"}
-        message="A reminder for 100 days, each month of your first year and every anniversary."
+        title={t("Never miss a day\nthat matters")}
+        message={t("A reminder for 100 days, each month of your first year and every anniversary.")}
       />
       <View style={styles.alerts}>
         <RiseIn order={1}>
@@ -43,8 +46,8 @@ export function NotificationsStep(): ReactNode {
         </RiseIn>
         <RiseIn order={3}>
           <AlertPreview
-            title="A note from your partner"
-            message={isShared ? "The moment they send it" : "Once you share your counter"}
+            title={t("A note from your partner")}
+            message={isShared ? t("The moment they send it") : t("Once you share your counter")}
           />
         </RiseIn>
       </View>

@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { endCelebration } from "@/store/onboarding/thunks";
 import { selectPreferences } from "@/store/records/selectors";
 import { selectPartner } from "@/store/sharing/selectors";
@@ -15,11 +17,12 @@ import { useAndroidBack } from "./useAndroidBack";
 import { WidgetPair } from "./WidgetPair";
 
 export function PairedScreen(): ReactNode {
+  const t = useTranslate();
   const { haptics } = useServices();
   const { quiet } = useAppSelector(selectPreferences);
   const name = useAppSelector(selectPartner)?.nickname;
   const { run } = useCommand();
-  const close = (): void => run(endCelebration(), "That couldn't be saved. Try again.");
+  const close = (): void => run(endCelebration(), msg("That couldn't be saved. Try again."));
   useAndroidBack(close);
 
   useEffect(() => {
@@ -35,8 +38,8 @@ export function PairedScreen(): ReactNode {
 
   const footer = (
     <>
-      <Button label="Send a first note" icon="send" onPress={writeNote} />
-      <Button label="Write one later" variant="plain" onPress={close} />
+      <Button label={t("Send a first note")} icon="send" onPress={writeNote} />
+      <Button label={t("Write one later")} variant="plain" onPress={close} />
     </>
   );
   return (
@@ -46,8 +49,8 @@ export function PairedScreen(): ReactNode {
         <WidgetPair />
       </View>
       <Headline
-        title={name ? `You and ${name} are connected` : "You two are connected"}
-        message="You share one counter now, and what you write lands on their widget."
+        title={name ? `You and ${name} are connected` : t("You two are connected")}
+        message={t("You share one counter now, and what you write lands on their widget.")}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAppDispatch } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import type { OptionalStep } from "@/store/onboarding/selectors";
 import { leaveStep } from "@/store/onboarding/thunks";
 
@@ -19,6 +20,7 @@ interface Props {
 
 /** A step that follows getting a counter, and can be skipped. */
 export function StepScreen({ step, title, action, children }: Props): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const skip = (): void => void dispatch(leaveStep(step));
   useAndroidBack(skip);
@@ -26,7 +28,7 @@ export function StepScreen({ step, title, action, children }: Props): ReactNode 
   const footer = (
     <>
       <Button {...action} />
-      <Button label="Skip for now" variant="plain" disabled={action.busy} onPress={skip} />
+      <Button label={t("Skip for now")} variant="plain" disabled={action.busy} onPress={skip} />
     </>
   );
   return (

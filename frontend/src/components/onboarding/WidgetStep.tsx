@@ -1,19 +1,21 @@
 import type { ReactNode } from "react";
 
 import { useAppDispatch } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { leaveStep } from "@/store/onboarding/thunks";
 
 import { StepScreen } from "./StepScreen";
 import { WidgetGuide } from "../studio/WidgetGuide";
 
 export function WidgetStep(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const onPress = (): void => void dispatch(leaveStep("widget"));
   return (
     <StepScreen
       step="widget"
-      title="Add your widget"
-      action={{ label: "I've added it", icon: "check", onPress }}
+      title={t("Add your widget")}
+      action={{ label: t("I've added it"), icon: "check", onPress }}
     >
       <WidgetGuide />
     </StepScreen>

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import type { Offer } from "@/services/Billing";
 import { selectEntitlement } from "@/store/plus/selectors";
 import { buyPlus } from "@/store/plus/thunks";
@@ -15,19 +17,24 @@ interface Props {
 }
 
 export function BuyFooter({ offer, onBought }: Props): ReactNode {
+  const t = useTranslate();
   const held = useAppSelector(selectEntitlement);
   const { busy, run } = useCommand();
   const subscribedTo = held?.source === "self" && held.willRenew ? held.plan : null;
 
   const buy = (): void =>
-    run(buyPlus(offer.plan), "The store didn't complete your purchase. Try again.", (status) => {
-      if (status === "purchased") onBought();
-    });
+    run(
+      buyPlus(offer.plan),
+      msg("The store didn't complete your purchase. Try again."),
+      (status) => {
+        if (status === "purchased") onBought();
+      },
+    );
 
   return (
     <>
       <Button
-        label={subscribedTo === offer.plan ? "This is your plan" : buyLabel(offer)}
+        label={subscribedTo === offer.plan ? t("This is your plan") : buyLabel(offer)}
         disabled={subscribedTo === offer.plan}
         busy={busy}
         onPress={buy}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { PlusFeature } from "@/domain/plus/allowance";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { Group, type IconName, Row } from "../ui";
 import { pitchFor } from "./pitches";
@@ -16,8 +17,9 @@ const PERKS: readonly (readonly [IconName, PlusFeature])[] = [
 ];
 
 export function PerksGroup(): ReactNode {
+  const t = useTranslate();
   return (
-    <Group title="In every plan">
+    <Group title={t("In every plan")}>
       {PERKS.map(([icon, feature]) => {
         const { title, sentence } = pitchFor(feature);
         return <Row key={feature} icon={icon} label={title} detail={sentence} />;

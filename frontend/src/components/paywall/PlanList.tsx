@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Plan } from "@/domain/records/model";
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { Banner, Spinner } from "../ui";
@@ -15,10 +16,11 @@ interface Props extends Offers {
 }
 
 export function PlanList({ offers, retry, chosen, onChoose }: Props): ReactNode {
+  const t = useTranslate();
   if (!offers) {
     return (
       <View style={styles.waiting}>
-        <Spinner label="Loading plans" size="large" />
+        <Spinner label={t("Loading plans")} size="large" />
       </View>
     );
   }
@@ -26,16 +28,16 @@ export function PlanList({ offers, retry, chosen, onChoose }: Props): ReactNode 
     return (
       <Banner
         kind="error"
-        title="The plans didn't load"
-        message="The store can't be reached. Check your connection."
-        action={{ label: "Try again", icon: "refresh", onPress: retry }}
+        title={t("The plans didn't load")}
+        message={t("The store can't be reached. Check your connection.")}
+        action={{ label: t("Try again"), icon: "refresh", onPress: retry }}
       />
     );
   }
 
   const saving = yearlySaving(offers);
   return (
-    <View role="radiogroup" aria-label="Plans" style={styles.plans}>
+    <View role="radiogroup" aria-label={t("Plans")} style={styles.plans}>
       {offers.map((offer) => (
         <PlanCard
           key={offer.plan}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useOpenLink } from "@/hooks/useOpenLink";
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 import { PAGES } from "@sincewe/protocol/http";
 
@@ -12,11 +13,12 @@ const TERMS =
   "One plan covers you both while you share. It is personal, not for a family group. A subscription renews unless you cancel it at least a day before its period ends.";
 
 export function SmallPrint(): ReactNode {
+  const t = useTranslate();
   const open = useOpenLink();
   const links: ButtonProps[] = [
     useRestore(),
-    { role: "link", label: "Terms", onPress: () => open(PAGES.terms) },
-    { role: "link", label: "Privacy", onPress: () => open(PAGES.privacy) },
+    { role: "link", label: t("Terms"), onPress: () => open(PAGES.terms) },
+    { role: "link", label: t("Privacy"), onPress: () => open(PAGES.privacy) },
   ];
   return (
     <View>

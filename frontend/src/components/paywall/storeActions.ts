@@ -1,5 +1,7 @@
 import { useCommand } from "@/hooks/useCommand";
 import { useOpenLink } from "@/hooks/useOpenLink";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { restorePurchases } from "@/store/plus/thunks";
 
 import type { Action } from "../ui";
@@ -7,15 +9,18 @@ import type { Action } from "../ui";
 const SUBSCRIPTIONS_PAGE = "https://apps.apple.com/account/subscriptions";
 
 export function useRestore(): Action {
+  const t = useTranslate();
   const { busy, run } = useCommand();
   return {
-    label: "Restore purchases",
+    label: t("Restore purchases"),
     busy,
-    onPress: () => run(restorePurchases(), "The store didn't restore your purchases. Try again."),
+    onPress: () =>
+      run(restorePurchases(), msg("The store didn't restore your purchases. Try again.")),
   };
 }
 
 export function useManageSubscription(): Action {
+  const t = useTranslate();
   const open = useOpenLink();
-  return { label: "Manage subscription", onPress: () => open(SUBSCRIPTIONS_PAGE) };
+  return { label: t("Manage subscription"), onPress: () => open(SUBSCRIPTIONS_PAGE) };
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useTranslate } from "@/hooks/useTranslate";
+
 import { Button, Sheet } from "../ui";
 
 interface Props {
@@ -13,13 +15,14 @@ interface Props {
 }
 
 export function CropSheet({ onNext, children, ...sheet }: Props): ReactNode {
+  const t = useTranslate();
   const footer = onNext ? (
-    <Button label="See next photo" onPress={onNext} />
+    <Button label={t("See next photo")} onPress={onNext} />
   ) : (
-    <Button label="Keep this crop" onPress={sheet.onClose} />
+    <Button label={t("Keep this crop")} onPress={sheet.onClose} />
   );
   return (
-    <Sheet title="On your widgets" footer={footer} {...sheet}>
+    <Sheet title={t("On your widgets")} footer={footer} {...sheet}>
       {children}
     </Sheet>
   );

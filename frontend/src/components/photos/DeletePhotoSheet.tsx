@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import type { Photo } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { deletePhoto } from "@/store/photos/thunks";
 import { selectPartnerId } from "@/store/sharing/selectors";
 import { radii, space } from "@/theme";
@@ -18,14 +20,16 @@ interface Props {
 }
 
 export function DeletePhotoSheet({ photo, ...sheet }: Props): ReactNode {
+  const t = useTranslate();
   const isShared = useAppSelector(selectPartnerId) !== null;
   const { run } = useCommand();
-  const onPress = (): void => run(deletePhoto(photo.id), "Couldn't delete that photo. Try again.");
+  const onPress = (): void =>
+    run(deletePhoto(photo.id), msg("Couldn't delete that photo. Try again."));
   return (
     <ChoiceSheet
-      title="Delete this photo?"
-      choices={[{ label: "Delete photo", variant: "destructive", onPress }]}
-      cancelLabel="Keep it"
+      title={t("Delete this photo?")}
+      choices={[{ label: t("Delete photo"), variant: "destructive", onPress }]}
+      cancelLabel={t("Keep it")}
       {...sheet}
     >
       <View style={styles.row}>

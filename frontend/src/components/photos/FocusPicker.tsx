@@ -5,6 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-g
 import { clamp } from "@/domain/clamp";
 import type { Point } from "@/domain/geometry";
 import { WIDGET_SIZES } from "@/domain/widget/scene";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, radii, sizes, space, withAlpha } from "@/theme";
 
 import { Icon, Text } from "../ui";
@@ -32,6 +33,7 @@ const percent = (fraction: number): `${number}%` => `${Math.round(fraction * 100
 const inside = (x: number, y: number): Point => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) });
 
 export function FocusPicker({ uri, photo, onChange, onUnreadable }: Props): ReactNode {
+  const t = useTranslate();
   const window = useWindowDimensions();
   const [focus, setFocus] = useState(photo.focus);
   const scale = Math.min(
@@ -80,12 +82,12 @@ export function FocusPicker({ uri, photo, onChange, onUnreadable }: Props): Reac
         </View>
       </GestureDetector>
       <Text variant="detail" tone="secondary" center>
-        Tap your faces to keep them in view.
+        {t("Tap your faces to keep them in view.")}
       </Text>
       <View
         accessible
         role="img"
-        aria-label="Its crop on a small and a medium widget"
+        aria-label={t("Its crop on a small and a medium widget")}
         style={styles.crops}
       >
         {CROPS.map((aspectRatio) => (

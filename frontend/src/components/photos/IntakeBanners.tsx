@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { formatAmount } from "@/domain/calendar";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 import { selectAllowance } from "@/store/plus/selectors";
 
@@ -13,13 +14,14 @@ type Props = Pick<PhotoIntake, "denied" | "report">;
 
 /** Says why a picked photo didn't come in. */
 export function IntakeBanners({ denied, report }: Props): ReactNode {
+  const t = useTranslate();
   const locale = useAppSelector(selectLocale);
   const limit = useAppSelector(selectAllowance).photos;
   if (denied) return <PhotoAccessBanner />;
   if (!report) return null;
 
   const { unreadable, leftOut } = report;
-  const names = unreadable.map(({ fileName }) => fileName ?? "One file").join(", ");
+  const names = unreadable.map(({ fileName }) => fileName ?? t("One file")).join(", ");
   return (
     <>
       {unreadable.length > 0 && (

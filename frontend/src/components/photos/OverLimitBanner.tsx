@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectHasPlus } from "@/store/plus/selectors";
 
 import { Banner } from "../ui";
@@ -12,6 +13,7 @@ interface Props {
 
 /** An album outgrows its limit when Plus ends, or when photos from two places come together. */
 export function OverLimitBanner({ count, limit }: Props): ReactNode {
+  const t = useTranslate();
   return useAppSelector(selectHasPlus) ? (
     <Banner
       icon="photo"
@@ -21,8 +23,8 @@ export function OverLimitBanner({ count, limit }: Props): ReactNode {
   ) : (
     <Banner
       icon="lock"
-      title="One photo shows without Plus"
-      message="Tap the one you want to show. The others stay saved, and come back with Plus."
+      title={t("One photo shows without Plus")}
+      message={t("Tap the one you want to show. The others stay saved, and come back with Plus.")}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { useAppDispatch } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
 
 import { Banner } from "../ui";
@@ -12,14 +13,15 @@ interface Props {
 export function PhotoAccessBanner({
   message = "SinceWe sees only the photos you pick. Allow access in your phone's settings to add one.",
 }: Props): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   return (
     <Banner
       kind="warning"
       icon="photo"
-      title="Photo access is off"
+      title={t("Photo access is off")}
       message={message}
-      action={{ label: "Open settings", onPress: () => dispatch(openPhoneSettings()) }}
+      action={{ label: t("Open settings"), onPress: () => dispatch(openPhoneSettings()) }}
     />
   );
 }

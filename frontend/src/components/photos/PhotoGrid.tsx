@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Photo } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectAllowance } from "@/store/plus/selectors";
 import { space } from "@/theme";
 
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function PhotoGrid({ photos, intake, onOpen, onHold }: Props): ReactNode {
+  const t = useTranslate();
   const limit = useAppSelector(selectAllowance).photos;
   const isOverLimit = photos.length > limit;
   const list = useRef<FlashListRef<Photo>>(null);
@@ -38,7 +40,7 @@ export function PhotoGrid({ photos, intake, onOpen, onHold }: Props): ReactNode 
       <Text variant="detail" tone="secondary">
         {limit > 1 && !isOverLimit
           ? `${photos.length} of ${limit}. Tap to edit, or hold to delete.`
-          : "Tap to edit, or hold to delete."}
+          : t("Tap to edit, or hold to delete.")}
       </Text>
     </View>
   );

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import type { Photo } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { movePhoto } from "@/store/photos/thunks";
 import { selectActivePhoto, selectHasPlus } from "@/store/plus/selectors";
 import { selectPhotos } from "@/store/records/selectors";
@@ -23,27 +25,28 @@ interface Props {
 }
 
 export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
+  const t = useTranslate();
   const photos = useAppSelector(selectPhotos);
   const isOnHome = useAppSelector(selectActivePhoto)?.id === photo.id;
   const alsoShows = useAppSelector(selectHasPlus)
-    ? "Also on your cards, and on a widget that doesn't rotate"
-    : "Also on your widget and your cards";
+    ? t("Also on your cards, and on a widget that doesn't rotate")
+    : t("Also on your widget and your cards");
   const { run } = useCommand();
   const [action, setAction] = useState<PhotoAction | null>(null);
   const place = photos.findIndex(({ id }) => id === photo.id) + 1;
-  const save = (change: Thunk): void => run(change, "Couldn't save that change. Try again.");
+  const save = (change: Thunk): void => run(change, msg("Couldn't save that change. Try again."));
 
   const footer = (
     <View style={styles.pair}>
       <Button
-        label="Replace"
+        label={t("Replace")}
         icon="photo"
         variant="quiet"
         onPress={() => setAction("replace")}
         style={styles.half}
       />
       <Button
-        label="Delete"
+        label={t("Delete")}
         icon="trash"
         variant="destructive"
         onPress={() => setAction("delete")}
@@ -55,7 +58,7 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
   return (
     <Sheet
       visible={!action}
-      title={photos.length > 1 ? `Photo ${place} of ${photos.length}` : "Your photo"}
+      title={photos.length > 1 ? `Photo ${place} of ${photos.length}` : t("Your photo")}
       onClose={() => setAction("nothing")}
       onHidden={() => action && onClosed(action)}
       footer={footer}
@@ -64,26 +67,26 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
       {photos.length > 1 && (
         <Group>
           {isOnHome ? (
-            <Row label="On Home" detail={alsoShows}>
+            <Row label={t("On Home")} detail={alsoShows}>
               <Icon name="check" tone="green" />
             </Row>
           ) : (
             <LinkRow
-              label="Show on Home"
+              label={t("Show on Home")}
               detail={alsoShows}
               onPress={() => save(editCounter({ activePhotoId: photo.id }))}
             />
           )}
-          <Row label="Order">
+          <Row label={t("Order")}>
             <IconButton
               icon="chevron-left"
-              label="Move earlier"
+              label={t("Move earlier")}
               disabled={place === 1}
               onPress={() => save(movePhoto(photo.id, -1))}
             />
             <IconButton
               icon="chevron-right"
-              label="Move later"
+              label={t("Move later")}
               disabled={place === photos.length}
               onPress={() => save(movePhoto(photo.id, 1))}
             />

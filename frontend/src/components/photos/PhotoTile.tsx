@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Photo } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectAdderName, selectPhotosInUse } from "@/store/photos/selectors";
 import { selectActivePhoto, selectHasPlus } from "@/store/plus/selectors";
 import { colors, radii, space } from "@/theme";
@@ -24,6 +25,7 @@ const ON_HOME = { text: "On Home", spoken: "on Home" };
 const NOT_IN_USE = { text: "Not in use", spoken: "not in use" };
 
 export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
+  const t = useTranslate();
   const isOnHome = useAppSelector((state) => selectActivePhoto(state)?.id === photo.id);
   const isInUse = useAppSelector(selectPhotosInUse).some(({ id }) => id === photo.id);
   const hasPlus = useAppSelector(selectHasPlus);
@@ -36,7 +38,7 @@ export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
     <View style={styles.missing}>
       <Icon name="cloud-off" tone="muted" />
       <Text variant="caption" tone="muted" center>
-        Not on this phone
+        {t("Not on this phone")}
       </Text>
     </View>
   );

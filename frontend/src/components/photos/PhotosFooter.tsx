@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { allowanceFor } from "@/domain/plus/allowance";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectRoomForPhotos } from "@/store/photos/selectors";
 import { selectHasPlus } from "@/store/plus/selectors";
 import { selectPhotos } from "@/store/records/selectors";
@@ -13,6 +14,7 @@ import { usePhotosPaywall } from "./usePhotosPaywall";
 type Props = Pick<PhotoIntake, "progress" | "add">;
 
 export function PhotosFooter({ progress, add }: Props): ReactNode {
+  const t = useTranslate();
   const room = useAppSelector(selectRoomForPhotos);
   const hasPlus = useAppSelector(selectHasPlus);
   const roomWithPlus = allowanceFor(true).photos - useAppSelector(selectPhotos).length;
@@ -22,7 +24,7 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
     const { done, total } = progress;
     return (
       <>
-        <ProgressBar label="Adding photos" progress={done / total} />
+        <ProgressBar label={t("Adding photos")} progress={done / total} />
         <Button label={`Adding ${done + 1} of ${total}`} busy onPress={() => add(room)} />
       </>
     );
@@ -30,7 +32,7 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
   if (room > 0) {
     return (
       <Button
-        label={room > 1 ? "Add photos" : "Add a photo"}
+        label={room > 1 ? t("Add photos") : t("Add a photo")}
         icon="plus"
         onPress={() => add(room)}
       />
@@ -40,14 +42,14 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
     return (
       <Text variant="detail" tone="secondary" center>
         {roomWithPlus < 0
-          ? "Your album is full."
-          : "Your album is full. Delete a photo to add another."}
+          ? t("Your album is full.")
+          : t("Your album is full. Delete a photo to add another.")}
       </Text>
     );
   }
   return (
     <Button
-      label="Add more with Plus"
+      label={t("Add more with Plus")}
       icon="lock"
       onPress={() => openPaywall(() => roomWithPlus > 0 && add(roomWithPlus))}
     />

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectPhotos } from "@/store/records/selectors";
 
 import { Afterwards, EmptyState, Screen } from "../ui";
@@ -13,6 +14,7 @@ import { PhotoSheet } from "./PhotoSheet";
 import { usePhotoIntake } from "./usePhotoIntake";
 
 export function PhotosScreen(): ReactNode {
+  const t = useTranslate();
   const photos = useAppSelector(selectPhotos);
   const [newIds, setNewIds] = useState<string[]>([]);
   const intake = usePhotoIntake(setNewIds);
@@ -23,18 +25,18 @@ export function PhotosScreen(): ReactNode {
 
   if (photos.length === 0) {
     return (
-      <Screen title="Photos" exit="back" footer={footer}>
+      <Screen title={t("Photos")} exit="back" footer={footer}>
         <IntakeBanners {...intake} />
         <EmptyState
-          title="Pick your favourite"
-          message="Your photo goes behind your count, on Home and on your widgets."
+          title={t("Pick your favourite")}
+          message={t("Your photo goes behind your count, on Home and on your widgets.")}
         />
       </Screen>
     );
   }
 
   return (
-    <Screen title="Photos" exit="back" scroll={false} footer={footer}>
+    <Screen title={t("Photos")} exit="back" scroll={false} footer={footer}>
       <Afterwards>
         <PhotoGrid
           photos={photos}

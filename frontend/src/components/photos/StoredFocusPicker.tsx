@@ -4,6 +4,8 @@ import type { Photo } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
 import { useCommand } from "@/hooks/useCommand";
 import { useFileUri } from "@/hooks/useFileUri";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { focusPhoto } from "@/store/photos/thunks";
 
 import { Banner } from "../ui";
@@ -15,6 +17,7 @@ interface Props {
 
 /** Saves each new focus point of a stored photo, or says why its file can't be shown. */
 export function StoredFocusPicker({ photo }: Props): ReactNode {
+  const t = useTranslate();
   const uri = useFileUri(photoFile(photo.id));
   const { run } = useCommand();
   const [damagedUri, setDamagedUri] = useState<typeof uri>(null);
@@ -24,8 +27,10 @@ export function StoredFocusPicker({ photo }: Props): ReactNode {
     return (
       <Banner
         icon="cloud-off"
-        title="This photo isn't on this phone"
-        message="It shows as soon as a sync brings it. If it doesn't come, replace it or delete it."
+        title={t("This photo isn't on this phone")}
+        message={t(
+          "It shows as soon as a sync brings it. If it doesn't come, replace it or delete it.",
+        )}
       />
     );
   }
@@ -33,8 +38,8 @@ export function StoredFocusPicker({ photo }: Props): ReactNode {
     return (
       <Banner
         kind="warning"
-        title="This photo can't be opened"
-        message="Its file is damaged. Replace it or delete it."
+        title={t("This photo can't be opened")}
+        message={t("Its file is damaged. Replace it or delete it.")}
       />
     );
   }
@@ -42,7 +47,9 @@ export function StoredFocusPicker({ photo }: Props): ReactNode {
     <FocusPicker
       uri={uri}
       photo={photo}
-      onChange={(focus) => run(focusPhoto(photo.id, focus), "Couldn't save that crop. Try again.")}
+      onChange={(focus) =>
+        run(focusPhoto(photo.id, focus), msg("Couldn't save that crop. Try again."))
+      }
       onUnreadable={onUnreadable}
     />
   );

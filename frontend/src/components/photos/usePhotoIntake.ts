@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import type { Photo } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
+import { msg } from "@/locales";
 import { addPhotos, type IntakeReport, replacePhoto } from "@/store/photos/intake";
 
 import { usePhotoPicker } from "./usePhotoPicker";
@@ -33,7 +34,7 @@ export function usePhotoIntake(onAdded: (photoIds: string[]) => void): PhotoInta
     add: (room) =>
       pick(room, (images) => {
         const adding = addPhotos(images, (done) => advance(done, images.length));
-        run(adding, "Couldn't add your photos. Try again.", (outcome) => {
+        run(adding, msg("Couldn't add your photos. Try again."), (outcome) => {
           setReport(outcome);
           onAdded(outcome.addedIds);
         });
@@ -41,7 +42,7 @@ export function usePhotoIntake(onAdded: (photoIds: string[]) => void): PhotoInta
     replace: (old) =>
       pick(1, ([image]) => {
         advance(0, 1);
-        run(replacePhoto(old, image), "Couldn't replace your photo. Try again.", (id) =>
+        run(replacePhoto(old, image), msg("Couldn't replace your photo. Try again."), (id) =>
           onAdded([id]),
         );
       }),

@@ -1,4 +1,5 @@
 import { useCommand } from "@/hooks/useCommand";
+import { msg } from "@/locales";
 import type { PickedImage } from "@/services/PhotoLibrary";
 
 import { usePhotoDenial } from "./usePhotoDenial";
@@ -17,7 +18,7 @@ export function usePhotoPicker(): PhotoPicker {
     pick: (limit, onPicked) =>
       run(
         (_, __, { photoLibrary }) => photoLibrary.pick(limit),
-        "Couldn't get that from your photo library. Try another photo.",
+        msg("Couldn't get that from your photo library. Try another photo."),
         (picked) => {
           setDenied(picked === "denied");
           const [first, ...others] = picked === "denied" ? [] : picked;

@@ -1,4 +1,5 @@
 import { useCommand } from "@/hooks/useCommand";
+import { msg } from "@/locales";
 import { editWidgetConfig } from "@/store/records/thunks";
 
 import { openPaywall } from "../paywall/openPaywall";
@@ -10,7 +11,7 @@ export function usePhotosPaywall(): (onUnlocked: () => void) => void {
     openPaywall("photos", () => {
       run(
         editWidgetConfig({ rotation: true }),
-        "Your photos don't rotate yet. Turn that on in Studio.",
+        msg("Your photos don't rotate yet. Turn that on in Studio."),
       );
       onUnlocked();
     });

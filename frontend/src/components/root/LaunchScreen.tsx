@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { launch } from "@/store/launch";
 import { selectLaunchFailure } from "@/store/records/selectors";
 
 import { EmptyState, Screen } from "../ui";
 
 export function LaunchScreen(): ReactNode {
+  const t = useTranslate();
   const dispatch = useAppDispatch();
   const failure = useAppSelector(selectLaunchFailure);
   if (!failure) return null;
@@ -14,9 +16,9 @@ export function LaunchScreen(): ReactNode {
     <Screen>
       <EmptyState
         icon="warning"
-        title="Your counter didn't open"
+        title={t("Your counter didn't open")}
         message={`${failure} Nothing has been changed.`}
-        action={{ label: "Try again", icon: "refresh", onPress: () => void dispatch(launch()) }}
+        action={{ label: t("Try again"), icon: "refresh", onPress: () => void dispatch(launch()) }}
       />
     </Screen>
   );

@@ -6,6 +6,8 @@ import { DEFAULT_PREFERENCES } from "@/domain/records/read";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectAllowance, selectAppIconName } from "@/store/plus/selectors";
 import { editPreferences } from "@/store/records/thunks";
 import { ACCENT_NAMES, ACCENTS, space, useAccent } from "@/theme";
@@ -17,6 +19,7 @@ import { AppIconOption } from "./AppIconOption";
 const FEATURES = { accent: "accents", appIcon: "appIcons" } as const;
 
 export function LookGroup(): ReactNode {
+  const t = useTranslate();
   const allowance = useAppSelector(selectAllowance);
   const accent = useAccent();
   const iconName = useAppSelector(selectAppIconName);
@@ -30,15 +33,16 @@ export function LookGroup(): ReactNode {
   ): Pick<OptionProps, "locked" | "onPress"> {
     const locked = !allowance[FEATURES[setting]] && name !== DEFAULT_PREFERENCES[setting];
     const choice = { [setting]: name };
-    const save = (): void => run(editPreferences(choice), "Couldn't save your choice. Try again.");
+    const save = (): void =>
+      run(editPreferences(choice), msg("Couldn't save your choice. Try again."));
     return { locked, onPress: locked ? () => openPaywall(FEATURES[setting], save, choice) : save };
   }
 
   return (
-    <Group title="Look" footnote="These change only your phone.">
-      <Row icon="palette" label="Accent" value={accent.title} />
+    <Group title={t("Look")} footnote={t("These change only your phone.")}>
+      <Row icon="palette" label={t("Accent")} value={accent.title} />
       <View style={styles.options}>
-        <Options label="Accent">
+        <Options label={t("Accent")}>
           {ACCENT_NAMES.map((name) => (
             <Swatch
               key={name}
@@ -52,14 +56,14 @@ export function LookGroup(): ReactNode {
       </View>
       <Row
         icon="phone"
-        label="App icon"
+        label={t("App icon")}
         value={chosenIcon.name}
         detail={
-          device.platform === "android" ? "A new icon shows once you leave SinceWe." : undefined
+          device.platform === "android" ? t("A new icon shows once you leave SinceWe.") : undefined
         }
       />
       <View style={styles.options}>
-        <Options label="App icon" scroll>
+        <Options label={t("App icon")} scroll>
           {[MAIN_APP_ICON, ...ALTERNATE_APP_ICONS].map((icon) => (
             <AppIconOption
               key={icon.name}

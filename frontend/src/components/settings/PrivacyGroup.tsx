@@ -2,30 +2,33 @@ import type { ReactNode } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { setAppLock } from "@/store/lock/thunks";
 import { selectPreferences } from "@/store/records/selectors";
 import { editPreferences } from "@/store/records/thunks";
 
 import { Group, SwitchRow } from "../ui";
 
-const FAILURE = "Couldn't change that setting. Try again.";
+const FAILURE = msg("Couldn't change that setting. Try again.");
 
 export function PrivacyGroup(): ReactNode {
+  const t = useTranslate();
   const { appLock, hideNoteText } = useAppSelector(selectPreferences);
   const { run } = useCommand();
   return (
-    <Group title="Privacy">
+    <Group title={t("Privacy")}>
       <SwitchRow
         icon="eye-off"
-        label="Hide note text"
-        detail="On the widget and in notifications"
+        label={t("Hide note text")}
+        detail={t("On the widget and in notifications")}
         value={hideNoteText}
         onChange={(hidden) => run(editPreferences({ hideNoteText: hidden }), FAILURE)}
       />
       <SwitchRow
         icon="lock"
-        label="Lock the app"
-        detail="With your face, finger or passcode. Widgets stay in view."
+        label={t("Lock the app")}
+        detail={t("With your face, finger or passcode. Widgets stay in view.")}
         value={appLock}
         onChange={(locked) => run(setAppLock(locked), FAILURE)}
       />

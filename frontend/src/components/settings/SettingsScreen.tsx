@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { BackupGroup } from "../backup/BackupGroup";
@@ -17,9 +18,10 @@ import { PlusGroup } from "./PlusGroup";
 import { PrivacyGroup } from "./PrivacyGroup";
 
 export function SettingsScreen(): ReactNode {
+  const t = useTranslate();
   const { device } = useServices();
   return (
-    <Screen title="Settings" contentStyle={styles.groups}>
+    <Screen title={t("Settings")} contentStyle={styles.groups}>
       <CoupleCard />
       <PlusGroup />
       <CountingGroup />

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import type { Belongings } from "@/domain/sharing/carryOver";
 import { creditFor } from "@/domain/sharing/credit";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectMemberId, selectOwnDates, selectPhotos } from "@/store/records/selectors";
 import { selectFormerPartner } from "@/store/sharing/selectors";
 
@@ -13,6 +14,7 @@ import { Text } from "../ui";
 
 /** Asks what to take from this phone's counter, which is about to become an earlier one. */
 export function BelongingsGroup(): ReactNode {
+  const t = useTranslate();
   const { values, setValues } = useFormikContext<Belongings>();
   const selfId = useAppSelector(selectMemberId);
   const former = useAppSelector(selectFormerPartner);
@@ -20,7 +22,7 @@ export function BelongingsGroup(): ReactNode {
   return (
     <>
       <ItemPicker
-        title="Bring with you"
+        title={t("Bring with you")}
         photos={useAppSelector(selectPhotos)}
         dates={useAppSelector(selectOwnDates)}
         picks={values}
@@ -31,7 +33,7 @@ export function BelongingsGroup(): ReactNode {
         renderPhoto={(photo) => <CouplePhoto photo={photo} />}
       />
       <Text variant="detail" tone="muted">
-        The counter you have now is kept in Settings, under Earlier counters.
+        {t("The counter you have now is kept in Settings, under Earlier counters.")}
       </Text>
     </>
   );

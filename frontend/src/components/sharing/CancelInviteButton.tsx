@@ -1,18 +1,22 @@
 import { type ReactNode, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { cancelInvite } from "@/store/lifecycle/invite";
 
 import { Button, ChoiceSheet } from "../ui";
 
 export function CancelInviteButton(): ReactNode {
+  const t = useTranslate();
   const [asking, setAsking] = useState(false);
   const { busy, run } = useCommand();
-  const onPress = (): void => run(cancelInvite(), "Your invite couldn't be cancelled. Try again.");
+  const onPress = (): void =>
+    run(cancelInvite(), msg("Your invite couldn't be cancelled. Try again."));
   return (
     <>
       <Button
-        label="Cancel invite"
+        label={t("Cancel invite")}
         variant="plain"
         compact
         busy={busy}
@@ -20,10 +24,10 @@ export function CancelInviteButton(): ReactNode {
       />
       <ChoiceSheet
         visible={asking}
-        title="Cancel this invite?"
-        message="Its link and code stop working. You can make a new one at any time."
-        choices={[{ label: "Cancel it", variant: "destructive", onPress }]}
-        cancelLabel="Keep it open"
+        title={t("Cancel this invite?")}
+        message={t("Its link and code stop working. You can make a new one at any time.")}
+        choices={[{ label: t("Cancel it"), variant: "destructive", onPress }]}
+        cancelLabel={t("Keep it open")}
         onClose={() => setAsking(false)}
       />
     </>

@@ -1,8 +1,9 @@
-import { useFormik } from "formik";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { readCode, whyNoCode, spacedCode } from "@/domain/sharing/code";
+import { useForm } from "@/hooks/useForm";
+import { useTranslate } from "@/hooks/useTranslate";
 import { fonts } from "@/theme";
 
 import { Button, type ButtonVariant, Card, TextField } from "../ui";
@@ -19,7 +20,8 @@ interface Props {
 }
 
 export function CodeCard({ title, initialCode, attempt, emphasis, onCode }: Props): ReactNode {
-  const form = useFormik({
+  const t = useTranslate();
+  const form = useForm({
     initialValues: { text: initialCode ? spacedCode(initialCode) : "" },
     onSubmit({ text }, { setFieldError }) {
       const code = readCode(text);
@@ -42,7 +44,7 @@ export function CodeCard({ title, initialCode, attempt, emphasis, onCode }: Prop
   return (
     <Card title={title}>
       <TextField
-        label="Invite code"
+        label={t("Invite code")}
         placeholder="··· ···"
         value={form.values.text}
         error={form.errors.text}
@@ -56,7 +58,7 @@ export function CodeCard({ title, initialCode, attempt, emphasis, onCode }: Prop
       />
       <SharingErrorBanner refusal={attempt.refusal} />
       <Button
-        label="Find invite"
+        label={t("Find invite")}
         variant={emphasis}
         busy={attempt.busy}
         onPress={() => form.handleSubmit()}

@@ -8,7 +8,9 @@ import { formatTimeLeft } from "@/domain/sharing/timeLeft";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { noticeRaised } from "@/store/notices/slice";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
+import { showNotice } from "@/store/notices/thunks";
 import { selectLocale, selectNow } from "@/store/phone/slice";
 import { colors, radii, space } from "@/theme";
 
@@ -23,6 +25,7 @@ interface Props {
 const QR_SIZE = 156;
 
 export function InviteCard({ code, expiresAt }: Props): ReactNode {
+  const t = useTranslate();
   const { serverUrl, shareSheet } = useServices();
   const dispatch = useAppDispatch();
   const timeLeft = formatTimeLeft(
@@ -34,18 +37,18 @@ export function InviteCard({ code, expiresAt }: Props): ReactNode {
   const copy = (): void =>
     run(
       () => shareSheet.copyText(code),
-      "The code couldn't be copied. Try again.",
-      () => dispatch(noticeRaised({ tone: "success", text: "The code is copied." })),
+      msg("The code couldn't be copied. Try again."),
+      () => dispatch(showNotice("success", msg("The code is copied."))),
     );
   const share = (): void =>
     run(
       () => shareSheet.shareText(inviteMessage(serverUrl, code)),
-      "The link couldn't be shared. Copy the code instead.",
+      msg("The link couldn't be shared. Copy the code instead."),
     );
 
   return (
-    <Card aria-label="Your invite" style={styles.card}>
-      <View role="img" aria-label="QR code of your invite" style={styles.qr}>
+    <Card aria-label={t("Your invite")} style={styles.card}>
+      <View role="img" aria-label={t("QR code of your invite")} style={styles.qr}>
         <QRCode
           value={inviteLink(serverUrl, code)}
           size={QR_SIZE}
@@ -66,13 +69,13 @@ export function InviteCard({ code, expiresAt }: Props): ReactNode {
       </View>
       <View style={styles.actions}>
         <Button
-          label="Copy code"
+          label={t("Copy code")}
           icon="copy"
           variant="quiet"
           onPress={copy}
           style={styles.action}
         />
-        <Button label="Share link" icon="share" onPress={share} style={styles.action} />
+        <Button label={t("Share link")} icon="share" onPress={share} style={styles.action} />
       </View>
       <CancelInviteButton />
     </Card>

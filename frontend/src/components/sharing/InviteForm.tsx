@@ -1,12 +1,15 @@
-import { FormikProvider, useFormik } from "formik";
+import { FormikProvider } from "formik";
 import { type ReactNode, useEffect } from "react";
 import { object } from "yup";
 
 import { startDateRule } from "@/domain/records/rules";
 import { nicknameRule } from "@/domain/sharing/inviteParts";
 import { useCommand } from "@/hooks/useCommand";
+import { useForm } from "@/hooks/useForm";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import type { PhonePlatform } from "@/services/Device";
 import { createInvite, prepareInviteCode } from "@/store/lifecycle/invite";
 import { selectToday } from "@/store/phone/slice";
@@ -25,10 +28,11 @@ const NEEDS: Record<PhonePlatform, string> = {
 };
 
 export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
+  const t = useTranslate();
   const { platform } = useServices().device;
   const today = useAppSelector(selectToday);
   const former = useAppSelector(selectFormerPartner);
-  const form = useFormik({
+  const form = useForm({
     initialValues: {
       nickname: useAppSelector(selectSelf).nickname,
       invitee: useAppSelector(selectHasLostKeys) ? "former" : "new",
@@ -38,31 +42,31 @@ export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
     validationSchema: object({ nickname: nicknameRule, startDate: startDateRule(today) }),
     onSubmit({ nickname, invitee, ...belongings }) {
       const afresh = former && invitee === "new" ? belongings : undefined;
-      const failure = "Your invite couldn't be made. Try again.";
+      const failure = msg("Your invite couldn't be made. Try again.");
       run(createInvite({ nickname: nickname.trim(), afresh }), failure);
     },
   });
   const prepare = useCommand().run;
   useEffect(
-    () => prepare(prepareInviteCode(), "An invite code couldn't be made. Try again."),
+    () => prepare(prepareInviteCode(), msg("An invite code couldn't be made. Try again.")),
     [prepare],
   );
   const { values, errors, setFieldValue, setValues } = form;
 
   return (
     <FormikProvider value={form}>
-      <Card title="Invite your partner">
+      <Card title={t("Invite your partner")}>
         <Text variant="detail" tone="secondary">
           {NEEDS[platform]}
         </Text>
         {former && (
           <Segments
-            label="Who the invite is for"
+            label={t("Who the invite is for")}
             options={[
-              { value: "new", label: "Someone new" },
+              { value: "new", label: t("Someone new") },
               {
                 value: "former",
-                label: former.nickname ? `${former.nickname} again` : "Same partner",
+                label: former.nickname ? `${former.nickname} again` : t("Same partner"),
               },
             ]}
             value={values.invitee}
@@ -73,7 +77,7 @@ export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
         {former && values.invitee === "new" && (
           <>
             <DayField
-              label="Your new start date"
+              label={t("Your new start date")}
               value={values.startDate}
               latest={today}
               error={errors.startDate}
@@ -83,7 +87,12 @@ export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
           </>
         )}
         <SharingErrorBanner refusal={refusal} />
-        <Button label="Create invite" icon="link" busy={busy} onPress={() => form.handleSubmit()} />
+        <Button
+          label={t("Create invite")}
+          icon="link"
+          busy={busy}
+          onPress={() => form.handleSubmit()}
+        />
       </Card>
     </FormikProvider>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { joinRoute } from "@/domain/sharing/code";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectInvite, selectIsInviteOverdue } from "@/store/sharing/selectors";
 
 import { RiseIn } from "../ui";
@@ -13,6 +14,7 @@ import { OrDivider } from "./OrDivider";
 import { useAttempt } from "./useAttempt";
 
 export function InviteOrJoin(): ReactNode {
+  const t = useTranslate();
   const invite = useAppSelector(selectInvite);
   const isOverdue = useAppSelector(selectIsInviteOverdue);
   const inviting = useAttempt();
@@ -30,7 +32,7 @@ export function InviteOrJoin(): ReactNode {
       <OrDivider />
       <RiseIn order={2}>
         <CodeCard
-          title="Join their counter"
+          title={t("Join their counter")}
           emphasis="quiet"
           attempt={scanning}
           onCode={(code) => router.push(joinRoute(code))}

@@ -1,11 +1,14 @@
-import { FormikProvider, useFormik } from "formik";
+import { FormikProvider } from "formik";
 import type { ReactNode } from "react";
 import { object } from "yup";
 
 import { formatDay } from "@/domain/calendar";
 import type { Belongings } from "@/domain/sharing/carryOver";
 import { nicknameRule } from "@/domain/sharing/inviteParts";
+import { useForm } from "@/hooks/useForm";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { acceptInvite, type FoundInvite } from "@/store/lifecycle/join";
 import { selectLocale } from "@/store/phone/slice";
 import { selectCounter, selectSelf } from "@/store/records/selectors";
@@ -26,12 +29,13 @@ interface Props {
 }
 
 export function JoinForm({ invite, onDecline }: Props): ReactNode {
+  const t = useTranslate();
   const { nickname: inviter, startDate } = invite.preview;
   const ownCounter = useAppSelector(selectCounter);
   const joining = useAppSelector(selectJoining);
   const locale = useAppSelector(selectLocale);
   const { busy, refusal, run } = useAttempt();
-  const form = useFormik<Belongings & { nickname: string }>({
+  const form = useForm<Belongings & { nickname: string }>({
     initialValues: {
       nickname: useAppSelector(selectSelf).nickname,
       startDate: null,
@@ -41,7 +45,7 @@ export function JoinForm({ invite, onDecline }: Props): ReactNode {
     onSubmit: ({ nickname, ...belongings }) =>
       run(
         acceptInvite(invite, { nickname: nickname.trim(), belongings }),
-        "Joining didn't finish. Try again.",
+        msg("Joining didn't finish. Try again."),
       ),
   });
   if (joining && !busy) return <UnfinishedJoin joining={joining} cause={refusal} />;
@@ -65,7 +69,7 @@ export function JoinForm({ invite, onDecline }: Props): ReactNode {
         busy={busy}
         onPress={() => form.handleSubmit()}
       />
-      <Button label="Use another code" variant="plain" disabled={busy} onPress={onDecline} />
+      <Button label={t("Use another code")} variant="plain" disabled={busy} onPress={onDecline} />
     </FormikProvider>
   );
 }

@@ -3,12 +3,14 @@ import { type ReactNode, useEffect, useRef } from "react";
 
 import { readCode } from "@/domain/sharing/code";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectPartnerId } from "@/store/sharing/selectors";
 
 import { Screen } from "../ui";
 import { JoinSteps } from "./JoinSteps";
 
 export function JoinScreen(): ReactNode {
+  const t = useTranslate();
   const params = useLocalSearchParams<{ code?: string; "#"?: string }>();
   const linkedCode = readCode(String(params.code ?? params["#"] ?? ""));
   const isPaired = useAppSelector(selectPartnerId) !== null;
@@ -21,7 +23,7 @@ export function JoinScreen(): ReactNode {
   }, [isPaired]);
 
   return (
-    <Screen title="Join your partner" exit="back">
+    <Screen title={t("Join your partner")} exit="back">
       <JoinSteps key={linkedCode} linkedCode={linkedCode} />
     </Screen>
   );

@@ -1,6 +1,8 @@
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { type FoundInvite, lookUpInvite } from "@/store/lifecycle/join";
 import { selectJoining } from "@/store/sharing/selectors";
 
@@ -18,13 +20,14 @@ interface Props {
 }
 
 export function JoinSteps({ linkedCode }: Props): ReactNode {
+  const t = useTranslate();
   const joining = useAppSelector(selectJoining);
   const [invite, setInvite] = useState<FoundInvite | null>(null);
   const attempt = useAttempt();
   const { run } = attempt;
   const lookUp = useCallback(
     (code: string) =>
-      run(lookUpInvite(code), "That invite couldn't be opened. Try again.", setInvite),
+      run(lookUpInvite(code), msg("That invite couldn't be opened. Try again."), setInvite),
     [run],
   );
 
@@ -38,8 +41,8 @@ export function JoinSteps({ linkedCode }: Props): ReactNode {
     <>
       <JoinedDiscs
         nicknames={["", null]}
-        title="Got an invite?"
-        message="Enter its code, or scan it from their phone."
+        title={t("Got an invite?")}
+        message={t("Enter its code, or scan it from their phone.")}
       />
       <CloudCounterOffer />
       <RiseIn order={1}>

@@ -4,6 +4,8 @@ import { type ReactNode, useState } from "react";
 import type { Command } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { type Keeping, partWays } from "@/store/lifecycle/leave";
 import { selectSelf } from "@/store/records/selectors";
 
@@ -19,11 +21,12 @@ interface Props extends Pick<Command, "run"> {
 
 /** Asks what becomes of this phone's copy when sharing ends. */
 export function KeepingSheet({ labels, run, ...sheet }: Props): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const { purchase } = useAppSelector(selectSelf);
   const [confirming, setConfirming] = useState(false);
   const choose = (keeping: Keeping) => (): void =>
-    run(partWays(keeping), "That didn't go through. Try again.", () => {
+    run(partWays(keeping), msg("That didn't go through. Try again."), () => {
       // An offer to invite someone new is no thing to see in this moment.
       if (keeping !== "erase" && router.canDismiss()) router.dismissAll();
     });
@@ -47,9 +50,11 @@ export function KeepingSheet({ labels, run, ...sheet }: Props): ReactNode {
       />
       <ChoiceSheet
         visible={confirming}
-        title="Erase your copy?"
+        title={t("Erase your copy?")}
         message={`Every counter, photo, date and note goes from this phone and your ${cloud}, for good. Their copy stays.${renewal}`}
-        choices={[{ label: "Erase everything", variant: "destructive", onPress: choose("erase") }]}
+        choices={[
+          { label: t("Erase everything"), variant: "destructive", onPress: choose("erase") },
+        ]}
         onClose={() => setConfirming(false)}
       />
     </>

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectIsOnline } from "@/store/phone/slice";
 import { selectEntitlement } from "@/store/plus/selectors";
 
@@ -16,6 +17,7 @@ const LABELS = {
 };
 
 export function LeaveGroup({ nickname }: { nickname: string }): ReactNode {
+  const t = useTranslate();
   const isOnline = useAppSelector(selectIsOnline);
   const borrowsPlus = useAppSelector((state) => selectEntitlement(state)?.source === "partner");
   const [asking, setAsking] = useState(false);
@@ -23,15 +25,15 @@ export function LeaveGroup({ nickname }: { nickname: string }): ReactNode {
 
   const consequences = [
     `Changes and notes stop passing between you. ${nickname} keeps a whole copy, and so can you.`,
-    isOnline ? "SinceWe lets them know." : "SinceWe lets them know once you're back online.",
-    borrowsPlus && "The Plus they share with you ends.",
+    isOnline ? t("SinceWe lets them know.") : t("SinceWe lets them know once you're back online."),
+    borrowsPlus && t("The Plus they share with you ends."),
   ];
   return (
     <>
       <Group>
         <LinkRow
           icon="leave"
-          label="Leave sharing"
+          label={t("Leave sharing")}
           destructive
           busy={busy}
           onPress={() => setAsking(true)}
@@ -39,7 +41,7 @@ export function LeaveGroup({ nickname }: { nickname: string }): ReactNode {
       </Group>
       <KeepingSheet
         visible={asking}
-        title="Leave sharing?"
+        title={t("Leave sharing?")}
         message={consequences.filter(Boolean).join(" ")}
         labels={LABELS}
         run={run}

@@ -2,15 +2,17 @@ import { useField } from "formik";
 import type { ReactNode } from "react";
 
 import { TEXT_LIMITS } from "@/domain/records/limits";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { TextField } from "../ui";
 
 export function NicknameField(): ReactNode {
+  const t = useTranslate();
   const [{ value }, { touched, error }, { setValue }] = useField<string>("nickname");
   return (
     <TextField
-      label="Your name"
-      placeholder="What your partner calls you"
+      label={t("Your name")}
+      placeholder={t("What your partner calls you")}
       value={value}
       error={touched ? error : undefined}
       limit={TEXT_LIMITS.nickname}

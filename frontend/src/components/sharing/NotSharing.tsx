@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { SharingError } from "@/domain/sharing/SharingError";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectSelf } from "@/store/records/selectors";
 import { selectInvite, selectJoining } from "@/store/sharing/selectors";
 import { selectSyncOutcome } from "@/store/sync/slice";
@@ -15,6 +16,7 @@ import { UnfinishedJoin } from "./UnfinishedJoin";
 import { SyncBanner } from "../sync/SyncBanner";
 
 export function NotSharing(): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const { nickname } = useAppSelector(selectSelf);
   const { status } = useAppSelector(selectSyncOutcome);
@@ -27,10 +29,10 @@ export function NotSharing(): ReactNode {
     <>
       <JoinedDiscs
         nicknames={[nickname, null]}
-        title={isInviting ? "Waiting for your partner" : "One counter, two phones"}
+        title={isInviting ? t("Waiting for your partner") : t("One counter, two phones")}
         message={
           isInviting
-            ? "They can join even while your phone is off."
+            ? t("They can join even while your phone is off.")
             : `No account needed. It travels sealed, through your own ${cloud}.`
         }
       />

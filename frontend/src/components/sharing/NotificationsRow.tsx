@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { dayAt, formatDay, formatTime } from "@/domain/calendar";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale, selectTimeZone, selectToday } from "@/store/phone/slice";
 import { selectPartnerNotifications } from "@/store/sharing/selectors";
 
@@ -10,12 +11,13 @@ import { Row } from "../ui";
 const LABEL = "Their notifications";
 
 export function NotificationsRow(): ReactNode {
+  const t = useTranslate();
   const status = useAppSelector(selectPartnerNotifications);
   const locale = useAppSelector(selectLocale);
   const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
   if (!status)
-    return <Row icon="bell" label={LABEL} detail="Not known until they next open SinceWe" />;
+    return <Row icon="bell" label={LABEL} detail={t("Not known until they next open SinceWe")} />;
 
   const day = dayAt(status.knownAt, timeZone);
   const when =
@@ -26,7 +28,7 @@ export function NotificationsRow(): ReactNode {
     <Row
       icon={status.enabled ? "bell" : "bell-off"}
       label={LABEL}
-      value={status.enabled ? "On" : "Off"}
+      value={status.enabled ? t("On") : t("Off")}
       detail={`As of ${when}`}
     />
   );

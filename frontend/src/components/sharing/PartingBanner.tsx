@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectParting } from "@/store/sharing/selectors";
 
 import { Banner } from "../ui";
@@ -15,6 +16,7 @@ const LABELS = {
 };
 
 export function PartingBanner(): ReactNode {
+  const t = useTranslate();
   const parting = useAppSelector(selectParting);
   const [asking, setAsking] = useState(false);
   const { busy, run } = useCommand();
@@ -24,13 +26,15 @@ export function PartingBanner(): ReactNode {
       <Banner
         icon="heart"
         title={`${parting.nickname} has stopped sharing`}
-        message="Your counter, photos and notes are all still here. There's no hurry to decide."
-        action={{ label: "Choose what to keep", busy, onPress: () => setAsking(true) }}
+        message={t(
+          "Your counter, photos and notes are all still here. There's no hurry to decide.",
+        )}
+        action={{ label: t("Choose what to keep"), busy, onPress: () => setAsking(true) }}
       />
       <KeepingSheet
         visible={asking}
-        title="What would you like to keep?"
-        message="This copy is yours alone now. With reminders off, no milestone is announced."
+        title={t("What would you like to keep?")}
+        message={t("This copy is yours alone now. With reminders off, no milestone is announced.")}
         labels={LABELS}
         run={run}
         onClose={() => setAsking(false)}

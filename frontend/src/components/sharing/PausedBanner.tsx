@@ -5,6 +5,8 @@ import { SharingError } from "@/domain/sharing/SharingError";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { leaveSharing } from "@/store/lifecycle/leave";
 import { selectPartnerName } from "@/store/notes/selectors";
 import { selectIsOnOtherAccount, selectPairing } from "@/store/sharing/selectors";
@@ -13,10 +15,11 @@ import { selectSyncOutcome } from "@/store/sync/slice";
 import { SharingErrorBanner } from "./SharingErrorBanner";
 import { Banner, ChoiceSheet } from "../ui";
 
-const FAILURE = "That didn't go through. Try again.";
+const FAILURE = msg("That didn't go through. Try again.");
 
 /** The two still share, but nothing can pass through their cloud just now. */
 export function PausedBanner(): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const pairing = useAppSelector(selectPairing);
   const name = useAppSelector(selectPartnerName);
@@ -35,7 +38,9 @@ export function PausedBanner(): ReactNode {
       <Banner
         icon="refresh"
         title={`Waiting for ${name} to update SinceWe`}
-        message="What they send still reaches you. Yours is kept, and reaches them once they have."
+        message={t(
+          "What they send still reaches you. Yours is kept, and reaches them once they have.",
+        )}
       />
     ) : null;
   }
@@ -44,23 +49,25 @@ export function PausedBanner(): ReactNode {
       <Banner
         kind="warning"
         icon="link"
-        title="Sharing is paused"
+        title={t("Sharing is paused")}
         message={`The space you share with ${name} can't be found in ${cloud}. Everything on this phone is safe.`}
-        action={{ label: "Choose what to do", busy, onPress: () => setAsking(true) }}
+        action={{ label: t("Choose what to do"), busy, onPress: () => setAsking(true) }}
       />
       <ChoiceSheet
         visible={asking}
-        title="Pair again, or stop?"
-        message="Sharing goes on by itself if the space comes back. To pair again, you both end this link, and one of you sends a new invite."
+        title={t("Pair again, or stop?")}
+        message={t(
+          "Sharing goes on by itself if the space comes back. To pair again, you both end this link, and one of you sends a new invite.",
+        )}
         choices={[
           {
-            label: "Pair again",
+            label: t("Pair again"),
             variant: "filled",
             onPress: () => run(leaveSharing(), FAILURE, () => router.navigate("/share")),
           },
-          { label: "Stop sharing", onPress: () => run(leaveSharing(), FAILURE) },
+          { label: t("Stop sharing"), onPress: () => run(leaveSharing(), FAILURE) },
         ]}
-        cancelLabel="Keep waiting"
+        cancelLabel={t("Keep waiting")}
         onClose={() => setAsking(false)}
       />
     </>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
+import { useTranslate } from "@/hooks/useTranslate";
 import { fonts, space } from "@/theme";
 
 import { Group, Row, Text } from "../ui";
@@ -12,11 +13,12 @@ interface Props {
 }
 
 export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
+  const t = useTranslate();
   const { cloud } = useServices();
   const groups = safetyNumber.match(/\d{5}/g) ?? [];
   const spoken = groups.map((group) => [...group].join(" ")).join(", ");
   return (
-    <Group title="Safety number">
+    <Group title={t("Safety number")}>
       <View style={styles.number}>
         <View accessible role="img" aria-label={`Safety number: ${spoken}`} style={styles.groups}>
           {groups.map((group, place) => (
@@ -31,12 +33,12 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
       </View>
       <Row
         icon="shield"
-        label="Who can't read your notes"
-        detail="Our server, the push services, and anyone with your shared folder's link."
+        label={t("Who can't read your notes")}
+        detail={t("Our server, the push services, and anyone with your shared folder's link.")}
       />
       <Row
         icon="cloud"
-        label="Who could"
+        label={t("Who could")}
         detail={`Your two ${cloud.name} accounts keep the keys, so their provider could, as could anyone signed in to one.`}
       />
     </Group>

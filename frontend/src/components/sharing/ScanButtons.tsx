@@ -2,6 +2,8 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { askForCamera, codeInImage } from "@/store/sharing/scan";
 import { space } from "@/theme";
 
@@ -16,6 +18,7 @@ interface Props extends Pick<Attempt, "busy" | "run"> {
 }
 
 export function ScanButtons({ busy, run, onCode }: Props): ReactNode {
+  const t = useTranslate();
   const { haptics } = useServices();
   const picker = usePhotoPicker();
   const [scanning, setScanning] = useState(false);
@@ -28,21 +31,27 @@ export function ScanButtons({ busy, run, onCode }: Props): ReactNode {
   }
 
   const scan = (): void =>
-    run(askForCamera(), "The camera didn't open. Type the code instead.", () => setScanning(true));
+    run(askForCamera(), msg("The camera didn't open. Type the code instead."), () =>
+      setScanning(true),
+    );
   const pick = (): void =>
     picker.pick(1, ([{ uri }]) =>
-      run(codeInImage(uri), "That image couldn't be read. Pick another, or type the code.", take),
+      run(
+        codeInImage(uri),
+        msg("That image couldn't be read. Pick another, or type the code."),
+        take,
+      ),
     );
   const look = { variant: "quiet", compact: true, disabled: busy, style: styles.button } as const;
 
   return (
     <>
       <View style={styles.buttons}>
-        <Button label="Scan QR code" icon="qr" onPress={scan} {...look} />
-        <Button label="Pick QR image" icon="photo" onPress={pick} {...look} />
+        <Button label={t("Scan QR code")} icon="qr" onPress={scan} {...look} />
+        <Button label={t("Pick QR image")} icon="photo" onPress={pick} {...look} />
       </View>
       {picker.denied && (
-        <PhotoAccessBanner message="Allow it in your phone's settings, or type the code." />
+        <PhotoAccessBanner message={t("Allow it in your phone's settings, or type the code.")} />
       )}
       <ScanSheet visible={scanning} onDone={take} />
     </>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { codeInLink } from "@/domain/sharing/code";
 import { SharingError } from "@/domain/sharing/SharingError";
 import { useServices } from "@/hooks/useServices";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, radii } from "@/theme";
 
 import { Sheet, Text } from "../ui";
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function ScanSheet({ visible, onDone }: Props): ReactNode {
+  const t = useTranslate();
   const { Viewfinder } = useServices().qr;
   // A camera reports the same code many times a second, so it is handed on only as the sheet goes.
   const [seen, setSeen] = useState<{ code: string | null } | null>(null);
@@ -27,7 +29,7 @@ export function ScanSheet({ visible, onDone }: Props): ReactNode {
   return (
     <Sheet
       visible={visible && !seen?.code}
-      title="Scan their invite"
+      title={t("Scan their invite")}
       onClose={() => onDone(null)}
       onHidden={finish}
     >
@@ -40,7 +42,7 @@ export function ScanSheet({ visible, onDone }: Props): ReactNode {
       <Text role="status" tone={seen?.code === null ? "danger" : "secondary"} center>
         {seen?.code === null
           ? new SharingError("other_qr_code").message
-          : "Point the camera at the QR code on your partner's phone."}
+          : t("Point the camera at the QR code on your partner's phone.")}
       </Text>
     </Sheet>
   );

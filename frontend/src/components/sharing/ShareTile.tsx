@@ -3,14 +3,16 @@ import type { ReactNode } from "react";
 import { shallowEqual } from "react-redux";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectInvite, selectJoining, selectPartner } from "@/store/sharing/selectors";
 import type { State } from "@/store/types";
 
 import { Tile } from "../ui";
 
 export function ShareTile(): ReactNode {
+  const t = useTranslate();
   const words = useAppSelector(selectWords, shallowEqual);
-  return <Tile eyebrow="Share" icon="pair" {...words} onPress={() => router.push("/share")} />;
+  return <Tile eyebrow={t("Share")} icon="pair" {...words} onPress={() => router.push("/share")} />;
 }
 
 function selectWords(state: State): { title: string; detail: string } {

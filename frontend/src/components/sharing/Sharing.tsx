@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import type { Member } from "@/domain/records/model";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectEntitlement } from "@/store/plus/selectors";
 import { selectIsActiveDevice, selectSelf } from "@/store/records/selectors";
 import { shareTimeZone } from "@/store/sharing/ownStatus";
@@ -22,6 +24,7 @@ interface Props {
 }
 
 export function Sharing({ partner: { nickname }, safetyNumber }: Props): ReactNode {
+  const t = useTranslate();
   const self = useAppSelector(selectSelf);
   const isActiveDevice = useAppSelector(selectIsActiveDevice);
   const payer = useAppSelector((state) => selectEntitlement(state)?.source);
@@ -32,31 +35,33 @@ export function Sharing({ partner: { nickname }, safetyNumber }: Props): ReactNo
       <JoinedDiscs
         nicknames={[self.nickname, nickname]}
         title={`You and ${nickname}`}
-        message="One counter, the same on both phones."
+        message={t("One counter, the same on both phones.")}
       />
       <SyncBanner />
       <PausedBanner />
       <RiseIn order={1}>
-        <Group title="Your partner">
+        <Group title={t("Your partner")}>
           <NotificationsRow />
           {payer && (
             <Row
               icon="sparkle"
-              label="Plus covers you both"
-              detail={payer === "self" ? "Shared by you" : `Shared by ${nickname}`}
+              label={t("Plus covers you both")}
+              detail={payer === "self" ? t("Shared by you") : `Shared by ${nickname}`}
             />
           )}
         </Group>
       </RiseIn>
       <RiseIn order={2}>
-        <Group title="What they see of you">
+        <Group title={t("What they see of you")}>
           <NicknameRow nickname={self.nickname} />
           <SwitchRow
             icon="clock"
-            label="Share your local time"
-            detail="Shown when your clocks differ. Only your time zone is shared."
+            label={t("Share your local time")}
+            detail={t("Shown when your clocks differ. Only your time zone is shared.")}
             value={self.timeZone !== null}
-            onChange={(shared) => run(shareTimeZone(shared), "That couldn't be saved. Try again.")}
+            onChange={(shared) =>
+              run(shareTimeZone(shared), msg("That couldn't be saved. Try again."))
+            }
           />
         </Group>
       </RiseIn>

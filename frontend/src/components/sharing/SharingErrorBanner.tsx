@@ -5,6 +5,8 @@ import type { SharingError } from "@/domain/sharing/SharingError";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { turnOnCloud } from "@/store/lifecycle/restore";
 import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
 import { selectSyncOutcome } from "@/store/sync/slice";
@@ -17,6 +19,7 @@ interface Props {
 }
 
 export function SharingErrorBanner({ refusal, kind = "error" }: Props): ReactNode {
+  const t = useTranslate();
   const { cloud } = useServices();
   const dispatch = useAppDispatch();
   const { status } = useAppSelector(selectSyncOutcome);
@@ -24,13 +27,14 @@ export function SharingErrorBanner({ refusal, kind = "error" }: Props): ReactNod
   if (!refusal || (refusal.reason === "cloud_off" && status === "synced")) return null;
 
   const remedies: Partial<Record<SharingError["reason"], Action>> = {
-    camera_denied: { label: "Open settings", onPress: () => dispatch(openPhoneSettings()) },
+    camera_denied: { label: t("Open settings"), onPress: () => dispatch(openPhoneSettings()) },
     cloud_off: {
       label: `Turn on ${cloud.name}`,
       busy,
-      onPress: () => run(turnOnCloud(), `Couldn't turn on ${cloud.name}. Try again.`),
+      onPress: () =>
+        run(turnOnCloud(), msg("Couldn't turn on {cloud}. Try again.", { cloud: cloud.name })),
     },
-    already_sharing: { label: "Open sharing", onPress: () => router.dismissTo("/share") },
+    already_sharing: { label: t("Open sharing"), onPress: () => router.dismissTo("/share") },
   };
   const { title, advice, reason } = refusal;
   return <Banner kind={kind} title={title} message={advice} action={remedies[reason]} />;

@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import type { Joining } from "@/domain/sharing/pairingState";
 import type { SharingError } from "@/domain/sharing/SharingError";
 import { useCommand } from "@/hooks/useCommand";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { resumeJoining, stopJoining } from "@/store/lifecycle/join";
 
 import { Button } from "../ui";
@@ -17,27 +19,28 @@ interface Props {
 }
 
 export function UnfinishedJoin({ joining: { preview, reply }, cause = null }: Props): ReactNode {
+  const t = useTranslate();
   const resuming = useAttempt();
   const stopping = useCommand();
   return (
     <>
       <JoinedDiscs
         nicknames={[preview.nickname, reply.nickname]}
-        title="Almost there"
+        title={t("Almost there")}
         message={`Joining ${preview.nickname} was cut short. SinceWe finishes by itself as soon as it can.`}
       />
       {!resuming.busy && <SharingErrorBanner refusal={resuming.refusal ?? cause} />}
       <Button
-        label="Try again now"
+        label={t("Try again now")}
         icon="refresh"
         busy={resuming.busy}
-        onPress={() => resuming.run(resumeJoining(), "Joining didn't finish. Try again.")}
+        onPress={() => resuming.run(resumeJoining(), msg("Joining didn't finish. Try again."))}
       />
       <Button
-        label="Stop joining"
+        label={t("Stop joining")}
         variant="plain"
         busy={stopping.busy}
-        onPress={() => stopping.run(stopJoining(), "That didn't go through. Try again.")}
+        onPress={() => stopping.run(stopJoining(), msg("That didn't go through. Try again."))}
       />
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { Group, LinkRow, TextField } from "@/components/ui";
 import { TEXT_LIMITS } from "@/domain/records/limits";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import type { WidgetDraft } from "./useWidgetDraft";
 
@@ -13,14 +14,15 @@ interface Props {
 const EXAMPLE = "Still my favourite person";
 
 export function CaptionField({ draft, onFocus }: Props): ReactNode {
+  const t = useTranslate();
   if (!draft.unlocked) {
     return (
       <Group>
         <LinkRow
           locked
           icon="pencil"
-          label="Caption"
-          detail="A few words of your own"
+          label={t("Caption")}
+          detail={t("A few words of your own")}
           onPress={() => draft.offerPlus({ caption: EXAMPLE })}
         />
       </Group>
@@ -28,7 +30,7 @@ export function CaptionField({ draft, onFocus }: Props): ReactNode {
   }
   return (
     <TextField
-      label="Caption"
+      label={t("Caption")}
       placeholder={EXAMPLE}
       returnKeyType="done"
       limit={TEXT_LIMITS.caption}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, useIsCramped } from "@/components/ui";
 import { CounterPreview } from "@/components/widget/CounterPreview";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectComingDates } from "@/store/widgets/selectors";
 import { space } from "@/theme";
 
@@ -15,13 +16,14 @@ interface Props {
 }
 
 export const CountdownOptions = memo(function CountdownOptions({ draft }: Props): ReactNode {
+  const t = useTranslate();
   const dates = useAppSelector(selectComingDates);
   const isCramped = useIsCramped();
 
   return (
     <View style={styles.section}>
       <Text variant="eyebrow" tone="secondary">
-        Countdown widget
+        {t("Countdown widget")}
       </Text>
       <View style={isCramped ? styles.section : styles.beside}>
         <CounterPreview kind="countdown" size="small" width={128} config={draft.config} />
@@ -31,11 +33,11 @@ export const CountdownOptions = memo(function CountdownOptions({ draft }: Props)
       </View>
       {dates.length > 0 && (
         <DateChips
-          label="What the Countdown counts to"
+          label={t("What the Countdown counts to")}
           draft={draft}
           field="countdownDateId"
           dates={dates}
-          withoutDate="The soonest"
+          withoutDate={t("The soonest")}
         />
       )}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectCountableDates } from "@/store/widgets/selectors";
 import { space } from "@/theme";
 
@@ -14,20 +15,21 @@ interface Props {
 }
 
 export const DateOptions = memo(function DateOptions({ draft }: Props): ReactNode {
+  const t = useTranslate();
   const dates = useAppSelector(selectCountableDates);
   if (dates.length === 0) return null;
 
   return (
     <View style={styles.section}>
       <Text variant="eyebrow" tone="secondary">
-        What it counts
+        {t("What it counts")}
       </Text>
       <DateChips
-        label="What it counts"
+        label={t("What it counts")}
         draft={draft}
         field="displayedDateId"
         dates={dates}
-        withoutDate="Our days"
+        withoutDate={t("Our days")}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button, IconButton } from "@/components/ui";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import type { WidgetDraft } from "./useWidgetDraft";
 
@@ -9,16 +10,17 @@ interface Props {
 }
 
 export function DraftActions({ draft }: Props): ReactNode {
+  const t = useTranslate();
   const { changed, unlocked, saving, captionError } = draft;
   return (
     <>
-      {changed && <IconButton icon="undo" label="Discard changes" onPress={draft.discard} />}
+      {changed && <IconButton icon="undo" label={t("Discard changes")} onPress={draft.discard} />}
       {changed && !unlocked ? (
-        <Button compact icon="lock" label="Unlock" onPress={() => draft.offerPlus()} />
+        <Button compact icon="lock" label={t("Unlock")} onPress={() => draft.offerPlus()} />
       ) : (
         <Button
           compact
-          label="Save"
+          label={t("Save")}
           variant={changed || saving ? "filled" : "quiet"}
           busy={saving}
           disabled={!saving && (!changed || captionError !== undefined)}

@@ -8,6 +8,7 @@ import { livePicture } from "@/domain/widget/counter/preview";
 import { FILTERS } from "@/domain/widget/options";
 import { useFileUri } from "@/hooks/useFileUri";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectActivePhoto } from "@/store/plus/selectors";
 
 import { OptionSection } from "./OptionSection";
@@ -21,10 +22,14 @@ interface Props {
 const SAMPLE = { width: 55, height: 55 };
 
 export const FilterOptions = memo(function FilterOptions({ draft }: Props): ReactNode {
+  const t = useTranslate();
   const photo = useAppSelector(selectActivePhoto);
   const uri = useFileUri(photo && photoFile(photo.id));
   return (
-    <OptionSection title="Filter" hint={photo ? undefined : "Add a photo to see its filters."}>
+    <OptionSection
+      title={t("Filter")}
+      hint={photo ? undefined : t("Add a photo to see its filters.")}
+    >
       {Object.entries(FILTERS).map(([filter, { name }]) => {
         const option = { label: name, ...draft.option("filter", filter) };
         if (!photo || !uri) return <Chip key={filter} {...option} />;

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from "react";
 import { Chip, Group, LinkRow, SwitchRow } from "@/components/ui";
 import { COLLAGES } from "@/domain/widget/options";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectPhotos } from "@/store/records/selectors";
 
 import { OptionSection } from "./OptionSection";
@@ -15,32 +16,33 @@ interface Props {
 
 export const PhotoOptions = memo(
   function PhotoOptions({ draft }: Props): ReactNode {
+    const t = useTranslate();
     const count = useAppSelector(selectPhotos).length;
     const { collage, rotation } = draft.config;
     const needsMore = count < 2 && (collage !== "none" || rotation);
     return (
       <>
-        <OptionSection title="Collage">
+        <OptionSection title={t("Collage")}>
           {Object.entries(COLLAGES).map(([id, { name }]) => (
             <Chip key={id} label={name} {...draft.option("collage", id)} />
           ))}
         </OptionSection>
         <Group
           footnote={
-            needsMore ? "A collage and a daily photo each need two photos or more." : undefined
+            needsMore ? t("A collage and a daily photo each need two photos or more.") : undefined
           }
         >
           <SwitchRow
             icon="refresh"
-            label="Rotate photos"
-            detail="A different one each day"
+            label={t("Rotate photos")}
+            detail={t("A different one each day")}
             locked={!draft.unlocked}
             value={rotation}
             onChange={(value) => draft.option("rotation", value).onPress()}
           />
           <LinkRow
             icon="photo"
-            label={count === 0 ? "Add a photo" : "Choose photos"}
+            label={count === 0 ? t("Add a photo") : t("Choose photos")}
             value={count === 0 ? undefined : String(count)}
             onPress={() => router.push("/photos")}
           />

@@ -6,6 +6,7 @@ import { CounterPreview } from "@/components/widget/CounterPreview";
 import { LockScreenPreview } from "@/components/widget/LockScreenPreview";
 import type { WidgetConfig } from "@/domain/records/model";
 import { type PhotoSize, WIDGET_SIZES } from "@/domain/widget/scene";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, radii, space, useAccent, withAlpha } from "@/theme";
 
 export type Surface = PhotoSize | "lock";
@@ -20,6 +21,7 @@ interface Props {
 const HEIGHTS = { roomy: { large: 300, other: 202 }, compact: { large: 208, other: 148 } };
 
 export function PreviewStage({ config, surface, compact }: Props): ReactNode {
+  const t = useTranslate();
   const { gradient } = useAccent();
   const window = useWindowDimensions();
   const height = HEIGHTS[compact ? "compact" : "roomy"][surface === "large" ? "large" : "other"];
@@ -38,7 +40,7 @@ export function PreviewStage({ config, surface, compact }: Props): ReactNode {
   return (
     <LinearGradient
       role="group"
-      aria-label="Preview"
+      aria-label={t("Preview")}
       colors={wallpaper}
       style={[styles.wallpaper, { height }]}
     >

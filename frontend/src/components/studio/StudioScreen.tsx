@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Afterwards, Screen, useBottomInset } from "@/components/ui";
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { CaptionField } from "./CaptionField";
@@ -22,6 +23,7 @@ import { useWidgetDraft } from "./useWidgetDraft";
 const ROOMY_HEIGHT = 760;
 
 export function StudioScreen(): ReactNode {
+  const t = useTranslate();
   const draft = useWidgetDraft();
   const [surface, setSurface] = useState<Surface>("medium");
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
@@ -35,7 +37,7 @@ export function StudioScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Studio" action={<DraftActions draft={draft} />} scroll={false}>
+    <Screen title={t("Studio")} action={<DraftActions draft={draft} />} scroll={false}>
       <View style={styles.fixed}>
         <PreviewStage config={draft.config} surface={surface} compact={!roomy} />
         {roomy && sizes}

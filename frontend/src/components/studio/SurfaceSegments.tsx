@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Segments, useRoom } from "@/components/ui";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import type { Surface } from "./PreviewStage";
 
@@ -23,6 +24,7 @@ const BRIEF_SURFACES = SURFACES.map((surface, index) =>
 );
 
 export function SurfaceSegments(props: Props): ReactNode {
+  const t = useTranslate();
   const options = useRoom() < 360 ? BRIEF_SURFACES : SURFACES;
-  return <Segments label="Preview size" options={options} {...props} />;
+  return <Segments label={t("Preview size")} options={options} {...props} />;
 }

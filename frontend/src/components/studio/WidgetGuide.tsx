@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Segments } from "@/components/ui";
 import { useServices } from "@/hooks/useServices";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { GUIDES, type Place } from "./guideSteps";
 import { PreviewStrip } from "./PreviewStrip";
@@ -10,6 +11,7 @@ import { StepRow } from "./StepRow";
 
 /** The couple's live widgets, and the steps that place one. */
 export function WidgetGuide(): ReactNode {
+  const t = useTranslate();
   const guides = GUIDES[useServices().device.platform];
   const [place, setPlace] = useState<Place>("home");
   const { steps } = guides.find(({ value }) => value === place) ?? guides[0];
@@ -17,7 +19,7 @@ export function WidgetGuide(): ReactNode {
   return (
     <>
       {guides.length > 1 && (
-        <Segments label="Where it goes" options={guides} value={place} onChange={setPlace} />
+        <Segments label={t("Where it goes")} options={guides} value={place} onChange={setPlace} />
       )}
       <PreviewStrip place={place} />
       <View role="list">

@@ -1,4 +1,3 @@
-import { useFormik } from "formik";
 import { useEffect, useRef } from "react";
 
 import { openPaywall } from "@/components/paywall/openPaywall";
@@ -7,7 +6,9 @@ import type { WidgetConfig } from "@/domain/records/model";
 import { DEFAULT_WIDGET } from "@/domain/records/read";
 import { FIELD_RULES } from "@/domain/records/rules";
 import { useCommand } from "@/hooks/useCommand";
+import { useForm } from "@/hooks/useForm";
 import { useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { selectAllowance } from "@/store/plus/selectors";
 import { selectWidgetConfig } from "@/store/records/selectors";
 import { saveWidget } from "@/store/widgets/thunks";
@@ -42,7 +43,7 @@ export function useWidgetDraft(): WidgetDraft {
   const saved = useAppSelector(selectWidgetConfig);
   const { busy, run } = useCommand();
   const inUse = unlocked ? saved : DEFAULT_WIDGET;
-  const form = useFormik({
+  const form = useForm({
     initialValues: NO_CHOICES,
     validationSchema: RULES,
     onSubmit: (choices) => save(choices),
@@ -55,9 +56,13 @@ export function useWidgetDraft(): WidgetDraft {
   });
 
   function save(choices: Choice): void {
-    run(saveWidget(without(choices, inUse)), "Your widget couldn't be saved. Try again.", () => {
-      void form.setValues((latest) => without(latest, choices));
-    });
+    run(
+      saveWidget(without(choices, inUse)),
+      msg("Your widget couldn't be saved. Try again."),
+      () => {
+        void form.setValues((latest) => without(latest, choices));
+      },
+    );
   }
 
   function choose(choice: Choice): void {

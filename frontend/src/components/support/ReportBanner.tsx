@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { type Note, wordsOf } from "@/domain/notes/note";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { Banner } from "../ui";
 
@@ -12,13 +13,14 @@ interface Props {
 
 /** A note reaches support only as part of the message, where its reader can see and delete it. */
 export function ReportBanner({ note, message, onChange }: Props): ReactNode {
+  const t = useTranslate();
   const text = wordsOf(note);
   if (text === undefined) {
     return (
       <Banner
         icon="lock"
-        title="We can't see this note"
-        message="A photo or a drawing isn't sent with a report. Tell us what it shows."
+        title={t("We can't see this note")}
+        message={t("A photo or a drawing isn't sent with a report. Tell us what it shows.")}
       />
     );
   }
@@ -27,20 +29,22 @@ export function ReportBanner({ note, message, onChange }: Props): ReactNode {
   return message.includes(quote) ? (
     <Banner
       icon="note"
-      title={note.caption ? "The caption is in your message" : "The note is in your message"}
-      message="Delete it there if you'd rather not send it."
+      title={note.caption ? t("The caption is in your message") : t("The note is in your message")}
+      message={t("Delete it there if you'd rather not send it.")}
     />
   ) : (
     <Banner
       icon="lock"
-      title="We can't see this note"
+      title={t("We can't see this note")}
       message={
         note.caption
-          ? "A photo isn't sent with a report. Tell us what it shows, and add its caption if you like."
-          : "It reaches us only if you add it to your message."
+          ? t(
+              "A photo isn't sent with a report. Tell us what it shows, and add its caption if you like.",
+            )
+          : t("It reaches us only if you add it to your message.")
       }
       action={{
-        label: note.caption ? "Add the caption" : "Add the note",
+        label: note.caption ? t("Add the caption") : t("Add the note"),
         onPress: () => onChange(`${message}\n\n${quote}`.trim()),
       }}
     />

@@ -1,11 +1,13 @@
 import { router } from "expo-router";
-import { useFormik } from "formik";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
+import { useForm } from "@/hooks/useForm";
 import { useServices } from "@/hooks/useServices";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import type { PhonePlatform } from "@/services/Device";
 import { sendToSupport, type SupportDraft } from "@/store/support/thunks";
 import {
@@ -26,26 +28,34 @@ interface Props {
 const PLATFORM_NAMES: Record<PhonePlatform, string> = { ios: "iOS", android: "Android" };
 
 export function SupportForm({ reported, onSent }: Props): ReactNode {
+  const t = useTranslate();
   const { device, random } = useServices();
   const [id] = useState(() => random.uuid());
   const { busy, run } = useCommand();
-  const form = useFormik<SupportDraft>({
+  const form = useForm<SupportDraft>({
     initialValues: {
-      message: reported ? "I'm reporting a note that I received." : "",
+      message: reported ? t("I'm reporting a note that I received.") : "",
       replyTo: "",
     },
     validationSchema: supportFormSchema,
     onSubmit: (draft) =>
-      run(sendToSupport(id, draft), "Your message wasn't sent. Try again.", () => onSent(draft)),
+      run(sendToSupport(id, draft), msg("Your message wasn't sent. Try again."), () =>
+        onSent(draft),
+      ),
   });
   const errors = form.submitCount > 0 ? form.errors : {};
 
   return (
     <Screen
-      title={reported ? "Report a note" : "Contact support"}
+      title={reported ? t("Report a note") : t("Contact support")}
       exit="back"
       footer={
-        <Button label="Send message" icon="send" busy={busy} onPress={() => form.handleSubmit()} />
+        <Button
+          label={t("Send message")}
+          icon="send"
+          busy={busy}
+          onPress={() => form.handleSubmit()}
+        />
       }
     >
       {reported && (
@@ -56,8 +66,8 @@ export function SupportForm({ reported, onSent }: Props): ReactNode {
         />
       )}
       <TextField
-        label="Your message"
-        placeholder="What happened, or what would you like to see?"
+        label={t("Your message")}
+        placeholder={t("What happened, or what would you like to see?")}
         multiline
         limit={MAX_SUPPORT_CHARACTERS}
         value={form.values.message}
@@ -66,8 +76,8 @@ export function SupportForm({ reported, onSent }: Props): ReactNode {
         style={styles.message}
       />
       <TextField
-        label="Your email (optional)"
-        hint="Only if you'd like a reply."
+        label={t("Your email (optional)")}
+        hint={t("Only if you'd like a reply.")}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -77,20 +87,20 @@ export function SupportForm({ reported, onSent }: Props): ReactNode {
         onChangeText={form.handleChange("replyTo")}
       />
       <Group
-        title="Sent with it"
+        title={t("Sent with it")}
         footnote={`Nothing else from your counter, photos or notes is sent. We erase messages after ${SUPPORT_KEPT_DAYS} days.`}
       >
-        <Row label="App version" value={device.appVersion} />
-        <Row label="Platform" value={PLATFORM_NAMES[device.platform]} />
+        <Row label={t("App version")} value={device.appVersion} />
+        <Row label={t("Platform")} value={PLATFORM_NAMES[device.platform]} />
       </Group>
       {reported && (
-        <Group title="No more notes" footnote="Leaving sharing stops all further notes.">
-          <LinkRow icon="pair" label="Open sharing" onPress={() => router.push("/share")} />
+        <Group title={t("No more notes")} footnote={t("Leaving sharing stops all further notes.")}>
+          <LinkRow icon="pair" label={t("Open sharing")} onPress={() => router.push("/share")} />
         </Group>
       )}
       <LeaveGuard
         when={![form.initialValues.message, ""].includes(form.values.message.trim())}
-        title="Discard your message?"
+        title={t("Discard your message?")}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import type { SupportDraft } from "@/store/support/thunks";
 
 import { useNote, useNoteParam } from "../notes/useNote";
@@ -7,6 +8,7 @@ import { EmptyState, goBack, Screen } from "../ui";
 import { SupportForm } from "./SupportForm";
 
 export function SupportScreen(): ReactNode {
+  const t = useTranslate();
   const note = useNote(useNoteParam());
   // Kept as it was, so that its author can't take it out of the report by unsending it.
   const [reported, setReported] = useState(note);
@@ -19,9 +21,11 @@ export function SupportScreen(): ReactNode {
   return (
     <Screen exit="back">
       <EmptyState
-        title="Your message is sent"
-        message={replyTo ? `Thank you. We'll write back to ${replyTo}.` : "Thank you for writing."}
-        action={{ label: "Go back", onPress: goBack }}
+        title={t("Your message is sent")}
+        message={
+          replyTo ? `Thank you. We'll write back to ${replyTo}.` : t("Thank you for writing.")
+        }
+        action={{ label: t("Go back"), onPress: goBack }}
       />
     </Screen>
   );

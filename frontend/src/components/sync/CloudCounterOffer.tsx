@@ -4,6 +4,8 @@ import { formatDay } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { lookForCounter, restoreFromCloud } from "@/store/lifecycle/restore";
 import { selectLocale } from "@/store/phone/slice";
 import { selectLeaveTasks } from "@/store/sharing/selectors";
@@ -18,6 +20,7 @@ import { Banner } from "../ui";
 
 /** What a phone with no counter has to say about its cloud. */
 export function CloudCounterOffer(): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const outcome = useAppSelector(selectSyncOutcome);
   const locale = useAppSelector(selectLocale);
@@ -35,11 +38,11 @@ export function CloudCounterOffer(): ReactNode {
           kind="warning"
           icon="cloud"
           title={`${cloud} holds a counter`}
-          message={UNREADABLE_COPY}
+          message={t(UNREADABLE_COPY)}
         />
       );
     const since = formatDay(outcome.counter.startDate, locale);
-    const failure = "Couldn't restore your counter. Check your connection and try again.";
+    const failure = msg("Couldn't restore your counter. Check your connection and try again.");
     return (
       <>
         <Banner
@@ -48,21 +51,21 @@ export function CloudCounterOffer(): ReactNode {
           title={`Your counter is in ${cloud}`}
           message={`It counts from ${since}.`}
           action={{
-            label: "Restore your counter",
+            label: t("Restore your counter"),
             busy: restoring.busy,
             onPress: () => restoring.run(restoreFromCloud, failure),
           }}
         />
-        <CommandProgress label="Restoring your counter" command={restoring} />
+        <CommandProgress label={t("Restoring your counter")} command={restoring} />
       </>
     );
   }
   if (status === "synced" || status === "unknown") return null;
 
   const action = {
-    label: "Try again",
+    label: t("Try again"),
     busy,
-    onPress: () => run(lookForCounter(), `Couldn't look in ${cloud}. Try again.`),
+    onPress: () => run(lookForCounter(), msg("Couldn't look in {cloud}. Try again.", { cloud })),
   };
   if (isErasing) {
     const message = `This phone is cleared. Keep SinceWe until it can reach ${cloud}, or your copy stays there.`;
@@ -77,8 +80,9 @@ export function CloudCounterOffer(): ReactNode {
     );
   }
   if (isLeaving) {
-    const message =
-      "Your partner may not know yet that you left. Keep SinceWe until this has passed.";
+    const message = t(
+      "Your partner may not know yet that you left. Keep SinceWe until this has passed.",
+    );
     return <Banner kind="warning" title={brief} message={message} />;
   }
   if (status === "off") return null;
@@ -88,10 +92,10 @@ export function CloudCounterOffer(): ReactNode {
       title={`Couldn't look in ${cloud}`}
       message={
         status === "outdated"
-          ? "A newer SinceWe saved your counter. Update the app to restore it."
-          : "If you had a counter before, it's still safe there."
+          ? t("A newer SinceWe saved your counter. Update the app to restore it.")
+          : t("If you had a counter before, it's still safe there.")
       }
-      action={{ ...action, label: "Look again" }}
+      action={{ ...action, label: t("Look again") }}
     />
   );
 }

@@ -4,6 +4,8 @@ import { formatAmount } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { changeCloudAccount, turnOnCloud } from "@/store/lifecycle/restore";
 import { selectLocale } from "@/store/phone/slice";
 import { selectSkippedItems, selectSyncOutcome } from "@/store/sync/slice";
@@ -15,6 +17,7 @@ import { SyncBanner } from "./SyncBanner";
 import { useSyncWords } from "./useSyncWords";
 
 export function CloudGroup(): ReactNode {
+  const t = useTranslate();
   const { cloud } = useServices();
   const { status } = useAppSelector(selectSyncOutcome);
   const skipped = useAppSelector(selectSkippedItems);
@@ -24,8 +27,8 @@ export function CloudGroup(): ReactNode {
   const accountRow = cloud.chooseAccount && (
     <LinkRow
       icon="pair"
-      label="Use another account"
-      onPress={() => run(changeCloudAccount(), "Couldn't change the account. Try again.")}
+      label={t("Use another account")}
+      onPress={() => run(changeCloudAccount(), msg("Couldn't change the account. Try again."))}
     />
   );
   if (status === "replaced" || status === "copy_gone" || status === "other_counter") {
@@ -45,7 +48,7 @@ export function CloudGroup(): ReactNode {
         <Row
           icon="warning"
           label={`${formatAmount(skipped, "item", locale)} skipped`}
-          detail="Everything else is in sync. Updating SinceWe on both phones may help."
+          detail={t("Everything else is in sync. Updating SinceWe on both phones may help.")}
         />
       )}
       {status === "off" ? (
@@ -53,14 +56,16 @@ export function CloudGroup(): ReactNode {
           icon="cloud"
           label={`Turn on ${cloud.name}`}
           busy={busy}
-          onPress={() => run(turnOnCloud(), `Couldn't turn on ${cloud.name}. Try again.`)}
+          onPress={() =>
+            run(turnOnCloud(), msg("Couldn't turn on {cloud}. Try again.", { cloud: cloud.name }))
+          }
         />
       ) : (
         <LinkRow
           icon="refresh"
-          label="Sync now"
+          label={t("Sync now")}
           busy={busy}
-          onPress={() => run(syncNow(), "Couldn't sync. Try again.")}
+          onPress={() => run(syncNow(), msg("Couldn't sync. Try again."))}
         />
       )}
       {status !== "off" && accountRow}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { lookForCounter } from "@/store/lifecycle/restore";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
@@ -15,6 +16,7 @@ export function CloudRestoreButton(): ReactNode {
   const { busy, run } = useCommand();
   if (status !== "off") return null;
 
-  const onPress = (): void => run(lookForCounter(), `Couldn't look in ${name}. Try again.`);
+  const onPress = (): void =>
+    run(lookForCounter(), msg("Couldn't look in {name}. Try again.", { name }));
   return <Button label={`Restore from ${name}`} variant="plain" busy={busy} onPress={onPress} />;
 }

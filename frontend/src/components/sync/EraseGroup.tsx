@@ -4,6 +4,8 @@ import { type ReactNode, useState } from "react";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { deleteAllData } from "@/store/lifecycle/leave";
 import { selectIsOnline } from "@/store/phone/slice";
 import { selectEarlierCounters, selectSelf } from "@/store/records/selectors";
@@ -13,6 +15,7 @@ import { selectOwnsCloudCopy, selectSyncOutcome } from "@/store/sync/slice";
 import { ChoiceSheet, Group, LinkRow } from "../ui";
 
 export function EraseGroup(): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const { status } = useAppSelector(selectSyncOutcome);
   const phoneOnly = !useAppSelector(selectOwnsCloudCopy);
@@ -31,9 +34,11 @@ export function EraseGroup(): ReactNode {
     isOutOfReach && !phoneOnly && `${cloud} can't be reached now, and is cleared once it can.`,
     isSharing &&
       !phoneOnly &&
-      "You'll stop sharing, and your partner keeps their copy. What you shared waits for them, sealed, for 30 days at most.",
-    (isOutOfReach || isSharing) && !phoneOnly && "Uninstalling SinceWe first stops all of that.",
-    purchase?.willRenew && "Your subscription goes on until you cancel it in the store.",
+      t(
+        "You'll stop sharing, and your partner keeps their copy. What you shared waits for them, sealed, for 30 days at most.",
+      ),
+    (isOutOfReach || isSharing) && !phoneOnly && t("Uninstalling SinceWe first stops all of that."),
+    purchase?.willRenew && t("Your subscription goes on until you cancel it in the store."),
   ];
 
   return (
@@ -42,14 +47,14 @@ export function EraseGroup(): ReactNode {
         {earlier > 0 && (
           <LinkRow
             icon="undo"
-            label="Earlier counters"
+            label={t("Earlier counters")}
             value={String(earlier)}
             onPress={() => router.push("/earlier")}
           />
         )}
         <LinkRow
           icon="trash"
-          label="Delete all data"
+          label={t("Delete all data")}
           destructive
           busy={busy}
           onPress={() => setAsking(true)}
@@ -57,13 +62,13 @@ export function EraseGroup(): ReactNode {
       </Group>
       <ChoiceSheet
         visible={asking}
-        title="Delete all data?"
+        title={t("Delete all data?")}
         message={consequences.filter(Boolean).join(" ")}
         choices={[
           {
-            label: "Delete everything",
+            label: t("Delete everything"),
             variant: "destructive",
-            onPress: () => run(deleteAllData(), "Couldn't delete your data. Try again."),
+            onPress: () => run(deleteAllData(), msg("Couldn't delete your data. Try again.")),
           },
         ]}
         onClose={() => setAsking(false)}

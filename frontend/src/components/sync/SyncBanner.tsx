@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { restoreFromCloud, uploadAgain } from "@/store/lifecycle/restore";
 import { selectSyncOutcome } from "@/store/sync/slice";
 
@@ -10,10 +12,11 @@ import { useSyncWords } from "./useSyncWords";
 import { useLongCommand } from "../backup/useLongCommand";
 import { Banner } from "../ui";
 
-const FAILURE = "That didn't go through. Check your connection and try again.";
+const FAILURE = msg("That didn't go through. Check your connection and try again.");
 
 /** Speaks up only when sync needs something from the user. */
 export function SyncBanner(): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const outcome = useAppSelector(selectSyncOutcome);
   const { icon, brief, detail } = useSyncWords();
@@ -32,9 +35,9 @@ export function SyncBanner(): ReactNode {
       return (
         <Banner
           {...look}
-          title="This phone is disconnected"
+          title={t("This phone is disconnected")}
           action={{
-            label: "Reconnect this phone",
+            label: t("Reconnect this phone"),
             busy,
             onPress: () => run(restoreFromCloud, FAILURE),
           }}
@@ -45,7 +48,7 @@ export function SyncBanner(): ReactNode {
         <Banner
           {...look}
           title={`Your counter isn't in this ${cloud}`}
-          action={{ label: "Save it there", busy, onPress: () => run(uploadAgain, FAILURE) }}
+          action={{ label: t("Save it there"), busy, onPress: () => run(uploadAgain, FAILURE) }}
         />
       );
     default:

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLongTransfer } from "@/store/sync/slice";
 import { space } from "@/theme";
 
@@ -9,11 +10,12 @@ import { ProgressBar } from "../ui";
 
 /** Shows nothing unless a long transfer is under way, as after a restore. */
 export function SyncProgressRow(): ReactNode {
+  const t = useTranslate();
   const percent = useAppSelector(selectLongTransfer);
   if (percent === null) return null;
   return (
     <View style={styles.bar}>
-      <ProgressBar label="Syncing" progress={percent / 100} />
+      <ProgressBar label={t("Syncing")} progress={percent / 100} />
     </View>
   );
 }

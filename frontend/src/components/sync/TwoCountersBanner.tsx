@@ -4,6 +4,8 @@ import type { CounterSummary } from "@/domain/sync/catalog";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { fetchCloudPhoto, replaceCloudCounter, restoreFromCloud } from "@/store/lifecycle/restore";
 import { selectIdentity } from "@/store/records/selectors";
 
@@ -18,9 +20,10 @@ interface Props {
   inCloud: CounterSummary | null;
 }
 
-const FAILURE = "That didn't go through. Check your connection and try again.";
+const FAILURE = msg("That didn't go through. Check your connection and try again.");
 
 export function TwoCountersBanner({ inCloud }: Props): ReactNode {
+  const t = useTranslate();
   const cloud = useServices().cloud.name;
   const onPhone = useCounterPreview(useAppSelector(selectIdentity));
   const [cloudPhoto, setCloudPhoto] = useState<string | null>(null);
@@ -34,7 +37,7 @@ export function TwoCountersBanner({ inCloud }: Props): ReactNode {
     if (inCloud?.photoId)
       run(
         fetchCloudPhoto(inCloud.photoId),
-        `The photo in ${cloud} couldn't be fetched.`,
+        msg("The photo in {cloud} couldn't be fetched.", { cloud }),
         setCloudPhoto,
       );
   }
@@ -45,13 +48,13 @@ export function TwoCountersBanner({ inCloud }: Props): ReactNode {
         kind="warning"
         icon="cloud"
         title={`${cloud} holds another counter`}
-        message="Sync is paused until you choose which one to keep."
-        action={{ label: "Choose a counter", busy: command.busy, onPress: choose }}
+        message={t("Sync is paused until you choose which one to keep.")}
+        action={{ label: t("Choose a counter"), busy: command.busy, onPress: choose }}
       />
-      <CommandProgress label="Restoring your counter" command={command} />
+      <CommandProgress label={t("Restoring your counter")} command={command} />
       <ChoiceSheet
         visible={step === "choosing"}
-        title="Which counter is yours?"
+        title={t("Which counter is yours?")}
         message={`If you restore from ${cloud}, this phone's is kept under Earlier counters.`}
         choices={[
           {
@@ -59,23 +62,25 @@ export function TwoCountersBanner({ inCloud }: Props): ReactNode {
             variant: "filled",
             onPress: () => command.run(restoreFromCloud, FAILURE),
           },
-          { label: "Keep this phone's", onPress: () => setStep("confirming") },
+          { label: t("Keep this phone's"), onPress: () => setStep("confirming") },
         ]}
-        cancelLabel="Decide later"
+        cancelLabel={t("Decide later")}
         onClose={close}
       >
         <Card>
           <CounterSummaryRow heading={`In ${cloud}`} summary={inCloud} photoUri={cloudPhoto} />
-          {onPhone && <CounterSummaryRow heading="On this phone" {...onPhone} />}
+          {onPhone && <CounterSummaryRow heading={t("On this phone")} {...onPhone} />}
         </Card>
       </ChoiceSheet>
       <ChoiceSheet
         visible={step === "confirming"}
         title={`Replace the counter in ${cloud}?`}
-        message={`Its photos, dates and notes, and any earlier counters kept with it, are deleted once this phone's are safely there. Any sharing of it ends. This can't be undone.`}
+        message={t(
+          "Its photos, dates and notes, and any earlier counters kept with it, are deleted once this phone's are safely there. Any sharing of it ends. This can't be undone.",
+        )}
         choices={[
           {
-            label: "Replace it",
+            label: t("Replace it"),
             variant: "destructive",
             onPress: () => command.run(replaceCloudCounter, FAILURE),
           },

@@ -2,9 +2,10 @@ import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { selectIsLocked } from "@/store/lock/selectors";
 import { selectPartnerName } from "@/store/notes/selectors";
-import { noticeRaised } from "@/store/notices/slice";
+import { showNotice } from "@/store/notices/thunks";
 import { selectIsOnScreen } from "@/store/phone/slice";
 import { selectUnreadNote } from "@/store/unread/selectors";
 import { markNotesRead } from "@/store/unread/thunks";
@@ -26,7 +27,7 @@ export function NoteWatcher(): null {
 
   const mention = useEffectEvent(() => {
     if (!isInView || path === HOME || path === NOTES) return;
-    dispatch(noticeRaised({ tone: "info", text: `New note from ${partner}` }));
+    dispatch(showNotice("info", msg("New note from {partner}", { partner })));
   });
   useEffect(() => {
     if (unreadId) mention();

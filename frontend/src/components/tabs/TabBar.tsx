@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectUnreadNote } from "@/store/unread/selectors";
 import { colors, radii, sizes, useAccent, withAlpha } from "@/theme";
 
@@ -18,6 +19,7 @@ export const TABS: readonly { name: string; label: string; icon: IconName }[] = 
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const t = useTranslate();
   const current = state.routes[state.index]?.name;
   const { shape } = useAccent();
   const hasUnread = useAppSelector((app) => selectUnreadNote(app) !== null);
@@ -31,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <Touchable
               key={name}
               role="tab"
-              aria-label={marked ? "Notes, new note" : label}
+              aria-label={marked ? t("Notes, new note") : label}
               aria-selected={selected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}

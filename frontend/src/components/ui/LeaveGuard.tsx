@@ -2,6 +2,8 @@ import { useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
 
+import { useTranslate } from "@/hooks/useTranslate";
+
 import { ChoiceSheet } from "./ChoiceSheet";
 
 interface Props {
@@ -11,6 +13,7 @@ interface Props {
 
 /** Asks before its screen is left with unsaved work: by a button, a swipe or Android's back. */
 export function LeaveGuard({ when, title }: Props): ReactNode {
+  const t = useTranslate();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
@@ -23,8 +26,8 @@ export function LeaveGuard({ when, title }: Props): ReactNode {
     <ChoiceSheet
       visible={leaving !== null}
       title={title}
-      choices={[{ label: "Discard", variant: "destructive", onPress: leave }]}
-      cancelLabel="Keep editing"
+      choices={[{ label: t("Discard"), variant: "destructive", onPress: leave }]}
+      cancelLabel={t("Keep editing")}
       onClose={() => setLeaving(null)}
     />
   );

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { Button } from "./Button";
@@ -17,6 +18,7 @@ interface Props {
 
 /** The footer of a sheet that edits one thing. It asks before deleting. */
 export function SaveOrDelete({ deletion, onSave, ...save }: Props): ReactNode {
+  const t = useTranslate();
   const [asking, setAsking] = useState(false);
 
   if (deletion && asking) {
@@ -28,13 +30,13 @@ export function SaveOrDelete({ deletion, onSave, ...save }: Props): ReactNode {
         {/* "Keep it" takes the place of the button that asked, so a double tap deletes nothing. */}
         <View style={styles.buttons}>
           <Button
-            label="Keep it"
+            label={t("Keep it")}
             variant="quiet"
             onPress={() => setAsking(false)}
             style={styles.button}
           />
           <Button
-            label="Delete"
+            label={t("Delete")}
             variant="destructive"
             busy={save.busy}
             onPress={deletion.onConfirm}

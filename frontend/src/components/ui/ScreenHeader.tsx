@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import { sizes, space } from "@/theme";
 
 import { goBack } from "./goBack";
@@ -23,10 +24,11 @@ export function ScreenHeader({
   onExit = goBack,
   action,
 }: ScreenHeaderProps): ReactNode {
+  const t = useTranslate();
   if (!title && !exit && !action) return null;
   return (
     <View style={styles.header}>
-      {exit === "back" && <IconButton icon="back" label="Back" onPress={onExit} />}
+      {exit === "back" && <IconButton icon="back" label={t("Back")} onPress={onExit} />}
       <View style={styles.title}>
         {title ? (
           <Text role="heading" variant={exit ? "heading" : "title"} maxFontSizeMultiplier={1.2}>
@@ -35,7 +37,7 @@ export function ScreenHeader({
         ) : null}
       </View>
       {action}
-      {exit === "close" && <IconButton icon="close" label="Close" onPress={onExit} />}
+      {exit === "close" && <IconButton icon="close" label={t("Close")} onPress={onExit} />}
     </View>
   );
 }

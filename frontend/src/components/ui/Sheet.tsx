@@ -10,6 +10,7 @@ import {
 } from "react";
 import { Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { Button } from "./Button";
@@ -44,6 +45,7 @@ export function Sheet({
   footer,
   children,
 }: Props): ReactNode {
+  const t = useTranslate();
   const lockCover = useContext(LockCoverContext);
   const isFocused = useIsFocused();
   const [phase, setPhase] = useState<Phase>("unopened");
@@ -72,10 +74,10 @@ export function Sheet({
   const question = (
     <>
       <Text role="alert" variant="strong" center>
-        Discard your changes?
+        {t("Discard your changes?")}
       </Text>
-      <Button label="Keep editing" variant="quiet" onPress={() => setAsking(false)} />
-      <Button label="Discard" variant="destructive" onPress={onClose} />
+      <Button label={t("Keep editing")} variant="quiet" onPress={() => setAsking(false)} />
+      <Button label={t("Discard")} variant="destructive" onPress={onClose} />
     </>
   );
 

@@ -1,34 +1,62 @@
+import { msg } from "@/locales";
+
 import { Problem } from "../Problem";
 import { LIMITS, MB } from "./limits";
 
-const ANOTHER_COPY = "Try another copy, or export it again.";
-
-const count = (limit: number): string => limit.toLocaleString("en");
-const inMegabytes = (bytes: number): string => `${count(bytes / MB)} MB`;
-
 const FAULTS = {
-  not_zip: "That file isn't a SinceWe backup. Choose the .zip file that SinceWe exported.",
-  foreign: "That zip file holds no SinceWe backup. Choose the one that SinceWe exported.",
-  nested: "That zip file has another zip file inside. Unzip it once, then choose the one inside.",
-  several: "That zip file holds more than one backup. Choose a file with just one.",
-  newer: "That backup comes from a newer SinceWe. Update the app to import it.",
-  cut_short: "That backup is cut short, as if it didn't finish copying. Copy it again.",
-  damaged: `That backup is damaged. ${ANOTHER_COPY}`,
-  unreadable_manifest: `That backup's manifest isn't valid JSON in UTF-8. ${ANOTHER_COPY}`,
-  invalid: `That backup holds a value that SinceWe can't use. ${ANOTHER_COPY}`,
-  future_start:
+  not_zip: msg("That file isn't a SinceWe backup. Choose the .zip file that SinceWe exported."),
+  foreign: msg("That zip file holds no SinceWe backup. Choose the one that SinceWe exported."),
+  nested: msg(
+    "That zip file has another zip file inside. Unzip it once, then choose the one inside.",
+  ),
+  several: msg("That zip file holds more than one backup. Choose a file with just one."),
+  newer: msg("That backup comes from a newer SinceWe. Update the app to import it."),
+  cut_short: msg("That backup is cut short, as if it didn't finish copying. Copy it again."),
+  damaged: msg("That backup is damaged. Try another copy, or export it again."),
+  unreadable_manifest: msg(
+    "That backup's manifest isn't valid JSON in UTF-8. Try another copy, or export it again.",
+  ),
+  invalid: msg(
+    "That backup holds a value that SinceWe can't use. Try another copy, or export it again.",
+  ),
+  future_start: msg(
     "That backup's start date is in the future. Check the date on this phone, or choose another backup.",
-  incomplete: `A photo or drawing has been taken out of that backup. ${ANOTHER_COPY}`,
-  bad_file: `A photo or drawing in that backup can't be read. ${ANOTHER_COPY}`,
-  encrypted: "That zip file has a password. Zip it again without one.",
-  unsupported: "That zip file is packed in a way SinceWe can't read. Choose the original export.",
-  too_many: `A backup can hold up to ${count(LIMITS.entries)} files, and this one has more.`,
-  too_large: `A backup can hold up to ${inMegabytes(LIMITS.unpackedBytes)}, and this one is larger.`,
-  part_too_large: `A backup can hold ${inMegabytes(LIMITS.fileBytes)} in an image and ${inMegabytes(LIMITS.manifestBytes)} of text, and this one has more.`,
-  too_many_values: `A backup's manifest can hold up to ${count(LIMITS.values)} values, and this one has more.`,
-  too_deep: `A backup's manifest can be ${LIMITS.depth} levels deep, and this one is deeper. ${ANOTHER_COPY}`,
-  too_many_notes: `A backup can hold up to ${count(LIMITS.notes)} notes, and this one has more.`,
-  too_many_records: `A backup can hold up to ${count(LIMITS.records)} dates, photos and cards, and this one has more.`,
+  ),
+  incomplete: msg(
+    "A photo or drawing has been taken out of that backup. Try another copy, or export it again.",
+  ),
+  bad_file: msg(
+    "A photo or drawing in that backup can't be read. Try another copy, or export it again.",
+  ),
+  encrypted: msg("That zip file has a password. Zip it again without one."),
+  unsupported: msg(
+    "That zip file is packed in a way SinceWe can't read. Choose the original export.",
+  ),
+  too_many: msg("A backup can hold up to {limit, number} files, and this one has more.", {
+    limit: LIMITS.entries,
+  }),
+  too_large: msg("A backup can hold up to {limit, number} MB, and this one is larger.", {
+    limit: LIMITS.unpackedBytes / MB,
+  }),
+  part_too_large: msg(
+    "A backup can hold {image, number} MB in an image and {text, number} MB of text, and this one has more.",
+    { image: LIMITS.fileBytes / MB, text: LIMITS.manifestBytes / MB },
+  ),
+  too_many_values: msg(
+    "A backup's manifest can hold up to {limit, number} values, and this one has more.",
+    { limit: LIMITS.values },
+  ),
+  too_deep: msg(
+    "A backup's manifest can be {limit, number} levels deep, and this one is deeper. Try another copy, or export it again.",
+    { limit: LIMITS.depth },
+  ),
+  too_many_notes: msg("A backup can hold up to {limit, number} notes, and this one has more.", {
+    limit: LIMITS.notes,
+  }),
+  too_many_records: msg(
+    "A backup can hold up to {limit, number} dates, photos and cards, and this one has more.",
+    { limit: LIMITS.records },
+  ),
 };
 
 export class BadBackup extends Problem {
@@ -37,6 +65,8 @@ export class BadBackup extends Problem {
     fault: keyof typeof FAULTS,
     { where, cause }: { where?: string; cause?: unknown } = {},
   ) {
-    super(where ? `${FAULTS[fault]} (${where})` : FAULTS[fault], { cause });
+    super(where ? msg("{fault} ({where})", { fault: FAULTS[fault], where }) : FAULTS[fault], {
+      cause,
+    });
   }
 }

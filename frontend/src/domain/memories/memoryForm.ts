@@ -1,5 +1,7 @@
 import { object, type ObjectSchema } from "yup";
 
+import { msg } from "@/locales";
+
 import { TEXT_LIMITS } from "../records/limits";
 import { textRule } from "../records/rules";
 
@@ -9,5 +11,5 @@ const words = textRule(TEXT_LIMITS.memory)
 
 /** A memory with a photo needs no words. */
 export function memoryTextRule(hasPhoto: boolean): ObjectSchema<{ text: string }> {
-  return object({ text: hasPhoto ? words : words.required("Write a few words first.") });
+  return object({ text: hasPhoto ? words : words.required(msg("Write a few words first.")) });
 }

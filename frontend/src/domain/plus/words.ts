@@ -1,3 +1,5 @@
+import { type Message, msg } from "@/locales";
+
 import { dayAt, formatDay, type Instant, type TimeZone } from "../calendar";
 import type { Entitlement } from "./entitlement";
 import type { Plan, Purchase } from "../records/model";
@@ -25,12 +27,12 @@ export const AWAITING_APPROVAL: PlusWords = {
 };
 
 /** `held` is what counts after buying `bought`, which may wait for the end of a paid period. */
-export function confirmPurchase(held: Purchase, bought: Plan = held.plan): string {
+export function confirmPurchase(held: Purchase, bought: Plan = held.plan): Message {
   if (held.isStillSubscribed)
-    return "Plus is yours for good. Cancel your subscription in Settings.";
+    return msg("Plus is yours for good. Cancel your subscription in Settings.");
   return held.willRenew && held.plan !== bought
-    ? "Your plan changes when it next renews."
-    : "Plus is yours.";
+    ? msg("Your plan changes when it next renews.")
+    : msg("Plus is yours.");
 }
 
 export function describeEntitlement(held: Entitlement, reader: Reader): PlusWords {

@@ -1,5 +1,6 @@
 import { boolean, number, object, type ObjectSchema, string, type StringSchema } from "yup";
 
+import { msg } from "@/locales";
 import { MAX_PUSH_TOKEN_LENGTH } from "@sincewe/protocol/push";
 import { fitsCharacters } from "@sincewe/protocol/text";
 
@@ -12,20 +13,22 @@ import { isStamp } from "./stamp";
 export function textRule(limit: number): StringSchema<string> {
   return string()
     .defined()
-    .test("fits", `Keep it to ${limit} characters.`, (text = "") => fitsCharacters(text, limit));
+    .test("fits", msg("Keep it to {limit, number} characters.", { limit }), (text = "") =>
+      fitsCharacters(text, limit),
+    );
 }
 
 export const dayRule = string()
-  .required("Pick a date.")
-  .test("real", "Pick a date that exists.", (day) => !day || isDay(day))
-  .test("early", "Pick a date in 1900 or later.", (day) => !isDay(day) || day >= EARLIEST_DAY)
-  .test("late", "Pick a date before 2200.", (day) => !isDay(day) || day <= LATEST_DAY);
+  .required(msg("Pick a date."))
+  .test("real", msg("Pick a date that exists."), (day) => !day || isDay(day))
+  .test("early", msg("Pick a date in 1900 or later."), (day) => !isDay(day) || day >= EARLIEST_DAY)
+  .test("late", msg("Pick a date before 2200."), (day) => !isDay(day) || day <= LATEST_DAY);
 
 export function startDateRule(today: Day): StringSchema<string> {
   return dayRule.test({
     name: "late",
     exclusive: true,
-    message: "That date is in the future. Pick today or an earlier day.",
+    message: msg("That date is in the future. Pick today or an earlier day."),
     test: (day) => !isDay(day) || day <= today,
   });
 }
@@ -56,7 +59,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
   counter: object({
     startDate: dayRule,
     startDateSetBy: idRule.nullable(),
-    label: textRule(TEXT_LIMITS.label).required("Write a label."),
+    label: textRule(TEXT_LIMITS.label).required(msg("Write a label.")),
     countFormat: choice.oneOf(COUNT_FORMATS),
     firstDayIsOne: flag,
     everyHundredDays: flag,
@@ -86,7 +89,7 @@ export const FIELD_RULES: { [Name in TableName]: ObjectSchema<Fields<Name>> } = 
     createdAt: instantRule,
   }),
   dates: object({
-    title: textRule(TEXT_LIMITS.title).required("Give this date a title."),
+    title: textRule(TEXT_LIMITS.title).required(msg("Give this date a title.")),
     date: dayRule,
     kind: choice.oneOf(DATE_KINDS),
     remindOnDay: flag,

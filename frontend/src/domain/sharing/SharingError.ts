@@ -1,3 +1,4 @@
+import { msg } from "@/locales";
 import { INVITE_OPEN_HOURS } from "@sincewe/protocol/invites";
 
 import { Problem } from "../Problem";
@@ -83,7 +84,7 @@ export class SharingError extends Problem {
 
   constructor(reason: SharingFailure, cloudName = "") {
     const [title, advice] = wordsWith(cloudName)[reason];
-    super(`${title}. ${advice}`);
+    super(msg("{title}. {advice}", { title, advice }));
     this.reason = reason;
     this.title = title;
     this.advice = advice;

@@ -13,13 +13,14 @@ import {
 import type { Bytes } from "@/domain/bytes";
 import { hasFile } from "@/domain/notes/note";
 import type { Picks } from "@/domain/sharing/carryOver";
+import { msg } from "@/locales";
 
 import type { Backup } from "./chooseBackup";
 import { newIdentity, switchTo } from "../counters/copies";
 import { requireActiveDevice } from "../lifecycle/guards";
 import { countMediaNotes } from "../notes/freeMedia";
 import { addMissingNotes, writeArchivedNotes } from "../notes/storage/archive";
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { eachWithProgress, type OnProgress, progressBetween } from "../progress";
 import { selectLedger, selectMemberId, selectStorageId } from "../records/selectors";
 import { imageArrived } from "../records/slice";
@@ -72,7 +73,7 @@ export function replaceFromBackup(backup: Backup, onProgress?: OnProgress): Thun
     await dispatch(finishInterruptedCommand()).catch((error) =>
       extra.log.error("Leaving failed", error),
     );
-    dispatch(noticeRaised({ tone: "success", text: "Your backup is imported." }));
+    dispatch(showNotice("success", msg("Your backup is imported.")));
   });
 }
 
@@ -107,9 +108,9 @@ export function addFromBackup(backup: Backup, onProgress?: OnProgress, picks?: P
     const addedRecords = Object.values(changes).flatMap(Object.keys).length;
     const text =
       copied.length + addedRecords + addedNotes > 0
-        ? "What was missing is back."
-        : "You already have everything in that backup.";
-    dispatch(noticeRaised({ tone: "success", text }));
+        ? msg("What was missing is back.")
+        : msg("You already have everything in that backup.");
+    dispatch(showNotice("success", text));
   };
 }
 

@@ -9,6 +9,7 @@ import { heartedBy, isOpen, type Note } from "@/domain/notes/note";
 import type { Counter, MemberId } from "@/domain/records/model";
 import { readMember } from "@/domain/records/read";
 import { instantOf } from "@/domain/records/stamp";
+import { msg } from "@/locales";
 
 import { selectMemoryDays, selectMemoryPhoto } from "../memories/selectors";
 import { countNotesSent, readArchivedNotes } from "../notes/storage/archive";
@@ -32,7 +33,7 @@ export function gatherYear(year: number): Thunk<Promise<YearContent | null>> {
       dispatch(countNotesSent(span.begins, span.ends)),
       dispatch(readHeartedNotes(span)),
     ]).catch((error: unknown): [number, CardNote[]] => {
-      dispatch(reportFailure(error, "Your notes couldn't be counted, so they are left out."));
+      dispatch(reportFailure(error, msg("Your notes couldn't be counted, so they are left out.")));
       return [0, []];
     });
     const totals = { notesSent, photosAdded: selectPhotosAdded(state, span.firstDay) };

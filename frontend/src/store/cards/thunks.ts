@@ -1,7 +1,8 @@
 import type { CardRecord } from "@/domain/records/model";
+import { msg } from "@/locales";
 
 import { goodMomentCame } from "../events";
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { saveChanges } from "../records/thunks";
 import type { Thunk } from "../types";
 import { selectKeptCard } from "./selectors";
@@ -20,7 +21,7 @@ export function saveCard(
     if (outcome === "denied") return outcome;
     await dispatch(keepCard(choices));
     haptics.play("success");
-    dispatch(noticeRaised({ tone: "success", text: "Saved to Photos" }));
+    dispatch(showNotice("success", msg("Saved to Photos")));
     dispatch(goodMomentCame());
     return outcome;
   };

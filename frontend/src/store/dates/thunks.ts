@@ -8,6 +8,8 @@ import {
 import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import { ONLY } from "@/domain/records/model";
+import { validated } from "@/domain/validated";
+import { msg } from "@/locales";
 
 import { goodMomentCame } from "../events";
 import { selectLocale, selectToday } from "../phone/slice";
@@ -25,9 +27,10 @@ import { selectOccasionSource, selectCanAddDate, selectHasDate } from "./selecto
 /** Gives the new date's id. */
 export function addDate(form: DateForm): Thunk<Promise<string>> {
   return async (dispatch, getState, { clock, random }) => {
-    if (!selectCanAddDate(getState())) throw new Problem("A second date of your own needs Plus.");
+    if (!selectCanAddDate(getState()))
+      throw new Problem(msg("A second date of your own needs Plus."));
     const id = random.uuid();
-    const { showOnWidget, ...fields } = dateValuesOf(dateFormSchema.validateSync(form));
+    const { showOnWidget, ...fields } = dateValuesOf(validated(dateFormSchema, form));
     const dates = {
       [id]: { ...fields, addedBy: selectMemberId(getState()), createdAt: clock.now() },
     };
@@ -41,10 +44,10 @@ export function addDate(form: DateForm): Thunk<Promise<string>> {
 export function editDate(id: string, opened: DateForm, form: DateForm): Thunk<Promise<string>> {
   return async (dispatch, getState) => {
     if (!selectHasDate(getState(), id)) {
-      throw new Problem("This date has just been deleted on the other phone.");
+      throw new Problem(msg("This date has just been deleted on the other phone."));
     }
     const before = dateValuesOf(opened);
-    const changed = Object.entries(dateValuesOf(dateFormSchema.validateSync(form))).filter(
+    const changed = Object.entries(dateValuesOf(validated(dateFormSchema, form))).filter(
       ([name, value]) => value !== before[name as keyof DateValues],
     );
     const { showOnWidget, ...fields }: Partial<DateValues> = Object.fromEntries(changed);

@@ -6,6 +6,7 @@ import { type Belongings, blankCounterLike } from "@/domain/sharing/carryOver";
 import { CODE_RANDOM_BYTES, codeFrom, stretchCode } from "@/domain/sharing/code";
 import { publicKeyOf } from "@/domain/sharing/keyAgreement";
 import { type Invite, threadOf } from "@/domain/sharing/pairingState";
+import { msg } from "@/locales";
 import { ServerError } from "@/services/ServerError";
 import { INVITE_OPEN_HOURS } from "@sincewe/protocol/invites";
 
@@ -19,7 +20,7 @@ import {
 import { bringBelongings, newIdentity, summarizeCopy, switchTo } from "../counters/copies";
 import { replicaOf } from "../counters/CounterReplica";
 import { memoize } from "../memoize";
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { selectIdentity, selectLedger, selectMemberId } from "../records/selectors";
 import { editSelf, mergeRecords, nextStamp } from "../records/thunks";
 import type { Round } from "../replication/Round";
@@ -71,8 +72,12 @@ export function cancelInvite(): Thunk {
     } catch (error) {
       if (!(error instanceof ServerError)) throw error;
       await dispatch(endSharing("self"));
-      const text = "Your invite stops working as soon as this phone has a connection.";
-      dispatch(noticeRaised({ tone: "info", text }));
+      dispatch(
+        showNotice(
+          "info",
+          msg("Your invite stops working as soon as this phone has a connection."),
+        ),
+      );
     }
   });
 }
@@ -86,7 +91,9 @@ function openInvite({ nickname, afresh }: InviteRequest, knewOfFormerPartner: bo
     dispatch(requireUnattached());
     if (!knewOfFormerPartner && selectFormerPartner(getState())) {
       throw new Problem(
-        "What your former partner added has just arrived. Say who this invite is for, then try again.",
+        msg(
+          "What your former partner added has just arrived. Say who this invite is for, then try again.",
+        ),
       );
     }
 

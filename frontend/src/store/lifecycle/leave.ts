@@ -1,10 +1,11 @@
 import { type PendingTask, type Task, TASK_LIFETIME_MS } from "@/domain/sharing/pairingState";
 import { transition } from "@/domain/sharing/transition";
 import { mayWrite } from "@/domain/sync/activeDevice";
+import { msg } from "@/locales";
 
 import { requireActiveDevice } from "./guards";
 import { selectPairThreads } from "../notes/selectors";
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { selectIsOnline } from "../phone/slice";
 import { selectRoot } from "../records/selectors";
 import { editPreferences, nextStamp } from "../records/thunks";
@@ -36,7 +37,7 @@ export function partWays(keeping: Keeping): Thunk {
     if (keeping === "erase") return dispatch(deleteAllData());
     await dispatch(leaveSharing());
     if (keeping === "keep_quietly") await dispatch(editPreferences({ quiet: true }));
-    dispatch(noticeRaised({ tone: "info", text: "Sharing has ended. Your copy stays with you." }));
+    dispatch(showNotice("info", msg("Sharing has ended. Your copy stays with you.")));
   };
 }
 

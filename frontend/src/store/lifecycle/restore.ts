@@ -2,11 +2,12 @@ import { DamagedData, unlessDamaged } from "@/domain/envelope";
 import { Problem } from "@/domain/Problem";
 import { adoptKeyring } from "@/domain/sharing/adoptKeyring";
 import { isEmptyCatalog } from "@/domain/sync/catalog";
+import { msg } from "@/locales";
 
 import { translateErrors } from "./guards";
 import { previewImage } from "../counters/photoFiles";
 import { format1ImageId } from "../migrations/privateSpace";
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import type { OnProgress } from "../progress";
 import { setDeviceRole } from "../records/root";
 import { nextStamp } from "../records/thunks";
@@ -88,8 +89,12 @@ export function lookForCounter(): Thunk {
     const { status } = selectSyncOutcome(getState());
     if (status === "off" || status === "other_counter") return;
     if (status !== "synced")
-      throw new Problem(`Couldn't reach ${cloud.name}. Check your connection.`);
-    dispatch(noticeRaised({ tone: "info", text: `There's no counter in this ${cloud.name} yet.` }));
+      throw new Problem(
+        msg("Couldn't reach {cloud}. Check your connection.", { cloud: cloud.name }),
+      );
+    dispatch(
+      showNotice("info", msg("There's no counter in this {cloud} yet.", { cloud: cloud.name })),
+    );
   };
 }
 

@@ -1,6 +1,7 @@
 import { Problem } from "@/domain/Problem";
+import { msg } from "@/locales";
 
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { clearFlags, setFlag } from "../phone/flags";
 import { selectHasFlag } from "../phone/slice";
 import { selectIdentity } from "../records/selectors";
@@ -22,8 +23,9 @@ export function unlockApp(): Thunk {
       if (hasPasscode) return;
 
       await dispatch(setAppLock(false));
-      const text = "Your phone no longer has a passcode, so the app lock is off.";
-      dispatch(noticeRaised({ tone: "info", text }));
+      dispatch(
+        showNotice("info", msg("Your phone no longer has a passcode, so the app lock is off.")),
+      );
     } finally {
       if (selectAuthentication(getState()) === "asking") dispatch(authenticationChanged("refused"));
     }
@@ -35,7 +37,9 @@ export function setAppLock(appLock: boolean): Thunk {
   return async (dispatch, _, { runExclusive, screenLock }) => {
     if (appLock) {
       if (!(await screenLock.isSetUp())) {
-        throw new Problem("Set a passcode in your phone's settings first. SinceWe locks with it.");
+        throw new Problem(
+          msg("Set a passcode in your phone's settings first. SinceWe locks with it."),
+        );
       }
       if (!(await screenLock.unlock("Turn on the app lock"))) return;
       dispatch(authenticationChanged("passed"));

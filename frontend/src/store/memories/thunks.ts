@@ -3,6 +3,8 @@ import { memoryTextRule } from "@/domain/memories/memoryForm";
 import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import type { Memory, MemoryPhoto } from "@/domain/records/model";
+import { validated } from "@/domain/validated";
+import { msg } from "@/locales";
 
 import { type PhotoDraft, writePhoto } from "../photos/intake";
 import { selectMemberId, selectMemories } from "../records/selectors";
@@ -19,7 +21,7 @@ export interface MemoryForm {
 export function saveMemory(subject: MemorySubject, form: MemoryForm, old: Memory | null): Thunk {
   return async (dispatch, getState, { clock, random }) => {
     const { photo } = form;
-    const { text } = memoryTextRule(photo !== null).validateSync({ text: form.text });
+    const { text } = validated(memoryTextRule(photo !== null), { text: form.text });
     const draft = photo && "jpeg" in photo ? photo : null;
     const photoId = photo && ("id" in photo ? photo.id : random.uuid());
     if (old?.text === text && old.photoId === photoId) return;
@@ -43,7 +45,8 @@ export function deleteMemory(memory: Memory): Thunk {
 
 function removalOf(state: State, memory: Memory, keptPhotoId: string | null): Changes {
   const { id, photoId, addedBy } = memory;
-  if (addedBy !== selectMemberId(state)) throw new Problem("Only its writer can change a memory.");
+  if (addedBy !== selectMemberId(state))
+    throw new Problem(msg("Only its writer can change a memory."));
   // Edits on an old phone and a new one can leave two memories with one photo.
   const isStillUsed =
     photoId === keptPhotoId ||

@@ -1,7 +1,8 @@
 import { allowanceFor } from "@/domain/plus/allowance";
 import { Problem } from "@/domain/Problem";
+import { type Message, msg } from "@/locales";
 
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { keepPhoto, preparePhoto } from "../photos/intake";
 import { selectRoomForPhotos } from "../photos/selectors";
 import { selectPhotos } from "../records/selectors";
@@ -14,14 +15,14 @@ export type PictureSource = () => Promise<string>;
 export function copyWords(words: string): Thunk {
   return async (dispatch, _, { shareSheet }) => {
     await shareSheet.copyText(words);
-    dispatch(confirm("Copied"));
+    dispatch(confirm(msg("Copied")));
   };
 }
 
 export function savePicture(source: PictureSource): Thunk<Promise<"saved" | "denied">> {
   return async (dispatch, _, { photoLibrary }) => {
     const outcome = await photoLibrary.save(await source());
-    if (outcome === "saved") dispatch(confirm("Saved to Photos"));
+    if (outcome === "saved") dispatch(confirm(msg("Saved to Photos")));
     return outcome;
   };
 }
@@ -38,21 +39,21 @@ export function addPictureToAlbum(source: PictureSource): Thunk<Promise<"inAlbum
       const digest = await digestOf(cipher, photo.jpeg);
       const album = selectPhotos(getState());
       if (album.some((kept) => kept.digest === digest)) {
-        dispatch(confirm("It's already in your photos"));
+        dispatch(confirm(msg("It's already in your photos")));
         return "inAlbum";
       }
       if (album.length >= allowanceFor(true).photos)
-        throw new Problem("Your album is full. Delete a photo to add another.");
+        throw new Problem(msg("Your album is full. Delete a photo to add another."));
       if (selectRoomForPhotos(getState()) === 0) return "needsPlus";
       await dispatch(keepPhoto(photo));
-      dispatch(confirm("Added to your photos"));
+      dispatch(confirm(msg("Added to your photos")));
       return "inAlbum";
     });
 }
 
-function confirm(text: string): Thunk<void> {
+function confirm(text: Message): Thunk<void> {
   return (dispatch, _, { haptics }) => {
     haptics.play("success");
-    dispatch(noticeRaised({ tone: "success", text }));
+    dispatch(showNotice("success", text));
   };
 }

@@ -1,5 +1,3 @@
-import type { StringSchema } from "yup";
-
 import type { Bytes } from "@/domain/bytes";
 import type { Day } from "@/domain/calendar";
 import { pack } from "@/domain/envelope";
@@ -16,6 +14,8 @@ import {
 import { noteTextRule, photoCaptionRule } from "@/domain/notes/rules";
 import { isNote, isNoteFile } from "@/domain/notes/validate";
 import { Problem } from "@/domain/Problem";
+import { validated } from "@/domain/validated";
+import { msg } from "@/locales";
 
 import { countMediaNotes } from "./freeMedia";
 import { shrinkForNote } from "./photo";
@@ -35,7 +35,7 @@ import { saveNotes } from "./storage/saveNotes";
 
 export function sendText(written: string, opensOn: Day | null = null): Thunk {
   return asSender((pair) => async (dispatch) => {
-    const text = await checked(noteTextRule, written);
+    const text = validated(noteTextRule, written);
     await dispatch(send(pair, { kind: "text", text }, opensOn));
   });
 }
@@ -47,7 +47,7 @@ export function sendDrawing(drawn: readonly Stroke[], opensOn: Day | null = null
 
 export function sendPhoto(photo: PhotoDraft, opensOn: Day | null = null, written = ""): Thunk {
   return asSender((pair) => async (dispatch, _, { images }) => {
-    const caption = await checked(photoCaptionRule, written);
+    const caption = validated(photoCaptionRule, written);
     const { size, jpeg } = await shrinkForNote(images, photo);
     await dispatch(send(pair, { kind: "photo", size, ...(caption && { caption }) }, opensOn, jpeg));
   });
@@ -68,7 +68,7 @@ export function setHeart(note: Note, on: boolean): Thunk {
 
 export function unsendNote(note: Note): Thunk {
   return amend(note, ({ self }) => async (dispatch, getState) => {
-    if (note.author !== self) throw new Problem("You can unsend only your own notes.");
+    if (note.author !== self) throw new Problem(msg("You can unsend only your own notes."));
     // Only an alert is sure to reach a closed phone, where it takes the place of the note's own.
     const own = selectOutbox(getState())[note.id];
     const hadAlert = !note.opensOn && (!own?.push || own.wasPushed === true || hasLeft(own));
@@ -89,13 +89,6 @@ export function retryNote(id: string): Thunk {
   };
 }
 
-function checked(rule: StringSchema<string>, written: string): Promise<string> {
-  return rule.validate(written).catch(({ message }: Error) => {
-    // Yup's own error holds the text, which must stay out of logs.
-    throw new Problem(message);
-  });
-}
-
 /** One at a time, so that notes keep the order of their taps and a free one is never spent twice. */
 function asSender(job: (pair: Pair) => Thunk): Thunk {
   return (dispatch, getState, { runExclusive }) => {
@@ -103,10 +96,10 @@ function asSender(job: (pair: Pair) => Thunk): Thunk {
     return runExclusive("send", async () => {
       await dispatch(openNotes());
       if (!pair || pair.sharedId !== selectPair(getState())?.sharedId) {
-        throw new Problem("You're not sharing with a partner, so this has nowhere to go.");
+        throw new Problem(msg("You're not sharing with a partner, so this has nowhere to go."));
       }
       if (!selectIsActiveDevice(getState())) {
-        throw new Problem("SinceWe has moved to your other phone. Send notes from there.");
+        throw new Problem(msg("SinceWe has moved to your other phone. Send notes from there."));
       }
       await dispatch(job(pair));
     });
@@ -117,7 +110,7 @@ function amend(note: Note, job: (pair: Pair) => Thunk): Thunk {
   return asSender((pair) => (dispatch, getState) => {
     const threads = selectPairThreads(getState());
     if (threads && isInThread(threads.outgoing, note)) return dispatch(job(pair));
-    throw new Problem("This note is from before you two shared, so it can't be changed.");
+    throw new Problem(msg("This note is from before you two shared, so it can't be changed."));
   });
 }
 
@@ -138,7 +131,9 @@ function send(pair: Pair, content: NoteContent, opensOn: Day | null, file?: Byte
     const name = noteFile(note);
     if (name && file) {
       if (selectMediaNotesLeft(getState()) === 0) {
-        throw new Problem("Your free drawings and photos are used up. With Plus there's no limit.");
+        throw new Problem(
+          msg("Your free drawings and photos are used up. With Plus there's no limit."),
+        );
       }
       await dispatch(currentStorage()).files.write(name, file);
     }

@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { reportFailure } from "../notices/thunks";
 import type { Thunk } from "../types";
 
@@ -5,7 +7,7 @@ import type { Thunk } from "../types";
 export function openPhoneSettings(): Thunk<void> {
   return (dispatch, _, { device }) => {
     device.openSettings().catch((error: unknown) => {
-      dispatch(reportFailure(error, "Settings didn't open. Open them and look for SinceWe."));
+      dispatch(reportFailure(error, msg("Settings didn't open. Open them and look for SinceWe.")));
     });
   };
 }

@@ -3,6 +3,7 @@ import { DEFAULT_FOCUS, PHOTO_QUALITY, storedSize } from "@/domain/photos/intake
 import { Problem } from "@/domain/Problem";
 import { type Fields, ONLY, type Photo } from "@/domain/records/model";
 import { photoFile } from "@/domain/records/photoFile";
+import { msg } from "@/locales";
 import type { PickedImage } from "@/services/PhotoLibrary";
 
 import { selectActivePhoto } from "../plus/selectors";
@@ -35,7 +36,7 @@ export function preparePhoto({ uri }: PickedImage): Thunk<Promise<PhotoDraft>> {
       const jpeg = await images.render(uri, { size, quality: PHOTO_QUALITY });
       return { ...size, focus: DEFAULT_FOCUS, jpeg, uri };
     } catch (cause) {
-      throw new UnreadablePhoto("That file couldn't be read as a photo. Pick another one.", {
+      throw new UnreadablePhoto(msg("That file couldn't be read as a photo. Pick another one."), {
         cause,
       });
     }

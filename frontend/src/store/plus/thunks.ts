@@ -3,9 +3,10 @@ import isEqual from "fast-deep-equal";
 import { confirmPurchase } from "@/domain/plus/words";
 import { Problem } from "@/domain/Problem";
 import type { Plan, Purchase } from "@/domain/records/model";
+import { type Message, msg } from "@/locales";
 import type { Offer, PurchaseOutcome } from "@/services/Billing";
 
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { clearFlags, setFlag } from "../phone/flags";
 import { selectIsOnline } from "../phone/slice";
 import { selectSelf, selectStorageId } from "../records/selectors";
@@ -30,7 +31,7 @@ export function buyPlus(plan: Plan): Thunk<Promise<PurchaseOutcome["status"]>> {
         await dispatch(keepPurchase(outcome.purchase, confirmPurchase(outcome.purchase, plan)));
       } else if (outcome.status === "pending") {
         await dispatch(setFlag("purchasePending"));
-        dispatch(noticeRaised({ tone: "info", text: "Your purchase needs approval first." }));
+        dispatch(showNotice("info", msg("Your purchase needs approval first.")));
       }
       return outcome.status;
     });
@@ -43,11 +44,8 @@ export function restorePurchases(): Thunk<Promise<boolean>> {
   return (dispatch, _, { billing }) => {
     const restoring = billing.restore().then(async (purchase) => {
       if (purchase === "cancelled") return false;
-      if (purchase) await dispatch(keepPurchase(purchase, "Plus is restored."));
-      else
-        dispatch(
-          noticeRaised({ tone: "info", text: "This store account has no Plus to restore." }),
-        );
+      if (purchase) await dispatch(keepPurchase(purchase, msg("Plus is restored.")));
+      else dispatch(showNotice("info", msg("This store account has no Plus to restore.")));
       return purchase !== null;
     });
     return answerWithin(SHEET_MS, restoring);
@@ -79,18 +77,20 @@ export function checkStore(): Thunk {
     });
 }
 
-function keepPurchase(purchase: Purchase, text: string): Thunk {
+function keepPurchase(purchase: Purchase, text: Message): Thunk {
   return async (dispatch, _, { haptics }) => {
     await dispatch(editSelf({ purchase }));
     haptics.play("success");
-    dispatch(noticeRaised({ tone: "success", text }));
+    dispatch(showNotice("success", text));
     await dispatch(clearFlags(["purchasePending"]));
   };
 }
 
 function answerWithin<Answer>(ms: number, call: Promise<Answer>): Promise<Answer> {
   return new Promise((resolve, reject) => {
-    const silence = new Problem("The store hasn't answered. Check your connection and try again.");
+    const silence = new Problem(
+      msg("The store hasn't answered. Check your connection and try again."),
+    );
     const timer = setTimeout(() => reject(silence), ms);
     void call.then(resolve, reject).finally(() => clearTimeout(timer));
   });

@@ -1,17 +1,19 @@
 import isEqual from "fast-deep-equal";
 
 import type { DeviceRole } from "@/domain/sync/activeDevice";
+import { msg } from "@/locales";
 
 import { selectRoot, selectStorageId } from "./selectors";
 import { rootOpened } from "./slice";
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { storageOf } from "../storage/CounterStorage";
 import { type Root, writeRoot } from "../storage/root";
 import { storedRecords } from "../storage/storedRecords";
 import type { Thunk } from "../types";
 
-const DAMAGE =
-  "Part of your saved data couldn't be read. The rest is safe, and your cloud or a backup can bring it back.";
+const DAMAGE = msg(
+  "Part of your saved data couldn't be read. The rest is safe, and your cloud or a backup can bring it back.",
+);
 
 export function openRoot(root: Root): Thunk {
   return async (dispatch, getState, extra) => {
@@ -19,7 +21,7 @@ export function openRoot(root: Root): Thunk {
     const stored = storageId ? await storedRecords(storageOf(extra, storageId)) : null;
     const isAnother = storageId !== selectStorageId(getState());
     dispatch(rootOpened({ root, ledger: stored?.ledger ?? {} }));
-    if (stored?.damaged && isAnother) dispatch(noticeRaised({ tone: "error", text: DAMAGE }));
+    if (stored?.damaged && isAnother) dispatch(showNotice("error", DAMAGE));
   };
 }
 

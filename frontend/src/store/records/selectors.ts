@@ -19,12 +19,13 @@ import {
   readWidgetConfig,
 } from "@/domain/records/read";
 import { type DeviceRole, mayWrite } from "@/domain/sync/activeDevice";
+import { type Message } from "@/locales";
 
 import type { Identity, Root } from "../storage/root";
 import type { State } from "../types";
 
 export const selectHasLaunched = (state: State): boolean => state.records.hasLaunched;
-export const selectLaunchFailure = (state: State): string | null => state.records.launchFailure;
+export const selectLaunchFailure = (state: State): Message | null => state.records.launchFailure;
 export const selectRoot = (state: State): Root => state.records.root;
 export const selectIdentity = (state: State): Identity | null => state.records.root.identity;
 export const selectEarlierCounters = (state: State): Identity[] => selectRoot(state).earlier;

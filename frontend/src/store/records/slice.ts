@@ -2,13 +2,14 @@ import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
 import { latestStampIn, type Ledger } from "@/domain/records/ledger";
 import { laterStamp, type Stamp, ZERO_STAMP } from "@/domain/records/stamp";
+import { type Message } from "@/locales";
 
 import { EMPTY_ROOT, type Root } from "../storage/root";
 
 interface RecordsState {
   hasLaunched: boolean;
   deviceId: string | null;
-  launchFailure: string | null;
+  launchFailure: Message | null;
   root: Root;
   ledger: Ledger;
   latestStamp: Stamp;
@@ -37,7 +38,7 @@ export const recordsSlice = createSlice({
       state.hasLaunched = true;
       state.launchFailure = null;
     },
-    launchFailed(state, { payload }: PayloadAction<string>) {
+    launchFailed(state, { payload }: PayloadAction<Message>) {
       state.launchFailure = payload;
     },
     rootOpened(state, { payload }: PayloadAction<Pick<RecordsState, "root" | "ledger">>) {

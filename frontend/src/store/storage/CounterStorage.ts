@@ -1,5 +1,6 @@
 import { DamagedData, type Format, unwrap, wrap } from "@/domain/envelope";
 import { Problem } from "@/domain/Problem";
+import { msg } from "@/locales";
 import type { FileStore } from "@/services/FileStore";
 import type { Services } from "@/services/Services";
 
@@ -95,7 +96,7 @@ export class CounterStorage {
   }
 
   private async saving(write: () => Promise<void>): Promise<void> {
-    if (this.isRemoved) throw new Problem("That counter has been deleted.");
+    if (this.isRemoved) throw new Problem(msg("That counter has been deleted."));
     await saving(write());
   }
 }
@@ -135,7 +136,7 @@ export async function saving(write: Promise<void>): Promise<void> {
     await write;
   } catch (cause) {
     throw new Problem(
-      "That couldn't be saved. Your phone may be full: free some space and try again.",
+      msg("That couldn't be saved. Your phone may be full: free some space and try again."),
       { cause },
     );
   }

@@ -1,4 +1,5 @@
 import { Problem } from "@/domain/Problem";
+import { msg } from "@/locales";
 import { ServerError, type ServerFailure } from "@/services/ServerError";
 
 import type { Thunk } from "../types";
@@ -21,7 +22,9 @@ export function sendToSupport(id: string, { message, replyTo }: SupportDraft): T
       await support.send({ id, message, replyTo: replyTo.trim() || null, appVersion, platform });
     } catch (cause) {
       const advice = cause instanceof ServerError && ADVICE[cause.failure];
-      throw advice ? new Problem(`Your message wasn't sent. ${advice}`, { cause }) : cause;
+      throw advice
+        ? new Problem(msg("Your message wasn't sent. {advice}", { advice }), { cause })
+        : cause;
     }
   };
 }

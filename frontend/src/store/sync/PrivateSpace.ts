@@ -3,6 +3,7 @@ import type { Keyring } from "@/domain/sharing/pairingState";
 import type { ActiveDevice, Claim } from "@/domain/sync/activeDevice";
 import { type Catalog, type CatalogEntry, PRIVATE_INDEX } from "@/domain/sync/catalog";
 import type { ItemRef } from "@/domain/sync/cloudIndex";
+import { msg } from "@/locales";
 import { CloudError, type CloudItem } from "@/services/CloudStore";
 
 import { confirmActive, recordClaim, resign } from "./activeDevice";
@@ -30,8 +31,9 @@ import { storageOf } from "../storage/CounterStorage";
 import { copiesIn, type Identity } from "../storage/root";
 import type { Dispatch, Extra, State, Thunk } from "../types";
 
-const PARTLY_READ =
-  "Part of your cloud's copy couldn't be read. A backup from your other phone can bring it back.";
+const PARTLY_READ = msg(
+  "Part of your cloud's copy couldn't be read. A backup from your other phone can bring it back.",
+);
 
 export const privateStorageId = ({ writer }: Claim | ActiveDevice): string => `private-${writer}`;
 

@@ -2,6 +2,7 @@ import { Problem } from "@/domain/Problem";
 import { adoptKeyring } from "@/domain/sharing/adoptKeyring";
 import type { Claim } from "@/domain/sync/activeDevice";
 import { type CatalogEntry, isEmptyCatalog } from "@/domain/sync/catalog";
+import { msg } from "@/locales";
 
 import { type CloudCopy, privateFolder } from "./cloudCopy";
 import { privateReplica } from "./privateReplica";
@@ -18,8 +19,9 @@ import { storageOf } from "../storage/CounterStorage";
 import { copiesIn, type Identity, type Root } from "../storage/root";
 import type { Thunk } from "../types";
 
-export const UNREADABLE_COPY =
-  "The counter in your cloud can't be read. Open SinceWe on your other phone, or import a backup.";
+export const UNREADABLE_COPY = msg(
+  "The counter in your cloud can't be read. Open SinceWe on your other phone, or import a backup.",
+);
 
 /** Enough to fill the Notes screen. Sync brings the rest. */
 const FIRST_PAGES = 3;

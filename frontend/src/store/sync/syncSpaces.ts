@@ -1,4 +1,5 @@
 import { mayWrite } from "@/domain/sync/activeDevice";
+import { msg } from "@/locales";
 
 import { assignRole, OtherCounter } from "./activeDevice";
 import { eachDespiteFailure, isCloudFailure } from "./eachDespiteFailure";
@@ -161,7 +162,7 @@ function publishThenConfirm(round: Round, privateSpace: PrivateSpace | null): Th
         dispatch(continueJoining(round, pairing)).catch((error: unknown) => {
           if (!endsTheJoin(error)) throw error;
           dispatch(
-            reportFailure(error, "Joining didn't finish. Ask your partner for a new invite."),
+            reportFailure(error, msg("Joining didn't finish. Ask your partner for a new invite.")),
           );
         }),
       () => dispatch(runTasks(round, confirms)),

@@ -2,8 +2,9 @@ import type { WidgetConfig } from "@/domain/records/model";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
 import { type Period, periodsAhead } from "@/domain/widget/counter/buildSnapshot";
 import type { WidgetSubject } from "@/domain/widget/counter/look";
+import { msg } from "@/locales";
 
-import { noticeRaised } from "../notices/slice";
+import { showNotice } from "../notices/thunks";
 import { selectToday } from "../phone/slice";
 import { currentStorage, editWidgetConfig } from "../records/thunks";
 import type { Thunk } from "../types";
@@ -30,9 +31,9 @@ export function saveWidget(choices: Partial<WidgetConfig>): Thunk {
     await dispatch(editWidgetConfig(choices));
     await dispatch(publishWidgets());
     const text = selectImagesArePending(getState())
-      ? "Your widget is saved. A photo isn't ready yet, and will follow."
-      : "Your widget is saved.";
-    dispatch(noticeRaised({ tone: "success", text }));
+      ? msg("Your widget is saved. A photo isn't ready yet, and will follow.")
+      : msg("Your widget is saved.");
+    dispatch(showNotice("success", text));
   };
 }
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { Note, NoteRef } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { msg } from "@/locales";
 import { type Excerpt, type PageCache, readExcerpt } from "@/store/notes/search";
 import { selectNotesRevision } from "@/store/notes/slice";
 import { selectStorageId } from "@/store/records/selectors";
@@ -36,7 +37,7 @@ export function ExcerptList({ target }: Props): ReactNode {
     if (!storageId) return;
     run(
       readExcerpt({ first, last }, cache),
-      "These notes couldn't be read. Try again.",
+      msg("These notes couldn't be read. Try again."),
       setExcerpt,
     );
   }, [run, cache, first, last, revision, storageId]);

@@ -1,12 +1,15 @@
 import { Redirect, router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useTranslate } from "@/hooks/useTranslate";
+
 import { ExcerptList } from "./ExcerptList";
 import { Button, Screen } from "../../ui";
 import { useNoteParam } from "../useNote";
 
 /** The thread at one note. It is a screen of its own, so that going back finds the search as it was. */
 export function ExcerptScreen(): ReactNode {
+  const t = useTranslate();
   const target = useNoteParam();
   if (!target) return <Redirect href="/notes" />;
 
@@ -14,12 +17,12 @@ export function ExcerptScreen(): ReactNode {
     <Button
       compact
       variant="quiet"
-      label="Go to latest"
+      label={t("Go to latest")}
       onPress={() => router.dismissTo("/notes")}
     />
   );
   return (
-    <Screen title="Notes" exit="back" action={latest} scroll={false}>
+    <Screen title={t("Notes")} exit="back" action={latest} scroll={false}>
       <ExcerptList key={target.id} target={target} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import type { Note } from "@/domain/notes/note";
 import { threadRoute } from "@/domain/notes/routes";
 import { monthsOf, type NoteMonth } from "@/domain/notes/search";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale, selectTimeZone } from "@/store/phone/slice";
 import { colors, sizes, space } from "@/theme";
 
@@ -18,12 +19,13 @@ interface Props {
 }
 
 export function MonthList({ notes }: Props): ReactNode {
+  const t = useTranslate();
   const timeZone = useAppSelector(selectTimeZone);
   const months = useMemo(() => monthsOf(notes, timeZone), [notes, timeZone]);
   return (
     <SearchList
       testID="months"
-      heading="Jump to a month"
+      heading={t("Jump to a month")}
       data={months}
       keyExtractor={({ firstDay }) => firstDay}
       renderItem={({ item }) => <MonthRow {...item} />}

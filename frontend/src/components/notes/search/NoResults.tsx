@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import type { NoteFilter } from "@/domain/notes/search";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { EmptyState, Spinner } from "../../ui";
 
@@ -38,6 +39,7 @@ const NONE_YET: Record<NoteFilter, Words> = {
 };
 
 export function NoResults(props: Props): ReactNode {
+  const t = useTranslate();
   const isReading = !props.isComplete && !props.retry;
   return (
     <ScrollView
@@ -46,7 +48,7 @@ export function NoResults(props: Props): ReactNode {
       contentContainerStyle={styles.centred}
     >
       {isReading ? (
-        <Spinner label="Searching your notes" size="large" />
+        <Spinner label={t("Searching your notes")} size="large" />
       ) : (
         <EmptyState {...wordsFor(props)} />
       )}

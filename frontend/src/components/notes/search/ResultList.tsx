@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } fro
 import { formatAmount } from "@/domain/calendar";
 import type { Note } from "@/domain/notes/note";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 
 import { Result } from "./Result";
@@ -23,6 +24,7 @@ const idOf = ({ id }: Note): string => id;
 const kindOf = ({ kind }: Note): string => kind;
 
 export function ResultList({ notes, terms, isGrid, isComplete }: Props): ReactNode {
+  const t = useTranslate();
   const locale = useAppSelector(selectLocale);
   const list = useRef<FlashListRef<Note>>(null);
   const [reached, setReached] = useState({ terms, count: RESULTS_AT_A_TIME });
@@ -40,7 +42,7 @@ export function ResultList({ notes, terms, isGrid, isComplete }: Props): ReactNo
     <SearchList
       ref={list}
       testID="results"
-      heading={isComplete ? formatAmount(notes.length, "note", locale) : "Searching…"}
+      heading={isComplete ? formatAmount(notes.length, "note", locale) : t("Searching…")}
       data={listed}
       numColumns={isGrid ? 3 : 1}
       keyExtractor={idOf}

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, MAX_TEXT_GROWTH, radii, sizes, space, typography, useAccent } from "@/theme";
 
 import { goBack, Icon, IconButton } from "../../ui";
@@ -12,17 +13,18 @@ interface Props {
 
 /** It takes the place of the screen's header, to leave the results room above a keyboard. */
 export function SearchField({ value, onChange }: Props): ReactNode {
+  const t = useTranslate();
   const accent = useAccent();
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.row}>
-      <IconButton icon="back" label="Back" onPress={goBack} />
+      <IconButton icon="back" label={t("Back")} onPress={goBack} />
       <View style={[styles.box, focused && styles.focused]}>
         <Icon name="search" size={20} tone="secondary" />
         <TextInput
           role="searchbox"
-          aria-label="Search your notes"
-          placeholder="Search your notes"
+          aria-label={t("Search your notes")}
+          placeholder={t("Search your notes")}
           value={value}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
@@ -40,7 +42,7 @@ export function SearchField({ value, onChange }: Props): ReactNode {
         {value !== "" && (
           <IconButton
             icon="close"
-            label="Clear the search"
+            label={t("Clear the search")}
             variant="plain"
             tone="secondary"
             onPress={() => onChange("")}

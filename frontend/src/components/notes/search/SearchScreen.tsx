@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { matchingNotes, type NoteFilter, searchTerms } from "@/domain/notes/search";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectToday } from "@/store/phone/slice";
 import { space } from "@/theme";
 
@@ -21,6 +22,7 @@ const FILTERS: [NoteFilter, string][] = [
 ];
 
 export function SearchScreen(): ReactNode {
+  const t = useTranslate();
   const { entries, isComplete, retry } = useSearchIndex();
   const today = useAppSelector(selectToday);
   const [typed, setTyped] = useState("");
@@ -59,7 +61,7 @@ export function SearchScreen(): ReactNode {
     <Screen scroll={false}>
       <View style={styles.controls}>
         <SearchField value={typed} onChange={setTyped} />
-        <Options label="Show" scroll>
+        <Options label={t("Show")} scroll>
           {FILTERS.map(([name, label]) => (
             <Chip
               key={name}

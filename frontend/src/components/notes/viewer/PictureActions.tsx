@@ -5,6 +5,8 @@ import type { Size } from "@/domain/geometry";
 import type { Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import {
   addPictureToAlbum,
   type PictureSource,
@@ -27,6 +29,7 @@ interface Props {
 }
 
 export function PictureActions({ note, size }: Props): ReactNode {
+  const t = useTranslate();
   const { source, original } = usePictureSource(note, size);
   const [saving, sharing, adding] = [useCommand(), useCommand(), useCommand()];
   const [denied, setDenied] = usePhotoDenial();
@@ -36,17 +39,19 @@ export function PictureActions({ note, size }: Props): ReactNode {
   );
 
   function save(picture: PictureSource): void {
-    saving.run(savePicture(picture), "That wasn't saved. Try again.", (outcome) =>
+    saving.run(savePicture(picture), msg("That wasn't saved. Try again."), (outcome) =>
       setDenied(outcome === "denied"),
     );
   }
 
   function share(picture: PictureSource): void {
-    sharing.run(sharePicture(picture), "That wasn't shared. Try again.", () => setDenied(false));
+    sharing.run(sharePicture(picture), msg("That wasn't shared. Try again."), () =>
+      setDenied(false),
+    );
   }
 
   function add(picture: PictureSource): void {
-    adding.run(addPictureToAlbum(picture), "That wasn't added. Try again.", (outcome) => {
+    adding.run(addPictureToAlbum(picture), msg("That wasn't added. Try again."), (outcome) => {
       if (outcome === "needsPlus") openPaywall(() => add(picture));
     });
   }
@@ -60,26 +65,28 @@ export function PictureActions({ note, size }: Props): ReactNode {
   return (
     <>
       {denied && (
-        <PhotoAccessBanner message="Allow it in your phone's settings to save this note. Sharing still works." />
+        <PhotoAccessBanner
+          message={t("Allow it in your phone's settings to save this note. Sharing still works.")}
+        />
       )}
       <View style={styles.buttons}>
         <Button
           {...look}
-          label="Save to Photos"
+          label={t("Save to Photos")}
           icon="download"
           busy={saving.busy}
           onPress={() => source && save(source)}
         />
         <Button
           {...look}
-          label="Share"
+          label={t("Share")}
           icon="share"
           busy={sharing.busy}
           onPress={() => source && share(source)}
         />
         <Button
           {...look}
-          label="Add to our photos"
+          label={t("Add to our photos")}
           icon={locked ? "lock" : "plus"}
           busy={adding.busy}
           onPress={() => source && add(source)}

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
 
+import { useTranslate } from "@/hooks/useTranslate";
+
 import { EmptyState, goBack, Screen } from "../../ui";
 import { useNote, useNoteParam } from "../useNote";
 import { PictureViewer } from "./PictureViewer";
 
 export function PictureScreen(): ReactNode {
+  const t = useTranslate();
   const note = useNote(useNoteParam());
   if (note?.size) return <PictureViewer key={note.id} note={note} size={note.size} />;
 
@@ -13,9 +16,9 @@ export function PictureScreen(): ReactNode {
       {note !== undefined && (
         <EmptyState
           icon="photo"
-          title="This note isn't here"
-          message="It may have been unsent."
-          action={{ label: "Go back", onPress: goBack }}
+          title={t("This note isn't here")}
+          message={t("It may have been unsent.")}
+          action={{ label: t("Go back"), onPress: goBack }}
         />
       )}
     </Screen>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Size } from "@/domain/geometry";
 import type { Note } from "@/domain/notes/note";
 import { spokenNote } from "@/domain/notes/words";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, space } from "@/theme";
 
 import { goBack, IconButton, Text, useSize } from "../../ui";
@@ -23,6 +24,7 @@ interface Props {
 }
 
 export function PictureViewer({ note, size }: Props): ReactNode {
+  const t = useTranslate();
   const { top, bottom } = useSafeAreaInsets();
   const author = useAuthorName(note);
   const day = useSentDay(note);
@@ -43,8 +45,8 @@ export function PictureViewer({ note, size }: Props): ReactNode {
             <Hearts note={note} />
           </View>
         </View>
-        <IconButton icon="more" label="More for this note" onPress={() => setChoosing(true)} />
-        <IconButton icon="close" label="Close" onPress={goBack} />
+        <IconButton icon="more" label={t("More for this note")} onPress={() => setChoosing(true)} />
+        <IconButton icon="close" label={t("Close")} onPress={goBack} />
       </View>
       <View onLayout={onLayout} style={styles.stage}>
         {stage && (

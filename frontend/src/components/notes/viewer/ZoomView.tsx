@@ -10,6 +10,7 @@ import {
   toggleZoom,
   type Zoom,
 } from "@/domain/photos/zoom";
+import { useTranslate } from "@/hooks/useTranslate";
 import { motion } from "@/theme";
 
 import { useReducedMotion } from "../../ui";
@@ -30,6 +31,7 @@ const PARTS = ["x", "y", "scale"] as const;
 
 /** Fits a picture to the stage. A pinch or a double tap zooms it, and a drag moves it. */
 export function ZoomView({ label, stage, shape, children }: Props): ReactNode {
+  const t = useTranslate();
   const still = useReducedMotion();
   const [shown] = useState(() => ({
     x: new Animated.Value(NO_ZOOM.x),
@@ -96,7 +98,7 @@ export function ZoomView({ label, stage, shape, children }: Props): ReactNode {
       accessible
       role="img"
       aria-label={label}
-      accessibilityActions={[{ name: "activate", label: "Zoom in or out" }]}
+      accessibilityActions={[{ name: "activate", label: t("Zoom in or out") }]}
       onAccessibilityAction={() => easeTo(toggleZoom(zoom.current, { x: 0, y: 0 }, layout))}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

@@ -1,8 +1,9 @@
 import { isUnsent, type Note, type NoteRef } from "@/domain/notes/note";
+import { msg } from "@/locales";
 
 import { NoteStore, type Saved } from "./NoteStore";
 import { syncRequested } from "../../events";
-import { noticeRaised } from "../../notices/slice";
+import { showNotice } from "../../notices/thunks";
 import { selectRoot, selectStorageId } from "../../records/selectors";
 import { stampSeen } from "../../records/slice";
 import { type CounterStorage, storageOf } from "../../storage/CounterStorage";
@@ -10,7 +11,7 @@ import { copiesIn } from "../../storage/root";
 import type { Thunk } from "../../types";
 import { pagesWritten } from "../slice";
 
-const DAMAGE = "A few of your notes couldn't be read. The rest are safe.";
+const DAMAGE = msg("A few of your notes couldn't be read. The rest are safe.");
 
 /** Runs a job that has a counter's notes and outbox to itself, and shows what it wrote. Jobs must not nest. */
 export function withNoteStore<Result>(
@@ -63,7 +64,7 @@ function showNews(store: NoteStore): Thunk<void> {
     dispatch(stampSeen(store.summaries.at(-1)?.last ?? ""));
     if (store.storage.id === selectStorageId(getState())) dispatch(pagesWritten(pages));
     if (!foundDamage) return;
-    dispatch(noticeRaised({ tone: "error", text: DAMAGE }));
+    dispatch(showNotice("error", DAMAGE));
     dispatch(syncRequested());
   };
 }

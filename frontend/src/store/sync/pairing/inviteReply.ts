@@ -1,11 +1,11 @@
 import { DamagedData } from "@/domain/envelope";
 import type { Invite } from "@/domain/sharing/pairingState";
+import { msg } from "@/locales";
 import type { InviteProgress } from "@/services/InviteApi";
 import { ServerError } from "@/services/ServerError";
 
 import { endSharing } from "./leave";
-import { noticeRaised } from "../../notices/slice";
-import { reportFailure } from "../../notices/thunks";
+import { reportFailure, showNotice } from "../../notices/thunks";
 import { selectCounter } from "../../records/selectors";
 import { applyPairingEvent } from "../../sharing/keyring";
 import { openPart } from "../../sharing/sealedParts";
@@ -20,7 +20,7 @@ export function collectReply(): Thunk {
     const progress = await invites.progress(invite.ticket).catch(forgottenAsExpired);
     await dispatch(follow(invite, progress));
     if (progress.status === "expired" && invite.expiresAt !== null) {
-      dispatch(noticeRaised({ tone: "info", text: "Your invite expired before anyone used it." }));
+      dispatch(showNotice("info", msg("Your invite expired before anyone used it.")));
     }
     // It is unknown whether anyone has seen the code of one that was cut short, or how long it has left.
     if (progress.status === "open" && invite.expiresAt === null) await dispatch(closeInvite());
@@ -52,7 +52,9 @@ function follow({ ticket }: Invite, progress: InviteProgress): Thunk {
     } catch (error) {
       if (!(error instanceof DamagedData)) throw error;
       await dispatch(endSharing("self"));
-      dispatch(reportFailure(error, "The answer to your invite couldn't be read. Send a new one."));
+      dispatch(
+        reportFailure(error, msg("The answer to your invite couldn't be read. Send a new one.")),
+      );
     }
   };
 }

@@ -4,6 +4,7 @@ import type { Rest } from "@/domain/sharing/inviteParts";
 import { type Joining, type Task, threadOf } from "@/domain/sharing/pairingState";
 import { SharingError } from "@/domain/sharing/SharingError";
 import { confirmTask, joinersPairing, leaveTask } from "@/domain/sharing/transition";
+import { msg } from "@/locales";
 import { CloudError } from "@/services/CloudStore";
 import { ServerError } from "@/services/ServerError";
 
@@ -11,7 +12,7 @@ import { endSharing } from "./leave";
 import { bringBelongings, identityOf, summarizeCopy, switchTo } from "../../counters/copies";
 import { replicaOf } from "../../counters/CounterReplica";
 import { gatherThread } from "../../notes/storage/archive";
-import { noticeRaised } from "../../notices/slice";
+import { showNotice } from "../../notices/thunks";
 import type { Round } from "../../replication/Round";
 import { applyPairingEvent } from "../../sharing/keyring";
 import { openPart, sealPart } from "../../sharing/sealedParts";
@@ -36,8 +37,8 @@ export function continueJoining(round: Round, joining: Joining): Thunk {
       if (endsTheJoin(error)) await dispatch(endSharing("self"));
       throw error;
     }
-    const text = `You and ${joining.preview.nickname} now share one counter.`;
-    dispatch(noticeRaised({ tone: "success", text }));
+    const text = msg("You and {name} now share one counter.", { name: joining.preview.nickname });
+    dispatch(showNotice("success", text));
   };
 }
 
