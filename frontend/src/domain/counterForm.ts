@@ -10,8 +10,6 @@ import { startDateRule, textRule } from "./records/rules";
 
 export type CounterForm = Pick<Counter, "startDate" | "label">;
 
-export const SUGGESTED_LABELS = ["Together", "Since we met", "Married"] as const;
-
 export function counterFormRule(today: Day): ObjectSchema<CounterForm> {
   return object({
     startDate: startDateRule(today),

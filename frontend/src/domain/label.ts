@@ -1,18 +1,29 @@
-/** The labels that the app offers, each with how it reads after an amount: "100 days married". */
-const AFTER_AMOUNT = {
-  Together: "together",
-  "Since we met": "since we met",
-  Married: "married",
+import { msg, translator } from "@/locales";
+
+/** The labels that the app offers. Each is stored as its English, and shown in the phone's language. */
+const OFFERED = {
+  Together: { code: "together", words: msg("Together|a counter's label") },
+  "Since we met": { code: "met", words: msg("Since we met|a counter's label") },
+  Married: { code: "married", words: msg("Married|a counter's label, about both of them") },
 } as const;
 
-type Label = keyof typeof AFTER_AMOUNT;
+type StoredLabel = keyof typeof OFFERED;
 
-export const OFFERED_LABELS = Object.keys(AFTER_AMOUNT) as [Label, ...Label[]];
+export type LabelCode = (typeof OFFERED)[StoredLabel]["code"];
 
-/**
- * How an offered label reads after an amount. Null for any other label: those are the couple's
- * own words, which always stand alone and exactly as typed.
- */
-export function offeredLabel(label: string): (typeof AFTER_AMOUNT)[Label] | null {
-  return Object.hasOwn(AFTER_AMOUNT, label) ? AFTER_AMOUNT[label as Label] : null;
+export const OFFERED_LABELS = Object.keys(OFFERED) as [StoredLabel, ...StoredLabel[]];
+
+/** Null for the couple's own words, which always stand alone and exactly as typed. */
+export function offeredLabel(label: string): LabelCode | null {
+  return isOffered(label) ? OFFERED[label].code : null;
+}
+
+/** Any stored label, as this phone shows it. */
+export function labelText(label: string, locale: string): string {
+  const t = translator(locale);
+  return isOffered(label) ? t(OFFERED[label].words) : label;
+}
+
+function isOffered(label: string): label is StoredLabel {
+  return Object.hasOwn(OFFERED, label);
 }

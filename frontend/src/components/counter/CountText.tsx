@@ -29,7 +29,7 @@ export function CountText({ counter, width }: Props): ReactNode {
   const inDays = counter.countFormat === "days";
   const count = inDays
     ? formatAmount(dayCount(counter, today), "day", locale)
-    : formatYearsMonthsDays(span);
+    : formatYearsMonthsDays(span, locale);
   const spokenSpan = [
     formatAmount(span.years, "year", locale),
     formatAmount(span.months, "month", locale),

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { SUGGESTED_LABELS } from "@/domain/counterForm";
+import { OFFERED_LABELS } from "@/domain/label";
 import { TEXT_LIMITS } from "@/domain/records/limits";
 import { useTranslate } from "@/hooks/useTranslate";
 
@@ -15,7 +15,7 @@ interface Props {
 export function LabelField({ form }: Props): ReactNode {
   const t = useTranslate();
   const { label } = form.values;
-  const [isOwn, setIsOwn] = useState(!SUGGESTED_LABELS.some((suggested) => suggested === label));
+  const [isOwn, setIsOwn] = useState(!OFFERED_LABELS.some((suggested) => suggested === label));
   // Kept apart, so that trying a suggestion doesn't lose what was typed.
   const [typed, setTyped] = useState(isOwn ? label : "");
 
@@ -29,7 +29,7 @@ export function LabelField({ form }: Props): ReactNode {
     <>
       <Field label={t("Label")}>
         <Options label={t("Label")}>
-          {SUGGESTED_LABELS.map((suggested) => (
+          {OFFERED_LABELS.map((suggested) => (
             <Chip
               style={styles.half}
               key={suggested}

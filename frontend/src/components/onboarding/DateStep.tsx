@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@/domain/calendar";
-import { SUGGESTED_LABELS } from "@/domain/counterForm";
+import { OFFERED_LABELS } from "@/domain/label";
 import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
@@ -22,7 +22,7 @@ interface Props {
 
 export function DateStep({ startDate, onNext }: Props): ReactNode {
   const t = useTranslate();
-  const form = useCounterForm({ startDate, label: SUGGESTED_LABELS[0] }, (values) =>
+  const form = useCounterForm({ startDate, label: OFFERED_LABELS[0] }, (values) =>
     onNext({ startDate: values.startDate }),
   );
   return (

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 
-import { type CounterForm, SUGGESTED_LABELS } from "@/domain/counterForm";
+import type { CounterForm } from "@/domain/counterForm";
+import { OFFERED_LABELS } from "@/domain/label";
 import type { PhotoDraft } from "@/store/photos/intake";
 
 import { DateStep } from "./DateStep";
@@ -14,7 +15,7 @@ export function OnboardingScreen(): ReactNode {
   const [step, setStep] = useState<Step>("date");
   const [counter, setCounter] = useState<CounterForm>({
     startDate: "",
-    label: SUGGESTED_LABELS[0],
+    label: OFFERED_LABELS[0],
   });
   const [photo, setPhoto] = useState<PhotoDraft | null>(null);
 

@@ -54,7 +54,7 @@ test.each([
   ["2020-02-29", "2024-02-28", "3y 11m 30d"],
   ["2027-01-08", "2027-01-07", "0d"],
 ])("%s to %s is %s", (start, today, reading) => {
-  expect(formatYearsMonthsDays(yearsMonthsDays(start, today))).toBe(reading);
+  expect(formatYearsMonthsDays(yearsMonthsDays(start, today), "en")).toBe(reading);
 });
 
 test("hours are real hours, across a change of the clocks", () => {

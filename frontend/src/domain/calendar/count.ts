@@ -3,7 +3,7 @@ import { millisecondsInHour, monthsInYear } from "date-fns/constants";
 import { type Day, daysBetween, plusDays, plusMonths, wholeMonthsBetween } from "./day";
 import { type Instant, instantAt, type TimeZone } from "./zone";
 
-interface YearsMonthsDays {
+export interface YearsMonthsDays {
   years: number;
   months: number;
   days: number;
@@ -28,12 +28,6 @@ export function yearsMonthsDays(start: Day, today: Day): YearsMonthsDays {
     months: months % monthsInYear,
     days: daysBetween(plusMonths(start, months), today),
   };
-}
-
-/** Leading zero units are left out: "28d", "1m 0d", "1y 0m 0d". */
-export function formatYearsMonthsDays({ years, months, days }: YearsMonthsDays): string {
-  if (years > 0) return `${years}y ${months}m ${days}d`;
-  return months > 0 ? `${months}m ${days}d` : `${days}d`;
 }
 
 export function hoursTogether(start: Day, now: Instant, timeZone: TimeZone): number {

@@ -29,8 +29,3 @@ export function formatTime(instant: Instant, locale: string, timeZone: TimeZone)
 export function formatNumber(value: number, locale: string): string {
   return formatOnce(`${locale} ${value}`, () => numberFormatter(locale).format(value));
 }
-
-/** "1 day", "1,000 days". */
-export function formatAmount(value: number, unit: string, locale: string): string {
-  return `${formatNumber(value, locale)} ${unit}${value === 1 ? "" : "s"}`;
-}

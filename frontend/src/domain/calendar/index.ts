@@ -1,3 +1,4 @@
+export * from "./amount";
 export * from "./count";
 export * from "./day";
 export * from "./format";

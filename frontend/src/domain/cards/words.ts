@@ -57,7 +57,7 @@ export function togetherWords(
   label: string,
   locale: string,
 ): CountWords {
-  return amountWords(amount, unit, offeredLabel(label) ?? "and counting", locale);
+  return amountWords(amount, unit, offeredLabel(label) ? label.toLowerCase() : "and counting", locale);
 }
 
 export function amountWords(

@@ -22,7 +22,7 @@ const STATUSES = { on: "", off: "Off", paused: "Paused" };
 /** "100 days married", "100 days · Inês & João", or an own date's title. */
 export function occasionHeadline(occasion: Occasion, label: string, locale: string): string {
   const title = occasionTitle(occasion, locale);
-  return isOwn(occasion) ? title : `${title} ${offeredLabel(label) ?? `· ${label}`}`;
+  return isOwn(occasion) ? title : `${title} ${offeredLabel(label) ? label.toLowerCase() : `· ${label}`}`;
 }
 
 export function occasionGreeting(occasion: Occasion): string {

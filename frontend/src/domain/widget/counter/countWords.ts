@@ -34,7 +34,7 @@ export function totalWords(look: Look, today: Day): CountWords {
   const offered = offeredLabel(label);
   const elapsed = elapsedWords(look, startDate, today, dayCount(look.counter, today));
   return offered
-    ? { ...elapsed, phrase: `${elapsed.phrase} ${offered}`.trim() }
+    ? { ...elapsed, phrase: `${elapsed.phrase} ${label.toLowerCase()}`.trim() }
     : { ...elapsed, ownWords: label };
 }
 
@@ -86,7 +86,7 @@ function elapsedWords({ counter, locale }: Look, day: Day, today: Day, days: num
     return { count, spoken: count, phrase, ownWords: "", brief: [count, phrase], day };
   }
   const parts = yearsMonthsDays(day, today);
-  const count = formatYearsMonthsDays(parts);
+  const count = formatYearsMonthsDays(parts, locale);
   const [largest = "", ...smaller] = count.split(" ");
   const spoken = [
     parts.years > 0 && formatAmount(parts.years, "year", locale),
