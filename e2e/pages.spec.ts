@@ -1,6 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "@playwright/test";
 
+import { TRANSLATED_LANGUAGES } from "@sincewe/protocol/language";
+
+import { translator } from "../backend/src/locales";
 import { startTestServer } from "../dev/server/testServer";
 
 const APP_STORE_URL = "https://apps.example.com/sincewe";
@@ -50,7 +53,7 @@ test("a link without a whole code says what to do", async ({ page }) => {
 test("every page loads whole, fits a small phone and has no axe violation", async ({ page }) => {
   const errors = [];
   page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
-  for (const path of ["/", "/join#AB3K90", "/privacy", "/terms", "/support"]) {
+  for (const path of ["/", "/join#AB3K90", "/privacy", "/terms", "/licences", "/support"]) {
     await page.goto(server.url + path);
     await page.evaluate(() => document.fonts.ready);
     expect(errors).toEqual([]);
@@ -60,3 +63,20 @@ test("every page loads whole, fits a small phone and has no axe violation", asyn
     expect(violations).toEqual([]);
   }
 });
+
+for (const locale of TRANSLATED_LANGUAGES) {
+  test.describe(`in ${locale}`, () => {
+    test.use({ locale });
+
+    test("an invite leads to the app, and the pages fit a small phone", async ({ page }) => {
+      for (const path of ["/", "/support", "/nowhere", "/join#AB3K90"]) {
+        await page.goto(server.url + path);
+        await page.evaluate(() => document.fonts.ready);
+        await expect(page.locator("html")).toHaveAttribute("lang", locale);
+        expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+      }
+      const open = page.getByRole("link", { name: translator(locale)("Open SinceWe") });
+      await expect(open).toHaveAttribute("href", "sincewe://join?code=AB3K90");
+    });
+  });
+}

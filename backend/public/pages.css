@@ -100,6 +100,21 @@ h1 {
     serif;
 }
 
+/* Our typefaces have no CJK letters, and a heading shouldn't mix two. */
+h1:is(:lang(ja), :lang(ko), :lang(zh)) {
+  font:
+    700 1.625rem/1.35 system-ui,
+    sans-serif;
+}
+
+:lang(ko) {
+  word-break: keep-all;
+}
+
+:is(header, .centered):lang(ja) {
+  word-break: auto-phrase;
+}
+
 h2 {
   margin: 24px 0 8px;
   padding-top: 20px;

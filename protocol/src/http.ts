@@ -42,5 +42,6 @@ export const PAGES = {
   join: "/join",
   privacy: "/privacy",
   terms: "/terms",
+  licences: "/licences",
   support: "/support",
 } as const;

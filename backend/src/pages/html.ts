@@ -2,9 +2,10 @@ export interface Html {
   markup: string;
 }
 
-type Part = Html | string | number | undefined;
+type Part = Html | Html[] | string | number | undefined;
 
 function markupOf(part: Part = ""): string {
+  if (Array.isArray(part)) return part.map(markupOf).join("");
   if (typeof part === "object") return part.markup;
   return String(part).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -46,3 +46,12 @@ test("keeps a setting as text, sets no cookie, and lets a page call nobody", asy
   expect(page.headers.get("referrer-policy")).toBe("no-referrer");
   expect(page.headers.has("set-cookie")).toBe(false);
 });
+
+test("serves a copy of each licence that the licences page names", async () => {
+  const get = await start({});
+  const links = (await (await get("/licences")).text()).match(/\/assets\/licences\/[^"]+/g);
+  expect(await Promise.all(links.map(async (link) => (await get(link)).text()))).toEqual([
+    expect.stringMatching(/GNU LESSER GENERAL PUBLIC LICENSE\s+Version 2\.1/),
+    expect.stringMatching(/Apache License\s+Version 2\.0/),
+  ]);
+});

@@ -6,11 +6,12 @@ import {
 } from "@sincewe/protocol/invites";
 import { SUPPORT_KEPT_DAYS } from "@sincewe/protocol/support";
 
-import { html } from "./html";
-import { layout } from "./layout";
+import { html } from "../html";
+import type { Page } from "../layout";
 
-export function privacyPage(): string {
-  return layout({
+export function privacyPage(): Page {
+  return {
+    isEnglishOnly: true,
     title: "Privacy",
     summary: "No account, no ads and no tracking. Your days belong to the two of you.",
     body: html`
@@ -86,5 +87,5 @@ export function privacyPage(): string {
         your cloud. For anything else, <a href="${PAGES.support}">write to us</a>.
       </p>
     `,
-  });
+  };
 }

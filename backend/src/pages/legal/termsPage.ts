@@ -1,19 +1,22 @@
 import { PAGES } from "@sincewe/protocol/http";
 
-import { html } from "./html";
-import { layout } from "./layout";
+import { html } from "../html";
+import type { Page } from "../layout";
 
 const APPLE_LICENCE = "https://www.apple.com/legal/internet-services/itunes/dev/stdeula/";
 
-export function termsPage(): string {
-  return layout({
+export function termsPage(): Page {
+  return {
+    isEnglishOnly: true,
     title: "Terms",
     summary: "What you agree to by using SinceWe, in plain words.",
     body: html`
       <h2>The app</h2>
       <p>
         SinceWe is for your personal use. On iPhone,
-        <a href="${APPLE_LICENCE}">Apple’s standard licence</a> applies too.
+        <a href="${APPLE_LICENCE}">Apple’s standard licence</a> applies too. On Android, you may
+        modify the app for your own use, and reverse engineer it to debug your changes: see its
+        <a href="${PAGES.licences}">open-source licences</a>.
       </p>
 
       <h2>What’s yours</h2>
@@ -55,5 +58,5 @@ export function termsPage(): string {
         <a href="${PAGES.support}">ask us</a>.
       </p>
     `,
-  });
+  };
 }
