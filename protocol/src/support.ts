@@ -2,6 +2,7 @@ import { object, type ObjectSchema } from "yup";
 
 import { formattedField, textField, WRONG_TYPE } from "./fields";
 import { UUID } from "./formats";
+import { msg } from "./message";
 import { fitsCharacters } from "./text";
 
 export const MAX_SUPPORT_CHARACTERS = 4000;
@@ -22,16 +23,20 @@ export interface SupportMessage {
 }
 
 const message = textField()
-  .test("written", "Write your message first.", (text) => Boolean(text?.trim()))
-  .test("fits", `Shorten your message to ${MAX_SUPPORT_CHARACTERS} characters.`, (text) =>
-    fitsCharacters(text ?? "", MAX_SUPPORT_CHARACTERS),
+  .test("written", msg("Write your message first."), (text) => Boolean(text?.trim()))
+  .test(
+    "fits",
+    msg("Shorten your message to {limit, plural, one {# character} other {# characters}}.", {
+      limit: MAX_SUPPORT_CHARACTERS,
+    }),
+    (text) => fitsCharacters(text ?? "", MAX_SUPPORT_CHARACTERS),
   );
 
 const replyTo = textField()
   .nullable()
   .test(
     "email",
-    "Enter an address like name@example.com, or leave this empty.",
+    msg("Enter an address like name@example.com, or leave this empty."),
     (address) => !address?.trim() || EMAIL.test(address.trim()),
   );
 

@@ -25,7 +25,7 @@ export function ReportBanner({ note, message, onChange }: Props): ReactNode {
     );
   }
 
-  const quote = `“${text}”`;
+  const quote = t("“{note}”|a quoted note", { note: text });
   return message.includes(quote) ? (
     <Banner
       icon="note"

@@ -17,6 +17,7 @@ import {
 } from "@sincewe/protocol/support";
 
 import { Button, Group, LeaveGuard, LinkRow, Row, Screen, TextField } from "../ui";
+import { LicencesGroup } from "./LicencesGroup";
 import { ReportBanner } from "./ReportBanner";
 
 interface Props {
@@ -47,7 +48,7 @@ export function SupportForm({ reported, onSent }: Props): ReactNode {
 
   return (
     <Screen
-      title={reported ? t("Report a note") : t("Contact support")}
+      title={reported ? t("Report a note|as abusive") : t("Contact support")}
       exit="back"
       footer={
         <Button
@@ -87,16 +88,28 @@ export function SupportForm({ reported, onSent }: Props): ReactNode {
         onChangeText={form.handleChange("replyTo")}
       />
       <Group
-        title={t("Sent with it")}
-        footnote={`Nothing else from your counter, photos or notes is sent. We erase messages after ${SUPPORT_KEPT_DAYS} days.`}
+        title={t("Sent with it|heading: what goes with a message to support")}
+        footnote={t(
+          "Nothing else from your counter, photos or notes is sent. We erase messages after {days, plural, one {# day} other {# days}}.",
+          { days: SUPPORT_KEPT_DAYS },
+        )}
       >
         <Row label={t("App version")} value={device.appVersion} />
-        <Row label={t("Platform")} value={PLATFORM_NAMES[device.platform]} />
+        <Row label={t("Platform|iOS or Android")} value={PLATFORM_NAMES[device.platform]} />
       </Group>
-      {reported && (
-        <Group title={t("No more notes")} footnote={t("Leaving sharing stops all further notes.")}>
-          <LinkRow icon="pair" label={t("Open sharing")} onPress={() => router.push("/share")} />
+      {reported ? (
+        <Group
+          title={t("No more notes|heading: how to stop getting notes")}
+          footnote={t("Leaving sharing stops all further notes.")}
+        >
+          <LinkRow
+            icon="pair"
+            label={t("Open sharing|button: go to the Share screen")}
+            onPress={() => router.push("/share")}
+          />
         </Group>
+      ) : (
+        <LicencesGroup />
       )}
       <LeaveGuard
         when={![form.initialValues.message, ""].includes(form.values.message.trim())}

@@ -23,7 +23,9 @@ export function SupportScreen(): ReactNode {
       <EmptyState
         title={t("Your message is sent")}
         message={
-          replyTo ? `Thank you. We'll write back to ${replyTo}.` : t("Thank you for writing.")
+          replyTo
+            ? t("Thank you. We'll write back to {email}.", { email: replyTo })
+            : t("Thank you for writing.")
         }
         action={{ label: t("Go back"), onPress: goBack }}
       />

@@ -1,5 +1,5 @@
 import { Problem } from "@/domain/Problem";
-import { msg } from "@/locales";
+import { type Message, msg } from "@/locales";
 import { ServerError, type ServerFailure } from "@/services/ServerError";
 
 import type { Thunk } from "../types";
@@ -9,10 +9,16 @@ export interface SupportDraft {
   replyTo: string;
 }
 
-const ADVICE: Partial<Record<ServerFailure, string>> = {
-  offline: "We can't be reached. Check your connection and send it again.",
-  rate_limited: "Several messages came from here just now. Wait a while and send it again.",
-  unavailable: "Our server is having trouble. Send it again in a few minutes.",
+const FAILURES: Partial<Record<ServerFailure, Message>> = {
+  offline: msg(
+    "Your message wasn't sent. We can't be reached. Check your connection and send it again.",
+  ),
+  rate_limited: msg(
+    "Your message wasn't sent. Several messages came from here just now. Wait a while and send it again.",
+  ),
+  unavailable: msg(
+    "Your message wasn't sent. Our server is having trouble. Send it again in a few minutes.",
+  ),
 };
 
 /** The server keeps one message for each `id`, however often it is sent. */
@@ -21,10 +27,8 @@ export function sendToSupport(id: string, { message, replyTo }: SupportDraft): T
     try {
       await support.send({ id, message, replyTo: replyTo.trim() || null, appVersion, platform });
     } catch (cause) {
-      const advice = cause instanceof ServerError && ADVICE[cause.failure];
-      throw advice
-        ? new Problem(msg("Your message wasn't sent. {advice}", { advice }), { cause })
-        : cause;
+      const words = cause instanceof ServerError && FAILURES[cause.failure];
+      throw words ? new Problem(words, { cause }) : cause;
     }
   };
 }
