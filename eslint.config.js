@@ -21,12 +21,20 @@ const NOT_FOR_PEOPLE = {
     // A key, a path or a colour: no space, and no capital to begin with.
     "^[^A-Z\\s]\\S*$",
     "^[A-Z0-9_-]+$",
-    "^(SinceWe|Plus|SinceWe Plus|iCloud|Google Drive)$",
+    "^(SinceWe|Plus|SinceWe Plus|iCloud|Google Drive|Android)$",
     // SVG paths and transforms, and CSS values.
     "^[MLHVCSQTAZmlhvcsqtaz\\d\\s.,-]+$",
     "^(rgba?|translate|rotate|scale)\\(|\\dpx\\b",
   ],
   ignoreFunctions: ["*Error", "DamagedData", "log.*", "*.log.*"],
+};
+
+const NOT_FOR_PEOPLE_OUTSIDE_THE_APP = {
+  // A platform's key or a header's name: one word with a capital, a digit or a mark inside it.
+  ignore: [...NOT_FOR_PEOPLE.ignore, "^\\S+[A-Z\\d_]\\S*$"],
+  ignoreFunctions: [...NOT_FOR_PEOPLE.ignoreFunctions, "join"],
+  // Source code that prebuild writes.
+  ignoreNames: ["INFO_PLIST", "START_JAVASCRIPT"],
 };
 
 const noDev = { regex: "^@sincewe/dev|/dev/", message: "Only tests import dev/." };
@@ -115,9 +123,15 @@ export default defineConfig(
     },
   },
   {
-    files: ["frontend/src/**"],
+    files: ["frontend/src/**", "protocol/src/support.ts"],
     ignores: TESTS,
     plugins: { lingui },
     rules: { "lingui/no-unlocalized-strings": ["error", NOT_FOR_PEOPLE] },
+  },
+  {
+    files: ["frontend/{config,plugins}/**", "backend/src/pages/*", "backend/public/*.js"],
+    ignores: TESTS,
+    plugins: { lingui },
+    rules: { "lingui/no-unlocalized-strings": ["error", NOT_FOR_PEOPLE_OUTSIDE_THE_APP] },
   },
 );

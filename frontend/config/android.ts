@@ -3,44 +3,29 @@ import type { Widget } from "react-native-android-widget";
 import { PAGES } from "@sincewe/protocol/http";
 
 import { UNWANTED_PERMISSIONS, withoutReporting } from "./androidPrivacy";
+import { translator } from "./locales";
+import { withDefaultStrings } from "./nativeStrings";
 import type { PlatformConfig } from "./PlatformConfig";
+import { WIDGET_GALLERY } from "./systemTexts";
 import { withAndroidBuild } from "./withAndroidBuild";
 import { withLauncherAliases } from "./withLauncherAliases";
 import { MAIN_APP_ICON } from "../src/constants/appIcons";
 import { ANDROID_WIDGETS, APP_ID } from "../src/constants/appIds";
+import { WIDGET_KINDS } from "../src/domain/widget/kinds";
 
-const EVERY_WIDGET = {
+const WIDGETS = WIDGET_KINDS.map((kind): Widget => ({
+  name: ANDROID_WIDGETS[kind],
+  label: `@string/widget_${kind}_name`,
+  description: translator("en")(WIDGET_GALLERY[kind].description),
+  previewImage: `./assets/widgets/${kind}.png`,
   minWidth: "110dp",
   minHeight: "110dp",
+  targetCellWidth: kind === "notes" ? 4 : 2,
   targetCellHeight: 2,
   resizeMode: "horizontal|vertical",
   // The least that Android allows. Each update also syncs.
   updatePeriodMillis: 30 * 60_000,
-} as const;
-
-const WIDGETS: Widget[] = [
-  {
-    ...EVERY_WIDGET,
-    name: ANDROID_WIDGETS.counter,
-    description: "Your photo and your days together.",
-    previewImage: "./assets/widgets/counter.png",
-    targetCellWidth: 2,
-  },
-  {
-    ...EVERY_WIDGET,
-    name: ANDROID_WIDGETS.countdown,
-    description: "The days until your next date or milestone.",
-    previewImage: "./assets/widgets/countdown.png",
-    targetCellWidth: 2,
-  },
-  {
-    ...EVERY_WIDGET,
-    name: ANDROID_WIDGETS.notes,
-    description: "The latest note from your partner.",
-    previewImage: "./assets/widgets/notes.png",
-    targetCellWidth: 4,
-  },
-];
+}));
 
 export function androidConfig(server: URL): PlatformConfig {
   return {
@@ -66,6 +51,7 @@ export function androidConfig(server: URL): PlatformConfig {
     },
     plugins: [
       withAndroidBuild,
+      withDefaultStrings,
       withLauncherAliases,
       withoutReporting,
       ["react-native-android-widget", { widgets: WIDGETS }],

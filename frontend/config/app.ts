@@ -1,23 +1,19 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 
+import { LANGUAGES } from "@sincewe/protocol/language";
+
 import { version } from "../package.json";
 import { androidConfig } from "./android";
 import { iosConfig } from "./ios";
+import { nativeLocales } from "./nativeStrings";
 import type { Plugin } from "./PlatformConfig";
 import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "../src/constants/appIcons";
 import { APP_SCHEME } from "../src/constants/appIds";
 import { serverAddress } from "../src/constants/serverAddress";
 import { colors } from "../src/theme/colors";
 
-/** Several plugins write each of these, and `false` keeps them from asking. */
-const PERMISSIONS = {
-  cameraPermission:
-    "SinceWe uses the camera to take a photo note, and to scan your partner's invite code.",
-  photosPermission: "SinceWe puts the photos you choose on your counter, widgets and notes.",
-  savePhotosPermission: "SinceWe saves the cards and notes that you choose to Photos.",
-  faceIDPermission: "SinceWe uses Face ID to keep your counter and notes private.",
-  microphonePermission: false,
-};
+/** Two plugins would each ask for the microphone. The prompts that we need are in `ios.infoPlist`. */
+const NO_MICROPHONE = { microphonePermission: false };
 
 const ALTERNATE_ICONS = ALTERNATE_APP_ICONS.map(({ name, ground }) => ({
   name,
@@ -33,11 +29,12 @@ const PLUGINS: Plugin[] = [
   "expo-router",
   "expo-background-task",
   ["expo-alternate-app-icons", ALTERNATE_ICONS],
-  ["expo-camera", { ...PERMISSIONS, recordAudioAndroid: false }],
+  ["expo-camera", { ...NO_MICROPHONE, recordAudioAndroid: false }],
   ["expo-font", { fonts: ["./assets/fonts"] }],
-  ["expo-image-picker", PERMISSIONS],
-  ["expo-local-authentication", PERMISSIONS],
-  ["expo-media-library", { ...PERMISSIONS, granularPermissions: [] }],
+  ["expo-image-picker", NO_MICROPHONE],
+  "expo-local-authentication",
+  ["expo-localization", { supportedLocales: LANGUAGES }],
+  ["expo-media-library", { granularPermissions: [] }],
   [
     "expo-notifications",
     {
@@ -46,7 +43,7 @@ const PLUGINS: Plugin[] = [
       enableBackgroundRemoteNotifications: true,
     },
   ],
-  ["expo-secure-store", PERMISSIONS],
+  "expo-secure-store",
   [
     "expo-splash-screen",
     { image: "./assets/icons/splash.png", imageWidth: 180, backgroundColor: colors.ground },
@@ -68,6 +65,7 @@ export function appConfig({ config }: ConfigContext): ExpoConfig {
     backgroundColor: colors.ground,
     icon: `./assets/icons/${MAIN_APP_ICON.name}.png`,
     updates: { enabled: false },
+    locales: nativeLocales(),
     android: forAndroid.android,
     ios: forIos.ios,
     // An earlier plugin has the last word. Expo takes functions here, though its type has none.

@@ -1,3 +1,4 @@
+import { permissionStrings } from "./nativeStrings";
 import type { PlatformConfig } from "./PlatformConfig";
 import { withBackgroundLaunch } from "./withBackgroundLaunch";
 import { withWidgetResources } from "../plugins/withWidgetResources";
@@ -23,8 +24,11 @@ export function iosConfig(server: URL): PlatformConfig {
       // The first with StandBy, and with widgets that draw to their edges.
       deploymentTarget: "17.0",
       associatedDomains: [`applinks:${server.host}`],
-      // A phone's backup always holds the photos, so it must hold the records that name them.
-      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+      infoPlist: {
+        ...permissionStrings("en"),
+        // A phone's backup always holds the photos, so it must hold the records that name them.
+        RCTAsyncStorageExcludeFromBackup: false,
+      },
       entitlements: {
         // An App Group is a keychain group too.
         "com.apple.security.application-groups": [APP_GROUP],

@@ -1,3 +1,4 @@
+import { translator } from "../config/locales";
 import { DEFAULT_ACCENT } from "../src/domain/accents";
 import { plusDays } from "../src/domain/calendar";
 import { fitted, noteTemplates } from "../src/domain/notes/scenes";
@@ -21,20 +22,25 @@ interface Faces {
 }
 
 const SIZES = [...PHOTO_SIZES, ...LOCK_SIZES];
-const SAMPLE = { startDate: "2024-02-14", days: 520, partner: "Your partner", note: "Miss you" };
+const SAMPLE = { startDate: "2024-02-14", days: 520 };
 
 /** What an iPhone's widgets show with nothing from the app: in the gallery, and once placed. */
-export function builtInFaces(): Record<WidgetKind, Record<"sample" | "openApp", Faces>> {
+export function builtInFaces(
+  locale: string,
+): Record<WidgetKind, Record<"sample" | "openApp", Faces>> {
+  const t = translator(locale);
   const counter = { ...COUNTER_DEFAULTS, startDate: SAMPLE.startDate, createdAt: 0 };
   const subject = { counter, config: DEFAULT_WIDGET, photos: [], dates: [], isQuiet: false };
-  const look = lookOf({ ...subject, accent: DEFAULT_ACCENT, locale: "en-US" }, false);
+  const look = lookOf({ ...subject, accent: DEFAULT_ACCENT, locale }, false);
   const day = plusDays(SAMPLE.startDate, SAMPLE.days);
   const counting = (kind: CountingKind): Faces =>
     atEach((size) => previewOf(lookFor(kind, look, DEFAULT_WIDGET), day, size, []).face);
   const openApp = (kind: WidgetKind): Faces =>
     atEach((size) => openAppFace(size, WIDGET_ROUTES[kind]));
-  const { designs, slots } = noteTemplates(SAMPLE.partner, false);
-  const note = { design: designs.text, slots: { ...slots, ...fitted({ text: SAMPLE.note }) } };
+  const partner = t("Your partner|in place of a name, under a sample note");
+  const text = t("Miss you|a sample note");
+  const { designs, slots } = noteTemplates(partner, false);
+  const note = { design: designs.text, slots: { ...slots, ...fitted({ text }) } };
   return {
     counter: { sample: counting("counter"), openApp: openApp("counter") },
     countdown: { sample: counting("countdown"), openApp: openApp("countdown") },

@@ -3,7 +3,10 @@ import { join } from "node:path";
 
 import { type ConfigPlugin, withDangerousMod } from "expo/config-plugins";
 
+import { type Language, LANGUAGES } from "@sincewe/protocol/language";
+
 import { builtInFaces } from "./builtInFaces";
+import { galleryStrings } from "../config/nativeStrings";
 import { FONTS } from "../src/domain/widget/fonts";
 
 const FONT_FILES = Object.values(FONTS).map((name) => `${name}.ttf`);
@@ -22,7 +25,7 @@ const INFO_PLIST = `<?xml version="1.0" encoding="UTF-8"?>
 </plist>
 `;
 
-/** Gives the widget extension its fonts and built-in faces. Xcode bundles all of a target's folder. */
+/** Gives the widget extension its fonts, words and built-in faces. Xcode bundles its whole folder. */
 export const withWidgetResources: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     "ios",
@@ -41,7 +44,19 @@ async function writeResources(project: string): Promise<void> {
   for (const file of FONT_FILES) {
     await copyFile(join(project, "assets/fonts", file), join(generated, file));
   }
-  for (const [kind, faces] of Object.entries(builtInFaces())) {
-    await writeFile(join(generated, `${kind}.json`), JSON.stringify(faces));
+  for (const language of LANGUAGES) {
+    await writeLanguage(join(generated, `${language}.lproj`), language);
+  }
+}
+
+/** The system reads a resource from the folder of the app's language. */
+async function writeLanguage(folder: string, language: Language): Promise<void> {
+  await mkdir(folder);
+  const strings = Object.entries(galleryStrings(language)).map(
+    ([key, text]) => `${key} = "${text}";`,
+  );
+  await writeFile(join(folder, "Localizable.strings"), strings.join("\n"));
+  for (const [kind, faces] of Object.entries(builtInFaces(language))) {
+    await writeFile(join(folder, `${kind}.json`), JSON.stringify(faces));
   }
 }

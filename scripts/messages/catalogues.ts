@@ -11,6 +11,8 @@ const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 /** Each folder of catalogues, with the source that it translates. */
 export const SOURCES = {
   "frontend/src/locales": ["frontend/src", "protocol/src"],
+  "frontend/config/locales": ["frontend/config", "frontend/plugins"],
+  "backend/src/locales": ["backend/src"],
 };
 
 export function messagesIn(folders: string[]): MessageUse[] {

@@ -8,8 +8,11 @@ import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "@/constants/appIcons";
 import { ANDROID_WIDGETS, APP_SCHEME, launcherAlias } from "@/constants/appIds";
 import { FONTS } from "@/domain/widget/fonts";
 import { PAGES } from "@sincewe/protocol/http";
+import { LANGUAGES } from "@sincewe/protocol/language";
 
 import { type Autolinking, autolinking, type Library, prebuild, SERVER_HOST } from "./expo";
+import { translator } from "../../frontend/config/locales";
+import { WIDGET_GALLERY } from "../../frontend/config/systemTexts";
 
 /** docs/android.md gives the reason for each. */
 const PERMISSIONS = [
@@ -153,6 +156,30 @@ test.each(Object.values(ANDROID_WIDGETS))("%s resizes, updates and has a preview
     /resizeMode="horizontal\|vertical".*updatePeriodMillis="1800000"/s,
   );
   expect(inApp(`src/main/res/drawable/${resource}_preview.png`)).toSatisfy(existsSync);
+});
+
+test("Settings offers each language for the app", () => {
+  expect(text(inApp(MANIFEST))).toContain('android:localeConfig="@xml/locales_config"');
+  const offered = text(inApp("src/main/res/xml/locales_config.xml")).match(/(?<=name=")[^"]+/g);
+  expect(offered).toEqual(LANGUAGES);
+});
+
+test.each([
+  ["values", "en"] as const,
+  ...LANGUAGES.map((language) => [`values-b+${language.replace("-", "+")}`, language] as const),
+])("%s has the widget picker's names and descriptions in %s", async (folder, language) => {
+  const t = translator(language);
+  const path = inApp(`src/main/res/${folder}/strings.xml`);
+  const { resources } = await AndroidConfig.Resources.readResourcesXMLAsync({ path });
+  const strings = resources.string?.map(({ $, _ }) => ({ ...$, text: _.replace(/^"|"$/g, "") }));
+  for (const [kind, { name, description }] of Object.entries(WIDGET_GALLERY)) {
+    expect(strings).toContainEqual({ name: `widget_${kind}_name`, text: t(name) });
+    expect(strings).toContainEqual({ name: `widget_${kind}_description`, text: t(description) });
+    expect(text(inApp(MANIFEST))).toContain(`android:label="@string/widget_${kind}_name"`);
+    expect(text(inApp(`src/main/res/xml/widgetprovider_${kind}.xml`))).toContain(
+      `"@string/widget_${kind}_description"`,
+    );
+  }
 });
 
 test("widgets have their fonts, and notifications their icon", () => {

@@ -2,15 +2,24 @@ import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import Plist from "@expo/plist";
-import { beforeAll, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 
 import { ALTERNATE_APP_ICONS } from "@/constants/appIcons";
 import { APP_GROUP, APP_ID } from "@/constants/appIds";
 import { EXTENSION_KEY_ITEM } from "@/domain/notes/pushCard";
 import { FONTS } from "@/domain/widget/fonts";
+import { LANGUAGES } from "@sincewe/protocol/language";
+import { FIXED_ALERT_WORDS } from "@sincewe/protocol/push";
 
 import { autolinking, prebuild, SERVER_HOST } from "./expo";
 import { run } from "./run";
+import { translator } from "../../frontend/config/locales";
+import {
+  PERMISSION_PROMPTS,
+  UNOPENED_NOTE,
+  WIDGET_GALLERY,
+} from "../../frontend/config/systemTexts";
+import { builtInFaces } from "../../frontend/plugins/builtInFaces";
 
 const GROUPS = { "com.apple.security.application-groups": [APP_GROUP] };
 
@@ -68,12 +77,7 @@ test("Swift names the same group and keychain item as TypeScript", async () => {
 test("the app asks for no needless permission, and gives its own reason for each", async () => {
   const info = await plist("ios/SinceWe/Info.plist");
   const asked = Object.keys(info).filter((key) => key.endsWith("UsageDescription"));
-  expect(asked.sort()).toEqual([
-    "NSCameraUsageDescription",
-    "NSFaceIDUsageDescription",
-    "NSPhotoLibraryAddUsageDescription",
-    "NSPhotoLibraryUsageDescription",
-  ]);
+  expect(asked.sort()).toEqual(Object.keys(PERMISSION_PROMPTS));
   for (const key of asked) expect(info[key]).toMatch(/^SinceWe /);
 });
 
@@ -122,12 +126,46 @@ test("the app has every font and icon", async () => {
   for (const { name } of ALTERNATE_APP_ICONS) expect(images).toContain(`${name}.appiconset`);
 });
 
-test("the widgets have their fonts and built-in faces", async () => {
+test("the widgets have their fonts, and no face outside a language's folder", async () => {
   const fonts = Object.values(FONTS).map((name) => `${name}.ttf`);
   expect((await plist("targets/widgets/Info.plist")).UIAppFonts).toEqual(fonts);
   expect((await readdir(join(project, "targets/widgets/Generated"))).sort()).toEqual(
-    [...fonts, "counter.json", "countdown.json", "notes.json"].sort(),
+    [...fonts, ...LANGUAGES.map((language) => `${language}.lproj`)].sort(),
   );
+});
+
+test("Settings offers each language for the app", async () => {
+  expect((await plist("ios/SinceWe/Info.plist")).CFBundleLocalizations).toEqual(LANGUAGES);
+});
+
+describe.each(LANGUAGES)("in %s", (language) => {
+  const t = translator(language);
+
+  test("the app has its permission prompts, and the words of a push", async () => {
+    const strings = async (name: string): Promise<string> => {
+      const file = `${language}.lproj/${name}.strings`;
+      expect(await text("ios/SinceWe.xcodeproj/project.pbxproj")).toContain(file);
+      return text(`ios/SinceWe/Supporting/${file}`);
+    };
+    expect((await strings("InfoPlist")).split("\n")).toEqual(
+      Object.entries(PERMISSION_PROMPTS).map(([key, prompt]) => `${key} = "${t(prompt)}";`),
+    );
+    expect(await strings("Localizable")).toBe(
+      `"${FIXED_ALERT_WORDS.body}" = "${t(UNOPENED_NOTE)}";`,
+    );
+  });
+
+  test("the widgets have their names, descriptions and built-in faces", async () => {
+    const folder = `targets/widgets/Generated/${language}.lproj`;
+    const strings = await text(`${folder}/Localizable.strings`);
+    for (const [kind, { name, description }] of Object.entries(WIDGET_GALLERY)) {
+      expect(strings).toContain(`widget_${kind}_name = "${t(name)}";`);
+      expect(strings).toContain(`widget_${kind}_description = "${t(description)}";`);
+    }
+    for (const [kind, faces] of Object.entries(builtInFaces(language))) {
+      expect(await text(`${folder}/${kind}.json`)).toBe(JSON.stringify(faces));
+    }
+  });
 });
 
 test("our native modules are linked", async () => {

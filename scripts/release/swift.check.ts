@@ -85,7 +85,9 @@ test.each([
   ["countdown", SIZES, "Countdown: 2 years"],
   ["notes", NOTE_SIZES, "Miss you"],
 ] as const)("the %s widget reads its built-in faces", async (kind, sizes, sample) => {
-  const ask = await swiftBuild.container(new Map([["faces", jsonToBytes(builtInFaces()[kind])]]));
+  const ask = await swiftBuild.container(
+    new Map([["faces", jsonToBytes(builtInFaces("en")[kind])]]),
+  );
   for (const size of sizes) {
     const faces = await ask({ kind, size, now: 0, timeZone: "UTC", builtIn: "faces" });
     expect(faces.map(({ label }) => label)).toEqual([

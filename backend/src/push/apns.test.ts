@@ -69,7 +69,7 @@ test("an alert has fixed words and the sealed note, under a signed token", async
   });
   expect(request.payload.body).toEqual(note);
   expect(request.payload.aps).toMatchObject({
-    alert: { title: "SinceWe", body: "Your partner left you a note." },
+    alert: { title: "SinceWe", "loc-key": "Your partner left you a note." },
     "mutable-content": 1,
   });
 

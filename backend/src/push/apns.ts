@@ -8,7 +8,8 @@ import { faultOf } from "../fault";
 import type { PushSender } from "./PushSender";
 
 const ALERT = {
-  alert: FIXED_ALERT_WORDS,
+  // The phone looks the key up in its own language. An app with no translations shows the key.
+  alert: { title: FIXED_ALERT_WORDS.title, "loc-key": FIXED_ALERT_WORDS.body },
   sound: "default",
   "thread-id": "notes",
   "mutable-content": 1,
