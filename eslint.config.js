@@ -22,6 +22,9 @@ const NOT_FOR_PEOPLE = {
     "^[^A-Z\\s]\\S*$",
     "^[A-Z0-9_-]+$",
     "^(SinceWe|Plus|SinceWe Plus|iCloud|Google Drive|Android)$",
+    // The names of errors, and a calendar file's rules.
+    "^(Problem|DamagedData)$",
+    "^FREQ=",
     // SVG paths and transforms, and CSS values.
     "^[MLHVCSQTAZmlhvcsqtaz\\d\\s.,-]+$",
     "^(rgba?|translate|rotate|scale)\\(|\\dpx\\b",

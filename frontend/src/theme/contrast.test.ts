@@ -23,7 +23,7 @@ test.each(["text", "secondary", "muted", "gold", "green", "danger"])(
   (name) => expect(worstContrast(colors[name], SURFACES)).toBeGreaterThanOrEqual(4.5),
 );
 
-describe.each(Object.values(ACCENTS))("the $title accent", ({ text, shape, gradient }) => {
+describe.each(Object.entries(ACCENTS))("the %s accent", (_, { text, shape, gradient }) => {
   test("can be read as text", () => {
     expect(worstContrast(text, SURFACES)).toBeGreaterThanOrEqual(4.5);
   });

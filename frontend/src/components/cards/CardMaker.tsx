@@ -109,7 +109,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
             return (
               <Swatch
                 key={name}
-                label={ACCENTS[name].title}
+                label={t(ACCENTS[name].title)}
                 color={ACCENTS[name].shape}
                 selected={ACCENTS[name] === accent}
                 locked={locked}

@@ -1,7 +1,14 @@
 import type { ReactNode } from "react";
 import { Text as NativeText } from "react-native";
 
-import { dayCount, formatAmount, formatYearsMonthsDays, yearsMonthsDays } from "@/domain/calendar";
+import {
+  dayCount,
+  formatAmount,
+  formatYearsMonthsDays,
+  splitAtUnits,
+  spokenYearsMonthsDays,
+  yearsMonthsDays,
+} from "@/domain/calendar";
 import type { Counter } from "@/domain/records/model";
 import { widthInEms } from "@/domain/widget/text/measure";
 import { useAppSelector } from "@/hooks/useStore";
@@ -30,15 +37,11 @@ export function CountText({ counter, width }: Props): ReactNode {
   const count = inDays
     ? formatAmount(dayCount(counter, today), "day", locale)
     : formatYearsMonthsDays(span, locale);
-  const spokenSpan = [
-    formatAmount(span.years, "year", locale),
-    formatAmount(span.months, "month", locale),
-    formatAmount(span.days, "day", locale),
-  ].join(", ");
 
-  const runs = count
-    .split(/( ?[a-z]+)/)
-    .map((text, index) => ({ text, scale: index % 2 ? UNIT_SCALE : 1 }));
+  const runs = splitAtUnits(count).map((text, index) => ({
+    text,
+    scale: index % 2 ? UNIT_SCALE : 1,
+  }));
   const ems = runs.reduce(
     (sum, { text, scale }) => sum + widthInEms(text, fonts.number) * scale,
     0,
@@ -54,7 +57,7 @@ export function CountText({ counter, width }: Props): ReactNode {
       allowFontScaling={false}
       testID="count"
       role="heading"
-      aria-label={inDays ? count : spokenSpan}
+      aria-label={inDays ? count : spokenYearsMonthsDays(span, locale)}
       style={{ fontSize: size, lineHeight, height: lineHeight }}
     >
       {runs.map(({ text, scale }, index) =>

@@ -3,9 +3,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
+import { labelText } from "@/domain/label";
+import { widthInEms } from "@/domain/widget/text/measure";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale } from "@/store/phone/slice";
-import { colors, radii, space, withAlpha } from "@/theme";
+import { colors, radii, space, typography, withAlpha } from "@/theme";
 
 import { Text, ThreadFrame } from "../ui";
 import { type Counting, CountText } from "./CountText";
@@ -54,6 +56,8 @@ export function CounterCard({
   const locale = useAppSelector(selectLocale);
   const { width } = useWindowDimensions();
   const start = formatDay(counter.startDate, locale, "short").replaceAll(" ", NO_BREAK_SPACE);
+  // The date never breaks, so a long one sends `aside` to the next line.
+  const flexBasis = widthInEms(start, typography.label.fontFamily) * typography.label.fontSize;
   return (
     <ThreadFrame
       marked={marked}
@@ -65,12 +69,12 @@ export function CounterCard({
           <View style={styles.top}>{children}</View>
           <LinearGradient {...SHADE} style={styles.words}>
             <Text variant="strong" tone="white">
-              {counter.label}
+              {labelText(counter.label, locale)}
             </Text>
             <CountText counter={counter} width={width - (space.gutter + space.xl) * 2} />
             <View style={styles.foot}>
-              <Text variant="label" style={styles.start}>
-                {sinceLine(counter.label, start)}
+              <Text variant="label" style={[styles.start, { flexBasis }]}>
+                {sinceLine(counter.label, start, locale)}
               </Text>
               {aside}
             </View>
@@ -104,7 +108,7 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
   },
   words: { paddingHorizontal: space.xl, paddingTop: 64, paddingBottom: space.lg },
-  start: { flexGrow: 1, flexBasis: 88 },
+  start: { flexGrow: 1 },
   foot: {
     flexDirection: "row",
     flexWrap: "wrap",

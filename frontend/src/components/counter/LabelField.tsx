@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { OFFERED_LABELS } from "@/domain/label";
+import { labelText, OFFERED_LABELS, offeredLabel } from "@/domain/label";
 import { TEXT_LIMITS } from "@/domain/records/limits";
+import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { selectLocale } from "@/store/phone/slice";
 
 import { Chip, Field, Options, TextField } from "../ui";
 import type { CounterFormik } from "./useCounterForm";
@@ -14,9 +16,10 @@ interface Props {
 
 export function LabelField({ form }: Props): ReactNode {
   const t = useTranslate();
+  const locale = useAppSelector(selectLocale);
   const { label } = form.values;
-  const [isOwn, setIsOwn] = useState(!OFFERED_LABELS.some((suggested) => suggested === label));
-  // Kept apart, so that trying a suggestion doesn't lose what was typed.
+  const [isOwn, setIsOwn] = useState(offeredLabel(label) === null);
+  // Kept apart, so that trying an offered label doesn't lose what was typed.
   const [typed, setTyped] = useState(isOwn ? label : "");
 
   function choose(text: string, own: boolean): void {
@@ -27,20 +30,20 @@ export function LabelField({ form }: Props): ReactNode {
 
   return (
     <>
-      <Field label={t("Label")}>
-        <Options label={t("Label")}>
-          {OFFERED_LABELS.map((suggested) => (
+      <Field label={t("Label|noun: the words above the count")}>
+        <Options label={t("Label|noun: the words above the count")}>
+          {OFFERED_LABELS.map((offered) => (
             <Chip
               style={styles.half}
-              key={suggested}
-              label={suggested}
-              selected={!isOwn && suggested === label}
-              onPress={() => choose(suggested, false)}
+              key={offered}
+              label={labelText(offered, locale)}
+              selected={!isOwn && offered === label}
+              onPress={() => choose(offered, false)}
             />
           ))}
           <Chip
             style={styles.half}
-            label={t("Your own")}
+            label={t("Your own|a label")}
             selected={isOwn}
             onPress={() => choose(typed, true)}
           />
@@ -49,7 +52,7 @@ export function LabelField({ form }: Props): ReactNode {
       {isOwn && (
         <TextField
           label={t("Your words")}
-          placeholder={t("Since that night")}
+          placeholder={t("Since that night|an example of a label")}
           value={typed}
           limit={TEXT_LIMITS.label}
           autoFocus={!typed}

@@ -14,11 +14,6 @@ import { editCounter } from "@/store/records/thunks";
 import { selectPartner } from "@/store/sharing/selectors";
 import { space } from "@/theme";
 
-const FORMATS = [
-  { value: "days", label: "Days" },
-  { value: "ymd", label: "Years, months, days" },
-] as const;
-
 export function CountingGroup(): ReactNode {
   const t = useTranslate();
   const { run } = useCommand();
@@ -38,12 +33,15 @@ export function CountingGroup(): ReactNode {
 
   return (
     <Group
-      title={t("Counting")}
+      title={t("Counting|heading: how the days are counted")}
       footnote={isShared ? t("These apply on both your phones.") : undefined}
     >
       <Segments
         label={t("Count format")}
-        options={FORMATS}
+        options={[
+          { value: "days", label: t("Days|a way to count; at most 6 letters") },
+          { value: "ymd", label: t("Years, months, days") },
+        ]}
         value={counter.countFormat}
         onChange={(countFormat) => save({ countFormat })}
         style={styles.formats}

@@ -9,6 +9,7 @@ import { TEXT_LIMITS } from "@/domain/records/limits";
 import { DATE_KINDS, type DateKind } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg } from "@/locales";
 import { selectToday } from "@/store/phone/slice";
 import { selectAllowance } from "@/store/plus/selectors";
 
@@ -16,22 +17,26 @@ interface Props {
   form: FormikProps<DateForm>;
 }
 
-const KINDS: Record<DateKind, { label: string; hint: string; example: string }> = {
-  anniversary: { label: "Anniversary", hint: "Comes round every year.", example: "Our first kiss" },
+const KINDS: Record<DateKind, { label: Message; hint: Message; example: Message }> = {
+  anniversary: {
+    label: msg("Anniversary|a kind of date, not a birthday"),
+    hint: msg("Comes round every year."),
+    example: msg("Our first kiss"),
+  },
   countdown: {
-    label: "Countdown",
-    hint: "Happens once, then joins Our story.",
-    example: "Trip to Lisbon",
+    label: msg("Countdown|a kind of date"),
+    hint: msg("Happens once, then joins Our story."),
+    example: msg("Trip to Lisbon"),
   },
   milestone: {
-    label: "Milestone",
-    hint: "Happens once, then counts the days since.",
-    example: "Moved in together",
+    label: msg("Milestone|a kind of date"),
+    hint: msg("Happens once, then counts the days since."),
+    example: msg("Moved in together"),
   },
   birthday: {
-    label: "Birthday",
-    hint: "Comes round every year. The year is optional.",
-    example: "Mia's birthday",
+    label: msg("Birthday|a kind of date"),
+    hint: msg("Comes round every year. The year is optional."),
+    example: msg("Mia's birthday"),
   },
 };
 
@@ -63,19 +68,19 @@ export function DateFields({ form }: Props): ReactNode {
     <>
       <TextField
         label={t("Title")}
-        placeholder={KINDS[values.kind].example}
+        placeholder={t(KINDS[values.kind].example)}
         returnKeyType="done"
         limit={TEXT_LIMITS.title}
         value={values.title}
         error={errors.title}
         onChangeText={set("title")}
       />
-      <Field label={t("Type")} hint={KINDS[values.kind].hint}>
-        <Options label={t("Type")}>
+      <Field label={t("Type|noun: the kind of date")} hint={t(KINDS[values.kind].hint)}>
+        <Options label={t("Type|noun: the kind of date")}>
           {DATE_KINDS.map((kind) => (
             <Chip
               key={kind}
-              label={KINDS[kind].label}
+              label={t(KINDS[kind].label)}
               selected={kind === values.kind}
               onPress={() => set("kind")(kind)}
               style={styles.half}
@@ -84,7 +89,7 @@ export function DateFields({ form }: Props): ReactNode {
         </Options>
       </Field>
       <DayField
-        label={t("Date")}
+        label={t("Date|a day of the calendar")}
         value={values.date}
         error={errors.date}
         onChange={(date) => void form.setValues((now) => withDate(now, date, today))}
@@ -105,12 +110,12 @@ export function DateFields({ form }: Props): ReactNode {
       )}
       <Group title={t("Reminders")}>
         <SwitchRow
-          label={t("On the day")}
+          label={t("On the day|when to be reminded")}
           value={values.remindOnDay}
           onChange={set("remindOnDay")}
         />
-        {plusSwitch("remind3", "earlyReminders", "3 days before")}
-        {plusSwitch("remind7", "earlyReminders", "7 days before")}
+        {plusSwitch("remind3", "earlyReminders", t("3 days before"))}
+        {plusSwitch("remind7", "earlyReminders", t("7 days before"))}
       </Group>
       <Group>{plusSwitch("showOnWidget", "dateOnWidget", t("Show on the widget"))}</Group>
     </>

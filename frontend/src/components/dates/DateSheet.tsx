@@ -67,7 +67,7 @@ export function DateSheet({ own, onSaved, onGone }: Props): ReactNode {
         <Banner kind="warning" icon="trash" title={t("This date was deleted on the other phone")} />
       )}
       <SaveOrDelete
-        label={isDeletedElsewhere ? t("Add it again") : t("Save date")}
+        label={isDeletedElsewhere ? t("Add it again|a date") : t("Save date")}
         busy={busy || deleting.busy}
         disabled={!open}
         onSave={form.handleSubmit}

@@ -24,9 +24,11 @@ export function DatesScreen(): ReactNode {
 
   return (
     <Screen
-      title={t("Dates")}
+      title={t("Dates|heading: the couple's special days, at most 10 letters")}
       scroll={false}
-      action={<Button label={t("Add")} icon="plus" compact onPress={add} />}
+      action={
+        <Button label={t("Add|a date; at most 8 letters")} icon="plus" compact onPress={add} />
+      }
     >
       <Afterwards>
         <Timeline revealKey={savedId} onEdit={edit} />

@@ -18,7 +18,11 @@ export function OurYearCard(): ReactNode {
       <View style={styles.words}>
         <Text variant="strong">{t("Our Year")}</Text>
         <Text variant="detail" tone="secondary">
-          {years === 0 ? t("Your first year, so far") : `Look back on year ${years}`}
+          {years === 0
+            ? t("Your first year, so far")
+            : t("Look back on year {year, number}|their 1st, 2nd or 3rd year together", {
+                year: years,
+              })}
         </Text>
       </View>
       <Icon name="chevron-right" size={18} tone="muted" />

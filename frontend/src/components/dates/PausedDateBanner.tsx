@@ -30,8 +30,10 @@ export function PausedDateBanner({ own }: Props): ReactNode {
     <Banner
       icon="lock"
       title={t("This date is paused")}
-      message={`Without Plus, only “${active[0].title}” reminds you. You can swap them at any time.`}
-      action={{ label: t("Make this one active"), busy, onPress: activate }}
+      message={t("Without Plus, only “{title}” reminds you. You can swap them at any time.", {
+        title: active[0].title,
+      })}
+      action={{ label: t("Make this one active|a date"), busy, onPress: activate }}
     />
   );
 }

@@ -33,7 +33,7 @@ export function RemindersGroup(): ReactNode {
       <Group title={t("Reminders")}>
         {/* An iPhone's wheels unfold beneath the field, and need the group's whole width. */}
         <View style={styles.time}>
-          <Field label={t("Time")}>
+          <Field label={t("Time|of day")}>
             <TimePicker
               label={t("Reminder time")}
               minuteOfDay={(saving.busy ? picked : null) ?? reminderMinute}

@@ -22,8 +22,8 @@ interface Props {
 }
 
 function keyOf(item: StoryItem): string {
-  if (typeof item !== "object") return `heading ${item}`;
-  return "memories" in item ? `memories ${item.occasionKey}` : item.occasion.key;
+  if (typeof item !== "object") return `heading-${item}`;
+  return "memories" in item ? `memories-${item.occasionKey}` : item.occasion.key;
 }
 
 function kindOf(item: StoryItem): string {

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Text, ThreadLine } from "@/components/ui";
 import type { TextProps } from "@/components/ui/Text";
 import type { Phase } from "@/domain/milestones/timeline";
+import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg } from "@/locales";
 import { space } from "@/theme";
 
 interface Props {
@@ -11,15 +13,24 @@ interface Props {
   of: Phase | number;
 }
 
-const HEADINGS: Record<Phase, TextProps> = {
-  today: { children: "Today", tone: "gold" },
-  ahead: { children: "Coming up" },
-  since: { children: "Counting up" },
-  over: { children: "Our story", variant: "display", tone: "text" },
+const TITLES: Record<Phase, Message> = {
+  today: msg("Today"),
+  ahead: msg("Coming up|heading over the days ahead"),
+  since: msg("Counting up|heading over dates that count the days since"),
+  over: msg("Our story"),
+};
+
+const LOOKS: Partial<Record<Phase, TextProps>> = {
+  today: { tone: "gold" },
+  over: { variant: "display", tone: "text" },
 };
 
 export function TimelineHeading({ of }: Props): ReactNode {
-  const heading = typeof of === "number" ? { children: of, style: styles.year } : HEADINGS[of];
+  const t = useTranslate();
+  const heading =
+    typeof of === "number"
+      ? { children: of, style: styles.year }
+      : { children: t(TITLES[of]), ...LOOKS[of] };
   return (
     <View style={styles.row}>
       <ThreadLine />
@@ -30,6 +41,6 @@ export function TimelineHeading({ of }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.md },
-  title: { paddingTop: space.xxl, paddingBottom: space.xs },
+  title: { flexShrink: 1, paddingTop: space.xxl, paddingBottom: space.xs },
   year: { paddingTop: space.md },
 });

@@ -10,6 +10,7 @@ import type { TimelineEntry } from "@/domain/milestones/timeline";
 import { entryWords } from "@/domain/milestones/words";
 import type { OwnDate } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectIsQuiet } from "@/store/dates/selectors";
 import { selectLocale } from "@/store/phone/slice";
 import { fonts, sizes, space } from "@/theme";
@@ -24,6 +25,7 @@ interface Props {
 }
 
 export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: Props): ReactNode {
+  const t = useTranslate();
   const { occasion, phase, status } = entry;
   const { title, detail, count, unit, spoken } = entryWords(entry, useAppSelector(selectLocale));
   const stacked = useIsCramped();
@@ -61,7 +63,12 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
           <Text variant="display" tone={lit ? "accent" : countTone} style={styles.number}>
             {count}
           </Text>
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1.3}
+            style={!stacked && styles.unit}
+          >
             {unit}
           </Text>
         </View>
@@ -70,7 +77,7 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
         {isOwn(occasion) ? (
           <IconButton
             icon="pencil"
-            label={`Edit ${title}`}
+            label={t("Edit {title}|the title is the couple's name for a date", { title })}
             variant="plain"
             tone="secondary"
             onPress={() => onEdit(occasion.own)}
@@ -78,7 +85,10 @@ export const TimelineRow = memo(function TimelineRow({ entry, isNext, onEdit }: 
         ) : phase !== "ahead" ? (
           <IconButton
             icon="book"
-            label={`Memories of ${title}`}
+            label={t(
+              "Memories of {title}|the title is a name such as “100 days”, and can't be inflected",
+              { title },
+            )}
             variant="plain"
             tone="secondary"
             onPress={() => router.navigate(memoryRoute(occasion.key))}
@@ -102,7 +112,8 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   bigTitle: { fontFamily: fonts.number, fontSize: 24, lineHeight: 30 },
-  count: { alignItems: "flex-end" },
+  count: { maxWidth: "45%", alignItems: "flex-end" },
+  unit: { textAlign: "right" },
   number: { fontSize: 22, lineHeight: 28 },
   end: { width: sizes.target, alignItems: "center", marginRight: -space.sm },
 });

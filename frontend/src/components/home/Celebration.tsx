@@ -30,7 +30,7 @@ export function Celebration({ occasion, label }: Props): ReactNode {
     <LinearGradient role="group" aria-label={t("Today")} colors={gradient} style={styles.band}>
       <View style={styles.words}>
         <Text variant="eyebrow" tone="white">
-          {occasionGreeting(occasion)}
+          {t(occasionGreeting(occasion))}
         </Text>
         <Text role="heading" variant="heading" tone="white" style={styles.headline}>
           {occasionHeadline(occasion, label, locale)}

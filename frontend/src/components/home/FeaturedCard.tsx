@@ -26,11 +26,6 @@ interface Props {
   occasion: Occasion | undefined;
 }
 
-const FORMATS = [
-  { value: "days", label: "Days" },
-  { value: "ymd", label: "Y/M/D", spoken: "Y/M/D: years, months and days" },
-] as const;
-
 export function FeaturedCard({ occasion }: Props): ReactNode {
   const t = useTranslate();
   const counter = useAppSelector(selectCounter);
@@ -41,8 +36,15 @@ export function FeaturedCard({ occasion }: Props): ReactNode {
 
   const toggle = (
     <Segments
-      label={t("Count in")}
-      options={FORMATS}
+      label={t("Count in|spoken name of the choice between days and Y/M/D")}
+      options={[
+        { value: "days", label: t("Days|a way to count; at most 6 letters") },
+        {
+          value: "ymd",
+          label: t("Y/M/D|years, months and days; at most 6 letters"),
+          spoken: t("Y/M/D: years, months and days"),
+        },
+      ]}
       value={counter.countFormat}
       onChange={(countFormat) =>
         run(editCounter({ countFormat }), msg("Couldn't change the format. Try again."))

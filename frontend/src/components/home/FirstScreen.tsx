@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectCelebrations, selectIsQuiet } from "@/store/dates/selectors";
-import { selectPartnerName } from "@/store/notes/selectors";
+import { selectPartner } from "@/store/sharing/selectors";
 import { selectUnreadNote } from "@/store/unread/selectors";
 import { space } from "@/theme";
 
@@ -28,9 +29,10 @@ const TILES_PEEK = 48;
 
 /** What Home shows without scrolling. The photo takes whatever room today's news leaves. */
 export function FirstScreen({ children }: Props): ReactNode {
+  const t = useTranslate();
   const [featured, ...others] = useAppSelector(selectCelebrations).slice(0, MOST_CELEBRATIONS);
   const unread = useAppSelector(selectUnreadNote);
-  const partner = useAppSelector(selectPartnerName);
+  const name = useAppSelector((state) => selectPartner(state)?.nickname);
   const quiet = useAppSelector(selectIsQuiet);
   const room = useWindowDimensions().height - useSafeAreaInsets().top - useBottomInset();
 
@@ -42,7 +44,11 @@ export function FirstScreen({ children }: Props): ReactNode {
       </RiseIn>
       {unread && (
         <RiseIn key={unread.id} order={1}>
-          <NoteCard note={unread} caption={`New note from ${partner}`} icon="note" />
+          <NoteCard
+            note={unread}
+            caption={name ? t("New note from {name}", { name }) : t("New note from your partner")}
+            icon="note"
+          />
         </RiseIn>
       )}
       <RiseIn order={1} style={styles.occasions}>

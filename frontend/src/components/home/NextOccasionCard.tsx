@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatAmount, formatDay } from "@/domain/calendar";
+import { formatDay } from "@/domain/calendar";
 import { occasionTitle } from "@/domain/milestones/occasions";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
@@ -18,16 +18,20 @@ export function NextOccasionCard(): ReactNode {
   const next = useAppSelector(selectNextOccasion);
   if (!next) return null;
 
-  const { previous, occasion, daysLeft, progress } = next;
-  const when = daysLeft === 0 ? "today" : `in ${formatAmount(daysLeft, "day", locale)}`;
+  const { previous, occasion, daysLeft: days, progress } = next;
+  const title = occasionTitle(occasion, locale);
+  const line =
+    days === 0
+      ? t("Next: {title}, today", { title })
+      : t("Next: {title}, {days, plural, one {in # day} other {in # days}}", { title, days });
 
   return (
     <Card onPress={() => router.navigate("/dates")} style={styles.card}>
-      <Text variant="strong">{`Next: ${occasionTitle(occasion, locale)}, ${when}`}</Text>
+      <Text variant="strong">{line}</Text>
       <ThreadProgress progress={progress} />
       <View style={styles.ends}>
         <Text variant="caption" tone="muted" numberOfLines={1} style={styles.previous}>
-          {previous ? occasionTitle(previous, locale) : t("The start")}
+          {previous ? occasionTitle(previous, locale) : t("The start|of the relationship")}
         </Text>
         <Text variant="caption" tone="secondary">
           {formatDay(occasion.day, locale, "withWeekday")}

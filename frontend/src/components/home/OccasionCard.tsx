@@ -21,7 +21,7 @@ export function OccasionCard({ occasion }: Props): ReactNode {
   const title = occasionTitle(occasion, useAppSelector(selectLocale));
   return (
     <TodayCard
-      spoken={`Also today: ${title}`}
+      spoken={t("Also today: {title}", { title })}
       icon={isBirthday(occasion) ? "cake" : "sparkle"}
       caption={t("Also today")}
       onPress={() => router.navigate(cardRoute(occasion))}

@@ -20,17 +20,20 @@ export function OnThisDayCard(): ReactNode {
     selectMemoryPhoto(state, recalled && "memory" in recalled ? recalled.memory : null),
   );
   if (!recalled) return null;
-  if ("note" in recalled)
+
+  const when = t(recalled.when);
+  if ("note" in recalled) {
     return (
       <NoteCard
         note={recalled.note}
-        caption={recalled.when}
+        caption={when}
         icon="heart"
         route={threadRoute(recalled.note)}
       />
     );
+  }
 
-  const { when, title, occasionKey, memory } = recalled;
+  const { title, occasionKey, memory } = recalled;
   return (
     <TodayCard
       spoken={`${when}: ${title}. ${memory.text}`}

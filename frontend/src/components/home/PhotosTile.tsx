@@ -19,7 +19,9 @@ export function PhotosTile(): ReactNode {
   const photos = useAppSelector(selectPhotos);
   const locale = useAppSelector(selectLocale);
   const title =
-    photos.length > 0 ? formatAmount(photos.length, "photo", locale) : t("Add your first");
+    photos.length > 0
+      ? formatAmount(photos.length, "photo", locale)
+      : t("Add your first|photo; in a narrow tile");
   return (
     <Tile eyebrow={t("Photos")} icon="photo" title={title} onPress={() => router.push("/photos")}>
       <View style={styles.prints}>

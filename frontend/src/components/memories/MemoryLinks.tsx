@@ -5,6 +5,7 @@ import { formatDay } from "@/domain/calendar";
 import { memorableOccasions, memoryRoute, occasionKeyOf } from "@/domain/memories/memoryDays";
 import type { OwnDate } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 
 import { Group, LinkRow } from "../ui";
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function MemoryLinks({ own }: Props): ReactNode {
+  const t = useTranslate();
   const today = useAppSelector(selectToday);
   const locale = useAppSelector(selectLocale);
   return (
@@ -22,7 +24,7 @@ export function MemoryLinks({ own }: Props): ReactNode {
         <LinkRow
           key={occasion.day}
           icon="book"
-          label={`Memories of ${formatDay(occasion.day, locale, "short")}`}
+          label={t("Memories of {date}", { date: formatDay(occasion.day, locale, "short") })}
           onPress={() => router.navigate(memoryRoute(occasionKeyOf(occasion)))}
         />
       ))}

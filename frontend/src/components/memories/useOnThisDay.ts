@@ -4,6 +4,7 @@ import { recall } from "@/domain/memories/onThisDay";
 import { involves } from "@/domain/notes/note";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import type { Message } from "@/locales";
 import {
   findRecalledNotes,
   type RecalledMemory,
@@ -12,14 +13,13 @@ import {
 } from "@/store/memories/onThisDay";
 import { selectPair } from "@/store/notes/selectors";
 import { selectNotesRevision } from "@/store/notes/slice";
-import { selectLocale, selectToday } from "@/store/phone/slice";
+import { selectToday } from "@/store/phone/slice";
 
-export function useOnThisDay(): ((RecalledMemory | RecalledNote) & { when: string }) | null {
+export function useOnThisDay(): ((RecalledMemory | RecalledNote) & { when: Message }) | null {
   const dispatch = useAppDispatch();
   const { lifecycle, log } = useServices();
   const memories = useAppSelector(selectRecalledMemories);
   const today = useAppSelector(selectToday);
-  const locale = useAppSelector(selectLocale);
   const partner = useAppSelector((state) => selectPair(state)?.partner ?? null);
   const revision = useAppSelector(selectNotesRevision);
   const [found, setFound] = useState<RecalledNote[]>([]);
@@ -37,5 +37,5 @@ export function useOnThisDay(): ((RecalledMemory | RecalledNote) & { when: strin
   }, [dispatch, lifecycle, log, today, partner, revision]);
 
   const notes = found.filter(({ note }) => involves(note, partner));
-  return recall([...memories, ...notes], today, locale);
+  return recall([...memories, ...notes], today);
 }

@@ -58,7 +58,7 @@ export function LookStep({ counter, photo, onPhoto, onBack }: Props): ReactNode 
 
   return (
     <Screen
-      title={t("Make it yours")}
+      title={t("Make it yours|the counter")}
       exit="back"
       onExit={goBack}
       action={<StepCount step="look" />}

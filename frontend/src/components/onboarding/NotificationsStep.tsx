@@ -41,7 +41,9 @@ export function NotificationsStep(): ReactNode {
         <RiseIn order={1}>
           <AlertPreview
             title={occasionTitle(next, locale)}
-            message={`Your next one, on ${formatDay(next.day, locale, "dayAndMonth")}`}
+            message={t("Your next one, on {date}|the next reminder", {
+              date: formatDay(next.day, locale, "dayAndMonth"),
+            })}
           />
         </RiseIn>
         <RiseIn order={3}>

@@ -39,7 +39,7 @@ export function PairedScreen(): ReactNode {
   const footer = (
     <>
       <Button label={t("Send a first note")} icon="send" onPress={writeNote} />
-      <Button label={t("Write one later")} variant="plain" onPress={close} />
+      <Button label={t("Write one later|a note")} variant="plain" onPress={close} />
     </>
   );
   return (
@@ -49,7 +49,7 @@ export function PairedScreen(): ReactNode {
         <WidgetPair />
       </View>
       <Headline
-        title={name ? `You and ${name} are connected` : t("You two are connected")}
+        title={name ? t("You and {name} are connected", { name }) : t("You two are connected")}
         message={t("You share one counter now, and what you write lands on their widget.")}
       />
     </Screen>

@@ -15,7 +15,7 @@ export function WidgetStep(): ReactNode {
     <StepScreen
       step="widget"
       title={t("Add your widget")}
-      action={{ label: t("I've added it"), icon: "check", onPress }}
+      action={{ label: t("I've added it|the widget"), icon: "check", onPress }}
     >
       <WidgetGuide />
     </StepScreen>

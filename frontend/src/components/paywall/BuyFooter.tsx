@@ -34,13 +34,13 @@ export function BuyFooter({ offer, onBought }: Props): ReactNode {
   return (
     <>
       <Button
-        label={subscribedTo === offer.plan ? t("This is your plan") : buyLabel(offer)}
+        label={subscribedTo === offer.plan ? t("This is your plan") : t(buyLabel(offer))}
         disabled={subscribedTo === offer.plan}
         busy={busy}
         onPress={buy}
       />
       <Text variant="caption" tone="secondary" center>
-        {billingTerms(offer, subscribedTo !== null)}
+        {t(billingTerms(offer, subscribedTo !== null))}
       </Text>
     </>
   );

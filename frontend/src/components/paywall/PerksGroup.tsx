@@ -22,7 +22,7 @@ export function PerksGroup(): ReactNode {
     <Group title={t("In every plan")}>
       {PERKS.map(([icon, feature]) => {
         const { title, sentence } = pitchFor(feature);
-        return <Row key={feature} icon={icon} label={title} detail={sentence} />;
+        return <Row key={feature} icon={icon} label={t(title)} detail={t(sentence)} />;
       })}
     </Group>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { Text } from "../ui";
@@ -19,6 +20,7 @@ interface Props {
 const ROOMY_HEIGHT = 700;
 
 export function PitchHeader({ feature, wanted, hasBanner }: Props): ReactNode {
+  const t = useTranslate();
   const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const { title, sentence } = pitchFor(feature);
   return (
@@ -26,10 +28,10 @@ export function PitchHeader({ feature, wanted, hasBanner }: Props): ReactNode {
       {(isRoomy || !hasBanner) && <StyleFan wanted={wanted} />}
       <View style={styles.pitch}>
         <Text role="heading" variant="display" center style={!isRoomy && styles.smallTitle}>
-          {title}
+          {t(title)}
         </Text>
         <Text variant={isRoomy ? "body" : "detail"} tone="secondary" center style={styles.sentence}>
-          {sentence}
+          {t(sentence)}
         </Text>
       </View>
     </>

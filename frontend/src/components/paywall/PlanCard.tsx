@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PLAN_TITLES } from "@/domain/plus/words";
+import { useTranslate } from "@/hooks/useTranslate";
 import type { Offer } from "@/services/Billing";
 import { colors, radii, space, useAccent, withAlpha } from "@/theme";
 
 import { Text, Touchable, useIsCramped } from "../ui";
-import { cost, offerNote, PERIODS } from "./offerWords";
+import { offerNote, PLAN_WORDS } from "./offerWords";
 
 interface Props {
   offer: Offer;
@@ -16,14 +16,18 @@ interface Props {
 }
 
 export function PlanCard({ offer, badge, selected, onPress }: Props): ReactNode {
+  const t = useTranslate();
   const { shape } = useAccent();
   const stacked = useIsCramped();
-  const title = PLAN_TITLES[offer.plan];
+  const words = PLAN_WORDS[offer.plan];
+  const title = t(words.title);
+  const cost = t(words.cost, { price: offer.displayPrice });
+  const note = t(offerNote(offer));
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      aria-label={[title, cost(offer), offerNote(offer), badge].filter(Boolean).join(", ")}
+      aria-label={[title, cost, note, badge].filter(Boolean).join(", ")}
       onPress={onPress}
       style={[
         styles.card,
@@ -47,10 +51,10 @@ export function PlanCard({ offer, badge, selected, onPress }: Props): ReactNode 
         </View>
         <View style={stacked ? styles.periodFirst : styles.line}>
           <Text variant="detail" tone={offer.trialDays ? "text" : "secondary"}>
-            {offerNote(offer)}
+            {note}
           </Text>
           <Text variant="detail" tone="secondary">
-            {PERIODS[offer.plan]}
+            {t(words.period)}
           </Text>
         </View>
       </View>

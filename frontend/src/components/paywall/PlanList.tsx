@@ -35,14 +35,16 @@ export function PlanList({ offers, retry, chosen, onChoose }: Props): ReactNode 
     );
   }
 
-  const saving = yearlySaving(offers);
+  const percent = yearlySaving(offers);
+  const saving =
+    percent > 0 ? t("Save {percent, number}%|a small badge on a price", { percent }) : undefined;
   return (
-    <View role="radiogroup" aria-label={t("Plans")} style={styles.plans}>
+    <View role="radiogroup" aria-label={t("Plans|ways to pay")} style={styles.plans}>
       {offers.map((offer) => (
         <PlanCard
           key={offer.plan}
           offer={offer}
-          badge={offer.plan === "yearly" && saving > 0 ? `Save ${saving}%` : undefined}
+          badge={offer.plan === "yearly" ? saving : undefined}
           selected={offer.plan === chosen}
           onPress={() => onChoose(offer.plan)}
         />

@@ -9,21 +9,20 @@ import { PAGES } from "@sincewe/protocol/http";
 import { Button, type ButtonProps, Text } from "../ui";
 import { useRestore } from "./storeActions";
 
-const TERMS =
-  "One plan covers you both while you share. It is personal, not for a family group. A subscription renews unless you cancel it at least a day before its period ends.";
-
 export function SmallPrint(): ReactNode {
   const t = useTranslate();
   const open = useOpenLink();
   const links: ButtonProps[] = [
     useRestore(),
-    { role: "link", label: t("Terms"), onPress: () => open(PAGES.terms) },
+    { role: "link", label: t("Terms|of use"), onPress: () => open(PAGES.terms) },
     { role: "link", label: t("Privacy"), onPress: () => open(PAGES.privacy) },
   ];
   return (
     <View>
       <Text variant="caption" tone="muted" center>
-        {TERMS}
+        {t(
+          "One plan covers you both while you share. It is personal, not for a family group. A subscription renews unless you cancel it at least a day before its period ends.",
+        )}
       </Text>
       <View style={styles.links}>
         {links.map((link) => (

@@ -1,63 +1,67 @@
 import { allowanceFor, type PlusFeature } from "@/domain/plus/allowance";
+import { type Message, msg } from "@/locales";
 
 export interface Pitch {
-  title: string;
-  sentence: string;
+  title: Message;
+  sentence: Message;
 }
 
 const GENERAL: Pitch = {
-  title: "More of you two",
-  sentence: "Every widget style, photo, date and card, for both of you.",
+  title: msg("More of you two"),
+  sentence: msg("Every widget style, photo, date and card, for both of you."),
 };
 
 const PITCHES: Record<PlusFeature, Pitch> = {
   widgetStudio: {
-    title: "Make it yours",
-    sentence: "Nine more styles, with your own font, caption and filter.",
+    title: msg("Make it yours|the widget"),
+    sentence: msg("Nine more styles, with your own font, caption and filter."),
   },
   photos: {
-    title: "A new photo each day",
-    sentence: `Your widget turns through up to ${allowanceFor(true).photos} photos from you both.`,
+    title: msg("A new photo each day"),
+    sentence: msg(
+      "Your widget turns through up to {count, plural, one {# photo} other {# photos}} from you both.",
+      { count: allowanceFor(true).photos },
+    ),
   },
   ownDates: {
-    title: "Keep every date",
-    sentence: "Add all your anniversaries, countdowns and milestones.",
+    title: msg("Keep every date"),
+    sentence: msg("Add all your anniversaries, countdowns and milestones."),
   },
   mediaNotes: {
-    title: "Draw all you like",
-    sentence: "Send drawings and photos without ever running out.",
+    title: msg("Draw all you like"),
+    sentence: msg("Send drawings and photos without ever running out."),
   },
   dateOnWidget: {
-    title: "Count to anything",
-    sentence: "Put any date or countdown on your widget.",
+    title: msg("Count to anything"),
+    sentence: msg("Put any date or countdown on your widget."),
   },
   earlyReminders: {
-    title: "Time to plan",
-    sentence: "Get a reminder 7 and 3 days before each big day.",
+    title: msg("Time to plan|early reminders leave time for it"),
+    sentence: msg("Get a reminder 7 and 3 days before each big day."),
   },
   funMilestones: {
-    title: "More to celebrate",
-    sentence: "Mark every 100 days, 1,000 days and 10,000 hours.",
+    title: msg("More to celebrate"),
+    sentence: msg("Mark every 100 days, 1,000 days and 10,000 hours."),
   },
   memoryPhotos: {
-    title: "Picture your story",
-    sentence: "Give every memory a photo of its own.",
+    title: msg("Picture your story"),
+    sentence: msg("Give every memory a photo of its own."),
   },
   cardStyles: {
-    title: "Cards worth keeping",
-    sentence: "Give each milestone card a look of its own.",
+    title: msg("Cards worth keeping"),
+    sentence: msg("Give each milestone card a look of its own."),
   },
   yearStats: {
-    title: "Your whole year",
-    sentence: "Tell your year with its own photos, days and figures, in four looks.",
+    title: msg("Your whole year"),
+    sentence: msg("Tell your year with its own photos, days and figures, in four looks."),
   },
   accents: {
-    title: "Pick your thread",
-    sentence: "Run your own colour through the app and your widgets.",
+    title: msg("Pick your thread|the colour of the app's red thread"),
+    sentence: msg("Run your own colour through the app and your widgets."),
   },
   appIcons: {
-    title: "Choose your icon",
-    sentence: "Give SinceWe the face that suits your Home Screen.",
+    title: msg("Choose your icon"),
+    sentence: msg("Give SinceWe the face that suits your Home Screen."),
   },
 };
 

@@ -20,7 +20,7 @@ export function CoupleCard(): ReactNode {
   const [editing, setEditing] = useState(false);
   if (!counter) return null;
 
-  const since = sinceLine(counter.label, formatDay(counter.startDate, locale));
+  const since = sinceLine(counter.label, formatDay(counter.startDate, locale), locale);
   return (
     <>
       <Card

@@ -40,13 +40,13 @@ export function LookGroup(): ReactNode {
 
   return (
     <Group title={t("Look")} footnote={t("These change only your phone.")}>
-      <Row icon="palette" label={t("Accent")} value={accent.title} />
+      <Row icon="palette" label={t("Accent")} value={t(accent.title)} />
       <View style={styles.options}>
         <Options label={t("Accent")}>
           {ACCENT_NAMES.map((name) => (
             <Swatch
               key={name}
-              label={ACCENTS[name].title}
+              label={t(ACCENTS[name].title)}
               color={ACCENTS[name].shape}
               selected={ACCENTS[name] === accent}
               {...option("accent", name)}

@@ -51,6 +51,11 @@ export function spokenYearsMonthsDays(span: YearsMonthsDays, locale: string): st
     .join(", ");
 }
 
+/** Numbers at the even places and their units at the odd ones, in any script: "1", "년", " 6", "개월". */
+export function splitAtUnits(amount: string): string[] {
+  return amount.split(/(\s?[^\d\s.,'’][^\d\s]*)/);
+}
+
 /** Leading zero units are left out. */
 function unitsOf({ years, months, days }: YearsMonthsDays): [number, SpanUnit][] {
   const units: [number, SpanUnit][] = [

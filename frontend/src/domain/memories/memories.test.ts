@@ -1,5 +1,7 @@
 import { describe, expect, it } from "vitest";
 
+import { translator } from "@/locales";
+
 import { memoryDays, subjectFinder } from "./memoryDays";
 import { monthsAgo, recall } from "./onThisDay";
 import { withStory } from "./story";
@@ -16,7 +18,7 @@ describe("Our story", () => {
       title: "As saved",
       day: "2025-12-20",
     }));
-    const days = memoryDays(memories, subjectFinder(counting, dates, today, "en-US"));
+    const days = memoryDays(memories, subjectFinder(counting, dates, today, "en-US"), "en-US");
     const timeline = timelineOn(today, { counting, hasPlus: false, dates }, dates, new Set());
     const lines = withStory(timeline, days).map((item) =>
       item.memories ? `${item.title}, ${item.day}` : (item.occasion?.key ?? item),
@@ -51,7 +53,7 @@ describe("On this day", () => {
 
   it("brings the oldest", () => {
     const items = ["2026-05-15", "2024-06-15", "2020-06-16"].map((day) => ({ day }));
-    expect(recall(items, "2026-06-15", "en-US")?.when).toBe("2 years ago today");
-    expect(recall(items, "2026-06-17", "en-US")).toBeNull();
+    expect(translator("en")(recall(items, "2026-06-15").when)).toBe("2 years ago today");
+    expect(recall(items, "2026-06-17")).toBeNull();
   });
 });

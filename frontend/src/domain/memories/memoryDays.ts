@@ -1,5 +1,5 @@
 import { type Day, yearsMonthsDays } from "../calendar";
-import { byDay, type Counting } from "../milestones/builtIn";
+import { byDay, type Counting, titleOfMilestoneKey } from "../milestones/builtIn";
 import { occasionFinder } from "../milestones/cardRoute";
 import { isOwn, type Occasion, occasionTitle, ownOccasion } from "../milestones/occasions";
 import { isYearly, occurrenceAfterYears } from "../milestones/ownDates";
@@ -49,11 +49,16 @@ export function subjectFinder(
 }
 
 /** Latest first. A memory follows edits to its date, and outlives it with the title and day that it saved. */
-export function memoryDays(memories: readonly Memory[], findSubject: SubjectFinder): MemoryDay[] {
+export function memoryDays(
+  memories: readonly Memory[],
+  findSubject: SubjectFinder,
+  locale: string,
+): MemoryDay[] {
   const days = new Map<string, MemoryDay>();
   for (const memory of memories) {
-    const { occasionKey, title, day } = memory;
+    const { occasionKey, day } = memory;
     if (!days.has(occasionKey)) {
+      const title = titleOfMilestoneKey(occasionKey, locale) ?? memory.title;
       const subject = findSubject(occasionKey) ?? { occasionKey, title, day };
       days.set(occasionKey, { ...subject, memories: [] });
     }

@@ -1,6 +1,8 @@
 import { monthsInYear } from "date-fns/constants";
 
-import { type Day, formatAmount, plusMonths, yearsMonthsDays } from "../calendar";
+import { type Message, msg } from "@/locales";
+
+import { type Day, plusMonths, yearsMonthsDays } from "../calendar";
 
 /**
  * How many months ago a day was, if today is its anniversary or, within its first year, the same
@@ -26,16 +28,16 @@ export function daysToRecall(today: Day, earliest: Day): Day[] {
 export function recall<Item extends { day: Day }>(
   items: readonly Item[],
   today: Day,
-  locale: string,
-): (Item & { when: string }) | null {
+): (Item & { when: Message }) | null {
   const [oldest] = items
     .map((item) => ({ item, months: monthsAgo(item.day, today) ?? 0 }))
     .sort((a, b) => b.months - a.months);
   if (!oldest?.months) return null;
   const { item, months } = oldest;
-  const amount =
-    months < monthsInYear
-      ? formatAmount(months, "month", locale)
-      : formatAmount(months / monthsInYear, "year", locale);
-  return { ...item, when: `${amount} ago today` };
+  const years = months / monthsInYear;
+  const when =
+    years < 1
+      ? msg("{months, plural, one {# month ago today} other {# months ago today}}", { months })
+      : msg("{years, plural, one {# year ago today} other {# years ago today}}", { years });
+  return { ...item, when };
 }

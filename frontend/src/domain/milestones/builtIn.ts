@@ -1,18 +1,16 @@
 import { monthsInYear } from "date-fns/constants";
 
-import {
-  type Day,
-  dayCount,
-  formatAmount,
-  plusDays,
-  plusMonths,
-  yearsMonthsDays,
-} from "../calendar";
+import { type Message, msg, translator } from "@/locales";
+
+import { type Day, dayCount, plusDays, plusMonths, yearsMonthsDays } from "../calendar";
+import { formatOnce } from "../calendar/formatters";
 import { allowanceFor } from "../plus/allowance";
 import type { Counter } from "../records/model";
 
+const UNITS = ["year", "month", "day", "hour"] as const;
+
 export type Counting = Pick<Counter, "startDate" | "firstDayIsOne" | "everyHundredDays">;
-export type MilestoneUnit = "year" | "month" | "day" | "hour";
+export type MilestoneUnit = (typeof UNITS)[number];
 
 export interface Milestone {
   /** `year_1`, `month_3`, `d100` or `h10000`. It stays the same when the start date moves. */
@@ -32,6 +30,13 @@ const KEY_PREFIXES: Record<MilestoneUnit, string> = {
   hour: "h",
 };
 
+const TITLES: Record<MilestoneUnit, Message> = {
+  year: msg("{amount, plural, one {# year} other {# years}}|an anniversary's name, as in 1주년"),
+  month: msg("{amount, plural, one {# month} other {# months}}|a milestone's name"),
+  day: msg("{amount, plural, one {# day} other {# days}}|a milestone's name, as in 100일"),
+  hour: msg("{amount, plural, one {# hour} other {# hours}}|a milestone's name"),
+};
+
 const DAY_OF: Record<MilestoneUnit, (counting: Counting, amount: number) => Day> = {
   year: ({ startDate }, years) => plusMonths(startDate, years * monthsInYear),
   month: ({ startDate }, months) => plusMonths(startDate, months),
@@ -46,8 +51,19 @@ function milestoneAt(counting: Counting, amount: number, unit: MilestoneUnit): M
 }
 
 /** "100 days", "1 year", "10,000 hours". */
-export function milestoneTitle({ amount, unit }: Milestone, locale: string): string {
-  return formatAmount(amount, unit, locale);
+export function milestoneTitle(
+  { amount, unit }: Pick<Milestone, "amount" | "unit">,
+  locale: string,
+): string {
+  const t = translator(locale);
+  return formatOnce(`${locale} ${amount} ${unit}-title`, () => t(TITLES[unit], { amount }));
+}
+
+/** Null for any key but a milestone's. */
+export function titleOfMilestoneKey(key: string, locale: string): string | null {
+  const [, prefix, amount] = /^(\D+)(\d{1,6})$/.exec(key) ?? [];
+  const unit = UNITS.find((each) => KEY_PREFIXES[each] === prefix);
+  return unit ? milestoneTitle({ amount: Number(amount), unit }, locale) : null;
 }
 
 /** Both ends included, soonest first. An anniversary leads whatever shares its day. */

@@ -1,6 +1,8 @@
 import { monthsInYear } from "date-fns/constants";
 import { createEvents, type DateArray, type EventAttributes } from "ics";
 
+import { translator } from "@/locales";
+
 import { type Day, type Instant, plusDays, plusMonths } from "../calendar";
 import { oneLine } from "../oneLine";
 import { calendarDate } from "./birthday";
@@ -28,6 +30,7 @@ const LINE_OCTETS = 75;
 /** An iCalendar file of all-day events: the anniversary, coming milestones and every own date. */
 export function calendarFile(source: CalendarExport): string {
   const { counting, hasPlus, dates, createdAt, label, muted, today, now, locale } = source;
+  const t = translator(locale);
   const event = (key: string, title: string, day: Day, yearly: boolean): EventAttributes => ({
     uid: `${key}.${createdAt}@sincewe`,
     title: oneLine(title),
@@ -41,7 +44,12 @@ export function calendarFile(source: CalendarExport): string {
 
   const { error, value } = createEvents(
     [
-      event("anniversary", "Our anniversary", counting.startDate, true),
+      event(
+        "anniversary",
+        t("Our anniversary|a calendar event, every year"),
+        counting.startDate,
+        true,
+      ),
       ...milestonesBetween(counting, hasPlus, today, horizon)
         .filter(({ unit, key }) => unit !== "year" && !muted.has(key))
         .map((each) => event(each.key, occasionHeadline(each, label, locale), each.day, false)),

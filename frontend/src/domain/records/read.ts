@@ -1,9 +1,10 @@
+import { OFFERED_LABELS } from "../label";
 import { type Row, type Table, valuesOf } from "./ledger";
 import type { Counter, Fields, Member, Preferences, WidgetConfig } from "./model";
 
 export const COUNTER_DEFAULTS: Omit<Counter, "startDate" | "createdAt"> = {
   startDateSetBy: null,
-  label: "Together",
+  label: OFFERED_LABELS[0],
   countFormat: "days",
   firstDayIsOne: false,
   everyHundredDays: false,

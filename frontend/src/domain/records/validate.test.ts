@@ -4,6 +4,7 @@ import { rowOf } from "./ledger";
 import { exists } from "./read";
 import { startDateRule } from "./rules";
 import { isStorableEntry, markUnusable } from "./validate";
+import { validated } from "../validated";
 
 const STAMP = "0194410b2c00-0000-aaaaaaaa";
 const date = {
@@ -67,5 +68,5 @@ test.each([
   ["2023-02-30", /exists/],
   ["", /Pick a date/],
 ])("the start date %j is refused", (day, message) => {
-  expect(() => startDateRule("2027-01-07").validateSync(day)).toThrow(message);
+  expect(() => validated(startDateRule("2027-01-07"), day)).toThrow(message);
 });

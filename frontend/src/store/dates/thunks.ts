@@ -9,7 +9,7 @@ import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import { ONLY } from "@/domain/records/model";
 import { validated } from "@/domain/validated";
-import { msg } from "@/locales";
+import { msg, translator } from "@/locales";
 
 import { goodMomentCame } from "../events";
 import { selectLocale, selectToday } from "../phone/slice";
@@ -72,6 +72,8 @@ export function exportCalendar(): Thunk {
     const source = selectOccasionSource(state);
     const counter = selectCounter(state);
     if (!source || !counter) throw new Error("There is no counter on this phone");
+    const locale = selectLocale(state);
+    const t = translator(locale);
     const text = calendarFile({
       ...source,
       dates: selectOwnDates(state),
@@ -80,10 +82,13 @@ export function exportCalendar(): Thunk {
       muted: selectMutedMilestones(state),
       today: selectToday(state),
       now: clock.now(),
-      locale: selectLocale(state),
+      locale,
     });
 
-    const file = await documents.create("SinceWe dates.ics", "text/calendar");
+    const file = await documents.create(
+      `${t("SinceWe dates|the name of a calendar file")}.ics`,
+      "text/calendar",
+    );
     try {
       await file.append(new TextEncoder().encode(text));
     } catch (error) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { findRecalledNotes, selectRecalledMemories } from "./onThisDay";
-import { selectMemoryPhoto, selectSubjectFinder } from "./selectors";
+import { selectMemoryDays, selectMemoryPhoto, selectSubjectFinder } from "./selectors";
 import { deleteMemory, saveMemory } from "./thunks";
 import { createPhone, createWorld } from "../../../../dev/testing";
 import { exportFile, importFile, openFile } from "../../../../dev/testing/backups";
@@ -18,7 +18,7 @@ import {
   selectMemoryPhotos,
   selectPhotos,
 } from "../records/selectors";
-import { currentStorage, saveChanges } from "../records/thunks";
+import { currentStorage, editCounter, saveChanges } from "../records/thunks";
 import { syncNow } from "../sync/syncNow";
 
 const startDate = "2026-01-15";
@@ -110,6 +110,16 @@ describe("a memory", () => {
     await alex.dispatch(addFromBackup(await openFile(alex, file)));
     for (const phone of [alex, kim]) await phone.dispatch(syncNow());
     expect(everythingOn(kim)).not.toMatch(/The ants|The picnic/);
+  });
+
+  it("of a milestone is stored in English, and read in the phone's language", async () => {
+    const { phone } = await createPhone({ locale: "de-DE", counter: { startDate: "2020-01-01" } });
+    const subject = phone.select(selectSubjectFinder)("d1000");
+    await phone.dispatch(saveMemory(subject, { text: "Das Picknick", photo: null }, null));
+    expect(first(phone).title).toBe("1,000 days");
+    expect(phone.select(selectMemoryDays)[0].title).toMatch(/^1\.000/);
+    await phone.dispatch(editCounter({ startDate }));
+    expect(phone.select(selectMemoryDays)[0].title).toMatch(/^1\.000/);
   });
 
   it("is enough for a replaced counter to be kept", async () => {

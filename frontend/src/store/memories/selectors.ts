@@ -5,6 +5,7 @@ import { withStory } from "@/domain/memories/story";
 import { nameOrPartner } from "@/domain/notes/words";
 import type { Memory, MemoryPhoto } from "@/domain/records/model";
 import { readMember } from "@/domain/records/read";
+import { translator } from "@/locales";
 
 import { selectTimeline } from "../dates/selectors";
 import { selectLocale, selectToday } from "../phone/slice";
@@ -24,12 +25,16 @@ export const selectSubjectFinder = createSelector(
     counter ? subjectFinder(counter, dates, today, locale) : () => null,
 );
 
-export const selectMemoryDays = createSelector([selectMemories, selectSubjectFinder], memoryDays);
+export const selectMemoryDays = createSelector(
+  [selectMemories, selectSubjectFinder, selectLocale],
+  memoryDays,
+);
 
 export const selectStory = createSelector([selectTimeline, selectMemoryDays], withStory);
 
 export function selectAuthorName(state: State, { addedBy }: Memory): string {
-  if (addedBy === selectMemberId(state)) return "You";
+  const t = translator(selectLocale(state));
+  if (addedBy === selectMemberId(state)) return t("You|who wrote it");
   return nameOrPartner(readMember(addedBy, selectLedger(state).members?.[addedBy]).nickname);
 }
 

@@ -1,5 +1,6 @@
 import type { MemorySubject } from "@/domain/memories/memoryDays";
 import { memoryTextRule } from "@/domain/memories/memoryForm";
+import { titleOfMilestoneKey } from "@/domain/milestones/builtIn";
 import { Problem } from "@/domain/Problem";
 import type { Changes } from "@/domain/records/changes";
 import type { Memory, MemoryPhoto } from "@/domain/records/model";
@@ -26,7 +27,9 @@ export function saveMemory(subject: MemorySubject, form: MemoryForm, old: Memory
     const photoId = photo && ("id" in photo ? photo.id : random.uuid());
     if (old?.text === text && old.photoId === photoId) return;
     const added = draft && photoId && { [photoId]: await dispatch(writePhoto(photoId, draft)) };
-    const { occasionKey, title, day } = subject;
+    const { occasionKey, day } = subject;
+    // Nothing translated is shared: each phone names a milestone from its key.
+    const title = titleOfMilestoneKey(occasionKey, "en") ?? subject.title;
     const addedBy = selectMemberId(getState());
     const memory = { occasionKey, title, day, text, photoId, addedBy, createdAt: clock.now() };
     const removed = old ? removalOf(getState(), old, photoId) : {};

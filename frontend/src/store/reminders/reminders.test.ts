@@ -128,6 +128,18 @@ describe("the phone's schedule", () => {
     expect((await scheduled())[0]).toBe(title);
   });
 
+  it.each(["open", "runBackgroundTask"])("takes a new language on %s", async (run) => {
+    const { phone, world } = await onDay99({ plus: "lifetime" });
+    const before = phone.inspect().scheduled;
+    phone.show("home");
+    phone.set({ locale: "ko-KR" });
+    await phone[run]();
+    await world.settle();
+    const after = phone.inspect().scheduled;
+    expect([before[1].body, after[1].body].join()).toMatch(/Friday.*금요일/);
+    expect(after.map(({ id }) => id)).toEqual(before.map(({ id }) => id));
+  });
+
   it("is topped up by the background task", async () => {
     const dates = busyDates(25, "2020-04-20").map(({ id: _, ...date }) => date);
     const counter = { startDate: "2016-01-01", dates };
