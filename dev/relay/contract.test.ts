@@ -102,6 +102,7 @@ describe.each([
     { type: "note:received", noteId: randomUUID() },
     { type: "note:received", noteId: randomUUID(), sealed: "A".repeat(128) },
     { type: "presence", notificationsEnabled: false },
+    { type: "edited", sealed: "A".repeat(16 * 1024) },
     { type: "changed" },
   ])("passes $type to the partner alone", async (signal) => {
     const [a, b] = [await joined(), await joined()];

@@ -14,6 +14,7 @@ const request = fc.oneof(
   event("note:received", { noteId: fc.uuid() }),
   event("note:received", { noteId: fc.uuid(), sealed: base64 }),
   event("presence", { notificationsEnabled: fc.boolean() }),
+  event("edited", { sealed: base64 }),
   event("changed"),
 );
 

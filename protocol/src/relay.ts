@@ -6,6 +6,7 @@ export const MAX_SEALED_BYTES = 300 * KB;
 /** A smaller note travels as base64 in one frame; bytes take a second frame but no encoding. */
 export const SEALED_AS_BYTES_FROM = 4 * KB;
 export const MAX_SEALED_RECEIPT_LENGTH = 128;
+export const MAX_SEALED_EDIT_LENGTH = 16 * KB;
 export const EVENT_WINDOW_MS = 10_000;
 export const MAX_EVENTS_PER_WINDOW = 120;
 
@@ -34,6 +35,8 @@ export type RelaySignal =
   /** `sealed`, in base64, proves that the receipt is the partner's. */
   | { type: "note:received"; noteId: string; sealed?: string }
   | { type: "presence"; notificationsEnabled: boolean }
+  /** `sealed`, in base64, holds records that the sender has just edited. */
+  | { type: "edited"; sealed: string }
   | { type: "changed" };
 
 /** From a joined phone. On the wire `type` is the event's name, and the rest is its payload. */
@@ -95,6 +98,12 @@ export function readRequest(
     case "presence": {
       const notificationsEnabled = field(payload, "notificationsEnabled");
       return typeof notificationsEnabled === "boolean" ? { type, notificationsEnabled } : "invalid";
+    }
+    case "edited": {
+      const sealed = field(payload, "sealed");
+      if (typeof sealed !== "string") return "invalid";
+      if (sealed.length > MAX_SEALED_EDIT_LENGTH) return "too_large";
+      return BASE64.test(sealed) ? { type, sealed } : "invalid";
     }
     case "changed":
       return { type };

@@ -9,6 +9,7 @@ import { wireReminders } from "./reminders/listeners";
 import { wireSharing } from "./sharing/listeners";
 import { wireRelay } from "./sharing/relayRoom";
 import { wireSync } from "./sync/listeners";
+import { wireRelayedEdits } from "./sync/relayedEdits";
 import type { Wiring } from "./types";
 import { wireWidgets } from "./widgets/listeners";
 
@@ -25,4 +26,5 @@ export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
   wireRelay,
   wireNotes,
   wireSync,
+  wireRelayedEdits,
 ];

@@ -19,7 +19,7 @@ import { deletedPhotosIn, filesOfPhoto } from "@/domain/records/photoFile";
 import { type Stamp, stampAfter } from "@/domain/records/stamp";
 import { markUnusable } from "@/domain/records/validate";
 
-import { syncRequested } from "../events";
+import { recordsEdited, syncRequested } from "../events";
 import { type CounterStorage, storageOf } from "../storage/CounterStorage";
 import { storedRecords, writeEntries } from "../storage/storedRecords";
 import type { Thunk } from "../types";
@@ -48,17 +48,19 @@ export function saveChanges(changes: Changes): Thunk {
   return async (dispatch) => {
     const stamped = (ledger: Ledger): Ledger =>
       stampChanges(ledger, changes, dispatch(nextStamp()));
-    if (await dispatch(mergeRecords(dispatch(currentStorage()), stamped)))
-      dispatch(syncRequested());
+    const changed = await dispatch(mergeRecords(dispatch(currentStorage()), stamped));
+    if (changed.length === 0) return;
+    dispatch(recordsEdited(changed));
+    dispatch(syncRequested());
   };
 }
 
-/** Merges stamped records into any copy of a counter. False if they changed nothing. */
+/** Merges stamped records into any copy of a counter. Gives those that changed. */
 export function mergeRecords(
   storage: CounterStorage,
   recordsFor: (ledger: Ledger) => Ledger,
   { areFromOutside = false } = {},
-): Thunk<Promise<boolean>> {
+): Thunk<Promise<Entry[]>> {
   return (dispatch, getState, { runExclusive }) =>
     runExclusive("storage", async () => {
       const stored = await storedRecords(storage);
@@ -70,7 +72,7 @@ export function mergeRecords(
         if (!row || row === old) return [];
         return [[table, id, areFromOutside || old?.unusable ? markUnusable(table, row) : row]];
       });
-      if (changed.length === 0) return false;
+      if (changed.length === 0) return [];
 
       await writeEntries(storage, changed);
       stored.ledger = withEntries(before, changed);
@@ -78,7 +80,7 @@ export function mergeRecords(
       if (storage.id === selectStorageId(getState())) dispatch(recordsSaved(stored.ledger));
       for (const file of deletedPhotosIn(ledgerOf(changed)).flatMap(filesOfPhoto))
         await storage.files.remove(file);
-      return true;
+      return changed;
     });
 }
 
