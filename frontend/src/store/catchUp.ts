@@ -7,6 +7,7 @@ import { readClock, readNotificationPermission } from "./phone/thunks";
 import { checkStore } from "./plus/thunks";
 import { selectHasLaunched } from "./records/selectors";
 import { scheduleReminders } from "./reminders/thunks";
+import { selectIsSyncPending } from "./sync/slice";
 import { syncNow } from "./sync/syncNow";
 import type { Thunk } from "./types";
 import { publishWidgets } from "./widgets/thunks";
@@ -26,8 +27,9 @@ export function catchUp(): Thunk {
     await run([readNotificationPermission()]);
     // The system may end the task early, so what needs no network goes first.
     await run([publishWidgets(), scheduleReminders()]);
-    await run([checkStore(), publishPushToken()]);
-    await run([syncNow()]);
+    await run([syncNow(), checkStore(), publishPushToken()]);
+    // A renewed plan or a new token has yet to reach the partner.
+    if (selectIsSyncPending(getState())) await run([syncNow()]);
     await run([publishWidgets(), refreshNotesWidget()]);
     await run([scheduleReminders()]);
   };

@@ -19,3 +19,13 @@ test("leaving offline with a note unsent asks for time, and holds none of it", a
   await wait(1);
   expect(asked).toHaveBeenCalledTimes(2);
 });
+
+test("a background task that starts the app asks the cloud only once whether anything changed", async () => {
+  const { sam, wait } = await createCouple();
+  await wait(1);
+  sam.close();
+  const calls = [];
+  sam.onCloudCall = (method) => calls.push(method);
+  await sam.runBackgroundTask();
+  expect(calls).toEqual(["status", "stat", "stat"]);
+});

@@ -25,7 +25,11 @@ export function wireSync({ services, dispatch, getState, listen, watch, start }:
     if (selectHasLaunched(getState()) && !isHeld) start(syncNow());
   };
 
-  listen({ actionCreator: launched, effect: () => void dispatch(syncRequested()) });
+  listen({
+    // An app that the system starts with no screen syncs only if its task asks.
+    predicate: (action, now) => launched.match(action) && selectIsOnScreen(now),
+    effect: () => void dispatch(syncRequested()),
+  });
   listen({ actionCreator: syncRequested, effect: sync });
   listen({
     predicate: (action) =>
