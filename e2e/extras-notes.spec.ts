@@ -72,7 +72,7 @@ test("a note for a chosen day is on the widget that morning, with both apps clos
 
   await Promise.all([alex.close(), sam.close()]);
   await world.setClock("2026-06-19 23:50");
-  await expectNotesWidget(sam, "Note from Alex: No peeking");
+  await expectNotesWidget(sam, "Note from Alex: No peeking (4 days ago)");
   await world.setClock("2026-06-20 06:00");
   await expectNotesWidget(sam, "Note from Alex: Happy birthday");
 

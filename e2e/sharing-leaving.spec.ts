@@ -1,6 +1,7 @@
 import { button, expect, test } from "./support";
 import { pairedPhones } from "./support/pair";
 import { acceptOnScreen, inviteOnScreen, photosOn } from "./support/sharing";
+import { ownDate } from "../dev/samples/dates";
 
 async function leave(phone, choice = "Leave and keep a copy") {
   await phone.open("/share");
@@ -81,11 +82,16 @@ test("a new partner gets nothing of the old one's", async ({ world }) => {
   const { alex, sam } = await pairedPhones(world, { counter });
   await sam.grantPlus("lifetime");
   const samsId = (await sam.storeState()).records.root.identity.memberId;
+  const { id, ...rome } = ownDate({ id: crypto.randomUUID(), title: "Rome", date: "2025-08-01" });
+  await sam.saveChanges({ dates: { [id]: { ...rome, addedBy: samsId } } });
+  await sam.runBackgroundTask();
   await leave(alex);
 
   await button(alex, /Invite your partner/).click();
   await expect(alex.page.getByRole("radio", { name: "Someone new" })).toBeChecked();
-  await expect(alex.page.getByRole("switch", { name: "Bring your photos" })).not.toBeChecked();
+  await expect(alex.page.getByRole("checkbox", { name: /Rome.*Added by Sam/ })).not.toBeChecked();
+  for (const name of [/Photo 1/, /Sam's birthday/])
+    await alex.page.getByRole("checkbox", { name, checked: true }).click();
   await alex.page.getByLabel("Your new start date").fill("2026-06-05");
   await alex.expectAccessible();
   const robin = await world.phone({ route: `/join#${await inviteOnScreen(alex)}` });
@@ -95,13 +101,14 @@ test("a new partner gets nothing of the old one's", async ({ world }) => {
 
   await expect(robin.page.getByTestId("count")).toHaveText("10 days");
   expect(JSON.stringify(await robin.storeState())).not.toMatch(
-    new RegExp(`"Sam|${samsId}|"plan":"lifetime"`),
+    new RegExp(`"Sam|Rome|${samsId}|"plan":"lifetime"`),
   );
   expect(await robin.files("files")).toEqual({});
 
   await leave(alex);
-  await button(alex, /Invite your partner/).click();
-  await button(alex, /^Bring back your earlier counter/).click();
+  await alex.open("/settings");
+  await button(alex, /^Earlier counters/).click();
+  await button(alex, "Bring back").click();
   await button(alex, "Switch counters").click();
   await expect(alex.page.getByTestId("count")).toHaveText("99 days");
   expect(await photosOn(alex)).toHaveLength(1);

@@ -53,7 +53,7 @@ test("no code, key, name or title appears in a request, a log, the database or t
   }
 
   const code = await inviteOnScreen(alex, MARKS.inviter);
-  const invite = (await alex.storeState()).sharing.keyring.bond;
+  const invite = (await alex.storeState()).sharing.keyring.pairing;
   const [image] = await photosOn(alex);
   seen.database.push(await world.database.dump());
   await alex.close();
@@ -69,7 +69,7 @@ test("no code, key, name or title appears in a request, a log, the database or t
     invite.ticket.key,
     invite.secretKey,
     invite.channel.inviteKey,
-    sharing.keyring.bond.channel.partner.pairKey,
+    sharing.keyring.pairing.channel.partner.pairKey,
     Object.values(records.ledger.photos)[0].fields.key[1],
   ];
   const secrets = [

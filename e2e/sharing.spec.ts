@@ -117,7 +117,7 @@ test("a joiner with a counter picks a start date and what to bring", async ({ wo
   await enterCode(sam, `Count our days with me on SinceWe: ${world.server.url}/join#${code} xx`);
   await expect(sam.page.getByRole("radio", { name: "Theirs: Mar 8, 2026" })).toBeChecked();
   await sam.page.getByRole("radio", { name: "Yours: Feb 15, 2026" }).click();
-  await sam.page.getByRole("switch", { name: "Bring your dates" }).click();
+  await sam.page.getByRole("checkbox", { name: /Rome/ }).click();
   await sam.expectAccessible();
   await acceptOnScreen(sam);
 

@@ -54,7 +54,7 @@ export async function drawLoop({ page }: Phone, radius = 80, points = 12): Promi
   await page.mouse.up();
 }
 
-export async function expectNotesWidget(phone: Phone, spoken: string): Promise<void> {
+export async function expectNotesWidget(phone: Phone, spoken: string | RegExp): Promise<void> {
   for (const size of ["small", "medium", "large"] as const) {
     await expect(await phone.widget(size, "notes")).toHaveAccessibleName(spoken);
   }
