@@ -1,5 +1,6 @@
 import { plusDays } from "@/domain/calendar";
-import { fitted, noteTemplates } from "@/domain/notes/scenes";
+import { fitted } from "@/domain/notes/scenes";
+import { noteTemplates } from "@/domain/notes/templates";
 import type { Counter, OwnDate, WidgetConfig } from "@/domain/records/model";
 import { COUNTER_DEFAULTS, DEFAULT_WIDGET } from "@/domain/records/read";
 import { WIDGET_FORMAT } from "@/domain/widget/container";
@@ -144,5 +145,5 @@ export function sampleNote(text: string, size: NoteSize, partner = "Alex", daysO
     sentOn: plusDays(TODAY, -daysOld),
     slots: fitted({ text }),
   } as const;
-  return notesFace(noteTemplates(partner, false), [note], TODAY, size)!;
+  return notesFace(noteTemplates(partner, false, "en-GB"), [note], TODAY, size)!;
 }

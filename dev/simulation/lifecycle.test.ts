@@ -16,7 +16,7 @@ import { throughDrive, throughICloud } from "../testing/worldClouds";
 // Drawing widgets, planning reminders and stretching codes would take nearly all of the time.
 vi.mock("@/store/widgets/listeners", () => ({ wireWidgets() {} }));
 vi.mock("@/store/reminders/listeners", () => ({ wireReminders() {} }));
-vi.mock("@/domain/notes/scenes", async (real) => ({
+vi.mock("@/domain/notes/templates", async (real) => ({
   ...(await real()),
   noteTemplates: () => ({}),
 }));

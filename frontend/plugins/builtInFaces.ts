@@ -1,7 +1,8 @@
 import { translator } from "../config/locales";
 import { DEFAULT_ACCENT } from "../src/domain/accents";
 import { plusDays } from "../src/domain/calendar";
-import { fitted, noteTemplates } from "../src/domain/notes/scenes";
+import { fitted } from "../src/domain/notes/scenes";
+import { noteTemplates } from "../src/domain/notes/templates";
 import { COUNTER_DEFAULTS, DEFAULT_WIDGET } from "../src/domain/records/read";
 import { lookFor, lookOf } from "../src/domain/widget/counter/look";
 import { previewOf } from "../src/domain/widget/counter/preview";
@@ -37,9 +38,8 @@ export function builtInFaces(
     atEach((size) => previewOf(lookFor(kind, look, DEFAULT_WIDGET), day, size, []).face);
   const openApp = (kind: WidgetKind): Faces =>
     atEach((size) => openAppFace(size, WIDGET_ROUTES[kind]));
-  const partner = t("Your partner|in place of a name, under a sample note");
   const text = t("Miss you|a sample note");
-  const { designs, slots } = noteTemplates(partner, false);
+  const { designs, slots } = noteTemplates("", false, locale);
   const note = { design: designs.text, slots: { ...slots, ...fitted({ text }) } };
   return {
     counter: { sample: counting("counter"), openApp: openApp("counter") },

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { hasFile, type Note } from "@/domain/notes/note";
 import { previewOf } from "@/domain/notes/words";
+import { useTranslate } from "@/hooks/useTranslate";
 
 import { Handwriting } from "../notes/Handwriting";
 import { NotePicture } from "../notes/NotePicture";
@@ -18,16 +19,17 @@ interface Props {
 }
 
 export function NoteCard({ note, caption, icon, route = "/notes" }: Props): ReactNode {
+  const t = useTranslate();
   return (
     <TodayCard
-      spoken={`${caption}: ${previewOf(note)}`}
+      spoken={`${caption}: ${previewOf(note, t)}`}
       icon={icon}
       picture={hasFile(note.kind) && <NotePicture note={note} compact />}
       caption={caption}
       onPress={() => router.navigate(route)}
     >
       <Handwriting numberOfLines={2} style={styles.text}>
-        {previewOf(note)}
+        {previewOf(note, t)}
       </Handwriting>
     </TodayCard>
   );

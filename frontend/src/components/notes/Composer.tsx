@@ -56,7 +56,7 @@ export function Composer(): ReactNode {
         />
         {tooLong && (
           <Text role="alert" variant="caption" tone="danger" style={styles.error}>
-            {`Keep it to ${TEXT_LIMITS.note} characters.`}
+            {t("Keep it to {limit, number} characters.", { limit: TEXT_LIMITS.note })}
           </Text>
         )}
         <View style={styles.tools}>
@@ -80,7 +80,7 @@ export function Composer(): ReactNode {
           </Text>
           <IconButton
             icon="send"
-            label={t("Send")}
+            label={t("Send|button: a note")}
             variant="filled"
             tone="white"
             disabled={busy || !sendable}

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { formatDay } from "@/domain/calendar";
 import { FREE_MEDIA_NOTES } from "@/domain/notes/rules";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import {
   selectMediaNotesLeft,
   selectOpeningDay,
@@ -20,16 +22,17 @@ import { Icon, Text } from "../ui";
 const GROWTH = 1.2;
 
 const UNHEARD = {
-  title: "Partner's notifications are off",
-  detail: "Your note still reaches their widget.",
+  title: msg("Partner's notifications are off"),
+  detail: msg("Your note still reaches their widget."),
 };
 const LATE = {
-  title: "Your notes may be late",
-  detail: "Their phone looks for them only now and then.",
+  title: msg("Your notes may be late"),
+  detail: msg("Their phone looks for them only now and then.|the partner's phone, for your notes"),
 };
 
 /** What is worth knowing before sending. It is small, since it stays in view with the keyboard. */
 export function ComposerHints(): ReactNode {
+  const t = useTranslate();
   const unheard = useAppSelector(selectPartnerHearsNothing);
   const takesPush = useAppSelector(selectPartnerTakesPushes);
   const warning = unheard ? UNHEARD : !takesPush && LATE;
@@ -43,26 +46,27 @@ export function ComposerHints(): ReactNode {
           <Icon name="bell" size={18} tone="gold" />
           <View style={styles.words}>
             <Text variant="label" maxFontSizeMultiplier={GROWTH}>
-              {warning.title}
+              {t(warning.title)}
             </Text>
             <Text variant="caption" tone="secondary" maxFontSizeMultiplier={GROWTH}>
-              {warning.detail}
+              {t(warning.detail)}
             </Text>
           </View>
         </View>
       )}
       <View style={styles.facts}>
         {opensOn && (
-          <Text
-            variant="caption"
-            tone="accent"
-            maxFontSizeMultiplier={GROWTH}
-          >{`Opens on ${formatDay(opensOn, locale)}`}</Text>
+          <Text variant="caption" tone="accent" maxFontSizeMultiplier={GROWTH}>
+            {t("Opens on {date}|a sealed note", { date: formatDay(opensOn, locale) })}
+          </Text>
         )}
         <TheirTime compact />
         {left <= FREE_MEDIA_NOTES && (
           <Text variant="caption" tone="muted" maxFontSizeMultiplier={GROWTH}>
-            {`${left} of ${FREE_MEDIA_NOTES} free drawings/photos left`}
+            {t(
+              "{left, number} of {total, plural, one {# free drawing/photo} other {# free drawings/photos}} left",
+              { left, total: FREE_MEDIA_NOTES },
+            )}
           </Text>
         )}
       </View>

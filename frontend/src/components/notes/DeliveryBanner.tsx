@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import type { DeliveryTrouble } from "@/store/notes/delivery/trouble";
-import { selectPartnerName } from "@/store/notes/selectors";
+import { selectPartnerNickname } from "@/store/notes/selectors";
 
 import { PausedBanner } from "../sharing/PausedBanner";
 import { useSyncWords } from "../sync/useSyncWords";
@@ -16,7 +16,7 @@ interface Props {
 /** Says why a note isn't reaching the partner. */
 export function DeliveryBanner({ trouble }: Props): ReactNode {
   const t = useTranslate();
-  const name = useAppSelector(selectPartnerName);
+  const name = useAppSelector(selectPartnerNickname);
   const { icon, brief, detail } = useSyncWords();
   switch (trouble) {
     case "offline":
@@ -37,7 +37,11 @@ export function DeliveryBanner({ trouble }: Props): ReactNode {
         <Banner
           kind="warning"
           icon="bell"
-          title={`Can't notify ${name} just now`}
+          title={
+            name
+              ? t("Can't notify {name} just now", { name })
+              : t("Can't notify your partner just now")
+          }
           message={t("SinceWe keeps trying. They may not see your note until they open the app.")}
         />
       );

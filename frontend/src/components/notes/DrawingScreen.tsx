@@ -46,13 +46,13 @@ export function DrawingScreen(): ReactNode {
     <View style={styles.row}>
       <IconButton
         icon="undo"
-        label={t("Undo")}
+        label={t("Undo|the last stroke of a drawing")}
         disabled={blank && cleared.length === 0}
         onPress={() => show(blank ? cleared : strokes.slice(0, -1))}
       />
       <IconButton
         icon="trash"
-        label={t("Clear")}
+        label={t("Clear|verb: wipe the drawing")}
         disabled={blank}
         onPress={() => show([], strokes)}
       />
@@ -70,7 +70,11 @@ export function DrawingScreen(): ReactNode {
       <View style={styles.row}>
         <NibPicker pen={pen} onChange={(nib) => setPen({ ...pen, nib })} />
         <Button
-          label={later ? t("Send for later") : t("Send")}
+          label={
+            later
+              ? t("Send for later|button: it goes now, and opens on a later day")
+              : t("Send|button: a note")
+          }
           icon={later ? undefined : "send"}
           busy={busy}
           disabled={blank}
@@ -82,7 +86,13 @@ export function DrawingScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t("Draw")} exit="back" action={edits} scroll={false} footer={tools}>
+    <Screen
+      title={t("Draw|title: making a drawing, at most 10 letters")}
+      exit="back"
+      action={edits}
+      scroll={false}
+      footer={tools}
+    >
       {/* A stroke that starts near the edge must not swipe the screen away. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <Sketchpad pen={pen} strokes={strokes} onStroke={(stroke) => show([...strokes, stroke])} />

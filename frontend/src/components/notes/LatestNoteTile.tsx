@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { previewOf } from "@/domain/notes/words";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { selectPair, selectPartnerName } from "@/store/notes/selectors";
+import { selectPair, selectPartnerNickname } from "@/store/notes/selectors";
 import { selectFeaturedNote } from "@/store/notes/slice";
 import { selectUnreadNote } from "@/store/unread/selectors";
 import { radii } from "@/theme";
@@ -20,12 +20,14 @@ export function LatestNoteTile(): ReactNode {
   const t = useTranslate();
   const note = useAppSelector(selectFeaturedNote);
   const sharing = useAppSelector(selectPair) !== null;
-  const partner = useAppSelector(selectPartnerName);
+  const name = useAppSelector(selectPartnerNickname);
   const isUnread = useAppSelector(selectUnreadNote) !== null;
 
   // An unread note has a card of its own, further up.
   if (!note || isUnread) {
-    const detail = sharing ? t("It lands on their widget") : t("Once you share");
+    const detail = sharing
+      ? t("It lands on their widget|under: Leave a note")
+      : t("Once you share|under: Leave a note. Once you share the app with your partner");
     return (
       <Tile
         eyebrow={t("Notes")}
@@ -37,12 +39,17 @@ export function LatestNoteTile(): ReactNode {
     );
   }
 
+  const preview = previewOf(note, t);
   return (
     <Tile
-      aria-label={`Latest note from ${partner}: ${previewOf(note)}`}
+      aria-label={
+        name
+          ? t("Latest note from {name}: {preview}", { name, preview })
+          : t("Latest note from your partner: {preview}", { preview })
+      }
       eyebrow={t("Notes")}
       icon="note"
-      detail={`From ${partner}`}
+      detail={name ? t("From {name}|who sent a note", { name }) : t("From your partner")}
       onPress={openThread}
     >
       {note.text ? (

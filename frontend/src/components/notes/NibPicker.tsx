@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { INKS, type Nib, NIBS, type Pen } from "@/domain/notes/drawing";
 import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg } from "@/locales";
 import { colors, radii, sizes, space } from "@/theme";
 
 import { Touchable } from "../ui";
@@ -13,16 +14,21 @@ interface Props {
 }
 
 const NAMES = Object.keys(NIBS) as Nib[];
+const LABELS: Record<Nib, Message> = {
+  fine: msg("fine|a pen's thickness"),
+  medium: msg("medium|a pen's thickness"),
+  bold: msg("bold|a pen's thickness"),
+};
 
 export function NibPicker({ pen, onChange }: Props): ReactNode {
   const t = useTranslate();
   return (
-    <View role="radiogroup" aria-label={t("Width")} style={styles.track}>
+    <View role="radiogroup" aria-label={t("Width|a pen's thickness")} style={styles.track}>
       {NAMES.map((nib) => (
         <Touchable
           key={nib}
           role="radio"
-          aria-label={nib}
+          aria-label={t(LABELS[nib])}
           aria-checked={nib === pen.nib}
           onPress={() => onChange(nib)}
           style={[styles.nib, nib === pen.nib && styles.chosen]}

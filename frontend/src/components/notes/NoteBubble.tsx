@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
 import { isOpen, type Note } from "@/domain/notes/note";
-import { spokenNote, TUG_WORDS } from "@/domain/notes/words";
+import { ANNOUNCEMENTS, spokenNote } from "@/domain/notes/words";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectFeaturedNote } from "@/store/notes/slice";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function NoteBubble({ note, own, onPress }: Props): ReactNode {
+  const t = useTranslate();
   const accent = useAccent();
   const author = useAuthorName(note);
   const locale = useAppSelector(selectLocale);
@@ -28,7 +30,9 @@ export function NoteBubble({ note, own, onPress }: Props): ReactNode {
   const featured = useAppSelector((state) => selectFeaturedNote(state)?.id === note.id);
 
   if (note.kind === "tug" || sealed) {
-    const words = note.opensOn ? `Opens on ${formatDay(note.opensOn, locale)}` : TUG_WORDS;
+    const words = note.opensOn
+      ? t("Opens on {date}|a sealed note", { date: formatDay(note.opensOn, locale) })
+      : t(ANNOUNCEMENTS.tug);
     return (
       <View
         accessible
@@ -47,7 +51,7 @@ export function NoteBubble({ note, own, onPress }: Props): ReactNode {
   const backgroundColor = own && note.kind === "text" ? accent.gradient[1] : colors.raised;
   return (
     <Touchable
-      aria-label={spokenNote(note, author)}
+      aria-label={spokenNote(note, author, t)}
       onPress={onPress}
       style={[
         styles.bubble,

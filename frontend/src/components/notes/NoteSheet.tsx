@@ -42,7 +42,7 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
   const own = note.author === self;
   const hearted = heartedBy(note).includes(self);
   const heart: Choice = {
-    label: hearted ? t("Take back your heart") : t("Put a heart on it"),
+    label: hearted ? t("Take back your heart") : t("Put a heart on it|on a note"),
     icon: "heart",
     onPress: () => run(setHeart(note, !hearted), msg("Your heart couldn't be saved. Try again.")),
   };
@@ -51,9 +51,13 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
     icon: "copy",
     onPress: () => run(copyWords(words ?? ""), msg("That couldn't be copied. Try again.")),
   };
-  const unsend = { label: t("Unsend"), icon: "undo", variant: "destructive" } as const;
+  const unsend = {
+    label: t("Unsend|verb: take a sent note back"),
+    icon: "undo",
+    variant: "destructive",
+  } as const;
   const report: Choice = {
-    label: t("Report"),
+    label: t("Report|verb: tell support about an abusive note"),
     icon: "shield",
     onPress: () => router.push(reportRoute(note)),
   };
@@ -84,7 +88,7 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
         visible={confirming}
         title={t("Unsend this note?")}
         message={t(
-          "It goes from both phones and from the widget, though it may have been seen already.",
+          "It goes from both phones and from the widget, though it may have been seen already.|a note",
         )}
         choices={[
           {
@@ -92,7 +96,7 @@ export function NoteSheet({ note: opened, visible, onClose }: Props): ReactNode 
             onPress: () => run(unsendNote(note), msg("That couldn't be unsent. Try again.")),
           },
         ]}
-        cancelLabel={t("Keep it")}
+        cancelLabel={t("Keep it|the note")}
         onClose={() => setConfirming(false)}
       />
     </>

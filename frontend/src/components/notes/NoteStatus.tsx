@@ -7,7 +7,7 @@ import { isOpen, type Note } from "@/domain/notes/note";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { msg } from "@/locales";
+import { type Message, msg } from "@/locales";
 import { selectNoteState } from "@/store/notes/selectors";
 import { retryNote } from "@/store/notes/send";
 import { selectLocale, selectTimeZone, selectToday } from "@/store/phone/slice";
@@ -20,12 +20,12 @@ interface Props {
   own: boolean;
 }
 
-const STATE_WORDS: Record<NoteState, string> = {
-  sending: "Sending…",
-  sent: "Sent",
-  delivered: "Delivered",
-  failed: "Failed",
-  abandoned: "Not sent",
+const STATE_WORDS: Record<NoteState, Message> = {
+  sending: msg("Sending…|a note's state"),
+  sent: msg("Sent|a note's state"),
+  delivered: msg("Delivered|a note's state"),
+  failed: msg("Failed|a note's state"),
+  abandoned: msg("Not sent|a note's state"),
 };
 
 export function NoteStatus({ note, own }: Props): ReactNode {
@@ -36,11 +36,14 @@ export function NoteStatus({ note, own }: Props): ReactNode {
   const timeZone = useAppSelector(selectTimeZone);
   const { run, busy } = useCommand();
 
-  const day = (own || open) && note.opensOn && formatDay(note.opensOn, locale, "short");
+  const date = (own || open) && note.opensOn && formatDay(note.opensOn, locale, "short");
   const facts = [
     formatTime(note.sentAt, locale, timeZone),
-    day && `${open ? t("For") : t("Opens")} ${day}`,
-    own && STATE_WORDS[state],
+    date &&
+      t(open ? "For {date}|a note that was sealed until then" : "Opens {date}|a sealed note", {
+        date,
+      }),
+    own && t(STATE_WORDS[state]),
   ];
   return (
     <View style={styles.status}>

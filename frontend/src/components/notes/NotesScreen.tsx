@@ -6,7 +6,7 @@ import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
-import { selectHasNotes, selectPair, selectPartnerName } from "@/store/notes/selectors";
+import { selectHasNotes, selectPair, selectPartnerNickname } from "@/store/notes/selectors";
 import { selectNotesStatus } from "@/store/notes/slice";
 import { openNotes } from "@/store/notes/thread";
 
@@ -14,16 +14,14 @@ import { Afterwards, Button, EmptyState, IconButton, Screen, Spinner } from "../
 import { Composer } from "./Composer";
 import { NoteThread } from "./NoteThread";
 
-const SHARE = { label: "Share with your partner", onPress: () => router.navigate("/share") };
-const UNREADABLE = "Your notes couldn't be read just now";
-
 export function NotesScreen(): ReactNode {
   const t = useTranslate();
   const status = useAppSelector(selectNotesStatus);
   const sharing = useAppSelector(selectPair) !== null;
-  const partner = useAppSelector(selectPartnerName);
+  const name = useAppSelector(selectPartnerNickname);
   const hasNotes = useAppSelector(selectHasNotes);
   const { run, busy } = useCommand();
+  const share = { label: t("Share with your partner"), onPress: () => router.navigate("/share") };
 
   if (status === "loading") {
     return (
@@ -37,13 +35,13 @@ export function NotesScreen(): ReactNode {
     const retry = {
       label: t("Try again"),
       busy,
-      onPress: () => run(openNotes(), msg("{UNREADABLE}.", { UNREADABLE })),
+      onPress: () => run(openNotes(), msg("Your notes couldn't be read just now.")),
     };
     return (
       <Screen title={t("Notes")}>
         <EmptyState
           icon="warning"
-          title={UNREADABLE}
+          title={t("Your notes couldn't be read just now")}
           message={t("Nothing has been lost.")}
           action={retry}
         />
@@ -52,7 +50,7 @@ export function NotesScreen(): ReactNode {
   }
 
   if (hasNotes) {
-    const footer = sharing ? <Composer /> : <Button {...SHARE} />;
+    const footer = sharing ? <Composer /> : <Button {...share} />;
     const search = (
       <IconButton
         icon="search"
@@ -74,7 +72,11 @@ export function NotesScreen(): ReactNode {
       {sharing ? (
         <EmptyState
           title={t("Leave the first note")}
-          message={`${partner} will find it on the Notes widget.`}
+          message={
+            name
+              ? t("{name} will find it on the Notes widget.|your note", { name })
+              : t("Your partner will find it on the Notes widget.|your note")
+          }
         />
       ) : (
         <EmptyState
@@ -82,7 +84,7 @@ export function NotesScreen(): ReactNode {
           message={t(
             "Share your counter, and a few words, a drawing or a photo land on each other's widget.",
           )}
-          action={SHARE}
+          action={share}
         />
       )}
     </Screen>

@@ -37,20 +37,24 @@ export function OpenLaterButton(): ReactNode {
     <>
       <IconButton
         icon="clock"
-        label={t("Open later")}
+        label={t("Open later|seal a note until a chosen day")}
         variant={chosen ? "quiet" : "plain"}
         tone={chosen ? "accent" : "secondary"}
         onPress={() => setVisible(true)}
       />
       <Sheet
         visible={visible}
-        title={t("Open later")}
+        title={t("Open later|seal a note until a chosen day")}
         onClose={() => setVisible(false)}
         footer={
           <>
             <Button label={t("Choose this day")} onPress={() => form.handleSubmit()} />
             {chosen && (
-              <Button label={t("Open at once")} variant="plain" onPress={() => choose(null)} />
+              <Button
+                label={t("Open at once|don't seal the note")}
+                variant="plain"
+                onPress={() => choose(null)}
+              />
             )}
           </>
         }
@@ -59,7 +63,7 @@ export function OpenLaterButton(): ReactNode {
           {t("Your next note stays sealed until this day, and is on their widget when they wake.")}
         </Text>
         <DayField
-          label={t("Opens on")}
+          label={t("Opens on|label of a sealed note's date field")}
           value={form.values.day}
           earliest={tomorrow}
           error={form.errors.day}

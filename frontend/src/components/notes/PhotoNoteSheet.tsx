@@ -50,16 +50,24 @@ export function PhotoNoteSheet({
   const footer = photo && (
     <>
       <TextField
-        label={t("Caption")}
+        label={t("Caption|of a photo")}
         placeholder={t("Add a few words, if you like")}
         value={caption}
         onChangeText={onChangeCaption}
         limit={TEXT_LIMITS.photoCaption}
-        error={fits ? undefined : `Keep it to ${TEXT_LIMITS.photoCaption} characters.`}
+        error={
+          fits
+            ? undefined
+            : t("Keep it to {limit, number} characters.", { limit: TEXT_LIMITS.photoCaption })
+        }
         returnKeyType="done"
       />
       <Button
-        label={opensOn ? t("Send for later") : t("Send photo")}
+        label={
+          opensOn
+            ? t("Send for later|button: it goes now, and opens on a later day")
+            : t("Send photo")
+        }
         icon="send"
         busy={busy || note.busy || !wanted}
         disabled={!fits}
@@ -118,7 +126,9 @@ export function PhotoNoteSheet({
             </View>
           </View>
           {opensOn && (
-            <Text tone="accent" center>{`It opens on ${formatDay(opensOn, locale)}.`}</Text>
+            <Text tone="accent" center>
+              {t("It opens on {date}.|a sealed note", { date: formatDay(opensOn, locale) })}
+            </Text>
           )}
         </>
       )}

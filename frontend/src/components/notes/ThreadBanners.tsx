@@ -56,7 +56,7 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
         <Banner
           kind="warning"
           title={t("Unsending your note…")}
-          message={t("It may still be on their widget.")}
+          message={t("It may still be on their widget.|your note")}
         />
       )}
       {damaged && (
@@ -71,7 +71,9 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
           compact
           variant="quiet"
           icon="mail"
-          label={`Open your note for ${formatDay(buried.opensOn, locale, "dayAndMonth")}`}
+          label={t("Open your note for {date}", {
+            date: formatDay(buried.opensOn, locale, "dayAndMonth"),
+          })}
           onPress={() => open(buried)}
         />
       )}

@@ -5,7 +5,7 @@ import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
-import { selectPair, selectPartnerName } from "@/store/notes/selectors";
+import { selectPair, selectPartnerNickname } from "@/store/notes/selectors";
 import { sendTug } from "@/store/notes/send";
 import { showNotice } from "@/store/notices/thunks";
 import { colors, sizes, space } from "@/theme";
@@ -21,23 +21,30 @@ export function TugButton(): ReactNode {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const sharing = useAppSelector(selectPair) !== null;
-  const partner = useAppSelector(selectPartnerName);
+  const name = useAppSelector(selectPartnerNickname);
   const { run, busy } = useCommand();
   const [justSent, markSent] = useMoment(COOLDOWN_MS);
   if (!sharing) return null;
 
   function confirm(): void {
     markSent();
-    dispatch(
-      showNotice("success", msg("{partner} will know you're thinking of them.", { partner })),
-    );
+    const words = name
+      ? msg("{name} will know you're thinking of them.", { name })
+      : msg("Your partner will know you're thinking of them.");
+    dispatch(showNotice("success", words));
   }
 
   return (
     <Touchable
       accessibilityHint={t("Tells your partner that you're thinking of them")}
       disabled={busy || justSent}
-      onPress={() => run(sendTug(), msg("Your tug couldn't be sent. Try again."), confirm)}
+      onPress={() =>
+        run(
+          sendTug(),
+          msg("Your tug couldn't be sent. Try again.|a tug says: thinking of you"),
+          confirm,
+        )
+      }
       style={styles.button}
     >
       {justSent ? (
@@ -46,7 +53,7 @@ export function TugButton(): ReactNode {
         <Mark size={ICON_SIZE} color={colors.white} />
       )}
       <Text variant="label" tone="white" style={styles.label}>
-        {t("Tug the thread")}
+        {t("Tug the thread|button: a gentle pull on the red thread that joins the couple")}
       </Text>
     </Touchable>
   );

@@ -6,7 +6,8 @@ import Svg from "react-native-svg";
 import { MARK } from "@/constants/mark";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectPartnerName } from "@/store/notes/selectors";
+import { useTranslate } from "@/hooks/useTranslate";
+import { selectPartnerNickname } from "@/store/notes/selectors";
 import { colors, radii, space, useAccent, withAlpha } from "@/theme";
 
 import { Strand, useEased } from "../ui";
@@ -26,10 +27,14 @@ const THREAD_LENGTH = 380;
 
 /** The thread draws itself into a heart, at the top and clear of the count. Taps go through to the screen beneath. */
 export function TugCard({ onDone }: Props): ReactNode {
+  const t = useTranslate();
   const { haptics } = useServices();
   const { top } = useSafeAreaInsets();
   const { shape } = useAccent();
-  const words = `${useAppSelector(selectPartnerName)} is thinking of you`;
+  const name = useAppSelector(selectPartnerNickname);
+  const words = name
+    ? t("{name} is thinking of you", { name })
+    : t("Your partner is thinking of you");
   const [showing] = useMoment(SHOWS_MS, true);
   const opacity = useEased(showing ? 1 : 0, { from: 0, onArrive: () => showing || onDone() });
   const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.86, 1] });
@@ -55,7 +60,7 @@ export function TugCard({ onDone }: Props): ReactNode {
             strokeDashoffset={THREAD_LENGTH * undrawn}
           />
         </Svg>
-        <Handwriting numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.words}>
+        <Handwriting numberOfLines={3} maxFontSizeMultiplier={1.2} style={styles.words}>
           {words}
         </Handwriting>
       </Animated.View>

@@ -5,17 +5,18 @@ import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg } from "@/locales";
 import { selectUnreadNote } from "@/store/unread/selectors";
 import { colors, radii, sizes, useAccent, withAlpha } from "@/theme";
 
 import { Icon, type IconName, Text, Touchable } from "../ui";
 
-export const TABS: readonly { name: string; label: string; icon: IconName }[] = [
-  { name: "index", label: "Home", icon: "heart" },
-  { name: "dates", label: "Dates", icon: "calendar" },
-  { name: "notes", label: "Notes", icon: "note" },
-  { name: "studio", label: "Studio", icon: "widgets" },
-  { name: "settings", label: "Settings", icon: "settings" },
+export const TABS: readonly { name: string; label: Message; icon: IconName }[] = [
+  { name: "index", label: msg("Home|tab, at most 10 letters"), icon: "heart" },
+  { name: "dates", label: msg("Dates|tab, at most 10 letters"), icon: "calendar" },
+  { name: "notes", label: msg("Notes|tab, at most 10 letters"), icon: "note" },
+  { name: "studio", label: msg("Studio|tab, at most 10 letters"), icon: "widgets" },
+  { name: "settings", label: msg("Settings|tab, at most 10 letters"), icon: "settings" },
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -27,16 +28,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <BlurView tint="dark" intensity={70} style={styles.bar}>
       <View role="tablist" style={[styles.tabs, { paddingBottom: insets.bottom }]}>
         {TABS.map(({ name, label, icon }) => {
+          const title = t(label);
           const selected = name === current;
           const marked = name === "notes" && hasUnread && !selected;
           return (
             <Touchable
               key={name}
               role="tab"
-              aria-label={marked ? t("Notes, new note") : label}
+              aria-label={
+                marked ? t("Notes, new note|spoken: the Notes tab has an unread note") : title
+              }
               aria-selected={selected}
               accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={label}
+              accessibilityLargeContentTitle={title}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
@@ -47,9 +51,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <Text
                 variant="caption"
                 tone={selected ? "text" : "secondary"}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
               >
-                {label}
+                {title}
               </Text>
             </Touchable>
           );

@@ -1,7 +1,10 @@
+import { translator } from "@/locales";
+
+import type { PhraseName } from "./alertPhrases";
 import { MESSAGE, type Message } from "./message";
 import { hasFile, isUnsent, type Note } from "./note";
 import { undatedFile, type UndatedFile } from "./widgetFile";
-import { ANNOUNCEMENTS, nameOrPartner, previewOf } from "./words";
+import { ANNOUNCEMENTS, previewOf, UNNAMED_PARTNER } from "./words";
 import type { MemberId } from "../records/model";
 import type { Stamp } from "../records/stamp";
 
@@ -14,11 +17,21 @@ export interface ExtensionKey {
   hideText: boolean;
 }
 
-/** What rides sealed in a push. The sender words it all, so that the extension decides nothing. */
-export interface PushCard {
+/** The first release knows no other, and shows a card's words as they come. */
+const CARD_LOCALE = "en";
+
+export interface CardWords {
   title: string;
   body: string;
   hiddenBody: string;
+}
+
+/** What rides sealed in a push. The sender chooses all that is said, so that the extension decides nothing. */
+export interface PushCard extends CardWords {
+  /** Which of the receiver's phrases stand in for the words. What a person wrote has none. */
+  phrases?: Partial<Record<keyof CardWords, PhraseName>>;
+  /** Fills the slot of that name in a phrase. */
+  caption?: string;
   unsent: boolean;
   /** The extension stores `file` as it is, so the app finds the note's own fields there. */
   widget?: UndatedFile & { stamp: Stamp; file: PushedFile };
@@ -38,14 +51,28 @@ export function pushCardName(noteId: string): string {
 /** The cards that could announce a message, from the one that says most to the smallest. */
 export function cardsFor(message: Message, nickname: string): PushCard[] {
   const { note } = message;
-  const body = ANNOUNCEMENTS[note.kind];
-  const bare = { title: nameOrPartner(nickname), body, hiddenBody: body, unsent: isUnsent(note) };
+  const { kind, text, caption } = note;
+  const t = translator(CARD_LOCALE);
+  const body = t(ANNOUNCEMENTS[kind]);
+  const bare: PushCard = {
+    title: nickname || t(UNNAMED_PARTNER),
+    body,
+    hiddenBody: body,
+    phrases: { title: nickname ? undefined : "partner", body: kind, hiddenBody: kind },
+    unsent: isUnsent(note),
+  };
   if (bare.unsent || note.opensOn) return [{ ...bare, message }, bare];
 
-  const worded = { ...bare, body: previewOf(note) };
-  if (hasFile(note.kind)) return [{ ...worded, message }, { ...bare, message }, bare];
+  const preview = caption ? "captioned" : kind;
+  const worded: PushCard = {
+    ...bare,
+    body: previewOf(note, t),
+    phrases: { ...bare.phrases, body: text ? undefined : preview },
+    caption,
+  };
+  if (hasFile(kind)) return [{ ...worded, message }, { ...bare, message }, bare];
 
-  const { file, days } = undatedFile(note);
+  const { file, days } = undatedFile(note, CARD_LOCALE);
   const cardWith = (pushed: PushedFile): PushCard => ({
     ...worded,
     widget: { stamp: note.stamp, days, file: { ...file, ...pushed } },

@@ -2,8 +2,7 @@ import { MARK } from "@/constants/mark";
 
 import { mixed, withAlpha } from "../color";
 import type { Rect } from "../geometry";
-import { ANNOUNCEMENTS } from "./words";
-import { WIDGET_FOLDERS, WIDGET_FORMAT } from "../widget/container";
+import { WIDGET_FOLDERS } from "../widget/container";
 import { FONTS } from "../widget/fonts";
 import { WIDGET_ROUTES } from "../widget/kinds";
 import {
@@ -16,8 +15,7 @@ import {
   stroked,
   turned,
 } from "../widget/layers";
-import { NOTE_AGES } from "../widget/noteAges";
-import type { NoteSize, NoteTemplates } from "../widget/noteFiles";
+import type { NoteDesignName, NoteSize } from "../widget/noteFiles";
 import { PALETTE } from "../widget/palette";
 import { pathOf, stretched } from "../widget/path";
 import {
@@ -26,6 +24,7 @@ import {
   type Layer,
   type Scene,
   type Slots,
+  type Template,
   WIDGET_SIZES,
 } from "../widget/scene";
 import { heartPath, rectanglePath } from "../widget/shapes";
@@ -73,58 +72,26 @@ export function noteArea(size: HomeSize): Rect {
   return box(margin, margin * 0.75, width - 2 * margin, height - foot - margin * 0.8);
 }
 
-/** `partner` is a name, or null while the two are not sharing. */
-export function noteTemplates(partner: string | null, hideText: boolean): NoteTemplates {
-  const waiting = partner ? "The next note lands here" : "Share SinceWe to trade notes";
-  const designs = {
-    empty: design(waiting, waiting, (size) => [
-      ...night(size),
-      handwriting(waiting, size, "faint"),
-    ]),
-    hidden: design("{partner} left you a note", ANNOUNCEMENTS.text, (size) => [
-      ...night(size),
-      ...envelope(size),
-    ]),
-    text: textDesign(),
-    drawing: design("A drawing from {partner}", ANNOUNCEMENTS.drawing, night),
-    photo: photoDesign(),
-  };
-  const names = { partner: partner ?? "", signature: partner ?? "" };
-  const scenes = Object.values(designs).flatMap((each) => Object.values(each));
-  return {
-    format: WIDGET_FORMAT,
-    hideText,
-    designs,
-    // Every age is shorter than the last, so that one's fit serves them all.
-    slots: { ...withFits(scenes, { ...names, age: NOTE_AGES.at(-1)?.words ?? "" }), age: "" },
-    ages: NOTE_AGES.map(({ days, words }) => ({
-      days,
-      slots: { age: words, spokenAge: days > 0 ? ` (${words})` : "" },
-    })),
-  };
-}
+/** Each takes what a screen reader says for it. All that they write comes from slots. */
+export const NOTE_DESIGNS: Record<NoteDesignName, (label: Template) => Record<NoteSize, Scene>> = {
+  empty: (label) =>
+    design(label, "{waiting}", (size) => [...night(size), handwriting("{waiting}", size, "faint")]),
+  hidden: (label) => design(label, "{hidden}", (size) => [...night(size), ...envelope(size)]),
+  text: (label) => design(label, "{text}", notepaper),
+  drawing: (label) => design(label, "{drawing}", night),
+  photo: (label) => design(`${label}{spokenCaption}`, "{preview}", photo),
+};
 
-/** A note's or a tug's slots, with the fits of the texts that they write. */
+/** A note's slots, with the fits of the texts that they write. */
 export function fitted(slots: Slots): Slots {
-  return withFits([...Object.values(textDesign()), ...Object.values(photoDesign())], slots);
-}
-
-function photoDesign(): Record<NoteSize, Scene> {
-  return design("A photo from {partner}{spokenCaption}", "{preview}", photo);
-}
-
-function textDesign(): Record<NoteSize, Scene> {
-  return design("Note from {partner}: {text}", "{text}", (size) => [
-    gradient(whole(size), [PALETTE.paper, PALETTE.linen]),
-    handwriting("{text}", size, "ink"),
-    ...signed(size, PALETTE.softInk),
-  ]);
+  const designs = [NOTE_DESIGNS.text(""), NOTE_DESIGNS.photo("")];
+  return withFits(designs.flatMap(Object.values<Scene>), slots);
 }
 
 /** The Lock Screen has one colour and little room, so there `words` stand for the note. */
 function design(
-  label: string,
-  words: string,
+  label: Template,
+  words: Template,
   layers: (size: HomeSize) => Layer[],
 ): Record<NoteSize, Scene> {
   const scene = (size: NoteSize, all: Layer[]): Scene => ({
@@ -154,6 +121,14 @@ function onLockScreen(words: string): Layer[] {
     line("{tug}", box(18, 2, 154, 13), { ...bold, when: "tug" }),
     line("{age}", box(92, 4, 80, 11), faint),
     paragraph(words, box(1, 24, 171, 50), { size: 16, align: "left", anchor: "top" }),
+  ];
+}
+
+function notepaper(size: HomeSize): Layer[] {
+  return [
+    gradient(whole(size), [PALETTE.paper, PALETTE.linen]),
+    handwriting("{text}", size, "ink"),
+    ...signed(size, PALETTE.softInk),
   ];
 }
 

@@ -1,11 +1,14 @@
 import { millisecondsInHour } from "date-fns/constants";
 
+import { type Translate, translator } from "@/locales";
+
 import { type Day, dayAt, type Instant, type TimeZone } from "../calendar";
 import { type Drawing, INKS, NIBS } from "./drawing";
 import { hasContent, isOpen, type Note } from "./note";
 import { fitted, forEachSize, noteArea } from "./scenes";
 import { strokePath } from "./strokePath";
-import { previewOf, TUG_WORDS } from "./words";
+import { tugSlots } from "./templates";
+import { previewOf } from "./words";
 import { WIDGET_FORMAT } from "../widget/container";
 import { box, centreOf, stroked } from "../widget/layers";
 import { type NoteFile, noteShowing, type ReceivedFile } from "../widget/noteFiles";
@@ -18,7 +21,6 @@ export const TUG_LASTS_MS = 8 * millisecondsInHour;
 /** A widget reads every file, so only the soonest notes for later days wait in the container. */
 const MOST_WAITING = 60;
 const THINNEST_STROKE = 1.2;
-const TUG_SLOTS = { tug: TUG_WORDS, tugSpoken: `${TUG_WORDS}. `, signature: "" };
 
 /** A received file but for its days, which depend on the zone of the phone that receives it. */
 export interface UndatedFile {
@@ -26,29 +28,26 @@ export interface UndatedFile {
   days: Record<string, Instant>;
 }
 
-export function undatedFile(note: Note): UndatedFile {
-  const { file, days } = unfittedFile(note);
-  return { file: { ...file, slots: fitted(file.slots) }, days };
+export function undatedFile(note: Note, locale: string): UndatedFile {
+  return fileWith(fitted(slotsOf(note, translator(locale))), note);
 }
 
-function unfittedFile(note: Note): UndatedFile {
-  const { id, kind, sentAt, opensOn } = note;
-  const slots = slotsOf(note);
+function fileWith(slots: Slots, { id, kind, sentAt, opensOn }: Note): UndatedFile {
   return {
     file: { format: WIDGET_FORMAT, id, kind, slots, ...(opensOn && { notBefore: opensOn }) },
     days: { sentOn: sentAt, ...(kind === "tug" && { lastDay: sentAt + TUG_LASTS_MS }) },
   };
 }
 
-function slotsOf(note: Note): Slots {
+function slotsOf(note: Note, t: Translate): Slots {
   const { id, kind, text = "", caption = "" } = note;
-  if (kind === "tug") return TUG_SLOTS;
+  if (kind === "tug") return tugSlots(t);
   if (kind !== "photo") return { text, image: id };
   return {
     image: id,
     caption,
-    greeting: caption || "For you",
-    preview: previewOf(note),
+    greeting: caption || t("For you|beside a photo from the partner"),
+    preview: previewOf(note, t),
     spokenCaption: caption && `: ${caption}`,
   };
 }
@@ -70,7 +69,7 @@ export function widgetNotes(
 ): { showing: Note | null; wanted: Note[] } {
   const lastPlain = notes.findLast((note) => hasContent(note) && !note.opensOn);
   const contenders = notes.filter((note) => note === lastPlain || note.opensOn);
-  const files = contenders.map((note) => dated(unfittedFile(note), timeZone));
+  const files = contenders.map((note) => dated(fileWith({}, note), timeZone));
   const showingId = noteShowing(files, today)?.id;
   const showing = contenders.find(({ id }) => id === showingId) ?? null;
   const waiting = contenders

@@ -8,6 +8,7 @@ export const WIDGET_FOLDERS = {
   counterImages: "counter/images",
   notes: "notes",
   noteTemplates: "notes/templates",
+  alertPhrases: "notes/phrases",
   receivedNotes: "notes/received",
   unsentNotes: "notes/unsent",
   noteImages: "notes/images",

@@ -13,6 +13,8 @@ export interface NoteTemplates extends WidgetFile {
   hideText: boolean;
   /** The slots that tell a note's age, from so many days old. The first release wrote none. */
   ages?: { days: number; slots: Slots }[];
+  /** A tug's slots in this phone's language, in place of its file's. The first release wrote none. */
+  tug?: Slots;
 }
 
 interface Received extends WidgetFile {
@@ -54,9 +56,10 @@ export function notesFace(
   if (!scene) return null;
   const daysOld = note ? Math.max(0, daysBetween(firstDay(note), today)) : -1;
   const age = templates.ages?.findLast(({ days }) => days <= daysOld);
+  const tugSlots = tug && (templates.tug ?? tug.slots);
   return {
     scene: { ...scene, layers: [...scene.layers, ...(open?.layers?.[size] ?? [])] },
-    slots: { ...templates.slots, ...age?.slots, ...open?.slots, ...tug?.slots },
+    slots: { ...templates.slots, ...age?.slots, ...open?.slots, ...tugSlots },
   };
 }
 

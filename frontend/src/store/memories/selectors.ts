@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { memoryDays, subjectFinder, type SubjectFinder } from "@/domain/memories/memoryDays";
 import { withStory } from "@/domain/memories/story";
-import { nameOrPartner } from "@/domain/notes/words";
+import { UNNAMED_PARTNER } from "@/domain/notes/words";
 import type { Memory, MemoryPhoto } from "@/domain/records/model";
 import { readMember } from "@/domain/records/read";
 import { translator } from "@/locales";
@@ -35,7 +35,7 @@ export const selectStory = createSelector([selectTimeline, selectMemoryDays], wi
 export function selectAuthorName(state: State, { addedBy }: Memory): string {
   const t = translator(selectLocale(state));
   if (addedBy === selectMemberId(state)) return t("You|who wrote it");
-  return nameOrPartner(readMember(addedBy, selectLedger(state).members?.[addedBy]).nickname);
+  return readMember(addedBy, selectLedger(state).members?.[addedBy]).nickname || t(UNNAMED_PARTNER);
 }
 
 const selectPhotosById = createSelector(

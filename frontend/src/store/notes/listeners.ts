@@ -8,7 +8,7 @@ import { receiptByRelay, receiveByRelay } from "./delivery/inbox";
 import { publishPushToken, selectTakesPushes } from "./delivery/push";
 import { wireWakeUps } from "./delivery/wakePartner";
 import { lookForEarlierThread } from "./earlierThread";
-import { selectNextEntryId, selectPair, selectPartnerName } from "./selectors";
+import { selectNextEntryId, selectPair, selectPartnerNickname } from "./selectors";
 import {
   attemptEnded,
   attemptMade,
@@ -21,7 +21,7 @@ import {
 import { wireReadMarks } from "./storage/readMarks";
 import { keepDraft, openNotes } from "./thread";
 import { refreshNotesWidget } from "./widget/refresh";
-import { selectIsOnline, selectIsOnScreen, selectToday } from "../phone/slice";
+import { selectIsOnline, selectIsOnScreen, selectLocale, selectToday } from "../phone/slice";
 import {
   selectImagesArrived,
   selectPreferences,
@@ -39,8 +39,9 @@ const WIDGET_INPUTS = [
   selectNotesRevision,
   selectImagesArrived,
   selectPair,
-  selectPartnerName,
+  selectPartnerNickname,
   selectHidesText,
+  selectLocale,
   selectToday,
   selectIsOnScreen,
 ];

@@ -4,13 +4,20 @@ import { type Day, dayAt } from "@/domain/calendar";
 import { hasFailed, hasLeft, isEntryOf, noteState, type NoteState } from "@/domain/notes/delivery";
 import { byStamp, isShown, type Note, type Thread } from "@/domain/notes/note";
 import { TUG_LASTS_MS } from "@/domain/notes/widgetFile";
-import { nameOrPartner } from "@/domain/notes/words";
+import { UNNAMED_PARTNER } from "@/domain/notes/words";
 import type { MemberId } from "@/domain/records/model";
 import { ZERO_STAMP } from "@/domain/records/stamp";
 import { threadOf } from "@/domain/sharing/pairingState";
 import { digest } from "@/domain/sync/digest";
+import { translator } from "@/locales";
 
-import { selectIsOnline, selectIsOnScreen, selectNow, selectToday } from "../phone/slice";
+import {
+  selectIsOnline,
+  selectIsOnScreen,
+  selectLocale,
+  selectNow,
+  selectToday,
+} from "../phone/slice";
 import { selectAllowance } from "../plus/selectors";
 import {
   selectIsActiveDevice,
@@ -92,8 +99,14 @@ export const selectPairThreads = createSelector(
   },
 );
 
-export const selectPartnerName = (state: State): string =>
-  nameOrPartner(selectPartner(state)?.nickname);
+/** Empty if they gave none. A sentence then has a wording of its own. */
+export const selectPartnerNickname = (state: State): string => selectPartner(state)?.nickname ?? "";
+
+/** For where the name stands alone. */
+export function selectPartnerName(state: State): string {
+  const t = translator(selectLocale(state));
+  return selectPartnerNickname(state) || t(UNNAMED_PARTNER);
+}
 
 /** Null if the partner's phone takes no push. */
 export const selectPartnerToken = (state: State): string | null =>

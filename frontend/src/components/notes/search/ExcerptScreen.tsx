@@ -17,7 +17,7 @@ export function ExcerptScreen(): ReactNode {
     <Button
       compact
       variant="quiet"
-      label={t("Go to latest")}
+      label={t("Go to latest|the newest notes, at most 14 letters")}
       onPress={() => router.dismissTo("/notes")}
     />
   );

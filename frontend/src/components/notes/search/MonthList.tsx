@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatAmount, formatDay } from "@/domain/calendar";
+import { formatDay } from "@/domain/calendar";
 import type { Note } from "@/domain/notes/note";
 import { threadRoute } from "@/domain/notes/routes";
 import { monthsOf, type NoteMonth } from "@/domain/notes/search";
@@ -34,11 +34,10 @@ export function MonthList({ notes }: Props): ReactNode {
 }
 
 function MonthRow({ firstDay, firstNote, count }: NoteMonth): ReactNode {
+  const t = useTranslate();
   const locale = useAppSelector(selectLocale);
-  const [name, amount] = [
-    formatDay(firstDay, locale, "monthAndYear"),
-    formatAmount(count, "note", locale),
-  ];
+  const name = formatDay(firstDay, locale, "monthAndYear");
+  const amount = t("{count, plural, one {# note} other {# notes}}", { count });
   return (
     <Touchable
       aria-label={`${name}, ${amount}`}

@@ -3,8 +3,9 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import type { NoteFilter } from "@/domain/notes/search";
 import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg, type Translate } from "@/locales";
 
-import { EmptyState, Spinner } from "../../ui";
+import { EmptyState, type IconName, Spinner } from "../../ui";
 
 interface Props {
   filter: NoteFilter;
@@ -15,26 +16,26 @@ interface Props {
 
 type Words = ComponentProps<typeof EmptyState>;
 
-const NONE_YET: Record<NoteFilter, Words> = {
+const NONE_YET: Record<NoteFilter, { icon: IconName; title: Message; message: Message }> = {
   all: {
     icon: "note",
-    title: "Nothing to find yet",
-    message: "Notes show here once they're open.",
+    title: msg("Nothing to find yet"),
+    message: msg("Notes show here once they're open."),
   },
   hearted: {
     icon: "heart",
-    title: "No hearts yet",
-    message: "Put a heart on a note, and it's kept here.",
+    title: msg("No hearts yet"),
+    message: msg("Put a heart on a note, and it's kept here."),
   },
   photos: {
     icon: "photo",
-    title: "No photos yet",
-    message: "The photos you send each other gather here.",
+    title: msg("No photos yet"),
+    message: msg("The photos you send each other gather here."),
   },
   drawings: {
     icon: "brush",
-    title: "No drawings yet",
-    message: "What you draw for each other gathers here.",
+    title: msg("No drawings yet"),
+    message: msg("What you draw for each other gathers here."),
   },
 };
 
@@ -50,27 +51,30 @@ export function NoResults(props: Props): ReactNode {
       {isReading ? (
         <Spinner label={t("Searching your notes")} size="large" />
       ) : (
-        <EmptyState {...wordsFor(props)} />
+        <EmptyState {...wordsFor(props, t)} />
       )}
     </ScrollView>
   );
 }
 
-function wordsFor({ filter, hasTerms, retry }: Props): Words {
+function wordsFor({ filter, hasTerms, retry }: Props, t: Translate): Words {
   if (retry) {
     return {
       icon: "warning",
-      title: "Your notes couldn't be searched",
-      message: "Nothing has been lost.",
-      action: { label: "Try again", onPress: retry },
+      title: t("Your notes couldn't be searched"),
+      message: t("Nothing has been lost."),
+      action: { label: t("Try again"), onPress: retry },
     };
   }
-  if (!hasTerms) return NONE_YET[filter];
+  if (!hasTerms) {
+    const { icon, title, message } = NONE_YET[filter];
+    return { icon, title: t(title), message: t(message) };
+  }
   const message =
     filter === "all"
-      ? "Try fewer words, or part of one."
-      : "Try fewer words, or look in all notes.";
-  return { icon: "search", title: "No note says that", message };
+      ? t("Try fewer words, or part of one.")
+      : t("Try fewer words, or look in all notes.");
+  return { icon: "search", title: t("No note says that|a search found nothing"), message };
 }
 
 const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: "center" } });

@@ -7,6 +7,7 @@ import { threadRoute } from "@/domain/notes/routes";
 import { markMatches } from "@/domain/notes/search";
 import { spokenNote } from "@/domain/notes/words";
 import { oneLine } from "@/domain/oneLine";
+import { useTranslate } from "@/hooks/useTranslate";
 import { colors, radii, space } from "@/theme";
 
 import { ITEM_PADDING } from "./SearchList";
@@ -25,6 +26,7 @@ interface Props {
 }
 
 export const Result = memo(function Result({ note, terms, isTile }: Props): ReactNode {
+  const t = useTranslate();
   const author = useAuthorName(note);
   const day = useSentDay(note);
   const words = wordsOf(note);
@@ -71,7 +73,7 @@ export const Result = memo(function Result({ note, terms, isTile }: Props): Reac
   return (
     <View style={styles.item}>
       <Touchable
-        aria-label={`${spokenNote(note, author)}, ${day}`}
+        aria-label={`${spokenNote(note, author, t)}, ${day}`}
         onPress={() => router.navigate(threadRoute(note))}
         style={isTile ? styles.tile : styles.row}
       >

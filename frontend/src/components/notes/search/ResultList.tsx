@@ -1,11 +1,8 @@
 import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from "react";
 
-import { formatAmount } from "@/domain/calendar";
 import type { Note } from "@/domain/notes/note";
-import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { selectLocale } from "@/store/phone/slice";
 
 import { Result } from "./Result";
 import { SearchList } from "./SearchList";
@@ -25,7 +22,6 @@ const kindOf = ({ kind }: Note): string => kind;
 
 export function ResultList({ notes, terms, isGrid, isComplete }: Props): ReactNode {
   const t = useTranslate();
-  const locale = useAppSelector(selectLocale);
   const list = useRef<FlashListRef<Note>>(null);
   const [reached, setReached] = useState({ terms, count: RESULTS_AT_A_TIME });
   const count = reached.terms === terms ? reached.count : RESULTS_AT_A_TIME;
@@ -42,7 +38,11 @@ export function ResultList({ notes, terms, isGrid, isComplete }: Props): ReactNo
     <SearchList
       ref={list}
       testID="results"
-      heading={isComplete ? formatAmount(notes.length, "note", locale) : t("Searching…")}
+      heading={
+        isComplete
+          ? t("{count, plural, one {# note} other {# notes}}", { count: notes.length })
+          : t("Searching…")
+      }
       data={listed}
       numColumns={isGrid ? 3 : 1}
       keyExtractor={idOf}

@@ -23,8 +23,8 @@ export function SearchField({ value, onChange }: Props): ReactNode {
         <Icon name="search" size={20} tone="secondary" />
         <TextInput
           role="searchbox"
-          aria-label={t("Search your notes")}
-          placeholder={t("Search your notes")}
+          aria-label={t("Search your notes|in a search field, at most 22 letters")}
+          placeholder={t("Search your notes|in a search field, at most 22 letters")}
           value={value}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { matchingNotes, type NoteFilter, searchTerms } from "@/domain/notes/search";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg } from "@/locales";
 import { selectToday } from "@/store/phone/slice";
 import { space } from "@/theme";
 
@@ -14,11 +15,11 @@ import { SearchField } from "./SearchField";
 import { useSearchIndex } from "./useSearchIndex";
 import { Chip, Options, Screen } from "../../ui";
 
-const FILTERS: [NoteFilter, string][] = [
-  ["all", "All"],
-  ["hearted", "Hearted"],
-  ["photos", "Photos"],
-  ["drawings", "Drawings"],
+const FILTERS: [NoteFilter, Message][] = [
+  ["all", msg("All|filter: all notes")],
+  ["hearted", msg("Hearted|filter: notes with a heart")],
+  ["photos", msg("Photos")],
+  ["drawings", msg("Drawings")],
 ];
 
 export function SearchScreen(): ReactNode {
@@ -61,11 +62,11 @@ export function SearchScreen(): ReactNode {
     <Screen scroll={false}>
       <View style={styles.controls}>
         <SearchField value={typed} onChange={setTyped} />
-        <Options label={t("Show")} scroll>
+        <Options label={t("Show|names the filters of a search")} scroll>
           {FILTERS.map(([name, label]) => (
             <Chip
               key={name}
-              label={label}
+              label={t(label)}
               selected={name === filter}
               onPress={() => setFilter(name)}
             />

@@ -79,14 +79,14 @@ export function PictureActions({ note, size }: Props): ReactNode {
         />
         <Button
           {...look}
-          label={t("Share")}
+          label={t("Share|verb")}
           icon="share"
           busy={sharing.busy}
           onPress={() => source && share(source)}
         />
         <Button
           {...look}
-          label={t("Add to our photos")}
+          label={t("Add to our photos|the couple's album in the app")}
           icon={locked ? "lock" : "plus"}
           busy={adding.busy}
           onPress={() => source && add(source)}

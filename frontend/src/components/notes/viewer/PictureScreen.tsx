@@ -17,7 +17,7 @@ export function PictureScreen(): ReactNode {
         <EmptyState
           icon="photo"
           title={t("This note isn't here")}
-          message={t("It may have been unsent.")}
+          message={t("It may have been unsent.|a note")}
           action={{ label: t("Go back"), onPress: goBack }}
         />
       )}

@@ -50,7 +50,7 @@ export function PictureViewer({ note, size }: Props): ReactNode {
       </View>
       <View onLayout={onLayout} style={styles.stage}>
         {stage && (
-          <ZoomView label={spokenNote(note, author)} stage={stage} shape={size}>
+          <ZoomView label={spokenNote(note, author, t)} stage={stage} shape={size}>
             <View style={styles.paper}>
               <NotePicture note={note} replay />
             </View>

@@ -31,7 +31,7 @@ export const selectTakesPushes = (state: State): boolean =>
 /** Tells the partner this phone's token or, with no partner, makes the one that an ex holds useless. */
 export function publishPushToken(): Thunk {
   return (dispatch, getState, { push, coalesce }) =>
-    coalesce("push token", async () => {
+    coalesce("push-token", async () => {
       if (!selectTakesPushes(getState())) return push.unregister();
       if (!selectIsOnline(getState())) return;
       const pushToken = await push.register();

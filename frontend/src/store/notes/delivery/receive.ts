@@ -4,8 +4,9 @@ import { instantAt } from "@/domain/calendar";
 import { isInThread, isShown, type Note, type Thread } from "@/domain/notes/note";
 import { ANNOUNCEMENTS, previewOf } from "@/domain/notes/words";
 import { WIDGET_FOLDERS } from "@/domain/widget/container";
+import { translator } from "@/locales";
 
-import { selectIsOnScreen, selectTimeZone } from "../../phone/slice";
+import { selectIsOnScreen, selectLocale, selectTimeZone } from "../../phone/slice";
 import { selectPreferences, selectStorageId } from "../../records/selectors";
 import { selectPairing } from "../../sharing/selectors";
 import type { CounterStorage } from "../../storage/CounterStorage";
@@ -57,11 +58,12 @@ function announce(note: Note): Thunk {
       : (await push.status()) !== "unsupported";
     if (hasOtherAlert) return;
 
-    const body = selectPreferences(state).hideNoteText ? ANNOUNCEMENTS[note.kind] : previewOf(note);
+    const t = translator(selectLocale(state));
+    const { hideNoteText } = selectPreferences(state);
     await notifications.show({
       id: note.id,
       title: selectPartnerName(state),
-      body,
+      body: hideNoteText ? t(ANNOUNCEMENTS[note.kind]) : previewOf(note, t),
       route: "/notes",
     });
   };

@@ -14,7 +14,7 @@ import { WIDGET_FOLDERS } from "@/domain/widget/container";
 import type { NoteFile, ReceivedFile } from "@/domain/widget/noteFiles";
 import { HOME_SIZES, type HomeSize } from "@/domain/widget/scene";
 
-import { selectNow, selectTimeZone, selectToday } from "../../phone/slice";
+import { selectLocale, selectNow, selectTimeZone, selectToday } from "../../phone/slice";
 import { currentStorage } from "../../records/thunks";
 import type { Thunk } from "../../types";
 import { readWidgetFile } from "../../widgets/containerFiles";
@@ -69,9 +69,10 @@ export function writeReceivedFiles(partner: MemberId): Thunk<Promise<boolean>> {
 }
 
 function isWritten(note: Note): Thunk<Promise<boolean>> {
-  return async (dispatch, _, { widgets: { files } }) => {
+  return async (dispatch, getState, { widgets: { files } }) => {
+    const { slots } = undatedFile(note, selectLocale(getState())).file;
     const file = await readWidgetFile<NoteFile & PushedFile>(files, fileOf(note));
-    if (!file || file.note || !isEqual(file.slots, undatedFile(note).file.slots)) return false;
+    if (!file || file.note || !isEqual(file.slots, slots)) return false;
     // A drawing's or a photo's own file can come after its note.
     const hasPicture = file.layers ?? (await files.uri(noteImage(note.id, "large")));
     const own = noteFile(note);
@@ -107,7 +108,8 @@ function writeFileOf(note: Note): Thunk {
       );
     }
     const layers = note.kind === "drawing" ? await dispatch(layersOf(note)) : undefined;
-    const file = { ...dated(undatedFile(note), selectTimeZone(getState())), layers };
+    const undated = undatedFile(note, selectLocale(getState()));
+    const file = { ...dated(undated, selectTimeZone(getState())), layers };
     await widgets.files.write(fileOf(note), jsonToBytes(file));
   };
 }

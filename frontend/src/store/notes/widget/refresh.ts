@@ -1,28 +1,41 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { alertPhrases } from "@/domain/notes/alertPhrases";
 import { type Note, tombstoneOf } from "@/domain/notes/note";
 import { EXTENSION_KEY_ITEM, type ExtensionKey, type PushedFile } from "@/domain/notes/pushCard";
-import { noteTemplates } from "@/domain/notes/scenes";
+import { noteTemplates } from "@/domain/notes/templates";
 import { isStorableNote } from "@/domain/notes/validate";
 import { WIDGET_FOLDERS, type WidgetFile } from "@/domain/widget/container";
 import type { FileStore } from "@/services/FileStore";
 
 import { writeReceivedFiles } from "./receivedFiles";
 import { syncRequested } from "../../events";
+import { selectLocale } from "../../phone/slice";
 import { selectPreferences, selectStorageId } from "../../records/selectors";
 import { currentStorage } from "../../records/thunks";
-import type { Thunk } from "../../types";
+import type { State, Thunk } from "../../types";
 import { readWidgetFile, writeNewest } from "../../widgets/containerFiles";
 import { receiveNotes } from "../delivery/receive";
-import { selectPair, selectPairThreads, selectPartnerName, selectThread } from "../selectors";
+import { selectPair, selectPairThreads, selectPartnerNickname, selectThread } from "../selectors";
 import { notesChanged } from "../slice";
 
 const { receivedNotes, unsentNotes, noteImages, notes } = WIDGET_FOLDERS;
 const NO_NOTES: Note[] = [];
 
+const selectNoteTemplates = createSelector(
+  [
+    (state: State) => selectPair(state) && selectPartnerNickname(state),
+    (state: State) => selectPreferences(state).hideNoteText,
+    selectLocale,
+  ],
+  noteTemplates,
+);
+
 /** Makes the container and the extension's key match the stored notes, with one reload at most. */
 export function refreshNotesWidget(): Thunk {
   return (dispatch, getState, { widgets, coalesce }) =>
     coalesce("notes-widget", async () => {
-      const changes = [await dispatch(followPair()), await dispatch(writeTemplates())];
+      const changes = [await dispatch(followPair()), await dispatch(writeWording())];
       const pair = selectPair(getState());
       try {
         await dispatch(takePushedNotes());
@@ -73,13 +86,17 @@ function followPair(): Thunk<Promise<boolean>> {
   };
 }
 
-function writeTemplates(): Thunk<Promise<boolean>> {
-  return (_, getState, { widgets }) => {
+/** What the widget and the extension say with the app closed. True if the widget's part changed. */
+function writeWording(): Thunk<Promise<boolean>> {
+  return async (_, getState, { widgets }) => {
     const state = getState();
     if (!selectStorageId(state)) return clear(widgets.files, notes);
-    const partner = selectPair(state) && selectPartnerName(state);
-    const templates = noteTemplates(partner, selectPreferences(state).hideNoteText);
-    return writeNewest(widgets.files, WIDGET_FOLDERS.noteTemplates, templates);
+    await writeNewest(
+      widgets.files,
+      WIDGET_FOLDERS.alertPhrases,
+      alertPhrases(selectLocale(state)),
+    );
+    return writeNewest(widgets.files, WIDGET_FOLDERS.noteTemplates, selectNoteTemplates(state));
   };
 }
 
