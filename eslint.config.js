@@ -22,14 +22,22 @@ const NOT_FOR_PEOPLE = {
     "^[^A-Z\\s]\\S*$",
     "^[A-Z0-9_-]+$",
     "^(SinceWe|Plus|SinceWe Plus|iCloud|Google Drive|Android)$",
-    // The names of errors, and a calendar file's rules.
-    "^(Problem|DamagedData)$",
+    // The name of an error, and a calendar file's rules.
+    "^Problem$",
     "^FREQ=",
     // SVG paths and transforms, and CSS values.
     "^[MLHVCSQTAZmlhvcsqtaz\\d\\s.,-]+$",
-    "^(rgba?|translate|rotate|scale)\\(|\\dpx\\b",
+    "^(rgba?|translate|rotate|scale)\\(|\\dpx\\b|^xM(in|id|ax)Y",
+    // Names in code: a class, a font or a folder, an HTTP header, a time zone, an ISO time.
+    "^[A-Z][A-Za-z]*(-|/)?[A-Z][A-Za-z]*$",
+    "^T[\\d:]+Z$",
+    // What is sent to Google Drive.
+    "^Bearer$|Content-Type:|^(application|multipart)/|' in parents ",
+    // A backup's name, which is the same in every language.
+    "^SinceWe \\.zip$",
   ],
   ignoreFunctions: ["*Error", "DamagedData", "log.*", "*.log.*"],
+  ignoreNames: ["cause"],
 };
 
 const NOT_FOR_PEOPLE_OUTSIDE_THE_APP = {
@@ -127,7 +135,8 @@ export default defineConfig(
   },
   {
     files: ["frontend/src/**", "protocol/src/support.ts"],
-    ignores: TESTS,
+    // The constants are names that the system knows the app's parts by.
+    ignores: [...TESTS, "frontend/src/constants/**"],
     plugins: { lingui },
     rules: { "lingui/no-unlocalized-strings": ["error", NOT_FOR_PEOPLE] },
   },

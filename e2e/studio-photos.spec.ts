@@ -135,7 +135,7 @@ test("when Plus ends nothing is deleted, and the couple picks the photo that sta
   await button(phone, /^Show on Home/).click();
   await button(phone, "Close").click();
   await expectGrid(phone, COLORS);
-  await expect(tile(phone, 3)).toHaveAccessibleName("Photo 3, added by you, on Home");
+  await expect(tile(phone, 3)).toHaveAccessibleName("Photo 3, Added by you, On Home");
   await expectWidget(phone, "small", "blue");
 
   await phone.grantPlus("lifetime");
@@ -200,5 +200,5 @@ test("an album that two phones filled past twenty says so, and never asks for Pl
 
   await tile(phone, 2).hover();
   await phone.page.mouse.wheel(0, 5000);
-  await expect(tile(phone, 23)).toHaveAccessibleName("Photo 23, added by you, not in use");
+  await expect(tile(phone, 23)).toHaveAccessibleName("Photo 23, Added by you, Not in use");
 });

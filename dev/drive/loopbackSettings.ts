@@ -25,5 +25,5 @@ export function loopbackSettings(serverUrl: string, account: string): DriveSetti
     ask: async (): Promise<void> => undefined,
     chooseAccount: async (): Promise<boolean> => false,
   };
-  return { url, apiKey: LOOPBACK_API_KEY, authorization };
+  return { url, apiKey: LOOPBACK_API_KEY, authorization, locale: () => "en" };
 }

@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 import { Keyboard, Pressable, StyleSheet, Text } from "react-native";
 
+import { translator } from "@/locales";
 import { colors, inputBox, typography, useAccent } from "@/theme";
+
+import { device } from "./device";
 
 interface Props {
   mode: "date" | "time";
@@ -15,6 +18,7 @@ interface Props {
 
 /** The box that shows a date or a time, and brings up the system's picker. */
 export function PickerField({ mode, label, chosen, isOpen, onPress }: Props): ReactElement {
+  const t = translator(device.locale());
   const accent = useAccent();
 
   function press(): void {
@@ -32,7 +36,7 @@ export function PickerField({ mode, label, chosen, isOpen, onPress }: Props): Re
       style={({ pressed }) => [styles.field, (isOpen || pressed) && { borderColor: accent.text }]}
     >
       <Text style={[typography.body, { color: chosen === null ? colors.muted : colors.text }]}>
-        {chosen ?? `Choose a ${mode}`}
+        {chosen ?? (mode === "date" ? t("Choose a date") : t("Choose a time"))}
       </Text>
     </Pressable>
   );

@@ -1,6 +1,6 @@
 export interface AppIcon {
-  /** What Settings shows and the system knows it by. Its picture is `assets/icons/NAME.png`. */
-  name: string;
+  /** What the system knows it by. Its picture is `assets/icons/NAME.png`. */
+  name: "Plum" | "Linen" | "Scarlet" | "Midnight" | "Blush" | "Forest";
   /** From top to bottom. */
   ground: readonly [string, string];
   thread: string;

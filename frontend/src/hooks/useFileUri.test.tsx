@@ -1,8 +1,8 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { Provider } from "react-redux";
 
+import { imageArrived } from "@/store/records/slice";
 import { currentStorage } from "@/store/records/thunks";
-import { photoArrived } from "@/store/sync/slice";
 
 import { useFileUri } from "./useFileUri";
 import { ServicesContext } from "./useServices";
@@ -24,7 +24,7 @@ test("a missing photo is found as soon as it arrives, without waiting for a sync
   expect(result.current).toBeNull();
 
   await phone.dispatch(currentStorage()).files.write("photos/late.jpg", Uint8Array.of(1));
-  act(() => void phone.dispatch(photoArrived()));
+  act(() => void phone.dispatch(imageArrived()));
   await act(() => world.settle());
   expect(result.current).toEqual(expect.any(String));
 });

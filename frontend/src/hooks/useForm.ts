@@ -10,9 +10,16 @@ export function useForm<Values extends FormikValues>(
 ): ReturnType<typeof useFormik<Values>> {
   const t = useTranslate();
   const form = useFormik(config);
-  const errors = Object.entries<unknown>(form.errors).map(([field, error]) => [
-    field,
-    isMessage(error) ? t(error) : error,
-  ]);
-  return { ...form, errors: Object.fromEntries(errors) as FormikErrors<Values> };
+  const inWords = (error: unknown): string | undefined =>
+    isMessage(error) ? t(error) : (error as string | undefined);
+  const errors = Object.entries(form.errors).map(([field, error]) => [field, inWords(error)]);
+  return {
+    ...form,
+    errors: Object.fromEntries(errors) as FormikErrors<Values>,
+    // `useField` reads a field's error from here.
+    getFieldMeta(name) {
+      const meta = form.getFieldMeta(name);
+      return { ...meta, error: inWords(meta.error) };
+    },
+  };
 }

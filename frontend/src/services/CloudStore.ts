@@ -33,6 +33,7 @@ export class CloudError extends Error {
   readonly retryAfterMs: number;
 
   constructor(failure: CloudFailure, options?: ErrorOptions & { retryAfterMs?: number }) {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- only logs show it
     super(`The cloud call failed: ${failure}`, options);
     this.failure = failure;
     this.retryAfterMs = options?.retryAfterMs ?? 0;

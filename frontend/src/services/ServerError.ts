@@ -8,6 +8,7 @@ export class ServerError extends Error {
   readonly failure: ServerFailure;
 
   constructor(failure: ServerFailure, options?: ErrorOptions) {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- only logs show it
     super(`The server call failed: ${failure}`, options);
     this.failure = failure;
   }

@@ -1,6 +1,7 @@
 import * as System from "expo-notifications";
 
 import { clock } from "../clock";
+import { device } from "../device";
 import { createChannelledNotifications } from "./channelledNotifications";
 
 jest.mock("expo-notifications", () => ({
@@ -11,6 +12,7 @@ jest.mock("expo-notifications", () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+jest.mock("@/locales/de.json", () => ({ "Milestones and dates": "Meilensteine" }));
 
 const ALERT = { id: "d100", title: "100 days", body: "Today", route: "/card" };
 
@@ -37,4 +39,16 @@ test("each alert goes to a channel that exists, and a reminder follows the phone
     { channelId: "reminders", type: "date", date: Date.parse("2026-06-16T09:00+02:00") },
     { channelId: "reminders", type: "date", date: Date.parse("2026-06-16T09:00+09:00") },
   ]);
+});
+
+test("the next schedule renames the channels in a new language", async () => {
+  const names = {};
+  System.setNotificationChannelAsync.mockImplementation(async (id, { name }) => (names[id] = name));
+  const notifications = createChannelledNotifications();
+  await notifications.schedule([]);
+  expect(names.reminders).toBe("Milestones and dates");
+
+  jest.spyOn(device, "locale").mockReturnValue("de-DE");
+  await notifications.schedule([]);
+  expect(names.reminders).toBe("Meilensteine");
 });

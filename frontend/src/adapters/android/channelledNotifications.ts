@@ -5,15 +5,17 @@ import {
 } from "expo-notifications";
 
 import { instantAt } from "@/domain/calendar";
+import { msg, translator } from "@/locales";
 import type { Notifications } from "@/services/Notifications";
 
 import { clock } from "../clock";
+import { device } from "../device";
 import { createNotifications } from "../notifications";
 
 /** By id. The phone's settings list them, and let the user silence each. */
 const CHANNELS = {
-  notes: { name: "Notes from your partner", importance: AndroidImportance.HIGH },
-  reminders: { name: "Milestones and dates", importance: AndroidImportance.DEFAULT },
+  notes: { name: msg("Notes from your partner"), importance: AndroidImportance.HIGH },
+  reminders: { name: msg("Milestones and dates"), importance: AndroidImportance.DEFAULT },
 };
 
 export function createChannelledNotifications(): Notifications {
@@ -34,9 +36,10 @@ export function createChannelledNotifications(): Notifications {
   };
 }
 
-/** Opening a channel again keeps what the user chose for it. */
+/** Opening a channel again names it in today's language, and keeps what the user chose for it. */
 async function openChannels(): Promise<void> {
-  for (const [id, channel] of Object.entries(CHANNELS)) {
-    await setNotificationChannelAsync(id, channel);
+  const t = translator(device.locale());
+  for (const [id, { name, importance }] of Object.entries(CHANNELS)) {
+    await setNotificationChannelAsync(id, { name: t(name), importance });
   }
 }

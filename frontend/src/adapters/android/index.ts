@@ -9,6 +9,7 @@ import { driveApiKey } from "@/constants/driveApiKey";
 import { driveAuthorization } from "../../../modules/drive-authorization";
 import { homeScreen } from "../../../modules/home-screen";
 import { clock } from "../clock";
+import { device } from "../device";
 import { createDriveCloud } from "../drive/driveCloud";
 import { createFileStore, readBase64 } from "../fileStore";
 import { createLifecycle } from "../lifecycle";
@@ -48,6 +49,7 @@ export function createPlatform(serverUrl: string): PlatformParts {
         url: "https://www.googleapis.com",
         apiKey: driveApiKey(process.env.EXPO_PUBLIC_DRIVE_API_KEY),
         authorization: driveAuthorization,
+        locale: () => device.locale(),
       }),
       images,
       lifecycle,

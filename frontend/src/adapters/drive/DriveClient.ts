@@ -12,6 +12,8 @@ export interface DriveSettings {
   /** Reads the partner's folder, which our scopes don't reach. */
   apiKey: string;
   authorization: DriveAuthorization;
+  /** For the name of a shared folder. */
+  locale: () => string;
 }
 
 export interface DriveRequest extends Pick<AxiosRequestConfig, "method" | "params" | "data"> {

@@ -1,5 +1,5 @@
 import { Problem } from "@/domain/Problem";
-import { msg } from "@/locales";
+import { msg, translator } from "@/locales";
 import { CloudError, type CloudStore, type Space, type SpaceAddress } from "@/services/CloudStore";
 
 import { addressOf, folderAt, type Linked } from "./address";
@@ -9,12 +9,6 @@ import { DriveFolder } from "./DriveFolder";
 import { DriveRefusal } from "./DriveRefusal";
 import { deleteFile, FILES } from "./files";
 
-const SHARED_FOLDER = {
-  name: "SinceWe (shared with your partner)",
-  description:
-    "These files are encrypted, so this folder's link doesn't open them. Deleting this folder stops sharing.",
-  mimeType: "application/vnd.google-apps.folder",
-};
 const ANYONE_WITH_THE_LINK = { type: "anyone", role: "reader", allowFileDiscovery: false };
 const LINKS_FORBIDDEN = ["invalidSharingRequest", "publishOutNotPermitted"];
 
@@ -44,17 +38,25 @@ export function createDriveCloud(settings: DriveSettings): CloudStore {
     stat: async (space, ...item) => folderOf(space).stat(...item),
     list: async (space) => folderOf(space).list(),
     remove: async (space, ...item) => folderOf(space).remove(...item),
-    // Drive tells only servers of a change.
-    createSpace: () => createSharedFolder(client),
-    reserveAddress: () => createSharedFolder(client),
+    createSpace: () => createSharedFolder(client, settings.locale()),
+    reserveAddress: () => createSharedFolder(client, settings.locale()),
     openSpace: async (address) => folderOf({ address }).assertExists(),
     closeSpace: async (address) => deleteFile(client, folderAt(address).id),
   };
 }
 
-async function createSharedFolder(client: DriveClient): Promise<SpaceAddress> {
+async function createSharedFolder(client: DriveClient, locale: string): Promise<SpaceAddress> {
+  const t = translator(locale);
+  // Its owner sees these words in their Drive. The app finds the folder only by its id.
+  const data = {
+    name: t("SinceWe (shared with your partner)|a folder in Google Drive"),
+    description: t(
+      "These files are encrypted, so this folder's link doesn't open them. Deleting this folder stops sharing.",
+    ),
+    mimeType: "application/vnd.google-apps.folder",
+  };
   const owner = await client.account();
-  const { id } = await client.json<Linked>({ method: "POST", url: FILES, data: SHARED_FOLDER });
+  const { id } = await client.json<Linked>({ method: "POST", url: FILES, data });
   const url = `${FILES}/${id}`;
   try {
     await client.send({ method: "POST", url: `${url}/permissions`, data: ANYONE_WITH_THE_LINK });

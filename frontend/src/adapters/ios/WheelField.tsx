@@ -12,6 +12,8 @@ interface Props {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
+  /** Left out, the wheels follow the phone's own choice of 12 or 24 hours. */
+  locale?: string;
   onChange: (date: Date) => void;
 }
 

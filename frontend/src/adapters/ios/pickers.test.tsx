@@ -41,7 +41,11 @@ test("the wheels reach back to 1900, and give the day that they show in any zone
     />,
   );
   expect(screen.getByText("8 September 2024")).toBeTruthy();
-  expect(wheels()).toMatchObject({ timeZoneName: "UTC", minimumDate: new Date("1900-01-01") });
+  expect(wheels()).toMatchObject({
+    locale: "en-GB",
+    timeZoneName: "UTC",
+    minimumDate: new Date("1900-01-01"),
+  });
   wheels().onValueChange({}, new Date("1968-06-15T12:00Z"));
   expect(onChange.mock.calls).toEqual([["1968-06-15"]]);
 });

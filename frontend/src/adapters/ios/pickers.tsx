@@ -18,6 +18,7 @@ function DayPicker({ label, value, earliest, latest, onChange }: DayPickerProps)
       mode="date"
       label={label}
       chosen={value ? formatDay(value, device.locale()) : null}
+      locale={device.locale()}
       value={utcNoon(value || nearestToToday)}
       minimumDate={new Date(`${earliest}T00:00:00Z`)}
       maximumDate={new Date(`${latest}T23:59:59Z`)}

@@ -1,13 +1,11 @@
 import { type ReactNode, useState } from "react";
 
-import { formatAmount } from "@/domain/calendar";
-import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
 import { exportBackup, type Gaps } from "@/store/backup/exportBackup";
-import { selectLocale } from "@/store/phone/slice";
 
-import { Banner, Group } from "../ui";
+import { Group } from "../ui";
+import { GapsBanner } from "./GapsBanner";
 import { ImportSheets } from "./ImportSheets";
 import { ProgressRow } from "./ProgressRow";
 import { useImport } from "./useImport";
@@ -15,16 +13,14 @@ import { useLongCommand } from "./useLongCommand";
 
 export function BackupGroup(): ReactNode {
   const t = useTranslate();
-  const locale = useAppSelector(selectLocale);
-  const [gaps, setGaps] = useState<Gaps>({ files: 0, someNotes: false });
+  const [gaps, setGaps] = useState<Gaps>();
   const exporting = useLongCommand();
   const flow = useImport();
-  const warning = gapsInWords(gaps, locale);
 
   return (
     <>
       <Group
-        title={t("Backup")}
+        title={t("Backup|heading, noun")}
         footnote={t(
           "One file holds your counter, photos, dates and notes. Anyone who has it can read it.",
         )}
@@ -44,24 +40,8 @@ export function BackupGroup(): ReactNode {
           onPress={flow.choose}
         />
       </Group>
-      {warning !== null && (
-        <Banner
-          kind="warning"
-          title={warning}
-          message={t(
-            "It holds all that this phone could read. Let your cloud sync, then export again.",
-          )}
-        />
-      )}
+      {gaps && <GapsBanner {...gaps} />}
       <ImportSheets {...flow} />
     </>
   );
-}
-
-function gapsInWords({ files, someNotes }: Gaps, locale: string): string | null {
-  if (files === 0) return someNotes ? "Your backup lacks a few notes" : null;
-  const pictures = formatAmount(files, "picture", locale);
-  return someNotes
-    ? `Your backup lacks ${pictures} and a few notes`
-    : `Your backup lacks ${pictures}`;
 }

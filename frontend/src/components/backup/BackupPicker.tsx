@@ -30,7 +30,7 @@ export function BackupPicker({ backup, ...choice }: Props): ReactNode {
       photos={Object.entries(records.photos).map(([id, photo]) => ({ ...photo, id }) as Photo)}
       dates={Object.entries(records.dates).map(([id, date]) => ({ ...date, id }) as OwnDate)}
       creditOf={({ addedBy }) =>
-        addedBy && creditFor(addedBy === memberId, records.members[addedBy]?.nickname)
+        addedBy && t(creditFor(addedBy === memberId, records.members[addedBy]?.nickname))
       }
       renderPhoto={(photo) => <BackupPhoto backup={backup} photo={photo} />}
     />

@@ -21,7 +21,13 @@ export function CommandProgress({ label, command: { progress, stop } }: Props): 
       <View style={styles.bar}>
         <ProgressBar label={label} progress={progress} />
       </View>
-      <Button label={t("Stop")} variant="plain" compact disabled={progress === 1} onPress={stop} />
+      <Button
+        label={t("Stop|button beside a progress bar")}
+        variant="plain"
+        compact
+        disabled={progress === 1}
+        onPress={stop}
+      />
     </View>
   );
 }

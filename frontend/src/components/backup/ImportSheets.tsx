@@ -4,6 +4,7 @@ import { ownPicksIn } from "@/domain/backup/restore";
 import type { Picks } from "@/domain/sharing/carryOver";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import type { Backup } from "@/store/backup/chooseBackup";
 import { addFromBackup, replaceFromBackup } from "@/store/backup/importBackup";
 import { selectIdentity, selectMemberId } from "@/store/records/selectors";
@@ -16,28 +17,31 @@ import { CommandProgress } from "./CommandProgress";
 import { ContentsGroup } from "./ContentsGroup";
 import type { Import } from "./useImport";
 
-const ADD = { label: "Add what's missing", variant: "filled", how: addFromBackup } as const;
+const ADD = { label: msg("Add what's missing"), variant: "filled", how: addFromBackup } as const;
 const REPLACE = { variant: "destructive", how: replaceFromBackup } as const;
 
 const QUESTIONS = {
   empty: {
     message: undefined,
-    answers: [{ ...REPLACE, label: "Import backup", variant: "filled" }],
+    answers: [{ ...REPLACE, label: msg("Import backup"), variant: "filled" }],
   },
   alone: {
-    message:
-      "It takes the place of the counter you have now, which is kept under Earlier counters.",
-    answers: [{ ...REPLACE, label: "Replace everything" }],
+    message: msg(
+      "It takes the place of the counter you have now, which is kept under Earlier counters.|a backup",
+    ),
+    answers: [{ ...REPLACE, label: msg("Replace everything") }],
   },
   inviting: {
-    message:
+    message: msg(
       "Your invite is still open. Replacing your counter cancels it, and keeps that counter under Earlier counters.",
-    answers: [ADD, { ...REPLACE, label: "Cancel invite and replace" }],
+    ),
+    answers: [ADD, { ...REPLACE, label: msg("Cancel invite and replace") }],
   },
   sharing: {
-    message:
+    message: msg(
       "Photos and dates you add reach your partner too. If you replace, your partner keeps their copy, and yours is kept under Earlier counters.",
-    answers: [ADD, { ...REPLACE, label: "Leave sharing and replace" }],
+    ),
+    answers: [ADD, { ...REPLACE, label: msg("Leave sharing and replace") }],
   },
 } as const;
 
@@ -62,8 +66,9 @@ export function ImportSheets({ backup, isAsking, applying, apply, dismiss }: Imp
       <ChoiceSheet
         visible={isAsking}
         title={t("Import this backup?")}
-        choices={answers.map(({ how, ...choice }) => ({
-          ...choice,
+        choices={answers.map(({ how, label, variant }) => ({
+          label: t(label),
+          variant,
           onPress: () => apply((file, onProgress) => how(file, onProgress, picks)),
         }))}
         onClose={dismiss}
@@ -76,7 +81,7 @@ export function ImportSheets({ backup, isAsking, applying, apply, dismiss }: Imp
             onChange={(changed) => setChosen({ backup, picks: changed })}
           />
         )}
-        {message ? <Text tone="secondary">{message}</Text> : null}
+        {message && <Text tone="secondary">{t(message)}</Text>}
       </ChoiceSheet>
       <Sheet visible={applying.busy} title={t("Importing…")} onClose={applying.stop}>
         <Text tone="secondary">{t("Keep SinceWe open until this is done.")}</Text>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
 import { dayAt, formatAmount, formatDay, formatTime } from "@/domain/calendar";
+import { labelText } from "@/domain/label";
 import type { CounterSummary } from "@/domain/sync/catalog";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
@@ -25,7 +26,10 @@ export function CounterSummaryRow({ summary, photoUri, heading }: Props): ReactN
   const locale = useAppSelector(selectLocale);
   const timeZone = useAppSelector(selectTimeZone);
   const savedLine = (at: number): string =>
-    `Saved ${formatDay(dayAt(at, timeZone), locale, "short")}, ${formatTime(at, locale, timeZone)}`;
+    t("Saved {date}, {time}|a counter", {
+      date: formatDay(dayAt(at, timeZone), locale, "short"),
+      time: formatTime(at, locale, timeZone),
+    });
 
   return (
     <View style={styles.row}>
@@ -38,18 +42,14 @@ export function CounterSummaryRow({ summary, photoUri, heading }: Props): ReactN
       </View>
       <View style={styles.words}>
         <Text variant="label" tone="accent">
-          {heading ?? summary?.label}
+          {heading ?? (summary && labelText(summary.label, locale))}
         </Text>
         <Text variant="strong">
           {summary
-            ? `Since ${formatDay(summary.startDate, locale, "short")}`
-            : t("Not readable yet")}
+            ? t("Since {date}", { date: formatDay(summary.startDate, locale, "short") })
+            : t("Not readable yet|a counter")}
         </Text>
-        {summary && (
-          <Text variant="detail" tone="secondary">
-            {contentsOf(summary, locale)}
-          </Text>
-        )}
+        {summary && <Contents {...summary} />}
         {summary?.savedAt ? (
           <Text variant="caption" tone="muted">
             {savedLine(summary.savedAt)}
@@ -60,16 +60,29 @@ export function CounterSummaryRow({ summary, photoUri, heading }: Props): ReactN
   );
 }
 
-function contentsOf({ counts, partnerName }: CounterSummary, locale: string): string {
+function Contents({
+  counts: { photos, dates, notes },
+  partnerName: name,
+}: CounterSummary): ReactNode {
+  const t = useTranslate();
+  const locale = useAppSelector(selectLocale);
   const amounts = [
-    counts.photos && formatAmount(counts.photos, "photo", locale),
-    counts.dates && formatAmount(counts.dates, "date", locale),
-    counts.notes && formatAmount(counts.notes, "note", locale),
+    photos && formatAmount(photos, "photo", locale),
+    dates && formatAmount(dates, "date", locale),
+    notes && formatAmount(notes, "note", locale),
   ];
-  const partner = partnerName ? `With ${partnerName}` : partnerName !== null && "With a partner";
-  return [partner, amounts.filter(Boolean).join(" · ") || "Only its start date"]
-    .filter(Boolean)
-    .join("\n");
+  return (
+    <View>
+      {name !== null && (
+        <Text variant="detail" tone="secondary">
+          {name ? t("With {name}", { name }) : t("With a partner")}
+        </Text>
+      )}
+      <Text variant="detail" tone="secondary">
+        {amounts.filter(Boolean).join(" · ") || t("Only its start date|all that a counter holds")}
+      </Text>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,15 +7,17 @@ import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
-import { exportBackup } from "@/store/backup/exportBackup";
+import { exportBackup, type Gaps } from "@/store/backup/exportBackup";
 import { bringBackCounter, deleteEarlierCounter } from "@/store/lifecycle/counters";
 import { selectInvite, selectPartner } from "@/store/sharing/selectors";
 import type { Identity } from "@/store/storage/root";
+import { selectOwnsCloudCopy } from "@/store/sync/slice";
 import { space } from "@/theme";
 
 import { CounterSummaryRow } from "./CounterSummaryRow";
 import { useCounterPreview } from "./useCounterPreview";
 import { CommandProgress } from "../backup/CommandProgress";
+import { GapsBanner } from "../backup/GapsBanner";
 import { useLongCommand } from "../backup/useLongCommand";
 import { Button, Card, ChoiceSheet, IconButton, Spinner } from "../ui";
 
@@ -28,8 +30,10 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
   const cloud = useServices().cloud.name;
   const partner = useAppSelector(selectPartner);
   const isInviting = useAppSelector(selectInvite) !== null;
+  const ownsCloudCopy = useAppSelector(selectOwnsCloudCopy);
   const preview = useCounterPreview(copy);
   const [asking, setAsking] = useState<"switch" | "delete" | null>(null);
+  const [gaps, setGaps] = useState<Gaps>();
   const { busy, run } = useCommand();
   const exporting = useLongCommand();
 
@@ -42,6 +46,7 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
     exporting.run(
       (onProgress) => exportBackup(onProgress, copy),
       msg("Couldn't export that counter. Try again."),
+      setGaps,
     );
   const remove = (): void =>
     run(deleteEarlierCounter(copy), msg("That counter couldn't be deleted. Try again."));
@@ -54,7 +59,7 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
           compact
           variant="quiet"
           icon="undo"
-          label={t("Bring back")}
+          label={t("Bring back|button: use an earlier counter again, at most 14 letters")}
           busy={busy}
           disabled={!preview?.summary}
           style={styles.main}
@@ -73,11 +78,12 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
         />
       </View>
       <CommandProgress label={t("Exporting this counter")} command={exporting} />
+      {gaps && <GapsBanner {...gaps} />}
 
       {partner ? (
         <ChoiceSheet
           visible={asking === "switch"}
-          title={`You're sharing with ${partner.nickname}`}
+          title={t("You're sharing with {name}", { name: partner.nickname })}
           message={t(
             "Leave sharing first to use another counter. This one is safe here meanwhile.",
           )}
@@ -88,7 +94,15 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
         <ChoiceSheet
           visible={asking === "switch"}
           title={t("Switch counters?")}
-          message={`The one you have now moves to this list, so you can switch again at any time.${isInviting ? " Your open invite ends." : ""}`}
+          message={
+            isInviting
+              ? t(
+                  "The one you have now moves to this list, so you can switch again at any time. Your open invite ends.|a counter",
+                )
+              : t(
+                  "The one you have now moves to this list, so you can switch again at any time.|a counter",
+                )
+          }
           choices={[{ label: t("Switch counters"), variant: "filled", onPress: bringBack }]}
           onClose={close}
         />
@@ -96,7 +110,17 @@ export function EarlierCounterCard({ copy }: Props): ReactNode {
       <ChoiceSheet
         visible={asking === "delete"}
         title={t("Delete this counter?")}
-        message={`Its photos, dates and notes go from this phone and your ${cloud}. This can't be undone.`}
+        message={
+          ownsCloudCopy
+            ? t(
+                "Its photos, dates and notes go from this phone and your {cloud}. This can't be undone.",
+                { cloud },
+              )
+            : t(
+                "Its photos, dates and notes go from this phone, for good. What's in {cloud} stays.",
+                { cloud },
+              )
+        }
         choices={[{ label: t("Delete counter"), variant: "destructive", onPress: remove }]}
         onClose={close}
       />

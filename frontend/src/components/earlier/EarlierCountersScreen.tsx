@@ -24,7 +24,12 @@ export function EarlierCountersScreen(): ReactNode {
           )}
         />
       ) : (
-        <Text tone="secondary">{`These stay on your phone and in your ${cloud}. No partner sees them.`}</Text>
+        <Text tone="secondary">
+          {t(
+            "These stay on your phone and in your {cloud}. No partner sees them.|earlier counters",
+            { cloud },
+          )}
+        </Text>
       )}
       {copies.map((copy, order) => (
         <RiseIn key={copy.copyId} order={order}>

@@ -10,17 +10,25 @@ import { unlockApp } from "@/store/lock/thunks";
 
 import { Button, EmptyState, Screen } from "../ui";
 
-const TITLE = "SinceWe is locked";
-
 export function LockedScreen(): ReactNode {
   const t = useTranslate();
   const isAsking = useAppSelector(selectAuthentication) === "asking";
   const { run } = useCommand();
+  const title = t("SinceWe is locked");
   const unlock = (): void => run(unlockApp(), msg("Couldn't unlock SinceWe. Try again."));
   return (
-    <View role="dialog" aria-modal aria-label={TITLE} style={styles.fill}>
-      <Screen footer={<Button label={t("Unlock")} icon="lock" busy={isAsking} onPress={unlock} />}>
-        <EmptyState title={TITLE} message={t("Open it the way you open your phone.")} />
+    <View role="dialog" aria-modal aria-label={title} style={styles.fill}>
+      <Screen
+        footer={
+          <Button
+            label={t("Unlock|button: open the locked app")}
+            icon="lock"
+            busy={isAsking}
+            onPress={unlock}
+          />
+        }
+      >
+        <EmptyState title={title} message={t("Open it the way you open your phone.")} />
       </Screen>
     </View>
   );

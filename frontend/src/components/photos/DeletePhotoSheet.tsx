@@ -37,7 +37,11 @@ export function DeletePhotoSheet({ photo, ...sheet }: Props): ReactNode {
           <CouplePhoto photo={photo} />
         </View>
         <Text tone="secondary" style={styles.words}>
-          {`It leaves SinceWe${isShared ? " on both your phones" : ""}. The original stays in the library it came from.`}
+          {isShared
+            ? t(
+                "It leaves SinceWe on both your phones. The original stays in the library it came from.|a photo",
+              )
+            : t("It leaves SinceWe. The original stays in the library it came from.|a photo")}
         </Text>
       </View>
     </ChoiceSheet>

@@ -6,6 +6,7 @@ import { clamp } from "@/domain/clamp";
 import type { Point } from "@/domain/geometry";
 import { WIDGET_SIZES } from "@/domain/widget/scene";
 import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { colors, radii, sizes, space, withAlpha } from "@/theme";
 
 import { Icon, Text } from "../ui";
@@ -21,15 +22,14 @@ interface Props {
 }
 
 const NUDGES = [
-  { name: "up", label: "Move up", x: 0, y: -0.1 },
-  { name: "down", label: "Move down", x: 0, y: 0.1 },
-  { name: "left", label: "Move left", x: -0.1, y: 0 },
-  { name: "right", label: "Move right", x: 0.1, y: 0 },
+  { name: "up", label: msg("Move up"), x: 0, y: -0.1 },
+  { name: "down", label: msg("Move down"), x: 0, y: 0.1 },
+  { name: "left", label: msg("Move left"), x: -0.1, y: 0 },
+  { name: "right", label: msg("Move right"), x: 0.1, y: 0 },
 ];
 
 const CROPS = [WIDGET_SIZES.small, WIDGET_SIZES.medium].map(({ width, height }) => width / height);
 
-const percent = (fraction: number): `${number}%` => `${Math.round(fraction * 100)}%`;
 const inside = (x: number, y: number): Point => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) });
 
 export function FocusPicker({ uri, photo, onChange, onUnreadable }: Props): ReactNode {
@@ -70,8 +70,11 @@ export function FocusPicker({ uri, photo, onChange, onUnreadable }: Props): Reac
         <View
           accessible
           role="img"
-          aria-label={`Focus point, ${percent(focus.x)} across and ${percent(focus.y)} down`}
-          accessibilityActions={NUDGES}
+          aria-label={t(
+            "Focus point, {across, number, percent} across and {down, number, percent} down",
+            { across: focus.x, down: focus.y },
+          )}
+          accessibilityActions={NUDGES.map(({ name, label }) => ({ name, label: t(label) }))}
           onAccessibilityAction={nudge}
           style={[styles.photo, { width, height }]}
         >

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 
-import { formatAmount } from "@/domain/calendar";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { selectLocale } from "@/store/phone/slice";
 import { selectAllowance } from "@/store/plus/selectors";
 
 import { Banner } from "../ui";
@@ -15,27 +13,39 @@ type Props = Pick<PhotoIntake, "denied" | "report">;
 /** Says why a picked photo didn't come in. */
 export function IntakeBanners({ denied, report }: Props): ReactNode {
   const t = useTranslate();
-  const locale = useAppSelector(selectLocale);
   const limit = useAppSelector(selectAllowance).photos;
   if (denied) return <PhotoAccessBanner />;
   if (!report) return null;
 
   const { unreadable, leftOut } = report;
-  const names = unreadable.map(({ fileName }) => fileName ?? t("One file")).join(", ");
+  const count = unreadable.length;
+  const names = unreadable.flatMap(({ fileName }) => fileName ?? []).join(" · ");
+  const cause = t(
+    "{count, plural, one {It may be damaged, or not a photo.} other {They may be damaged, or not photos.}} Your other photos are kept.|files",
+    { count },
+  );
   return (
     <>
-      {unreadable.length > 0 && (
+      {count > 0 && (
         <Banner
           kind="error"
-          title={`${formatAmount(unreadable.length, "file", locale)} couldn't be read`}
-          message={`${names} may be damaged, or not a photo. Your other photos are kept.`}
+          title={t(
+            "{count, plural, one {# file couldn't be read} other {# files couldn't be read}}",
+            { count },
+          )}
+          message={[names, cause].filter(Boolean).join("\n")}
         />
       )}
       {leftOut > 0 && (
         <Banner
           kind="warning"
-          title={`${formatAmount(leftOut, "photo", locale)} didn't fit`}
-          message={`There is room for ${formatAmount(limit, "photo", locale)}. Delete one to add another.`}
+          title={t("{count, plural, one {# photo didn't fit} other {# photos didn't fit}}", {
+            count: leftOut,
+          })}
+          message={t(
+            "There is room for {limit, plural, one {# photo} other {# photos}}. Delete one to add another.",
+            { limit },
+          )}
         />
       )}
     </>

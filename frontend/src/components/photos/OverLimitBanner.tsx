@@ -17,8 +17,11 @@ export function OverLimitBanner({ count, limit }: Props): ReactNode {
   return useAppSelector(selectHasPlus) ? (
     <Banner
       icon="photo"
-      title={`Together you added ${count} photos`}
-      message={`All are saved, but your widget uses ${limit}. Delete ${count - limit}, or move your favourites earlier.`}
+      title={t("Together you added {count, plural, one {# photo} other {# photos}}", { count })}
+      message={t(
+        "All are saved, but your widget uses {limit, number}. Delete {extra, number}, or move your favourites earlier.|photos",
+        { limit, extra: count - limit },
+      )}
     />
   ) : (
     <Banner

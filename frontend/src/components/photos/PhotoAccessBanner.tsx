@@ -10,9 +10,7 @@ interface Props {
   message?: string;
 }
 
-export function PhotoAccessBanner({
-  message = "SinceWe sees only the photos you pick. Allow access in your phone's settings to add one.",
-}: Props): ReactNode {
+export function PhotoAccessBanner({ message }: Props): ReactNode {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   return (
@@ -20,7 +18,12 @@ export function PhotoAccessBanner({
       kind="warning"
       icon="photo"
       title={t("Photo access is off")}
-      message={message}
+      message={
+        message ??
+        t(
+          "SinceWe sees only the photos you pick. Allow access in your phone's settings to add one.",
+        )
+      }
       action={{ label: t("Open settings"), onPress: () => dispatch(openPhoneSettings()) }}
     />
   );

@@ -39,7 +39,10 @@ export function PhotoGrid({ photos, intake, onOpen, onHold }: Props): ReactNode 
       {isOverLimit && <OverLimitBanner count={photos.length} limit={limit} />}
       <Text variant="detail" tone="secondary">
         {limit > 1 && !isOverLimit
-          ? `${photos.length} of ${limit}. Tap to edit, or hold to delete.`
+          ? t("{count, number} of {limit, number}. Tap to edit, or hold to delete.|photos", {
+              count: photos.length,
+              limit,
+            })
           : t("Tap to edit, or hold to delete.")}
       </Text>
     </View>

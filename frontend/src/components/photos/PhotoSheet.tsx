@@ -39,7 +39,7 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
   const footer = (
     <View style={styles.pair}>
       <Button
-        label={t("Replace")}
+        label={t("Replace|button: a photo")}
         icon="photo"
         variant="quiet"
         onPress={() => setAction("replace")}
@@ -58,7 +58,11 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
   return (
     <Sheet
       visible={!action}
-      title={photos.length > 1 ? `Photo ${place} of ${photos.length}` : t("Your photo")}
+      title={
+        photos.length > 1
+          ? t("Photo {place, number} of {count, number}", { place, count: photos.length })
+          : t("Your photo")
+      }
       onClose={() => setAction("nothing")}
       onHidden={() => action && onClosed(action)}
       footer={footer}
@@ -67,7 +71,7 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
       {photos.length > 1 && (
         <Group>
           {isOnHome ? (
-            <Row label={t("On Home")} detail={alsoShows}>
+            <Row label={t("On Home|the photo that shows on the Home tab")} detail={alsoShows}>
               <Icon name="check" tone="green" />
             </Row>
           ) : (
@@ -77,16 +81,16 @@ export function PhotoSheet({ photo, onClosed }: Props): ReactNode {
               onPress={() => save(editCounter({ activePhotoId: photo.id }))}
             />
           )}
-          <Row label={t("Order")}>
+          <Row label={t("Order|noun: the sequence of photos")}>
             <IconButton
               icon="chevron-left"
-              label={t("Move earlier")}
+              label={t("Move earlier|a photo, in the order")}
               disabled={place === 1}
               onPress={() => save(movePhoto(photo.id, -1))}
             />
             <IconButton
               icon="chevron-right"
-              label={t("Move later")}
+              label={t("Move later|a photo, in the order")}
               disabled={place === photos.length}
               onPress={() => save(movePhoto(photo.id, 1))}
             />

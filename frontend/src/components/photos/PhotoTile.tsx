@@ -1,14 +1,16 @@
+import isEqual from "fast-deep-equal";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Photo } from "@/domain/records/model";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { selectAdderName, selectPhotosInUse } from "@/store/photos/selectors";
+import { msg } from "@/locales";
+import { selectCredit, selectPhotosInUse } from "@/store/photos/selectors";
 import { selectActivePhoto, selectHasPlus } from "@/store/plus/selectors";
 import { colors, radii, space } from "@/theme";
 
-import { Icon, LockBadge, spokenOption, Text, Touchable } from "../ui";
+import { Icon, LockBadge, Text, Touchable, useSpokenOption } from "../ui";
 import { CouplePhoto } from "./CouplePhoto";
 
 interface Props {
@@ -21,8 +23,8 @@ interface Props {
 
 export const TILE_MARGIN = space.md / 2;
 
-const ON_HOME = { text: "On Home", spoken: "on Home" };
-const NOT_IN_USE = { text: "Not in use", spoken: "not in use" };
+const ON_HOME = msg("On Home|the photo that shows on the Home tab");
+const NOT_IN_USE = msg("Not in use|badge on a photo");
 
 export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
   const t = useTranslate();
@@ -31,8 +33,9 @@ export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
   const hasPlus = useAppSelector(selectHasPlus);
   const locked = !isInUse && !hasPlus;
   const badge = isOnHome ? ON_HOME : isInUse || locked ? null : NOT_IN_USE;
-  const adder = useAppSelector((state) => selectAdderName(state, photo));
-  const spoken = [`Photo ${place}, added by ${adder}`, badge?.spoken].filter(Boolean).join(", ");
+  const credit = t(useAppSelector((state) => selectCredit(state, photo), isEqual));
+  const phrases = [t("Photo {place, number}", { place }), credit, badge && t(badge)];
+  const spoken = useSpokenOption(phrases.filter(Boolean).join(", "), locked);
 
   const missing = (
     <View style={styles.missing}>
@@ -44,7 +47,7 @@ export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
   );
 
   return (
-    <Touchable aria-label={spokenOption(spoken, locked)} style={styles.tile} {...presses}>
+    <Touchable aria-label={spoken} style={styles.tile} {...presses}>
       <View style={styles.picture}>
         <CouplePhoto photo={photo} fallback={missing} />
         {!isInUse && (
@@ -53,13 +56,20 @@ export function PhotoTile({ photo, place, ...presses }: Props): ReactNode {
         {badge && (
           <View style={styles.badge}>
             {isOnHome && <Icon name="heart" size={12} tone="white" filled />}
-            <Text variant="caption" tone="white" maxFontSizeMultiplier={1.4}>
-              {badge.text}
+            <Text
+              variant="caption"
+              tone="white"
+              maxFontSizeMultiplier={1.4}
+              style={styles.badgeText}
+            >
+              {t(badge)}
             </Text>
           </View>
         )}
       </View>
-      <Text variant="caption" tone="secondary" numberOfLines={2}>{`Added by ${adder}`}</Text>
+      <Text variant="caption" tone="secondary">
+        {credit}
+      </Text>
     </Touchable>
   );
 }
@@ -85,6 +95,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: space.sm,
     left: space.sm,
+    maxWidth: "88%",
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
@@ -93,4 +104,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.overPhoto,
   },
+  badgeText: { flexShrink: 1 },
 });

@@ -25,7 +25,11 @@ export function PhotosFooter({ progress, add }: Props): ReactNode {
     return (
       <>
         <ProgressBar label={t("Adding photos")} progress={done / total} />
-        <Button label={`Adding ${done + 1} of ${total}`} busy onPress={() => add(room)} />
+        <Button
+          label={t("Adding {place, number} of {total, number}|photos", { place: done + 1, total })}
+          busy
+          onPress={() => add(room)}
+        />
       </>
     );
   }

@@ -28,7 +28,7 @@ export function PhotosScreen(): ReactNode {
       <Screen title={t("Photos")} exit="back" footer={footer}>
         <IntakeBanners {...intake} />
         <EmptyState
-          title={t("Pick your favourite")}
+          title={t("Pick your favourite|photo")}
           message={t("Your photo goes behind your count, on Home and on your widgets.")}
         />
       </Screen>

@@ -17,7 +17,10 @@ export function LaunchScreen(): ReactNode {
       <EmptyState
         icon="warning"
         title={t("Your counter didn't open")}
-        message={`${failure} Nothing has been changed.`}
+        message={t(
+          "{failure} Nothing has been changed.|failure is a whole sentence, with its full stop",
+          { failure },
+        )}
         action={{ label: t("Try again"), icon: "refresh", onPress: () => void dispatch(launch()) }}
       />
     </Screen>

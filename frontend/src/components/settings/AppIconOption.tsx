@@ -4,18 +4,19 @@ import { StyleSheet } from "react-native";
 import type { AppIcon } from "@/constants/appIcons";
 import { colors } from "@/theme";
 
-import { LockBadge, type OptionProps, spokenOption, Touchable } from "../ui";
+import { LockBadge, type OptionProps, Touchable, useSpokenOption } from "../ui";
 import { AppIconTile } from "./AppIconTile";
 
-interface Props extends Omit<OptionProps, "label"> {
+interface Props extends OptionProps {
   icon: AppIcon;
 }
 
-export function AppIconOption({ icon, selected, locked, onPress }: Props): ReactNode {
+export function AppIconOption({ icon, label, selected, locked, onPress }: Props): ReactNode {
+  const spoken = useSpokenOption(label, locked);
   return (
     <Touchable
       role="radio"
-      aria-label={spokenOption(icon.name, locked)}
+      aria-label={spoken}
       aria-checked={selected}
       onPress={onPress}
       style={[styles.ring, selected && styles.selected]}

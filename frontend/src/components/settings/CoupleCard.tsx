@@ -2,7 +2,9 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
+import { labelText } from "@/domain/label";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 import { selectActivePhoto } from "@/store/plus/selectors";
 import { selectCounter } from "@/store/records/selectors";
@@ -14,17 +16,22 @@ import { CouplePhoto } from "../photos/CouplePhoto";
 import { Card, Icon, Text } from "../ui";
 
 export function CoupleCard(): ReactNode {
+  const t = useTranslate();
   const counter = useAppSelector(selectCounter);
   const photo = useAppSelector(selectActivePhoto);
   const locale = useAppSelector(selectLocale);
   const [editing, setEditing] = useState(false);
   if (!counter) return null;
 
+  const label = labelText(counter.label, locale);
   const since = sinceLine(counter.label, formatDay(counter.startDate, locale), locale);
   return (
     <>
       <Card
-        aria-label={`${counter.label}. ${since}. Change`}
+        aria-label={t("{label}. {since}. Change|spoken for a card that edits the counter", {
+          label,
+          since,
+        })}
         onPress={() => setEditing(true)}
         style={styles.card}
       >
@@ -32,7 +39,7 @@ export function CoupleCard(): ReactNode {
           <CouplePhoto photo={photo} />
         </View>
         <View style={styles.words}>
-          <Text variant="heading">{counter.label}</Text>
+          <Text variant="heading">{label}</Text>
           <Text variant="detail" tone="secondary">
             {since}
           </Text>

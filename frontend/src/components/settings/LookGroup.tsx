@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ALTERNATE_APP_ICONS, MAIN_APP_ICON } from "@/constants/appIcons";
+import { ALTERNATE_APP_ICONS, type AppIcon, MAIN_APP_ICON } from "@/constants/appIcons";
 import { DEFAULT_PREFERENCES } from "@/domain/records/read";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { msg } from "@/locales";
+import { type Message, msg } from "@/locales";
 import { selectAllowance, selectAppIconName } from "@/store/plus/selectors";
 import { editPreferences } from "@/store/records/thunks";
 import { ACCENT_NAMES, ACCENTS, space, useAccent } from "@/theme";
@@ -17,6 +17,15 @@ import { Group, type OptionProps, Options, Row, Swatch } from "../ui";
 import { AppIconOption } from "./AppIconOption";
 
 const FEATURES = { accent: "accents", appIcon: "appIcons" } as const;
+
+const ICON_TITLES: Record<AppIcon["name"], Message> = {
+  Plum: msg("Plum|colour of an app icon"),
+  Linen: msg("Linen|colour of an app icon"),
+  Scarlet: msg("Scarlet|colour of an app icon"),
+  Midnight: msg("Midnight|colour of an app icon"),
+  Blush: msg("Blush|colour of an app icon"),
+  Forest: msg("Forest|colour of an app icon"),
+};
 
 export function LookGroup(): ReactNode {
   const t = useTranslate();
@@ -39,10 +48,10 @@ export function LookGroup(): ReactNode {
   }
 
   return (
-    <Group title={t("Look")} footnote={t("These change only your phone.")}>
-      <Row icon="palette" label={t("Accent")} value={t(accent.title)} />
+    <Group title={t("Look|heading: appearance")} footnote={t("These change only your phone.")}>
+      <Row icon="palette" label={t("Accent|accent colour")} value={t(accent.title)} />
       <View style={styles.options}>
-        <Options label={t("Accent")}>
+        <Options label={t("Accent|accent colour")}>
           {ACCENT_NAMES.map((name) => (
             <Swatch
               key={name}
@@ -57,7 +66,7 @@ export function LookGroup(): ReactNode {
       <Row
         icon="phone"
         label={t("App icon")}
-        value={chosenIcon.name}
+        value={t(ICON_TITLES[chosenIcon.name])}
         detail={
           device.platform === "android" ? t("A new icon shows once you leave SinceWe.") : undefined
         }
@@ -68,6 +77,7 @@ export function LookGroup(): ReactNode {
             <AppIconOption
               key={icon.name}
               icon={icon}
+              label={t(ICON_TITLES[icon.name])}
               selected={icon === chosenIcon}
               {...option(
                 "appIcon",

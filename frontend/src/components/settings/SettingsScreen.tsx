@@ -35,7 +35,9 @@ export function SettingsScreen(): ReactNode {
         <EraseGroup />
         <View style={styles.version}>
           <Mark size={56} />
-          <Text variant="caption" tone="muted">{`SinceWe ${device.appVersion}`}</Text>
+          <Text variant="caption" tone="muted">
+            {t("SinceWe {version}", { version: device.appVersion })}
+          </Text>
         </View>
       </Afterwards>
     </Screen>

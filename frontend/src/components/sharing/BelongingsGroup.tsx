@@ -22,13 +22,13 @@ export function BelongingsGroup(): ReactNode {
   return (
     <>
       <ItemPicker
-        title={t("Bring with you")}
+        title={t("Bring with you|heading over photos and dates to take to the new counter")}
         photos={useAppSelector(selectPhotos)}
         dates={useAppSelector(selectOwnDates)}
         picks={values}
         onChange={(picks) => void setValues({ ...values, ...picks })}
         creditOf={({ addedBy }) =>
-          former && addedBy ? creditFor(addedBy === selfId, former.nickname) : undefined
+          former && addedBy ? t(creditFor(addedBy === selfId, former.nickname)) : undefined
         }
         renderPhoto={(photo) => <CouplePhoto photo={photo} />}
       />

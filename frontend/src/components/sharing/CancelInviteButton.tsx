@@ -26,8 +26,8 @@ export function CancelInviteButton(): ReactNode {
         visible={asking}
         title={t("Cancel this invite?")}
         message={t("Its link and code stop working. You can make a new one at any time.")}
-        choices={[{ label: t("Cancel it"), variant: "destructive", onPress }]}
-        cancelLabel={t("Keep it open")}
+        choices={[{ label: t("Cancel it|the invite"), variant: "destructive", onPress }]}
+        cancelLabel={t("Keep it open|the invite")}
         onClose={() => setAsking(false)}
       />
     </>

@@ -26,7 +26,7 @@ export function CodeCard({ title, initialCode, attempt, emphasis, onCode }: Prop
     onSubmit({ text }, { setFieldError }) {
       const code = readCode(text);
       if (code) onCode(code);
-      else setFieldError("text", whyNoCode(text));
+      else setFieldError("text", t(whyNoCode(text)));
     },
   });
 

@@ -33,13 +33,13 @@ export function EarlierThreadBanner(): ReactNode {
       />
       <ChoiceSheet
         visible={asking}
-        title={`Is ${name} the one you wrote to before?`}
+        title={t("Is {name} the one you wrote to before?", { name })}
         message={t(
           "Once you have both said yes, each phone gets every note that the other kept. Until then, none leaves this phone.",
         )}
         choices={[
           {
-            label: `Yes, it's ${name}`,
+            label: t("Yes, it's {name}", { name }),
             variant: "filled",
             onPress: () => run(confirmSamePartner(), FAILURE),
           },

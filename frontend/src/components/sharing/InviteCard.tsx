@@ -4,14 +4,14 @@ import QRCode from "react-native-qrcode-svg";
 
 import type { Instant } from "@/domain/calendar";
 import { inviteLink, inviteMessage, spacedCode } from "@/domain/sharing/code";
-import { formatTimeLeft } from "@/domain/sharing/timeLeft";
+import { describeTimeLeft } from "@/domain/sharing/timeLeft";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
 import { showNotice } from "@/store/notices/thunks";
-import { selectLocale, selectNow } from "@/store/phone/slice";
+import { selectNow } from "@/store/phone/slice";
 import { colors, radii, space } from "@/theme";
 
 import { Button, Card, Icon, Text } from "../ui";
@@ -28,10 +28,7 @@ export function InviteCard({ code, expiresAt }: Props): ReactNode {
   const t = useTranslate();
   const { serverUrl, shareSheet } = useServices();
   const dispatch = useAppDispatch();
-  const timeLeft = formatTimeLeft(
-    expiresAt - useAppSelector(selectNow),
-    useAppSelector(selectLocale),
-  );
+  const timeLeft = describeTimeLeft(expiresAt - useAppSelector(selectNow));
   const { run } = useCommand();
 
   const copy = (): void =>
@@ -42,7 +39,7 @@ export function InviteCard({ code, expiresAt }: Props): ReactNode {
     );
   const share = (): void =>
     run(
-      () => shareSheet.shareText(inviteMessage(serverUrl, code)),
+      () => shareSheet.shareText(t(inviteMessage(serverUrl, code))),
       msg("The link couldn't be shared. Copy the code instead."),
     );
 
@@ -56,7 +53,11 @@ export function InviteCard({ code, expiresAt }: Props): ReactNode {
           backgroundColor={colors.white}
         />
       </View>
-      <View accessible role="img" aria-label={`Invite code: ${[...code].join(" ")}`}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("Invite code: {code}", { code: [...code].join(" ") })}
+      >
         <Text variant="code" center style={styles.code}>
           {spacedCode(code)}
         </Text>
@@ -64,7 +65,7 @@ export function InviteCard({ code, expiresAt }: Props): ReactNode {
       <View style={styles.timeLeft}>
         <Icon name="clock" size={16} tone="secondary" />
         <Text variant="detail" tone="secondary" style={styles.words}>
-          Works once · {timeLeft} left
+          {t("Works once · {timeLeft}|an invite", { timeLeft })}
         </Text>
       </View>
       <View style={styles.actions}>
@@ -75,7 +76,12 @@ export function InviteCard({ code, expiresAt }: Props): ReactNode {
           onPress={copy}
           style={styles.action}
         />
-        <Button label={t("Share link")} icon="share" onPress={share} style={styles.action} />
+        <Button
+          label={t("Share link|button: send the link")}
+          icon="share"
+          onPress={share}
+          style={styles.action}
+        />
       </View>
       <CancelInviteButton />
     </Card>

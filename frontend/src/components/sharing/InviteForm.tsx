@@ -9,7 +9,7 @@ import { useForm } from "@/hooks/useForm";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { msg } from "@/locales";
+import { type Message, msg } from "@/locales";
 import type { PhonePlatform } from "@/services/Device";
 import { createInvite, prepareInviteCode } from "@/store/lifecycle/invite";
 import { selectToday } from "@/store/phone/slice";
@@ -22,9 +22,9 @@ import { NicknameField } from "./NicknameField";
 import { SharingErrorBanner } from "./SharingErrorBanner";
 import type { Attempt } from "./useAttempt";
 
-const NEEDS: Record<PhonePlatform, string> = {
-  ios: "Your partner needs an iPhone too, with iCloud.",
-  android: "Your partner needs an Android phone too, with Google Drive.",
+const NEEDS: Record<PhonePlatform, Message> = {
+  ios: msg("Your partner needs an iPhone too, with iCloud."),
+  android: msg("Your partner needs an Android phone too, with Google Drive."),
 };
 
 export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
@@ -57,7 +57,7 @@ export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
     <FormikProvider value={form}>
       <Card title={t("Invite your partner")}>
         <Text variant="detail" tone="secondary">
-          {NEEDS[platform]}
+          {t(NEEDS[platform])}
         </Text>
         {former && (
           <Segments
@@ -66,7 +66,9 @@ export function InviteForm({ busy, refusal, run }: Attempt): ReactNode {
               { value: "new", label: t("Someone new") },
               {
                 value: "former",
-                label: former.nickname ? `${former.nickname} again` : t("Same partner"),
+                label: former.nickname
+                  ? t("{name} again|who the invite is for", { name: former.nickname })
+                  : t("Same partner"),
               },
             ]}
             value={values.invitee}

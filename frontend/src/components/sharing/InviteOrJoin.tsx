@@ -32,7 +32,7 @@ export function InviteOrJoin(): ReactNode {
       <OrDivider />
       <RiseIn order={2}>
         <CodeCard
-          title={t("Join their counter")}
+          title={t("Join their counter|the partner's")}
           emphasis="quiet"
           attempt={scanning}
           onCode={(code) => router.push(joinRoute(code))}

@@ -5,6 +5,7 @@ import { formatDay } from "@/domain/calendar";
 import type { OwnDate, Photo } from "@/domain/records/model";
 import type { Picks } from "@/domain/sharing/carryOver";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 import { colors, radii, space, useAccent } from "@/theme";
 
@@ -31,6 +32,7 @@ export function ItemPicker({
   creditOf,
   renderPhoto,
 }: Props): ReactNode {
+  const t = useTranslate();
   const locale = useAppSelector(selectLocale);
   if (photos.length + dates.length === 0) return null;
 
@@ -47,7 +49,9 @@ export function ItemPicker({
             <Touchable
               key={photo.id}
               role="checkbox"
-              aria-label={[`Photo ${index + 1}`, creditOf(photo)].filter(Boolean).join(". ")}
+              aria-label={[t("Photo {place, number}", { place: index + 1 }), creditOf(photo)]
+                .filter(Boolean)
+                .join(". ")}
               aria-checked={picks.photos.includes(photo.id)}
               style={styles.photo}
               onPress={() => toggle("photos", photo.id)}

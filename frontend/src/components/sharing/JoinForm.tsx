@@ -54,8 +54,8 @@ export function JoinForm({ invite, onDecline }: Props): ReactNode {
     <FormikProvider value={form}>
       <JoinedDiscs
         nicknames={[inviter, form.values.nickname.trim() || null]}
-        title={`${inviter} invited you`}
-        message={`Since ${formatDay(form.values.startDate ?? startDate, locale)}`}
+        title={t("{name} invited you", { name: inviter })}
+        message={t("Since {date}", { date: formatDay(form.values.startDate ?? startDate, locale) })}
       />
       <NicknameField />
       {ownCounter && ownCounter.startDate !== startDate && (
@@ -64,7 +64,7 @@ export function JoinForm({ invite, onDecline }: Props): ReactNode {
       {ownCounter && <BelongingsGroup />}
       <SharingErrorBanner refusal={refusal} />
       <Button
-        label={`Join ${inviter}`}
+        label={t("Join {name}|button", { name: inviter })}
         icon="heart"
         busy={busy}
         onPress={() => form.handleSubmit()}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectIsOnline } from "@/store/phone/slice";
 import { selectEntitlement } from "@/store/plus/selectors";
 
@@ -10,10 +11,10 @@ import { Group, LinkRow } from "../ui";
 import { KeepingSheet } from "./KeepingSheet";
 
 const LABELS = {
-  keep: "Leave and keep a copy",
-  keep_quietly: "Leave, with reminders off",
-  erase: "Leave and erase your copy",
-  cancel: "Keep sharing",
+  keep: msg("Leave and keep a copy"),
+  keep_quietly: msg("Leave, with reminders off"),
+  erase: msg("Leave and erase your copy"),
+  cancel: msg("Keep sharing"),
 };
 
 export function LeaveGroup({ nickname }: { nickname: string }): ReactNode {
@@ -24,8 +25,12 @@ export function LeaveGroup({ nickname }: { nickname: string }): ReactNode {
   const { busy, run } = useCommand();
 
   const consequences = [
-    `Changes and notes stop passing between you. ${nickname} keeps a whole copy, and so can you.`,
-    isOnline ? t("SinceWe lets them know.") : t("SinceWe lets them know once you're back online."),
+    t(
+      isOnline
+        ? "Changes and notes stop passing between you. {name} keeps a whole copy, and so can you. SinceWe lets them know."
+        : "Changes and notes stop passing between you. {name} keeps a whole copy, and so can you. SinceWe lets them know once you're back online.",
+      { name: nickname },
+    ),
     borrowsPlus && t("The Plus they share with you ends."),
   ];
   return (
@@ -42,7 +47,7 @@ export function LeaveGroup({ nickname }: { nickname: string }): ReactNode {
       <KeepingSheet
         visible={asking}
         title={t("Leave sharing?")}
-        message={consequences.filter(Boolean).join(" ")}
+        message={consequences}
         labels={LABELS}
         run={run}
         onClose={() => setAsking(false)}

@@ -33,7 +33,10 @@ export function NotSharing(): ReactNode {
         message={
           isInviting
             ? t("They can join even while your phone is off.")
-            : `No account needed. It travels sealed, through your own ${cloud}.`
+            : t(
+                "No account needed. It travels sealed, through your own {cloud}.|the counter; sealed is encrypted",
+                { cloud },
+              )
         }
       />
       <PartingBanner />

@@ -8,28 +8,27 @@ import { selectPartnerNotifications } from "@/store/sharing/selectors";
 
 import { Row } from "../ui";
 
-const LABEL = "Their notifications";
-
 export function NotificationsRow(): ReactNode {
   const t = useTranslate();
   const status = useAppSelector(selectPartnerNotifications);
   const locale = useAppSelector(selectLocale);
   const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
+  const label = t("Their notifications|the partner's");
   if (!status)
-    return <Row icon="bell" label={LABEL} detail={t("Not known until they next open SinceWe")} />;
+    return <Row icon="bell" label={label} detail={t("Not known until they next open SinceWe")} />;
 
   const day = dayAt(status.knownAt, timeZone);
-  const when =
+  const asOf =
     day === today
-      ? `today at ${formatTime(status.knownAt, locale, timeZone)}`
-      : formatDay(day, locale, "short");
+      ? t("As of today at {time}", { time: formatTime(status.knownAt, locale, timeZone) })
+      : t("As of {date}", { date: formatDay(day, locale, "short") });
   return (
     <Row
       icon={status.enabled ? "bell" : "bell-off"}
-      label={LABEL}
-      value={status.enabled ? t("On") : t("Off")}
-      detail={`As of ${when}`}
+      label={label}
+      value={status.enabled ? t("On|notifications") : t("Off|notifications")}
+      detail={asOf}
     />
   );
 }

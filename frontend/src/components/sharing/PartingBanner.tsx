@@ -3,16 +3,17 @@ import { type ReactNode, useState } from "react";
 import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { selectParting } from "@/store/sharing/selectors";
 
 import { Banner } from "../ui";
 import { KeepingSheet } from "./KeepingSheet";
 
 const LABELS = {
-  keep: "Keep everything",
-  keep_quietly: "Keep it, with reminders off",
-  erase: "Erase your copy",
-  cancel: "Decide later",
+  keep: msg("Keep everything"),
+  keep_quietly: msg("Keep it, with reminders off|your copy"),
+  erase: msg("Erase your copy"),
+  cancel: msg("Decide later"),
 };
 
 export function PartingBanner(): ReactNode {
@@ -25,7 +26,7 @@ export function PartingBanner(): ReactNode {
     <>
       <Banner
         icon="heart"
-        title={`${parting.nickname} has stopped sharing`}
+        title={t("{name} has stopped sharing", { name: parting.nickname })}
         message={t(
           "Your counter, photos and notes are all still here. There's no hurry to decide.",
         )}

@@ -37,7 +37,7 @@ export function PausedBanner(): ReactNode {
     return pairing.hasFormat1 && status === "synced" ? (
       <Banner
         icon="refresh"
-        title={`Waiting for ${name} to update SinceWe`}
+        title={t("Waiting for {name} to update SinceWe", { name })}
         message={t(
           "What they send still reaches you. Yours is kept, and reaches them once they have.",
         )}
@@ -50,7 +50,10 @@ export function PausedBanner(): ReactNode {
         kind="warning"
         icon="link"
         title={t("Sharing is paused")}
-        message={`The space you share with ${name} can't be found in ${cloud}. Everything on this phone is safe.`}
+        message={t(
+          "The space you share with {name} can't be found in {cloud}. Everything on this phone is safe.",
+          { name, cloud },
+        )}
         action={{ label: t("Choose what to do"), busy, onPress: () => setAsking(true) }}
       />
       <ChoiceSheet

@@ -14,7 +14,7 @@ import { Banner, ChoiceSheet } from "../ui";
 export function ReconnectBanner(): ReactNode {
   const t = useTranslate();
   const hasLostKeys = useAppSelector(selectHasLostKeys);
-  const name = useAppSelector((state) => selectFormerPartner(state)?.nickname) || "your partner";
+  const name = useAppSelector((state) => selectFormerPartner(state)?.nickname);
   const status = useAppSelector((state) => selectSyncOutcome(state).status);
   const [asking, setAsking] = useState(false);
   const { run } = useCommand();
@@ -26,14 +26,27 @@ export function ReconnectBanner(): ReactNode {
     <>
       <Banner
         icon="link"
-        title={`This phone isn't linked to ${name}`}
+        title={
+          name
+            ? t("This phone isn't linked to {name}", { name })
+            : t("This phone isn't linked to your partner")
+        }
         message={t("Your counter is here, but the keys for sharing it didn't come along.")}
         action={{ label: t("Reconnect"), onPress: () => setAsking(true) }}
       />
       <ChoiceSheet
         visible={asking}
         title={t("Share again?")}
-        message={`Ask ${name} to leave sharing and keep their copy. Then one new invite links you again.`}
+        message={
+          name
+            ? t(
+                "Ask {name} to leave sharing and keep their copy. Then one new invite links you again.",
+                { name },
+              )
+            : t(
+                "Ask your partner to leave sharing and keep their copy. Then one new invite links you again.",
+              )
+        }
         choices={[
           { label: t("Invite or join"), variant: "filled", onPress: () => router.push("/share") },
           { label: t("Go on without sharing"), onPress: goOnAlone },

@@ -20,7 +20,12 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
   return (
     <Group title={t("Safety number")}>
       <View style={styles.number}>
-        <View accessible role="img" aria-label={`Safety number: ${spoken}`} style={styles.groups}>
+        <View
+          accessible
+          role="img"
+          aria-label={t("Safety number: {digits}", { digits: spoken })}
+          style={styles.groups}
+        >
           {groups.map((group, place) => (
             <Text key={place} center style={styles.group}>
               {group}
@@ -28,7 +33,9 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
           ))}
         </View>
         <Text variant="detail" tone="secondary" center>
-          {`If ${nickname} sees the same number, nobody came between your phones.`}
+          {t("If {name} sees the same number, nobody came between your phones.", {
+            name: nickname,
+          })}
         </Text>
       </View>
       <Row
@@ -38,8 +45,11 @@ export function SafetyNumberCard({ safetyNumber, nickname }: Props): ReactNode {
       />
       <Row
         icon="cloud"
-        label={t("Who could")}
-        detail={`Your two ${cloud.name} accounts keep the keys, so their provider could, as could anyone signed in to one.`}
+        label={t("Who could|read your notes")}
+        detail={t(
+          "Your two {cloud} accounts keep the keys, so their provider could, as could anyone signed in to one.|could read your notes",
+          { cloud: cloud.name },
+        )}
       />
     </Group>
   );

@@ -29,7 +29,7 @@ export function ScanSheet({ visible, onDone }: Props): ReactNode {
   return (
     <Sheet
       visible={visible && !seen?.code}
-      title={t("Scan their invite")}
+      title={t("Scan their invite|the partner's")}
       onClose={() => onDone(null)}
       onHidden={finish}
     >
@@ -41,7 +41,7 @@ export function ScanSheet({ visible, onDone }: Props): ReactNode {
       </View>
       <Text role="status" tone={seen?.code === null ? "danger" : "secondary"} center>
         {seen?.code === null
-          ? new SharingError("other_qr_code").message
+          ? t(new SharingError("other_qr_code").words)
           : t("Point the camera at the QR code on your partner's phone.")}
       </Text>
     </Sheet>

@@ -34,7 +34,7 @@ export function Sharing({ partner: { nickname }, safetyNumber }: Props): ReactNo
     <>
       <JoinedDiscs
         nicknames={[self.nickname, nickname]}
-        title={`You and ${nickname}`}
+        title={t("You and {name}", { name: nickname })}
         message={t("One counter, the same on both phones.")}
       />
       <SyncBanner />
@@ -46,13 +46,17 @@ export function Sharing({ partner: { nickname }, safetyNumber }: Props): ReactNo
             <Row
               icon="sparkle"
               label={t("Plus covers you both")}
-              detail={payer === "self" ? t("Shared by you") : `Shared by ${nickname}`}
+              detail={
+                payer === "self"
+                  ? t("Shared by you|Plus")
+                  : t("Shared by {name}|Plus", { name: nickname })
+              }
             />
           )}
         </Group>
       </RiseIn>
       <RiseIn order={2}>
-        <Group title={t("What they see of you")}>
+        <Group title={t("What they see of you|they is the partner")}>
           <NicknameRow nickname={self.nickname} />
           <SwitchRow
             icon="clock"

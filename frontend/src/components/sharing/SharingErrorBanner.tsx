@@ -29,7 +29,7 @@ export function SharingErrorBanner({ refusal, kind = "error" }: Props): ReactNod
   const remedies: Partial<Record<SharingError["reason"], Action>> = {
     camera_denied: { label: t("Open settings"), onPress: () => dispatch(openPhoneSettings()) },
     cloud_off: {
-      label: `Turn on ${cloud.name}`,
+      label: t("Turn on {cloud}", { cloud: cloud.name }),
       busy,
       onPress: () =>
         run(turnOnCloud(), msg("Couldn't turn on {cloud}. Try again.", { cloud: cloud.name })),
@@ -37,5 +37,5 @@ export function SharingErrorBanner({ refusal, kind = "error" }: Props): ReactNod
     already_sharing: { label: t("Open sharing"), onPress: () => router.dismissTo("/share") },
   };
   const { title, advice, reason } = refusal;
-  return <Banner kind={kind} title={title} message={advice} action={remedies[reason]} />;
+  return <Banner kind={kind} title={t(title)} message={t(advice)} action={remedies[reason]} />;
 }

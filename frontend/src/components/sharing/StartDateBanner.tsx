@@ -16,18 +16,21 @@ export function StartDateBanner(): ReactNode {
   const t = useTranslate();
   const before = useAppSelector(selectReplacedStartDate);
   const now = useAppSelector((state) => selectCounter(state)?.startDate);
-  const nickname = useAppSelector((state) => selectPartner(state)?.nickname);
+  const partner = useAppSelector(selectPartner);
   const locale = useAppSelector(selectLocale);
   const { run } = useCommand();
-  if (!before || !now) return null;
+  if (!before || !now || !partner) return null;
 
   const onPress = (): void =>
     run(acknowledgeStartDate(), msg("That couldn't be saved. Try again."));
   return (
     <Banner
       icon="calendar"
-      title={`${nickname} changed your start date`}
-      message={`You now count from ${formatDay(now, locale)}. It was ${formatDay(before, locale)}.`}
+      title={t("{name} changed your start date", { name: partner.nickname })}
+      message={t("You now count from {newDate}. It was {oldDate}.", {
+        newDate: formatDay(now, locale),
+        oldDate: formatDay(before, locale),
+      })}
       action={{ label: t("Dismiss"), onPress }}
     />
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { type Day, formatDay } from "@/domain/calendar";
 import type { Belongings } from "@/domain/sharing/carryOver";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
 
 import { Chip, Field, Options } from "../ui";
@@ -13,21 +14,23 @@ interface Props {
   yours: Day;
 }
 
-const QUESTION = "Which start date is right?";
-
 export function StartDateChoice({ theirs, yours }: Props): ReactNode {
+  const t = useTranslate();
   const [{ value }, , { setValue }] = useField<Belongings["startDate"]>("startDate");
   const locale = useAppSelector(selectLocale);
+  const question = t("Which start date is right?");
   return (
-    <Field label={QUESTION}>
-      <Options label={QUESTION}>
+    <Field label={question}>
+      <Options label={question}>
         <Chip
-          label={`Theirs: ${formatDay(theirs, locale, "short")}`}
+          label={t("Theirs: {date}|the partner's start date", {
+            date: formatDay(theirs, locale, "short"),
+          })}
           selected={value === null}
           onPress={() => void setValue(null)}
         />
         <Chip
-          label={`Yours: ${formatDay(yours, locale, "short")}`}
+          label={t("Yours: {date}|your start date", { date: formatDay(yours, locale, "short") })}
           selected={value !== null}
           onPress={() => void setValue(yours)}
         />

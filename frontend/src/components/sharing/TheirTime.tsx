@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatAmount, formatDay, formatTime } from "@/domain/calendar";
+import { formatDay, formatTime } from "@/domain/calendar";
 import type { PartnersClock } from "@/domain/sharing/theirTime";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg } from "@/locales";
 import { selectLocale, selectNow } from "@/store/phone/slice";
 import { selectPartner, selectTheirTime } from "@/store/sharing/selectors";
 import { colors, sizes, space } from "@/theme";
@@ -16,8 +18,9 @@ interface Props {
 }
 
 export function TheirTime({ compact }: Props): ReactNode {
+  const t = useTranslate();
   const theirs = useAppSelector(selectTheirTime);
-  const nickname = useAppSelector((state) => selectPartner(state)?.nickname);
+  const name = useAppSelector((state) => selectPartner(state)?.nickname ?? "");
   const now = useAppSelector(selectNow);
   const locale = useAppSelector(selectLocale);
   if (!theirs) return null;
@@ -33,24 +36,28 @@ export function TheirTime({ compact }: Props): ReactNode {
           numberOfLines={2}
           style={styles.words}
         >
-          {`${formatTime(now, locale, theirs.timeZone)} for ${nickname}`}
+          {t("{time} for {name}|the time on the partner's clock", {
+            time: formatTime(now, locale, theirs.timeZone),
+            name,
+          })}
         </Text>
       </View>
       {!compact && theirs.countAhead !== 0 && (
         <Text variant="caption" tone="white">
-          {whyCountsDiffer(theirs, locale)}
+          {t(whyCountsDiffer(theirs, locale))}
         </Text>
       )}
     </View>
   );
 }
 
-function whyCountsDiffer({ today, countAhead }: PartnersClock, locale: string): string {
-  const weekday = formatDay(today, locale, "weekday");
-  const gap = formatAmount(Math.abs(countAhead), "day", locale);
-  return countAhead > 0
-    ? `It's already ${weekday} there, so their count is ${gap} ahead.`
-    : `It's still ${weekday} there, so their count is ${gap} behind.`;
+function whyCountsDiffer({ today, countAhead }: PartnersClock, locale: string): Message {
+  return msg(
+    countAhead > 0
+      ? "It's already {weekday} there, so their count is {days, plural, one {# day} other {# days}} ahead."
+      : "It's still {weekday} there, so their count is {days, plural, one {# day} other {# days}} behind.",
+    { weekday: formatDay(today, locale, "weekday"), days: Math.abs(countAhead) },
+  );
 }
 
 const styles = StyleSheet.create({

@@ -27,7 +27,9 @@ export function UnfinishedJoin({ joining: { preview, reply }, cause = null }: Pr
       <JoinedDiscs
         nicknames={[preview.nickname, reply.nickname]}
         title={t("Almost there")}
-        message={`Joining ${preview.nickname} was cut short. SinceWe finishes by itself as soon as it can.`}
+        message={t("Joining {name} was cut short. SinceWe finishes by itself as soon as it can.", {
+          name: preview.nickname,
+        })}
       />
       {!resuming.busy && <SharingErrorBanner refusal={resuming.refusal ?? cause} />}
       <Button

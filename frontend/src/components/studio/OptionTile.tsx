@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LockBadge, Text, Touchable } from "@/components/ui";
-import { type OptionProps, spokenOption } from "@/components/ui/Options";
+import { type OptionProps, useSpokenOption } from "@/components/ui/Options";
 import { colors, radii, space, useAccent } from "@/theme";
 
 interface Props extends OptionProps {
@@ -14,10 +14,11 @@ const RING = 2;
 
 export function OptionTile({ label, selected, locked, onPress, children }: Props): ReactNode {
   const { shape } = useAccent();
+  const spoken = useSpokenOption(label, locked);
   return (
     <Touchable
       role="radio"
-      aria-label={spokenOption(label, locked)}
+      aria-label={spoken}
       aria-checked={selected}
       onPress={onPress}
       style={styles.tile}

@@ -37,19 +37,19 @@ export function CloudCounterOffer(): ReactNode {
         <Banner
           kind="warning"
           icon="cloud"
-          title={`${cloud} holds a counter`}
+          title={t("{cloud} holds a counter", { cloud })}
           message={t(UNREADABLE_COPY)}
         />
       );
-    const since = formatDay(outcome.counter.startDate, locale);
+    const date = formatDay(outcome.counter.startDate, locale);
     const failure = msg("Couldn't restore your counter. Check your connection and try again.");
     return (
       <>
         <Banner
           kind="success"
           icon="cloud"
-          title={`Your counter is in ${cloud}`}
-          message={`It counts from ${since}.`}
+          title={t("Your counter is in {cloud}", { cloud })}
+          message={t("It counts from {date}.|the counter", { date })}
           action={{
             label: t("Restore your counter"),
             busy: restoring.busy,
@@ -68,12 +68,15 @@ export function CloudCounterOffer(): ReactNode {
     onPress: () => run(lookForCounter(), msg("Couldn't look in {cloud}. Try again.", { cloud })),
   };
   if (isErasing) {
-    const message = `This phone is cleared. Keep SinceWe until it can reach ${cloud}, or your copy stays there.`;
+    const message = t(
+      "This phone is cleared. Keep SinceWe until it can reach {cloud}, or your copy stays there.",
+      { cloud },
+    );
     return (
       <Banner
         kind="warning"
         icon="cloud-off"
-        title={`${cloud} isn't cleared yet`}
+        title={t("{cloud} isn't cleared yet", { cloud })}
         message={message}
         action={action}
       />
@@ -89,11 +92,11 @@ export function CloudCounterOffer(): ReactNode {
   return (
     <Banner
       icon="cloud-off"
-      title={`Couldn't look in ${cloud}`}
+      title={t("Couldn't look in {cloud}", { cloud })}
       message={
         status === "outdated"
           ? t("A newer SinceWe saved your counter. Update the app to restore it.")
-          : t("If you had a counter before, it's still safe there.")
+          : t("If you saved a counter there before, it's still safe.")
       }
       action={{ ...action, label: t("Look again") }}
     />

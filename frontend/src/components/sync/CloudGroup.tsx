@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 
-import { formatAmount } from "@/domain/calendar";
 import { useCommand } from "@/hooks/useCommand";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
 import { changeCloudAccount, turnOnCloud } from "@/store/lifecycle/restore";
-import { selectLocale } from "@/store/phone/slice";
 import { selectSkippedItems, selectSyncOutcome } from "@/store/sync/slice";
 import { syncNow } from "@/store/sync/syncNow";
 
@@ -21,7 +19,6 @@ export function CloudGroup(): ReactNode {
   const { cloud } = useServices();
   const { status } = useAppSelector(selectSyncOutcome);
   const skipped = useAppSelector(selectSkippedItems);
-  const locale = useAppSelector(selectLocale);
   const { icon, brief, detail } = useSyncWords();
   const { busy, run } = useCommand();
   const accountRow = cloud.chooseAccount && (
@@ -47,14 +44,16 @@ export function CloudGroup(): ReactNode {
       {skipped > 0 && (
         <Row
           icon="warning"
-          label={`${formatAmount(skipped, "item", locale)} skipped`}
+          label={t("{count, plural, one {# item skipped} other {# items skipped}}", {
+            count: skipped,
+          })}
           detail={t("Everything else is in sync. Updating SinceWe on both phones may help.")}
         />
       )}
       {status === "off" ? (
         <LinkRow
           icon="cloud"
-          label={`Turn on ${cloud.name}`}
+          label={t("Turn on {cloud}", { cloud: cloud.name })}
           busy={busy}
           onPress={() =>
             run(turnOnCloud(), msg("Couldn't turn on {cloud}. Try again.", { cloud: cloud.name }))

@@ -47,7 +47,7 @@ export function SyncBanner(): ReactNode {
       return (
         <Banner
           {...look}
-          title={`Your counter isn't in this ${cloud}`}
+          title={t("Your counter isn't in this {cloud}", { cloud })}
           action={{ label: t("Save it there"), busy, onPress: () => run(uploadAgain, FAILURE) }}
         />
       );

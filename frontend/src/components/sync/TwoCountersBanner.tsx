@@ -47,7 +47,7 @@ export function TwoCountersBanner({ inCloud }: Props): ReactNode {
       <Banner
         kind="warning"
         icon="cloud"
-        title={`${cloud} holds another counter`}
+        title={t("{cloud} holds another counter", { cloud })}
         message={t("Sync is paused until you choose which one to keep.")}
         action={{ label: t("Choose a counter"), busy: command.busy, onPress: choose }}
       />
@@ -55,32 +55,38 @@ export function TwoCountersBanner({ inCloud }: Props): ReactNode {
       <ChoiceSheet
         visible={step === "choosing"}
         title={t("Which counter is yours?")}
-        message={`If you restore from ${cloud}, this phone's is kept under Earlier counters.`}
+        message={t("If you restore from {cloud}, this phone's is kept under Earlier counters.", {
+          cloud,
+        })}
         choices={[
           {
-            label: `Restore from ${cloud}`,
+            label: t("Restore from {cloud}", { cloud }),
             variant: "filled",
             onPress: () => command.run(restoreFromCloud, FAILURE),
           },
-          { label: t("Keep this phone's"), onPress: () => setStep("confirming") },
+          { label: t("Keep this phone's|counter"), onPress: () => setStep("confirming") },
         ]}
         cancelLabel={t("Decide later")}
         onClose={close}
       >
         <Card>
-          <CounterSummaryRow heading={`In ${cloud}`} summary={inCloud} photoUri={cloudPhoto} />
+          <CounterSummaryRow
+            heading={t("In {cloud}", { cloud })}
+            summary={inCloud}
+            photoUri={cloudPhoto}
+          />
           {onPhone && <CounterSummaryRow heading={t("On this phone")} {...onPhone} />}
         </Card>
       </ChoiceSheet>
       <ChoiceSheet
         visible={step === "confirming"}
-        title={`Replace the counter in ${cloud}?`}
+        title={t("Replace the counter in {cloud}?", { cloud })}
         message={t(
           "Its photos, dates and notes, and any earlier counters kept with it, are deleted once this phone's are safely there. Any sharing of it ends. This can't be undone.",
         )}
         choices={[
           {
-            label: t("Replace it"),
+            label: t("Replace it|the counter"),
             variant: "destructive",
             onPress: () => command.run(replaceCloudCounter, FAILURE),
           },

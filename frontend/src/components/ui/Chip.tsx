@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
 
 import { Icon } from "./Icon";
-import { type OptionProps, spokenOption } from "./Options";
+import { type OptionProps, useSpokenOption } from "./Options";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -14,10 +14,11 @@ interface Props extends OptionProps {
 
 export function Chip({ label, selected, locked, onPress, style }: Props): ReactNode {
   const { shape } = useAccent();
+  const spoken = useSpokenOption(label, locked);
   return (
     <Touchable
       role="radio"
-      aria-label={spokenOption(label, locked)}
+      aria-label={spoken}
       aria-checked={selected}
       onPress={onPress}
       style={[

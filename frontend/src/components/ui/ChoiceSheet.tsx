@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 import { Button, type ButtonProps } from "./Button";
@@ -9,10 +10,13 @@ import { Text } from "./Text";
 
 export type Choice = Pick<ButtonProps, "label" | "onPress" | "icon" | "variant">;
 
+/** One text, or several that each stand alone. Those that are empty are left out. */
+export type Paragraphs = string | (string | false | undefined)[];
+
 interface Props {
   visible: boolean;
   title: string;
-  message?: string;
+  message?: Paragraphs;
   choices: readonly Choice[];
   cancelLabel?: string;
   /** Called on cancelling, and also just before a choice's own `onPress`. */
@@ -26,10 +30,11 @@ export function ChoiceSheet({
   title,
   message,
   choices,
-  cancelLabel = "Cancel",
+  cancelLabel,
   onClose,
   children,
 }: Props): ReactNode {
+  const t = useTranslate();
   const [chosen, setChosen] = useState<Choice | null>(null);
 
   function act(): void {
@@ -41,7 +46,13 @@ export function ChoiceSheet({
 
   return (
     <Sheet visible={visible && !chosen} title={title} onClose={onClose} onHidden={act}>
-      {message ? <Text tone="secondary">{message}</Text> : null}
+      {[message].flat().map((paragraph) =>
+        paragraph ? (
+          <Text key={paragraph} tone="secondary">
+            {paragraph}
+          </Text>
+        ) : null,
+      )}
       {children}
       <View style={styles.choices}>
         {choices.map((choice) => (
@@ -52,7 +63,7 @@ export function ChoiceSheet({
             onPress={() => setChosen(choice)}
           />
         ))}
-        <Button label={cancelLabel} variant="plain" onPress={onClose} />
+        <Button label={cancelLabel ?? t("Cancel")} variant="plain" onPress={onClose} />
       </View>
     </Sheet>
   );

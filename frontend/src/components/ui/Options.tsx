@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useTranslate } from "@/hooks/useTranslate";
 import { space } from "@/theme";
 
 interface Props {
@@ -20,8 +21,9 @@ export interface OptionProps {
   onPress: () => void;
 }
 
-export function spokenOption(label: string, locked = false): string {
-  return locked ? `${label}, needs Plus` : label;
+export function useSpokenOption(label: string, locked = false): string {
+  const t = useTranslate();
+  return locked ? t("{option}, needs Plus", { option: label }) : label;
 }
 
 /** Holds chips or swatches, of which one is chosen. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "@/theme";
 
 import { LockBadge } from "./LockBadge";
-import { type OptionProps, spokenOption } from "./Options";
+import { type OptionProps, useSpokenOption } from "./Options";
 import { Touchable } from "./Touchable";
 
 interface Props extends OptionProps {
@@ -12,10 +12,11 @@ interface Props extends OptionProps {
 }
 
 export function Swatch({ label, color, selected, locked, onPress }: Props): ReactNode {
+  const spoken = useSpokenOption(label, locked);
   return (
     <Touchable
       role="radio"
-      aria-label={spokenOption(label, locked)}
+      aria-label={spoken}
       aria-checked={selected}
       onPress={onPress}
       style={[styles.ring, selected && styles.selected]}

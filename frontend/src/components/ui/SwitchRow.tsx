@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from "react-native";
 
 import { colors, motion, radii, useAccent } from "@/theme";
 
-import { spokenOption } from "./Options";
+import { useSpokenOption } from "./Options";
 import { Row, type RowProps } from "./Row";
 import { Touchable } from "./Touchable";
 import { useEased } from "./useEased";
@@ -21,10 +21,11 @@ const RIM = 2;
 export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
   const accent = useAccent();
   const translateX = useEased(value ? TRAVEL : 0, { duration: motion.quick });
+  const spoken = useSpokenOption(row.label, row.locked);
   return (
     <Touchable
       role="switch"
-      aria-label={spokenOption(row.label, row.locked)}
+      aria-label={spoken}
       aria-checked={value}
       accessibilityHint={row.detail}
       onPress={() => onChange(!value)}

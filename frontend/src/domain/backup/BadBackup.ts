@@ -65,8 +65,16 @@ export class BadBackup extends Problem {
     fault: keyof typeof FAULTS,
     { where, cause }: { where?: string; cause?: unknown } = {},
   ) {
-    super(where ? msg("{fault} ({where})", { fault: FAULTS[fault], where }) : FAULTS[fault], {
-      cause,
-    });
+    super(
+      where
+        ? msg("{fault} ({where})|whole sentences, then a technical name", {
+            fault: FAULTS[fault],
+            where,
+          })
+        : FAULTS[fault],
+      {
+        cause,
+      },
+    );
   }
 }

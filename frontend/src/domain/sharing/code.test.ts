@@ -3,6 +3,9 @@ import { scryptSync } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { translator } from "@/locales";
+import { LANGUAGES } from "@sincewe/protocol/language";
+
 import {
   codeFrom,
   codeInLink,
@@ -15,6 +18,7 @@ import {
 } from "./code";
 
 const SERVER = "https://sincewe.example";
+const t = translator("en");
 
 test.each([
   "AB3K90",
@@ -29,8 +33,8 @@ test.each([
   `${SERVER}/join/?fbclid=Zx81#ab3k90`,
   `${SERVER}/join%23AB3K90`,
   "sincewe://join?code=AB3K90",
-  inviteMessage(SERVER, "AB3K90"),
-  `[15/06, 12:00] Alex: ${inviteMessage(SERVER, "AB3K90").replaceAll("\n", "")}`,
+  t(inviteMessage(SERVER, "AB3K90")),
+  `[15/06, 12:00] Alex: ${t(inviteMessage(SERVER, "AB3K90")).replaceAll("\n", "")}`,
 ])("%j reads as AB3K90", (text) => {
   expect(readCode(text)).toBe("AB3K90");
 });
@@ -45,6 +49,8 @@ test.each([
   "thanks, the code for the app is dxq stq",
   "here's the code please use it: Dxqstq",
   "邀请码是DXQSTQ。",
+  "o código é DXQSTQ, a porta é 482913",
+  "현관은 482913, 초대 코드는 DXQSTQ",
   "[15/06, 12:00] Alexei: DXQ-STQ",
   "my code is DXQSTQ and the door is 482913",
   "https://youtu.be/abc123 DXQSTQ",
@@ -62,7 +68,7 @@ test.each(["DXQSTQ or AB3K90?", `${LINK} no wait ${inviteLink(SERVER, "AB3K90")}
   "%j has two readings, and the message says so",
   (text) => {
     expect(readCode(text)).toBeNull();
-    expect(whyNoCode(text)).toMatch(/more than one code/);
+    expect(t(whyNoCode(text))).toMatch(/more than one code/);
   },
 );
 
@@ -129,8 +135,9 @@ test("a scanned or opened text counts only if it is an invite's link", () => {
 test("every code reads back from each form that it is shown in", () => {
   const readsBack = fc.property(fc.uint8Array({ minLength: 4, maxLength: 4 }), (bytes) => {
     const code = codeFrom(bytes);
-    const forms = [spacedCode(code), inviteLink(SERVER, code), inviteMessage(SERVER, code)];
-    expect(forms.map(readCode)).toEqual([code, code, code]);
+    const messages = LANGUAGES.map((each) => translator(each)(inviteMessage(SERVER, code)));
+    const forms = [spacedCode(code), inviteLink(SERVER, code), ...messages];
+    expect(forms.map(readCode)).toEqual(forms.map(() => code));
   });
   fc.assert(readsBack, { seed: 1 });
 });

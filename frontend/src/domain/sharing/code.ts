@@ -1,6 +1,7 @@
 import { scryptAsync } from "@noble/hashes/scrypt.js";
 import { base32crockford, base64, hex } from "@scure/base";
 
+import { type Message, msg } from "@/locales";
 import { PAGES } from "@sincewe/protocol/http";
 import { INVITE_OPEN_HOURS } from "@sincewe/protocol/invites";
 
@@ -14,7 +15,8 @@ const CODE = /^[0-9A-HJKMNP-TV-Z]{6}$/;
 const IN_LINK = /\/join\b[^\s#]{0,500}?(?:#|[?&]code=)([\dA-Z]{6})(?![\dA-Z])/gi;
 /** A word of six letters and digits, or two of three. Two such pairs can overlap. */
 const IN_WORDS = /(?:^|[^\dA-ZÀ-ɏ])(?=([\dA-Z]{3})[ -]?([\dA-Z]{3})(?![\dA-ZÀ-ɏ]))/gi;
-const LABEL = /\bcode(?: is)?\W{0,4}$/i;
+/** "Code" or "code is" in each of our languages. `\W` takes the words that aren't in ASCII. */
+const LABEL = /(?:\bcode(?: is| ist| est)?|\bc[oó]digo(?: es)?|코드|コード|码)\W{0,4}$/i;
 /** Soft hyphens, zero-width spaces and direction marks, which chat apps add to what is copied. */
 const INVISIBLE = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 /** A redirect escapes the link that it wraps, and each further one escapes the `%` again. */
@@ -36,10 +38,13 @@ export function readCode(text: string): string | null {
 }
 
 /** What to tell someone whose text `readCode` can't read. */
-export function whyNoCode(text: string): string {
-  return codesIn(text).length > 1
-    ? `That could be more than one code. Enter only the ${CODE_LENGTH} letters and digits of yours.`
-    : `A code has ${CODE_LENGTH} letters and digits, and never a U. You can paste the whole invite too.`;
+export function whyNoCode(text: string): Message {
+  return msg(
+    codesIn(text).length > 1
+      ? "That could be more than one code. Enter only the {length, number} letters and digits of yours."
+      : "A code has {length, number} letters and digits, and never a U. You can paste the whole invite too.",
+    { length: CODE_LENGTH },
+  );
 }
 
 /** Null unless the text holds an invite's link. */
@@ -109,11 +114,11 @@ export function joinRoute(code: string): string {
   return `/join?code=${code}`;
 }
 
-export function inviteMessage(serverUrl: string, code: string): string {
-  return [
-    `Count our days with me on SinceWe: ${inviteLink(serverUrl, code)}`,
-    `Or enter the code ${spacedCode(code)} in the app. It works once, within ${INVITE_OPEN_HOURS} hours.`,
-  ].join("\n\n");
+export function inviteMessage(serverUrl: string, code: string): Message {
+  return msg(
+    "Count our days with me on SinceWe: {link}\n\nOr enter the code {code} in the app. It works once, within {hours, plural, one {# hour} other {# hours}}.|sent to the partner; keep a space before the link and the line break after it",
+    { link: inviteLink(serverUrl, code), code: spacedCode(code), hours: INVITE_OPEN_HOURS },
+  );
 }
 
 /** Slow on purpose: a code has only 30 bits. */

@@ -1,5 +1,7 @@
 import { object, type ObjectSchema, string } from "yup";
 
+import { msg } from "@/locales";
+
 import type { Day } from "../calendar";
 import { type Format, objectFormat } from "../envelope";
 import { TEXT_LIMITS } from "../records/limits";
@@ -46,7 +48,7 @@ export interface Parts {
 
 export const nicknameRule = textRule(TEXT_LIMITS.nickname)
   .trim()
-  .required("Write a name for your partner to see.");
+  .required(msg("Write a name for your partner to see."));
 
 const keyRule = string().required().length(44);
 const stampRule = string().test({ name: "stamp", skipAbsent: true, test: isStamp });

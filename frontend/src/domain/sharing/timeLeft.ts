@@ -1,10 +1,11 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
-import { formatAmount } from "../calendar";
+import { type Message, msg } from "@/locales";
 
-/** "48 hours", "12 minutes". */
-export function formatTimeLeft(milliseconds: number, locale: string): string {
-  return milliseconds >= millisecondsInHour
-    ? formatAmount(Math.floor(milliseconds / millisecondsInHour), "hour", locale)
-    : formatAmount(Math.ceil(milliseconds / millisecondsInMinute), "minute", locale);
+export function describeTimeLeft(milliseconds: number): Message {
+  const hours = Math.floor(milliseconds / millisecondsInHour);
+  const minutes = Math.ceil(milliseconds / millisecondsInMinute);
+  return hours > 0
+    ? msg("{hours, plural, one {# hour left} other {# hours left}}", { hours })
+    : msg("{minutes, plural, one {# minute left} other {# minutes left}}", { minutes });
 }

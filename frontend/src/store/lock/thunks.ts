@@ -1,5 +1,5 @@
 import { Problem } from "@/domain/Problem";
-import { msg } from "@/locales";
+import { msg, translator } from "@/locales";
 
 import { showNotice } from "../notices/thunks";
 import { clearFlags, setFlag } from "../phone/flags";
@@ -14,11 +14,13 @@ const LOCK_LANE = "app-lock";
 
 /** Without a passcode nobody could pass the lock, so it opens and turns itself off. */
 export function unlockApp(): Thunk {
-  return async (dispatch, getState, { screenLock }) => {
+  return async (dispatch, getState, { device, screenLock }) => {
+    const t = translator(device.locale());
     dispatch(authenticationChanged("asking"));
     try {
       const hasPasscode = await screenLock.isSetUp();
-      if (hasPasscode && !(await screenLock.unlock("Unlock SinceWe"))) return;
+      if (hasPasscode && !(await screenLock.unlock(t("Unlock SinceWe|in the phone's own prompt"))))
+        return;
       dispatch(authenticationChanged("passed"));
       if (hasPasscode) return;
 
@@ -34,14 +36,15 @@ export function unlockApp(): Thunk {
 
 /** The lock goes on only for someone who has just passed it. */
 export function setAppLock(appLock: boolean): Thunk {
-  return async (dispatch, _, { runExclusive, screenLock }) => {
+  return async (dispatch, _, { device, runExclusive, screenLock }) => {
+    const t = translator(device.locale());
     if (appLock) {
       if (!(await screenLock.isSetUp())) {
         throw new Problem(
           msg("Set a passcode in your phone's settings first. SinceWe locks with it."),
         );
       }
-      if (!(await screenLock.unlock("Turn on the app lock"))) return;
+      if (!(await screenLock.unlock(t("Turn on the app lock|in the phone's own prompt")))) return;
       dispatch(authenticationChanged("passed"));
     }
     await runExclusive(LOCK_LANE, async () => {

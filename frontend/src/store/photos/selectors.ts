@@ -3,6 +3,8 @@ import { createSelector } from "@reduxjs/toolkit";
 import { withinLimit } from "@/domain/plus/allowance";
 import type { Photo } from "@/domain/records/model";
 import { readMember } from "@/domain/records/read";
+import { creditFor } from "@/domain/sharing/credit";
+import type { Message } from "@/locales";
 
 import { selectAllowance } from "../plus/selectors";
 import { selectCounter, selectLedger, selectMemberId, selectPhotos } from "../records/selectors";
@@ -18,11 +20,9 @@ export const selectPhotosInUse = createSelector(
     withinLimit(photos, allowance.photos, counter?.activePhotoId ?? null),
 );
 
-/** Finishes the words "Added by". */
-export function selectAdderName(state: State, { addedBy }: Photo): string {
-  if (addedBy === selectMemberId(state)) return "you";
+export function selectCredit(state: State, { addedBy }: Photo): Message {
   const partner = selectPartner(state);
   const { nickname } =
     addedBy === partner?.id ? partner : readMember(addedBy, selectLedger(state).members?.[addedBy]);
-  return nickname || "your partner";
+  return creditFor(addedBy === selectMemberId(state), nickname);
 }

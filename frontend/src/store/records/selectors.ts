@@ -19,7 +19,7 @@ import {
   readWidgetConfig,
 } from "@/domain/records/read";
 import { type DeviceRole, mayWrite } from "@/domain/sync/activeDevice";
-import { type Message } from "@/locales";
+import type { Message } from "@/locales";
 
 import type { Identity, Root } from "../storage/root";
 import type { State } from "../types";

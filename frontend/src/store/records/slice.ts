@@ -2,7 +2,7 @@ import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 
 import { latestStampIn, type Ledger } from "@/domain/records/ledger";
 import { laterStamp, type Stamp, ZERO_STAMP } from "@/domain/records/stamp";
-import { type Message } from "@/locales";
+import type { Message } from "@/locales";
 
 import { EMPTY_ROOT, type Root } from "../storage/root";
 

@@ -84,7 +84,7 @@ test("data from a newer release stops the launch, and nothing is written", async
   await phone.restart();
   await phone.runBackgroundTask();
   await world.settle();
-  expect(phone.select(selectLaunchFailure)).toMatch(/Update the app/);
+  expect(phone.select(selectLaunchFailure).id).toMatch(/Update the app/);
   expect(phone.disk.writes).toBe(writes);
 });
 

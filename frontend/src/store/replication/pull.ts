@@ -20,6 +20,7 @@ export type ChunkReceiver = Pick<Replica, "chunks" | "merge" | "isDamaged">;
 
 export class UnreadableRollUp extends DamagedData {
   constructor(readonly item: ItemRef) {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- only logs show it
     super("An index's older entries can't be read");
   }
 }

@@ -27,6 +27,7 @@ export class OtherCounter extends Error {
 
   /** `catalog` is null if it can't be read. */
   constructor(readonly catalog: Catalog | null) {
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- only logs show it
     super("The cloud holds another counter");
   }
 }
