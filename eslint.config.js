@@ -35,6 +35,8 @@ const NOT_FOR_PEOPLE = {
     "^Bearer$|Content-Type:|^(application|multipart)/|' in parents ",
     // A backup's name, which is the same in every language.
     "^SinceWe \\.zip$",
+    // The phone's own font, and a scene's slots side by side.
+    "^System$|^\\{\\w+\\} · \\{\\w+\\}$",
   ],
   ignoreFunctions: ["*Error", "DamagedData", "log.*", "*.log.*"],
   ignoreNames: ["cause"],

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import type { WidgetKind } from "@/domain/widget/kinds";
 import { type Face, WIDGET_SIZES, type WidgetSize } from "@/domain/widget/scene";
 import { readFace } from "@/store/widgets/readFaces";
+import { chooseLocale } from "@sincewe/protocol/language";
 
 import type { ScreenProps } from "./ScreenProps";
 import { StoredScene } from "./StoredScene";
@@ -18,16 +19,18 @@ export function Widget({ phone, kind, size, scale }: Props): ReactElement {
   const [face, setFace] = useState<Face>();
   const files = phone.widgetFiles;
   const today = phone.today();
-  const { widgetReloads } = phone.inspect();
+  const { widgetReloads, locale } = phone.inspect();
   const width = WIDGET_SIZES[size].width * scale;
 
   useEffect(() => {
     let current = true;
-    void readFace(kind, files, today, size).then((read) => current && setFace(read));
+    void readFace(kind, files, today, size, chooseLocale([locale])).then(
+      (read) => current && setFace(read),
+    );
     return () => {
       current = false;
     };
-  }, [files, kind, size, today, widgetReloads]);
+  }, [files, kind, size, today, locale, widgetReloads]);
 
   return (
     <button

@@ -37,7 +37,7 @@ export function builtInFaces(
   const counting = (kind: CountingKind): Faces =>
     atEach((size) => previewOf(lookFor(kind, look, DEFAULT_WIDGET), day, size, []).face);
   const openApp = (kind: WidgetKind): Faces =>
-    atEach((size) => openAppFace(size, WIDGET_ROUTES[kind]));
+    atEach((size) => openAppFace(size, WIDGET_ROUTES[kind], locale));
   const text = t("Miss you|a sample note");
   const { designs, slots } = noteTemplates("", false, locale);
   const note = { design: designs.text, slots: { ...slots, ...fitted({ text }) } };

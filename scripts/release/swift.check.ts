@@ -50,7 +50,7 @@ async function agreed(phone: TestPhone, reading: Reading = {}): Promise<string |
     const day = plusDays(on, ahead);
     const at = ahead === 0 ? now : instantAt(day, 0, timeZone);
     const face = await readFace(kind, phone.widgetFiles, day, size);
-    if (ahead === 4 || face.scene.label === openAppFace(size, "/").scene.label) return { at };
+    if (ahead === 4 || face.scene.label === openAppFace(size, "/", "en").scene.label) return { at };
     const lines = visibleLayers(face).flatMap((layer) =>
       layer.kind === "text" && layer.fit ? textLines(layer, face.slots) : [],
     );

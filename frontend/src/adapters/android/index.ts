@@ -36,6 +36,7 @@ export function createPlatform(serverUrl: string): PlatformParts {
     readBase64: (name) => readBase64(widgetFolder, name),
     refreshAt: (instant) => homeScreen.refreshWidgetsAt(instant),
     clock,
+    device,
     log,
   });
   const backgroundTime = new BackgroundTime();

@@ -63,7 +63,7 @@ export function CardActions({ face, choices }: Props): ReactNode {
           style={styles.button}
         />
         <Button
-          label={t("Share")}
+          label={t("Share|verb")}
           icon="share"
           busy={sharing.busy}
           disabled={waiting}

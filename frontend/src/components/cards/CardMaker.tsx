@@ -72,7 +72,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
   const { apply, ...personal } = useTouches(choices, ownPhotos);
   const { photo, line, noteId } = personal.touches;
   const note = notes?.find(({ id }) => id === noteId);
-  const design = withOwnLine(style.design(accent, content, note), line);
+  const design = withOwnLine(style.design(accent, content, t, note), line);
   const windows = 1 + (design.morePhotos?.length ?? 0);
   const photos = distinctPhotos(photo ? [photo, ...ownPhotos] : []).slice(0, windows);
   const face = { design, words, accent, photos };
@@ -94,7 +94,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
             return (
               <Chip
                 key={id}
-                label={name}
+                label={t(name)}
                 selected={id === style.id}
                 locked={locked}
                 onPress={locked ? () => openPaywall(feature, choose) : choose}
@@ -102,7 +102,7 @@ export function CardMaker<Content>(props: Props<Content>): ReactNode {
             );
           })}
         </Options>
-        <Options label={t("Accent")} scroll>
+        <Options label={t("Accent|accent colour")} scroll>
           {ACCENT_NAMES.map((name) => {
             const locked = !allowance.accents && name !== DEFAULT_ACCENT;
             const choose = (): void => setWantedAccent(name);

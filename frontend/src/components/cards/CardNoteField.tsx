@@ -15,11 +15,10 @@ interface Props {
   onChange: (noteId: string | null) => void;
 }
 
-const NO_NOTE: CardNote = { id: "", text: "No note", author: "" };
-
 export function CardNoteField({ notes, value, onChange }: Props): ReactNode {
   const t = useTranslate();
-  const chosen = notes.find(({ id }) => id === value) ?? NO_NOTE;
+  const noNote: CardNote = { id: "", text: t("No note"), author: "" };
+  const chosen = notes.find(({ id }) => id === value) ?? noNote;
   const hint =
     notes.length > 0
       ? t("Anyone who sees the card can read it.")
@@ -30,13 +29,13 @@ export function CardNoteField({ notes, value, onChange }: Props): ReactNode {
       {notes.length > 0 && (
         <ChoiceStrip
           label={t("A hearted note")}
-          items={[NO_NOTE, ...notes]}
+          items={[noNote, ...notes]}
           chosenId={chosen.id}
           spoken={({ text }) => text}
           onChoose={({ id }) => onChange(id || null)}
         >
           {(note) => (
-            <View style={[styles.note, note === NO_NOTE && styles.none]}>
+            <View style={[styles.note, note.id === noNote.id && styles.none]}>
               <Text variant="detail" numberOfLines={3}>
                 {note.text}
               </Text>

@@ -38,14 +38,14 @@ export function CardPhotoField({ photos, value, onChange }: Props): ReactNode {
   return (
     <Field
       label={t("Photo")}
-      hint={value?.uri ? t("This one stays only until you leave the card.") : undefined}
+      hint={value?.uri ? t("This one stays only until you leave the card.|of a photo") : undefined}
     >
       {shown.length > 0 && (
         <ChoiceStrip
           label={t("Photo")}
           items={shown}
           chosenId={value?.id}
-          spoken={(_, index) => `Photo ${index + 1}`}
+          spoken={(_, index) => t("Photo {position, number}", { position: index + 1 })}
           onChoose={onChange}
         >
           {(photo) => (

@@ -42,7 +42,7 @@ export function CardPreview({ face, onPersonalise }: Props): ReactNode {
         compact
         variant="quiet"
         icon="pencil"
-        label={t("Personalise")}
+        label={t("Personalise|button on a card")}
         onPress={onPersonalise}
         style={styles.button}
       />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton, Screen, Spinner, Text } from "@/components/ui";
+import { YEAR_TITLE } from "@/domain/cards/ourYear";
 import { YEAR_STYLES } from "@/domain/cards/styles";
 import { clamp } from "@/domain/clamp";
 import { useAppSelector } from "@/hooks/useStore";
@@ -38,7 +39,7 @@ export function OurYearScreen(): ReactNode {
         disabled={year === 1}
         onPress={() => router.setParams({ year: year - 1 })}
       />
-      <Text variant="strong" aria-label={`Year ${year}`}>
+      <Text variant="strong" aria-label={t(YEAR_TITLE, { year })}>
         {year}
       </Text>
       <IconButton

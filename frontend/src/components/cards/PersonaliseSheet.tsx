@@ -51,7 +51,7 @@ export function PersonaliseSheet({
   return (
     <Sheet
       visible={visible}
-      title={t("Make it yours")}
+      title={t("Make it yours|title of the sheet that personalises a card")}
       unsaved={form.dirty}
       onClose={onClose}
       onHidden={() => form.resetForm()}
@@ -66,7 +66,7 @@ export function PersonaliseSheet({
       />
       <TextField
         label={t("A line of your own")}
-        placeholder={t("Still my favourite person")}
+        placeholder={t("Still my favourite person|an example caption, at most 30 characters")}
         returnKeyType="done"
         limit={TEXT_LIMITS.cardLine}
         value={form.values.line}

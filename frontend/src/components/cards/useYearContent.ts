@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { gatherYear } from "@/store/cards/gatherYear";
 import { selectMemoryDays } from "@/store/memories/selectors";
 import { selectThread } from "@/store/notes/selectors";
-import { selectIsOnScreen, selectToday } from "@/store/phone/slice";
+import { selectIsOnScreen, selectLocale, selectToday } from "@/store/phone/slice";
 import { selectCounter, selectPhotos } from "@/store/records/selectors";
 
 /** Null until the first year has been gathered. After that, each stays until the next is ready. */
@@ -14,6 +14,7 @@ export function useYearContent(year: number): YearContent | null {
   const [content, setContent] = useState<YearContent | null>(null);
   // A change in any of these gathers the year again.
   const today = useAppSelector(selectToday);
+  const locale = useAppSelector(selectLocale);
   const isOnScreen = useAppSelector(selectIsOnScreen);
   const counter = useAppSelector(selectCounter);
   const photos = useAppSelector(selectPhotos);
@@ -27,7 +28,7 @@ export function useYearContent(year: number): YearContent | null {
     return () => {
       wanted = false;
     };
-  }, [dispatch, year, today, isOnScreen, counter, photos, memoryDays, thread]);
+  }, [dispatch, year, today, locale, isOnScreen, counter, photos, memoryDays, thread]);
 
   return content;
 }

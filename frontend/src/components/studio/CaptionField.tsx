@@ -11,10 +11,9 @@ interface Props {
   onFocus: () => void;
 }
 
-const EXAMPLE = "Still my favourite person";
-
 export function CaptionField({ draft, onFocus }: Props): ReactNode {
   const t = useTranslate();
+  const example = t("Still my favourite person|an example caption, at most 30 characters");
   if (!draft.unlocked) {
     return (
       <Group>
@@ -23,7 +22,7 @@ export function CaptionField({ draft, onFocus }: Props): ReactNode {
           icon="pencil"
           label={t("Caption")}
           detail={t("A few words of your own")}
-          onPress={() => draft.offerPlus({ caption: EXAMPLE })}
+          onPress={() => draft.offerPlus({ caption: example })}
         />
       </Group>
     );
@@ -31,7 +30,7 @@ export function CaptionField({ draft, onFocus }: Props): ReactNode {
   return (
     <TextField
       label={t("Caption")}
-      placeholder={EXAMPLE}
+      placeholder={example}
       returnKeyType="done"
       limit={TEXT_LIMITS.caption}
       value={draft.config.caption}

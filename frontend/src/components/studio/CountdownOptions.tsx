@@ -5,6 +5,7 @@ import { Text, useIsCramped } from "@/components/ui";
 import { CounterPreview } from "@/components/widget/CounterPreview";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
+import { type Message, msg } from "@/locales";
 import { selectComingDates } from "@/store/widgets/selectors";
 import { space } from "@/theme";
 
@@ -28,7 +29,7 @@ export const CountdownOptions = memo(function CountdownOptions({ draft }: Props)
       <View style={isCramped ? styles.section : styles.beside}>
         <CounterPreview kind="countdown" size="small" width={128} config={draft.config} />
         <Text variant="detail" tone="secondary" style={styles.words}>
-          {explanation(draft.unlocked, dates.length > 0)}
+          {t(explanation(draft.unlocked, dates.length > 0))}
         </Text>
       </View>
       {dates.length > 0 && (
@@ -37,19 +38,25 @@ export const CountdownOptions = memo(function CountdownOptions({ draft }: Props)
           draft={draft}
           field="countdownDateId"
           dates={dates}
-          withoutDate={t("The soonest")}
+          withoutDate={t("The soonest|chip: whichever date or milestone comes first")}
         />
       )}
     </View>
   );
 });
 
-function explanation(hasPlus: boolean, hasDates: boolean): string {
+function explanation(hasPlus: boolean, hasDates: boolean): Message {
   if (!hasPlus)
-    return "A second widget that counts down to your next milestone. With Plus, it counts to your own dates too.";
+    return msg(
+      "A second widget that counts down to your next milestone. With Plus, it counts to your own dates too.",
+    );
   if (!hasDates)
-    return "A second widget that counts down to your next milestone. Add a date, and it counts to that too.";
-  return "A second widget, in the same style. When its day has passed, it moves on to the next by itself.";
+    return msg(
+      "A second widget that counts down to your next milestone. Add a date, and it counts to that too.",
+    );
+  return msg(
+    "A second widget, in the same style. When its day has passed, it moves on to the next by itself.",
+  );
 }
 
 const styles = StyleSheet.create({

@@ -22,14 +22,14 @@ export const DateOptions = memo(function DateOptions({ draft }: Props): ReactNod
   return (
     <View style={styles.section}>
       <Text variant="eyebrow" tone="secondary">
-        {t("What it counts")}
+        {t("What it counts|heading: what the widget counts")}
       </Text>
       <DateChips
-        label={t("What it counts")}
+        label={t("What it counts|heading: what the widget counts")}
         draft={draft}
         field="displayedDateId"
         dates={dates}
-        withoutDate={t("Our days")}
+        withoutDate={t("Our days|chip: the couple's own day count")}
       />
     </View>
   );

@@ -16,7 +16,12 @@ export function DraftActions({ draft }: Props): ReactNode {
     <>
       {changed && <IconButton icon="undo" label={t("Discard changes")} onPress={draft.discard} />}
       {changed && !unlocked ? (
-        <Button compact icon="lock" label={t("Unlock")} onPress={() => draft.offerPlus()} />
+        <Button
+          compact
+          icon="lock"
+          label={t("Unlock|button that buys Plus, at most 12 letters")}
+          onPress={() => draft.offerPlus()}
+        />
       ) : (
         <Button
           compact

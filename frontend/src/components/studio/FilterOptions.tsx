@@ -27,11 +27,11 @@ export const FilterOptions = memo(function FilterOptions({ draft }: Props): Reac
   const uri = useFileUri(photo && photoFile(photo.id));
   return (
     <OptionSection
-      title={t("Filter")}
+      title={t("Filter|noun: a photo filter")}
       hint={photo ? undefined : t("Add a photo to see its filters.")}
     >
       {Object.entries(FILTERS).map(([filter, { name }]) => {
-        const option = { label: name, ...draft.option("filter", filter) };
+        const option = { label: t(name), ...draft.option("filter", filter) };
         if (!photo || !uri) return <Chip key={filter} {...option} />;
         const picture = livePicture(uri, { photo, filter }, { pixels: SAMPLE, blurred: false });
         return (

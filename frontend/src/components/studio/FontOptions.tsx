@@ -21,7 +21,7 @@ export const FontOptions = memo(
     return (
       <OptionSection title={t("Number font")}>
         {Object.entries(NUMBER_FONTS).map(([id, { name, font = styleFont }]) => (
-          <OptionTile key={id} label={name} {...draft.option("font", id)}>
+          <OptionTile key={id} label={t(name)} {...draft.option("font", id)}>
             <SceneView face={fontSample(font)} pictures={{}} />
           </OptionTile>
         ))}

@@ -24,7 +24,7 @@ export const PhotoOptions = memo(
       <>
         <OptionSection title={t("Collage")}>
           {Object.entries(COLLAGES).map(([id, { name }]) => (
-            <Chip key={id} label={name} {...draft.option("collage", id)} />
+            <Chip key={id} label={t(name)} {...draft.option("collage", id)} />
           ))}
         </OptionSection>
         <Group
@@ -34,7 +34,7 @@ export const PhotoOptions = memo(
         >
           <SwitchRow
             icon="refresh"
-            label={t("Rotate photos")}
+            label={t("Rotate photos|switch: the photos take turns")}
             detail={t("A different one each day")}
             locked={!draft.unlocked}
             value={rotation}

@@ -40,7 +40,7 @@ export function PreviewStage({ config, surface, compact }: Props): ReactNode {
   return (
     <LinearGradient
       role="group"
-      aria-label={t("Preview")}
+      aria-label={t("Preview|noun")}
       colors={wallpaper}
       style={[styles.wallpaper, { height }]}
     >

@@ -5,6 +5,8 @@ import { Text } from "@/components/ui";
 import { CounterPreview } from "@/components/widget/CounterPreview";
 import { LockScreenPreview } from "@/components/widget/LockScreenPreview";
 import { WIDGET_SIZES } from "@/domain/widget/scene";
+import { useTranslate } from "@/hooks/useTranslate";
+import { msg } from "@/locales";
 import { colors, radii, space } from "@/theme";
 
 import type { Place } from "./guideSteps";
@@ -15,13 +17,14 @@ interface Props {
 
 const WIDGET_HEIGHT = 136;
 const SHOWN = [
-  { name: "Counter", kind: "counter", size: "small" },
-  { name: "Countdown", kind: "countdown", size: "small" },
-  { name: "Counter, medium", kind: "counter", size: "medium" },
-  { name: "Counter, large", kind: "counter", size: "large" },
+  { name: msg("Counter|name of a widget"), kind: "counter", size: "small" },
+  { name: msg("Countdown|name of a widget"), kind: "countdown", size: "small" },
+  { name: msg("Counter, medium|a widget and its size"), kind: "counter", size: "medium" },
+  { name: msg("Counter, large|a widget and its size"), kind: "counter", size: "large" },
 ] as const;
 
 export function PreviewStrip({ place }: Props): ReactNode {
+  const t = useTranslate();
   if (place !== "home") {
     return (
       <View style={[styles.screen, place === "standBy" && styles.night]}>
@@ -40,10 +43,10 @@ export function PreviewStrip({ place }: Props): ReactNode {
       {SHOWN.map(({ name, ...widget }) => {
         const { width, height } = WIDGET_SIZES[widget.size];
         return (
-          <View key={name} style={styles.widget}>
+          <View key={name.id} style={styles.widget}>
             <CounterPreview {...widget} width={(width * WIDGET_HEIGHT) / height} />
             <Text variant="caption" tone="secondary">
-              {name}
+              {t(name)}
             </Text>
           </View>
         );

@@ -18,7 +18,7 @@ export const StyleOptions = memo(function StyleOptions({ draft }: Props): ReactN
   return (
     <OptionSection title={t("Style")}>
       {Object.entries(STYLES).map(([style, { name }]) => (
-        <OptionTile key={style} label={name} {...draft.option("style", style)}>
+        <OptionTile key={style} label={t(name)} {...draft.option("style", style)}>
           <CounterPreview size="small" width={88} config={{ ...DEFAULT_WIDGET, style }} />
         </OptionTile>
       ))}

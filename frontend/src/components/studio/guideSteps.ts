@@ -1,56 +1,82 @@
+import { type Message, msg } from "@/locales";
 import type { PhonePlatform } from "@/services/Device";
 
 export type Place = "home" | "lock" | "standBy";
 
 export interface Guide {
   value: Place;
-  label: string;
-  steps: readonly (readonly [action: string, detail: string])[];
+  steps: readonly (readonly [action: Message, detail: Message])[];
 }
+
+export const PLACE_NAMES: Record<Place, Message> = {
+  home: msg("Home|short for the iPhone's Home Screen, at most 10 letters"),
+  lock: msg("Lock Screen|as the iPhone calls it"),
+  standBy: msg("StandBy|the iPhone's bedside mode, as Apple calls it"),
+};
 
 /** The first guide of each platform is the Home Screen's. */
 export const GUIDES: Record<PhonePlatform, readonly [Guide, ...Guide[]]> = {
   ios: [
     {
       value: "home",
-      label: "Home",
       steps: [
-        ["Hold your Home Screen", "Press an empty spot until the apps wiggle."],
-        ["Tap Edit, then Add Widget", "It's in the top corner. An older iPhone shows a plus."],
-        ["Search for SinceWe", "Swipe through Counter, Countdown and Notes."],
-        ["Tap Add Widget", "It counts on by itself, every midnight."],
+        [
+          msg("Hold your Home Screen|touch and hold, on an iPhone"),
+          msg("Press an empty spot until the apps wiggle."),
+        ],
+        [
+          msg("Tap Edit, then Add Widget|the iPhone's own buttons"),
+          msg("It's in the top corner. An older iPhone shows a plus.|the + sign"),
+        ],
+        [msg("Search for SinceWe"), msg("Swipe through Counter, Countdown and Notes.")],
+        [
+          msg("Tap Add Widget|the iPhone's own button"),
+          msg("It counts on by itself, every midnight."),
+        ],
       ],
     },
     {
       value: "lock",
-      label: "Lock Screen",
       steps: [
-        ["Hold your Lock Screen", "Unlock your iPhone first, without swiping up."],
-        ["Tap Customise", "Choose Lock Screen if it asks."],
-        ["Tap Add Widgets", "Or tap the date, for one line above the clock."],
-        ["Pick SinceWe", "Choose Counter, Countdown or Notes, then tap Done."],
+        [
+          msg("Hold your Lock Screen|touch and hold"),
+          msg("Unlock your iPhone first, without swiping up."),
+        ],
+        [msg("Tap Customise|the iPhone's own button"), msg("Choose Lock Screen if it asks.")],
+        [
+          msg("Tap Add Widgets|the iPhone's own button"),
+          msg("Or tap the date, for one line above the clock."),
+        ],
+        [msg("Pick SinceWe"), msg("Choose Counter, Countdown or Notes, then tap Done.")],
       ],
     },
     {
       value: "standBy",
-      label: "StandBy",
       steps: [
-        ["Charge your iPhone on its side", "Lock it, and StandBy starts by itself."],
-        ["Hold a widget", "Either side will do."],
-        ["Tap the plus", "Then search for SinceWe."],
-        ["Tap Add Widget", "Your count keeps you company through the night."],
+        [msg("Charge your iPhone on its side"), msg("Lock it, and StandBy starts by itself.")],
+        [
+          msg("Hold a widget|touch and hold"),
+          msg("Either side will do.|the widget on the left or the right"),
+        ],
+        [msg("Tap the plus|the + sign"), msg("Then search for SinceWe.")],
+        [
+          msg("Tap Add Widget|the iPhone's own button"),
+          msg("Your count keeps you company through the night."),
+        ],
       ],
     },
   ],
   android: [
     {
       value: "home",
-      label: "Home",
       steps: [
-        ["Hold your home screen", "Press an empty spot until a menu opens."],
-        ["Tap Widgets", "Then search for SinceWe, or scroll down to it."],
-        ["Drag a widget into place", "Choose Counter, Countdown or Notes, or all three."],
-        ["Stretch it to fit", "Hold it and pull an edge. Each size has its own design."],
+        [
+          msg("Hold your home screen|touch and hold, on Android"),
+          msg("Press an empty spot until a menu opens."),
+        ],
+        [msg("Tap Widgets"), msg("Then search for SinceWe, or scroll down to it.")],
+        [msg("Drag a widget into place"), msg("Choose Counter, Countdown or Notes, or all three.")],
+        [msg("Stretch it to fit"), msg("Hold it and pull an edge. Each size has its own design.")],
       ],
     },
   ],

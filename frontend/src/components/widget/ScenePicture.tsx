@@ -12,7 +12,6 @@ import {
 
 import type { Size } from "@/domain/geometry";
 import type { Picture } from "@/domain/widget/images/picture";
-import { useTranslate } from "@/hooks/useTranslate";
 
 interface Props {
   picture: Picture;
@@ -26,7 +25,6 @@ const IN_SRGB = { colorInterpolationFilters: "sRGB" };
 
 /** Covers `size` from the origin of the SVG group that it is in. */
 export function ScenePicture({ picture: { uri, original }, size, onLoad }: Props): ReactElement {
-  const t = useTranslate();
   const id = useId();
   const source = { href: uri, preserveAspectRatio: "xMidYMid slice", onLoad };
   if (!original) return <Image {...source} width={size.width} height={size.height} />;
@@ -54,7 +52,7 @@ export function ScenePicture({ picture: { uri, original }, size, onLoad }: Props
               />
               {/* A blur fades out at the edges, so the sharp photo lies beneath it. */}
               <FeMerge>
-                <FeMergeNode in={effects.matrix ? "graded" : t("SourceGraphic")} />
+                <FeMergeNode in={effects.matrix ? "graded" : "SourceGraphic"} />
                 <FeMergeNode in="blurred" />
               </FeMerge>
             </>

@@ -1,6 +1,7 @@
+import type { Message, Translate } from "@/locales";
+
 import type { Accent } from "../accents";
 import type { Point, Rect } from "../geometry";
-import type { CountWords } from "../milestones/words";
 import type { Photo } from "../records/model";
 import type { Layer, Slots } from "../widget/scene";
 
@@ -25,6 +26,16 @@ export interface PhotoWindow {
   corners?: { top: number; bottom: number };
 }
 
+/** A count, in words. */
+export type Figure = {
+  /** "100". */
+  number: string;
+  /** "days together", which stands apart from the number. */
+  phrase: string;
+  /** "100 days together", for one line and for a screen reader. */
+  line: string;
+};
+
 /** The photo and the words stay 250 pixels from the top and the bottom, where a story has its bars. */
 export interface CardDesign {
   behind: Layer[];
@@ -36,15 +47,11 @@ export interface CardDesign {
   /** Any more of the couple's words that it shows. A screen reader says them too. */
   slots?: Slots;
   /** Any figures that it shows, for a screen reader to say. */
-  figures?: CountWords[];
+  figures?: Figure[];
 }
 
 /** Designs name these as slots, such as `{title}`. */
-export type CardWords = {
-  /** "100". */
-  number: string;
-  /** "days together". */
-  phrase: string;
+export type CardWords = Figure & {
   /** Often the couple's own words, so it is shown as typed. */
   title: string;
   from: string;
@@ -55,9 +62,9 @@ export type CardWords = {
 
 export interface CardStyle<Content> {
   id: string;
-  name: string;
+  name: Message;
   hasPlaceForNote?: boolean;
-  design: (accent: Accent, content: Content, note?: CardNote) => CardDesign;
+  design: (accent: Accent, content: Content, t: Translate, note?: CardNote) => CardDesign;
 }
 
 /** The first is free. */

@@ -1,5 +1,7 @@
 import { describe, expect, it } from "vitest";
 
+import { translator } from "@/locales";
+
 import { ownDate } from "../../../../dev/samples/dates";
 import { ACCENTS } from "../accents";
 import type { CardDesign, CardWords } from "./card";
@@ -15,6 +17,7 @@ import type { Counter } from "../records/model";
 import { fillSlots } from "../widget/slots";
 import { fitText } from "../widget/text/fitText";
 
+const t = translator("en-US");
 const counter = { startDate: "2024-02-29", label: "Together", firstDayIsOne: false } as Counter;
 const dates = [
   ownDate({ id: "kiss", title: "First kiss", date: "2024-03-02" }),
@@ -63,9 +66,9 @@ describe("a milestone card", () => {
     expect(spokenCard(wordsFor({ key: "d100" }, "2026-06-15", label))).toContain(`${spoken},`);
   });
 
-  it.each(MILESTONE_STYLES)("in $name shows the couple's words as typed", ({ design }) => {
+  it.each(MILESTONE_STYLES)("in $id shows the couple's words as typed", ({ design }) => {
     const words = wordsFor({ key: "d100" }, "2026-06-15", "In-Soo & Mia");
-    const texts = design(ACCENTS.red, words).inFront.filter((layer) => layer.kind === "text");
+    const texts = design(ACCENTS.red, words, t).inFront.filter((layer) => layer.kind === "text");
     expect(texts.map(({ text }) => fillSlots(text, words))).toContain("In-Soo & Mia");
   });
 
@@ -88,7 +91,7 @@ describe("a birthday card", () => {
 
 describe("Our Year", () => {
   const figures = (...args: Parameters<typeof year>) =>
-    year(...args).figures.map(({ count, unit }) => `${count} ${unit}`);
+    year(...args).figures.map(({ line }) => line);
 
   it("is whole on 28 February for a 29 February couple", () => {
     const { words, progress } = year(1, "2025-02-28T00:00+01:00");
@@ -115,13 +118,13 @@ describe("Our Year", () => {
   it("agrees with a counter whose first day is day 1", () => {
     const ourWay = { ...counter, firstDayIsOne: true };
     const content = year(1, "2024-04-01T12:00Z", 0, 0, ourWay);
-    expect([content.words.number, content.figures[0]?.count]).toEqual(["33", "33"]);
+    expect([content.words.number, content.figures[0]?.number]).toEqual(["33", "33"]);
   });
 
   it("counts a first day that is day 1 in the first year alone", () => {
     const counts = (number: number, now: string) => {
       const content = year(number, now, 0, 0, { ...counter, firstDayIsOne: true });
-      return [content.words.number, content.figures[0]?.count, content.progress];
+      return [content.words.number, content.figures[0]?.number, content.progress];
     };
     expect(counts(1, "2030-01-01")).toEqual(["366", "366", 1]);
     expect(counts(2, "2025-03-10T12:00Z")).toEqual(["376", "10", 10 / 365]);
@@ -151,16 +154,16 @@ describe("every design", () => {
     expect(texts.map(({ text }) => fillSlots(text, words)).join()).toContain(words.number);
   }
 
-  it.each(MILESTONE_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
+  it.each(MILESTONE_STYLES)("$id stays readable and clear of a story's bars", ({ design }) => {
     for (const key of ["year_1", "month_11", "d100", "d1000", "h10000", "d21000", "long"]) {
-      expectFitForAStory(design(ACCENTS.red, wordsFor({ key })), wordsFor({ key }));
+      expectFitForAStory(design(ACCENTS.red, wordsFor({ key }), t), wordsFor({ key }));
     }
   });
 
-  it.each(BIRTHDAY_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
+  it.each(BIRTHDAY_STYLES)("$id stays readable and clear of a story's bars", ({ design }) => {
     for (const key of ["mia", "jo"]) {
       const words = wordsFor({ key, years: "30" });
-      expectFitForAStory(design(ACCENTS.red, words), words);
+      expectFitForAStory(design(ACCENTS.red, words, t), words);
     }
   });
 
@@ -169,18 +172,18 @@ describe("every design", () => {
     const content = { ...year(58, "2090", 15_000, 20), moments, photos: [{}, {}, {}] };
     const note = { text: "ЖДУ ТЕБЯ, ".repeat(14), author: "Alex" };
     expectFitForAStory(
-      withOwnLine(storyCard(ACCENTS.red, content, note), "会".repeat(60)),
+      withOwnLine(storyCard(ACCENTS.red, content, t, note), "会".repeat(60)),
       content.words,
     );
   });
 
-  it.each(YEAR_STYLES)("$name stays readable and clear of a story's bars", ({ design }) => {
+  it.each(YEAR_STYLES)("$id stays readable and clear of a story's bars", ({ design }) => {
     const years = [
       year(1, "2024-02-28"),
       year(2, "2026-01-01", 0, 3),
       year(58, "2090", 15_000, 20),
     ];
-    for (const content of years) expectFitForAStory(design(ACCENTS.red, content), content.words);
+    for (const content of years) expectFitForAStory(design(ACCENTS.red, content, t), content.words);
   });
 });
 

@@ -1,5 +1,7 @@
 import { monthsInYear } from "date-fns/constants";
 
+import { msg, translator } from "@/locales";
+
 import {
   type Day,
   dayAt,
@@ -13,10 +15,14 @@ import {
   type TimeZone,
   yearsMonthsDays,
 } from "../calendar";
-import type { CardNote, CardPhoto, CardWords } from "./card";
-import { amountWords, cardWords, togetherWords } from "./words";
-import type { CountWords } from "../milestones/words";
+import type { CardNote, CardPhoto, CardWords, Figure } from "./card";
+import { AND_COUNTING, HOURS, NOTES_SENT, PHOTOS_ADDED } from "./wordings";
+import { cardWords, figureOf } from "./words";
+import { offeredLabel } from "../label";
 import type { Counter } from "../records/model";
+import { DAYS, DAYS_ELAPSED, type Wording } from "../widget/counter/wordings";
+
+export const YEAR_TITLE = msg("Year {year, number}|which of a couple's years together");
 
 type Counting = Pick<Counter, "startDate" | "firstDayIsOne" | "label">;
 
@@ -39,7 +45,7 @@ interface YearTotals {
 interface YearFigures {
   words: CardWords;
   /** None is zero. */
-  figures: CountWords[];
+  figures: Figure[];
   /** From 0 to 1. */
   progress: number;
 }
@@ -81,21 +87,25 @@ export function yearFigures(
   const days = total - (year === 1 ? 0 : dayCount(counter, firstDay));
   const hours = hoursTogether(firstDay, Math.min(now, ends), span.timeZone);
 
-  const amounts: [amount: number, unit: string, after: string][] = [
-    [days, "day", ""],
-    [hours, "hour", ""],
-    [notesSent, "note", "sent"],
-    [photosAdded, "photo", "added"],
+  const amounts: [Wording, number][] = [
+    [DAYS, days],
+    [HOURS, hours],
+    [NOTES_SENT, notesSent],
+    [PHOTOS_ADDED, photosAdded],
   ];
-  const together = togetherWords(total, "day", counter.label, locale);
-  const title = isOver ? `Year ${year}` : `Year ${year}, so far`;
+  const t = translator(locale);
+  const offered = offeredLabel(counter.label);
+  const together = figureOf(offered ? DAYS_ELAPSED[offered] : AND_COUNTING.day, total, locale);
+  const title = t(
+    isOver
+      ? YEAR_TITLE
+      : "Year {year, number}, so far|a couple's year that is still going, at most 22 letters",
+    { year },
+  );
 
   return {
-    words: cardWords(
-      { ...together, title, days: [firstDay, now < begins ? firstDay : lastDay] },
-      locale,
-    ),
-    figures: amounts.filter(([amount]) => amount > 0).map((each) => amountWords(...each, locale)),
+    words: cardWords(together, title, [firstDay, now < begins ? firstDay : lastDay], locale),
+    figures: amounts.filter(([, amount]) => amount > 0).map((each) => figureOf(...each, locale)),
     progress: daysTogether(firstDay, lastDay) / daysBetween(firstDay, anniversary),
   };
 }

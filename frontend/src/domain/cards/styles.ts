@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import type { CardStyles, CardWords } from "./card";
 import { echoCard } from "./milestone/echo";
 import { keepsakeCard } from "./milestone/keepsake";
@@ -13,23 +15,28 @@ import { receiptCard } from "./year/receipt";
 import { storyCard } from "./year/story";
 
 export const MILESTONE_STYLES: CardStyles<CardWords> = [
-  { id: "thread", name: "Thread", design: threadCard },
-  { id: "keepsake", name: "Keepsake", design: keepsakeCard },
-  { id: "echo", name: "Echo", design: echoCard },
-  { id: "ticket", name: "Ticket", design: ticketCard },
-  { id: "poster", name: "Poster", design: posterCard },
+  { id: "thread", name: msg("Thread|card style: the red thread"), design: threadCard },
+  { id: "keepsake", name: msg("Keepsake|card style: an instant photo"), design: keepsakeCard },
+  { id: "echo", name: msg("Echo|card style"), design: echoCard },
+  { id: "ticket", name: msg("Ticket|card style: an entrance ticket"), design: ticketCard },
+  { id: "poster", name: msg("Poster|card style"), design: posterCard },
 ];
 
 export const BIRTHDAY_STYLES: CardStyles<CardWords> = [
-  { id: "party", name: "Party", design: partyCard },
-  { id: "midnight", name: "Midnight", design: midnightCard },
-  { id: "keepsake", name: "Keepsake", design: keepsakeCard },
+  { id: "party", name: msg("Party|card style"), design: partyCard },
+  { id: "midnight", name: msg("Midnight|card style"), design: midnightCard },
+  { id: "keepsake", name: msg("Keepsake|card style: an instant photo"), design: keepsakeCard },
 ];
 
 export const YEAR_STYLES: CardStyles<YearContent> = [
-  { id: "circle", name: "Circle", design: circleCard },
-  { id: "story", name: "Story", design: storyCard, hasPlaceForNote: true },
-  { id: "cover", name: "Cover", design: coverCard },
-  { id: "mosaic", name: "Mosaic", design: mosaicCard },
-  { id: "receipt", name: "Receipt", design: receiptCard },
+  { id: "circle", name: msg("Circle|card style"), design: circleCard },
+  {
+    id: "story",
+    name: msg("Story|card style: a scrapbook page"),
+    design: storyCard,
+    hasPlaceForNote: true,
+  },
+  { id: "cover", name: msg("Cover|card style: a magazine's front"), design: coverCard },
+  { id: "mosaic", name: msg("Mosaic|card style"), design: mosaicCard },
+  { id: "receipt", name: msg("Receipt|card style: a till receipt"), design: receiptCard },
 ];

@@ -1,18 +1,20 @@
+import { type Message, msg } from "@/locales";
+
 import { type FontName, FONTS } from "./fonts";
 import type { Effects } from "./images/picture";
 
-type Catalogue<Detail> = Readonly<Record<string, { name: string } & Detail>>;
+type Catalogue<Detail> = Readonly<Record<string, { name: Message } & Detail>>;
 
 /** `auto` leaves the choice to the style. */
 export const NUMBER_FONTS: Catalogue<{ font?: FontName }> = {
-  auto: { name: "Auto" },
-  serif: { name: "Serif", font: FONTS.serif },
-  sans: { name: "Modern", font: FONTS.sansBold },
-  poster: { name: "Poster", font: FONTS.poster },
-  hand: { name: "Script", font: FONTS.hand },
-  italic: { name: "Italic", font: FONTS.italic },
-  round: { name: "Round", font: FONTS.round },
-  thin: { name: "Thin", font: FONTS.thin },
+  auto: { name: msg("Auto|typeface: the style chooses") },
+  serif: { name: msg("Serif|typeface"), font: FONTS.serif },
+  sans: { name: msg("Modern|typeface"), font: FONTS.sansBold },
+  poster: { name: msg("Poster|typeface"), font: FONTS.poster },
+  hand: { name: msg("Script|typeface: handwriting"), font: FONTS.hand },
+  italic: { name: msg("Italic|typeface"), font: FONTS.italic },
+  round: { name: msg("Round|typeface"), font: FONTS.round },
+  thin: { name: msg("Thin|typeface"), font: FONTS.thin },
 };
 
 type Channels = [red: number, green: number, blue: number];
@@ -21,17 +23,26 @@ const LUMA: Channels = [0.2126, 0.7152, 0.0722];
 const FROST = 0.03;
 
 export const FILTERS: Catalogue<{ matrix?: number[] }> = {
-  none: { name: "None" },
-  warm: { name: "Warm", matrix: grade(0.95, [1.06, 0.98, 0.8], [0.05, 0.03, 0]) },
-  mono: { name: "Mono", matrix: grade(0, [1.14, 1.14, 1.14], [-0.06, -0.06, -0.06]) },
-  fade: { name: "Fade", matrix: grade(0.68, [0.78, 0.77, 0.75], [0.18, 0.17, 0.18]) },
-  vivid: { name: "Vivid", matrix: grade(1.4, [1.08, 1.08, 1.08], [-0.04, -0.04, -0.04]) },
+  none: { name: msg("None|photo filter") },
+  warm: { name: msg("Warm|photo filter"), matrix: grade(0.95, [1.06, 0.98, 0.8], [0.05, 0.03, 0]) },
+  mono: {
+    name: msg("Mono|photo filter: black and white"),
+    matrix: grade(0, [1.14, 1.14, 1.14], [-0.06, -0.06, -0.06]),
+  },
+  fade: {
+    name: msg("Fade|photo filter: faded"),
+    matrix: grade(0.68, [0.78, 0.77, 0.75], [0.18, 0.17, 0.18]),
+  },
+  vivid: {
+    name: msg("Vivid|photo filter"),
+    matrix: grade(1.4, [1.08, 1.08, 1.08], [-0.04, -0.04, -0.04]),
+  },
 };
 
 export const COLLAGES: Catalogue<unknown> = {
-  none: { name: "One photo" },
-  side: { name: "Side by side" },
-  stacked: { name: "Stacked" },
+  none: { name: msg("One photo|collage layout") },
+  side: { name: msg("Side by side|collage layout") },
+  stacked: { name: msg("Stacked|collage layout") },
 };
 
 export function effectsOf(filter: string, blurred: boolean): Effects {

@@ -17,7 +17,7 @@ async function withTwoPhotos() {
   };
   const photosAdded = async (year: number) => {
     const { figures } = await phone.dispatch(gatherYear(year));
-    return figures.find(({ unit }) => unit.endsWith("added"))?.count;
+    return figures.find(({ phrase }) => phrase.endsWith("added"))?.number;
   };
   return { phone, world, deleteOne, photosAdded };
 }

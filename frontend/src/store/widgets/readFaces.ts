@@ -16,14 +16,16 @@ import type { FileStore } from "@/services/FileStore";
 
 import { readNewest, readWidgetFile } from "./containerFiles";
 
-/** What a widget shows, from the container alone. */
+/** What a widget shows, from the container alone. If that has nothing, it asks in `locale` for the app. */
 export async function readFace(
   kind: WidgetKind,
   files: FileStore,
   today: Day,
   size: WidgetSize,
+  locale = "en",
 ): Promise<Face> {
-  return (await storedFace(kind, files, today, size)) ?? openAppFace(size, WIDGET_ROUTES[kind]);
+  const stored = await storedFace(kind, files, today, size);
+  return stored ?? openAppFace(size, WIDGET_ROUTES[kind], locale);
 }
 
 export function readCounterFace(files: FileStore, today: Day, size: WidgetSize): Promise<Face> {

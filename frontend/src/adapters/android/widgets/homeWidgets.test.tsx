@@ -27,11 +27,11 @@ async function placeWidgets() {
     [COUNTER, COUNTDOWN, NOTES].filter(({ widgetName }) => widgetName === name);
   AndroidWidget.drawWidgetById = ({ light }, name) => (shown[name] = light.children[0]);
 
-  const { clock, log, widgets: container } = phone.services;
+  const { clock, device, log, widgets: container } = phone.services;
   const refreshAt = jest.fn(async () => undefined);
   const { files } = container;
   const readBase64 = async (name) => Buffer.from(await files.read(name)).toString("base64");
-  const widgets = createHomeWidgets({ files, readBase64, clock, log, refreshAt });
+  const widgets = createHomeWidgets({ files, readBase64, clock, device, log, refreshAt });
   const run = (widgetAction, catchUp = async () => undefined) =>
     widgets.task(catchUp)({ widgetAction, widgetInfo: COUNTER });
   const spoken = (name) => shown[name]?.props.accessibilityLabel;

@@ -21,7 +21,7 @@ import { readFace } from "@/store/widgets/readFaces";
 import { sizeFor } from "./layout";
 import { SceneWidget } from "./SceneWidget";
 
-interface Parts extends Pick<Services, "clock" | "log"> {
+interface Parts extends Pick<Services, "clock" | "device" | "log"> {
   files: FileStore;
   /** One of `files`, encoded by the phone. Null if it is missing. */
   readBase64: (name: string) => Promise<string | null>;
@@ -40,6 +40,7 @@ export function createHomeWidgets({
   files,
   readBase64,
   clock,
+  device,
   log,
   refreshAt,
 }: Parts): HomeWidgets {
@@ -50,7 +51,7 @@ export function createHomeWidgets({
   async function renderWidget(widget: WidgetInfo): Promise<ReactElement> {
     const kind = WIDGET_KINDS.find((each) => ANDROID_WIDGETS[each] === widget.widgetName);
     const day = today();
-    const face = await readFace(kind ?? "counter", files, day, sizeFor(widget));
+    const face = await readFace(kind ?? "counter", files, day, sizeFor(widget), device.locale());
     await refreshAt(instantAt(plusDays(day, 1), 0, clock.timeZone()));
     return (
       <SceneWidget face={face} pictures={await inlinePictures(readBase64, face)} frame={widget} />

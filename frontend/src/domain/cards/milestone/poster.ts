@@ -1,8 +1,10 @@
 import type { Accent } from "../../accents";
 import { FONTS } from "../../widget/fonts";
-import { box, filled, inset } from "../../widget/layers";
+import { box, filled, inset, paragraph } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
-import { sizeForDigits, widthInEms } from "../../widget/text/measure";
+import type { TextLayer } from "../../widget/scene";
+import { fitText } from "../../widget/text/fitText";
+import { measure, sizeForDigits, widthInEms } from "../../widget/text/measure";
 import { disc, heart, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
 import { column, signature, TITLE } from "../lettering";
@@ -12,26 +14,31 @@ const [PHOTO_TOP, FOOT] = [340, 1520];
 const TALLEST_DIGITS = 440;
 const PHRASE_SIZE = 104;
 const LEAST_ROOM_BESIDE = 380;
+/** How far the tails of the letters beside the number hang below its foot. */
+const TAILS = 26;
 const HEART = 120;
 
 /** A printed poster: flat ink, and the number as large as the sheet allows. */
 export function posterCard({ gradient: [ink, deep] }: Accent, words: CardWords): CardDesign {
   const write = column(LEFT, WIDTH, { color: PALETTE.linen });
-  const ems = widthInEms(words.number, FONTS.poster);
-  const size = Math.min(sizeForDigits(FONTS.poster, TALLEST_DIGITS), WIDTH / ems);
-  const digitHeight = size / sizeForDigits(FONTS.poster, 1);
+  const tallest = sizeForDigits(FONTS.poster, TALLEST_DIGITS);
+  const number = (baseline: number): TextLayer =>
+    write("{number}", baseline, TALLEST_DIGITS, { font: FONTS.poster, size: tallest });
+  const { font, size } = fitText(number(FOOT), words.number);
+  const digitHeight = size * Math.max(...measure(words.number, font).map(({ above }) => above));
 
-  const room = WIDTH - size * ems - 30;
+  const room = WIDTH - size * widthInEms(words.number, font) - 30;
   const isBeside = room >= LEAST_ROOM_BESIDE;
-  const lines = isBeside ? words.phrase.replace(" ", "\n").split("\n") : [words.phrase];
-  const phraseWidth = isBeside ? room : WIDTH;
-  const widest = Math.max(...lines.map((text) => widthInEms(text, FONTS.sansBold)));
-  const phraseSize = Math.min(PHRASE_SIZE * (isBeside ? 1.5 : 1), phraseWidth / widest);
-  const phrase = column(LEFT + WIDTH - phraseWidth, phraseWidth, {
-    font: FONTS.sansBold,
-    color: PALETTE.linen,
-    tracking: -3,
-  });
+  const lettering = { font: FONTS.sansBold, color: PALETTE.linen, tracking: -3 };
+  const beside = box(LEFT + WIDTH - room, FOOT - digitHeight, room, digitHeight + TAILS);
+  const phrase = isBeside
+    ? paragraph("{phrase}", beside, {
+        ...lettering,
+        size: PHRASE_SIZE * 1.5,
+        align: "left",
+        anchor: "bottom",
+      })
+    : write("{phrase}", FOOT, PHRASE_SIZE, lettering);
   const baseline = isBeside ? FOOT : FOOT - PHRASE_SIZE - 30;
   const mount = box(LEFT, PHOTO_TOP, WIDTH, baseline - digitHeight - 50 - PHOTO_TOP);
   const hearts = repeated(!isBeside && room >= HEART ? 3 : 0, (index) =>
@@ -50,10 +57,8 @@ export function posterCard({ gradient: [ink, deep] }: Accent, words: CardWords):
     photo: { frame: inset(mount, 12) },
     inFront: [
       column(LEFT, WIDTH - 70)("{title}", 304, 48, { ...TITLE, color: PALETTE.linen }),
-      write("{number}", baseline, size, { font: FONTS.poster }),
-      ...lines.map((text, index) =>
-        phrase(text, FOOT - (lines.length - 1 - index) * phraseSize, phraseSize),
-      ),
+      number(baseline),
+      phrase,
       column(LEFT, 680)("{span}", 1640, 30, { color: PALETTE.linen }),
       ...signature(1640, PALETTE.linen).map((layer) => ({
         ...layer,

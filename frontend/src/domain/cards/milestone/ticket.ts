@@ -1,3 +1,5 @@
+import type { Translate } from "@/locales";
+
 import type { Accent } from "../../accents";
 import { withAlpha } from "../../color";
 import { FONTS } from "../../widget/fonts";
@@ -21,7 +23,11 @@ const OUTLINE = traced(`
   L130 300 C130 278 148 260 170 260 Z`);
 
 /** A ticket for two, from the first day to this one. */
-export function ticketCard({ gradient: [ink, deep] }: Accent, { number }: CardWords): CardDesign {
+export function ticketCard(
+  { gradient: [ink, deep] }: Accent,
+  { number }: CardWords,
+  t: Translate,
+): CardDesign {
   const write = centredColumn(720, PALETTE.ink);
   const from = column(190, 270, { color: PALETTE.ink, font: FONTS.sansBold });
   const to = column(620, 270, { color: PALETTE.ink, font: FONTS.sansBold, align: "right" });
@@ -42,13 +48,17 @@ export function ticketCard({ gradient: [ink, deep] }: Accent, { number }: CardWo
     ],
     photo: { frame: box(170, 380, 740, 560), corners: { top: 20, bottom: 20 } },
     inFront: [
-      write("ADMIT TWO", 333, 34, { ...CAPITALS, tracking: 9, color: ink }),
+      write(t("ADMIT TWO|on an entrance ticket for two, at most 10 letters"), 333, 34, {
+        ...CAPITALS,
+        tracking: 9,
+        color: ink,
+      }),
       write("{number}", 1132, 210, { font: FONTS.serif, color: ink }),
       write("{phrase}", 1224, 58, { font: FONTS.serif }),
       write("{title}", 1284, 34, { ...TITLE, color: PALETTE.softInk }),
-      from("FROM", 1392, 22, small),
+      from(t("FROM|on a ticket, above its first date"), 1392, 22, small),
       from("{from}", 1440, 38),
-      to("TO", 1392, 22, small),
+      to(t("TO|on a ticket, above its last date"), 1392, 22, small),
       to("{to}", 1440, 38),
       ...signature(1666, PALETTE.paper),
     ],

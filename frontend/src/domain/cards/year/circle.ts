@@ -1,3 +1,5 @@
+import type { Translate } from "@/locales";
+
 import type { Accent } from "../../accents";
 import { mixed, withAlpha } from "../../color";
 import { FONTS } from "../../widget/fonts";
@@ -16,7 +18,11 @@ const TICKS = 120;
 const TICKS_IN_MONTH = TICKS / 12;
 
 /** The year as a dial around the photo, lit as far as it has gone. */
-export function circleCard(accent: Accent, { progress, words }: YearContent): CardDesign {
+export function circleCard(
+  accent: Accent,
+  { progress, words }: YearContent,
+  t: Translate,
+): CardDesign {
   const write = centredColumn(900, PALETTE.paper);
   // The heart takes the place of the ticks at the top.
   const ticks = repeated(TICKS - 5, (index) => index + 3);
@@ -36,7 +42,7 @@ export function circleCard(accent: Accent, { progress, words }: YearContent): Ca
     ],
     photo: { frame: PHOTO, corners: { top: PHOTO.width / 2, bottom: PHOTO.width / 2 } },
     inFront: [
-      write("Our Year", 354, 104, { font: FONTS.serif }),
+      write(t("Our Year"), 354, 104, { font: FONTS.serif }),
       write(words.title.toUpperCase(), 414, 26, { ...CAPITALS, color: PALETTE.mist }),
       write("{number}", 1478, 210, { font: FONTS.serif }),
       write("{phrase}", 1568, 80, { font: FONTS.hand, color: accent.text }),

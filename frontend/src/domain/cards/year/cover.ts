@@ -1,3 +1,5 @@
+import type { Translate } from "@/locales";
+
 import type { Accent } from "../../accents";
 import { FONTS } from "../../widget/fonts";
 import { box, filled, turned } from "../../widget/layers";
@@ -16,6 +18,7 @@ const SCALLOPS = 20;
 export function coverCard(
   { gradient: [ink] }: Accent,
   { figures, words }: YearContent,
+  t: Translate,
 ): CardDesign {
   const write = column(LEFT, WIDTH, { color: PALETTE.ink });
   const seal = column(SEAL.x - 100, 200, { align: "center", color: PALETTE.paper });
@@ -36,7 +39,7 @@ export function coverCard(
     photo: { frame: box(LEFT, 580, WIDTH, 740) },
     ownLineAt: { x: 400, y: 1226 },
     inFront: [
-      centredColumn(WIDTH + 20, ink)("Our Year", 466, 216, { font: FONTS.serif }),
+      centredColumn(WIDTH + 20, ink)(t("Our Year"), 466, 216, { font: FONTS.serif }),
       write(words.title.toUpperCase(), 551, 26, CAPITALS),
       write("{span}", 551, 28, { align: "right" }),
       ...rosette(30, PALETTE.linen),
@@ -49,11 +52,11 @@ export function coverCard(
         -8,
         SEAL,
       ),
-      ...figures.flatMap(({ count, unit }, index) => {
+      ...figures.flatMap(({ number, phrase }, index) => {
         const figure = column(LEFT + share * index + 14, share - 28, { align: "center" });
         return [
-          figure(count, 1484, 104, { font: FONTS.italic, color: PALETTE.ink }),
-          figure(unit.toUpperCase(), 1536, 22, { ...CAPITALS, tracking: 2, color: ink }),
+          figure(number, 1484, 104, { font: FONTS.italic, color: PALETTE.ink }),
+          figure(phrase.toUpperCase(), 1536, 22, { ...CAPITALS, tracking: 2, color: ink }),
         ];
       }),
       ...signature(1660, PALETTE.ink, ink),

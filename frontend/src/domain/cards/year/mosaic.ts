@@ -1,3 +1,5 @@
+import type { Translate } from "@/locales";
+
 import type { Accent } from "../../accents";
 import { mixed } from "../../color";
 import { FONTS } from "../../widget/fonts";
@@ -18,12 +20,13 @@ const [GAP, CORNER] = [20, 48];
 export function mosaicCard(
   { shape, text, gradient: [ink] }: Accent,
   { figures }: YearContent,
+  t: Translate,
 ): CardDesign {
   const write = column(LEFT, WIDTH, { color: PALETTE.paper });
   const grounds = [ink, PALETTE.linen, BUTTER, mixed(shape, PALETTE.paper, 0.6)];
   const photoFoot = FOOT - Math.ceil(figures.length / 2) * (TILE.height + GAP);
 
-  const tiles = figures.flatMap(({ count, unit }, index): Layer[] => {
+  const tiles = figures.flatMap(({ number, phrase }, index): Layer[] => {
     const x = LEFT + (index % 2) * (TILE.width + GAP);
     const y = photoFoot + GAP + Math.floor(index / 2) * (TILE.height + GAP);
     const width = index % 2 === 0 && index === figures.length - 1 ? WIDTH : TILE.width;
@@ -32,8 +35,8 @@ export function mosaicCard(
     return [
       panel(box(x, y, width, TILE.height), grounds[index] ?? ink, CORNER),
       heart(x + width - 56, y + TILE.height - 52, 32, index === 0 ? color : ink),
-      tile(count, y + 128, 120, { font: FONTS.round }),
-      tile(unit, y + 188, 36, { font: FONTS.sansBold }),
+      tile(number, y + 128, 120, { font: FONTS.round }),
+      tile(phrase, y + 188, 36, { font: FONTS.sansBold }),
     ];
   });
   const border = [-50, 1740].flatMap((y) =>
@@ -56,13 +59,13 @@ export function mosaicCard(
       corners: { top: CORNER, bottom: CORNER },
     },
     inFront: [
-      write("Our Year", 350, 100, { font: FONTS.sansBold, tracking: -3 }),
+      write(t("Our Year"), 350, 100, { font: FONTS.sansBold, tracking: -3 }),
       column(LEFT + WIDTH - 440, 440)("{title}", 350, 84, {
         font: FONTS.hand,
         color: text,
         align: "right",
       }),
-      write("{number} {phrase}", 410, 32, { color: PALETTE.mist }),
+      write("{line}", 410, 32, { color: PALETTE.mist }),
       column(LEFT + WIDTH - 520, 520)("{span}", 410, 32, { color: PALETTE.mist, align: "right" }),
       ...tiles,
       ...signature(1660, PALETTE.mist, shape),

@@ -1,3 +1,5 @@
+import type { Translate } from "@/locales";
+
 import type { Accent } from "../../accents";
 import { mixed, withAlpha } from "../../color";
 import { FONTS } from "../../widget/fonts";
@@ -22,6 +24,7 @@ const TILT = 2;
 export function receiptCard(
   { shape, gradient: [ink] }: Accent,
   { figures, words }: YearContent,
+  t: Translate,
 ): CardDesign {
   const centre = centredColumn(WIDTH, PALETTE.ink);
   const name = column(LEFT, 320, { color: PALETTE.ink });
@@ -30,24 +33,27 @@ export function receiptCard(
   const photo = box(LEFT, PHOTO_TOP, WIDTH, photoFoot - PHOTO_TOP);
   const check = withAlpha(shape, 0.3);
 
-  const items = figures.flatMap(({ count, unit }, index): Layer[] => {
+  const items = figures.flatMap(({ number, phrase }, index): Layer[] => {
     const baseline = photoFoot + 10 + (index + 1) * ITEM_HEIGHT;
-    const afterName = LEFT + widthInEms(unit, FONTS.sans) * 38 + 20;
-    const beforeSum = LEFT + WIDTH - widthInEms(count, FONTS.sansBold) * 40 - 20;
+    const afterName = LEFT + widthInEms(phrase, FONTS.sans) * 38 + 20;
+    const beforeSum = LEFT + WIDTH - widthInEms(number, FONTS.sansBold) * 40 - 20;
     return [
-      name(unit, baseline, 38),
+      name(phrase, baseline, 38),
       ...dots(afterName, beforeSum, baseline - 3, 2, PALETTE.mist),
-      sum(count, baseline, 40),
+      sum(number, baseline, 40),
     ];
   });
   const print = [
-    centre("Our Year", 345, 84, { font: FONTS.serif }),
+    centre(t("Our Year"), 345, 84, { font: FONTS.serif }),
     centre("{title} · {span}", 400, 27, { color: PALETTE.softInk }),
     ...items,
     ...[0, 8, 146].map((down) => filled(box(LEFT, TOTAL_RULE + down, WIDTH, 3), PALETTE.ink)),
     name("{phrase}", 1324, 42, { font: FONTS.sansBold }),
     sum("{number}", 1340, 96, { font: FONTS.serif, color: ink }),
-    centre("Worth every minute", 1456, 66, { font: FONTS.hand, color: ink }),
+    centre(t("Worth every minute|at the foot of a mock receipt for a year together"), 1456, 66, {
+      font: FONTS.hand,
+      color: ink,
+    }),
     ...barcode(box(290, 1500, 504, 76), words.number, PALETTE.ink),
     ...signature(1650, PALETTE.ink, ink),
   ];

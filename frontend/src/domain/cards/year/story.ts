@@ -1,3 +1,5 @@
+import type { Translate } from "@/locales";
+
 import type { Accent } from "../../accents";
 import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
@@ -22,6 +24,7 @@ const THREAD_X = LEFT + 190;
 export function storyCard(
   accent: Accent,
   { figures, photos, moments }: YearContent,
+  t: Translate,
   note?: CardNote,
 ): CardDesign {
   const [ink] = accent.gradient;
@@ -63,9 +66,9 @@ export function storyCard(
     morePhotos,
     ownLineAt: { x: centreOf(photo.frame).x, y: photo.frame.y + photo.frame.height - 44 },
     inFront: [
-      left("Our Year", 346, 96, { font: FONTS.serif, color: PALETTE.ink }),
+      left(t("Our Year"), 346, 96, { font: FONTS.serif, color: PALETTE.ink }),
       right("{title}", 346, 84, { font: FONTS.hand, color: ink }),
-      left("{number} {phrase}", 402, 30, { color: PALETTE.softInk }),
+      left("{line}", 402, 30, { color: PALETTE.softInk }),
       right("{span}", 402, 30, { color: PALETTE.softInk }),
       ...moments.flatMap(({ date }, index) => {
         const y = momentsTop + index * MOMENT_HEIGHT;
@@ -87,12 +90,12 @@ export function storyCard(
       ...(note
         ? quotation(accent, box(LEFT, noteTop, WIDTH, NOTE_HEIGHT))
         : [filled(box(LEFT, FIGURES_TOP, WIDTH, 2), withAlpha(PALETTE.ink, 0.16))]),
-      ...figures.flatMap(({ count, unit }, index) => {
+      ...figures.flatMap(({ number, phrase }, index) => {
         const share = WIDTH / figures.length;
         const write = column(LEFT + share * index + 8, share - 16, { align: "center" });
         return [
-          write(count, FIGURES_TOP + 74, 56, { font: FONTS.serif, color: PALETTE.ink }),
-          write(unit.toUpperCase(), FIGURES_TOP + 116, 22, {
+          write(number, FIGURES_TOP + 74, 56, { font: FONTS.serif, color: PALETTE.ink }),
+          write(phrase.toUpperCase(), FIGURES_TOP + 116, 22, {
             ...CAPITALS,
             tracking: 2,
             color: ink,

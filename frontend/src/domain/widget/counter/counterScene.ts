@@ -1,3 +1,5 @@
+import { translator } from "@/locales";
+
 import type { Look } from "./look";
 import { imageNamed, type WidgetImage } from "../images/widgetImage";
 import { WIDGET_ROUTES } from "../kinds";
@@ -7,26 +9,22 @@ import {
   PHOTO_SIZES,
   type PhotoSize,
   type Scene,
+  type Template,
   WIDGET_SIZES,
   type WidgetSize,
 } from "../scene";
 import { celebration } from "../styles/celebration";
 import { LOCK_SCREEN } from "../styles/lockScreen";
-import type { Canvas, Choices } from "../styles/WidgetStyle";
+import type { Canvas } from "../styles/WidgetStyle";
 import { withFitSlots } from "../text/fitSlots";
 
-const SPOKEN = {
-  counter: "{spokenCount}{afterCount}. Next: {next}, {nextWhen}.{spokenCaption}",
-  countdown: "Countdown: {next}, {nextWhen}.",
-};
-
-export function counterScene({ kind, style, choices }: Look, size: WidgetSize): Scene {
-  const { width, height } = WIDGET_SIZES[size];
-  const scene = { width, height, label: SPOKEN[kind], route: WIDGET_ROUTES[kind] };
+export function counterScene(look: Look, size: WidgetSize): Scene {
+  const { kind, style, choices } = look;
+  const scene = { ...WIDGET_SIZES[size], label: spokenLabel(look), route: WIDGET_ROUTES[kind] };
   if (isLockSize(size))
     return { ...scene, layers: withFitSlots(size, LOCK_SCREEN[size](style, choices)) };
 
-  const canvas = canvasOf(choices, size);
+  const canvas = canvasOf(look, size);
   const layers = withFitSlots(size, style[size](canvas));
   return {
     ...scene,
@@ -36,12 +34,25 @@ export function counterScene({ kind, style, choices }: Look, size: WidgetSize): 
 }
 
 /** Every shape in which the look shows a photo. */
-export function imagesFor({ style, choices }: Look): WidgetImage[] {
-  const layers = PHOTO_SIZES.flatMap((size) => style[size](canvasOf(choices, size)));
+export function imagesFor(look: Look): WidgetImage[] {
+  const layers = PHOTO_SIZES.flatMap((size) => look.style[size](canvasOf(look, size)));
   return layers.filter((layer) => layer.kind === "photo").map(({ image }) => imageNamed(image));
 }
 
-function canvasOf(choices: Choices, size: PhotoSize): Canvas {
+function spokenLabel({ kind, locale }: Look): Template {
+  const t = translator(locale);
+  const [count, title, when] = ["{beforeCount}{spokenCount}{afterCount}", "{next}", "{nextWhen}"];
+  if (kind === "countdown") {
+    return t("Countdown: {title}, {when}.|spoken: Countdown: Lisbon, in 12 days.", { title, when });
+  }
+  const label = t(
+    "{count}. Next: {title}, {when}.|spoken: 430 days together. Next: Lisbon, in 12 days.",
+    { count, title, when },
+  );
+  return `${label}{spokenCaption}`;
+}
+
+function canvasOf({ choices, locale }: Look, size: PhotoSize): Canvas {
   const { width, height } = WIDGET_SIZES[size];
-  return { ...choices, size, whole: box(0, 0, width, height) };
+  return { ...choices, size, whole: box(0, 0, width, height), t: translator(locale) };
 }

@@ -1,16 +1,28 @@
 import { daysInWeek } from "date-fns/constants";
 
+import { translator } from "@/locales";
+
+import { type CountedLine, withCount } from "./countedLine";
 import {
   afterCount,
   countdownWords,
   type CountWords,
   shownDateWords,
   totalWords,
-  unbreakable,
   wholePhrase,
+  withUnitsKept,
 } from "./countWords";
 import { type Look, photosOn } from "./look";
-import { type Day, formatAmount, formatDay, plusDays } from "../../calendar";
+import {
+  DAYS_TO_GO,
+  GREETINGS,
+  NEXT_UP,
+  THE_DAY,
+  type When,
+  WHEN_AFTER_TITLE,
+  WHEN_BEFORE_TITLE,
+} from "./wordings";
+import { type Day, formatDay, plusDays } from "../../calendar";
 import { type NextOccasion, nextOccasionFinder } from "../../milestones/nextOccasion";
 import { isOwn, type Occasion, occasionsBetween, occasionTitle } from "../../milestones/occasions";
 import type { Slots } from "../scene";
@@ -26,6 +38,8 @@ interface Facts {
   /** The wait for the next occasion. */
   wait: CountWords;
   next: NextOccasion;
+  second: CountedLine;
+  nextUp: string;
   /** The occasion that the widget marks today. */
   marked: Occasion | undefined;
   /** Three days back to three days on, and the letters of their weekdays. */
@@ -45,6 +59,8 @@ const WEEK_SLOTS = Array.from({ length: daysInWeek }, (_, index): [string, SlotW
 /** All that a style can show. A line's daily part has a slot of its own, which keeps snapshots small. */
 const SLOTS: Record<string, SlotWriter> = {
   count: ({ main }) => main.count,
+  beforeCount: ({ main }) => main.line[0],
+  countInLine: ({ main }) => main.line[1],
   spokenCount: ({ main }) => main.spoken,
   afterCount: ({ main }) => afterCount(main),
   countHead: ({ main }) => main.brief[0],
@@ -58,17 +74,20 @@ const SLOTS: Record<string, SlotWriter> = {
   spokenCaption: (facts) => captionOf(facts) && ` ${captionOf(facts)}`,
   celebrating: ({ marked }) => marked && "yes",
 
-  total: ({ total }) => total.count,
+  beforeTotal: ({ total }) => total.line[0],
+  total: ({ total }) => total.line[1],
   afterTotal: ({ total }) => afterCount(total),
   totalFootnote: (facts) => captionOf(facts) || dateOf(facts.total, facts),
-  second: (facts) => secondLine(facts)[0],
-  afterSecond: (facts) => secondLine(facts)[1],
+  beforeSecond: ({ second }) => second[0],
+  second: ({ second }) => second[1],
+  afterSecond: ({ second }) => second[2],
 
   next: ({ next, look }) => occasionTitle(next.occasion, look.locale),
-  nextHeading: (facts) => captionOf(facts) || "NEXT UP",
-  nextWhen: whenNext,
+  nextHeading: (facts) => captionOf(facts) || facts.nextUp,
+  nextWhen: ({ next, look }) => when(WHEN_AFTER_TITLE, next.daysLeft, look.locale).join(""),
   nextCount: ({ wait }) => wait.count,
-  nextUnit: ({ next }) => ["is the day", "day to go"][next.daysLeft] ?? "days to go",
+  nextUnit: ({ next: { daysLeft }, look }) =>
+    withCount((daysLeft > 0 ? DAYS_TO_GO : THE_DAY).phrase, daysLeft, look.locale).join(""),
   nextPhrase: ({ wait }) => wholePhrase(wait),
   nextDate: (facts) => dateOf(facts.wait, facts),
   progress: ({ next }) => next.progress.toFixed(2),
@@ -87,6 +106,8 @@ export function* slotsByDay(
   first: Day,
   count: number,
 ): Generator<[Day, Slots]> {
+  const t = translator(look.locale);
+  const nextUp = t(NEXT_UP);
   const last = plusDays(first, count - 1);
   const source = { counting: look.counter, hasPlus: look.hasPlus, dates: look.dates };
   const nextOn = nextOccasionFinder(source, first, last, look.leadingDateId);
@@ -116,6 +137,8 @@ export function* slotsByDay(
       total,
       wait,
       next,
+      second: secondLine(look, total, next),
+      nextUp,
       marked: look.isQuiet ? undefined : isCountdown ? arrived : occasions.get(today),
       week: around.slice(index, index + daysInWeek),
       letters: letters.slice(index, index + daysInWeek),
@@ -130,31 +153,33 @@ function dateOf({ day }: CountWords, { look }: Facts): string {
   return formatDay(day, look.locale, "short");
 }
 
-function whenNext({ next: { daysLeft }, look }: Facts): string {
-  return ["today", "tomorrow"][daysLeft] ?? `in ${formatAmount(daysLeft, "day", look.locale)}`;
+function when(wording: When, daysLeft: number, locale: string): CountedLine {
+  return withCount(wording[daysLeft] ?? wording[2], daysLeft, locale);
 }
 
 /** On an occasion a greeting takes the caption's place, unless the count already says it. */
 function captionOf({ look, marked }: Facts): string {
   if (!marked || isCounted(look, marked)) return look.caption;
-  const title = occasionTitle(marked, look.locale);
-  return isOwn(marked) ? `Today${SEPARATOR}${title}` : `Happy ${unbreakable(title)}!`;
+  return isOwn(marked)
+    ? when(WHEN_BEFORE_TITLE, 0, look.locale).join("") + SEPARATOR + marked.own.title
+    : withUnitsKept(withCount(GREETINGS[marked.unit], marked.amount, look.locale).join(""));
 }
 
 /** The next occasion; or the couple's count, on a widget that already counts to that occasion. */
-function secondLine(facts: Facts): [start: string, rest: string] {
-  const {
-    look,
-    total,
-    next: { occasion, daysLeft },
-  } = facts;
-  if (isCounted(look, occasion)) return [total.count, afterCount(total)];
+function secondLine(
+  look: Look,
+  total: CountWords,
+  { occasion, daysLeft }: NextOccasion,
+): CountedLine {
+  if (isCounted(look, occasion)) return [total.line[0], total.line[1], afterCount(total)];
   const title = occasionTitle(occasion, look.locale);
-  if (!isOwn(occasion)) return [title, SEPARATOR + whenNext(facts)];
-  // A long title may be cut short, so it comes last.
-  const when =
-    ["Today", "Tomorrow"][daysLeft] ?? `In ${formatAmount(daysLeft, "day", look.locale)}`;
-  return [when, SEPARATOR + title];
+  if (isOwn(occasion)) {
+    // A long title may be cut short, so it comes last.
+    const [before, days, after] = when(WHEN_BEFORE_TITLE, daysLeft, look.locale);
+    return [before, days, after + SEPARATOR + title];
+  }
+  const [before, days, after] = when(WHEN_AFTER_TITLE, daysLeft, look.locale);
+  return [title + SEPARATOR + before, days, after];
 }
 
 function isCounted({ kind, shownDate }: Look, occasion: Occasion): boolean {

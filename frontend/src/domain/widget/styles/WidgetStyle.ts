@@ -1,3 +1,5 @@
+import type { Message, Translate } from "@/locales";
+
 import type { Rect } from "../../geometry";
 import type { FontName } from "../fonts";
 import type { Color, Layer, PhotoSize } from "../scene";
@@ -20,12 +22,14 @@ export interface Choices {
 export interface Canvas extends Choices {
   size: PhotoSize;
   whole: Rect;
+  /** For a style's fixed words. Those that change from day to day are slots. */
+  t: Translate;
   /** Where one photo lies over another: their area together, as a share of the widget's. */
   photoCover?: number;
 }
 
 export interface WidgetStyle extends Record<PhotoSize, (canvas: Canvas) => Layer[]> {
-  name: string;
+  name: Message;
   /** The count's font, unless the couple picks another. */
   font: FontName;
   background: Color;

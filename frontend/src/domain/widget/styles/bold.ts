@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
@@ -28,7 +30,7 @@ function poster(canvas: Canvas, sun: Rect): Layer[] {
 
 /** A poster: one flat colour, and a count as large as the widget allows. */
 export const bold: WidgetStyle = {
-  name: "Bold",
+  name: msg("Bold|widget style: a loud poster"),
   font: FONTS.poster,
   background: PALETTE.plum,
   small: (canvas) => [

@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
@@ -73,7 +75,7 @@ function cells({ x, y, width, height }: Rect, shown: number[]): [day: number, ce
 
 /** A wall calendar: the photo above, and today marked with a heart. */
 export const calendar: WidgetStyle = {
-  name: "Calendar",
+  name: msg("Calendar|widget style"),
   font: FONTS.serif,
   background: PALETTE.paper,
   small: (canvas) => [

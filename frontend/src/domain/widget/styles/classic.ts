@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { FONTS } from "../fonts";
 import { box, inset, stack } from "../layers";
 import { PALETTE } from "../palette";
@@ -38,7 +40,7 @@ function square(canvas: Canvas, placing?: typeof CENTRED): Layer[] {
 
 /** The photo from edge to edge, with the count rising out of its shadow. */
 export const classic: WidgetStyle = {
-  name: "Classic",
+  name: msg("Classic|widget style"),
   font: FONTS.serif,
   background: PALETTE.night,
   small: (canvas) => square(canvas),

@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
@@ -54,7 +56,7 @@ function square(canvas: Canvas, digits: number): Layer[] {
 
 /** A pane of frosted glass that floats over the photo. */
 export const glass: WidgetStyle = {
-  name: "Glass",
+  name: msg("Glass|widget style: frosted glass"),
   font: FONTS.sansBold,
   background: PALETTE.night,
   small: (canvas) => square(canvas, 23),

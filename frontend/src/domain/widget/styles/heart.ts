@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { mixed, withAlpha } from "../../color";
 import { FONTS } from "../fonts";
 import { box, gradient, stack, stroked } from "../layers";
@@ -51,7 +53,7 @@ function locket(canvas: Canvas, x: number, y: number, width: number): Layer[] {
 
 /** A locket on blush, with small hearts drifting around it. */
 export const heart: WidgetStyle = {
-  name: "Heart",
+  name: msg("Heart|widget style"),
   font: FONTS.round,
   background: PALETTE.paper,
   small: (canvas) => [

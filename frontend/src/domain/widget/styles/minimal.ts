@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { withAlpha } from "../../color";
 import type { Rect, Size } from "../../geometry";
 import { FONTS } from "../fonts";
@@ -34,7 +36,7 @@ function arch(canvas: Canvas, frame: Rect): Layer[] {
 
 /** Thin figures on bare paper, and the photo seen through an arch. */
 export const minimal: WidgetStyle = {
-  name: "Minimal",
+  name: msg("Minimal|widget style"),
   font: FONTS.thin,
   background: PALETTE.paper,
   small: (canvas) => [

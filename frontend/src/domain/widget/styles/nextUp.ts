@@ -1,4 +1,7 @@
+import { msg } from "@/locales";
+
 import type { Rect } from "../../geometry";
+import { NEXT_UP } from "../counter/wordings";
 import { FONTS } from "../fonts";
 import { box, filled, gradient, inset, stack, type Stacked } from "../layers";
 import { PALETTE } from "../palette";
@@ -33,8 +36,13 @@ function daysLeft(canvas: Canvas, frame: Rect, digits: number, size: number): La
   });
 }
 
-function heading({ accent }: Canvas, size: number, options?: Partial<Stacked>): Stacked {
-  return phraseInCapitals(size, { text: "NEXT UP", color: accent.light, lesser: true, ...options });
+function heading({ accent, t }: Canvas, size: number, options?: Partial<Stacked>): Stacked {
+  return phraseInCapitals(size, {
+    text: t(NEXT_UP),
+    color: accent.light,
+    lesser: true,
+    ...options,
+  });
 }
 
 function title(size: number, options?: Partial<Stacked>): Stacked {
@@ -42,7 +50,7 @@ function title(size: number, options?: Partial<Stacked>): Stacked {
 }
 
 function total(size: number, options?: Partial<Stacked>): Stacked {
-  return { text: "{total}{afterTotal}", size, lesser: true, ...options };
+  return { text: "{beforeTotal}{total}{afterTotal}", size, lesser: true, ...options };
 }
 
 function square(canvas: Canvas, margin: number): Layer[] {
@@ -73,7 +81,7 @@ function gaugePath(diameter: number): Path {
 
 /** A ring around the photo that closes as the next occasion comes near. */
 export const nextUp: WidgetStyle = {
-  name: "Next up",
+  name: msg("Next up|widget style: the next occasion"),
   font: FONTS.serif,
   background: PALETTE.night,
   small: (canvas) => [dusk(canvas), ...square(canvas, 16)],

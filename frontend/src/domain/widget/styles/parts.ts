@@ -77,7 +77,7 @@ export function footnote(size: number, options?: Partial<Stacked>): Stacked {
 }
 
 export function secondLine(size: number, options?: Partial<Stacked>): Stacked {
-  return caption(size, { text: "{second}{afterSecond}", ...options });
+  return caption(size, { text: "{beforeSecond}{second}{afterSecond}", ...options });
 }
 
 export function heart(x: number, y: number, width: number, color: Color): PathLayer {

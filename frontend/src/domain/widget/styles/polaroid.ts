@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { mixed, withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
@@ -59,7 +61,7 @@ function photoWithCount(canvas: Canvas, card: Rect): Layer[] {
 
 /** Instant photos on a table, written on by hand. */
 export const polaroid: WidgetStyle = {
-  name: "Polaroid",
+  name: msg("Polaroid|widget style"),
   font: FONTS.hand,
   background: PALETTE.linen,
   small: (canvas) => [table(canvas), ...photoWithCount(canvas, box(19, 12, 132, 147))],

@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { mixed } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
@@ -64,7 +66,7 @@ function square(canvas: Canvas): Layer[] {
 
 /** Half photo and half count, sewn together with the thread. */
 export const split: WidgetStyle = {
-  name: "Split",
+  name: msg("Split|widget style: half photo, half count"),
   font: FONTS.serif,
   background: PALETTE.night,
   small: (canvas) => [cloth(canvas), ...square(canvas)],

@@ -1,3 +1,5 @@
+import { msg } from "@/locales";
+
 import { withAlpha } from "../../color";
 import type { Rect } from "../../geometry";
 import { FONTS } from "../fonts";
@@ -62,6 +64,12 @@ function postmark(ring: Rect): Layer[] {
   return turned(mark, -10, centreOf(ring));
 }
 
+function airmailLabel({ t }: Canvas, frame: Rect): Layer {
+  return capitals(t("BY AIR MAIL|on an envelope, at most 18 letters"), frame, {
+    color: AIRMAIL_BLUE,
+  });
+}
+
 function valuedStamp(canvas: Canvas, paper: Rect): Layer[] {
   const [x, width, bottom] = [paper.x + 8, paper.width - 16, paper.y + paper.height];
   const words = [
@@ -74,7 +82,7 @@ function valuedStamp(canvas: Canvas, paper: Rect): Layer[] {
 
 /** Airmail: the photo is the stamp, and the count is its value. */
 export const stamp: WidgetStyle = {
-  name: "Stamp",
+  name: msg("Stamp|widget style: a postage stamp"),
   font: FONTS.italic,
   background: PALETTE.kraft,
   small: (canvas) => [
@@ -86,7 +94,7 @@ export const stamp: WidgetStyle = {
     ...envelope(canvas, 7),
     ...postage(canvas, box(230, 19, 114, 132), 0, []),
     ...postmark(box(200, 102, 48, 48)),
-    capitals("BY AIR MAIL", box(22, 21, 170, 10), { color: AIRMAIL_BLUE }),
+    airmailLabel(canvas, box(22, 21, 170, 10)),
     ...stack(
       box(22, 38, 174, 83),
       { ...INK, anchor: "bottom" },

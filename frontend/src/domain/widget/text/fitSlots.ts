@@ -74,13 +74,15 @@ function stacksIn(scenes: readonly Scene[]): Stack[] {
   }));
 }
 
-/** Every digit is fitted as the widest one, so a count keeps its size from day to day. */
 function fitsOf({ layers }: Stack, slots: Slots): Slots {
-  const texts = layers.map(({ text, font }) =>
-    fillSlots(text, slots).replace(DIGIT, () => widestDigit(font)),
-  );
+  const texts = layers.map(({ text, font }) => withWidestDigits(fillSlots(text, slots), font));
   const fits = fitTexts(layers, texts).map(encodeFit);
   return Object.fromEntries(layers.map(({ fit = "" }, index) => [fit, fits[index] ?? ""]));
+}
+
+/** Every digit is fitted as the widest one, so a count keeps its size from day to day. */
+export function withWidestDigits(text: string, font: FontName): string {
+  return text.replace(DIGIT, () => widestDigit(font));
 }
 
 const widestDigits: Partial<Record<FontName, string>> = {};
