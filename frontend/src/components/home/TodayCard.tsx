@@ -26,7 +26,7 @@ export function TodayCard({ spoken, icon, picture, caption, onPress, children }:
         <IconDisc icon={icon} size={sizes.target} />
       )}
       <View style={styles.words}>
-        <Text variant="caption" tone="accent" numberOfLines={1}>
+        <Text variant="caption" tone="accent" numberOfLines={2}>
           {caption}
         </Text>
         {children}

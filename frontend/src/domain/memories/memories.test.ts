@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { translator } from "@/locales";
 
-import { memoryDays, subjectFinder } from "./memoryDays";
+import { memorableOccasions, memoryDays, occasionKeyOf, subjectFinder } from "./memoryDays";
 import { monthsAgo, recall } from "./onThisDay";
 import { withStory } from "./story";
 import { ownDate } from "../../../../dev/samples/dates";
@@ -13,7 +13,7 @@ describe("Our story", () => {
     const today = "2026-02-15";
     const counting = { startDate: "2025-11-10", firstDayIsOne: false, everyHundredDays: false };
     const dates = [ownDate({ id: "met", title: "We met", date: "2024-12-31" })];
-    const memories = ["month_2", "met", "met.1", "deleted"].map((occasionKey) => ({
+    const memories = ["month_2", "met", "met.2025", "deleted"].map((occasionKey) => ({
       occasionKey,
       title: "As saved",
       day: "2025-12-20",
@@ -35,6 +35,19 @@ describe("Our story", () => {
       2024,
       "We met, 2024-12-31",
     ]);
+  });
+
+  it.each([
+    ["birthday", "1904-06-01", "1994-06-01"],
+    ["birthday", "1994-06-01", "1904-06-01"],
+    ["birthday", "2026-06-01", "1904-06-01"],
+    ["anniversary", "2020-06-01", "2019-06-01"],
+  ])("keeps a memory in its year when the %s moves from %s to %s", (kind, before, after) => {
+    const today = "2026-06-15";
+    const occasion = memorableOccasions(ownDate({ id: "a", kind, date: before }), today).at(-1);
+    const dates = [{ ...occasion.own, date: after }];
+    const find = subjectFinder({ startDate: "2025-11-10" }, dates, today, "en-US");
+    expect(find(occasionKeyOf(occasion)).day).toBe("2026-06-01");
   });
 });
 

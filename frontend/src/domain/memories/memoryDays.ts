@@ -1,4 +1,5 @@
 import { type Day, yearsMonthsDays } from "../calendar";
+import { isBirthday } from "../milestones/birthday";
 import { byDay, type Counting, titleOfMilestoneKey } from "../milestones/builtIn";
 import { occasionFinder } from "../milestones/cardRoute";
 import { isOwn, type Occasion, occasionTitle, ownOccasion } from "../milestones/occasions";
@@ -16,9 +17,13 @@ export interface MemoryDay extends MemorySubject {
 /** Null for a key that names no occasion. */
 export type SubjectFinder = (occasionKey: string) => MemorySubject | null;
 
-/** Each year of a yearly date holds memories of its own. */
+/**
+ * Each year of a yearly date holds memories of its own. The key names the calendar year, so that
+ * they stay in it when the date's first year is given or corrected.
+ */
 export function occasionKeyOf(occasion: Occasion): string {
-  return isOwn(occasion) && occasion.years > 0 ? `${occasion.key}.${occasion.years}` : occasion.key;
+  const repeats = isBirthday(occasion) || (isOwn(occasion) && occasion.years > 0);
+  return repeats ? `${occasion.key}.${parseInt(occasion.day, 10)}` : occasion.key;
 }
 
 /** The last time that a date came round, and the day itself unless that is a birth. */
@@ -41,8 +46,10 @@ export function subjectFinder(
 ): SubjectFinder {
   const find = occasionFinder(counting, dates, today);
   return (occasionKey) => {
-    const [key, years] = occasionKey.split(".");
-    const occasion = find({ key, years });
+    const [key, year] = occasionKey.split(".");
+    const first = find({ key });
+    const occasion =
+      first && year ? find({ key, years: String(Number(year) - parseInt(first.day, 10)) }) : first;
     if (!occasion || occasionKeyOf(occasion) !== occasionKey) return null;
     return { occasionKey, title: occasionTitle(occasion, locale), day: occasion.day };
   };

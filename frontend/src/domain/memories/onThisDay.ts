@@ -4,6 +4,9 @@ import { type Message, msg } from "@/locales";
 
 import { type Day, plusMonths, yearsMonthsDays } from "../calendar";
 
+/** Notes can be older than the start date, which a couple may move to their wedding. */
+const YEARS_BACK = 60;
+
 /**
  * How many months ago a day was, if today is its anniversary or, within its first year, the same
  * day of the month. Otherwise null.
@@ -16,12 +19,11 @@ export function monthsAgo(day: Day, today: Day): number | null {
   return comesRound ? years * monthsInYear + months : null;
 }
 
-/** Today's date in each earlier year back to `earliest`, and in each of the last eleven months. */
-export function daysToRecall(today: Day, earliest: Day): Day[] {
-  const { years } = yearsMonthsDays(earliest, today);
+/** Today's date in each earlier year, and in each of the last eleven months. */
+export function daysToRecall(today: Day): Day[] {
   const back = (count: number, step: number): Day[] =>
     Array.from({ length: count }, (_, index) => plusMonths(today, -(index + 1) * step));
-  return [...back(years, monthsInYear), ...back(monthsInYear - 1, 1)];
+  return [...back(YEARS_BACK, monthsInYear), ...back(monthsInYear - 1, 1)];
 }
 
 /** The first of those from furthest back that come round today, with "2 years ago today". */

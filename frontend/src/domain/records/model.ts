@@ -58,9 +58,9 @@ export interface Photo {
 export interface Memory {
   id: string;
   addedBy: MemberId;
-  /** A milestone's key or an own date's id. For a yearly date, the years follow a full stop. */
+  /** A milestone's key or an own date's id. For a yearly date, the year follows a full stop. */
   occasionKey: string;
-  /** The occasion's title and day, for when its date has been deleted. */
+  /** The occasion's title and day, for when its date has been deleted. Never translated. */
   title: string;
   day: Day;
   text: string;

@@ -149,4 +149,14 @@ describe("On this day", () => {
     await sam.dispatch(leaveSharing());
     expect([await recalled(), texts(sam)]).toEqual([[], ["The picnic"]]);
   });
+
+  it("brings a note from before the start date, once the couple counts from their wedding", async () => {
+    const { world, alex, sam, sync } = await couple();
+    await alex.dispatch(sendText("Marry me"));
+    await sync();
+    await sam.dispatch(setHeart(sam.select(selectThread).at(-1), true));
+    world.moveClock({ days: 365 });
+    await sam.dispatch(editCounter({ startDate: "2027-05-01", label: "Married" }));
+    expect(await sam.dispatch(findRecalledNotes())).toMatchObject([{ note: { text: "Marry me" } }]);
+  });
 });

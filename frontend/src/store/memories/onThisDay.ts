@@ -12,7 +12,7 @@ import { instantOf } from "@/domain/records/stamp";
 import { selectPair } from "../notes/selectors";
 import { readArchivedNotes } from "../notes/storage/archive";
 import { selectTimeZone, selectToday } from "../phone/slice";
-import { selectCounter, selectMemberId } from "../records/selectors";
+import { selectMemberId } from "../records/selectors";
 import { selectPartnerId } from "../sharing/selectors";
 import type { Thunk } from "../types";
 import { selectMemoryDays } from "./selectors";
@@ -40,12 +40,14 @@ export const selectRecalledMemories = createSelector(
 export function findRecalledNotes(): Thunk<Promise<RecalledNote[]>> {
   return async (dispatch, getState) => {
     const state = getState();
-    const [pair, counter, today] = [selectPair(state), selectCounter(state), selectToday(state)];
-    if (!pair || !counter) return [];
+    const [pair, today] = [selectPair(state), selectToday(state)];
+    if (!pair) return [];
 
-    const instants = daysToRecall(today, counter.startDate).map(Date.parse);
-    const isNear = ({ first, last }: PageSummary): boolean =>
-      instants.some((at) => instantOf(first) - MARGIN_MS < at && at < instantOf(last) + MARGIN_MS);
+    const instants = daysToRecall(today).map(Date.parse);
+    const isNear = ({ first, last }: PageSummary): boolean => {
+      const [from, to] = [instantOf(first) - MARGIN_MS, instantOf(last) + MARGIN_MS];
+      return instants.some((at) => from < at && at < to);
+    };
     const isHearted = (note: Note): boolean =>
       heartedBy(note).length > 0 &&
       hasContent(note) &&
