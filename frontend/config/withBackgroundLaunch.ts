@@ -1,9 +1,10 @@
 import { CodeGenerator, type ConfigPlugin, withAppDelegate } from "expo/config-plugins";
 
+// In a release build `default()` is nil, and Swift would end the app on unwrapping it.
 const START_JAVASCRIPT = `    factory.rootViewFactory.initializeReactHost(
       launchOptions: launchOptions,
       bundleConfiguration: factory.bundleConfiguration,
-      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())`;
+      devMenuConfiguration: RCTDevMenuConfiguration.default() ?? RCTDevMenuConfiguration())`;
 
 /**
  * With scenes, Expo starts React Native only once a window connects. A launch for a silent push or

@@ -106,6 +106,12 @@ test("the app's window comes from a scene, and JavaScript starts without one", a
   );
 });
 
+test("a release build, which has no dev menu, unwraps no nil at launch", async () => {
+  expect(await text("ios/SinceWe/AppDelegate.swift")).toMatch(
+    /devMenuConfiguration: .*\?\? RCTDevMenuConfiguration\(\)\)/,
+  );
+});
+
 test("a phone's backup holds the records along with the photos", async () => {
   expect((await plist("ios/SinceWe/Info.plist")).RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
