@@ -12,6 +12,7 @@ export function withSystemScreens(services: Services): Services {
   if (services.device.platform !== "android") return services;
   const { cloud, documents, lifecycle, notifications, photoLibrary, qr, rating, shareSheet } =
     services;
+  const { chooseAccount } = cloud;
   let open = 0;
 
   function counted<Result>(call: () => Promise<Result>): Promise<Result> {
@@ -35,7 +36,11 @@ export function withSystemScreens(services: Services): Services {
     ...services,
     lifecycle: { ...lifecycle, hasSystemScreenOpen: () => open > 0 },
     camera: { ...services.camera, takePhoto: () => counted(() => services.camera.takePhoto()) },
-    cloud: { ...cloud, turnOn: () => counted(() => cloud.turnOn()) },
+    cloud: {
+      ...cloud,
+      turnOn: () => counted(() => cloud.turnOn()),
+      chooseAccount: chooseAccount && (() => counted(chooseAccount)),
+    },
     documents: {
       ...documents,
       pick: () => counted(() => documents.pick()),
