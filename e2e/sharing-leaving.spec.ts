@@ -55,7 +55,7 @@ test("a replaced phone goes on sharing after the old one is wiped", async ({ wor
     { counter: { photos: 1 } },
     { cloudAccount: "sam" },
   );
-  const fresh = await world.phone({ cloudAccount: "sam" });
+  const fresh = await world.phone({ cloudAccount: "sam", notifications: "granted" });
   await button(fresh, "Restore your counter").click();
   await expect(button(fresh, /You and Alex/)).toBeVisible();
   await expect.poll(async () => (await photosOn(fresh)).length).toBe(1);
@@ -90,8 +90,9 @@ test("a new partner gets nothing of the old one's", async ({ world }) => {
   await button(alex, /Invite your partner/).click();
   await expect(alex.page.getByRole("radio", { name: "Someone new" })).toBeChecked();
   await expect(alex.page.getByRole("checkbox", { name: /Rome.*Added by Sam/ })).not.toBeChecked();
-  for (const name of [/Photo 1/, /Sam's birthday/])
-    await alex.page.getByRole("checkbox", { name, checked: true }).click();
+  // Like a date from format 1, it names no author.
+  await expect(alex.page.getByRole("checkbox", { name: /Sam's birthday/ })).not.toBeChecked();
+  await alex.page.getByRole("checkbox", { name: /Photo 1/, checked: true }).click();
   await alex.page.getByLabel("Your new start date").fill("2026-06-05");
   await alex.expectAccessible();
   const robin = await world.phone({ route: `/join#${await inviteOnScreen(alex)}` });

@@ -161,6 +161,7 @@ export const LIFE_STEPS = {
   addFromBackup: (simulation, { phone, backup }) =>
     backup &&
     simulation.use(phone, async () => {
+      if (!phone.select(selectCounter)) return;
       // It brings back what has been deleted since.
       simulation.amendments = simulation.amendments.filter(({ kind }) => kind !== "delete");
       await phone.dispatch(addFromBackup(await openFile(phone, backup)));

@@ -74,7 +74,7 @@ test("opening the app writes to the cloud only when its status has grown old", a
   await world.settle();
   expect(writes).toBe(0);
 
-  world.moveClock({ hours: 5 });
+  world.moveClock({ hours: 23 });
   await sam.restart();
   await world.settle();
   expect(alex.select(selectPartner)?.lastSeen).toBe(world.now());
