@@ -39,10 +39,14 @@ export function occasionsBetween(source: OccasionSource, from: Day, to: Day): Oc
   return occasions.sort(byDay);
 }
 
-/** A day's occasions, weightiest first: a big milestone, the couple's own dates, then the rest. */
 export function occasionsOn(source: OccasionSource, day: Day): Occasion[] {
+  return weightiestFirst(occasionsBetween(source, day, day));
+}
+
+/** Big milestones, the couple's own dates, then the rest. */
+export function weightiestFirst(occasions: readonly Occasion[]): Occasion[] {
   const weight = (each: Occasion): number => (isBigOccasion(each) ? 2 : Number(isOwn(each)));
-  return occasionsBetween(source, day, day).sort((a, b) => weight(b) - weight(a));
+  return [...occasions].sort((a, b) => weight(b) - weight(a));
 }
 
 export function occasionTitle(occasion: Occasion, locale: string): string {

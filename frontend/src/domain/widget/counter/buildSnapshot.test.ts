@@ -184,6 +184,15 @@ describe("a snapshot's rows", () => {
   });
 });
 
+it("greets the occasion that Home celebrates, when two share a day", async () => {
+  const greeting = async (startDate) => {
+    const changes = { counter: { startDate }, dates: [ownDate("d", "Wedding", 0)] };
+    return reads(await snapshotOf(changes), TODAY, "{caption}");
+  };
+  expect(await greeting("2026-08-07")).toBe("Today · Wedding");
+  expect(await greeting("2026-01-07")).toBe("Happy 1\u00a0year!");
+});
+
 describe("what is next", () => {
   const dates = [ownDate("far", "Wedding", 200), ownDate("near", "Lisbon", 12)];
   const countdownOf = (config, firstFreeDay = LATEST_DAY) => {

@@ -24,7 +24,13 @@ import {
 } from "./wordings";
 import { type Day, formatDay, plusDays } from "../../calendar";
 import { type NextOccasion, nextOccasionFinder } from "../../milestones/nextOccasion";
-import { isOwn, type Occasion, occasionsBetween, occasionTitle } from "../../milestones/occasions";
+import {
+  isOwn,
+  type Occasion,
+  occasionsBetween,
+  occasionTitle,
+  weightiestFirst,
+} from "../../milestones/occasions";
 import type { Slots } from "../scene";
 import { SEPARATOR } from "../text/breakLines";
 
@@ -113,7 +119,7 @@ export function* slotsByDay(
   const nextOn = nextOccasionFinder(source, first, last, look.leadingDateId);
   // Reversed, so that the occasion that leads a day is the one kept.
   const occasions = new Map(
-    occasionsBetween(source, first, last)
+    weightiestFirst(occasionsBetween(source, first, last))
       .reverse()
       .map((each) => [each.day, each]),
   );
