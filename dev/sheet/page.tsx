@@ -6,6 +6,7 @@ import { previewOf } from "@/domain/widget/counter/preview";
 import { type HomeSize, LOCK_SIZES, type WidgetSize } from "@/domain/widget/scene";
 import { STYLES } from "@/domain/widget/styles";
 
+import { Cards } from "./Cards";
 import { PickerPreviews } from "./PickerPreviews";
 import {
   drawn,
@@ -18,6 +19,8 @@ import {
   SPECIAL_DAYS,
   TODAY,
 } from "./samples";
+
+const locale = document.documentElement.lang;
 
 const SHEET_SIZES: WidgetSize[] = ["small", "standBy", "medium", "large", ...LOCK_SIZES];
 const NOTE_SIZES = ["small", "rectangular", "medium", "large"] as const;
@@ -45,7 +48,10 @@ const SHOWCASE: [style: string, HomeSize, Omit<Sample, "days"> & { days?: number
 
 function widget(style: string, size: WidgetSize, sample: Sample): ReactNode {
   return (
-    <SceneView key={size} {...previewOf(sampleLook(sample, style), TODAY, size, sample.uris)} />
+    <SceneView
+      key={size}
+      {...previewOf(sampleLook({ ...sample, locale }, style), TODAY, size, sample.uris)}
+    />
   );
 }
 
@@ -86,10 +92,17 @@ createRoot(document.body).render(
       {NOTES.map((text, index) => (
         <div key={text} style={CELL}>
           {NOTE_SIZES.map((size) => (
-            <SceneView key={size} face={sampleNote(text, size, "Alex", index ** 3)} pictures={{}} />
+            <SceneView
+              key={size}
+              face={sampleNote(text, size, "Alex", index ** 3, locale)}
+              pictures={{}}
+            />
           ))}
         </div>
       ))}
+    </div>
+    <div data-sheet="cards" style={board("repeat(5, auto)", "16px")}>
+      <Cards locale={locale} />
     </div>
   </>,
 );

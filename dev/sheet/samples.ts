@@ -16,14 +16,18 @@ export interface Sample {
   /** The addresses of its photos. */
   uris: string[];
   kind?: CountingKind;
-  /** The title of a date 71 days ahead, which the widget counts down to. */
+  /** The title of a date that the widget counts to, or from if `daysAhead` is below 0. */
   title?: string;
+  daysAhead?: number;
+  locale?: string;
   accent?: string;
   counter?: Partial<Counter>;
   config?: Partial<WidgetConfig>;
 }
 
 export const TODAY = "2027-01-07";
+
+export const LOCALE = "en-GB";
 
 export const drawn = (...indexes: number[]): string[] =>
   indexes.map((index) => samplePicture(index).uri);
@@ -95,7 +99,16 @@ export const NOTES = [
 ];
 
 export function sampleLook(
-  { days, uris, kind = "counter", title, accent = "red", ...changes }: Sample,
+  {
+    days,
+    uris,
+    kind = "counter",
+    title,
+    daysAhead = 71,
+    locale = LOCALE,
+    accent = "red",
+    ...changes
+  }: Sample,
   style: string,
 ): Look {
   const photo = {
@@ -110,8 +123,8 @@ export function sampleLook(
         {
           id: "date",
           title,
-          date: plusDays(TODAY, 71),
-          kind: "countdown",
+          date: plusDays(TODAY, daysAhead),
+          kind: "milestone",
           createdAt: Date.parse(plusDays(TODAY, -100)),
         } as OwnDate,
       ]
@@ -130,14 +143,17 @@ export function sampleLook(
     ...changes.counter,
   };
   const photos = uris.map((_, order) => ({ ...photo, id: String(order), order }));
-  const look = lookOf(
-    { counter, config, photos, dates, accent, locale: "en-GB", isQuiet: false },
-    true,
-  );
+  const look = lookOf({ counter, config, photos, dates, accent, locale, isQuiet: false }, true);
   return lookFor(kind, look, config);
 }
 
-export function sampleNote(text: string, size: NoteSize, partner = "Alex", daysOld = 0): Face {
+export function sampleNote(
+  text: string,
+  size: NoteSize,
+  partner = "Alex",
+  daysOld = 0,
+  locale = LOCALE,
+): Face {
   const note = {
     format: WIDGET_FORMAT,
     id: "",
@@ -145,5 +161,5 @@ export function sampleNote(text: string, size: NoteSize, partner = "Alex", daysO
     sentOn: plusDays(TODAY, -daysOld),
     slots: fitted({ text }),
   } as const;
-  return notesFace(noteTemplates(partner, false, "en-GB"), [note], TODAY, size)!;
+  return notesFace(noteTemplates(partner, false, locale), [note], TODAY, size)!;
 }

@@ -26,6 +26,11 @@ test.each([
   ["a widget is scaled to its frame", `${WIDGETS}/res/layout/rn_widget.xml`, /fitCenter/],
   ["a widget is scaled at night too", `${WIDGETS}/res/layout-night/rn_widget.xml`, /fitCenter/],
   ["a tap starts the app directly", `${WIDGETS_JAVA}/RNWidget.java`, /PendingIntent\.getActivity/],
+  [
+    "CJK stands on its baseline",
+    `${WIDGETS_JAVA}/builder/widget/TextWidget.java`,
+    /setFallbackLineSpacing\(false\)/,
+  ],
 ])("%s", (_, file, patched) => {
   expect(readFileSync(join(REPO, "node_modules", file), "utf8")).toMatch(patched);
 });

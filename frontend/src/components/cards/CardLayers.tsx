@@ -6,6 +6,7 @@ import { SceneArt } from "@/components/widget/SceneArt";
 import { SceneText } from "@/components/widget/SceneText";
 import type { Size } from "@/domain/geometry";
 import type { Layer, Slots } from "@/domain/widget/scene";
+import { withExactFits } from "@/domain/widget/text/fitSlots";
 
 interface Props {
   layers: Layer[];
@@ -14,7 +15,8 @@ interface Props {
   slots?: Slots;
 }
 
-export function CardLayers({ layers, size, scale, slots = {} }: Props): ReactNode {
+export function CardLayers({ size, scale, ...given }: Props): ReactNode {
+  const { layers, slots } = withExactFits(given.layers, given.slots ?? {});
   const { width, height } = size;
   const art = layers.filter((layer) => layer.kind !== "text");
   const words = layers.filter((layer) => layer.kind === "text");

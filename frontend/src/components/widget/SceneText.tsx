@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
-import { SYSTEM_FONT } from "@/domain/widget/fonts";
+import { fontStyle } from "@/domain/widget/fonts";
 import type { Slots, TextLayer } from "@/domain/widget/scene";
 import { lineBox, textLines } from "@/domain/widget/text/textLines";
 
@@ -40,12 +40,11 @@ export function SceneText({ layer, slots, scale }: Props): ReactElement | null {
           top: top * scale,
           lineHeight: height * scale,
         };
-        const font = line.font === SYSTEM_FONT ? styles.systemFont : { fontFamily: line.font };
         return (
           <Text
             key={line.baseline}
             allowFontScaling={false}
-            style={[styles.line, type, font, halo]}
+            style={[styles.line, type, fontStyle(line.font), halo]}
           >
             {line.text}
           </Text>
@@ -58,5 +57,4 @@ export function SceneText({ layer, slots, scale }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   frame: { position: "absolute" },
   line: { position: "absolute", width: "200%" },
-  systemFont: { fontWeight: "500" },
 });

@@ -1,9 +1,13 @@
 import { markPath, MIDDLE } from "./art";
+import type { Rect } from "../geometry";
 import { FONTS } from "../widget/fonts";
-import { box, line, stroked, type TextOptions } from "../widget/layers";
+import { box, line, stack, type Stacked, stroked, type TextOptions } from "../widget/layers";
 import type { Color, Layer, Template, TextLayer } from "../widget/scene";
 
-/** Writes one line at a size, standing on a baseline. It shrinks to fit its column. */
+/** 25 of a card's pixels are 9 points when it fills a phone's width. */
+export const LEGIBLE = { smallest: 25, mayBreakOnce: true } satisfies TextOptions;
+
+/** Writes one line at a size, standing on a baseline. It shrinks to fit its column, then breaks. */
 export type Pen = (
   text: Template,
   baseline: number,
@@ -13,11 +17,21 @@ export type Pen = (
 
 export function column(x: number, width: number, shared?: TextOptions): Pen {
   return (text, baseline, size, options) =>
-    line(text, box(x, baseline - size, width, size), { ...shared, ...options });
+    line(text, box(x, baseline - size, width, size), { ...LEGIBLE, ...shared, ...options });
 }
 
 export function centredColumn(width: number, color: Color): Pen {
   return column(MIDDLE - width / 2, width, { align: "center", color });
+}
+
+/** The big number over its phrase, which makes room for a comma's or a letter's tail. */
+export function bigCount(
+  frame: Rect,
+  number: Omit<Stacked, "text">,
+  phrase: Omit<Stacked, "text">,
+): Layer[] {
+  const shared = { ...LEGIBLE, align: "center", oneLine: true } as const;
+  return stack(frame, shared, { text: "{number}", ...number }, { text: "{phrase}", ...phrase });
 }
 
 export const CAPITALS = { font: FONTS.sansBold, tracking: 6 } satisfies TextOptions;

@@ -1,6 +1,7 @@
 import { withAlpha } from "../color";
 import { panel } from "./art";
 import type { CardDesign } from "./card";
+import { LEGIBLE } from "./lettering";
 import { FONTS } from "../widget/fonts";
 import { box, centreOf, paragraph, turned } from "../widget/layers";
 import { PALETTE } from "../widget/palette";
@@ -18,6 +19,7 @@ export function withOwnLine(design: CardDesign, ownLine: string): CardDesign {
   const around = (width: number, height: number): typeof frame =>
     box(centre.x - width / 2, centre.y - height / 2, width, height);
   const words = paragraph("{ownLine}", around(ROOM.width, ROOM.height), {
+    ...LEGIBLE,
     font: FONTS.hand,
     size: 58,
     color: PALETTE.ink,

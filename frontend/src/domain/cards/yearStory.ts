@@ -9,7 +9,7 @@ export interface Moment {
   title: string;
 }
 
-const MOST_MOMENTS = 4;
+export const MOST_MOMENTS = 4;
 
 /** In order of their days. Days with a memory are chosen first, then own dates, then milestones. */
 export function yearMoments(

@@ -84,6 +84,8 @@ export interface TextLayer extends Placed {
   font: FontName;
   /** The largest size. */
   size: number;
+  /** The smallest size, on a card, whose units aren't points. */
+  smallest?: number;
   color: Color;
   align: "left" | "center" | "right";
   /** Points added after each character. Only a text that is all capitals is spaced out. */
@@ -97,6 +99,8 @@ export interface TextLayer extends Placed {
   anchor?: "top" | "bottom";
   /** A paragraph that never wraps, such as a count. */
   oneLine?: boolean;
+  /** On a card, a line that is too long at its smallest size breaks in two before it is cut. */
+  mayBreakOnce?: boolean;
   /** A paragraph that is dropped before another in its stack is cut short. */
   lesser?: boolean;
   /** The slot that holds the outcome of all the above: a `TextFit`. */

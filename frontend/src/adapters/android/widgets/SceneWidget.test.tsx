@@ -65,6 +65,21 @@ test.each(HOME_SIZES)("a launcher's usual cells get the %s scene", (size) => {
   expect(sizeFor(FRAMES[size])).toBe(size);
 });
 
+test.each([
+  { width: 260, height: 300 },
+  { width: 250, height: 165 },
+])("a frame of %j, too small for a larger scene's text, gets the small scene", (frame) => {
+  expect(sizeFor(frame)).toBe("small");
+});
+
+test("a count that our fonts can't write is drawn whole in the phone's, as bold as its own", () => {
+  const count = line("100일", box(10, 20, 150, 30), { font: FONTS.serif });
+  const scene = { width: 170, height: 170, layers: [count], label: "", route: "/" };
+  const widget = <SceneWidget face={{ scene, slots: {} }} pictures={{}} frame={FRAMES.small} />;
+  const [{ text, fontFamily, fontWeight }] = propsOf(buildWidgetTree(widget), "TextWidget");
+  expect([text, fontFamily, fontWeight]).toEqual(["100일", undefined, "700"]);
+});
+
 test("a line stands on its frame's bottom edge, and turns about the frame's centre", () => {
   const layer = line("847", box(10, 20, 100, 30), { font: FONTS.serif, size: 30, align: "left" });
   const [fitted] = textLines(layer, {});

@@ -8,6 +8,7 @@ import { type Face, WIDGET_CORNER } from "@/domain/widget/scene";
 import { fillSlots, visibleLayers } from "@/domain/widget/slots";
 import { textLines } from "@/domain/widget/text/textLines";
 
+import { scaleIn } from "./layout";
 import { sceneSvg } from "./sceneSvg";
 import { WidgetText } from "./WidgetText";
 
@@ -21,7 +22,7 @@ interface Props {
 /** Draws any scene, as docs/widgets.md sets out. The library calls it directly: it can't use hooks. */
 export function SceneWidget({ face, pictures, frame }: Props): ReactElement {
   const { scene, slots } = face;
-  const scale = Math.min(frame.width / scene.width, frame.height / scene.height);
+  const scale = scaleIn(frame, scene);
   const size = { width: scene.width * scale, height: scene.height * scale };
   const texts = visibleLayers(face)
     .filter((layer) => layer.kind === "text")

@@ -6,7 +6,7 @@ import {
   type TextWidgetStyle,
 } from "react-native-android-widget";
 
-import { SYSTEM_FONT } from "@/domain/widget/fonts";
+import { fontStyle } from "@/domain/widget/fonts";
 import { inset } from "@/domain/widget/layers";
 import type { TextLayer } from "@/domain/widget/scene";
 import type { TextLine } from "@/domain/widget/text/textLines";
@@ -32,7 +32,7 @@ export function WidgetText({ layer, line, scale }: Props): ReactElement {
     fontSize: line.size * scale,
     letterSpacing: line.tracking * scale,
     textAlign: layer.align,
-    ...(line.font === SYSTEM_FONT ? { fontWeight: "500" } : { fontFamily: line.font }),
+    ...fontStyle(line.font),
     ...(shadow && { textShadowColor: shadow.color as HexColor, textShadowRadius: halo * scale }),
   };
 

@@ -2,18 +2,22 @@ import type { Rect, Size } from "@/domain/geometry";
 import { type HomeSize, type TextLayer, WIDGET_SIZES } from "@/domain/widget/scene";
 import { lineBox, type TextLine } from "@/domain/widget/text/textLines";
 
-const { small, medium, large } = WIDGET_SIZES;
-
-// Each lies midway, by ratio, between the two scenes that it parts.
-const WIDE = Math.sqrt(medium.width / medium.height);
-const ROOMY = Math.sqrt(small.width * large.width);
+/** Midway, by ratio, between a square scene and the medium one. */
+const WIDE = Math.sqrt(WIDGET_SIZES.medium.width / WIDGET_SIZES.medium.height);
+/** A row of four cells on a narrow phone. Drawn any smaller, a scene's text is hard to read. */
+const LEAST_SCALE = 0.85;
 
 const ALIGNED_AT = { left: 0, center: 0.5, right: 1 };
 
-/** A launcher's widget can be any size, so it gets the scene that suits its shape best. */
-export function sizeFor({ width, height }: Size): HomeSize {
-  if (width / height > WIDE) return "medium";
-  return Math.min(width, height) > ROOMY ? "large" : "small";
+/** A launcher's widget can be any size. It gets the scene of its shape, if that stays legible. */
+export function sizeFor(frame: Size): HomeSize {
+  const roomy = frame.width / frame.height > WIDE ? "medium" : "large";
+  const least = Math.min(LEAST_SCALE, scaleIn(frame, WIDGET_SIZES.small));
+  return scaleIn(frame, WIDGET_SIZES[roomy]) >= least ? roomy : "small";
+}
+
+export function scaleIn(frame: Size, scene: Size): number {
+  return Math.min(frame.width / scene.width, frame.height / scene.height);
 }
 
 /** Where a line's view goes. A view turns about its own centre, and a layer about its frame's. */

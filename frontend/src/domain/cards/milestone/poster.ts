@@ -7,7 +7,7 @@ import { fitText } from "../../widget/text/fitText";
 import { measure, sizeForDigits, widthInEms } from "../../widget/text/measure";
 import { disc, heart, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
-import { column, signature, TITLE } from "../lettering";
+import { column, LEGIBLE, signature, TITLE } from "../lettering";
 
 const [LEFT, WIDTH] = [80, 920];
 const [PHOTO_TOP, FOOT] = [340, 1520];
@@ -25,11 +25,13 @@ export function posterCard({ gradient: [ink, deep] }: Accent, words: CardWords):
   const number = (baseline: number): TextLayer =>
     write("{number}", baseline, TALLEST_DIGITS, { font: FONTS.poster, size: tallest });
   const { font, size } = fitText(number(FOOT), words.number);
-  const digitHeight = size * Math.max(...measure(words.number, font).map(({ above }) => above));
+  const reach = (side: "above" | "below"): number =>
+    size * Math.max(...measure(words.number, font).map((character) => character[side]));
+  const digitHeight = reach("above");
 
   const room = WIDTH - size * widthInEms(words.number, font) - 30;
   const isBeside = room >= LEAST_ROOM_BESIDE;
-  const lettering = { font: FONTS.sansBold, color: PALETTE.linen, tracking: -3 };
+  const lettering = { ...LEGIBLE, font: FONTS.sansBold, color: PALETTE.linen, tracking: -3 };
   const beside = box(LEFT + WIDTH - room, FOOT - digitHeight, room, digitHeight + TAILS);
   const phrase = isBeside
     ? paragraph("{phrase}", beside, {
@@ -39,7 +41,7 @@ export function posterCard({ gradient: [ink, deep] }: Accent, words: CardWords):
         anchor: "bottom",
       })
     : write("{phrase}", FOOT, PHRASE_SIZE, lettering);
-  const baseline = isBeside ? FOOT : FOOT - PHRASE_SIZE - 30;
+  const baseline = isBeside ? FOOT : FOOT - PHRASE_SIZE - Math.max(30, reach("below"));
   const mount = box(LEFT, PHOTO_TOP, WIDTH, baseline - digitHeight - 50 - PHOTO_TOP);
   const hearts = repeated(!isBeside && room >= HEART ? 3 : 0, (index) =>
     heart(LEFT + WIDTH - HEART / 2, baseline - ((index + 0.5) * digitHeight) / 3, HEART, deep),

@@ -9,7 +9,7 @@ import type { Layer, Path } from "../../widget/scene";
 import { rectanglePath } from "../../widget/shapes";
 import { disc, markPath, MIDDLE, panel, repeated, thread, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
-import { centredColumn, signature, TITLE } from "../lettering";
+import { bigCount, centredColumn, signature, TITLE } from "../lettering";
 
 const ARCH = box(170, 340, 740, 770);
 const BELOW_CURVE = box(170, 690, 740, 420);
@@ -41,9 +41,12 @@ export function threadCard({ shape, text, gradient: [, deep] }: Accent): CardDes
     inFront: [
       ...thread(shape, tiedAcross()),
       write("{title}", 296, 42, { ...TITLE, color: PALETTE.linen }),
-      write("{number}", 1400, 290, { font: FONTS.serif }),
-      write("{phrase}", 1500, 92, { font: FONTS.hand, color: text }),
-      write("{span}", 1574, 30, { color: PALETTE.mist }),
+      ...bigCount(
+        box(90, 1172, 900, 364),
+        { size: 290, font: FONTS.serif, color: PALETTE.paper },
+        { size: 92, font: FONTS.hand, color: text },
+      ),
+      write("{span}", 1582, 30, { color: PALETTE.mist }),
       ...signature(1660, PALETTE.mist, shape),
     ],
   };

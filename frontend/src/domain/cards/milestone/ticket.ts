@@ -9,7 +9,7 @@ import { pathOf } from "../../widget/path";
 import type { Layer } from "../../widget/scene";
 import { barcode, dots, heart, MIDDLE, repeated, traced, WHOLE_CARD } from "../art";
 import type { CardDesign, CardWords } from "../card";
-import { CAPITALS, centredColumn, column, signature, TITLE } from "../lettering";
+import { bigCount, CAPITALS, centredColumn, column, signature, TITLE } from "../lettering";
 
 const RAYS = 18;
 const TEAR = 1320;
@@ -29,8 +29,8 @@ export function ticketCard(
   t: Translate,
 ): CardDesign {
   const write = centredColumn(720, PALETTE.ink);
-  const from = column(190, 270, { color: PALETTE.ink, font: FONTS.sansBold });
-  const to = column(620, 270, { color: PALETTE.ink, font: FONTS.sansBold, align: "right" });
+  const from = column(190, 280, { color: PALETTE.ink, font: FONTS.sansBold });
+  const to = column(610, 280, { color: PALETTE.ink, font: FONTS.sansBold, align: "right" });
   const small = { tracking: 4, color: PALETTE.softInk };
 
   return {
@@ -41,24 +41,31 @@ export function ticketCard(
       filled(WHOLE_CARD, PALETTE.paper, OUTLINE),
       ...[370, 704].map((x) => heart(x, 321, 24, ink)),
       ...dots(196, 884, TEAR, 4, PALETTE.kraft),
-      ...dots(474, 606, 1420, 2.5, ink),
+      ...dots(486, 594, 1420, 2.5, ink),
       heart(MIDDLE, 1422, 62, PALETTE.paper),
       heart(MIDDLE, 1422, 40, ink),
       ...barcode(box(190, 1480, 704, 64), number, PALETTE.ink),
     ],
     photo: { frame: box(170, 380, 740, 560), corners: { top: 20, bottom: 20 } },
     inFront: [
-      write(t("ADMIT TWO|on an entrance ticket for two, at most 10 letters"), 333, 34, {
-        ...CAPITALS,
-        tracking: 9,
-        color: ink,
-      }),
-      write("{number}", 1132, 210, { font: FONTS.serif, color: ink }),
-      write("{phrase}", 1224, 58, { font: FONTS.serif }),
+      centredColumn(296, ink)(
+        t("ADMIT TWO|on an entrance ticket for two, at most 10 letters"),
+        333,
+        34,
+        {
+          ...CAPITALS,
+          tracking: 9,
+        },
+      ),
+      ...bigCount(
+        box(180, 972, 720, 266),
+        { size: 210, font: FONTS.serif, color: ink },
+        { size: 58, font: FONTS.serif, color: PALETTE.ink },
+      ),
       write("{title}", 1284, 34, { ...TITLE, color: PALETTE.softInk }),
-      from(t("FROM|on a ticket, above its first date"), 1392, 22, small),
+      from(t("FROM|on a ticket, above its first date"), 1392, 25, small),
       from("{from}", 1440, 38),
-      to(t("TO|on a ticket, above its last date"), 1392, 22, small),
+      to(t("TO|on a ticket, above its last date"), 1392, 25, small),
       to("{to}", 1440, 38),
       ...signature(1666, PALETTE.paper),
     ],

@@ -9,7 +9,7 @@ import { pathOf, type Step } from "../../widget/path";
 import type { Color, Layer } from "../../widget/scene";
 import { heart, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
-import { CAPITALS, centredColumn, signature } from "../lettering";
+import { bigCount, CAPITALS, centredColumn, signature } from "../lettering";
 import type { YearContent } from "../ourYear";
 
 const PHOTO = box(205, 535, 670, 670);
@@ -44,8 +44,11 @@ export function circleCard(
     inFront: [
       write(t("Our Year"), 354, 104, { font: FONTS.serif }),
       write(words.title.toUpperCase(), 414, 26, { ...CAPITALS, color: PALETTE.mist }),
-      write("{number}", 1478, 210, { font: FONTS.serif }),
-      write("{phrase}", 1568, 80, { font: FONTS.hand, color: accent.text }),
+      ...bigCount(
+        box(90, 1308, 900, 290),
+        { size: 210, font: FONTS.serif, color: PALETTE.paper },
+        { size: 80, font: FONTS.hand, color: accent.text },
+      ),
       ...signature(1660, PALETTE.mist, accent.shape),
     ],
   };

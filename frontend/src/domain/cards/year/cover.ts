@@ -7,7 +7,7 @@ import { PALETTE } from "../../widget/palette";
 import type { Color, Layer } from "../../widget/scene";
 import { disc, repeated, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
-import { CAPITALS, centredColumn, column, signature } from "../lettering";
+import { bigCount, CAPITALS, centredColumn, column, signature } from "../lettering";
 import type { YearContent } from "../ourYear";
 
 const [LEFT, WIDTH] = [70, 940];
@@ -20,8 +20,8 @@ export function coverCard(
   { figures, words }: YearContent,
   t: Translate,
 ): CardDesign {
-  const write = column(LEFT, WIDTH, { color: PALETTE.ink });
-  const seal = column(SEAL.x - 100, 200, { align: "center", color: PALETTE.paper });
+  const left = column(LEFT, 420, { ...CAPITALS, tracking: 4, color: PALETTE.ink });
+  const right = column(LEFT + 440, WIDTH - 440, { align: "right", color: PALETTE.ink });
   const share = WIDTH / Math.max(1, figures.length);
 
   return {
@@ -40,23 +40,24 @@ export function coverCard(
     ownLineAt: { x: 400, y: 1226 },
     inFront: [
       centredColumn(WIDTH + 20, ink)(t("Our Year"), 466, 216, { font: FONTS.serif }),
-      write(words.title.toUpperCase(), 551, 26, CAPITALS),
-      write("{span}", 551, 28, { align: "right" }),
+      left(words.title.toUpperCase(), 551, 26),
+      right("{span}", 551, 28),
       ...rosette(30, PALETTE.linen),
       ...rosette(23, ink),
       ...turned(
-        [
-          seal("{number}", SEAL.y + 14, 88, { font: FONTS.serif }),
-          seal("{phrase}", SEAL.y + 58, 38, { font: FONTS.hand }),
-        ],
+        bigCount(
+          box(SEAL.x - 110, SEAL.y - 80, 220, 160),
+          { size: 88, font: FONTS.serif, color: PALETTE.paper },
+          { size: 38, font: FONTS.hand, color: PALETTE.paper },
+        ),
         -8,
         SEAL,
       ),
       ...figures.flatMap(({ number, phrase }, index) => {
         const figure = column(LEFT + share * index + 14, share - 28, { align: "center" });
         return [
-          figure(number, 1484, 104, { font: FONTS.italic, color: PALETTE.ink }),
-          figure(phrase.toUpperCase(), 1536, 22, { ...CAPITALS, tracking: 2, color: ink }),
+          figure(number, 1478, 104, { font: FONTS.italic, color: PALETTE.ink }),
+          figure(phrase.toUpperCase(), 1546, 25, { ...CAPITALS, tracking: 2, color: ink }),
         ];
       }),
       ...signature(1660, PALETTE.ink, ink),

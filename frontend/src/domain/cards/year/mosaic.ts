@@ -22,7 +22,6 @@ export function mosaicCard(
   { figures }: YearContent,
   t: Translate,
 ): CardDesign {
-  const write = column(LEFT, WIDTH, { color: PALETTE.paper });
   const grounds = [ink, PALETTE.linen, BUTTER, mixed(shape, PALETTE.paper, 0.6)];
   const photoFoot = FOOT - Math.ceil(figures.length / 2) * (TILE.height + GAP);
 
@@ -59,14 +58,18 @@ export function mosaicCard(
       corners: { top: CORNER, bottom: CORNER },
     },
     inFront: [
-      write(t("Our Year"), 350, 100, { font: FONTS.sansBold, tracking: -3 }),
+      column(LEFT, 480)(t("Our Year"), 350, 100, {
+        color: PALETTE.paper,
+        font: FONTS.sansBold,
+        tracking: -3,
+      }),
       column(LEFT + WIDTH - 440, 440)("{title}", 350, 84, {
         font: FONTS.hand,
         color: text,
         align: "right",
       }),
-      write("{line}", 410, 32, { color: PALETTE.mist }),
-      column(LEFT + WIDTH - 520, 520)("{span}", 410, 32, { color: PALETTE.mist, align: "right" }),
+      column(LEFT, 400)("{line}", 418, 32, { color: PALETTE.mist }),
+      column(LEFT + WIDTH - 520, 520)("{span}", 418, 32, { color: PALETTE.mist, align: "right" }),
       ...tiles,
       ...signature(1660, PALETTE.mist, shape),
     ],

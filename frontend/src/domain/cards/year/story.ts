@@ -8,11 +8,13 @@ import { FONTS } from "../../widget/fonts";
 import { box, centreOf, filled, gradient, inset, paragraph, turned } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
 import { pathOf, type Step } from "../../widget/path";
-import type { Layer } from "../../widget/scene";
+import type { Layer, TextLayer } from "../../widget/scene";
+import { fitText } from "../../widget/text/fitText";
 import { disc, heart, panel, repeated, shadow, thread, WHOLE_CARD } from "../art";
 import type { CardDesign, CardNote, PhotoWindow } from "../card";
-import { CAPITALS, centredColumn, column, signature, TITLE } from "../lettering";
+import { CAPITALS, centredColumn, column, LEGIBLE, signature, TITLE } from "../lettering";
 import type { YearContent } from "../ourYear";
+import { MOST_MOMENTS, spreadOut } from "../yearStory";
 
 const [LEFT, WIDTH] = [90, 900];
 const [PHOTOS_TOP, FIGURES_TOP] = [452, 1466];
@@ -23,12 +25,17 @@ const THREAD_X = LEFT + 190;
 /** A scrapbook page: the year's photos, its days down the thread, a note and its figures. */
 export function storyCard(
   accent: Accent,
-  { figures, photos, moments }: YearContent,
+  { figures, photos, moments: all }: YearContent,
   t: Translate,
   note?: CardNote,
 ): CardDesign {
   const [ink] = accent.gradient;
-  const noteTop = FIGURES_TOP - (note ? NOTE_HEIGHT + GAP : 0);
+  // A note that needs more room takes that of a moment, and leaves the photos theirs.
+  const isNoteLong =
+    note && fitText(noteIn(box(LEFT, 0, WIDTH, NOTE_HEIGHT)), oneLine(note.text)).isCut;
+  const moments = isNoteLong ? spreadOut(all, MOST_MOMENTS - 1) : all;
+  const noteHeight = NOTE_HEIGHT + (isNoteLong ? MOMENT_HEIGHT : 0);
+  const noteTop = FIGURES_TOP - (note ? noteHeight + GAP : 0);
   const momentsTop = noteTop - GAP - moments.length * MOMENT_HEIGHT;
   const [photo, ...morePhotos] = windowsIn(
     box(LEFT, PHOTOS_TOP, WIDTH, momentsTop - GAP - PHOTOS_TOP),
@@ -66,20 +73,22 @@ export function storyCard(
     morePhotos,
     ownLineAt: { x: centreOf(photo.frame).x, y: photo.frame.y + photo.frame.height - 44 },
     inFront: [
-      left(t("Our Year"), 346, 96, { font: FONTS.serif, color: PALETTE.ink }),
-      right("{title}", 346, 84, { font: FONTS.hand, color: ink }),
-      left("{line}", 402, 30, { color: PALETTE.softInk }),
-      right("{span}", 402, 30, { color: PALETTE.softInk }),
+      left(t("Our Year"), 340, 90, { font: FONTS.serif, color: PALETTE.ink }),
+      right("{title}", 340, 84, { font: FONTS.hand, color: ink }),
+      column(LEFT, 380)("{line}", 408, 30, { color: PALETTE.softInk }),
+      column(LEFT + 400, 500)("{span}", 408, 30, { align: "right", color: PALETTE.softInk }),
       ...moments.flatMap(({ date }, index) => {
         const y = momentsTop + index * MOMENT_HEIGHT;
         return [
           paragraph(date, box(LEFT, y, 156, MOMENT_HEIGHT), {
+            ...LEGIBLE,
             font: FONTS.sansBold,
             size: 28,
             align: "right",
             color: ink,
           }),
           paragraph(`{moment${index}}`, box(THREAD_X + 36, y + 3, 674, MOMENT_HEIGHT - 6), {
+            ...LEGIBLE,
             font: FONTS.serif,
             size: 38,
             align: "left",
@@ -88,14 +97,14 @@ export function storyCard(
         ];
       }),
       ...(note
-        ? quotation(accent, box(LEFT, noteTop, WIDTH, NOTE_HEIGHT))
+        ? quotation(accent, box(LEFT, noteTop, WIDTH, noteHeight))
         : [filled(box(LEFT, FIGURES_TOP, WIDTH, 2), withAlpha(PALETTE.ink, 0.16))]),
       ...figures.flatMap(({ number, phrase }, index) => {
         const share = WIDTH / figures.length;
         const write = column(LEFT + share * index + 8, share - 16, { align: "center" });
         return [
-          write(number, FIGURES_TOP + 74, 56, { font: FONTS.serif, color: PALETTE.ink }),
-          write(phrase.toUpperCase(), FIGURES_TOP + 116, 22, {
+          write(number, FIGURES_TOP + 68, 56, { font: FONTS.serif, color: PALETTE.ink }),
+          write(phrase.toUpperCase(), FIGURES_TOP + 120, 25, {
             ...CAPITALS,
             tracking: 2,
             color: ink,
@@ -137,11 +146,16 @@ function threadThrough({ shape }: Accent, top: number, count: number): Layer[] {
 }
 
 function quotation({ shape, gradient: [ink] }: Accent, frame: Rect): Layer[] {
-  const words = box(frame.x + 40, frame.y + 16, frame.width - 80, frame.height - 68);
+  const words = noteIn(frame);
   return [
     panel(frame, withAlpha(shape, 0.1), 28),
     heart(frame.x + frame.width - 20, frame.y + 12, 52, shape, 14),
-    paragraph("{note}", words, { font: FONTS.hand, size: 66, color: PALETTE.ink }),
-    centredColumn(words.width, ink)("{noteAuthor}", frame.y + frame.height - 18, 24, TITLE),
+    words,
+    centredColumn(words.frame.width, ink)("{noteAuthor}", frame.y + frame.height - 18, 25, TITLE),
   ];
+}
+
+function noteIn({ x, y, width, height }: Rect): TextLayer {
+  const frame = box(x + 40, y + 16, width - 80, height - 68);
+  return paragraph("{note}", frame, { ...LEGIBLE, font: FONTS.hand, size: 66, color: PALETTE.ink });
 }

@@ -1,4 +1,5 @@
 import { translator } from "@/locales";
+import { type Language, languageOf } from "@sincewe/protocol/language";
 
 import type { Look } from "./look";
 import { imageNamed, type WidgetImage } from "../images/widgetImage";
@@ -17,6 +18,9 @@ import { celebration } from "../styles/celebration";
 import { LOCK_SCREEN } from "../styles/lockScreen";
 import type { Canvas } from "../styles/WidgetStyle";
 import { withFitSlots } from "../text/fitSlots";
+
+/** Their phrases begin with a unit that belongs to the number before it: "100", "일 함께". */
+const UNIT_IS_SUFFIX: readonly Language[] = ["ja", "ko", "zh-Hans"];
 
 export function counterScene(look: Look, size: WidgetSize): Scene {
   const { kind, style, choices } = look;
@@ -54,5 +58,12 @@ function spokenLabel({ kind, locale }: Look): Template {
 
 function canvasOf({ choices, locale }: Look, size: PhotoSize): Canvas {
   const { width, height } = WIDGET_SIZES[size];
-  return { ...choices, size, whole: box(0, 0, width, height), t: translator(locale) };
+  const mayPhraseLead = !UNIT_IS_SUFFIX.includes(languageOf(locale) ?? "en");
+  return {
+    ...choices,
+    size,
+    whole: box(0, 0, width, height),
+    t: translator(locale),
+    mayPhraseLead,
+  };
 }

@@ -24,6 +24,8 @@ export interface Canvas extends Choices {
   whole: Rect;
   /** For a style's fixed words. Those that change from day to day are slots. */
   t: Translate;
+  /** Whether the phrase still reads well above the count. */
+  mayPhraseLead: boolean;
   /** Where one photo lies over another: their area together, as a share of the widget's. */
   photoCover?: number;
 }

@@ -12,7 +12,6 @@ import { caption, CENTRED, count, FAINT_WHITE, footnote, photo, phraseInCapitals
 import type { Canvas, WidgetStyle } from "./WidgetStyle";
 
 const FOOTNOTE = { font: FONTS.sansBold };
-const TOP = { anchor: "top" } as const;
 
 /** The photo as a sun going off the poster's edge, with its rays as rings. */
 function poster(canvas: Canvas, sun: Rect): Layer[] {
@@ -28,6 +27,11 @@ function poster(canvas: Canvas, sun: Rect): Layer[] {
   ];
 }
 
+function headline(canvas: Canvas, frame: Rect, phraseSize: number, digits: number): Layer[] {
+  const texts = [phraseInCapitals(phraseSize), count(canvas, digits)];
+  return stack(frame, { anchor: "top" }, ...(canvas.mayPhraseLead ? texts : texts.reverse()));
+}
+
 /** A poster: one flat colour, and a count as large as the widget allows. */
 export const bold: WidgetStyle = {
   name: msg("Bold|widget style: a loud poster"),
@@ -35,17 +39,17 @@ export const bold: WidgetStyle = {
   background: PALETTE.plum,
   small: (canvas) => [
     ...poster(canvas, box(92, 97, 90, 90)),
-    ...stack(box(16, 20, 138, 76), TOP, phraseInCapitals(11), count(canvas, 52)),
+    ...headline(canvas, box(16, 20, 138, 76), 11, 52),
     ...stack(box(16, 104, 72, 54), FOOTNOTE, footnote(11)),
   ],
   medium: (canvas) => [
     ...poster(canvas, box(214, -15, 200, 200)),
-    ...stack(box(20, 22, 186, 108), TOP, phraseInCapitals(13), count(canvas, 82)),
+    ...headline(canvas, box(20, 22, 186, 108), 13, 82),
     ...stack(box(20, 134, 190, 26), FOOTNOTE, footnote(12)),
   ],
   large: (canvas) => [
     ...poster(canvas, box(140, 180, 256, 256)),
-    ...stack(box(24, 29, 316, 146), TOP, phraseInCapitals(17), count(canvas, 106)),
+    ...headline(canvas, box(24, 29, 316, 146), 17, 106),
     ...stack(box(24, 284, 106, 78), FOOTNOTE, footnote(16)),
   ],
   standBy: (canvas) => [

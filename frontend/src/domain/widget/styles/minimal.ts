@@ -34,6 +34,15 @@ function arch(canvas: Canvas, frame: Rect): Layer[] {
   return [...photo(canvas, frame, outline), stroked(frame, HAIRLINE, 0.8, outline)];
 }
 
+function wideCount(canvas: Canvas): Layer[] {
+  const phrase = phraseInCapitals(11, SPACED);
+  if (!canvas.mayPhraseLead) return stack(box(22, 42, 200, 80), INK, count(canvas, 50), phrase);
+  return [
+    ...stack(box(40, 22, 184, 28), { ...INK, anchor: "top" }, phrase),
+    figure(canvas, box(20, 58, 202, 50), INK),
+  ];
+}
+
 /** Thin figures on bare paper, and the photo seen through an arch. */
 export const minimal: WidgetStyle = {
   name: msg("Minimal|widget style"),
@@ -53,8 +62,7 @@ export const minimal: WidgetStyle = {
   medium: (canvas) => [
     ...arch(canvas, box(238, 18, 106, 134)),
     heart(22, 22, 10, canvas.accent.deep),
-    ...stack(box(40, 22, 184, 28), { ...INK, anchor: "top" }, phraseInCapitals(11, SPACED)),
-    figure(canvas, box(20, 58, 202, 50), INK),
+    ...wideCount(canvas),
     filled(box(22, 128, 198, 0.6), HAIRLINE),
     ...stack(box(22, 133, 198, 26), QUIET, footnote(11)),
   ],

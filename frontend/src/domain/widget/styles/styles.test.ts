@@ -24,6 +24,14 @@ const subject = ({ config }) => ({
 });
 
 describe.each(Object.keys(STYLES))("the style %s", (style) => {
+  it("puts the count before its phrase in Korean, whose unit follows the number", () => {
+    const look = lookOf({ ...subject({ config: { style } }), locale: "ko-KR" }, true);
+    for (const size of PHOTO_SIZES) {
+      const texts = previewOf(look, TODAY, size, []).face.scene.layers.map(({ text }) => text);
+      expect(texts.join()).toMatch(/count\}.*(phrase|unit)/i);
+    }
+  });
+
   it("lays no words over a stacked collage's second photo", () => {
     const look = lookOf(subject({ config: { style, collage: "stacked" } }), true);
     for (const size of PHOTO_SIZES) {

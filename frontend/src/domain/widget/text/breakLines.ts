@@ -20,10 +20,15 @@ const BREAKS_ON_BOTH_SIDES = new RegExp(
   [IDEOGRAPH, EMOJI, UNSPACED].map(({ source }) => source).join("|"),
 );
 const DASH = /[-–—]/;
-/** Closing marks, and Japanese small kana and sound marks. */
+const NO_BREAK_SPACE = "\u00a0";
+/** Closing marks and long dashes, and Japanese small kana and sound marks. */
 const NEVER_STARTS_LINE =
-  /[!%),.:;?\]}’”…、。々〉》」』】〕〜ぁぃぅぇぉっゃゅょゎゝゞァィゥェォッャュョヮヵヶ・ーヽヾ！％），．：；？］｝～]/;
-const NEVER_ENDS_LINE = /[([{‘“〈《「『【〔（［｛]/;
+  /[!%),.:;?\]}~·»–—’”‥…、。々〉》」』】〕〗〙〜〟〻ぁぃぅぇぉっゃゅょゎゕゖ゛゜ゝゞ゠ァィゥェォッャュョヮヵヶ・ーヽヾㇰ-ㇿ！％），．：；？］｝～｡｣-･ｧ-ｰ]/;
+const NEVER_ENDS_LINE = /[([{¡«¿‘“〈《「『【〔〖〘〝＄（［｛｢￥]/;
+/** With a bar for the break: inside "100日", "6か月", "第9天" or "D-12". */
+const PARTS_A_NUMBER = new RegExp(
+  `[\\d０-９]\\|${IDEOGRAPH.source}|\\d[かヶ个周時小]\\||[第-]\\|\\d`,
+);
 
 /** Fills each line in turn. `splitsWord` says that some word was longer than a whole line. */
 export function breakLines(text: Line, room: Room): { lines: Line[]; splitsWord: boolean } {
@@ -33,8 +38,8 @@ export function breakLines(text: Line, room: Room): { lines: Line[]; splitsWord:
     if (fitting >= run.length) return run.length > 0 ? [run] : [];
     const lastBreak = run.slice(0, fitting + 1).findLastIndex((_, at) => canBreakBefore(run, at));
     splitsWord ||= lastBreak < 0;
-    const end = lastBreak < 0 ? fitting : lastBreak;
-    return [trimmed(run.slice(0, end)), ...wrap(trimmed(run.slice(end)))];
+    const [end, next] = lastBreak < 0 ? forcedBreak(run, fitting) : [lastBreak, lastBreak];
+    return [trimmed(run.slice(0, end)), ...wrap(trimmed(run.slice(next)))];
   };
   const lines = split(text, isNewline).flatMap((run) => {
     const filled = wrap(run);
@@ -52,6 +57,12 @@ export function truncate(text: Line, room: Room): Line {
   return trimmed(run.slice(0, Math.max(1, countFitting(run, room))));
 }
 
+/** Where a line with no proper break ends, and where the next begins. */
+function forcedBreak(run: Line, fitting: number): [end: number, next: number] {
+  const space = run.slice(0, fitting + 1).findLastIndex(({ text }) => text === NO_BREAK_SPACE);
+  return space > 0 ? [space, space + 1] : [fitting, fitting];
+}
+
 function countFitting(run: Line, { width, tracking }: Room): number {
   let used = 0;
   const firstOver = run.findIndex((character) => (used += character.width + tracking) > width);
@@ -63,7 +74,11 @@ function canBreakBefore(run: Line, at: number): boolean {
   const [before, after] = [run[at - 1]?.text, run[at]?.text];
   if (!before || !after) return false;
   if (SPACE.test(after)) return canBreakBefore(run, at + 1);
-  if (NEVER_STARTS_LINE.test(after) || NEVER_ENDS_LINE.test(before)) return false;
+  const earlier = run[at - 2]?.text ?? "";
+  // French sets its quotes off with spaces. German closes a quote with the mark that opens ours.
+  const opens = SPACE.test(before) ? earlier === "«" : NEVER_ENDS_LINE.test(before);
+  if (opens || NEVER_STARTS_LINE.test(after)) return false;
+  if (PARTS_A_NUMBER.test(`${earlier}${before}|${after}`)) return false;
   return SPACE.test(before) || DASH.test(before) || BREAKS_ON_BOTH_SIDES.test(before + after);
 }
 

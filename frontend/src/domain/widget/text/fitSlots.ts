@@ -19,7 +19,9 @@ const DIGIT = /\d/g;
 /** Gives each text layer a slot for its fit. */
 export function withFitSlots(size: WidgetSize, layers: readonly Layer[]): Layer[] {
   return layers.map((layer) =>
-    layer.kind === "text" ? { ...layer, fit: `${size}.${layer.text.replace(/\W/g, "")}` } : layer,
+    layer.kind === "text"
+      ? { ...layer, fit: `${size}.${layer.text.replace(/[{} ]/g, "")}` }
+      : layer,
   );
 }
 
@@ -27,6 +29,18 @@ export function withFitSlots(size: WidgetSize, layers: readonly Layer[]): Layer[
 export function withFits(scenes: readonly Scene[], slots: Slots): Slots {
   const written = stacksIn(scenes).filter(({ reads }) => reads.every((name) => name in slots));
   return Object.assign({}, slots, ...written.map((stack) => fitsOf(stack, slots))) as Slots;
+}
+
+/** For a card. Its digits never change, so they are fitted as they are. */
+export function withExactFits(
+  unfitted: readonly Layer[],
+  slots: Slots,
+): { layers: Layer[]; slots: Slots } {
+  const layers = unfitted.map((layer, index) =>
+    layer.kind === "text" ? { ...layer, fit: `fit.${index}` } : layer,
+  );
+  const fits = stacksIn([{ layers }]).map((stack) => fitsOf(stack, slots, (text) => text));
+  return { layers, slots: Object.assign({}, slots, ...fits) as Slots };
 }
 
 /**
@@ -59,7 +73,7 @@ export function refitter(scenes: readonly Scene[]): (slots: Slots, changed: Slot
 }
 
 /** Each only once, though several scenes may hold it. */
-function stacksIn(scenes: readonly Scene[]): Stack[] {
+function stacksIn(scenes: readonly Pick<Scene, "layers">[]): Stack[] {
   const byFirstFit = new Map<string | undefined, TextLayer[]>();
   for (const { layers } of scenes) {
     let stack: TextLayer[] = [];
@@ -74,8 +88,8 @@ function stacksIn(scenes: readonly Scene[]): Stack[] {
   }));
 }
 
-function fitsOf({ layers }: Stack, slots: Slots): Slots {
-  const texts = layers.map(({ text, font }) => withWidestDigits(fillSlots(text, slots), font));
+function fitsOf({ layers }: Stack, slots: Slots, asFitted = withWidestDigits): Slots {
+  const texts = layers.map(({ text, font }) => asFitted(fillSlots(text, slots), font));
   const fits = fitTexts(layers, texts).map(encodeFit);
   return Object.fromEntries(layers.map(({ fit = "" }, index) => [fit, fits[index] ?? ""]));
 }

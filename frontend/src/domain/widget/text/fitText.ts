@@ -71,7 +71,8 @@ function partOf(layer: TextLayer, words: string): Part {
   // A font with small letters needs a larger size to be as legible.
   const sizeLike = (other: DrawnFont, size: number): number =>
     (size * heightOf(other, "xHeight")) / heightOf(font, "xHeight");
-  const smallest = Math.max(SMALLEST_TEXT, Math.floor(sizeLike(FONTS.sans, SMALLEST_TEXT)));
+  const least = layer.smallest ?? SMALLEST_TEXT;
+  const smallest = Math.max(least, Math.floor(sizeLike(FONTS.sans, least)));
   const largest = Math.max(smallest, Math.min(layer.size, sizeLike(layer.font, layer.size)));
   const ems = text.reduce((sum, { width }) => sum + width, 0);
   const unbroken = (layer.frame.width - tracking * text.length) / ems;
@@ -104,7 +105,8 @@ function blockOf(part: Part, scale: number): Block {
   const wanted = wraps && unbroken < scaled * SQUEEZE ? scaled : Math.min(scaled, unbroken);
   const size = Math.max(smallest, Math.floor(wanted * 10) / 10);
   const block = { part, size, ...breakLines(part.text, roomAt(part, size)) };
-  return wraps || block.lines.length < 2 ? block : cutTo(1, block);
+  const most = layer.mayBreakOnce ? 2 : 1;
+  return wraps || block.lines.length <= most ? block : cutTo(most, block);
 }
 
 function roomAt({ layer, tracking }: Part, size: number): Room {
@@ -179,7 +181,9 @@ function fitOf(block: Block, stack: readonly Block[]): TextFit {
   const bottom =
     spare * ANCHORS[layer.anchor ?? "middle"] +
     heightOfStack(stack.slice(0, stack.indexOf(block) + 1));
-  const baseline = rounded(layer.paragraph ? bottom - height + above : layer.frame.height);
+  // Two lines in place of one share its middle.
+  const lift = block.lines.length > 1 ? leading / 2 + Math.max(0, layer.size - block.size) / 3 : 0;
+  const baseline = rounded(layer.paragraph ? bottom - height + above : layer.frame.height - lift);
   const lines = block.lines.map((line) => {
     const next = text.find(({ offset }) => offset > (line.at(-1)?.offset ?? 0));
     return { start: line[0]?.offset ?? 0, end: next?.offset };

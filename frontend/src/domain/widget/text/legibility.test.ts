@@ -1,92 +1,65 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { measure } from "./measure";
-import { textLines } from "./textLines";
-import { LONG_TEXTS, NOTES, sampleLook, sampleNote, TODAY } from "../../../../../dev/sheet/samples";
+import { LANGUAGES } from "@sincewe/protocol/language";
+
+import { LONG_TEXTS, NOTES, sampleLook, TODAY } from "../../../../../dev/sheet/samples";
+import { cutsIn, faultsIn, textOf } from "../../../../../dev/testing/legibility";
+import { plusDays } from "../../calendar";
+import { OFFERED_LABELS } from "../../label";
+import { noteTemplates } from "../../notes/templates";
+import { dated, undatedFile } from "../../notes/widgetFile";
 import { TEXT_LIMITS } from "../../records/limits";
 import { previewOf } from "../counter/preview";
 import { COUNTING_KINDS } from "../kinds";
+import { NOTE_AGES } from "../noteAges";
+import { notesFace } from "../noteFiles";
+import { openAppFace } from "../openAppFace";
 import { NUMBER_FONTS } from "../options";
-import { HOME_SIZES, WIDGET_SIZES } from "../scene";
-import { visibleLayers } from "../slots";
+import { HOME_SIZES, PHOTO_SIZES, WIDGET_SIZES } from "../scene";
+import { fillSlots, visibleLayers } from "../slots";
 import { STYLES } from "../styles";
 
 const RUNS = { seed: 16, numRuns: process.env.THOROUGH ? 3000 : 60 };
 /** A scene is drawn at this share of its size on a small phone. */
 const SMALL_PHONE = 0.9;
-const ROUNDING = 0.5;
+const SIZES = Object.keys(WIDGET_SIZES);
+const languages = fc.constantFrom(...LANGUAGES);
 
-const ALPHABETS = [
-  [..."WMwm@aeilgjy  "],
-  [..."ÅÊçñęőềỗặẪ  "],
-  [..."ЖШЩЮМЫЙжщюду  "],
-  [..."愛会旅行ふたりっー、。「」사랑 "],
-  ["👩‍❤️‍👨", "🥰", "❤️", "🇵🇹", "👍🏽", "1️⃣"],
-];
-
-/** As long as the limit allows, or of any length up to it, in one script or in all. */
-function textOf(limit, ...more) {
-  const units = [...ALPHABETS, ALPHABETS.flat()].map((each) => fc.constantFrom(...each, ...more));
-  const texts = units.flatMap((unit) =>
-    [limit, 1].map((minLength) => fc.string({ unit, minLength, maxLength: limit, size: "max" })),
-  );
-  return fc
-    .oneof(...texts)
-    .map((text) => text.trim())
-    .filter(Boolean);
-}
-
-/** Each line's ink, in its scene. Turned layers turn together, so they are taken as upright. */
-function inkIn(face) {
-  const layers = visibleLayers(face).filter(({ kind }) => kind === "text");
-  return layers.flatMap((layer) => {
-    expect(face.slots, "the slots carry every fit").toHaveProperty([layer.fit]);
-    const { frame, align } = layer;
-    return textLines(layer, face.slots).map(({ text, font, size, tracking, baseline }) => {
-      const characters = measure(text, font);
-      const width = characters.reduce((sum, each) => sum + each.width * size + tracking, 0);
-      const reach = (side) => size * Math.max(...characters.map((each) => each[side]));
-      const left = frame.x + (frame.width - width) * { left: 0, center: 0.5, right: 1 }[align];
-      const [top, bottom] = [
-        frame.y + baseline - reach("above"),
-        frame.y + baseline + reach("below"),
-      ];
-      return { layer, text, size, left, right: left + width, top, bottom };
-    });
-  });
-}
-
-function faultsIn(face) {
-  const lines = inkIn(face);
-  const shared = (a, b, from, to) => Math.min(a[to], b[to]) - Math.max(a[from], b[from]);
-  const overlap = (a, b) =>
-    shared(a, b, "left", "right") > ROUNDING && shared(a, b, "top", "bottom") > ROUNDING;
-  return lines.flatMap((line) => {
-    const { frame, paragraph } = line.layer;
-    const { y, height } = paragraph ? frame : { y: 0, height: face.scene.height };
-    const faults = {
-      "is too small": line.size * SMALL_PHONE < 9,
-      "is too wide": line.right - line.left > frame.width + ROUNDING,
-      "is clipped": line.top < y - ROUNDING || line.bottom > y + height + ROUNDING,
-      overlaps: lines.some((other) => other !== line && overlap(line, other)),
-      "is a count cut short":
-        /^\{(count|countHead|countTail|nextCount|age)\}$/.test(line.layer.text) &&
-        line.text.endsWith("…"),
-    };
-    return Object.keys(faults).flatMap((fault) =>
-      faults[fault] ? `${line.layer.fit} "${line.text}" ${fault}` : [],
+function expectLegible(faces, mayBeCut = /^\w+\.(?!(count|countHead|countTail|nextCount|age) )/) {
+  const unfitted = (face) =>
+    visibleLayers(face).filter(
+      ({ text = "", fit }) => fillSlots(text, face.slots) && !(fit in face.slots),
     );
-  });
+  expect(faces.flatMap(unfitted)).toEqual([]);
+  expect(faces.flatMap((face) => faultsIn(face, SMALL_PHONE))).toEqual([]);
+  expect([...new Set(faces.flatMap(cutsIn))].filter((cut) => !mayBeCut?.test(cut))).toEqual([]);
+}
+
+const expectWhole = (faces) => expectLegible(faces, null);
+
+function facesOf(couple, style, sizes = SIZES) {
+  const look = sampleLook(couple, style);
+  return sizes.map((size) => previewOf(look, TODAY, size, []).face);
+}
+
+function noteFaces(templates, notes, locale, daysOld = 0) {
+  const sentAt = Date.parse(plusDays(TODAY, -daysOld));
+  const files = notes.map((note) =>
+    dated(undatedFile({ id: "a", sentAt, ...note }, locale), "UTC"),
+  );
+  return [...HOME_SIZES, "rectangular"].map((size) => notesFace(templates, files, TODAY, size));
 }
 
 const couples = fc.record({
+  locale: languages,
   days: fc.oneof(fc.constantFrom(0, 100, 416, 1000, 21_390), fc.nat(40_000)),
   uris: fc.constant([]),
   kind: fc.constantFrom(...COUNTING_KINDS),
   title: fc.option(textOf(TEXT_LIMITS.title), { freq: 2 }),
+  daysAhead: fc.constantFrom(71, 0, -4000),
   counter: fc.record({
-    label: textOf(TEXT_LIMITS.label),
+    label: fc.oneof(textOf(TEXT_LIMITS.label), fc.constantFrom(...OFFERED_LABELS)),
     countFormat: fc.constantFrom("days", "ymd"),
   }),
   config: fc.record({
@@ -96,27 +69,53 @@ const couples = fc.record({
 });
 
 it.each(Object.keys(STYLES))("%s is legible at every size, whatever the words", (style) => {
-  const isLegible = (couple) => {
-    const look = sampleLook(couple, style);
-    const faces = Object.keys(WIDGET_SIZES).map((size) => previewOf(look, TODAY, size, []).face);
-    expect(faces.flatMap(faultsIn)).toEqual([]);
-  };
-  fc.assert(fc.property(couples, isLegible), {
-    ...RUNS,
-    examples: LONG_TEXTS.map((each) => [each]),
-  });
+  fc.assert(
+    fc.property(couples, (couple) => expectLegible(facesOf(couple, style))),
+    { ...RUNS, examples: LONG_TEXTS.map((each) => [each]) },
+  );
 });
 
 it("a note is legible at every size, whatever its words, its sender and its age", () => {
-  const isLegible = (text, name, daysOld) => {
-    const faces = [...HOME_SIZES, "rectangular"].map((size) =>
-      sampleNote(text, size, name, daysOld),
-    );
-    expect(faces.flatMap(faultsIn)).toEqual([]);
-  };
-  const notes = [textOf(TEXT_LIMITS.note, "\n"), textOf(TEXT_LIMITS.note)];
-  fc.assert(fc.property(fc.oneof(...notes), textOf(TEXT_LIMITS.nickname), fc.nat(400), isLegible), {
+  const notes = fc.oneof(
+    ...[textOf(TEXT_LIMITS.note, "\n"), textOf(TEXT_LIMITS.note)].map((texts) =>
+      texts.map((text) => ({ kind: "text", text })),
+    ),
+    textOf(TEXT_LIMITS.photoCaption).map((caption) => ({ kind: "photo", caption })),
+  );
+  const isLegible = (note, name, daysOld, locale) =>
+    expectLegible(noteFaces(noteTemplates(name, false, locale), [note], locale, daysOld));
+  fc.assert(fc.property(notes, textOf(TEXT_LIMITS.nickname), fc.nat(400), languages, isLegible), {
     ...RUNS,
-    examples: NOTES.map((text) => [text, "Alex", 0]),
+    examples: NOTES.map((text) => [{ kind: "text", text }, "Alex", 0, "en"]),
   });
+});
+
+/** Between them, these show every message that a Counter or a Countdown has. */
+const EVERY_WORDING = [
+  ...["days", "ymd"].flatMap((countFormat) => [
+    ...OFFERED_LABELS.map((label) => ({ days: 21_538, counter: { label, countFormat } })),
+    { days: 99, title: "Rio", daysAhead: -4000, counter: { label: "Us", countFormat } },
+  ]),
+  ...[184, 416, 3652, 21_000].flatMap((days) => [{ days }, { days: days - 12, kind: "countdown" }]),
+  ...[0, 171].map((daysAhead) => ({ days: 847, title: "Rio", daysAhead })),
+];
+
+it.each(LANGUAGES)("every style shows the app's own words whole in %s", (locale) => {
+  // The Lock Screen's words are set alike in every style.
+  const sizesOf = (style) => (style === "classic" ? SIZES : PHOTO_SIZES);
+  const inStyle = (style) =>
+    EVERY_WORDING.flatMap((each) => facesOf({ ...each, uris: [], locale }, style, sizesOf(style)));
+  expectWhole(Object.keys(STYLES).flatMap(inStyle));
+  expectWhole(SIZES.map((size) => openAppFace(size, "/", locale)));
+});
+
+it.each(LANGUAGES)("Notes shows the app's own words whole in %s", (locale) => {
+  const templates = noteTemplates("", false, locale);
+  const text = { kind: "text", text: "Hi" };
+  expectWhole([
+    ...noteFaces(noteTemplates(null, false, locale), [], locale),
+    ...noteFaces(noteTemplates("", true, locale), [text], locale),
+    ...["tug", "drawing", "photo"].flatMap((kind) => noteFaces(templates, [{ kind }], locale)),
+    ...NOTE_AGES.flatMap(({ days }) => noteFaces(templates, [text], locale, days)),
+  ]);
 });

@@ -1,7 +1,7 @@
 import { splitCharacters } from "@sincewe/protocol/text";
 
 import FONT_METRICS from "./fontMetrics.json";
-import { type DrawnFont, type FontName, SYSTEM_FONT } from "../fonts";
+import { type DrawnFont, FALLBACKS, type FontName, isSystemFont, SYSTEM_FONT } from "../fonts";
 
 /** In ems. `above` and `below` are how far the ink reaches from the baseline. */
 interface Extent {
@@ -20,10 +20,12 @@ export interface Character extends Extent {
 const UNITS_PER_EM = 1000;
 /** Room for kerning and for rounding to pixels. */
 const SLACK = 1.02;
+/** The phone's font is measured in one weight. Its bold is at most this much wider. */
+const BOLD_WIDENING = 1.15;
 
-export const IDEOGRAPH = /[\u2e80-\u9fff\uf900-\ufaff\uff00-\uffef]/;
+export const IDEOGRAPH = /[\u2e80-\u312f\u3190-\u9fff\ud840-\ud8bf\uf900-\ufaff\uff00-\uffef]/;
 export const EMOJI = /[\u20e3\u2190-\u2bff\ufe0f\ud83c-\ud83e]/;
-const HANGUL = /[\uac00-\ud7af]/;
+const HANGUL = /[\u3130-\u318f\uac00-\ud7af]/;
 /** What looks the same whichever font a text is in: spaces, unseen marks and emoji. */
 const FONTLESS = new RegExp(`^[\\s\\u200b-\\u200f]+$|${EMOJI.source}`);
 
@@ -43,7 +45,7 @@ export function measureInOneFont(
   const characters = splitCharacters(text);
   const held = FONT_METRICS[wanted].characters;
   const hasAll = characters.every((each) => FONTLESS.test(each) || held.includes(composed(each)));
-  const font = hasAll ? wanted : SYSTEM_FONT;
+  const font = hasAll ? wanted : FALLBACKS[wanted];
   return { font, text: measureEach(characters, font) };
 }
 
@@ -69,12 +71,16 @@ export function heightOf(
   font: DrawnFont,
   part: "ascent" | "descent" | "digitHeight" | "xHeight",
 ): number {
-  return FONT_METRICS[font][part] / UNITS_PER_EM;
+  return metricsOf(font)[part] / UNITS_PER_EM;
 }
 
 /** The font size at which digits stand this many points tall. */
 export function sizeForDigits(font: FontName, height: number): number {
   return height / heightOf(font, "digitHeight");
+}
+
+function metricsOf(font: DrawnFont): (typeof FONT_METRICS)[FontName] {
+  return FONT_METRICS[isSystemFont(font) ? SYSTEM_FONT : font];
 }
 
 /** Some keyboards type a letter and its accent apart. */
@@ -83,10 +89,13 @@ function composed(character: string): string {
 }
 
 function extentOf(character: string, font: DrawnFont): Extent {
-  const { characters, advances, tops, bottoms } = FONT_METRICS[font];
+  const { characters, advances, tops, bottoms } = metricsOf(font);
   const index = characters.indexOf(character);
   const inEms = (units: number[]): number => (units[index] ?? 0) / UNITS_PER_EM;
-  if (index >= 0) return { width: inEms(advances), above: inEms(tops), below: inEms(bottoms) };
+  if (index >= 0) {
+    const width = inEms(advances) * (font === "System-Bold" ? BOLD_WIDENING : 1);
+    return { width, above: inEms(tops), below: inEms(bottoms) };
+  }
   if (EMOJI.test(character)) return UNMEASURED.emoji;
   if (IDEOGRAPH.test(character) || HANGUL.test(character)) return UNMEASURED.ideograph;
   if (FONTLESS.test(character)) return UNMEASURED.space;

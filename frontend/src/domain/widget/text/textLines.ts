@@ -15,7 +15,7 @@ export interface TextLine {
   baseline: number;
 }
 
-/** Follows the fit that the slots carry. A text with none, as on a card or in an older file, is fitted here. */
+/** Follows the fit that the slots carry. A text with none, as in an older file, is fitted here. */
 export function textLines(layer: TextLayer, slots: Slots): TextLine[] {
   const text = fillSlots(layer.text, slots);
   const carried = layer.fit && slots[layer.fit];
