@@ -1,12 +1,12 @@
 import { translators } from "@sincewe/protocol/translate";
 
-import de from "./de.json";
-import es from "./es.json";
-import fr from "./fr.json";
-import ja from "./ja.json";
-import ko from "./ko.json";
-import ptBR from "./pt-BR.json";
-import zhHans from "./zh-Hans.json";
+import de from "./de.json" with { type: "json" };
+import es from "./es.json" with { type: "json" };
+import fr from "./fr.json" with { type: "json" };
+import ja from "./ja.json" with { type: "json" };
+import ko from "./ko.json" with { type: "json" };
+import ptBR from "./pt-BR.json" with { type: "json" };
+import zhHans from "./zh-Hans.json" with { type: "json" };
 
 export const translator = translators({
   de: () => de,
