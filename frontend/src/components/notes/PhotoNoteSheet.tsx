@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
 import { photoCaptionRule } from "@/domain/notes/rules";
@@ -12,10 +11,10 @@ import { selectOpeningDay } from "@/store/notes/selectors";
 import { sendPickedPhoto } from "@/store/notes/sendDraft";
 import { openPhoneSettings } from "@/store/phone/openPhoneSettings";
 import { selectLocale } from "@/store/phone/slice";
-import { colors, radii, space } from "@/theme";
 
 import { PhotoAccessBanner } from "../photos/PhotoAccessBanner";
-import { Banner, Button, IconButton, Sheet, Text, TextField } from "../ui";
+import { Banner, Button, Sheet, Text, TextField } from "../ui";
+import { PhotoPreview } from "./PhotoPreview";
 import type { PhotoNote } from "./usePhotoNote";
 
 interface Props {
@@ -26,9 +25,6 @@ interface Props {
   onChangeCaption: (caption: string) => void;
   onClose: () => void;
 }
-
-/** Of the window's height, which leaves the caption in view on the smallest phone. */
-const PREVIEW_SHARE = 0.36;
 
 export function PhotoNoteSheet({
   note,
@@ -42,7 +38,6 @@ export function PhotoNoteSheet({
   const dispatch = useAppDispatch();
   const opensOn = useAppSelector(selectOpeningDay);
   const locale = useAppSelector(selectLocale);
-  const height = useWindowDimensions().height * PREVIEW_SHARE;
   const { run, busy } = useCommand();
   const fits = photoCaptionRule.isValidSync(caption);
 
@@ -81,7 +76,6 @@ export function PhotoNoteSheet({
       />
     </>
   );
-  const retake = { variant: "overPhoto", tone: "white", disabled: busy || note.busy } as const;
 
   return (
     <Sheet
@@ -103,28 +97,7 @@ export function PhotoNoteSheet({
       )}
       {photo && (
         <>
-          <View>
-            <Image
-              aria-label={t("The photo you picked")}
-              source={{ uri: photo.uri }}
-              resizeMode="contain"
-              style={[styles.preview, { height }]}
-            />
-            <View style={styles.retake}>
-              <IconButton
-                {...retake}
-                icon="camera"
-                label={t("Take another photo")}
-                onPress={() => choose("camera")}
-              />
-              <IconButton
-                {...retake}
-                icon="photo"
-                label={t("Pick another photo")}
-                onPress={() => choose("photoLibrary")}
-              />
-            </View>
-          </View>
+          <PhotoPreview photo={photo} disabled={busy || note.busy} onReplace={choose} />
           {opensOn && (
             <Text tone="accent" center>
               {t("It opens on {date}.|a sealed note", { date: formatDay(opensOn, locale) })}
@@ -135,13 +108,3 @@ export function PhotoNoteSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { width: "100%", borderRadius: radii.card, backgroundColor: colors.ground },
-  retake: {
-    position: "absolute",
-    top: space.sm,
-    right: space.sm,
-    gap: space.sm,
-  },
-});
