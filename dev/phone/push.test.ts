@@ -11,10 +11,12 @@ import { createWorld } from "../testing";
 
 const newNote = () => ({ noteId: randomUUID(), sealed: "c2VhbGVk" });
 
+/** The phone holds an open invite, since one with nobody to hear from unregisters at each launch. */
 async function registered(options) {
-  const world = await createWorld();
+  const world = await createWorld({ memoryInvites: true });
   const sender = await world.phone();
-  const phone = await world.phone({ notifications: "granted", ...options });
+  const phone = await world.phone({ notifications: "granted", counter: {}, ...options });
+  await phone.invite("Alex");
   await world.settle();
   const token = await phone.services.push.register();
   async function push(fields) {
@@ -82,8 +84,7 @@ test.each([undefined, newNote()])("an alert that won't open makes no sound (%#)"
 });
 
 test("a member's record takes the token of UnifiedPush's longest endpoint", async () => {
-  const counter = { startDate: "2024-02-14" };
-  const { phone, token } = await registered({ platform: "android", counter });
+  const { phone, token } = await registered({ platform: "android" });
   const { endpoint, keys } = readSubscription(token);
   const pushToken = subscriptionToken({ endpoint: endpoint.padEnd(1000, "x"), keys });
   await phone.dispatch(editSelf({ pushToken }));
