@@ -1,6 +1,6 @@
 import { basename } from "node:path";
 
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
 import { jsonToBytes } from "@/domain/bytes";
 import { type Day, instantAt, plusDays } from "@/domain/calendar";
@@ -11,21 +11,27 @@ import { fillSlots, visibleLayers } from "@/domain/widget/slots";
 import { STYLES } from "@/domain/widget/styles";
 import { textLines } from "@/domain/widget/text/textLines";
 import { sendDrawing, sendPhoto, sendText, sendTug, unsendNote } from "@/store/notes/send";
-import { editPreferences } from "@/store/records/thunks";
+import { editPreferences, editSelf } from "@/store/records/thunks";
 import { unseal } from "@/store/sealing";
 import type { Thunk } from "@/store/types";
 import { readFace } from "@/store/widgets/readFaces";
 
 import { type Answer, type Ask, type Question, SwiftBuild } from "./swift/SwiftBuild";
 import { createPhone } from "../../dev/testing";
+import { firstReleasePush } from "../../dev/testing/firstReleasePush";
 import { FIRST_RELEASE_DAY, putFirstReleaseWidgets } from "../../dev/testing/firstReleaseWidgets";
 import { createCouple, pickedPhoto, SQUIGGLE, storedNotes } from "../../dev/testing/notes";
 import type { TestPhone } from "../../dev/testing/TestPhone";
 import { builtInFaces } from "../../frontend/plugins/builtInFaces";
 
+vi.mock("@/locales/ko.json", async () => ({
+  default: (await import("../../dev/testing/markedCatalogue")).markedCatalogue("한 "),
+}));
+
 const SIZES = [...PHOTO_SIZES, ...LOCK_SIZES];
 const NOTE_SIZES = [...HOME_SIZES, "rectangular"] as const;
 const NOON = 12 * 60;
+const ANY_FACE = { kind: "notes", size: "small", now: 0, timeZone: "UTC" } as const;
 
 let swiftBuild: SwiftBuild;
 beforeAll(async () => {
@@ -178,6 +184,15 @@ test("the first release's files still draw", async () => {
 });
 
 describe("notes", () => {
+  /** Opened with the key that the receiver keeps for its extension. */
+  async function lastPush(sender: TestPhone, receiver: TestPhone): Promise<Question["push"]> {
+    const key = JSON.parse(String(receiver.inspect().keychain[EXTENSION_KEY_ITEM])) as ExtensionKey;
+    const { noteId = "", sealed = "" } = sender.inspect().pushesSent.at(-1)?.note ?? {};
+    const under = { ...key, name: pushCardName(noteId) };
+    const card = await unseal(sender.services.cipher, under, Buffer.from(sealed, "base64"));
+    return { noteId, card: Buffer.from(card).toString() };
+  }
+
   test("tells a note's age on any later day", async () => {
     const { alex, sam, wait } = await createCouple();
     await alex.dispatch(sendText("Hello"));
@@ -214,19 +229,13 @@ describe("notes", () => {
     await wait(1);
     sam.close();
     const ask = await swiftBuild.container(sam.hardware.widgetFiles);
-    const key = JSON.parse(String(sam.inspect().keychain[EXTENSION_KEY_ITEM])) as ExtensionKey;
 
     async function after(step: Thunk): Promise<string | undefined> {
       await alex.dispatch(step);
       await wait(1);
-      const { noteId = "", sealed = "" } = alex.inspect().pushesSent.at(-1)?.note ?? {};
-      const under = { ...key, name: pushCardName(noteId) };
-      const card = await unseal(alex.services.cipher, under, Buffer.from(sealed, "base64"));
-      return agreed(sam, {
-        kind: "notes",
-        ask,
-        push: { noteId, card: Buffer.from(card).toString() },
-      });
+      const push = await lastPush(alex, sam);
+      await ask({ ...ANY_FACE, timeZone: sam.inspect().timeZone, push });
+      return agreed(sam, { kind: "notes", ask });
     }
 
     expect(await after(sendText('First / "quoted" 💞'))).toContain('First / "quoted" 💞');
@@ -234,5 +243,44 @@ describe("notes", () => {
     expect(await after(unsendNote(first!))).toContain("lands here");
     expect(await after(sendText("Second"))).toContain("Second");
     expect(await after(sendTug())).toContain(". Note from Alex: Second");
+  });
+
+  test("words each push in the receiver's language", async () => {
+    const { alex, sam, wait } = await createCouple({}, { locale: "ko-KR" });
+    await wait(1);
+    sam.close();
+    const ask = await swiftBuild.container(sam.hardware.widgetFiles);
+
+    async function alertFor(step: Thunk): Promise<string[] | undefined> {
+      await alex.dispatch(step);
+      await wait(1);
+      const [answer] = await ask({ ...ANY_FACE, push: await lastPush(alex, sam) });
+      expect(answer?.alert?.at(-1)).toBe("한 Your partner left you a note.");
+      return answer?.alert?.slice(0, -1);
+    }
+
+    const photo = sendPhoto(await pickedPhoto(alex), null, "{caption} 💞");
+    expect(await alertFor(photo)).toEqual([
+      "Alex",
+      "한 Photo: {caption} 💞",
+      "한 Sent you a photo",
+    ]);
+    expect(await alertFor(sendText("Hi"))).toEqual(["Alex", "Hi", "한 Left you a note"]);
+    expect(await alertFor(firstReleasePush())).toEqual([
+      "Alex",
+      "Thinking of you",
+      "Thinking of you",
+    ]);
+    for (const size of NOTE_SIZES) {
+      expect(await agreed(sam, { kind: "notes", size, ask })).toBe(
+        "한 Thinking of you. 한 Note from Alex: Hi",
+      );
+    }
+    await alex.dispatch(editSelf({ nickname: "" }));
+    expect(await alertFor(sendTug())).toEqual([
+      "한 Your partner",
+      "한 Thinking of you",
+      "한 Thinking of you",
+    ]);
   });
 });

@@ -27,6 +27,8 @@ export interface Answer extends Partial<Face> {
   at: Instant;
   label?: string;
   lines?: TextLine[];
+  /** For a push: its title, body and hidden body, and the body if it hadn't opened. */
+  alert?: string[];
 }
 
 export type Files = ReadonlyMap<string, Bytes>;
