@@ -1,5 +1,5 @@
 import { expect, test } from "./support";
-import { expectNotesWidget, phonesOnNotes, writeNote } from "./support/notes";
+import { expectNotesWidget, noteRow, phonesOnNotes, writeNote } from "./support/notes";
 
 for (const platform of ["ios", "android"] as const) {
   test(`a text reaches a closed ${platform} phone past a full cloud`, async ({ world }) => {
@@ -27,3 +27,19 @@ for (const platform of ["ios", "android"] as const) {
     ).toBeVisible();
   });
 }
+
+test("a tap on one alert clears the others, though their notes reach the thread after it", async ({
+  world,
+}) => {
+  const { alex, sam } = await phonesOnNotes(world);
+  await writeNote(alex, "Seen");
+  await expect(noteRow(sam, "Alex: Seen")).toBeVisible();
+  await sam.show("lock");
+  const alerts = async () => (await sam.inspect()).alerts;
+  for (const text of ["One", "Two"]) await writeNote(alex, text);
+  await expect.poll(alerts).toHaveLength(2);
+
+  await sam.tapAlert();
+  await expect(noteRow(sam, "Alex: One")).toBeVisible();
+  await expect.poll(alerts).toEqual([]);
+});

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import type { DeliveryTrouble } from "@/store/notes/delivery/trouble";
-import { selectPartnerNickname } from "@/store/notes/selectors";
+import { selectPartnerName } from "@/store/notes/selectors";
+import type { DeliveryTrouble } from "@/store/sync/deliveryTrouble";
 
 import { PausedBanner } from "../sharing/PausedBanner";
 import { useSyncWords } from "../sync/useSyncWords";
@@ -16,7 +16,7 @@ interface Props {
 /** Says why a note isn't reaching the partner. */
 export function DeliveryBanner({ trouble }: Props): ReactNode {
   const t = useTranslate();
-  const name = useAppSelector(selectPartnerNickname);
+  const name = useAppSelector(selectPartnerName);
   const { icon, brief, detail } = useSyncWords();
   switch (trouble) {
     case "offline":
@@ -37,11 +37,7 @@ export function DeliveryBanner({ trouble }: Props): ReactNode {
         <Banner
           kind="warning"
           icon="bell"
-          title={
-            name
-              ? t("Can't notify {name} just now", { name })
-              : t("Can't notify your partner just now")
-          }
+          title={t("Can't notify {name} just now", { name })}
           message={t("SinceWe keeps trying. They may not see your note until they open the app.")}
         />
       );

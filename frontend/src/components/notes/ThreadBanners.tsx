@@ -7,15 +7,15 @@ import type { Note } from "@/domain/notes/note";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { selectDeliveryTrouble } from "@/store/notes/delivery/trouble";
 import {
   selectBuriedNote,
   selectHasDamagedNotes,
   selectIsUnsending,
 } from "@/store/notes/selectors";
 import { notesChanged } from "@/store/notes/slice";
-import { dismissNoteAlerts } from "@/store/notes/widget/alerts";
+import { dismissNoteAlerts, selectAlertedNotes } from "@/store/notes/widget/alerts";
 import { selectIsOnScreen, selectLocale } from "@/store/phone/slice";
+import { selectDeliveryTrouble } from "@/store/sync/deliveryTrouble";
 import { space } from "@/theme";
 
 import { Banner, Button } from "../ui";
@@ -33,14 +33,17 @@ export function ThreadBanners({ onOpen }: Props): ReactNode {
   const trouble = useAppSelector(selectDeliveryTrouble);
   const unsending = useAppSelector(selectIsUnsending);
   const isOnScreen = useAppSelector(selectIsOnScreen);
+  const alerted = useAppSelector(selectAlertedNotes);
   const dispatch = useAppDispatch();
   const { log } = useServices();
 
   useFocusEffect(
     useCallback(() => {
       if (isOnScreen)
-        dispatch(dismissNoteAlerts()).catch((error) => log.error("Clearing alerts failed", error));
-    }, [isOnScreen, dispatch, log]),
+        dispatch(dismissNoteAlerts(alerted)).catch((error) =>
+          log.error("Clearing alerts failed", error),
+        );
+    }, [isOnScreen, alerted, dispatch, log]),
   );
 
   function open(note: Note): void {

@@ -12,7 +12,6 @@ import { statesOn, storedNotes, wordsOn } from "../../../../dev/testing/notes";
 import { replacePhone, syncAll } from "../../../../dev/testing/pair";
 import { previewCounter } from "../lifecycle/counters";
 import { restoreFromCloud } from "../lifecycle/restore";
-import { selectDeliveryTrouble } from "../notes/delivery/trouble";
 import { selectMediaNotesLeft } from "../notes/selectors";
 import { sendText } from "../notes/send";
 import {
@@ -24,6 +23,7 @@ import {
 } from "../records/selectors";
 import { currentStorage } from "../records/thunks";
 import { selectKeyring, selectPairing, selectParting } from "../sharing/selectors";
+import { selectDeliveryTrouble } from "../sync/deliveryTrouble";
 import { selectSyncOutcome } from "../sync/slice";
 
 // Phones and clouds in the world hold these fixtures' format. A release that fails here has lost their data.

@@ -12,7 +12,7 @@ import {
 } from "../selectors";
 import { sendText, sendTug, unsendNote } from "../send";
 import { notesChanged } from "../slice";
-import { dismissNoteAlerts } from "../widget/alerts";
+import { dismissNoteAlerts, selectAlertedNotes } from "../widget/alerts";
 
 describe.each(["ios", "android"])("a closed %s phone", (platform) => {
   async function withSamClosed(sams) {
@@ -91,7 +91,7 @@ describe.each(["ios", "android"])("a closed %s phone", (platform) => {
 
     await sam.open();
     await wait(1);
-    await sam.dispatch(dismissNoteAlerts());
+    await sam.dispatch(dismissNoteAlerts(sam.select(selectAlertedNotes)));
     sam.dispatch(notesChanged({ openedId: sam.select(selectBuriedNote).id }));
     await wait(0);
     await sam.restart();

@@ -68,10 +68,10 @@ test("the gap between wake-ups, and one that is owed, outlast a restart", async 
     await wait(1);
   }
   expect(wakeUps(alex)).toBe(1);
-  for (const _ of ["owed", "owed no more"]) {
+  for (const stage of ["owed", "owed no more"]) {
     world.moveClock({ minutes: 30 });
     await wait(1);
-    expect(wakeUps(alex)).toBe(2);
+    expect(wakeUps(alex), stage).toBe(2);
   }
 });
 

@@ -1,15 +1,20 @@
 import { createSelector } from "@reduxjs/toolkit";
+import isEqual from "fast-deep-equal";
 
+import type { NoteRef } from "@/domain/notes/note";
 import { ANNOUNCEMENTS } from "@/domain/notes/words";
 import { translator } from "@/locales";
 import type { ScheduledAlert } from "@/services/Notifications";
 
 import { selectLocale } from "../../phone/slice";
+import { selectPartnerId } from "../../sharing/selectors";
 import type { Thunk } from "../../types";
 import { selectPartnerName, selectThread } from "../selectors";
-import { SCREENFUL_OF_NOTES, selectDatedNotes } from "../slice";
+import { selectDatedNotes } from "../slice";
 
 export const OPENING_MINUTE = 9 * 60;
+/** As many as Android keeps for one app. */
+const MOST_ALERTS = 50;
 
 /** One alert on the morning that each of the partner's notes opens. */
 export const selectOpeningAlerts = createSelector(
@@ -23,12 +28,18 @@ export const selectOpeningAlerts = createSelector(
   },
 );
 
-export function dismissNoteAlerts(): Thunk {
-  return async (_, getState, { notifications }) => {
-    const notes = [
-      ...selectThread(getState()).slice(-SCREENFUL_OF_NOTES),
-      ...selectDatedNotes(getState()),
-    ];
+/** The notes whose alerts may still be showing. */
+export const selectAlertedNotes = createSelector(
+  [selectThread, selectDatedNotes, selectPartnerId],
+  (thread, dated, partner) => [
+    ...thread.filter(({ author }) => author === partner).slice(-MOST_ALERTS),
+    ...dated,
+  ],
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
+);
+
+export function dismissNoteAlerts(notes: readonly NoteRef[]): Thunk {
+  return async (_, __, { notifications }) => {
     await Promise.all(notes.map(({ id }) => notifications.dismiss(id)));
   };
 }

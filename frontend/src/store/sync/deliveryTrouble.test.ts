@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 
-import { createCouple, statesOn } from "../../../../../dev/testing/notes";
-import { selectChannel } from "../../sharing/selectors";
-import { syncNow } from "../../sync/syncNow";
-import { selectPartnerTakesPushes } from "../selectors";
-import { sendText } from "../send";
-import { selectDeliveryTrouble } from "./trouble";
+import { selectDeliveryTrouble } from "./deliveryTrouble";
+import { syncNow } from "./syncNow";
+import { createCouple, statesOn } from "../../../../dev/testing/notes";
+import { selectPartnerTakesPushes } from "../notes/selectors";
+import { sendText } from "../notes/send";
+import { selectChannel } from "../sharing/selectors";
 
 const WELL = { online: true, cloud: "on", pushOutcome: "sent" };
 

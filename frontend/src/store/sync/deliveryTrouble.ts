@@ -2,12 +2,12 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { hasLeft } from "@/domain/notes/delivery";
 
-import { selectIsOnline } from "../../phone/slice";
-import { selectIsOnOtherAccount, selectPairing } from "../../sharing/selectors";
-import { selectSyncOutcome } from "../../sync/slice";
-import type { State } from "../../types";
-import { selectPendingEntries, selectUnpushedEntries } from "../selectors";
-import { selectAttempts, selectTries } from "../slice";
+import { selectSyncOutcome } from "./slice";
+import { selectPendingEntries, selectUnpushedEntries } from "../notes/selectors";
+import { selectAttempts, selectTries } from "../notes/slice";
+import { selectIsOnline } from "../phone/slice";
+import { selectIsOnOtherAccount, selectPairing } from "../sharing/selectors";
+import type { State } from "../types";
 
 export type DeliveryTrouble = "offline" | "cloud" | "paused" | "partner_outdated" | "push";
 
