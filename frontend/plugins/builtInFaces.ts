@@ -38,8 +38,9 @@ export function builtInFaces(
     atEach((size) => previewOf(lookFor(kind, look, DEFAULT_WIDGET), day, size, []).face);
   const openApp = (kind: WidgetKind): Faces =>
     atEach((size) => openAppFace(size, WIDGET_ROUTES[kind], locale));
+  const partner = t("Your partner|in place of a name, under a sample note");
   const text = t("Miss you|a sample note");
-  const { designs, slots } = noteTemplates("", false, locale);
+  const { designs, slots } = noteTemplates(partner, false, locale);
   const note = { design: designs.text, slots: { ...slots, ...fitted({ text }) } };
   return {
     counter: { sample: counting("counter"), openApp: openApp("counter") },

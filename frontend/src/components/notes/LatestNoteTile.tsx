@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { previewOf } from "@/domain/notes/words";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { selectPair, selectPartnerNickname } from "@/store/notes/selectors";
+import { selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { selectFeaturedNote } from "@/store/notes/slice";
 import { selectUnreadNote } from "@/store/unread/selectors";
 import { radii } from "@/theme";
@@ -20,7 +20,7 @@ export function LatestNoteTile(): ReactNode {
   const t = useTranslate();
   const note = useAppSelector(selectFeaturedNote);
   const sharing = useAppSelector(selectPair) !== null;
-  const name = useAppSelector(selectPartnerNickname);
+  const name = useAppSelector(selectPartnerName);
   const isUnread = useAppSelector(selectUnreadNote) !== null;
 
   // An unread note has a card of its own, further up.
@@ -42,14 +42,10 @@ export function LatestNoteTile(): ReactNode {
   const preview = previewOf(note, t);
   return (
     <Tile
-      aria-label={
-        name
-          ? t("Latest note from {name}: {preview}", { name, preview })
-          : t("Latest note from your partner: {preview}", { preview })
-      }
+      aria-label={t("Latest note from {name}: {preview}", { name, preview })}
       eyebrow={t("Notes")}
       icon="note"
-      detail={name ? t("From {name}|who sent a note", { name }) : t("From your partner")}
+      detail={t("From {name}|who sent a note", { name })}
       onPress={openThread}
     >
       {note.text ? (

@@ -6,7 +6,7 @@ import { useCommand } from "@/hooks/useCommand";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
-import { selectHasNotes, selectPair, selectPartnerNickname } from "@/store/notes/selectors";
+import { selectHasNotes, selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { selectNotesStatus } from "@/store/notes/slice";
 import { openNotes } from "@/store/notes/thread";
 
@@ -18,7 +18,7 @@ export function NotesScreen(): ReactNode {
   const t = useTranslate();
   const status = useAppSelector(selectNotesStatus);
   const sharing = useAppSelector(selectPair) !== null;
-  const name = useAppSelector(selectPartnerNickname);
+  const name = useAppSelector(selectPartnerName);
   const hasNotes = useAppSelector(selectHasNotes);
   const { run, busy } = useCommand();
   const share = { label: t("Share with your partner"), onPress: () => router.navigate("/share") };
@@ -72,11 +72,7 @@ export function NotesScreen(): ReactNode {
       {sharing ? (
         <EmptyState
           title={t("Leave the first note")}
-          message={
-            name
-              ? t("{name} will find it on the Notes widget.|your note", { name })
-              : t("Your partner will find it on the Notes widget.|your note")
-          }
+          message={t("{name} will find it on the Notes widget.|your note", { name })}
         />
       ) : (
         <EmptyState

@@ -5,7 +5,7 @@ import { useCommand } from "@/hooks/useCommand";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { msg } from "@/locales";
-import { selectPair, selectPartnerNickname } from "@/store/notes/selectors";
+import { selectPair, selectPartnerName } from "@/store/notes/selectors";
 import { sendTug } from "@/store/notes/send";
 import { showNotice } from "@/store/notices/thunks";
 import { colors, sizes, space } from "@/theme";
@@ -21,16 +21,14 @@ export function TugButton(): ReactNode {
   const t = useTranslate();
   const dispatch = useAppDispatch();
   const sharing = useAppSelector(selectPair) !== null;
-  const name = useAppSelector(selectPartnerNickname);
+  const name = useAppSelector(selectPartnerName);
   const { run, busy } = useCommand();
   const [justSent, markSent] = useMoment(COOLDOWN_MS);
   if (!sharing) return null;
 
   function confirm(): void {
     markSent();
-    const words = name
-      ? msg("{name} will know you're thinking of them.", { name })
-      : msg("Your partner will know you're thinking of them.");
+    const words = msg("{name} will know you're thinking of them.", { name });
     dispatch(showNotice("success", words));
   }
 

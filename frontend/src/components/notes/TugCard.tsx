@@ -7,7 +7,7 @@ import { MARK } from "@/constants/mark";
 import { useServices } from "@/hooks/useServices";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
-import { selectPartnerNickname } from "@/store/notes/selectors";
+import { selectPartnerName } from "@/store/notes/selectors";
 import { colors, radii, space, useAccent, withAlpha } from "@/theme";
 
 import { Strand, useEased } from "../ui";
@@ -31,10 +31,8 @@ export function TugCard({ onDone }: Props): ReactNode {
   const { haptics } = useServices();
   const { top } = useSafeAreaInsets();
   const { shape } = useAccent();
-  const name = useAppSelector(selectPartnerNickname);
-  const words = name
-    ? t("{name} is thinking of you", { name })
-    : t("Your partner is thinking of you");
+  const name = useAppSelector(selectPartnerName);
+  const words = t("{name} is thinking of you", { name });
   const [showing] = useMoment(SHOWS_MS, true);
   const opacity = useEased(showing ? 1 : 0, { from: 0, onArrive: () => showing || onDone() });
   const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.86, 1] });

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { msg } from "@/locales";
 import { selectIsLocked } from "@/store/lock/selectors";
-import { selectPartnerNickname } from "@/store/notes/selectors";
+import { selectPartnerName } from "@/store/notes/selectors";
 import { showNotice } from "@/store/notices/thunks";
 import { selectIsOnScreen } from "@/store/phone/slice";
 import { selectUnreadNote } from "@/store/unread/selectors";
@@ -19,7 +19,7 @@ export function NoteWatcher(): null {
   const path = usePathname();
   const unreadId = useAppSelector((state) => selectUnreadNote(state)?.id);
   const isInView = useAppSelector((state) => selectIsOnScreen(state) && !selectIsLocked(state));
-  const name = useAppSelector(selectPartnerNickname);
+  const name = useAppSelector(selectPartnerName);
 
   useEffect(() => {
     if (unreadId && isInView && path === NOTES) void dispatch(markNotesRead());
@@ -27,7 +27,7 @@ export function NoteWatcher(): null {
 
   const mention = useEffectEvent(() => {
     if (!isInView || path === HOME || path === NOTES) return;
-    const words = name ? msg("New note from {name}", { name }) : msg("New note from your partner");
+    const words = msg("New note from {name}", { name });
     dispatch(showNotice("info", words));
   });
   useEffect(() => {

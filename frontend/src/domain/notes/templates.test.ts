@@ -6,8 +6,8 @@ import { noteTemplates } from "./templates";
 import { decodeFit } from "../widget/text/TextFit";
 
 test.each(LANGUAGES)("in %s, none of the Notes widget's own words is cut short", (language) => {
-  const cut = ["", null]
-    .map((nickname) => noteTemplates(nickname, false, language))
+  const cut = ["Alex", null]
+    .map((partner) => noteTemplates(partner, false, language))
     .flatMap(({ slots, tug, ages }) => [slots, tug, ...ages.map((age) => age.slots)])
     .flatMap((slots) =>
       Object.keys(slots)

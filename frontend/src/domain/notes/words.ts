@@ -11,7 +11,7 @@ export const ANNOUNCEMENTS: Record<NoteKind, Message> = {
   unsent: msg("Unsent a note|under the partner's name: they took a note back"),
 };
 
-/** Stands where a nickname would stand alone, and never inside a sentence. */
+/** Pairing asks for a nickname, so this shows only where a record has been lost. */
 export const UNNAMED_PARTNER = msg("Your partner|in place of a name, at most 12 letters");
 
 export function captioned(caption: string): Message {

@@ -8,7 +8,7 @@ import { receiptByRelay, receiveByRelay } from "./delivery/inbox";
 import { publishPushToken, selectTakesPushes } from "./delivery/push";
 import { wireWakeUps } from "./delivery/wakePartner";
 import { lookForEarlierThread } from "./earlierThread";
-import { selectNextEntryId, selectPair, selectPartnerNickname } from "./selectors";
+import { selectNextEntryId, selectPair, selectPartnerName } from "./selectors";
 import {
   attemptEnded,
   attemptMade,
@@ -39,7 +39,7 @@ const WIDGET_INPUTS = [
   selectNotesRevision,
   selectImagesArrived,
   selectPair,
-  selectPartnerNickname,
+  selectPartnerName,
   selectHidesText,
   selectLocale,
   selectToday,

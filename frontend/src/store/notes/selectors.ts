@@ -99,13 +99,9 @@ export const selectPairThreads = createSelector(
   },
 );
 
-/** Empty if they gave none. A sentence then has a wording of its own. */
-export const selectPartnerNickname = (state: State): string => selectPartner(state)?.nickname ?? "";
-
-/** For where the name stands alone. */
 export function selectPartnerName(state: State): string {
   const t = translator(selectLocale(state));
-  return selectPartnerNickname(state) || t(UNNAMED_PARTNER);
+  return selectPartner(state)?.nickname || t(UNNAMED_PARTNER);
 }
 
 /** Null if the partner's phone takes no push. */

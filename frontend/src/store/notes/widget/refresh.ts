@@ -16,7 +16,7 @@ import { currentStorage } from "../../records/thunks";
 import type { State, Thunk } from "../../types";
 import { readWidgetFile, writeNewest } from "../../widgets/containerFiles";
 import { receiveNotes } from "../delivery/receive";
-import { selectPair, selectPairThreads, selectPartnerNickname, selectThread } from "../selectors";
+import { selectPair, selectPairThreads, selectPartnerName, selectThread } from "../selectors";
 import { notesChanged } from "../slice";
 
 const { receivedNotes, unsentNotes, noteImages, notes } = WIDGET_FOLDERS;
@@ -24,7 +24,7 @@ const NO_NOTES: Note[] = [];
 
 const selectNoteTemplates = createSelector(
   [
-    (state: State) => selectPair(state) && selectPartnerNickname(state),
+    (state: State) => selectPair(state) && selectPartnerName(state),
     (state: State) => selectPreferences(state).hideNoteText,
     selectLocale,
   ],
