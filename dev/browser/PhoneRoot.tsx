@@ -1,6 +1,14 @@
-import { lazy, memo, type ReactElement, Suspense, useSyncExternalStore } from "react";
+import {
+  lazy,
+  memo,
+  type ReactElement,
+  Suspense,
+  useLayoutEffect,
+  useSyncExternalStore,
+} from "react";
 
 import { App } from "@/App";
+import { chooseLocale } from "@sincewe/protocol/language";
 
 import type { BrowserPhone } from "./BrowserPhone";
 
@@ -13,6 +21,12 @@ export function PhoneRoot({ phone }: { phone: BrowserPhone }): ReactElement {
   const { subscribe, get } = phone.system;
   const services = useSyncExternalStore(subscribe, () => phone.appServices());
   const covered = useSyncExternalStore(subscribe, () => get().screen !== "app");
+  const locale = useSyncExternalStore(subscribe, () => get().locale);
+
+  // The browser picks Han glyphs, line breaks and a screen reader's voice by it, as a phone does.
+  useLayoutEffect(() => {
+    document.documentElement.lang = chooseLocale([locale]);
+  }, [locale]);
 
   return (
     <>

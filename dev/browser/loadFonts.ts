@@ -4,7 +4,8 @@ const files = require.context("../../frontend/assets/fonts", false, /\.ttf$/);
 export function loadFonts(): void {
   const rules = files.keys().map((file) => {
     const family = file.slice("./".length, -".ttf".length);
-    return `@font-face { font-family: "${family}"; src: url("${files<string>(file)}"); }`;
+    // The one file serves every weight, so that the browser never thickens it.
+    return `@font-face { font-family: "${family}"; font-weight: 1 1000; src: url("${files<string>(file)}"); }`;
   });
   document.head.append(
     Object.assign(document.createElement("style"), { textContent: rules.join("\n") }),

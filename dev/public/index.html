@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      /* An iPhone wraps Korean between words. */
+      :lang(ko) {
+        word-break: keep-all;
+      }
       /* As on a phone, a covered screen keeps its size and isn't drawn. */
       [aria-hidden="true"]:is([style*="display: none"], [style*="z-index: -1"]) {
         display: flex !important;

@@ -15,7 +15,7 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectLocale, selectToday } from "@/store/phone/slice";
 import { fonts } from "@/theme";
 
-import { Text } from "../ui";
+import { CJK_BOLD, Text } from "../ui";
 
 export type Counting = Pick<Counter, "startDate" | "countFormat" | "firstDayIsOne">;
 
@@ -67,7 +67,7 @@ export function CountText({ counter, width }: Props): ReactNode {
           <NativeText
             key={index}
             allowFontScaling={false}
-            style={{ fontSize: size * scale, letterSpacing: 0 }}
+            style={{ fontSize: size * scale, letterSpacing: 0, ...CJK_BOLD }}
           >
             {text}
           </NativeText>

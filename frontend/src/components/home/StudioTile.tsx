@@ -17,7 +17,7 @@ export function StudioTile(): ReactNode {
       onPress={() => router.navigate("/studio")}
     >
       <View aria-hidden>
-        <CounterPreview size="medium" width={112} />
+        <CounterPreview size="medium" width={100} />
       </View>
     </Tile>
   );

@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
   tiles: { gap: space.md },
   row: { flexDirection: "row" },
   wide: { flex: 3 },
-  narrow: { flex: 2, minWidth: 120 },
+  narrow: { flex: 2, minWidth: 134 },
 });

@@ -12,7 +12,7 @@ export function NicknameField(): ReactNode {
   return (
     <TextField
       label={t("Your name")}
-      placeholder={t("What your partner calls you")}
+      placeholder={t("What your partner calls you|placeholder, at most 26 letters")}
       value={value}
       error={touched ? error : undefined}
       limit={TEXT_LIMITS.nickname}

@@ -33,10 +33,19 @@ function useWords(): { title: string; detail: string } {
   }
   if (joining) {
     return {
-      title: t("Joining {name}", { name: joining.preview.nickname }),
+      title: t("Joining {name}|a narrow tile: no word over 11 letters", {
+        name: joining.preview.nickname,
+      }),
       detail: t("Not finished yet"),
     };
   }
-  if (invite) return { title: t("Your invite is open"), detail: t("Waiting for your partner") };
-  return { title: t("Invite your partner"), detail: t("One counter, two phones") };
+  if (invite)
+    return {
+      title: t("Your invite is open|a narrow tile: no word over 11 letters"),
+      detail: t("Waiting for your partner"),
+    };
+  return {
+    title: t("Invite your partner|a narrow tile: no word over 11 letters"),
+    detail: t("One counter, two phones"),
+  };
 }

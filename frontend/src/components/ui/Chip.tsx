@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
-import { colors, radii, sizes, space, useAccent, withAlpha } from "@/theme";
+import { colors, sizes, space, useAccent, withAlpha } from "@/theme";
 
 import { Icon } from "./Icon";
 import { type OptionProps, useSpokenOption } from "./Options";
@@ -44,7 +44,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.xs,
     paddingHorizontal: space.lg,
-    borderRadius: radii.pill,
+    paddingVertical: space.xs,
+    borderRadius: sizes.target / 2,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.input,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { colors, radii, sizes } from "@/theme";
+import { colors, radii, sizes, space } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -59,10 +59,17 @@ const styles = StyleSheet.create({
     borderRadius: sizes.target / 2,
     backgroundColor: colors.input,
   },
-  target: { flexGrow: 1, minWidth: sizes.target, minHeight: sizes.target, padding: 3 },
+  target: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    padding: 3,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
+    paddingHorizontal: space.xs,
     borderRadius: radii.pill,
   },
   chosen: { backgroundColor: colors.outline },

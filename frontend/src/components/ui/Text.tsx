@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useContext } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 
 import { MAX_TEXT_GROWTH, type TextVariant, typography } from "@/theme";
 
+import { cjkStyle, hasCjk } from "./cjk";
+import { LocaleContext } from "./LocaleContext";
 import { type Tone, useTone } from "./useTone";
 
 export interface TextProps extends NativeTextProps {
@@ -28,10 +30,15 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const color = useTone(tone);
+  const locale = useContext(LocaleContext);
+  const look = [styles[variant], { color }, center && styles.center, style];
+  const isCjk = [rest.children].flat().some((part) => typeof part === "string" && hasCjk(part));
   return (
     <NativeText
+      accessibilityLanguage={locale}
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={GROWTH[variant] ?? MAX_TEXT_GROWTH}
-      style={[styles[variant], { color }, center && styles.center, style]}
+      style={isCjk ? [look, cjkStyle(StyleSheet.flatten(look))] : look}
       {...rest}
     />
   );

@@ -1,10 +1,11 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useContext, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { colors, inputBox, MAX_TEXT_GROWTH, space, typography, useAccent } from "@/theme";
 import { characterCount } from "@sincewe/protocol/text";
 
 import { Field, type FieldProps } from "./Field";
+import { LocaleContext } from "./LocaleContext";
 import { Text } from "./Text";
 
 interface Props extends FieldProps, TextInputProps {
@@ -16,6 +17,7 @@ interface Props extends FieldProps, TextInputProps {
 
 export function TextField({ label, hint, error, limit, style, ...input }: Props): ReactNode {
   const accent = useAccent();
+  const locale = useContext(LocaleContext);
   const [focused, setFocused] = useState(false);
   const used = characterCount(input.value);
   const count = limit !== undefined && (
@@ -25,6 +27,7 @@ export function TextField({ label, hint, error, limit, style, ...input }: Props)
     <Field label={label} hint={hint} error={error} aside={count}>
       <TextInput
         aria-label={label}
+        accessibilityLanguage={locale}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_TEXT_GROWTH}
         placeholderTextColor={colors.muted}

@@ -20,14 +20,7 @@ export function Tile({ eyebrow, icon, title, detail, style, children, ...rest }:
   return (
     <Card style={[styles.tile, style]} {...rest}>
       <View style={styles.top}>
-        <Text
-          variant="eyebrow"
-          tone="secondary"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.85}
-          style={styles.eyebrow}
-        >
+        <Text variant="eyebrow" tone="secondary" style={styles.eyebrow}>
           {eyebrow}
         </Text>
         <Icon name={icon} size={18} tone="accent" />
@@ -35,13 +28,9 @@ export function Tile({ eyebrow, icon, title, detail, style, children, ...rest }:
       {children}
       {title || detail ? (
         <View>
-          {title ? (
-            <Text variant="strong" numberOfLines={3}>
-              {title}
-            </Text>
-          ) : null}
+          {title ? <Text variant="strong">{title}</Text> : null}
           {detail ? (
-            <Text variant="caption" tone="secondary" numberOfLines={2}>
+            <Text variant="caption" tone="secondary">
               {detail}
             </Text>
           ) : null}
@@ -53,6 +42,12 @@ export function Tile({ eyebrow, icon, title, detail, style, children, ...rest }:
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, minHeight: 132, justifyContent: "space-between", overflow: "hidden" },
-  top: { flexDirection: "row", justifyContent: "space-between", gap: space.xs },
+  // The icon moves above an eyebrow that needs the whole width.
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    justifyContent: "space-between",
+    gap: space.xs,
+  },
   eyebrow: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import ToastMessage, { type ToastConfig } from "react-native-toast-message";
 
+import { hasCjk } from "./cjk";
 import type { MessageKind } from "./messageLooks";
 import { ToastCard } from "./ToastCard";
 
@@ -11,7 +12,8 @@ interface Props {
 }
 
 const GLANCE_MS = 2500;
-const READING_MS_PER_CHARACTER = 45;
+/** A CJK character says as much as two or three letters. */
+const READING_MS = { letter: 45, cjk: 110 };
 
 function cardFor(kind: MessageKind): ToastConfig[string] {
   return function draw({ isVisible, text1 = "", hide }) {
@@ -25,10 +27,11 @@ const CONFIG = { info: cardFor("info"), success: cardFor("success"), error: card
 export function Toast({ message, onHidden }: Props): ReactNode {
   const hide = useEffectEvent(onHidden);
   useEffect(() => {
+    const perCharacter = hasCjk(message.text) ? READING_MS.cjk : READING_MS.letter;
     ToastMessage.show({
       type: message.tone,
       text1: message.text,
-      visibilityTime: GLANCE_MS + message.text.length * READING_MS_PER_CHARACTER,
+      visibilityTime: GLANCE_MS + message.text.length * perCharacter,
       onHide: () => hide(),
     });
   }, [message]);

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useContext, useMemo, useState } from "react";
 import {
   Animated,
   Pressable,
@@ -10,6 +10,7 @@ import {
 import { useServices } from "@/hooks/useServices";
 import { motion } from "@/theme";
 
+import { LocaleContext } from "./LocaleContext";
 import { useReducedMotion } from "./useReducedMotion";
 
 export interface TouchableProps extends Omit<
@@ -30,6 +31,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 /** Springs under the finger with a light haptic. Under Reduce Motion it only dims. */
 export function Touchable({ onPress, faded, style, ...rest }: TouchableProps): ReactNode {
   const { haptics } = useServices();
+  const locale = useContext(LocaleContext);
   const still = useReducedMotion();
   const [pressed] = useState(() => new Animated.Value(0));
 
@@ -50,6 +52,7 @@ export function Touchable({ onPress, faded, style, ...rest }: TouchableProps): R
   return (
     <AnimatedPressable
       role="button"
+      accessibilityLanguage={locale}
       onPressIn={() => springTo(1)}
       onPressOut={() => springTo(0)}
       onPress={() => {

@@ -5,6 +5,7 @@ export { type ButtonVariant, type ButtonProps, type Action, Button } from "./But
 export { Card } from "./Card";
 export { Chip } from "./Chip";
 export { ChoiceSheet, type Paragraphs } from "./ChoiceSheet";
+export { CJK_BOLD } from "./cjk";
 export { Covered, LockCoverContext } from "./Covered";
 export { DayField } from "./DayField";
 export { EmptyState } from "./EmptyState";
@@ -21,6 +22,7 @@ export type { IconName } from "./iconPaths";
 export { Knot } from "./Knot";
 export { LeaveGuard } from "./LeaveGuard";
 export { LinkRow } from "./LinkRow";
+export { LocaleContext } from "./LocaleContext";
 export { LockBadge } from "./LockBadge";
 export { Mark } from "./Mark";
 export { type OptionProps, Options, useSpokenOption } from "./Options";

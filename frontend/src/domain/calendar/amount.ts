@@ -8,13 +8,9 @@ const AMOUNTS = {
   month: msg("{count, plural, one {# month} other {# months}}|a length of time"),
   day: msg("{count, plural, one {# day} other {# days}}|a length of time"),
   hour: msg("{count, plural, one {# hour} other {# hours}}|a length of time"),
-  minute: msg("{count, plural, one {# minute} other {# minutes}}|a length of time"),
   photo: msg("{count, plural, one {# photo} other {# photos}}"),
   note: msg("{count, plural, one {# note} other {# notes}}"),
   date: msg("{count, plural, one {# date} other {# dates}}|days that the couple added"),
-  picture: msg("{count, plural, one {# picture} other {# pictures}}"),
-  file: msg("{count, plural, one {# file} other {# files}}"),
-  item: msg("{count, plural, one {# item} other {# items}}"),
 };
 
 const SHORT_AMOUNTS = {
