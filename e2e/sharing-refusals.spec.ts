@@ -62,5 +62,5 @@ test("a join whose answer is lost finishes by itself at the next launch", async 
   await sam.page.unrouteAll({ behavior: "wait" });
   await sam.open();
   await expect(sam.page.getByTestId("count")).toHaveText("99 days");
-  await expect(button(alex, /You and Sam/)).toBeVisible();
+  await expect(alex.page.getByText("You and Sam are connected")).toBeVisible();
 });

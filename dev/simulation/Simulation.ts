@@ -44,6 +44,9 @@ export interface Item {
 
 export interface Couple {
   people: [Person, Person];
+  inviteId: string;
+  /** When the invite was made. */
+  step: number;
   /** The first who was seen to end it. */
   leaver: Person | null;
   /** All who began a command that can end it. */

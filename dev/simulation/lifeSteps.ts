@@ -54,6 +54,8 @@ async function pairUp(
     const people: [Person, Person] = [inviter, joiner];
     simulation.couples.set(invite.channel.sharedId, {
       people,
+      inviteId: invite.ticket.id,
+      step: simulation.step,
       leaver: null,
       mayHaveLeft: new Set(),
       isCutOff: false,
@@ -73,8 +75,9 @@ function ending(command: (person: Person, simulation: Simulation) => unknown): S
   return (simulation, person) =>
     simulation.use(person.phone, async () => {
       const { phone } = person;
-      const couple = phone.select(selectJoining)
-        ? [...simulation.couples.values()].findLast(({ people }) => people[1] === person)
+      const joining = phone.select(selectJoining);
+      const couple = joining
+        ? [...simulation.couples.values()].find(({ inviteId }) => inviteId === joining.ticket.id)
         : simulation.couples.get(phone.select(selectChannel)?.sharedId ?? "");
       couple?.mayHaveLeft.add(person);
       await command(person, simulation);

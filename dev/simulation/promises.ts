@@ -14,7 +14,8 @@ import type { TestPhone } from "../testing/TestPhone";
 export function observe({ people }: Simulation): void {
   for (const person of people) {
     const { phone } = person;
-    if (!phone.inspect().appOpen) continue;
+    // With no counter, its storage holds at most the remains of a delete that was cut short.
+    if (!phone.inspect().appOpen || !phone.select(selectCounter)) continue;
     const held = marksOn(phone);
     for (const mark of held) person.kept.add(mark);
     const { status } = phone.select(selectSyncOutcome);
@@ -123,11 +124,13 @@ async function expectTruthOnScreen(simulation: Simulation, person: Person): Prom
     const item = items.get(note.mark);
     const couple = couples.get(item?.sharedId ?? "");
     const reader = couple?.people.find((each) => each !== person);
-    if (item?.author !== person || !reader || couple?.isCutOff) continue;
+    if (item?.author !== person || !reader || !couple || couple.isCutOff) continue;
     const state = selectNoteState(phone.store.getState(), note);
     const hasParted = item.sharedId !== simulation.sharedIdOf(phone);
     expect(hasParted ? ["delivered", "abandoned"] : ["delivered"], promise).toContain(state);
-    if (state === "delivered" && !item.mayBeGone && reader.lostAt < item.step) {
+    // A replaced phone may take a note whose counter its owner has deleted on the new one.
+    const since = hasParted && reader.movedAt >= couple.step ? couple.step : item.step;
+    if (state === "delivered" && !item.mayBeGone && reader.lostAt < since) {
       expect(marksOn(reader.phone), promise).toContain(item.mark);
     }
   }

@@ -6,7 +6,7 @@ import type { Entry } from "@/domain/records/ledger";
 import { MAX_SEALED_EDIT_LENGTH } from "@sincewe/protocol/relay";
 
 import { replicaOf } from "../counters/CounterReplica";
-import { recordsEdited } from "../events";
+import { recordsEdited, syncRequested } from "../events";
 import { selectPair, selectPairThreads } from "../notes/selectors";
 import { selectStorageId } from "../records/selectors";
 import { relayHeard, selectIsInRoom } from "../relay/slice";
@@ -53,5 +53,6 @@ function receiveEdit(sealed: string): Thunk {
     const [storageId, threads] = [selectStorageId(state), selectPairThreads(state)];
     if (!storageId || !threads || selectPair(state)?.key !== pair.key) return;
     await dispatch(replicaOf(storageId, threads)).mergeRecords(entries, false);
+    dispatch(syncRequested());
   };
 }
