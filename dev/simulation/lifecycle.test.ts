@@ -3,6 +3,8 @@ import { createHash } from "node:crypto";
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 
+import { selectSyncOutcome } from "@/store/sync/slice";
+
 import { EVERYDAY_STEPS } from "./everydaySteps";
 import { answerCloudQuestions, LIFE_STEPS } from "./lifeSteps";
 import { expectCloudHoldsAll, expectPromisesKept, observe } from "./promises";
@@ -56,7 +58,8 @@ async function heal(simulation) {
     phone.onCloudCall = (method) => (writes += Number(/put|remove|close/.test(method)));
     phone.set({ online: true, cloud: "on" });
   }
-  for (let round = 0; writes > 0; round += 1) {
+  const isAsking = ({ phone }) => phone.select(selectSyncOutcome).status !== "synced";
+  for (let round = 0; writes > 0 || simulation.people.some(isAsking); round += 1) {
     expect(round, "Writes stop").toBeLessThan(10);
     writes = 0;
     for (const person of simulation.people) await answerCloudQuestions(simulation, person);

@@ -73,13 +73,21 @@ async function expectNothingFellBetween(
   { people }: Couple,
 ): Promise<void> {
   const promise = "Nothing falls between two phones";
+  // A memory's words can have left a phone that was lost before its photo followed.
+  const mayLackItsPhoto = (mark: string): boolean => {
+    const item = items.get(mark);
+    return item !== undefined && item.author.lostAt > item.step;
+  };
   const views = people.map(async ({ phone }) => {
     const { notes, photos, dates, memories } = await shownOn(phone);
     const ours = notes.filter(({ mark }) => items.get(mark)?.sharedId === sharedId);
     const remembered = memories.filter(({ text }) => items.get(text)?.sharedId === sharedId);
     return {
       counter: phone.select(selectCounter),
-      marks: [...ours, ...photos, ...dates, ...remembered].map(({ mark }) => mark),
+      marks: [
+        ...[...ours, ...photos, ...dates, ...remembered].map(({ mark }) => mark),
+        ...remembered.map(({ text }) => text).filter(mayLackItsPhoto),
+      ],
       hearts: Object.fromEntries(ours.map((note) => [note.mark, heartedBy(note)])),
     };
   });
