@@ -2,7 +2,9 @@ import { markPath, MIDDLE } from "./art";
 import type { Rect } from "../geometry";
 import { FONTS } from "../widget/fonts";
 import { box, line, stack, type Stacked, stroked, type TextOptions } from "../widget/layers";
-import type { Color, Layer, Template, TextLayer } from "../widget/scene";
+import type { Color, Layer, Slots, Template, TextLayer } from "../widget/scene";
+import { widthInEms } from "../widget/text/measure";
+import { textLines } from "../widget/text/textLines";
 
 /** 25 of a card's pixels are 9 points when it fills a phone's width. */
 export const LEGIBLE = { smallest: 25, mayBreakOnce: true } satisfies TextOptions;
@@ -32,6 +34,13 @@ export function bigCount(
 ): Layer[] {
   const shared = { ...LEGIBLE, align: "center", oneLine: true } as const;
   return stack(frame, shared, { text: "{number}", ...number }, { text: "{phrase}", ...phrase });
+}
+
+/** That of its longest line, once it is fitted. */
+export function widthOf(layer: TextLayer, slots: Slots = {}): number {
+  return Math.max(
+    ...textLines(layer, slots).map(({ text, font, size }) => widthInEms(text, font) * size),
+  );
 }
 
 export const CAPITALS = { font: FONTS.sansBold, tracking: 6 } satisfies TextOptions;

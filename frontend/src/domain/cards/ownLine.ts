@@ -1,11 +1,10 @@
 import { withAlpha } from "../color";
 import { panel } from "./art";
 import type { CardDesign } from "./card";
-import { LEGIBLE } from "./lettering";
+import { LEGIBLE, widthOf } from "./lettering";
 import { FONTS } from "../widget/fonts";
 import { box, centreOf, paragraph, turned } from "../widget/layers";
 import { PALETTE } from "../widget/palette";
-import { widthInEms } from "../widget/text/measure";
 import { textLines } from "../widget/text/textLines";
 
 const ROOM = { width: 560, height: 104 };
@@ -28,9 +27,8 @@ export function withOwnLine(design: CardDesign, ownLine: string): CardDesign {
   const [first, last] = [lines[0], lines.at(-1)];
   if (!first || !last) return design;
 
-  const width = Math.max(...lines.map(({ text, font, size }) => widthInEms(text, font) * size));
   const slip = around(
-    width + 2 * PADDING.across,
+    widthOf(words, { ownLine }) + 2 * PADDING.across,
     last.baseline - first.baseline + first.size + 2 * PADDING.down,
   );
   const layers = [

@@ -49,7 +49,7 @@ export function keepsakeCard({ shape, gradient: [ink] }: Accent): CardDesign {
           panel(box(517, 288, 46, 156), WOOD, 8),
           filled(box(538, 288, 4, 156), mixed(WOOD, PALETTE.ink, 0.25)),
           heart(540, 362, 70, ink),
-          hand("{line}", 1300, 132, { font: FONTS.hand }),
+          hand("{line}", 1288, 132, { font: FONTS.hand }),
           hand("{title}", 1388, 62, { font: FONTS.hand, color: ink }),
         ],
         TILT,

@@ -54,10 +54,10 @@ export function coverCard(
         SEAL,
       ),
       ...figures.flatMap(({ number, phrase }, index) => {
-        const figure = column(LEFT + share * index + 14, share - 28, { align: "center" });
+        const figure = column(LEFT + share * index + 10, share - 20, { align: "center" });
         return [
           figure(number, 1478, 104, { font: FONTS.italic, color: PALETTE.ink }),
-          figure(phrase.toUpperCase(), 1546, 25, { ...CAPITALS, tracking: 2, color: ink }),
+          figure(phrase.toUpperCase(), 1546, 25, { ...CAPITALS, tracking: 0.5, color: ink }),
         ];
       }),
       ...signature(1660, PALETTE.ink, ink),

@@ -7,10 +7,9 @@ import { box, centreOf, filled, turned } from "../../widget/layers";
 import { PALETTE } from "../../widget/palette";
 import { pathOf, type Step } from "../../widget/path";
 import type { Layer, Path } from "../../widget/scene";
-import { widthInEms } from "../../widget/text/measure";
 import { barcode, dots, repeated, shadow, WHOLE_CARD } from "../art";
 import type { CardDesign } from "../card";
-import { centredColumn, column, signature } from "../lettering";
+import { centredColumn, column, signature, widthOf } from "../lettering";
 import type { YearContent } from "../ourYear";
 
 const SLIP = box(150, 190, 780, 1530);
@@ -35,13 +34,9 @@ export function receiptCard(
 
   const items = figures.flatMap(({ number, phrase }, index): Layer[] => {
     const baseline = photoFoot + 10 + (index + 1) * ITEM_HEIGHT;
-    const afterName = LEFT + widthInEms(phrase, FONTS.sans) * 38 + 20;
-    const beforeSum = LEFT + WIDTH - widthInEms(number, FONTS.sansBold) * 40 - 20;
-    return [
-      name(phrase, baseline, 38),
-      ...dots(afterName, beforeSum, baseline - 3, 2, PALETTE.mist),
-      sum(number, baseline, 40),
-    ];
+    const [item, price] = [name(phrase, baseline, 38), sum(number, baseline, 40)];
+    const [from, to] = [LEFT + widthOf(item) + 20, LEFT + WIDTH - widthOf(price) - 20];
+    return [item, ...dots(from, to, baseline - 3, 2, PALETTE.mist), price];
   });
   const print = [
     centre(t("Our Year"), 345, 84, { font: FONTS.serif }),

@@ -101,12 +101,12 @@ export function storyCard(
         : [filled(box(LEFT, FIGURES_TOP, WIDTH, 2), withAlpha(PALETTE.ink, 0.16))]),
       ...figures.flatMap(({ number, phrase }, index) => {
         const share = WIDTH / figures.length;
-        const write = column(LEFT + share * index + 8, share - 16, { align: "center" });
+        const write = column(LEFT + share * index + 5, share - 10, { align: "center" });
         return [
           write(number, FIGURES_TOP + 68, 56, { font: FONTS.serif, color: PALETTE.ink }),
           write(phrase.toUpperCase(), FIGURES_TOP + 120, 25, {
             ...CAPITALS,
-            tracking: 2,
+            tracking: 0.5,
             color: ink,
           }),
         ];

@@ -1,7 +1,7 @@
 import { breakLines, type Line, type Room, truncate } from "./breakLines";
 import { heightOf, measureInOneFont, widthInEms } from "./measure";
 import { ELLIPSIS, type TextFit } from "./TextFit";
-import { type DrawnFont, FONTS } from "../fonts";
+import { type DrawnFont, FALLBACKS, FONTS, SYSTEM_FONT } from "../fonts";
 import { rounded } from "../path";
 import type { TextLayer } from "../scene";
 
@@ -64,7 +64,9 @@ export function fitText(layer: TextLayer, text: string): TextFit {
 }
 
 function partOf(layer: TextLayer, words: string): Part {
-  const { font, text } = measureInOneFont(words, layer.font);
+  // The phone's bold is wide, and a caption needs its room more than its weight.
+  const fallback = layer.lesser ? SYSTEM_FONT : FALLBACKS[layer.font];
+  const { font, text } = measureInOneFont(words, layer.font, fallback);
   // Only capitals are spaced out, and a script that we don't know is left as the phone sets it.
   const wanted = font === layer.font ? (layer.tracking ?? 0) : 0;
   const tracking = words === words.toUpperCase() ? wanted : Math.min(wanted, 0);

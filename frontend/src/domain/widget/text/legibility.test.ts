@@ -75,6 +75,10 @@ it.each(Object.keys(STYLES))("%s is legible at every size, whatever the words", 
   );
 });
 
+it("cuts no caption of wide Cyrillic capitals, even where a style's is bold", () => {
+  expectWhole(Object.keys(STYLES).flatMap((style) => facesOf(LONG_TEXTS[1], style)));
+});
+
 it("a note is legible at every size, whatever its words, its sender and its age", () => {
   const notes = fc.oneof(
     ...[textOf(TEXT_LIMITS.note, "\n"), textOf(TEXT_LIMITS.note)].map((texts) =>

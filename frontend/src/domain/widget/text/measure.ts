@@ -1,7 +1,13 @@
 import { splitCharacters } from "@sincewe/protocol/text";
 
 import FONT_METRICS from "./fontMetrics.json";
-import { type DrawnFont, FALLBACKS, type FontName, isSystemFont, SYSTEM_FONT } from "../fonts";
+import {
+  type DrawnFont,
+  type FontName,
+  isSystemFont,
+  SYSTEM_FONT,
+  type SystemFont,
+} from "../fonts";
 
 /** In ems. `above` and `below` are how far the ink reaches from the baseline. */
 interface Extent {
@@ -41,11 +47,12 @@ const UNMEASURED = {
 export function measureInOneFont(
   text: string,
   wanted: FontName,
+  fallback: SystemFont,
 ): { font: DrawnFont; text: Character[] } {
   const characters = splitCharacters(text);
   const held = FONT_METRICS[wanted].characters;
   const hasAll = characters.every((each) => FONTLESS.test(each) || held.includes(composed(each)));
-  const font = hasAll ? wanted : FALLBACKS[wanted];
+  const font = hasAll ? wanted : fallback;
   return { font, text: measureEach(characters, font) };
 }
 
