@@ -35,6 +35,13 @@ test("buying from an early reminder goes back to the date, with it on", async ({
   await expect(title).toHaveValue("Lisbon");
 });
 
+test("buying from the caption puts the cursor in it", async ({ world }) => {
+  const phone = await world.phone({ counter, route: "/studio" });
+  await button(phone, /^Caption/).click();
+  await buy(phone);
+  await expect(phone.page.getByRole("textbox", { name: "Caption" })).toBeFocused();
+});
+
 test("buying from a second date opens its sheet", async ({ world }) => {
   const dates = [{ title: "Lisbon", date: "2026-07-01" }];
   const phone = await world.phone({ counter: { dates }, route: "/dates" });

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
+import type { TextInput } from "react-native";
 
 import { Group, LinkRow, TextField } from "@/components/ui";
 import { TEXT_LIMITS } from "@/domain/records/limits";
@@ -13,6 +14,7 @@ interface Props {
 
 export function CaptionField({ draft, onFocus }: Props): ReactNode {
   const t = useTranslate();
+  const input = useRef<TextInput>(null);
   const example = t("Still my favourite person|an example caption, at most 30 characters");
   if (!draft.unlocked) {
     return (
@@ -22,13 +24,14 @@ export function CaptionField({ draft, onFocus }: Props): ReactNode {
           icon="pencil"
           label={t("Caption")}
           detail={t("A few words of your own")}
-          onPress={() => draft.offerPlus({ caption: example })}
+          onPress={() => draft.offerPlus({ caption: example }, () => input.current?.focus())}
         />
       </Group>
     );
   }
   return (
     <TextField
+      ref={input}
       label={t("Caption")}
       placeholder={example}
       returnKeyType="done"

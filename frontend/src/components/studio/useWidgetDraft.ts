@@ -29,7 +29,7 @@ export interface WidgetDraft {
   ) => { selected: boolean; locked: boolean; onPress: () => void };
   choose: (choice: Choice) => void;
   /** A purchase saves the draft. `example` only shows on the paywall. */
-  offerPlus: (example?: Choice) => void;
+  offerPlus: (example?: Choice, onUnlocked?: () => void) => void;
   save: () => void;
   discard: () => void;
 }
@@ -74,10 +74,14 @@ export function useWidgetDraft(): WidgetDraft {
     );
   }
 
-  function offerPlus(tapped: Choice, example?: Choice): void {
+  function offerPlus(tapped: Choice, example?: Choice, onUnlocked?: () => void): void {
     const choices = { ...newest.current, ...tapped };
     const { style, font, filter, caption, collage } = { ...inUse, ...choices, ...example };
-    openPaywall(featureOf(tapped), () => save(choices), { style, font, filter, caption, collage });
+    const finish = (): void => {
+      save(choices);
+      onUnlocked?.();
+    };
+    openPaywall(featureOf(tapped), finish, { style, font, filter, caption, collage });
   }
 
   return {
@@ -95,7 +99,7 @@ export function useWidgetDraft(): WidgetDraft {
       return { selected: config[field] === value, locked, onPress };
     },
     choose,
-    offerPlus: (example) => offerPlus(NO_CHOICES, example),
+    offerPlus: (example, onUnlocked) => offerPlus(NO_CHOICES, example, onUnlocked),
     save: () => form.handleSubmit(),
     discard: () => form.resetForm(),
   };
