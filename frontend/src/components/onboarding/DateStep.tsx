@@ -30,7 +30,7 @@ export function DateStep({ startDate, onNext }: Props): ReactNode {
       <RiseIn style={styles.hero}>
         <WelcomeThread />
         <Headline
-          title={t("When did\nit all begin?")}
+          title={t("When did\nit all begin?|large: at most 15 letters a line")}
           message={t("SinceWe counts every day since.\nNo account, no ads, just you two.")}
         />
       </RiseIn>

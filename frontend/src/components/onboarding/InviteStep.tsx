@@ -22,7 +22,7 @@ export function InviteStep(): ReactNode {
     <StepScreen step="invite" action={{ label: t("Invite your partner"), icon: "pair", onPress }}>
       <WidgetPair />
       <Headline
-        title={t("One count,\ntwo phones")}
+        title={t("One count,\ntwo phones|large: at most 15 letters a line")}
         message={t("See the same photo and days, and leave notes on each other's widget.")}
       />
     </StepScreen>

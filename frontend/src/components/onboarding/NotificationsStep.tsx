@@ -34,7 +34,7 @@ export function NotificationsStep(): ReactNode {
   return (
     <StepScreen step="notifications" action={{ label: t("Turn on notifications"), busy, onPress }}>
       <Headline
-        title={t("Never miss a day\nthat matters")}
+        title={t("Never miss a day\nthat matters|large: at most 15 letters a line")}
         message={t("A reminder for 100 days, each month of your first year and every anniversary.")}
       />
       <View style={styles.alerts}>

@@ -37,9 +37,9 @@ export function PlanCard({ offer, badge, selected, onPress }: Props): ReactNode 
       <View style={[styles.ring, selected && { borderColor: shape }]}>
         {selected && <View style={[styles.dot, { backgroundColor: shape }]} />}
       </View>
-      <View style={styles.words}>
-        <View style={styles.line}>
-          <View style={styles.line}>
+      <View style={[styles.fill, !stacked && styles.columns]}>
+        <View style={!stacked && styles.fill}>
+          <View style={styles.title}>
             <Text variant="strong">{title}</Text>
             {badge ? (
               <Text variant="caption" tone="gold" style={styles.badge}>
@@ -47,12 +47,13 @@ export function PlanCard({ offer, badge, selected, onPress }: Props): ReactNode 
               </Text>
             ) : null}
           </View>
-          <Text variant="heading">{offer.displayPrice}</Text>
-        </View>
-        <View style={stacked ? styles.periodFirst : styles.line}>
           <Text variant="detail" tone={offer.trialDays ? "text" : "secondary"}>
             {note}
           </Text>
+        </View>
+        {/* However the words wrap, a period stays under its price. */}
+        <View style={!stacked && styles.cost}>
+          <Text variant="heading">{offer.displayPrice}</Text>
           <Text variant="detail" tone="secondary">
             {t(words.period)}
           </Text>
@@ -83,16 +84,10 @@ const styles = StyleSheet.create({
     borderColor: colors.muted,
   },
   dot: { flex: 1, borderRadius: radii.pill },
-  words: { flex: 1 },
-  line: {
-    maxWidth: "100%",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: space.sm,
-  },
-  periodFirst: { flexDirection: "column-reverse" },
+  fill: { flex: 1 },
+  columns: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  cost: { alignItems: "flex-end" },
   badge: {
     paddingHorizontal: space.sm,
     paddingVertical: 2,

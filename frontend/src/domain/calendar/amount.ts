@@ -7,7 +7,6 @@ const AMOUNTS = {
   year: msg("{count, plural, one {# year} other {# years}}|a length of time"),
   month: msg("{count, plural, one {# month} other {# months}}|a length of time"),
   day: msg("{count, plural, one {# day} other {# days}}|a length of time"),
-  hour: msg("{count, plural, one {# hour} other {# hours}}|a length of time"),
   photo: msg("{count, plural, one {# photo} other {# photos}}"),
   note: msg("{count, plural, one {# note} other {# notes}}"),
   date: msg("{count, plural, one {# date} other {# dates}}|days that the couple added"),
