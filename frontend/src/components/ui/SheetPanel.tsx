@@ -88,7 +88,8 @@ export function SheetPanel({ raised, title, onDismiss, onLowered, children }: Pr
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1, overflow: "hidden" },
+  // Not clipped: a browser would scroll it to the focused button while the panel is still rising.
+  fill: { flex: 1 },
   // A second tap on the way out would save twice.
   leaving: { pointerEvents: "box-only" },
   backdrop: { backgroundColor: colors.backdrop },
