@@ -31,7 +31,8 @@ async function pairUp(
 ): Promise<void> {
   async function pickFor(from: Person, to: Person): Promise<Belongings> {
     const brings = choice % 4 >= 2;
-    const { photos, dates } = await shownOn(from.phone);
+    const { dates, ...shown } = await shownOn(from.phone);
+    const photos = shown.photos.filter(({ mark }) => mark !== "missing");
     for (const { mark } of brings ? [...photos, ...dates] : []) {
       simulation.items.get(mark)?.owners.add(from);
       simulation.items.get(mark)?.audience.add(to);

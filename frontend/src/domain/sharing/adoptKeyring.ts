@@ -24,7 +24,11 @@ export function adoptKeyring(
     "copyId" in clouds &&
     (subjectOf(own) === subjectOf(clouds) || isJoinOf(own, clouds) || isJoinOf(clouds, own));
   // The cloud may have been full or out of reach while this phone went further.
+  const hasLeftSinceJoining =
+    clouds.stage === "joining" &&
+    ours.tasks.some((task) => task.kind === "leave" && task.membership.copyId === clouds.copyId);
   const isFurther =
+    hasLeftSinceJoining ||
     (isSame && own.stage === "paired") ||
     ours.tasks.some((task) => subjectOf(task) === subjectOf(clouds));
   const [pairing, other] = situation.keepsOwn || isFurther ? [own, clouds] : [clouds, own];
@@ -36,7 +40,8 @@ export function adoptKeyring(
   const tasks = [...theirs.tasks, ...ours.tasks.filter((task) => isNew(task, theirs.tasks))].filter(
     (task) => subjectOf(task) !== subjectOf(pairing),
   );
-  const ending = isSame ? [] : transition(other, { type: "ended", at }).tasks;
+  const ending =
+    isSame || hasLeftSinceJoining ? [] : transition(other, { type: "ended", at }).tasks;
   return { pairing, tasks, queue: ending.filter((task) => isNew(task, tasks)) };
 }
 

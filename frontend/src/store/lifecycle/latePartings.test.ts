@@ -129,3 +129,23 @@ test("all data can be deleted from a phone with no room for another file", async
   expect([alex.select(selectLaunchFailure), alex.select(selectCounter)]).toEqual([null, null]);
   expect(sam.select(selectPartner)).toBeNull();
 });
+
+test("a leave stands after a reinstall, though the cloud knows only of the join before it", async () => {
+  const world = await createWorld({ memoryInvites: true });
+  const [alex, sam] = [await world.phone({ counter: {} }), await world.phone({ counter: {} })];
+  sam.onCloudCall = () => sam.select(selectPartner) && sam.set({ cloud: "full" });
+  await pair(world, alex, sam);
+  sam.onCloudCall = undefined;
+  alex.set({ online: false });
+  await sam.dispatch(leaveSharing());
+
+  sam.uninstall();
+  sam.set({ cloud: "on" });
+  await sam.open();
+  await sam.dispatch(restoreFromCloud());
+  await syncAll(world, sam);
+  expect(sam.select(selectKeyring).pairing.stage).toBe("single");
+  alex.set({ online: true });
+  await syncAll(world, alex, sam);
+  expect(alex.select(selectPartner)).toBeNull();
+});

@@ -56,8 +56,9 @@ export function syncSpaces(round: Round): Thunk<Promise<number>> {
 
     const privateSpace = await dispatch(openPrivateSpace(round)).catch(async (error: unknown) => {
       if (!(error instanceof OtherCounter)) throw error;
-      const { current, earlier = [] } = error.catalog ?? {};
-      const copyIds = [current, ...earlier].flatMap((entry) => entry?.copyId ?? []);
+      const { current, earlier = [], keyring } = error.catalog ?? {};
+      const joining = keyring?.pairing.stage === "joining" ? keyring.pairing : null;
+      const copyIds = [current, joining, ...earlier].flatMap((entry) => entry?.copyId ?? []);
       await eachDespiteFailure(
         () => Promise.reject(error),
         () => runOwedTasks((copyId) => copyIds.includes(copyId)),
