@@ -22,10 +22,10 @@ export function GapsBanner(gaps: Gaps): ReactNode {
 }
 
 function describeGaps({ files: count, someNotes }: Gaps): Message {
-  if (count === 0) return msg("Your backup lacks a few notes");
+  if (count === 0) return msg("Your backup lacks some notes");
   return msg(
     someNotes
-      ? "Your backup lacks {count, plural, one {# picture} other {# pictures}} and a few notes"
+      ? "Your backup lacks {count, plural, one {# picture} other {# pictures}} and some notes"
       : "Your backup lacks {count, plural, one {# picture} other {# pictures}}",
     { count },
   );

@@ -11,14 +11,14 @@ import { ZipWriter } from "./ZipWriter";
 import { readArchivedNotes } from "../notes/storage/archive";
 import { selectToday } from "../phone/slice";
 import { eachWithProgress, type OnProgress, progressBetween, withPauses } from "../progress";
-import { selectMemberId } from "../records/selectors";
-import { currentStorage } from "../records/thunks";
+import { selectIdentity } from "../records/selectors";
 import { storageOf } from "../storage/CounterStorage";
 import type { Identity } from "../storage/root";
 import { storedRecords } from "../storage/storedRecords";
+import { isStillRestoring } from "../sync/PrivateSpace";
 import type { Thunk } from "../types";
 
-/** What this phone couldn't read, and the backup therefore lacks. */
+/** What this phone couldn't read or has yet to restore, and the backup therefore lacks. */
 export interface Gaps {
   files: number;
   someNotes: boolean;
@@ -32,16 +32,18 @@ export function exportBackup(onProgress?: OnProgress, earlier?: Identity): Thunk
   return async (dispatch, getState, extra) => {
     const { documents, clock, log } = extra;
     const state = getState();
-    const storage = earlier ? storageOf(extra, earlier.storageId) : dispatch(currentStorage());
+    const copy = earlier ?? selectIdentity(state);
+    if (!copy) throw new Error("There is no counter to export");
+    const storage = storageOf(extra, copy.storageId);
     const manifest: Manifest = {
       exportedAt: clock.now(),
-      memberId: earlier?.memberId ?? selectMemberId(state),
+      memberId: copy.memberId,
       records: recordsIn((await storedRecords(storage)).ledger),
       notes: [],
       unsent: [],
       missingFiles: [],
     };
-    let someNotes = false;
+    let someNotes = await dispatch(isStillRestoring(copy.copyId));
     const report = withPauses(onProgress);
     await dispatch(
       readArchivedNotes(({ notes, unsent, damaged }) => {

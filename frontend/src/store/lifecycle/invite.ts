@@ -75,7 +75,7 @@ export function cancelInvite(): Thunk {
       dispatch(
         showNotice(
           "info",
-          msg("Your invite stops working as soon as this phone has a connection."),
+          msg("Your invite stops working as soon as this phone reaches our server."),
         ),
       );
     }

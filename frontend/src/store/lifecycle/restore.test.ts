@@ -10,6 +10,7 @@ import { deleteAllData } from "./leave";
 import { replaceCloudCounter, restoreFromCloud } from "./restore";
 import { exportFile, importFile } from "../../../../dev/testing/backups";
 import { replacePhone, syncAll } from "../../../../dev/testing/pair";
+import { exportBackup } from "../backup/exportBackup";
 import { sendText } from "../notes/send";
 import { selectCounter, selectEarlierCounters, selectPhotos } from "../records/selectors";
 import { selectParting, selectPartner } from "../sharing/selectors";
@@ -125,4 +126,19 @@ test("a restore that is cancelled changes nothing, on either phone", async () =>
     "other_counter",
     "synced",
   ]);
+});
+
+test("a backup made before a restore has brought every note says what it lacks", async () => {
+  const world = await createWorld();
+  await world.phone({ cloudAccount: "sam", counter: { notes: 400 } });
+  await world.settle();
+  const fresh = await world.phone({ cloudAccount: "sam" });
+  fresh.onCloudCall = () => fresh.select(selectCounter) && fresh.set({ online: false });
+  await fresh.dispatch(restoreFromCloud());
+  expect(await fresh.dispatch(exportBackup())).toMatchObject({ someNotes: true });
+
+  fresh.onCloudCall = undefined;
+  fresh.set({ online: true });
+  await syncAll(world, fresh);
+  expect(await fresh.dispatch(exportBackup())).toMatchObject({ someNotes: false });
 });

@@ -1,6 +1,6 @@
 import { unlessDamaged } from "@/domain/envelope";
 import type { Keyring } from "@/domain/sharing/pairingState";
-import type { ActiveDevice, Claim } from "@/domain/sync/activeDevice";
+import { type ActiveDevice, type Claim, mayWrite } from "@/domain/sync/activeDevice";
 import { type Catalog, type CatalogEntry, PRIVATE_INDEX } from "@/domain/sync/catalog";
 import type { ItemRef } from "@/domain/sync/cloudIndex";
 import { msg } from "@/locales";
@@ -18,7 +18,7 @@ import { selectFreeMediaNotes } from "../notes/slice";
 import { readOutbox } from "../notes/storage/outbox";
 import { reportFailure } from "../notices/thunks";
 import { setDeviceRole } from "../records/root";
-import { selectRoot } from "../records/selectors";
+import { selectDeviceRole, selectRoot } from "../records/selectors";
 import { ImageQueue } from "../replication/ImageQueue";
 import { readIndex } from "../replication/pull";
 import { imagesOf } from "../replication/Replica";
@@ -36,6 +36,17 @@ const PARTLY_READ = msg(
 );
 
 export const privateStorageId = ({ writer }: Claim | ActiveDevice): string => `private-${writer}`;
+
+/** Whether a restore has yet to bring some of this copy from the private space. */
+export function isStillRestoring(copyId: string): Thunk<Promise<boolean>> {
+  return async (_, getState, extra) => {
+    const device = selectDeviceRole(getState());
+    if (!mayWrite(device)) return false;
+    if (device.role === "claiming" && !device.hasInherited) return device.reason === "restore";
+    const { now } = await ReplicationState.of(storageOf(extra, privateStorageId(device)));
+    return now.own.unmerged.some((name) => name.startsWith(`${copyId}/`));
+  };
+}
 
 /** This person's own cloud, for one round. It keeps every copy of a counter, and the keyring. */
 export class PrivateSpace {
