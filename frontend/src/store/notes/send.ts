@@ -14,6 +14,7 @@ import {
 import { noteTextRule, photoCaptionRule } from "@/domain/notes/rules";
 import { isNote, isNoteFile } from "@/domain/notes/validate";
 import { Problem } from "@/domain/Problem";
+import { SharingError } from "@/domain/sharing/SharingError";
 import { validated } from "@/domain/validated";
 import { msg } from "@/locales";
 
@@ -25,7 +26,7 @@ import { openNotes } from "./thread";
 import { syncRequested } from "../events";
 import { selectToday } from "../phone/slice";
 import type { PhotoDraft } from "../photos/intake";
-import { selectIsActiveDevice } from "../records/selectors";
+import { selectDeviceRole, selectIsActiveDevice } from "../records/selectors";
 import { stampSeen } from "../records/slice";
 import { currentStorage, nextStamp } from "../records/thunks";
 import { digestOf } from "../sealing";
@@ -91,7 +92,7 @@ export function retryNote(id: string): Thunk {
 
 /** One at a time, so that notes keep the order of their taps and a free one is never spent twice. */
 function asSender(job: (pair: Pair) => Thunk): Thunk {
-  return (dispatch, getState, { runExclusive }) => {
+  return (dispatch, getState, { cloud, runExclusive }) => {
     const pair = selectPair(getState());
     return runExclusive("send", async () => {
       await dispatch(openNotes());
@@ -99,7 +100,8 @@ function asSender(job: (pair: Pair) => Thunk): Thunk {
         throw new Problem(msg("You're not sharing with a partner, so this has nowhere to go."));
       }
       if (!selectIsActiveDevice(getState())) {
-        throw new Problem(msg("SinceWe has moved to your other phone. Send notes from there."));
+        const isGone = selectDeviceRole(getState())?.role === "copy_gone";
+        throw new SharingError(isGone ? "copy_gone" : "replaced", cloud.name);
       }
       await dispatch(job(pair));
     });

@@ -3,7 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { hasLeft } from "@/domain/notes/delivery";
 
 import { selectSyncOutcome } from "./slice";
-import { selectPendingEntries, selectUnpushedEntries } from "../notes/selectors";
+import { selectNextEntryId, selectPendingEntries, selectUnpushedEntries } from "../notes/selectors";
 import { selectAttempts, selectTries } from "../notes/slice";
 import { selectIsOnline } from "../phone/slice";
 import { selectIsOnOtherAccount, selectPairing } from "../sharing/selectors";
@@ -14,11 +14,13 @@ export type DeliveryTrouble = "offline" | "cloud" | "paused" | "partner_outdated
 /** One failure is common, and its retry comes a second later. */
 const PUSH_TRIES_UNTIL_SHOWN = 2;
 
-/** Something has not left this phone, though it is not on its first try. */
+/** Something has not left this phone, and no first try is under way or due. */
 const selectIsStuck = createSelector(
-  [selectPendingEntries, selectAttempts, selectTries],
-  (entries, attempts, tries) =>
-    entries.some((entry) => !hasLeft(entry) && (entry.id in tries || !(entry.id in attempts))),
+  [selectPendingEntries, selectUnpushedEntries, selectNextEntryId, selectAttempts, selectTries],
+  (entries, unpushed, nextId, attempts, tries) => {
+    const moving = new Set([...Object.keys(attempts), nextId, ...unpushed.map(({ id }) => id)]);
+    return entries.some((entry) => !hasLeft(entry) && (entry.id in tries || !moving.has(entry.id)));
+  },
 );
 
 const selectIsPushFailing = createSelector([selectUnpushedEntries, selectTries], (entries, tries) =>
