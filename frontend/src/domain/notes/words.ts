@@ -7,7 +7,9 @@ export const ANNOUNCEMENTS: Record<NoteKind, Message> = {
   text: msg("Left you a note|under the partner's name"),
   drawing: msg("Drew something for you|under the partner's name"),
   photo: msg("Sent you a photo|under the partner's name"),
-  tug: msg("Thinking of you|one partner to the other, on a widget: at most 18 letters"),
+  tug: msg(
+    "Thinking of you|one partner to the other, on a widget: at most 17 letters, or 8 in CJK",
+  ),
   unsent: msg("Unsent a note|under the partner's name: they took a note back"),
 };
 

@@ -61,6 +61,7 @@ describe.each(["ios", "android"])("a closed %s phone", (platform) => {
 
 test("the gap between wake-ups, and one that is owed, outlast a restart", async () => {
   const { world, alex, wait } = await withSamClosed();
+  await alex.grantPlus("lifetime");
   for (const title of ["Lisbon", "Porto"]) {
     await alex.dispatch(newDate(title));
     await wait(1);
@@ -77,6 +78,7 @@ test("the gap between wake-ups, and one that is owed, outlast a restart", async 
 
 test("a wake-up that is still owed never goes to a partner who has left", async () => {
   const { world, alex, sam, wait } = await withSamClosed();
+  await alex.grantPlus("lifetime");
   for (const title of ["Lisbon", "Porto"]) {
     await alex.dispatch(newDate(title));
     await wait(1);
