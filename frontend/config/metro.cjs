@@ -9,9 +9,13 @@ module.exports = function metroConfig(project) {
   // package.json keeps the same two out of native linking: one half without the other can crash.
   config.resolver.blockList.push(/node_modules[\\/]react-native-(reanimated|worklets)[\\/]/);
 
-  // A module runs when it is first used, so the first screen doesn't wait for the others.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: {
+      // Leaves imports to Babel. Expo's own transform writes a function for most exports.
+      experimentalImportSupport: false,
+      // A module runs when it is first used, so the first screen doesn't wait for the others.
+      inlineRequires: true,
+    },
   });
 
   return config;
