@@ -2,7 +2,7 @@
 
 /** Packages that ship only as ES modules or as React Native source. */
 const UNCOMPILED =
-  "react-native|@react-native|expo|@expo|standard-navigation|immer|react-redux|@reduxjs|@noble|@scure|nanoid";
+  "react-native|@react-native|expo|@expo|standard-navigation|immer|react-redux|@reduxjs|@noble|@scure|@stablelib|nanoid";
 
 module.exports = {
   projects: ["ios", "android"].map((platform) => ({

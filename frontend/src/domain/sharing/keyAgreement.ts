@@ -1,12 +1,14 @@
-import { x25519 } from "@noble/curves/ed25519.js";
 import { hkdf } from "@noble/hashes/hkdf.js";
 import { sha256 } from "@noble/hashes/sha2.js";
 import { base64, hex } from "@scure/base";
+import { generateKeyPairFromSeed, sharedKey } from "@stablelib/x25519";
 
 import { type Bytes, jsonToBytes } from "../bytes";
 import { DamagedData } from "../envelope";
 
 const FINGERPRINT_DIGITS = 20;
+/** A few public keys give a secret of all zeros, whatever our own key is. */
+const REJECT_ZERO = true;
 
 interface Agreement {
   pairKey: string;
@@ -16,7 +18,7 @@ interface Agreement {
 
 /** Every key here is 32 bytes as base64. */
 export function publicKeyOf(secretKey: string): string {
-  return base64.encode(x25519.getPublicKey(base64.decode(secretKey)));
+  return base64.encode(generateKeyPairFromSeed(base64.decode(secretKey)).publicKey);
 }
 
 export function agree(secretKey: string, theirPublicKey: string, sharedId: string): Agreement {
@@ -31,7 +33,7 @@ export function agree(secretKey: string, theirPublicKey: string, sharedId: strin
 
 function sharedSecret(secretKey: string, theirPublicKey: string): Bytes {
   try {
-    return x25519.getSharedSecret(base64.decode(secretKey), base64.decode(theirPublicKey));
+    return sharedKey(base64.decode(secretKey), base64.decode(theirPublicKey), REJECT_ZERO);
   } catch (cause) {
     throw new DamagedData("The partner's public key is unusable", { cause });
   }
