@@ -73,10 +73,10 @@ async function expectNothingFellBetween(
   { people }: Couple,
 ): Promise<void> {
   const promise = "Nothing falls between two phones";
-  // A memory's words can have left a phone that was lost before its photo followed.
+  // A caption or a memory's words can have left a phone that was lost before its photo followed.
   const mayLackItsPhoto = (mark: string): boolean => {
     const item = items.get(mark);
-    return item !== undefined && item.author.lostAt > item.step;
+    return item?.sharedId === sharedId && item.author.lostAt > item.step;
   };
   const views = people.map(async ({ phone }) => {
     const { notes, photos, dates, memories } = await shownOn(phone);
@@ -87,6 +87,7 @@ async function expectNothingFellBetween(
       marks: [
         ...[...ours, ...photos, ...dates, ...remembered].map(({ mark }) => mark),
         ...remembered.map(({ text }) => text).filter(mayLackItsPhoto),
+        ...notes.flatMap(({ caption }) => caption ?? []).filter(mayLackItsPhoto),
       ],
       hearts: Object.fromEntries(ours.map((note) => [note.mark, heartedBy(note)])),
     };
