@@ -192,7 +192,7 @@ test("widgets have their fonts, and notifications their icon", () => {
 test("widgets hear of a reboot and a new time zone", () => {
   const manifests = inLibraries(MANIFEST).map(text);
   expect(manifests.find((each) => each.includes("DayChangeReceiver"))).toMatch(
-    /action\.BOOT_COMPLETED.*action\.TIMEZONE_CHANGED/s,
+    /action\.BOOT_COMPLETED.*action\.LOCALE_CHANGED.*action\.TIMEZONE_CHANGED/s,
   );
 });
 

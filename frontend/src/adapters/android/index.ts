@@ -27,7 +27,7 @@ import { createWebPush } from "./webPush";
 import { createHomeWidgets } from "./widgets/homeWidgets";
 
 /** As `DayChangeReceiver.kt` starts it. */
-const TIME_ZONE_TASK = "time-zone-changed";
+const SETTINGS_TASK = "phone-settings-changed";
 
 export function createPlatform(serverUrl: string): PlatformParts {
   const widgetFolder = new Directory(Paths.document, "widgets");
@@ -63,7 +63,7 @@ export function createPlatform(serverUrl: string): PlatformParts {
     },
     registerTasks(app) {
       registerWidgetTaskHandler(widgets.task(app.catchUp));
-      registerHeadlessTask(TIME_ZONE_TASK, app.catchUp);
+      registerHeadlessTask(SETTINGS_TASK, app.catchUp);
       backgroundTime.registerTask(app);
       return push.registerTask(app);
     },

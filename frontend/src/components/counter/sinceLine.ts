@@ -1,12 +1,10 @@
 import { offeredLabel } from "@/domain/label";
-import { msg, translator } from "@/locales";
-
-const SINCE = msg("Since {date}");
+import { translator } from "@/locales";
 
 /** The line under a label, which may already say "since". */
 export function sinceLine(label: string, date: string, locale: string): string {
   const t = translator(locale);
-  const opening = t(SINCE, { date: "" }).toLowerCase();
-  const saysSince = offeredLabel(label) === "met" || label.toLowerCase().startsWith(opening);
-  return saysSince ? date : t(SINCE, { date });
+  const since = t("since|the word alone, as it begins or ends a label such as “Since that night”");
+  const saysSince = new RegExp(`^${since}(?![a-z])|${since}$`, "i").test(label);
+  return saysSince || offeredLabel(label) === "met" ? date : t("Since {date}", { date });
 }

@@ -15,7 +15,11 @@ export function SmallPrint(): ReactNode {
   const links: ButtonProps[] = [
     useRestore(),
     { role: "link", label: t("Terms|of use"), onPress: () => open(PAGES.terms) },
-    { role: "link", label: t("Privacy"), onPress: () => open(PAGES.privacy) },
+    {
+      role: "link",
+      label: t("Privacy|a link to the privacy policy"),
+      onPress: () => open(PAGES.privacy),
+    },
   ];
   return (
     <View>

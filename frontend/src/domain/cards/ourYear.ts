@@ -1,6 +1,6 @@
 import { monthsInYear } from "date-fns/constants";
 
-import { msg, translator } from "@/locales";
+import { type Message, msg, translator } from "@/locales";
 
 import {
   type Day,
@@ -44,8 +44,8 @@ interface YearTotals {
 
 interface YearFigures {
   words: CardWords;
-  /** None is zero. */
-  figures: Figure[];
+  /** None is zero. A heading stands before its number, where a phrase follows it. */
+  figures: (Figure & { heading: string })[];
   /** From 0 to 1. */
   progress: number;
 }
@@ -87,11 +87,11 @@ export function yearFigures(
   const days = total - (year === 1 ? 0 : dayCount(counter, firstDay));
   const hours = hoursTogether(firstDay, Math.min(now, ends), span.timeZone);
 
-  const amounts: [Wording, number][] = [
-    [DAYS, days],
-    [HOURS, hours],
-    [NOTES_SENT, notesSent],
-    [PHOTOS_ADDED, photosAdded],
+  const amounts: [Message, Wording, number][] = [
+    [msg("Days|a row of a receipt, before its number"), DAYS, days],
+    [msg("Hours|a row of a receipt, before its number"), HOURS, hours],
+    [msg("Notes sent|a row of a receipt, at most 18 letters"), NOTES_SENT, notesSent],
+    [msg("Photos added|a row of a receipt, at most 18 letters"), PHOTOS_ADDED, photosAdded],
   ];
   const t = translator(locale);
   const offered = offeredLabel(counter.label);
@@ -105,7 +105,9 @@ export function yearFigures(
 
   return {
     words: cardWords(together, title, [firstDay, now < begins ? firstDay : lastDay], locale),
-    figures: amounts.filter(([, amount]) => amount > 0).map((each) => figureOf(...each, locale)),
+    figures: amounts.flatMap(([heading, wording, amount]) =>
+      amount > 0 ? { ...figureOf(wording, amount, locale), heading: t(heading) } : [],
+    ),
     progress: daysTogether(firstDay, lastDay) / daysBetween(firstDay, anniversary),
   };
 }

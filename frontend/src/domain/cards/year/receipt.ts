@@ -32,9 +32,9 @@ export function receiptCard(
   const photo = box(LEFT, PHOTO_TOP, WIDTH, photoFoot - PHOTO_TOP);
   const check = withAlpha(shape, 0.3);
 
-  const items = figures.flatMap(({ number, phrase }, index): Layer[] => {
+  const items = figures.flatMap(({ number, heading }, index): Layer[] => {
     const baseline = photoFoot + 10 + (index + 1) * ITEM_HEIGHT;
-    const [item, price] = [name(phrase, baseline, 38), sum(number, baseline, 40)];
+    const [item, price] = [name(heading, baseline, 38), sum(number, baseline, 40)];
     const [from, to] = [LEFT + widthOf(item) + 20, LEFT + WIDTH - widthOf(price) - 20];
     return [item, ...dots(from, to, baseline - 3, 2, PALETTE.mist), price];
   });
@@ -43,7 +43,9 @@ export function receiptCard(
     centre("{title} · {span}", 400, 27, { color: PALETTE.softInk }),
     ...items,
     ...[0, 8, 146].map((down) => filled(box(LEFT, TOTAL_RULE + down, WIDTH, 3), PALETTE.ink)),
-    name("{phrase}", 1324, 42, { font: FONTS.sansBold }),
+    name(t("Days in all|the total of a receipt, at most 14 letters"), 1324, 42, {
+      font: FONTS.sansBold,
+    }),
     sum("{number}", 1340, 96, { font: FONTS.serif, color: ink }),
     centre(t("Worth every minute|at the foot of a mock receipt for a year together"), 1456, 66, {
       font: FONTS.hand,

@@ -47,7 +47,9 @@ export interface CountWords {
 
 const BRIEF = {
   today: msg("Today|on a tiny round widget, at most 6 letters"),
-  toGo: msg("to go|under a number of days on a tiny round widget, at most 7 letters"),
+  toGo: msg(
+    "{count, plural, one {to go} other {to go}}|under a number of days on a tiny round widget, at most 7 letters",
+  ),
 };
 
 /** The couple's own count. */
