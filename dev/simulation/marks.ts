@@ -25,7 +25,7 @@ export function markOf(serial: number): string {
   return `<mark ${serial}>`;
 }
 
-export function marksIn(text: string): Set<string> {
+function marksIn(text: string): Set<string> {
   return new Set(text.match(MARK));
 }
 

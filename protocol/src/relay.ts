@@ -5,7 +5,7 @@ const KB = 1024;
 export const MAX_SEALED_BYTES = 300 * KB;
 /** A smaller note travels as base64 in one frame; bytes take a second frame but no encoding. */
 export const SEALED_AS_BYTES_FROM = 4 * KB;
-export const MAX_SEALED_RECEIPT_LENGTH = 128;
+const MAX_SEALED_RECEIPT_LENGTH = 128;
 export const MAX_SEALED_EDIT_LENGTH = 16 * KB;
 export const EVENT_WINDOW_MS = 10_000;
 export const MAX_EVENTS_PER_WINDOW = 120;

@@ -100,7 +100,7 @@ export function occasionGreeting(occasion: Occasion): Message {
 }
 
 /** "12", and "days to go" for the line under it. */
-export function distanceWords(phase: Phase, days: number, locale: string): CountWords {
+function distanceWords(phase: Phase, days: number, locale: string): CountWords {
   const t = translator(locale);
   const count =
     phase === "today"

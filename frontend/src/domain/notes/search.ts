@@ -56,7 +56,7 @@ const KATAKANA_TO_HIRAGANA = -0x60;
 const BEYOND_ASCII = /[\u0080-\uFFFF]/;
 
 /** The form in which texts are compared: equal for those that differ only in case or accents. */
-export function fold(text: string): string {
+function fold(text: string): string {
   // On a phone, each `normalize` is a call into the system.
   if (!BEYOND_ASCII.test(text)) return text.toUpperCase();
   // Capitals come last, since they alone join ß with ss, ς with σ and ı with i.

@@ -18,7 +18,7 @@ export function stampChanges(ledger: Ledger, changes: Changes, stamp: Stamp): Le
   return ledgerOf(entries);
 }
 
-export function tombstone(stamp: Stamp): Row {
+function tombstone(stamp: Stamp): Row {
   return { fields: {}, deleted: stamp };
 }
 

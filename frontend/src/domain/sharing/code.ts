@@ -7,7 +7,7 @@ import { INVITE_OPEN_HOURS } from "@sincewe/protocol/invites";
 
 import type { Bytes } from "../bytes";
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 export const CODE_RANDOM_BYTES = 4;
 
 const CODE = /^[0-9A-HJKMNP-TV-Z]{6}$/;

@@ -12,7 +12,7 @@ import { ImageFiles } from "../storage/ImageFiles";
 import type { Thunk } from "../types";
 
 /** Has sync fetch an image anew if its file no longer matches its digest. */
-export function checkImage(image: ImageRef): Thunk {
+function checkImage(image: ImageRef): Thunk {
   return async (dispatch, _, { cipher }) => {
     const storage = dispatch(currentStorage());
     const isDamaged =
