@@ -11,6 +11,12 @@ type StoredLabel = keyof typeof OFFERED;
 
 export type LabelCode = (typeof OFFERED)[StoredLabel]["code"];
 
+const NAMES = {
+  together: msg("Together|a counter's label on its own, with no count"),
+  met: msg("Since we met|a counter's label on its own, with no count"),
+  married: msg("Married|a counter's label on its own, with no count"),
+};
+
 export const OFFERED_LABELS = Object.keys(OFFERED) as [StoredLabel, ...StoredLabel[]];
 
 /** Null for the couple's own words, which always stand alone and exactly as typed. */
@@ -26,4 +32,10 @@ export function labelText(label: string, locale: string): string {
 
 function isOffered(label: string): label is StoredLabel {
   return Object.hasOwn(OFFERED, label);
+}
+
+/** `labelText` for a label with no count after it, where Japanese 結婚して would ask "marry me". */
+export function labelName(label: string, locale: string): string {
+  const [t, code] = [translator(locale), offeredLabel(label)];
+  return code ? t(NAMES[code]) : label;
 }

@@ -56,8 +56,11 @@ export function CounterCard({
   const locale = useAppSelector(selectLocale);
   const { width } = useWindowDimensions();
   const start = formatDay(counter.startDate, locale, "short").replaceAll(" ", NO_BREAK_SPACE);
-  // The date never breaks, so a long one sends `aside` to the next line.
-  const flexBasis = widthInEms(start, typography.label.fontFamily) * typography.label.fontSize;
+  const since = sinceLine(counter.label, start, locale);
+  // The line may break only at a space, so a long date sends `aside` to the next line.
+  const { fontFamily, fontSize } = typography.label;
+  const flexBasis =
+    Math.max(...since.split(" ").map((run) => widthInEms(run, fontFamily))) * fontSize;
   return (
     <ThreadFrame
       marked={marked}
@@ -74,7 +77,7 @@ export function CounterCard({
             <CountText counter={counter} width={width - (space.gutter + space.xl) * 2} />
             <View style={styles.foot}>
               <Text variant="label" style={[styles.start, { flexBasis }]}>
-                {sinceLine(counter.label, start, locale)}
+                {since}
               </Text>
               {aside}
             </View>

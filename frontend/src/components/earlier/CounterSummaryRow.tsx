@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
 import { dayAt, formatAmount, formatDay, formatTime } from "@/domain/calendar";
-import { labelText } from "@/domain/label";
+import { labelName } from "@/domain/label";
 import type { CounterSummary } from "@/domain/sync/catalog";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
@@ -42,7 +42,7 @@ export function CounterSummaryRow({ summary, photoUri, heading }: Props): ReactN
       </View>
       <View style={styles.words}>
         <Text variant="label" tone="accent">
-          {heading ?? (summary && labelText(summary.label, locale))}
+          {heading ?? (summary && labelName(summary.label, locale))}
         </Text>
         <Text variant="strong">
           {summary

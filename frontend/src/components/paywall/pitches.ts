@@ -41,7 +41,7 @@ const PITCHES: Record<PlusFeature, Pitch> = {
   },
   funMilestones: {
     title: msg("More to celebrate"),
-    sentence: msg("Mark every 100 days, 1,000 days and 10,000 hours."),
+    sentence: msg("Mark every 100 days, every 1,000, and your 10,000th hour."),
   },
   memoryPhotos: {
     title: msg("Picture your story"),

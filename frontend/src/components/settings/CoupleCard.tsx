@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDay } from "@/domain/calendar";
-import { labelText } from "@/domain/label";
+import { labelName } from "@/domain/label";
 import { useAppSelector } from "@/hooks/useStore";
 import { useTranslate } from "@/hooks/useTranslate";
 import { selectLocale } from "@/store/phone/slice";
@@ -23,7 +23,7 @@ export function CoupleCard(): ReactNode {
   const [editing, setEditing] = useState(false);
   if (!counter) return null;
 
-  const label = labelText(counter.label, locale);
+  const label = labelName(counter.label, locale);
   const since = sinceLine(counter.label, formatDay(counter.startDate, locale), locale);
   return (
     <>

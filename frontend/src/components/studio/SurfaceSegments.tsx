@@ -39,7 +39,7 @@ const SURFACES: { value: Surface; name: Message; label?: Message; initial?: Mess
 export function SurfaceSegments(props: Props): ReactNode {
   const t = useTranslate();
   // Five whole words don't fit a narrow phone.
-  const isNarrow = useRoom() < 360;
+  const isNarrow = useRoom() < 375;
   const options = SURFACES.map(({ value, name, label = name, initial = label }) => ({
     value,
     label: t(isNarrow ? initial : label),

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.input,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: "center" },
 });
