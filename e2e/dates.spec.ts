@@ -46,8 +46,11 @@ test("Delete is in view as soon as a date is opened", async ({ world }) => {
 });
 
 test("a tall sheet comes to rest with its title in view, on a small phone", async ({ world }) => {
-  const phone = await world.phone({ counter: { dates: [LISBON] }, route: "/dates" });
-  await phone.page.setViewportSize({ width: 320, height: 568 });
+  const phone = await world.phone({
+    counter: { dates: [LISBON] },
+    route: "/dates",
+    viewport: { width: 320, height: 568 },
+  });
   await button(phone, "Edit Lisbon").click();
   await expect(phone.page.getByRole("dialog").locator('[style*="translateY(0px)"]')).toBeVisible();
   await expect(phone.page.getByRole("heading", { name: "Edit date" })).toBeInViewport();

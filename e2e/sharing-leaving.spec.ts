@@ -107,6 +107,7 @@ test("a new partner gets nothing of the old one's", async ({ world }) => {
   expect(await robin.files("files")).toEqual({});
 
   await leave(alex);
+  await expect(button(alex, /Invite your partner/)).toBeVisible();
   await alex.open("/settings");
   await button(alex, /^Earlier counters/).click();
   await button(alex, "Bring back").click();
