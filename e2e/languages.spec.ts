@@ -60,9 +60,7 @@ async function koreanAndBrazilian(world) {
 
 test("the check for English knows it when it sees it", () => {
   for (const english of Object.values(ENGLISH_ONLY))
-    expect([...english]).toEqual(
-      expect.arrayContaining(["since", "days", "together", "june"]),
-    );
+    expect([...english]).toEqual(expect.arrayContaining(["since", "days", "together", "june"]));
 });
 
 test("a Korean and a Brazilian phone pair, and no screen of either has English", async ({
