@@ -20,7 +20,7 @@ export interface TestDrive {
   stop: () => void;
 }
 
-/** A Drive on a free port of this machine. */
+/** A Drive on a free loopback port. */
 export async function startDrive(): Promise<TestDrive> {
   const drive = new LoopbackDrive();
   const inTheWay = Router();

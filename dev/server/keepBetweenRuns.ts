@@ -8,7 +8,7 @@ const FILE = new URL("world.bin", FOLDER);
 
 /**
  * Dev phones outlive `npm run dev`, so its cloud and clock do too. A phone that found its shared
- * space gone would think that the partner had left.
+ * space gone would pause sharing.
  */
 export function keepBetweenRuns({ cloud, drive, clock }: DevServer): void {
   if (existsSync(FILE)) {

@@ -12,7 +12,7 @@ export interface Caller {
   peer: string;
 }
 
-/** Express's `trust proxy` when nothing is set: one proxy, on this machine or a private network. */
+/** Express's `trust proxy` when nothing is set: one proxy, on loopback or a private network. */
 export function isLocalProxy(address: string, hop: number): boolean {
   return (
     hop === 0 && ipaddr.isValid(address) && LOCAL_RANGES.includes(ipaddr.process(address).range())

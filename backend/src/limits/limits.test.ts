@@ -118,7 +118,7 @@ test("callers behind a declared proxy share no limit", async () => {
   expect(await tally(120, (index) => guess(addressOf(index)))).toEqual({ 404: 120 });
 });
 
-test("only a peer on this machine or a private network is taken for a proxy", () => {
+test("only a peer on loopback or a private network is taken for a proxy", () => {
   const local = ["127.0.0.1", "::1", "::ffff:127.0.0.1", "172.17.0.1", "10.0.0.2", "fd00::1"];
   const peers = [...local, CARRIER, `::ffff:${CARRIER}`, "100.64.0.1", "2001:db8::1", undefined];
   expect(peers.filter((address) => isLocalProxy(address, 0))).toEqual(local);

@@ -39,7 +39,7 @@ export function Screen({
   const paddingBottom = space.xxl + (footer ? 0 : bottom);
   return (
     <LinearGradient {...groundGradient} style={styles.fill}>
-      {/* Android draws edge to edge and no longer resizes the window, so it needs padding too. */}
+      {/* Android draws edge to edge and doesn't resize the window, so it needs padding too. */}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}

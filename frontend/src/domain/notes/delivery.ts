@@ -10,7 +10,7 @@ export interface UndeliveredNote {
 
 /**
  * A change to a note that the partner's phone has yet to confirm. The note itself is replicated
- * whatever becomes of its entry, which only hurries it along and tells the screen how far it is.
+ * whatever becomes of its entry, which only gets it there sooner and tells the screen how far it is.
  * A new note's entry has the note's own id and stamp.
  */
 export interface OutboxEntry extends NoteRef, UndeliveredNote {

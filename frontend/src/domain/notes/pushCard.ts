@@ -26,7 +26,7 @@ export interface CardWords {
   hiddenBody: string;
 }
 
-/** What rides sealed in a push. The sender chooses all that is said, so that the extension decides nothing. */
+/** What rides sealed in a push. The sender chooses the phrases, so the extension needs no kinds of note. */
 export interface PushCard extends CardWords {
   /** Which of the receiver's phrases stand in for the words. What a person wrote has none. */
   phrases?: Partial<Record<keyof CardWords, PhraseName>>;

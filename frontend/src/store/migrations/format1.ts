@@ -25,7 +25,7 @@ export function notesOnPage({ people, rows }: PackedNotes): ArchivedNote[] {
 }
 
 /**
- * Format 1 gave one copy id to all of a person's counters in turn. Each now needs its own, and the
+ * Format 1 gave one copy id to all of a person's counters in turn. Format 2 gives each its own. The
  * phone and its cloud must arrive at the same one apart, so it is derived.
  */
 export function copyIdOf({ copyId, counterId, memberId }: CopyIds): string {

@@ -144,16 +144,16 @@ function send(pair: Pair, content: NoteContent, opensOn: Day | null, file?: Byte
   };
 }
 
-/** Stores a note as it now stands, with the outbox entry that hurries it to the partner. */
+/** Stores a note as it now stands, with the outbox entry that sends it by relay or push. */
 function post(note: Note, fields: Partial<OutboxEntry>): Thunk {
   return async (dispatch, getState) => {
     const entry = {
       ...quietEntry({ note, partner: selectPair(getState())?.partner ?? "" }),
       ...fields,
     };
-    const overtaken = entry.change === "unsend" && { [note.id]: null };
+    const cancelled = entry.change === "unsend" && { [note.id]: null };
     await dispatch(
-      changeOutbox(dispatch(currentStorage()), () => ({ ...overtaken, [entry.id]: entry }), note),
+      changeOutbox(dispatch(currentStorage()), () => ({ ...cancelled, [entry.id]: entry }), note),
     );
     dispatch(syncRequested());
   };

@@ -81,7 +81,8 @@ async function askRelay(
   const sent = await extra.runExclusive("send", async () => {
     const note = await dispatch(noteOfEntry(storage, entry));
     if (!note || isUnsent(note) !== (entry.change === "unsend")) {
-      // Its change was never stored, or has been overtaken. A restore may yet bring a quiet entry's note.
+      // Its change was never stored, or the note has since been unsent. An entry that owes no push
+      // stays while its note is missing, since a restore may yet bring it.
       if (note ?? entry.push) await dispatch(updateEntries(storage, [noteId], null));
       return null;
     }
