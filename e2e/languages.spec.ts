@@ -157,3 +157,21 @@ test("a language that we lack gets English words and English dates", async ({ wo
   const { page } = await world.phone({ locale: "th-TH", counter: { startDate: "2025-06-10" } });
   await expect(page.getByText(/^Since\s(Jun\s10,|10\sJun)\s2025$/)).toBeVisible();
 });
+
+test("a launch evaluates only its own catalogue", async ({ world }) => {
+  const phone = await world.phone({ ...KOREAN, counter: {} });
+  await phone.page.coverage.startJSCoverage({ resetOnNavigation: false });
+  await phone.restart();
+  await expect(phone.page.getByTestId("count")).toHaveText("99일");
+
+  const catalogues = (await phone.page.coverage.stopJSCoverage()).flatMap(
+    ({ source = "", functions }) =>
+      functions
+        .map(({ ranges: [whole] }) => whole)
+        .filter(
+          ({ count, startOffset }) =>
+            count > 0 && source.slice(startOffset, startOffset + 80).includes('{"Choose a date":'),
+        ),
+  );
+  expect(catalogues).toHaveLength(1);
+});
