@@ -65,9 +65,12 @@ export function pushEntry(storage: CounterStorage, entry: OutboxEntry): Thunk {
     const isEnough = runsExtension
       ? Boolean(card.widget ?? card.unsent) && !selectPartnerHearsNothing(getState())
       : Boolean(card.message) && !file;
+    const forApp = isEnough ? null : await dispatch(sealLargest(appCards, note.id, pair));
+    // The app must fetch a note that no push can hold, so it is woken once the cloud has it.
+    const wakesLater = forApp && !forApp.card.message && !entry.publishedIn;
+    if (wakesLater && !alert) return;
     const pushes = [{ alert, sealed }];
-    if (runsExtension && !isEnough)
-      pushes.unshift({ alert: false, ...(await dispatch(sealLargest(appCards, note.id, pair))) });
+    if (runsExtension && forApp && !wakesLater) pushes.unshift({ alert: false, ...forApp });
 
     if (!entry.wasPushed) await update({ wasPushed: true });
     for (const { alert, sealed } of pushes) {
@@ -79,7 +82,7 @@ export function pushEntry(storage: CounterStorage, entry: OutboxEntry): Thunk {
     }
     // A silent push may never come, so only an alert that carries the whole change counts as sending it.
     const isForwarded = alert && (isEnough || image !== null);
-    await update({ push: null, ...(isForwarded && { isForwarded }) });
+    await update({ push: wakesLater ? "silent" : null, ...(isForwarded && { isForwarded }) });
   };
 }
 

@@ -67,9 +67,12 @@ describe("with the partner's app closed", () => {
     const { alex, sam, wait } = await createCouple({}, { wakesForPush: true });
     const text = "👩‍❤️‍👨".repeat(140);
     sam.close();
+    alex.set({ cloud: "unreachable" });
     await alex.dispatch(sendText(text));
-    await wait(0);
-    expect(alex.inspect().pushesSent.map(({ alert }) => alert)).toEqual([false, true]);
+    await wait(1);
+    alex.set({ cloud: "on" });
+    await wait(10);
+    expect(alex.inspect().pushesSent.map(({ alert }) => alert)).toEqual([true, false]);
     expect([bodies(sam), await notesWidget(sam)]).toEqual([
       ["Left you a note"],
       `Note from Alex: ${text}`,
