@@ -1,5 +1,6 @@
 import type { PushedNote } from "@/services/PushGateway";
 
+import { syncRequested } from "./events";
 import { receiveByPush } from "./notes/delivery/inbox";
 import { publishPushToken } from "./notes/delivery/push";
 import { refreshNotesWidget } from "./notes/widget/refresh";
@@ -7,7 +8,7 @@ import { readClock, readNotificationPermission } from "./phone/thunks";
 import { checkStore } from "./plus/thunks";
 import { selectHasLaunched } from "./records/selectors";
 import { scheduleReminders } from "./reminders/thunks";
-import { selectIsSyncPending } from "./sync/slice";
+import { selectIsSyncPending, selectSyncOutcome } from "./sync/slice";
 import { syncNow } from "./sync/syncNow";
 import type { Thunk } from "./types";
 import { publishWidgets } from "./widgets/thunks";
@@ -27,9 +28,12 @@ export function catchUp(): Thunk {
     await run([readNotificationPermission()]);
     // The system may end the task early, so what needs no network goes first.
     await run([publishWidgets(), scheduleReminders()]);
+    // Marks the sync as owed, so that one which fails is given time for its retries.
+    dispatch(syncRequested());
     await run([syncNow(), checkStore(), publishPushToken()]);
     // A renewed plan or a new token has yet to reach the partner.
-    if (selectIsSyncPending(getState())) await run([syncNow()]);
+    const hasSynced = selectSyncOutcome(getState()).status === "synced";
+    if (hasSynced && selectIsSyncPending(getState())) await run([syncNow()]);
     await run([publishWidgets(), refreshNotesWidget()]);
     await run([scheduleReminders()]);
   };

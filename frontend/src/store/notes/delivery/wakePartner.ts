@@ -49,7 +49,7 @@ const hasJustPublished = (_: unknown, now: State, before: State): boolean =>
   now.sync.outcome !== before.sync.outcome && isPublished(now);
 
 /** Sends one silent push once the cloud has a new date, photo or start date, or a leave notice. */
-export function wireWakeUps({ services: { clock, push }, dispatch, listen }: Wiring): void {
+export function wireWakeUps({ services: { clock }, dispatch, listen }: Wiring): void {
   listen({
     predicate: (_, now, before) => hasNews(now, before),
     effect: () => dispatch(pairingStorage())?.write({ [OWED_SINCE]: clock.now() }, INSTANT),
@@ -64,13 +64,13 @@ export function wireWakeUps({ services: { clock, push }, dispatch, listen }: Wir
       const token = selectPartnerToken(listener.getOriginalState());
       if (!token) return;
       await listener.condition(hasJustPublished);
-      await push.notifyPartner({ token, alert: false });
+      await dispatch(wake(token));
     },
   });
 }
 
 function sendOwedWakeUp(): Thunk {
-  return (dispatch, getState, { clock, push, coalesce }) =>
+  return (dispatch, getState, { clock, coalesce }) =>
     coalesce("wake-up", async () => {
       const storage = dispatch(pairingStorage());
       if (!storage || (await storage.read(OWED_SINCE, INSTANT)) === null) return;
@@ -84,9 +84,16 @@ function sendOwedWakeUp(): Thunk {
         storage.remove([OWED_SINCE]),
         storage.write({ [SENT_AT]: clock.now() }, INSTANT),
       ]);
-      // It is not retried: the partner's next sync brings the change anyway.
-      await push.notifyPartner({ token, alert: false });
+      await dispatch(wake(token));
     });
+}
+
+/** It is not retried: the partner's next sync brings the change anyway. */
+function wake(token: string): Thunk {
+  return (_, __, { lifecycle, push }) =>
+    lifecycle.finishInBackground(
+      async () => void (await push.notifyPartner({ token, alert: false })),
+    );
 }
 
 /** Each pairing has its own, so no wake-up is owed to a former partner. */
