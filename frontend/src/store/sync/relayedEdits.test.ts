@@ -21,7 +21,8 @@ test("personal settings stay off the relay, and so does a photo whose file has y
   const { world, alex, wait } = await createCouple({ counter: { photos: 1 } });
   const [before, { id, ...photo }] = [editsOn(world).length, alex.select(selectPhotos)[0]];
   await alex.dispatch(editPreferences({ quiet: true }));
-  await alex.dispatch(saveChanges({ photos: { [id]: null, [crypto.randomUUID()]: photo } }));
+  await alex.dispatch(saveChanges({ photos: { [crypto.randomUUID()]: photo } }));
+  await alex.dispatch(saveChanges({ photos: { [id]: null } }));
   await wait(0);
   expect(editsOn(world)).toHaveLength(before);
 });

@@ -1,8 +1,9 @@
 import { base64 } from "@scure/base";
 
 import { pack, unpack } from "@/domain/envelope";
-import { canonical, imageOfRecord, isSharedBetween, RECORD_CHUNK } from "@/domain/records/chunks";
+import { canonical, isSharedBetween, RECORD_CHUNK } from "@/domain/records/chunks";
 import type { Entry } from "@/domain/records/ledger";
+import { PHOTO_TABLES } from "@/domain/records/model";
 import { MAX_SEALED_EDIT_LENGTH } from "@sincewe/protocol/relay";
 
 import { replicaOf } from "../counters/CounterReplica";
@@ -31,8 +32,9 @@ function sendEdit(entries: readonly Entry[]): Thunk {
     const pair = selectPair(getState());
     if (!pair || !selectIsInRoom(getState())) return;
     const shared = entries.filter((entry) => isSharedBetween([pair.self, pair.partner], entry));
-    // A new photo would take the old one's place before its file was even in the cloud.
-    if (shared.length === 0 || shared.some(imageOfRecord)) return;
+    // The old photo would go, or the new one take its place, before the new file was in the cloud.
+    const changesPhotos = shared.some(([table]) => PHOTO_TABLES.some((name) => name === table));
+    if (shared.length === 0 || changesPhotos) return;
 
     const under = { key: pair.key, name: SEAL_NAME, author: pair.self };
     const sealed = base64.encode(
