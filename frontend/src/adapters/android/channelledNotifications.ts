@@ -18,14 +18,17 @@ const CHANNELS = {
   reminders: { name: msg("Milestones and dates"), importance: AndroidImportance.DEFAULT },
 };
 
+const channelFor = (route: string): keyof typeof CHANNELS =>
+  route === "/notes" ? "notes" : "reminders";
+
 export function createChannelledNotifications(): Notifications {
   const system = createNotifications({
-    now: ({ route }) => ({ channelId: route.startsWith("/card") ? "reminders" : "notes" }),
+    now: ({ route }) => ({ channelId: channelFor(route) }),
     // Android takes only an instant, so each catch-up schedules again for the zone it finds.
-    later: ({ day, minuteOfDay }) => ({
+    later: ({ day, minuteOfDay, route }) => ({
       type: SchedulableTriggerInputTypes.DATE,
       date: instantAt(day, minuteOfDay, clock.timeZone()),
-      channelId: "reminders",
+      channelId: channelFor(route),
     }),
   });
   return {

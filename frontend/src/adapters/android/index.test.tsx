@@ -41,10 +41,10 @@ test.each([
   expect(hidden).not.toContain(alias);
 });
 
-test("the task that a new time zone starts catches up", async () => {
+test("the task that a new time zone or language starts catches up", async () => {
   const receiver =
     require.resolve("../../../modules/home-screen/android/src/main/java/app/sincewe/homescreen/DayChangeReceiver.kt");
-  const name = /TIME_ZONE_TASK = "(.+)"/.exec(readFileSync(receiver, "utf8"))?.[1];
+  const name = /SETTINGS_TASK = "(.+)"/.exec(readFileSync(receiver, "utf8"))?.[1];
   const register = jest.spyOn(AppRegistry, "registerHeadlessTask").mockReturnValue();
   const app = { start: jest.fn(), catchUp: jest.fn(async () => {}) };
   Object.assign(process.env, { EXPO_PUBLIC_DRIVE_API_KEY: "key" });
