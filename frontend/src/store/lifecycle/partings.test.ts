@@ -21,7 +21,7 @@ import { addFromBackup } from "../backup/importBackup";
 import { replicaOf } from "../counters/CounterReplica";
 import { confirmSamePartner, selectAsksAboutEarlierThread } from "../notes/earlierThread";
 import { sendDrawing, sendText, unsendNote } from "../notes/send";
-import { selectAdderName } from "../photos/selectors";
+import { selectCredit } from "../photos/selectors";
 import { selectHasPlus } from "../plus/selectors";
 import {
   selectCounter,
@@ -215,7 +215,9 @@ test("an imported photo of the partner's is credited to them by name", async () 
   const { sam } = await pairedPhones(world, { counter: { photos: 1 } });
   const fresh = await world.phone();
   await importFile(fresh, await exportFile(sam));
-  expect(selectAdderName(fresh.store.getState(), fresh.select(selectPhotos)[0])).toBe("Alex");
+  expect(selectCredit(fresh.store.getState(), fresh.select(selectPhotos)[0]).values).toEqual({
+    name: "Alex",
+  });
 });
 
 test("a time zone that this phone doesn't know costs that field alone, and writes still stop", async () => {
