@@ -1,3 +1,5 @@
+import { lruMemoize } from "@reduxjs/toolkit";
+
 import type { Day } from "../calendar";
 import { byDay, type Counting, type Milestone, milestonesBetween, milestoneTitle } from "./builtIn";
 import { isYearly, nextOccurrence, type Occurrence, occurrenceAfterYears } from "./ownDates";
@@ -27,17 +29,29 @@ export function ownOccasion(own: OwnDate, { day, years }: Occurrence): OwnOccasi
 }
 
 /** Both ends included, soonest first, with built-in milestones leading their day. */
-export function occasionsBetween(source: OccasionSource, from: Day, to: Day): Occasion[] {
-  const occasions: Occasion[] = milestonesBetween(source.counting, source.hasPlus, from, to);
-  for (const own of source.dates) {
-    let next = nextOccurrence(own, from);
-    while (next && next.day <= to) {
-      occasions.push(ownOccasion(own, next));
-      next = isYearly(own) ? occurrenceAfterYears(own, next.years + 1) : null;
-    }
-  }
-  return occasions.sort(byDay);
+export function occasionsBetween(
+  { counting, hasPlus, dates }: OccasionSource,
+  from: Day,
+  to: Day,
+): readonly Occasion[] {
+  return listOccasions(counting, hasPlus, dates, from, to);
 }
+
+/** Home and each of a dozen widget previews ask for the same days. */
+const listOccasions = lruMemoize(
+  (counting: Counting, hasPlus: boolean, dates: readonly OwnDate[], from: Day, to: Day) => {
+    const occasions: Occasion[] = milestonesBetween(counting, hasPlus, from, to);
+    for (const own of dates) {
+      let next = nextOccurrence(own, from);
+      while (next && next.day <= to) {
+        occasions.push(ownOccasion(own, next));
+        next = isYearly(own) ? occurrenceAfterYears(own, next.years + 1) : null;
+      }
+    }
+    return occasions.sort(byDay);
+  },
+  { maxSize: 8 },
+);
 
 export function occasionsOn(source: OccasionSource, day: Day): Occasion[] {
   return weightiestFirst(occasionsBetween(source, day, day));
