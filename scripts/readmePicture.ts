@@ -4,8 +4,7 @@ import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 
 import { button } from "../e2e/support/locators";
-import { writeNote } from "../e2e/support/notes";
-import { pairedPhones } from "../e2e/support/pair";
+import { phonesOnNotes, writeNote } from "../e2e/support/notes";
 import { photo } from "../e2e/support/photos";
 import { withBrowserWorld } from "../e2e/support/withBrowserWorld";
 
@@ -16,27 +15,22 @@ const ROUTES = ["/", "/dates", "/notes", "/studio", "/card?key=year_2"];
 const ENTRANCE_MS = 2500;
 
 const screens = await withBrowserWorld(async (world) => {
-  const { alex, sam } = await pairedPhones(
-    world,
-    {
-      now: "2026-06-15 09:41",
-      route: "/notes",
-      plus: "lifetime",
-      notch: true,
-      deviceScaleFactor: 2,
-      counter: {
-        days: 968,
-        photos: 1,
-        widget: { style: "polaroid", caption: "Same sky" },
-        dates: [
-          { title: "Lisbon, at last", date: "2026-06-27", kind: "countdown" },
-          { title: "Sam's birthday", date: "1996-09-01", kind: "birthday" },
-          { title: "First kiss", date: "2023-11-04" },
-        ],
-      },
+  const { alex, sam } = await phonesOnNotes(world, {
+    now: "2026-06-15 09:41",
+    plus: "lifetime",
+    notch: true,
+    deviceScaleFactor: 2,
+    counter: {
+      days: 968,
+      photos: 1,
+      widget: { style: "polaroid", caption: "Same sky" },
+      dates: [
+        { title: "Lisbon, at last", date: "2026-06-27", kind: "countdown" },
+        { title: "Sam's birthday", date: "1996-09-01", kind: "birthday" },
+        { title: "First kiss", date: "2023-11-04" },
+      ],
     },
-    { route: "/notes" },
-  );
+  });
   await writeNote(sam, "Good morning, you");
   await alex.pick(button(alex, "Pick a photo"), await photo(1, 1200, 800));
   await button(alex, "Send photo").click();
