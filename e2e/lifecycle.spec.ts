@@ -8,23 +8,32 @@ import {
 } from "./support/notes";
 import { pair, pairedPhones } from "./support/pair";
 
-test("a phone with a full cloud is replaced, and the new one has every note", async ({ world }) => {
-  const { alex, sam: old } = await phonesOnNotes(world, {}, { cloudAccount: "sam" });
-  await writeNote(old, "Before it filled");
-  await old.set({ cloud: "full" });
-  await writeNote(old, "After it filled");
-  await sendPhotoNote(alex);
-  await writeNote(alex, "See you at eight");
-  await expect(noteRow(alex, "See you at eight")).toContainText("Delivered");
-  await old.close();
+for (const role of ["inviter", "joiner"]) {
+  test(`the ${role}'s phone is replaced on a full cloud, and the new one has every note`, async ({
+    world,
+  }) => {
+    const { alex, sam } = await phonesOnNotes(
+      world,
+      { cloudAccount: "inviter" },
+      { cloudAccount: "joiner" },
+    );
+    const [old, partner] = role === "inviter" ? [alex, sam] : [sam, alex];
+    await writeNote(old, "Before it filled");
+    await old.set({ cloud: "full" });
+    await writeNote(old, "After it filled");
+    await sendPhotoNote(partner);
+    await writeNote(partner, "See you at eight");
+    await expect(noteRow(partner, "See you at eight")).toContainText("Delivered");
+    await old.close();
 
-  const sam = await world.phone({ cloudAccount: "sam", cloud: "full", notifications: "granted" });
-  await button(sam, "Restore your counter").click();
-  await expect(sam.page.getByText("iCloud is full").first()).toBeVisible();
-  await sam.open("/notes");
-  await expect(sam.page.getByTestId("note")).toHaveCount(4);
-  await expectNotesWidget(sam, /See you at eight/);
-});
+    const next = await world.phone({ cloudAccount: role, cloud: "full", notifications: "granted" });
+    await button(next, "Restore your counter").click();
+    await expect(next.page.getByText("iCloud is full").first()).toBeVisible();
+    await next.open("/notes");
+    await expect(next.page.getByTestId("note")).toHaveCount(4);
+    await expectNotesWidget(next, /See you at eight/);
+  });
+}
 
 test("an earlier counter can be exported, brought back and deleted", async ({ world }) => {
   const counter = { days: 900, photos: 2, dates: [{ title: "Rome", date: "2025-08-01" }] };

@@ -15,6 +15,7 @@ const request = fc.oneof(
   event("note:received", { noteId: fc.uuid(), sealed: base64 }),
   event("presence", { notificationsEnabled: fc.boolean() }),
   event("edited", { sealed: base64 }),
+  event("restored", { sealed: base64 }),
   event("changed"),
 );
 

@@ -37,6 +37,8 @@ export type RelaySignal =
   | { type: "presence"; notificationsEnabled: boolean }
   /** `sealed`, in base64, holds records that the sender has just edited. */
   | { type: "edited"; sealed: string }
+  /** The sender is a new phone on a full cloud. `sealed` names its takeover. */
+  | { type: "restored"; sealed: string }
   | { type: "changed" };
 
 /** From a joined phone. On the wire `type` is the event's name, and the rest is its payload. */
@@ -99,7 +101,8 @@ export function readRequest(
       const notificationsEnabled = field(payload, "notificationsEnabled");
       return typeof notificationsEnabled === "boolean" ? { type, notificationsEnabled } : "invalid";
     }
-    case "edited": {
+    case "edited":
+    case "restored": {
       const sealed = field(payload, "sealed");
       if (typeof sealed !== "string") return "invalid";
       if (sealed.length > MAX_SEALED_EDIT_LENGTH) return "too_large";

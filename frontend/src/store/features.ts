@@ -10,6 +10,7 @@ import { wireSharing } from "./sharing/listeners";
 import { wireRelay } from "./sharing/relayRoom";
 import { wireSync } from "./sync/listeners";
 import { wireRelayedEdits } from "./sync/relayedEdits";
+import { wireRelayedRestore } from "./sync/relayedRestore";
 import type { Wiring } from "./types";
 import { wireWidgets } from "./widgets/listeners";
 
@@ -27,4 +28,5 @@ export const FEATURES: readonly ((wiring: Wiring) => void)[] = [
   wireNotes,
   wireSync,
   wireRelayedEdits,
+  wireRelayedRestore,
 ];

@@ -53,6 +53,12 @@ export function replicaOf(storageId: string, share?: Share): Thunk<CounterReplic
     new CounterReplica(dispatch, extra, storageOf(extra, storageId), share);
 }
 
+/** None, for a chunk of records. */
+export async function notesIn(chunk: Chunk): Promise<Note[]> {
+  const bytes = chunk.name.startsWith(NOTES) && (await chunk.read());
+  return bytes ? unpackNotes(unpack(bytes, PACKED_NOTES)) : [];
+}
+
 /** Hands one copy's records, notes and images to replication. */
 export class CounterReplica implements Replica {
   private readonly images: ImageFiles;
