@@ -20,7 +20,7 @@ import type { Thunk } from "../../types";
 import { readWidgetFile } from "../../widgets/containerFiles";
 import { notesChanged, selectDatedNotes } from "../slice";
 import type { NoteStore } from "../storage/NoteStore";
-import { withNoteStore } from "../storage/saveNotes";
+import { findNote, withNoteStore } from "../storage/saveNotes";
 import { readStrokes } from "../thread";
 
 const { receivedNotes, unsentNotes, noteImages } = WIDGET_FOLDERS;
@@ -32,10 +32,9 @@ const IMAGE_SCALES: Record<HomeSize, number> = { small: 3, medium: 2, large: 2 }
 export function writeReceivedFiles(partner: MemberId): Thunk<Promise<boolean>> {
   return async (dispatch, getState, { widgets: { files } }) => {
     const state = getState();
+    const storage = dispatch(currentStorage());
     const recent = await dispatch(
-      withNoteStore(dispatch(currentStorage()), (store) =>
-        recentNotesBy(partner, store, selectNow(state)),
-      ),
+      withNoteStore(storage, (store) => recentNotesBy(partner, store, selectNow(state))),
     );
     const { showing, wanted } = widgetNotes(recent, selectToday(state), selectTimeZone(state));
     const forDays = wanted.filter(({ opensOn }) => opensOn);
@@ -55,8 +54,9 @@ export function writeReceivedFiles(partner: MemberId): Thunk<Promise<boolean>> {
       const name = `${receivedNotes}/${bareName}`;
       if (wanted.some((note) => fileOf(note) === name)) continue;
       const id = (await readWidgetFile<ReceivedFile>(files, name))?.id;
-      const isUnknown = id && !unsent.includes(id) && !recent.some((note) => note.id === id);
-      if (isUnknown && (!showing || name > fileOf(showing))) continue;
+      const isNewer = id && !unsent.includes(id) && (!showing || name > fileOf(showing));
+      const stamp = bareName.replace(".json", "");
+      if (isNewer && !(await dispatch(findNote(storage, { id, stamp })))) continue;
       await files.remove(name);
       changed = true;
     }

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
-import { heartedBy } from "@/domain/notes/note";
+import { tombstoneOf, heartedBy } from "@/domain/notes/note";
 import { HOME_SIZES } from "@/domain/widget/scene";
 import { imageNames } from "@/domain/widget/slots";
 
@@ -12,9 +12,11 @@ import {
   SQUIGGLE,
   storedNotes,
 } from "../../../../../dev/testing/notes";
+import { currentStorage } from "../../records/thunks";
 import { readNotesFace } from "../../widgets/readFaces";
 import { selectPartnerToken, selectTugToFeel } from "../selectors";
 import { sendDrawing, sendPhoto, sendText, sendTug, setHeart } from "../send";
+import { saveNotes } from "../storage/saveNotes";
 
 const bodies = (phone) => phone.inspect().alerts.map(({ body }) => body);
 
@@ -169,4 +171,18 @@ test("both can put a heart on a note and take it back, also before the note has 
   await alex.dispatch(setHeart((await storedNotes(alex))[0], false));
   await wait(0);
   expect(await hearts()).toEqual([1, 1]);
+});
+
+test("an unsent note leaves the widget when its tombstone comes from this person's own cloud", async () => {
+  const { alex, sam, wait } = await createCouple();
+  await alex.dispatch(sendText("Regretted"));
+  await wait(1);
+  // Enough to put that note on an earlier page.
+  for (let count = 0; count < 50; count += 1) await sam.dispatch(sendText(`Reply ${count}`));
+  await wait(1);
+
+  const [note] = await storedNotes(sam);
+  await sam.dispatch(saveNotes(sam.dispatch(currentStorage()), [tombstoneOf(note)]));
+  await wait(1);
+  expect(await notesWidget(sam)).not.toContain("Regretted");
 });
