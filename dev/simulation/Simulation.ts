@@ -20,6 +20,7 @@ export interface Person {
   synced: Set<string>;
   /** What they have lost or replaced since a sync was last seen to finish. */
   unhealed: Set<"phone" | "cloud">;
+  hasLostCloud: boolean;
   /** The last step at which they gave up data: they deleted it, or lost a phone or a cloud. */
   lostAt: number;
   /** The last step at which they changed phones. */
@@ -90,6 +91,7 @@ export class Simulation {
       kept,
       synced,
       unhealed: new Set(),
+      hasLostCloud: false,
       lostAt: -1,
       movedAt: -1,
     });

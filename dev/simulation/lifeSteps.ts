@@ -101,12 +101,12 @@ function writeOffLosses({ items, people, couples, step }: Simulation, loser: Per
 }
 
 /** A cloud that was emptied in the middle of a sync can be left with an index and nothing else. */
-async function restoreOrReplace({ phone, unhealed }: Person): Promise<void> {
+async function restoreOrReplace({ phone, hasLostCloud }: Person): Promise<void> {
   try {
     await phone.dispatch(restoreFromCloud());
   } catch (error) {
     const isUnreadable = error instanceof Problem && error.words === UNREADABLE_COPY;
-    if (!isUnreadable || !unhealed.has("cloud")) throw error;
+    if (!isUnreadable || !hasLostCloud) throw error;
     if (!phone.select(selectCounter))
       await phone.dispatch(startCounter({ startDate: "2020-01-01" }));
     await phone.dispatch(replaceCloudCounter());
@@ -197,6 +197,7 @@ export const LIFE_STEPS = {
 
   loseCloud(simulation, person) {
     simulation.world.through.emptyPrivateSpace(person.name);
+    person.hasLostCloud = true;
     person.synced.clear();
     person.unhealed.add("cloud");
     writeOffLosses(simulation, person);
