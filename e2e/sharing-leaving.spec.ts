@@ -68,6 +68,8 @@ test("a replaced phone goes on sharing after the old one is wiped", async ({ wor
   await button(old, "Delete everything").click();
   await expect(old.page.getByLabel("Start date")).toBeVisible();
 
+  // The old phone held its place in the relay's room.
+  await expect.poll(async () => (await fresh.storeState()).relay.joined).toBe(true);
   await fresh.page.getByRole("radio", { name: /^Y\/M\/D/ }).click();
   await expect(alex.page.getByTestId("count")).toHaveText("3m 7d");
   await expect(button(alex, /You and Sam/)).toBeVisible();

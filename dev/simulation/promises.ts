@@ -59,7 +59,10 @@ export async function expectCloudHoldsAll(simulation: Simulation, person: Person
     sharedId: simulation.sharedIdOf(phone),
     marks: [...marksOn(phone)].filter((mark) => !simulation.items.get(mark)?.mayBeGone).sort(),
   });
-  const before = await viewOf(old);
+  // A replaced phone's last upload can land after the takeover, so a restore may find one image more.
+  const before: unknown = JSON.parse(JSON.stringify(await viewOf(old)), (_, value: unknown) =>
+    value === "missing" ? (expect.any(String) as unknown) : value,
+  );
   simulation.world.switchOff();
 
   const next = await simulation.newPhone({ cloudAccount: name });
