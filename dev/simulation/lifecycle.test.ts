@@ -126,3 +126,18 @@ test.each(["ios", "android"])(
     }).finally(() => (vi.useRealTimers(), server.close()));
   },
 );
+
+test("and when a new phone's takeover meets the remains of an emptied cloud", async () => {
+  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date"] });
+  const world = new World({ ...onVirtualTime, memoryInvites: true });
+  const steps = [
+    ["reinstall", 0, 0],
+    ["sendCaptionedPhoto", 0, 0],
+    ["leave", 1, 0],
+    ["answerCloudQuestions", 2, 0],
+    ["heart", 0, 0],
+    ["loseCloud", 0, 0],
+    ["changePhone", 0, 13],
+  ];
+  await live(world, steps).finally(() => world.close());
+});

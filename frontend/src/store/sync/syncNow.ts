@@ -1,9 +1,11 @@
 import { NewerFormat } from "@/domain/envelope";
+import { Problem } from "@/domain/Problem";
 import { counterOnOffer } from "@/domain/sync/catalog";
 import { CloudError } from "@/services/CloudStore";
 import { ServerError } from "@/services/ServerError";
 
 import { OtherCounter } from "./activeDevice";
+import { UNREADABLE_COPY } from "./adoptCatalog";
 import { finishErasing } from "./erase";
 import { finishInterruptedCommand, tidyStorage } from "./recover";
 import { selectSyncRequests, syncAdvanced, syncEnded, type SyncOutcome } from "./slice";
@@ -118,6 +120,9 @@ function tidyQuietly(options?: { always: boolean }): Thunk {
 function outcomeOf(error: unknown): SyncOutcome {
   if (error instanceof OtherCounter)
     return { status: "other_counter", counter: error.catalog && counterOnOffer(error.catalog) };
+  // A takeover that finds only the remains of a counter must offer to replace them.
+  if (error instanceof Problem && error.words === UNREADABLE_COPY)
+    return { status: "other_counter", counter: null };
   if (error instanceof NewerFormat) return { status: "outdated" };
   if (error instanceof CloudError && error.failure !== "gone")
     return { status: error.failure, retryAfterMs: error.retryAfterMs };
